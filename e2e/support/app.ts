@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { PHONE } from './browser';
+
+/** Opens the app at a path, with the clock stopped at `now` if one is given. */
+export async function openApp(page, { path = '/', now = '' } = {}) {
+  if (now) await page.clock.setFixedTime(new Date(now));
+  await page.goto(path);
+  await expect(page.getByRole('main').first()).toBeVisible();
+}
+
+/** Another device: a browser context has a database of its own. */
+export async function newDevice(browser, baseURL, options = {}) {
+  return (await browser.newContext({ ...PHONE, baseURL, ...options })).newPage();
+}
+
+/** A text name must match whole. */
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+export async function openSetting(page, name) {
+  await openTab(page, 'Settings');
+  await button(page, new RegExp(`^${name}`)).click();
+}
+
+export const sheet = (page) => page.getByRole('dialog');
+
+export async function saveSheet(page) {
+  await button(sheet(page), 'Save').click();
+  await expect(sheet(page)).toBeHidden();
+}
+
+/** Logs a bowel movement from Home or Day Detail, ticking the named foods. */
+export async function logStool(page, type, foods = []) {
+  await button(page, 'Log').click();
+  await page.getByRole('radio', { name: new RegExp(`^Type ${type},`) }).click();
+  for (const name of foods) await page.getByRole('checkbox', { name }).check();
+  await saveSheet(page);
+}
+
+export async function openSample(page) {
+  await openSetting(page, 'Sample diary');
+  await expect(button(page, 'Leave sample')).toBeVisible();
+}
+
+/** Collects the address of every request that is not for one of the app's own files. */
+export function watchRequests(page, baseURL) {
+  const requests = [];
+  page.context().on('request', (request) => {
+    const url = request.url();
+    const isOwnFile = request.method() === 'GET' && url.startsWith(baseURL) && !url.includes('/v1/');
+    if (!isOwnFile && !/^(blob|data):/.test(url)) requests.push(url);
+  });
+  page.on('websocket', (socket) => requests.push(socket.url()));
+  return requests;
+}

@@ -1,0 +1,47 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+// Browser and Jest tests would not notice these.
+const missingOnHermes = ['toSorted', 'toReversed', 'toSpliced', 'groupBy'].map((property) => ({
+  property,
+  message: 'Hermes lacks it.',
+}));
+
+export default defineConfig(
+  globalIgnores(['dist', '.build', '.data', 'test-results', 'app/{ios,android,.expo,dist}']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+    },
+  },
+  {
+    files: ['{core,app,server,cli}/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  {
+    files: ['{core,app}/src/**/*.{ts,tsx}'],
+    // No logging: a log line is where health data leaks.
+    rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...missingOnHermes] },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useDiaryQuery' }],
+    },
+  },
+  { files: ['app/**/*.{js,cjs}', 'app/test/**', '*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
+);

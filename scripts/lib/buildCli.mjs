@@ -1,0 +1,25 @@
+import { cpSync, existsSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { bundle } from './bundle.mjs';
+import { ROOT } from './shell.mjs';
+import { whenStale } from './stale.mjs';
+
+export const CLI = join(ROOT, 'dist/cli/main.mjs');
+
+const MIGRATIONS = 'server/migrations';
+
+export const buildCli = () =>
+  whenStale(
+    {
+      stamp: 'dist/cli/.built',
+      inputs: ['package-lock.json', 'core/src', 'cli/src', 'server/src', MIGRATIONS].filter((path) =>
+        existsSync(join(ROOT, path)),
+      ),
+    },
+    async () => {
+      rmSync(join(ROOT, 'dist/cli'), { recursive: true, force: true });
+      await bundle('cli/src/main.ts', { outdir: 'dist/cli', splitting: true, loader: { '.ttf': 'binary' } });
+      if (existsSync(join(ROOT, MIGRATIONS)))
+        cpSync(join(ROOT, MIGRATIONS), join(ROOT, 'dist/migrations'), { recursive: true });
+    },
+  );

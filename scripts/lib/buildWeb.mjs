@@ -1,0 +1,48 @@
+import { cpSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
+import { announce, QUIET, ROOT, run } from './shell.mjs';
+import { whenStale } from './stale.mjs';
+
+export const APP = join(ROOT, 'app');
+const OUTPUT = join(ROOT, 'dist/web');
+
+/** The charts' drawing engine is served by us, never fetched from a third party. */
+export const copyCanvasKit = () =>
+  cpSync(join(ROOT, 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), join(APP, 'public/canvaskit.wasm'));
+
+async function writeServiceWorker() {
+  const { generateSW } = await import('workbox-build');
+  await generateSW({
+    globDirectory: OUTPUT,
+    globPatterns: ['**/*'],
+    // Expo keeps packages' assets under a folder named node_modules, which the default would skip.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    swDest: join(OUTPUT, 'service-worker.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/v1\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+}
+
+export function buildWeb() {
+  copyCanvasKit();
+  const inputs = [
+    'package-lock.json',
+    'core/src',
+    'app/src',
+    'app/public',
+    'app/assets',
+    'app/app.config.ts',
+    'app/metro.config.js',
+  ];
+  const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
+  return whenStale({ stamp: 'dist/.web-built', inputs, settings }, async () => {
+    announce('Building the app (a minute or two the first time)');
+    rmSync(OUTPUT, { recursive: true, force: true });
+    run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], { cwd: APP, ...QUIET });
+    await writeServiceWorker();
+  });
+}
