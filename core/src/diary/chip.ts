@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { flag, id, record } from './fields';
+
+export const CHIP_LABEL_LIMIT = 24;
+export const MAX_DIGESTION_HOURS = 72;
+export const DEFAULT_DIGESTION_HOURS = 12;
+
+export const chipSchema = record('chip', {
+  label: z.string().trim().min(1).max(CHIP_LABEL_LIMIT),
+  digestionHours: z.int().min(1).max(MAX_DIGESTION_HOURS).default(DEFAULT_DIGESTION_HOURS),
+  sortOrder: z.number().default(1000),
+  /** Deleted by the user: no longer offered, while its history keeps its name. */
+  archived: flag,
+  /** Its history counts as that of another chip. */
+  mergedInto: id.nullable().default(null),
+});
+
+export type Chip = z.output<typeof chipSchema>;
+
+const BUILT_IN = {
+  gluten: ['gluten', 24],
+  lactose: ['lactose', 8],
+  fodmaps: ['FODMAPs', 12],
+  alcohol: ['alcohol', 12],
+  coffee: ['coffee', 6],
+  spicy: ['spicy', 12],
+  fried: ['fried', 12],
+  sugar: ['sugar', 6],
+} as const;
+
+export type BuiltInChipId = keyof typeof BUILT_IN;
+
+/** Stored only once edited, so a new device has nothing that could undo another's edits. */
+export const BUILT_IN_CHIPS: readonly Chip[] = Object.entries(BUILT_IN).map(
+  ([id, [label, digestionHours]], sortOrder) =>
+    chipSchema.parse({ type: 'chip', id, label, digestionHours, sortOrder }),
+);
+
+export const isBuiltIn = (chipId: string): chipId is BuiltInChipId => Object.hasOwn(BUILT_IN, chipId);
+
+/** The stored chips together with the unedited built-in ones, in the user's order. */
+export function withBuiltIns(stored: readonly Chip[]): Chip[] {
+  const byId = new Map([...BUILT_IN_CHIPS, ...stored].map((chip) => [chip.id, chip]));
+  return [...byId.values()].sort((a, b) => a.sortOrder - b.sortOrder || (a.id < b.id ? -1 : 1));
+}
+
+/** Those that the user can pick. */
+export const offeredChips = (chips: readonly Chip[]): Chip[] =>
+  chips.filter((chip) => !chip.archived && !chip.mergedInto);
+
+export function chipNamed(chips: readonly Chip[], label: string): Chip | undefined {
+  const wanted = label.trim().toLowerCase();
+  return chips.find((chip) => chip.label.toLowerCase() === wanted);
+}
+
+/** For each merged chip, the chip that its history now belongs to. */
+export function mergeTargets(chips: readonly Chip[]): Map<string, string> {
+  const next = new Map(chips.map((chip) => [chip.id, chip.mergedInto]));
+  const targets = new Map<string, string>();
+  for (const { id } of chips) {
+    const path = [id];
+    let step = next.get(id);
+    for (; step && !path.includes(step); step = next.get(step)) path.push(step);
+    // Two devices can merge a pair in opposite directions; the lowest id in such a ring survives.
+    const target = step ? path.slice(path.indexOf(step)).sort()[0] : path.at(-1);
+    if (target && target !== id) targets.set(id, target);
+  }
+  return targets;
+}

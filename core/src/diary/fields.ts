@@ -1,0 +1,33 @@
+import * as z from 'zod';
+
+export const id = z.string().min(1).max(100);
+
+/** Years 1900 to 9999, so that every instant has a four-digit year. */
+export const instant = z
+  .int()
+  .min(Date.UTC(1900, 0, 2))
+  .max(Date.UTC(9999, 11, 30));
+
+export const day = z.iso.date();
+
+export const moment = {
+  at: instant,
+  offset: z
+    .int()
+    .min(-18 * 60)
+    .max(18 * 60),
+};
+
+export const flag = z.boolean().default(false);
+
+/** A whole number on a scale, or null where it was not given. */
+export const level = (min: number, max: number) => z.int().min(min).max(max).nullable().default(null);
+
+export const record = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
+  z.object({
+    type: z.literal(type),
+    id,
+    /** Set on records that an import added, so that it can be undone as a whole. */
+    importId: id.optional(),
+    ...shape,
+  });

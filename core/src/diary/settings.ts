@@ -1,0 +1,41 @@
+import * as z from 'zod';
+import { day, level, record } from './fields';
+
+export const DIAGNOSES = ['ibs', 'crohns', 'colitis', 'coeliac', 'sibo', 'intolerance', 'other'] as const;
+export type Diagnosis = (typeof DIAGNOSES)[number];
+
+/** The settings that belong to the diary and sync with it. */
+const settingsSchema = z.object({
+  /** 0 is Sunday; null follows the locale. */
+  firstWeekday: level(0, 6),
+  dayStartHour: z.int().min(0).max(23).default(0),
+  lastBristol: z.int().min(1).max(7).default(4),
+  lastGasIntensity: z.int().min(1).max(3).default(2),
+  nickname: z.string().default(''),
+  diagnoses: z.array(z.enum(DIAGNOSES)).default([]),
+  /** When well. */
+  usualStoolsADay: z.number().positive().max(30).nullable().default(null),
+  /** The last day that the latest report covered. */
+  lastReportDay: day.nullable().default(null),
+});
+
+export type Settings = z.output<typeof settingsSchema>;
+
+/** Each setting is a record of its own, so that settings merge by field. */
+export const settingSchema = record('setting', { key: z.string(), value: z.json() });
+
+export type Setting = z.output<typeof settingSchema>;
+
+export const setting = <Key extends keyof Settings>(key: Key, value: Settings[Key]): Setting => ({
+  type: 'setting',
+  id: `setting:${key}`,
+  key,
+  value: settingsSchema.shape[key].parse(value),
+});
+
+export function settingsFrom(records: readonly Setting[]): Settings {
+  const shape: Partial<Record<string, z.ZodType>> = settingsSchema.shape;
+  // A newer version may sync a key or value that this one does not know; the default then applies.
+  const known = records.filter(({ key, value }) => shape[key]?.safeParse(value).success);
+  return settingsSchema.parse(Object.fromEntries(known.map(({ key, value }) => [key, value])));
+}

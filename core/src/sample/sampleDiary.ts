@@ -1,0 +1,3 @@
+import type { Draft } from '../diary/records';
+
+export const sampleDiary = (_now: number): Draft[] => [];

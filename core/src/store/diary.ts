@@ -1,0 +1,40 @@
+import pLimit from 'p-limit';
+import { inTransaction, type Database } from './database';
+import { migrate } from './migrations';
+import { createReader, type Reader } from './reader';
+import { createWriter, type Change, type Writer } from './writer';
+
+export interface Diary {
+  /** Sees only committed data. Do not call `read` or `write` from inside either: they share one queue. */
+  read<T>(work: (reader: Reader) => Promise<T>): Promise<T>;
+  /** The one write path: validates, commits all or nothing, then tells the listeners. */
+  write<T>(work: (writer: Writer) => Promise<T>): Promise<T>;
+  subscribe(listener: (change: Change) => void): () => void;
+}
+
+/** Rejects when the database cannot be read, so that a failure is never taken for an empty diary. */
+export async function openDiary(database: Database, now: () => number): Promise<Diary> {
+  // Deleted content is overwritten, not left in free pages.
+  await database.exec('PRAGMA secure_delete = ON');
+  await migrate(database);
+
+  const inTurn = pLimit(1);
+  const reader = createReader(database);
+  const listeners = new Set<(change: Change) => void>();
+
+  return {
+    read: (work) => inTurn(work, reader),
+
+    async write(work) {
+      const change: Change = { edited: false, records: false, localKeys: [] };
+      const result = await inTurn(() => inTransaction(database, () => work(createWriter(database, now, change))));
+      if (change.records || change.localKeys.length) for (const listener of [...listeners]) listener(change);
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

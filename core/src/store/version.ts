@@ -1,0 +1,19 @@
+/** One state of a record, as the database holds it and as sync and backups carry it. */
+export interface Version {
+  id: string;
+  /** Any text: a newer app may add types. */
+  type: string;
+  updatedAt: number;
+  /** The record as JSON, or null for a tombstone. */
+  body: string | null;
+}
+
+/** The last stamp wins. Ties go to a deletion, then to the greater text, so that all devices agree. */
+export function supersedes(candidate: Version, current: Version): boolean {
+  if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
+  return current.body !== null && (candidate.body === null || candidate.body > current.body);
+}
+
+/** An edit always outranks the version that it replaces, whatever the clock says. */
+export const nextStamp = (now: number, previous: Version | undefined): number =>
+  Math.max(now, (previous?.updatedAt ?? 0) + 1);
