@@ -1,0 +1,32 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify',
+  '@gorhom',
+  '@noble',
+  '@scure',
+  '@exodus',
+  'burnt',
+  'lucide-react-native',
+  'victory-native',
+  'p-limit',
+  'yocto-queue',
+  'make-plural',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@gut-diary/core/(.*)$': '<rootDir>/../core/src/$1',
+  },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 240_000, maxWorkers: 2 };

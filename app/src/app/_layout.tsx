@@ -1,0 +1,31 @@
+import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
+import { GroupsService } from '@/features/groups/GroupsService';
+import { PremiumService } from '@/features/premium/PremiumService';
+import { AppLock } from '@/features/privacy/AppLock';
+import { PrivacyService } from '@/features/privacy/PrivacyService';
+import { RootStack } from '@/features/shell/Navigation';
+import { Shell } from '@/features/shell/Shell';
+import { UndoBar } from '@/features/shell/UndoBar';
+import { InboxService } from '@/features/shortcuts/InboxService';
+import { SyncService } from '@/features/sync/SyncService';
+import { closeSheet, useOpenSheet } from '@/state/sheets';
+
+export { Crashed as ErrorBoundary } from '@/features/shell/Problems';
+
+export default function Root() {
+  const sheet = useOpenSheet((state) => state.sheet);
+  return (
+    <Shell>
+      <PremiumService />
+      <InboxService />
+      <SyncService />
+      <GroupsService />
+      <PrivacyService />
+      <AppLock>
+        <RootStack />
+        <UndoBar />
+        {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}
+      </AppLock>
+    </Shell>
+  );
+}

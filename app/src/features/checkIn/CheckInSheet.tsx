@@ -1,0 +1,1 @@
+export const CheckInSheet = (_: { day: string; onClose: () => void }) => null;

@@ -1,0 +1,1 @@
+export const AppLock = ({ children }: { children: React.ReactNode }) => children;

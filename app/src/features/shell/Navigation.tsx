@@ -1,0 +1,75 @@
+import { Stack } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shell } from '@/text/shell';
+import { Icon } from '@/ui/Icon';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, themed, useColors } from '@/ui/theme';
+
+const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, groups: Users, settings: Settings };
+const NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
+
+export function RootStack() {
+  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().page } }} />;
+}
+
+export function MainTabs() {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: useColors().page } }}
+      tabBar={({ state, navigation }) => (
+        <TabBar current={state.routes[state.index]?.name} open={(name) => navigation.navigate(name)} />
+      )}
+    >
+      {NAMES.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}
+
+function TabBar({ current, open }: { current: string | undefined; open: (name: string) => void }) {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {NAMES.map((name) => {
+          const selected = name === current;
+          const color = selected ? 'accent' : 'muted';
+          return (
+            <Tap
+              key={name}
+              role="tab"
+              label={shell.tabs[name]}
+              aria-selected={selected}
+              onPress={() => open(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.icon, selected && styles.selected]}>
+                <Icon shape={ICONS[name]} color={color} />
+              </View>
+              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {shell.tabs[name]}
+              </Text>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  bar: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: 5 },
+  icon: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.round },
+  selected: { backgroundColor: colors.accentWash },
+}));

@@ -1,0 +1,52 @@
+import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import AppWindow from 'lucide-react-native/icons/app-window';
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
+import { useEffect, type ReactNode } from 'react';
+import { ToastHost } from '@/platform/ToastHost';
+import { startClock } from '@/state/clock';
+import { startDiary, useStartup, type Startup } from '@/state/diary';
+import { shell } from '@/text/shell';
+import { EmptyState, ReadFailed } from '@/ui/States';
+import { SERIF } from '@/ui/theme';
+import { Frame } from './Frame';
+import { SampleBanner } from './SampleBanner';
+
+/** Draws its children once the diary is open. Until then nothing can be written. */
+export function Shell({ children }: { children: ReactNode }) {
+  const startup = useStartup();
+  const [fontLoaded, fontError] = useFonts({ [SERIF]: SourceSerif4_600SemiBold });
+
+  useEffect(() => {
+    void startDiary();
+    return startClock();
+  }, []);
+
+  if (startup === 'opening' || !(fontLoaded || fontError)) return <Frame />;
+  return (
+    <Frame centred={startup !== 'open'}>
+      <StatusBar />
+      {startup === 'open' ? (
+        <>
+          <SampleBanner />
+          {children}
+        </>
+      ) : (
+        <NotOpen reason={startup} />
+      )}
+      <ToastHost />
+    </Frame>
+  );
+}
+
+function NotOpen({ reason }: { reason: Exclude<Startup, 'open' | 'opening'> }) {
+  if (reason === 'unreadable') return <ReadFailed retry={startDiary} />;
+  return (
+    <EmptyState
+      icon={reason === 'tooNew' ? CircleArrowUp : AppWindow}
+      title={shell[reason].title}
+      text={shell[reason].body}
+    />
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones draw toasts natively. */
+export const ToastHost = () => null;

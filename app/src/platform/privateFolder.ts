@@ -1,0 +1,2 @@
+/** Where the diary is stored. Undefined is SQLite's default folder. */
+export const privateDatabaseFolder = (): string | undefined => undefined;

@@ -1,0 +1,1 @@
+export { getRandomBytes as randomBytes, randomUUID as newId } from 'expo-crypto';

@@ -1,0 +1,5 @@
+/** A phone runs one copy of the app, so the database is always ours. */
+export async function claimStorage(_onWait: () => void): Promise<void> {}
+
+/** A phone never evicts an app's files. */
+export function keepStorage(): void {}

@@ -1,0 +1,38 @@
+import { dayOf, type Day } from '@gut-diary/core/time/day';
+import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
+import { AppState } from 'react-native';
+import { create } from 'zustand';
+import { useProfile } from './diary';
+
+const useClock = create(() => ({ now: Date.now() }));
+
+const refreshClock = (): void => useClock.setState({ now: Date.now() });
+
+/** Calls back each time the app comes to the front. Returns the way to stop. */
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
+
+/** Ticks on each full minute, so that midnight is noticed at once. Returns the way to stop. */
+export function startClock(): () => void {
+  let timer: ReturnType<typeof setTimeout>;
+  const tick = () => {
+    refreshClock();
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  };
+  tick();
+  const stopWatching = onForeground(refreshClock);
+  return () => {
+    clearTimeout(timer);
+    stopWatching();
+  };
+}
+
+/** For display. It can be a minute behind: entries take `Date.now()`. */
+export const useNow = (): number => useClock(({ now }) => now);
+
+export function useToday(): Day {
+  const { dayStartHour } = useProfile().settings;
+  return useClock(({ now }) => dayOf(localMoment(now), dayStartHour));
+}

@@ -1,0 +1,59 @@
+import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import type { Diary } from '@gut-diary/core/store/diary';
+import type { Reader } from '@gut-diary/core/store/reader';
+import type { DayRange } from '@gut-diary/core/time/day';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useEffect, useState, type DependencyList } from 'react';
+import { useDiary } from './diary';
+
+export interface Query<T> {
+  /** Undefined until first read. While other inputs are being read, it is still the last answer. */
+  data: T | undefined;
+  failed: boolean;
+  retry: () => void;
+}
+
+function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey?: string): Query<T> {
+  const isFocused = useIsFocused();
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState<{ diary: Diary; data?: T; failed: boolean }>();
+
+  useEffect(() => {
+    if (!isFocused) return;
+    let wanted = true;
+    const read = () =>
+      void diary.read(load).then(
+        (data) => wanted && setAnswer({ diary, data, failed: false }),
+        () => wanted && setAnswer({ diary, failed: true }),
+      );
+    read();
+    const stop = diary.subscribe(
+      ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records) && read(),
+    );
+    return () => {
+      wanted = false;
+      stop();
+    };
+  }, [diary, load, localKey, isFocused, attempt]);
+
+  const current = answer?.diary === diary ? answer : undefined;
+  return { data: current?.data, failed: current?.failed ?? false, retry: () => setAttempt(attempt + 1) };
+}
+
+/** Reads from the diary on screen, and again after each change of records while the screen is in front. */
+export function useDiaryQuery<T>(load: (reader: Reader) => Promise<T>, inputs: DependencyList): Query<T> {
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule checks the callers' lists instead
+  return useRead(useDiary(), useCallback(load, inputs));
+}
+
+export const useSlice = ({ from, to }: DayRange): Query<DiarySlice> =>
+  useDiaryQuery((reader) => reader.slice({ from, to }), [from, to]);
+
+/** Follows a value that stays on this device. Its data is null when nothing is stored. */
+export function useLocal<T>(diary: Diary, key: string): Query<T | null> {
+  return useRead(
+    diary,
+    useCallback((reader: Reader) => reader.local<T>(key), [key]),
+    key,
+  );
+}

@@ -1,0 +1,15 @@
+import type { GutEvent } from '@gut-diary/core/diary/event';
+import type { Day } from '@gut-diary/core/time/day';
+import { create } from 'zustand';
+
+/** The sheets that several screens open. Without a day, it is now. */
+export type SheetRequest =
+  | { name: 'event'; kind: GutEvent['kind']; day?: Day; event?: GutEvent }
+  | { name: 'food'; day?: Day }
+  | { name: 'checkIn'; day: Day };
+
+export const useOpenSheet = create<{ sheet: SheetRequest | null }>(() => ({ sheet: null }));
+
+export const openSheet = (sheet: SheetRequest): void => useOpenSheet.setState({ sheet });
+
+export const closeSheet = (): void => useOpenSheet.setState({ sheet: null });

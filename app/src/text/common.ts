@@ -1,0 +1,39 @@
+import { plural } from '@gut-diary/core/text/plural';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
+import { formatNumber } from './format';
+
+/** "1 day", "1,200 days": the form that fits, with the number as the locale writes it. */
+export const counted = (count: number, one: string, other: string): string =>
+  plural(count, { one, other }, formatNumber(count));
+
+export const common = {
+  appName: 'Gut Diary',
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  save: 'Save',
+  undo: 'Undo',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  loading: 'Loading',
+  tryAgain: 'Try again',
+  discard: { question: 'Close without saving what you typed?', keep: 'Keep editing', confirm: 'Discard' },
+  readFailed: { title: 'Your diary could not be read', body: 'Nothing has been changed or deleted.' },
+  saveFailed: 'Not saved. Check that there is free storage, then try again.',
+  savedInSample: 'Changed in the sample diary only',
+  increase: (what: string) => `Increase ${what}`,
+  decrease: (what: string) => `Decrease ${what}`,
+  days: (count: number) => counted(count, '# day', '# days'),
+  hours: (count: number) => counted(count, '# hour', '# hours'),
+  entries: (count: number) => counted(count, '# entry', '# entries'),
+  stools: (count: number) => counted(count, '# stool', '# stools'),
+
+  /** "25 min", "3 h", "4 days". */
+  duration(ms: number): string {
+    if (ms < HOUR_MS - MINUTE_MS / 2) return `${formatNumber(Math.max(1, Math.round(ms / MINUTE_MS)))} min`;
+    return ms < 2 * DAY_MS ? `${formatNumber(Math.round(ms / HOUR_MS))} h` : common.days(Math.floor(ms / DAY_MS));
+  },
+};

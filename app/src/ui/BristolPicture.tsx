@@ -1,0 +1,68 @@
+import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { radius } from './theme';
+
+const dot = (x: number, y: number, r: number) =>
+  `M${x - r} ${y}a${r} ${r} 0 1 0 ${2 * r} 0a${r} ${r} 0 1 0 ${-2 * r} 0`;
+
+/** On a 48 by 48 grid: a solid shape, and lines cut into it. */
+const DRAWINGS = [
+  {
+    shape:
+      dot(13, 18, 4.6) + dot(25, 14, 4) + dot(35, 21, 4.8) + dot(23, 26, 4.4) + dot(13, 32, 3.8) + dot(31, 34, 4.2),
+  },
+  {
+    shape:
+      dot(11, 31, 6) +
+      dot(16, 24, 6) +
+      dot(20, 30, 5.5) +
+      dot(25, 20, 6.2) +
+      dot(29, 26, 5.6) +
+      dot(34, 16, 5.6) +
+      dot(38, 21, 5),
+    lines: 'M12 26q4 1 4.5 5.5M20 20q3.5 2 3.5 7M29 16q3 2 3.5 6',
+  },
+  {
+    shape: 'M9.5 24.5L32 13.5a7.3 7.3 0 0 1 6.5 13L16 37.5a7.3 7.3 0 0 1-6.5-13z',
+    lines: 'M15 22l2 3-.5 3M23.5 33.5l-2.5-3 .3-3M26 16.5l2.5 3-.4 3.2M34.5 28l-2-2.5',
+  },
+  {
+    shape: 'M6 29c1-9 8-13 16-10 5 2 8 1 10.5-3 3-4.5 10-2 9 4-1.5 10-9 15-18 12-4-1.4-6-1-7.5 1.5C13 38 5.3 36 6 29z',
+  },
+  {
+    shape:
+      'M7 20c0-5 6-8 11-6.5s5 8 0 10.5S7 25 7 20zM26 17.5c1-4 8-5 12-2.5s3.5 8-1.5 9-11.5-2-10.5-6.5zM15 32c1-4.5 9-6 14-4s5 8-1 9.5S14 36.5 15 32z',
+  },
+  {
+    shape:
+      'M8 28l-1.5-4 4-1.5.5-4.5 4.5.5 2.5-4 4 2 4-2.5 2.5 3.5 5-.5.5 4 5 1.5-1 4 3 3-4 2-1 4-5-1-3.5 3-4-2.5-4.5 2-2.5-3.5-5 .5z' +
+      dot(38, 14.5, 1.8) +
+      dot(8.5, 14, 1.4),
+    lines: 'M16 25l2.5 1.5M25 22l2 1.5M23 30l2.5-1M31 27.5l2 .8',
+  },
+  {
+    shape:
+      'M5 33c0-4 7-4 11-5s9-2 14-.5 13 1 13 5-8 4.5-13 5.5-9 0-14-.5S5 37 5 33zM24 7.5c2.5 4 5 6.5 5 9.5a5 5 0 0 1-10 0c0-3 2.5-5.5 5-9.5z',
+    lines: 'M16 32.5q8 3 16 0',
+  },
+];
+
+/** A type's own drawing on its colour. It is decoration: the caller says the type in words. */
+export function BristolPicture({ type, size }: { type: number; size: number }) {
+  const { fill, text } = bristolColor(type);
+  const { shape, lines } = DRAWINGS[type - 1] ?? {};
+  return (
+    <View
+      aria-hidden
+      style={{ width: size, height: size, borderRadius: Math.min(radius.m, size / 4), backgroundColor: fill }}
+    >
+      <Svg width={size} height={size} viewBox="0 0 48 48">
+        <Path d={shape} fill={text} fillOpacity={0.88} />
+        {lines ? (
+          <Path d={lines} stroke={fill} strokeWidth={1.4} strokeLinecap="round" strokeLinejoin="round" fill="none" />
+        ) : null}
+      </Svg>
+    </View>
+  );
+}

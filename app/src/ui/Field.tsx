@@ -1,0 +1,53 @@
+import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Labelled } from './Card';
+import { Text } from './Text';
+import { radius, space, themed, TOUCH, useColors } from './theme';
+
+interface Props extends TextInputProps {
+  label: string;
+  hint?: string;
+  error?: string | null;
+}
+
+export function Field({ label, hint, error, style, ...props }: Props) {
+  const styles = useFieldStyles();
+  const colors = useColors();
+  // The sheet's own input keeps it above the keyboard, but throws on blur in a browser.
+  const Input = useBottomSheetInternal(true) && process.env.EXPO_OS !== 'web' ? BottomSheetTextInput : TextInput;
+  return (
+    <Labelled label={label}>
+      <Input
+        {...props}
+        aria-label={label}
+        placeholderTextColor={colors.muted}
+        style={[styles.input, props.multiline && styles.multiline, error ? styles.invalid : null, style]}
+      />
+      {error ? (
+        <Text role="alert" variant="small" color="danger">
+          {error}
+        </Text>
+      ) : hint ? (
+        <Text variant="small" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </Labelled>
+  );
+}
+
+export const useFieldStyles = themed((colors) => ({
+  input: {
+    minHeight: TOUCH,
+    paddingHorizontal: space.m,
+    paddingVertical: 10,
+    borderRadius: radius.s,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.text,
+    fontSize: 16,
+  },
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger },
+}));

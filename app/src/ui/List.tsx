@@ -1,0 +1,119 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Inline, Stack } from './Stack';
+import { Tap } from './Tap';
+import { Text } from './Text';
+import { radius, space, themed } from './theme';
+import { useBusy } from './useBusy';
+
+/** Rows on one ruled card. */
+export function List({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={isValidElement(child) ? child.key : index} style={index > 0 && styles.ruled}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+interface RowProps {
+  title: string;
+  detail?: string;
+  icon?: IconShape;
+  /** Shown at the end, such as a setting's current value. */
+  value?: string;
+  danger?: boolean;
+  onPress?: () => unknown;
+  /** Controls at the end of a row that is not itself tapped. */
+  children?: ReactNode;
+}
+
+function RowText({ title, detail, icon, value, danger }: RowProps) {
+  return (
+    <>
+      {icon && <Icon shape={icon} color={danger ? 'danger' : 'muted'} />}
+      <Stack gap="none" grow>
+        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+        {detail ? (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      {value ? (
+        <Text color="muted" style={{ maxWidth: '45%', textAlign: 'right' }}>
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const spoken = ({ title, value, detail }: RowProps) => [title, value, detail].filter(Boolean).join(', ');
+
+export function Row(props: RowProps) {
+  const styles = useStyles();
+  const [press] = useBusy(() => props.onPress?.());
+  return props.onPress ? (
+    <Tap label={spoken(props)} onPress={press} style={styles.row}>
+      <RowText {...props} />
+      <Icon shape={ChevronRight} size={18} color="outline" />
+    </Tap>
+  ) : (
+    <Inline style={styles.row}>
+      <RowText {...props} />
+      {props.children}
+    </Inline>
+  );
+}
+
+/** The whole row is the switch, which makes it large enough for a thumb. */
+export function SwitchRow({
+  on,
+  onChange,
+  disabled,
+  ...props
+}: Pick<RowProps, 'title' | 'detail' | 'icon'> & {
+  on: boolean;
+  onChange: (on: boolean) => unknown;
+  disabled?: boolean;
+}) {
+  const styles = useStyles();
+  const [press] = useBusy(() => onChange(!on));
+  return (
+    <Tap role="switch" label={spoken(props)} aria-checked={on} disabled={disabled} onPress={press} style={styles.row}>
+      <RowText {...props} />
+      <View style={[styles.track, on && styles.trackOn]}>
+        <View style={styles.thumb} />
+      </View>
+    </Tap>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  list: {
+    borderRadius: radius.m,
+    borderWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: 10,
+  },
+  track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
+  trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
+  thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },
+}));

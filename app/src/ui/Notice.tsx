@@ -1,0 +1,64 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { Icon, type IconShape } from './Icon';
+import { Inline, Stack } from './Stack';
+import { Text } from './Text';
+import { radius, space, useColors } from './theme';
+
+const TONES = {
+  info: { wash: 'accentWash', ink: 'accent', icon: Info },
+  good: { wash: 'goodWash', ink: 'good', icon: CircleCheck },
+  caution: { wash: 'cautionWash', ink: 'caution', icon: Info },
+  danger: { wash: 'dangerWash', ink: 'danger', icon: TriangleAlert },
+} as const;
+
+type Tone = keyof typeof TONES;
+
+interface Props {
+  tone?: Tone;
+  icon?: IconShape;
+  title?: string;
+  text: string;
+  /** Buttons, or more text. */
+  children?: ReactNode;
+}
+
+/** A tinted message. One with the danger tone is announced when it appears. */
+export function Notice({ tone = 'info', icon, title, text, children }: Props) {
+  const { wash, ink, icon: usualIcon } = TONES[tone];
+  return (
+    <Inline
+      role={tone === 'danger' ? 'alert' : undefined}
+      gap="m"
+      style={{ alignItems: 'flex-start', padding: space.m, borderRadius: radius.m, backgroundColor: useColors()[wash] }}
+    >
+      <Icon shape={icon ?? usualIcon} color={ink} />
+      <Stack gap="xs" grow>
+        {title ? <Text variant="strong">{title}</Text> : null}
+        <Text variant="small">{text}</Text>
+        {children}
+      </Stack>
+    </Inline>
+  );
+}
+
+/** A word or two of status, such as "Likely" or "Premium". */
+export function Badge({ tone, text }: { tone?: Tone; text: string }) {
+  const { wash, ink } = tone ? TONES[tone] : ({ wash: 'sunken', ink: 'muted' } as const);
+  return (
+    <Stack
+      style={{
+        paddingHorizontal: space.s,
+        paddingVertical: 3,
+        borderRadius: radius.s,
+        backgroundColor: useColors()[wash],
+      }}
+    >
+      <Text variant="caption" color={ink} style={{ fontWeight: '600' }}>
+        {text}
+      </Text>
+    </Stack>
+  );
+}

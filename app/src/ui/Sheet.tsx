@@ -1,0 +1,157 @@
+import BottomSheet, {
+  BottomSheetFooter,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetFooterProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { createContext, use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { common } from '@/text/common';
+import { Button, IconButton } from './Button';
+import { Inline, Stack } from './Stack';
+import { Heading, Text } from './Text';
+import { FRAME_WIDTH, radius, space, themed } from './theme';
+
+const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
+
+export interface SheetHandle {
+  /** Slides the sheet away, and then calls `onClose`. */
+  close(): void;
+}
+
+interface Props {
+  title: string;
+  /** The parent draws the sheet while it is open, and stops when this is called. */
+  onClose: () => void;
+  /** Pinned under the content: the sheet's main action. */
+  footer?: ReactNode;
+  /** There is typed text, so closing asks first. */
+  unsaved?: boolean;
+  ref?: Ref<SheetHandle>;
+  children: ReactNode;
+}
+
+// The library takes components, and would remount them if they were made anew for each draw.
+const Parts = createContext<{ footer?: ReactNode; dismiss?: () => void }>({});
+
+export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<BottomSheet>(null);
+  const [asking, setAsking] = useState(false);
+
+  const close = () => {
+    sheet.current?.forceClose();
+    // Not left to the animation's end, which never comes if the sheet was still opening.
+    setTimeout(onClose, SLIDE.duration);
+  };
+  const dismiss = () => (unsaved ? setAsking(true) : close());
+  useImperativeHandle(ref, () => ({ close }));
+
+  const question = (
+    <>
+      <Text role="alert" center>
+        {common.discard.question}
+      </Text>
+      <Inline>
+        <Button kind="danger" label={common.discard.confirm} onPress={close} style={styles.fill} />
+        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={styles.fill} />
+      </Inline>
+    </>
+  );
+
+  // The modal holds the keyboard's focus, and turns Escape and Android's back button into `dismiss`.
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
+      <GestureHandlerRootView style={styles.frame}>
+        <Parts value={{ footer: asking ? question : footer, dismiss }}>
+          <BottomSheet
+            ref={sheet}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            animationConfigs={SLIDE}
+            topInset={insets.top + space.s}
+            enablePanDownToClose={!unsaved}
+            // With a mouse, dragging inside a field selects text.
+            enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+            keyboardBlurBehavior="restore"
+            onClose={onClose}
+            handleComponent={Handle}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            footerComponent={Footer}
+          >
+            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+              <Inline spread style={styles.header}>
+                <Heading style={styles.fill}>{title}</Heading>
+                <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
+              </Inline>
+              <Stack style={styles.content}>{children}</Stack>
+            </BottomSheetScrollView>
+          </BottomSheet>
+        </Parts>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }), [animatedIndex]);
+  return (
+    <Animated.View aria-hidden style={[useStyles().backdrop, fade]}>
+      <Pressable accessible={false} tabIndex={-1} onPress={use(Parts).dismiss} style={StyleSheet.absoluteFill} />
+    </Animated.View>
+  );
+}
+
+function Footer(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const { footer } = use(Parts);
+  return (
+    <BottomSheetFooter {...props}>
+      <Stack gap="s" style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}>
+        {footer}
+      </Stack>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
+  fill: { flex: 1 },
+  // Wider than the frame, to dim a wide window too.
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -2000,
+    right: -2000,
+    backgroundColor: 'rgba(15, 12, 8, 0.55)',
+  },
+  background: { borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l, backgroundColor: colors.card },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.rule,
+  },
+  header: { paddingLeft: space.l, paddingRight: space.xs },
+  content: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.card },
+}));

@@ -1,0 +1,31 @@
+import { View, type ViewProps } from 'react-native';
+import { space } from './theme';
+
+interface Props extends ViewProps {
+  gap?: keyof typeof space | 'none';
+  /** Takes the room that is left. */
+  grow?: boolean;
+}
+
+const gapOf = (gap: NonNullable<Props['gap']>) => (gap === 'none' ? 0 : space[gap]);
+
+/** Children one under another. */
+export function Stack({ gap = 'm', grow, style, ...props }: Props) {
+  return <View {...props} style={[{ gap: gapOf(gap) }, grow && { flex: 1 }, style]} />;
+}
+
+/** Children side by side. */
+export function Inline({ gap = 's', wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
+  return (
+    <Stack
+      {...props}
+      gap={gap}
+      style={[
+        { flexDirection: 'row', alignItems: 'center' },
+        wrap && { flexWrap: 'wrap' },
+        spread && { justifyContent: 'space-between' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { common } from '@/text/common';
+import { IconButton } from './Button';
+import { Inline } from './Stack';
+import { Text } from './Text';
+import { radius, useColors } from './theme';
+
+interface Props {
+  /** What is being changed, as it reads after "Increase". */
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  format: (value: number) => string;
+  onChange: (value: number) => unknown;
+}
+
+export function Stepper({ label, value, min, max, format, onChange }: Props) {
+  return (
+    <Inline gap="none" spread style={{ borderRadius: radius.m, backgroundColor: useColors().sunken }}>
+      <IconButton
+        label={common.decrease(label)}
+        icon={Minus}
+        disabled={value <= min}
+        onPress={() => onChange(value - 1)}
+      />
+      <Text variant="strong" center aria-live="polite" style={{ minWidth: 56 }}>
+        {format(value)}
+      </Text>
+      <IconButton
+        label={common.increase(label)}
+        icon={Plus}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
+    </Inline>
+  );
+}
