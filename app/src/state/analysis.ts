@@ -1,0 +1,35 @@
+import type { Analysis, RatedFood } from '@gut-diary/core/analysis/result';
+import { useMemo } from 'react';
+import { useDiary, useProfile } from './diary';
+import { useInsightsAccess } from './entitlement';
+import { useLocal, type Query } from './query';
+
+/** The number is the format's version: a result of another version is simply computed again. */
+export const ANALYSIS_KEY = 'analysis.1';
+
+export interface StoredAnalysis {
+  analysis: Analysis;
+  computedAt: number;
+  /** Tells whether the diary has changed since. */
+  fingerprint: string;
+}
+
+/** The last result for the diary on screen, or null before the first. */
+export const useStoredAnalysis = (): Query<StoredAnalysis | null> => useLocal<StoredAnalysis>(useDiary(), ANALYSIS_KEY);
+
+/** The foods that the last result rates as likely, the strongest first. Empty while Insights is locked. */
+export function useLikelyTriggers(): RatedFood[] {
+  const { data } = useStoredAnalysis();
+  const { allowed } = useInsightsAccess();
+  const { chips, settings } = useProfile();
+  return useMemo(
+    () =>
+      (allowed && data ? data.analysis.triggers : []).flatMap((trigger) => {
+        // The result may be older than a renamed chip or a new diagnosis.
+        const chip = chips.find(({ id, mergedInto }) => id === trigger.chipId && !mergedInto);
+        const neverRated = trigger.chipId === 'gluten' && settings.diagnoses.includes('coeliac');
+        return chip && trigger.evidence === 'likely' && !neverRated ? [{ ...trigger, food: chip.label }] : [];
+      }),
+    [allowed, data, chips, settings],
+  );
+}
