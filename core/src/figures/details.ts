@@ -1,0 +1,35 @@
+import { DETAIL_FLAGS, type GutEvent } from '../diary/event';
+import type { DiaryRecord } from '../diary/records';
+import type { Reader } from '../store/reader';
+
+export const STOOL_DETAILS = ['blood', ...DETAIL_FLAGS, 'urgency'] as const;
+export type StoolDetail = (typeof STOOL_DETAILS)[number];
+
+export const SCALES = ['pain', 'bloating', 'nausea'] as const;
+export type Scale = (typeof SCALES)[number];
+
+/** What a user may never have recorded at all, and which then must not be reported as "none". */
+export type Detail = StoolDetail | Scale | 'period' | 'gas';
+
+const EVENT_DETAILS = [...STOOL_DETAILS, 'pain'] as const satisfies (keyof GutEvent)[];
+
+/** The details that these records use. Answering 0 on a scale is using it. */
+export function detailsIn(records: readonly DiaryRecord[]): Detail[] {
+  const used = new Set<Detail>();
+  for (const record of records) {
+    if (record.type === 'event') {
+      if (record.kind === 'gas') used.add('gas');
+      for (const detail of EVENT_DETAILS) if (record[detail]) used.add(detail);
+    } else if (record.type === 'checkIn') {
+      if (record.period) used.add('period');
+      for (const scale of SCALES) if (record[scale] !== null) used.add(scale);
+    }
+  }
+  return [...used];
+}
+
+/** `detailsIn` for the whole stored diary, from an index, so that no entry is read. */
+export async function detailsEverUsed({ database }: Reader): Promise<Detail[]> {
+  const rows = await database.all<{ details: string }>(`SELECT DISTINCT details FROM records WHERE details <> ''`, []);
+  return [...new Set(rows.flatMap(({ details }) => details.trim().split(' ') as Detail[]))];
+}

@@ -1,0 +1,46 @@
+import { countsForRates, isConfirmedEmpty, type DayLog } from '../diary/days';
+import { dayNumber } from '../time/day';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
+
+export interface Gap {
+  hours: number;
+  /** It runs into unlogged days or the edge of the range, so it may have been longer. */
+  atLeast: boolean;
+}
+
+/** Runs of days in a row whose stools are known. */
+function unbrokenRuns(logs: readonly DayLog[]): DayLog[][] {
+  const runs: DayLog[][] = [];
+  let previous = -Infinity;
+  for (const log of logs.filter(countsForRates)) {
+    const number = dayNumber(log.day);
+    if (number > previous + 1) runs.push([]);
+    runs.at(-1)?.push(log);
+    previous = number;
+  }
+  return runs;
+}
+
+/** The longest known time without a stool. It never spans an unlogged day, on which there may have been one. */
+export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap | null {
+  let longest: Gap | null = null;
+  const consider = (from: number, to: number, atLeast: boolean) => {
+    const hours = (to - from) / HOUR_MS;
+    if (hours > (longest?.hours ?? 0)) longest = { hours, atLeast };
+  };
+  const startOf = ({ day }: DayLog, offset = 0) =>
+    dayNumber(day) * DAY_MS + dayStartHour * HOUR_MS - offset * MINUTE_MS;
+
+  for (const run of unbrokenRuns(logs)) {
+    const stools = run.flatMap((log) => log.stools);
+    stools.forEach(({ at }, index) => consider(stools[index - 1]?.at ?? at, at, false));
+
+    const empty = run.filter(isConfirmedEmpty);
+    const [firstEmpty, lastEmpty, first, last] = [empty[0], empty.at(-1), stools[0], stools.at(-1)];
+    if (!firstEmpty || !lastEmpty) continue;
+    const [start, end] = [startOf(firstEmpty, first?.offset), startOf(lastEmpty, last?.offset) + DAY_MS];
+    consider(start, first?.at ?? end, true);
+    consider(last?.at ?? start, end, true);
+  }
+  return longest;
+}
