@@ -1,14 +1,87 @@
+import { SUBSCRIPTION_KEYS, type EntitlementProvider } from '@gut-diary/core/premium/provider';
+import { premiumUntil, subscriptionAt, type Subscription } from '@gut-diary/core/premium/subscription';
+import { startTrial, TRIAL_KEY, trialAt, type Trial } from '@gut-diary/core/premium/trial';
+import type { Diary } from '@gut-diary/core/store/diary';
+import { create } from 'zustand';
+import { loadProvider, seller } from '@/platform/seller';
+import { showErrorToast } from '@/platform/toast';
+import { common } from '@/text/common';
+import { onForeground, useNow } from './clock';
+import { useIsSample, useOwnDiary } from './diary';
+
+const SUBSCRIPTION_KEY = SUBSCRIPTION_KEYS[seller];
+
+const useStored = create<{ known: boolean; subscription: Subscription | null; trialStartedAt: number | null }>(() => ({
+  known: false,
+  subscription: null,
+  trialStartedAt: null,
+}));
+
+const providers = new WeakMap<Diary, Promise<EntitlementProvider>>();
+
+export function providerFor(ownDiary: Diary): Promise<EntitlementProvider> {
+  const provider = providers.get(ownDiary) ?? loadProvider(ownDiary);
+  providers.set(ownDiary, provider);
+  return provider;
+}
+
+/** Follows the stored state, and checks it at each launch and return if the store was ever used. Returns the way to stop. */
+export function followEntitlement(ownDiary: Diary): () => void {
+  const read = () =>
+    ownDiary
+      .read(async (reader) => ({
+        subscription: await reader.local<Subscription>(SUBSCRIPTION_KEY),
+        trialStartedAt: await reader.local<number>(TRIAL_KEY),
+      }))
+      .then(
+        (stored) => useStored.setState({ ...stored, known: true }),
+        () => useStored.setState({ known: true }),
+      );
+  const check = async () => {
+    await read();
+    if (useStored.getState().subscription) await (await providerFor(ownDiary)).refresh();
+  };
+  void check();
+  const stops = [
+    onForeground(() => void check()),
+    ownDiary.subscribe(
+      ({ localKeys }) => localKeys.some((key) => key === SUBSCRIPTION_KEY || key === TRIAL_KEY) && void read(),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Undefined for the moment that it takes to read it. */
+export function useSubscription(): Subscription | undefined {
+  const { known, subscription } = useStored();
+  const now = useNow();
+  return known ? subscriptionAt(subscription, now) : undefined;
+}
+
+/** When the subscription ends, or null without one. The sample diary has no bearing on it. */
+export const usePremiumUntil = (): number | null => premiumUntil(useStored().subscription, useNow());
+
 export interface InsightsAccess {
   /** Results may be shown: premium, a running trial, or the sample diary. */
   allowed: boolean;
-  trial: { status: 'unused' } | { status: 'running'; endsAt: number } | { status: 'over' };
+  trial: Trial;
   isPremium: boolean;
+  /** Does nothing in the sample diary. A failure is shown to the user. */
   startTrial(): Promise<void>;
 }
 
 export function useInsightsAccess(): InsightsAccess {
-  return { allowed: true, trial: { status: 'unused' }, isPremium: false, startTrial: async () => undefined };
+  const ownDiary = useOwnDiary();
+  const isSample = useIsSample();
+  const isPremium = usePremiumUntil() !== null;
+  const trial = trialAt(useStored().trialStartedAt, useNow());
+  return {
+    allowed: isSample || isPremium || trial.status === 'running',
+    trial,
+    isPremium,
+    async startTrial() {
+      if (isSample) return;
+      await ownDiary.write((writer) => startTrial(writer, Date.now())).catch(() => showErrorToast(common.saveFailed));
+    },
+  };
 }
-
-/** When the subscription ends, or null without one. */
-export const usePremiumUntil = (): number | null => null;

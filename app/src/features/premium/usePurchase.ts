@@ -1,0 +1,47 @@
+import type { EntitlementProvider, Outcome } from '@gut-diary/core/premium/provider';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { showToast } from '@/platform/toast';
+import { useOwnDiary } from '@/state/diary';
+import { providerFor } from '@/state/entitlement';
+import { premiumText } from '@/text/premium';
+
+const PROBLEMS: Partial<Record<Outcome, string>> = premiumText.outcome;
+
+/** The store's actions, with the sentence for the last one that came to nothing. */
+export function usePurchase() {
+  const ownDiary = useOwnDiary();
+  const [problem, setProblem] = useState<string>();
+  const action = (ask: (provider: EntitlementProvider) => Promise<Outcome | void>) => async () => {
+    setProblem(undefined);
+    const outcome = await providerFor(ownDiary)
+      .then(ask)
+      .catch(() => 'failed' as const);
+    if (outcome === 'subscribed') showToast(premiumText.subscribed);
+    else if (outcome) setProblem(PROBLEMS[outcome]);
+  };
+  return {
+    problem,
+    purchase: action((provider) => provider.purchase()),
+    restore: action((provider) => provider.restore()),
+    manage: action((provider) => provider.manage()),
+  };
+}
+
+/** Asks the store for its price while the screen is in front. Someone who has paid already is recognised as well. */
+export function usePrice() {
+  const ownDiary = useOwnDiary();
+  const isFocused = useIsFocused();
+  const [attempt, setAttempt] = useState(0);
+  const [answer, setAnswer] = useState<{ attempt: number; price?: string | null; failed?: boolean }>();
+  useEffect(() => {
+    if (!isFocused) return;
+    providerFor(ownDiary)
+      .then((provider) => provider.refresh().then(() => provider.price()))
+      .then(
+        (price) => setAnswer({ attempt, price }),
+        () => setAnswer({ attempt, failed: true }),
+      );
+  }, [ownDiary, isFocused, attempt]);
+  return { ...(answer?.attempt === attempt && answer), retry: () => setAttempt(attempt + 1) };
+}
