@@ -1,0 +1,38 @@
+import {
+  GROUP_NAME_LENGTH,
+  GROUPS_PER_MEMBER,
+  INVITE_CODE_LENGTH,
+  MEMBERS_PER_GROUP,
+  NICKNAME_LENGTH,
+  POST_LENGTH,
+} from './limits';
+
+export const inputMessages = {
+  nickname: `A nickname has ${NICKNAME_LENGTH.min} to ${NICKNAME_LENGTH.max} characters.`,
+  groupName: `A group's name has ${GROUP_NAME_LENGTH.min} to ${GROUP_NAME_LENGTH.max} characters.`,
+  inviteCode: `An invite code is ${INVITE_CODE_LENGTH} letters and digits.`,
+  longPost: `A post has at most ${POST_LENGTH} characters.`,
+  emptyPost: 'Write something, or attach your month summary.',
+  controlCharacter: 'The text holds a character that cannot be shown.',
+};
+
+export const refusalMessages = {
+  invalid: 'The request is not valid.',
+  unauthorised: 'The server does not recognise this device.',
+  banned: 'You can no longer use groups, because the rules were broken.',
+  subscription_required: 'This needs a subscription.',
+  not_a_member: 'You are not in this group.',
+  owner_only: "Only the group's owner can do that.",
+  not_found: 'That is no longer there.',
+  unknown_code: 'No group has this code. It may have been replaced: ask the owner for the current one.',
+  nickname_taken: 'Someone in the group has that nickname. Choose another.',
+  id_taken: 'Another post has this id.',
+  group_full: `This group has ${MEMBERS_PER_GROUP} members, and is full.`,
+  too_many_groups: `You can be in ${GROUPS_PER_MEMBER} groups at most. Leave one first.`,
+  not_in_ranking: 'Take part in the ranking first.',
+  too_large: 'The request is too large.',
+  abusive_text: 'This has words that the group rules do not allow. Please put it another way.',
+  abusive_nickname: 'The group rules do not allow that nickname. Choose another.',
+  too_often: 'That is too many tries for now. Wait a while, then try again.',
+  unavailable: 'The group server cannot be reached. Check your connection, then try again.',
+};
