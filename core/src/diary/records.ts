@@ -38,3 +38,8 @@ export function validate<D extends Draft>(draft: D): RecordOf<D['type']> {
     throw new InvalidRecordError(error.issues.map(({ path, message }) => `${path.join('.')}: ${message}`).join('; '));
   return data as RecordOf<D['type']>;
 }
+
+const RECORD_TYPES: ReadonlySet<string> = new Set(recordSchema.options.map(({ shape }) => shape.type.value));
+
+/** False for a type that a later version added. */
+export const isRecordType = (type: string): type is RecordType => RECORD_TYPES.has(type);
