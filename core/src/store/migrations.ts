@@ -7,12 +7,39 @@ const MIGRATIONS = [
      type TEXT NOT NULL,
      updatedAt INTEGER NOT NULL,
      body TEXT,                          -- JSON; null once deleted
-     unsent INTEGER NOT NULL DEFAULT 1,  -- 0 once the user's cloud has this version
-     at INTEGER GENERATED ALWAYS AS (coalesce(body ->> 'at', unixepoch(body ->> 'day') * 1000)) STORED
+     unsent INTEGER NOT NULL DEFAULT 1,  -- 0: the user's cloud has this version; 1: never had it; 2: has lost it
+     sentIn INTEGER,                     -- the cloud file last seen to hold it
+     at INTEGER GENERATED ALWAYS AS (coalesce(
+       body ->> 'at', CASE WHEN body ->> 'day' GLOB '[0-9]*' THEN unixepoch(body ->> 'day') * 1000 END)) STORED
    );
    CREATE INDEX records_by_time ON records (type, at) WHERE body IS NOT NULL;
    CREATE INDEX records_unsent ON records (id) WHERE unsent;
-   CREATE TABLE local (key TEXT PRIMARY KEY, value TEXT NOT NULL);`,
+   CREATE INDEX records_deleted ON records (id) WHERE body IS NULL;
+   CREATE TABLE local (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+   CREATE TABLE cloud_files (
+     number INTEGER PRIMARY KEY AUTOINCREMENT,
+     ref TEXT NOT NULL UNIQUE,
+     name TEXT NOT NULL,
+     size INTEGER                        -- null until it has been merged
+   );
+   CREATE TABLE cloud_contents (
+     id TEXT NOT NULL,
+     file INTEGER NOT NULL,
+     live INTEGER NOT NULL,              -- 0 where the file holds only a tombstone
+     PRIMARY KEY (id, file)
+   ) WITHOUT ROWID;
+   CREATE INDEX cloud_contents_by_file ON cloud_contents (file);`,
+  // The optional details that each record uses, so that "never recorded" is known without reading the diary.
+  `ALTER TABLE records ADD COLUMN details TEXT GENERATED ALWAYS AS (CASE type
+     WHEN 'event' THEN iif(body ->> 'kind' = 'gas', 'gas ', '') || iif(body ->> 'blood' IS NOT NULL, 'blood ', '')
+       || iif(body ->> 'black', 'black ', '') || iif(body ->> 'mucus', 'mucus ', '')
+       || iif(body ->> 'night', 'night ', '') || iif(body ->> 'straining', 'straining ', '')
+       || iif(body ->> 'incomplete', 'incomplete ', '') || iif(body ->> 'accident', 'accident ', '')
+       || iif(body ->> 'urgency', 'urgency ', '') || iif(body ->> 'pain', 'pain ', '')
+     WHEN 'checkIn' THEN iif(body ->> 'pain' >= 0, 'pain ', '') || iif(body ->> 'bloating' >= 0, 'bloating ', '')
+       || iif(body ->> 'nausea' >= 0, 'nausea ', '') || iif(body ->> 'period', 'period ', '')
+   END) VIRTUAL;
+   CREATE INDEX records_by_details ON records (details) WHERE details <> '';`,
 ];
 
 export class NewerDatabaseError extends Error {
