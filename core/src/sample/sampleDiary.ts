@@ -1,3 +1,29 @@
+import { checkInId } from '../diary/checkIn';
 import type { Draft } from '../diary/records';
+import { setting } from '../diary/settings';
+import { seededRandom } from '../random';
+import { addDays, dayOf, daysIn, lastDays } from '../time/day';
+import { localMoment } from '../time/moment';
+import { sampleDay } from './sampleDay';
 
-export const sampleDiary = (_now: number): Draft[] => [];
+const DAYS = 120;
+
+/** Four invented months, ending now, of someone with IBS whom lactose upsets. */
+export function sampleDiary(now: number): Draft[] {
+  const today = dayOf(localMoment(now), 0);
+  const random = seededRandom(7);
+  const days = daysIn(lastDays(DAYS, today)).flatMap((day, index) =>
+    index < DAYS - 3 && random.chance(0.05) ? [] : sampleDay(day, random),
+  );
+  const awayDay = addDays(today, -70);
+  return [
+    setting('diagnoses', ['ibs']),
+    setting('usualStoolsADay', 2),
+    { type: 'medicine', id: 'loperamide', name: 'Loperamide', dose: '2 mg' },
+    { type: 'medicine', id: 'peppermint', name: 'Peppermint oil', dose: '1 capsule', startDay: addDays(today, -20) },
+    ...days.filter((draft) =>
+      'at' in draft ? draft.at <= now : 'day' in draft && draft.day < today && draft.day !== awayDay,
+    ),
+    { type: 'checkIn', id: checkInId(awayDay), day: awayDay, leftOut: 'travel' },
+  ];
+}

@@ -1,0 +1,85 @@
+import { checkInId } from '../diary/checkIn';
+import { BUILT_IN_CHIPS, type BuiltInChipId } from '../diary/chip';
+import { consume } from '../diary/consumption';
+import type { Draft } from '../diary/records';
+import type { Random } from '../random';
+import type { Day } from '../time/day';
+import { HOUR_MS, localMoment, MINUTE_MS, momentAtClock } from '../time/moment';
+
+const HABITS: { hour: number; chance: number; foods: BuiltInChipId[] }[] = [
+  { hour: 7.4, chance: 0.6, foods: ['coffee'] },
+  { hour: 7.8, chance: 0.16, foods: ['gluten', 'lactose'] },
+  { hour: 12.6, chance: 0.35, foods: ['gluten'] },
+  { hour: 12.8, chance: 0.2, foods: ['fodmaps'] },
+  { hour: 13.5, chance: 0.16, foods: ['coffee', 'lactose'] },
+  { hour: 15.5, chance: 0.3, foods: ['sugar'] },
+  { hour: 16, chance: 0.14, foods: ['lactose'] },
+  { hour: 19, chance: 0.2, foods: ['spicy', 'fodmaps'] },
+  { hour: 19.2, chance: 0.18, foods: ['fried'] },
+  { hour: 20.5, chance: 0.16, foods: ['alcohol'] },
+];
+
+const NOTES = ['Had to leave a meeting', 'Cramps eased afterwards', 'Came on quickly', 'Bloated for an hour before'];
+
+const within = (low: number, high: number, value: number) => Math.min(high, Math.max(low, Math.round(value)));
+
+/** One day's meals, and the stools and gas that follow from them. */
+export function sampleDay(day: Day, random: Random): Draft[] {
+  const midnight = momentAtClock(`${day}T00:00`).at;
+  const drafts: Draft[] = [];
+  const id = () => `${day}:${drafts.length}`;
+  const at = (hour: number) => localMoment(midnight + Math.round((hour * HOUR_MS) / MINUTE_MS) * MINUTE_MS);
+  const stress = within(0, 4, 1.3 + random.normal());
+
+  const meals = HABITS.filter(({ chance }) => random.chance(chance)).map((meal) => ({
+    ...meal,
+    hour: meal.hour + 0.3 * random.normal(),
+  }));
+  for (const { hour, foods } of meals) {
+    for (const chip of BUILT_IN_CHIPS)
+      if (foods.some((food) => food === chip.id)) drafts.push(consume(id(), chip, at(hour)));
+  }
+
+  const milkHours = meals.filter(({ foods }) => foods.includes('lactose')).map(({ hour }) => hour);
+  const isUpset = (hour: number) => milkHours.some((milk) => hour - milk > 1.5 && hour - milk < 7);
+  const afterMilk = (chance: number) =>
+    milkHours.filter(() => random.chance(chance)).map((milk) => milk + random.between(2, 6));
+  const sometime = (chance: number, from: number, to: number) =>
+    random.chance(chance) ? [random.between(from, to)] : [];
+
+  const stoolHours = [...sometime(0.85, 7, 9.5), ...sometime(0.55, 12, 22), ...afterMilk(0.75)];
+  for (const hour of stoolHours) {
+    const bristol = within(1, 7, 3.45 + 0.12 * stress + (isUpset(hour) ? 2.1 : 0) + 0.75 * random.normal());
+    drafts.push({
+      type: 'event',
+      id: id(),
+      kind: 'bowel',
+      ...at(hour),
+      bristol,
+      stress,
+      urgency: bristol > 5 && random.chance(0.6),
+      pain: random.chance(isUpset(hour) ? 0.4 : 0.05),
+      straining: bristol < 3 && random.chance(0.6),
+      note: bristol > 5 && random.chance(0.2) ? random.pick(NOTES) : '',
+    });
+    if (bristol === 7)
+      drafts.push({ type: 'dose', id: id(), medicineId: 'loperamide', amount: '2 mg', ...at(hour + 0.3) });
+  }
+
+  for (const hour of [...sometime(0.3, 10, 22), ...afterMilk(0.6)]) {
+    const gasIntensity = within(1, 3, (isUpset(hour) ? 2.4 : 1.3) + 0.5 * random.normal());
+    drafts.push({ type: 'event', id: id(), kind: 'gas', ...at(hour), gasIntensity, stress });
+  }
+
+  const checkIn = { type: 'checkIn', id: checkInId(day), day } as const;
+  if (!stoolHours.length) drafts.push({ ...checkIn, noStool: true });
+  else if (random.chance(0.4)) {
+    const upset = Math.min(2, milkHours.length);
+    drafts.push({
+      ...checkIn,
+      pain: within(0, 10, 1 + 2 * upset + random.normal()),
+      bloating: within(0, 3, 0.4 + upset + 0.5 * random.normal()),
+    });
+  }
+  return drafts;
+}

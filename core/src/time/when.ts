@@ -1,0 +1,28 @@
+import { dayNumber, dayNumberOf, dayFromNumber, type Day } from './day';
+import { clockText, localMoment, MINUTE_MS, momentAtClock, type Moment } from './moment';
+
+/** A time as the user gives it on a sheet: some minutes ago, or picked on a clock. */
+export type When = { minutesAgo: number } | Moment;
+
+export const NOW: When = { minutesAgo: 0 };
+
+/** Allows for a clock that is a little ahead. */
+const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
+
+export const momentOf = (when: When, now: number): Moment =>
+  'minutesAgo' in when ? localMoment(now - when.minutesAgo * MINUTE_MS) : { at: when.at, offset: when.offset };
+
+export const isTooLate = ({ at }: Moment, now: number): boolean => at > now + FUTURE_ALLOWANCE_MS;
+
+/** Now, or when another day is on screen, the present time of day on that day. */
+export function defaultWhen(day: Day | undefined, now: number, dayStartHour: number): When {
+  const moment = localMoment(now);
+  const daysAway = day ? dayNumber(day) - dayNumberOf(moment, dayStartHour) : 0;
+  if (daysAway === 0) return NOW;
+  const date = dayFromNumber(dayNumberOf(moment, 0) + daysAway);
+  return momentAtClock(date + clockText(moment).slice(10));
+}
+
+/** Gives a moment another clock reading. One made in another time zone stays in that zone. */
+export const withClock = (moment: Moment, text: string): Moment =>
+  momentAtClock(text, localMoment(moment.at).offset === moment.offset ? undefined : moment.offset);
