@@ -1,5 +1,7 @@
 import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
+import { FoodSheet } from '@/features/food/FoodSheet';
 import { GroupsService } from '@/features/groups/GroupsService';
+import { EventSheet } from '@/features/log/EventSheet';
 import { PremiumService } from '@/features/premium/PremiumService';
 import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
@@ -24,6 +26,8 @@ export default function Root() {
       <AppLock>
         <RootStack />
         <UndoBar />
+        {sheet?.name === 'event' && <EventSheet request={sheet} onClose={closeSheet} />}
+        {sheet?.name === 'food' && <FoodSheet day={sheet.day} onClose={closeSheet} />}
         {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}
       </AppLock>
     </Shell>

@@ -1,8 +1,9 @@
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
+import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { useProfile } from './diary';
+import { useDiary, useProfile } from './diary';
 
 const useClock = create(() => ({ now: Date.now() }));
 
@@ -27,6 +28,12 @@ export function startClock(): () => void {
     clearTimeout(timer);
     stopWatching();
   };
+}
+
+/** An entry made a second ago must not look as if it lay in the future. */
+export function useClockAfterWrites(): void {
+  const diary = useDiary();
+  useEffect(() => diary.subscribe(({ records }) => records && refreshClock()), [diary]);
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */

@@ -1,7 +1,7 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Labelled } from './Card';
-import { Text } from './Text';
+import { ErrorText, Text } from './Text';
 import { radius, space, themed, TOUCH, useColors } from './theme';
 
 interface Props extends TextInputProps {
@@ -24,9 +24,7 @@ export function Field({ label, hint, error, style, ...props }: Props) {
         style={[styles.input, props.multiline && styles.multiline, error ? styles.invalid : null, style]}
       />
       {error ? (
-        <Text role="alert" variant="small" color="danger">
-          {error}
-        </Text>
+        <ErrorText>{error}</ErrorText>
       ) : hint ? (
         <Text variant="small" color="muted">
           {hint}

@@ -34,3 +34,10 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
 export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...props} />;
 }
+
+/** What is wrong, beside the control at fault. It is announced when it appears. */
+export const ErrorText = ({ children }: { children: string }) => (
+  <Text role="alert" variant="small" color="danger">
+    {children}
+  </Text>
+);

@@ -1,3 +1,19 @@
-export default function Route() {
-  return null;
+import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
+import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
+import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
+import { HomeScreen } from '@/features/home/HomeScreen';
+import { AssumedCard } from '@/features/shortcuts/AssumedCard';
+import { BackupReminder } from '@/features/sync/BackupReminder';
+import { WarningCards } from '@/features/warnings/WarningCards';
+
+export default function Home() {
+  return (
+    <HomeScreen urgent={<WarningCards />}>
+      <FoodTestCard />
+      <AssumedCard />
+      <DailyInsightCard />
+      <EmptyDaysCard />
+      <BackupReminder />
+    </HomeScreen>
+  );
 }

@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';

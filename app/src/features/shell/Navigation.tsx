@@ -7,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useClockAfterWrites } from '@/state/clock';
 import { shell } from '@/text/shell';
 import { Icon } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
@@ -17,6 +18,7 @@ const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbul
 const NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
 
 export function RootStack() {
+  useClockAfterWrites();
   return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().page } }} />;
 }
 

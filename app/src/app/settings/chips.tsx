@@ -1,0 +1,1 @@
+export { ChipsScreen as default } from '@/features/food/ChipsScreen';

@@ -1,0 +1,47 @@
+import { isBuiltIn, type Chip } from '@gut-diary/core/diary/chip';
+import { entryText } from '@/text/entry';
+import { foodText } from '@/text/food';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, themed } from '@/ui/theme';
+
+interface Props {
+  chip: Chip;
+  added: boolean;
+  onPress: () => void;
+  onEdit: () => void;
+}
+
+export function FoodTile({ chip, added, onPress, onEdit }: Props) {
+  const styles = useStyles();
+  const name = entryText.chip(chip.label);
+  const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
+  const detail = added ? foodText.justAdded : about;
+  return (
+    <Tap
+      label={`${name}, ${detail}`}
+      onPress={onPress}
+      onLongPress={onEdit}
+      style={[styles.tile, added && styles.added]}
+    >
+      <Text variant="strong" color={added ? 'onAccent' : 'text'} selectable={false}>
+        {name}
+      </Text>
+      <Text variant="caption" color={added ? 'onAccent' : 'muted'} selectable={false}>
+        {detail}
+      </Text>
+    </Tap>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.m,
+    backgroundColor: colors.sunken,
+  },
+  added: { backgroundColor: colors.accent },
+}));

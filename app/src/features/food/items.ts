@@ -1,0 +1,16 @@
+import type { Chip } from '@gut-diary/core/diary/chip';
+import { consume } from '@gut-diary/core/diary/consumption';
+import type { Medicine } from '@gut-diary/core/diary/medicine';
+import type { Item } from './useMeal';
+
+export const foodItem = (chip: Chip): Item => ({
+  id: chip.id,
+  label: chip.label,
+  record: (id, moment) => consume(id, chip, moment),
+});
+
+export const medicineItem = ({ id: medicineId, name, dose }: Medicine): Item => ({
+  id: medicineId,
+  label: name,
+  record: (id, moment) => ({ type: 'dose', id, medicineId, amount: dose, ...moment }),
+});

@@ -1,0 +1,78 @@
+import { dayLogs } from '@gut-diary/core/diary/days';
+import { addMonths, monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { locale } from '@/platform/locale';
+import { useToday } from '@/state/clock';
+import { useProfile } from '@/state/diary';
+import { useDiaryQuery } from '@/state/query';
+import { formatWeekday } from '@/text/format';
+import { Stack } from '@/ui/Stack';
+import { ReadFailed } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { DayTile, tileFacts } from './DayTile';
+import { Legend } from './Legend';
+
+const SWIPE_POINTS = 50;
+
+export function Calendar({ month: wanted, onChange }: { month: Month; onChange: (month: Month) => void }) {
+  const today = useToday();
+  const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
+  const { data, failed, retry } = useDiaryQuery(
+    async (reader) => {
+      const logs = dayLogs(await reader.slice(monthRange(wanted)));
+      return { month: wanted, facts: new Map(logs.map((log) => [log.day, tileFacts(log)])) };
+    },
+    [wanted],
+  );
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-15, 15])
+    .failOffsetY([-20, 20])
+    .onEnd(
+      ({ translationX }) =>
+        Math.abs(translationX) > SWIPE_POINTS && onChange(addMonths(wanted, translationX < 0 ? 1 : -1)),
+    );
+
+  if (failed) return <ReadFailed retry={retry} />;
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <Stack gap="xs" collapsable={false}>
+        <View aria-hidden style={styles.week}>
+          {Array.from({ length: 7 }, (_, column) => (
+            <Text
+              key={column}
+              variant="caption"
+              color="muted"
+              center
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              style={styles.cell}
+            >
+              {formatWeekday((firstWeekday + column) % 7, 'short')}
+            </Text>
+          ))}
+        </View>
+        {weeksOf(data?.month ?? wanted, firstWeekday).map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((day, column) => (
+              <View key={column} style={[styles.cell, styles.day]}>
+                {/* Unread days stay blank: drawn as missed, they would look like a lost diary. */}
+                {day && data && <DayTile day={day} today={today} {...data.facts.get(day)} />}
+              </View>
+            ))}
+          </View>
+        ))}
+        <Legend />
+      </Stack>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  week: { flexDirection: 'row', gap: space.xs },
+  cell: { flex: 1 },
+  day: { height: 50 },
+});

@@ -1,0 +1,115 @@
+import { dominantType } from '@gut-diary/core/diary/bristol';
+import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { isConfirmedEmpty, isLogged, type DayLog } from '@gut-diary/core/diary/days';
+import type { Day } from '@gut-diary/core/time/day';
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { Text, View } from 'react-native';
+import { common } from '@/text/common';
+import { formatSpokenDay } from '@/text/format';
+import { homeText } from '@/text/home';
+import { Tap } from '@/ui/Tap';
+import { radius, SERIF, themed, useColors } from '@/ui/theme';
+
+const MOST_MARKS = 5;
+
+/** Plain values, so that a save draws only the tile that changed. */
+export const tileFacts = (log: DayLog) => ({
+  type: dominantType(log.stools),
+  stools: log.stools.length,
+  gas: log.gas.length > 0,
+  blood: log.stools.some(({ blood }) => blood !== null),
+  none: isConfirmedEmpty(log),
+  logged: isLogged(log) || log.doses.length > 0,
+});
+
+type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day };
+
+function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }: Props): string {
+  const { tile } = homeText;
+  const state = type
+    ? [tile.type(type), common.stools(stools)]
+    : none
+      ? [tile.none]
+      : logged
+        ? [tile.other]
+        : day <= today
+          ? [tile.missed]
+          : [];
+  return [formatSpokenDay(day), ...state, gas && tile.gas, blood && tile.blood, day === today && tile.today]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export const DayTile = memo(function DayTile(props: Props) {
+  const { day, today, type, stools = 0, gas, blood, none, logged } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const isAhead = day > today && !logged;
+  const scale = type ? bristolColor(type) : null;
+  const ink = scale?.text ?? (logged || day === today ? colors.text : colors.muted);
+  const ground = scale
+    ? { backgroundColor: scale.fill }
+    : none
+      ? styles.none
+      : logged
+        ? styles.logged
+        : isAhead
+          ? null
+          : styles.missed;
+
+  return (
+    <Tap
+      label={spokenLabel(props)}
+      disabled={isAhead}
+      onPress={() => router.push(`/day/${day}`)}
+      style={[styles.tile, ground]}
+    >
+      {day === today && <View style={styles.today} />}
+      <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
+        {Number(day.slice(8))}
+      </Text>
+      {(type || none) && (
+        <Text maxFontSizeMultiplier={1.2} style={[styles.type, { color: ink }]}>
+          {type ?? '–'}
+        </Text>
+      )}
+      {stools > 0 && (
+        <View style={styles.marks}>
+          {Array.from({ length: Math.min(stools, MOST_MARKS) }, (_, index) => (
+            <View key={index} style={[styles.mark, { backgroundColor: ink }]} />
+          ))}
+        </View>
+      )}
+      {gas && <View style={[styles.gas, { backgroundColor: ink }]} />}
+      {blood && <View style={styles.blood} />}
+    </Tap>
+  );
+});
+
+const useStyles = themed((colors) => ({
+  tile: { flex: 1, borderRadius: radius.s + 2 },
+  missed: { backgroundColor: colors.sunken },
+  logged: { backgroundColor: colors.rule },
+  none: { backgroundColor: colors.card, boxShadow: `inset 0 0 0 1.5px ${colors.outline}` },
+  today: { position: 'absolute', inset: -3, borderRadius: radius.s + 5, borderWidth: 2, borderColor: colors.accent },
+  date: { position: 'absolute', top: 4, left: 6, fontSize: 12, lineHeight: 15, fontWeight: '600' },
+  type: { position: 'absolute', right: 7, bottom: 2, fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
+  marks: { position: 'absolute', left: 6, bottom: 8, flexDirection: 'row', gap: 2 },
+  mark: { width: 2, height: 8, borderRadius: 1 },
+  gas: { position: 'absolute', top: 8, right: 8, width: 6, height: 6, borderRadius: 3 },
+  // A drop: a disc with one square corner, turned to point up.
+  blood: {
+    position: 'absolute',
+    top: 19,
+    left: 6,
+    width: 11,
+    height: 11,
+    borderRadius: 6,
+    borderTopLeftRadius: 0,
+    borderWidth: 1.5,
+    borderColor: colors.card,
+    backgroundColor: colors.danger,
+    transform: [{ rotate: '45deg' }],
+  },
+}));

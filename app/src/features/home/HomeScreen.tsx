@@ -1,0 +1,35 @@
+import { monthOf, type Month } from '@gut-diary/core/time/month';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '@/state/clock';
+import { openSheet } from '@/state/sheets';
+import { homeText } from '@/text/home';
+import { LogButtons } from '@/ui/LogButtons';
+import { Screen } from '@/ui/Screen';
+import { Calendar } from './Calendar';
+import { MonthHeader } from './MonthHeader';
+import { Today } from './Today';
+
+/** `urgent` goes above the calendar, and the children are the cards under it. */
+export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: ReactNode }) {
+  const thisMonth = monthOf(useToday());
+  // Null follows the clock into the next month.
+  const [chosen, setChosen] = useState<Month | null>(null);
+  const month = chosen ?? thisMonth;
+  const show = (next: Month) => setChosen(next === thisMonth ? null : next);
+
+  return (
+    <Screen
+      tab
+      title={homeText.title}
+      header={<MonthHeader month={month} thisMonth={thisMonth} onChange={show} />}
+      footer={
+        <LogButtons onEvent={(kind) => openSheet({ name: 'event', kind })} onFood={() => openSheet({ name: 'food' })} />
+      }
+    >
+      {urgent}
+      <Calendar month={month} onChange={show} />
+      <Today />
+      {children}
+    </Screen>
+  );
+}

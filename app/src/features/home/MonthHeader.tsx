@@ -1,0 +1,54 @@
+import { addMonths, type Month } from '@gut-diary/core/time/month';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatMonth } from '@/text/format';
+import { homeText } from '@/text/home';
+import { IconButton } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
+import { MonthSheet } from '@/ui/MonthSheet';
+import { Inline } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { space, TOUCH } from '@/ui/theme';
+import { useDiaryQuery } from '@/state/query';
+
+interface Props {
+  month: Month;
+  thisMonth: Month;
+  onChange: (month: Month) => void;
+}
+
+export function MonthHeader(props: Props) {
+  const { month, onChange } = props;
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Inline gap="none" style={styles.header}>
+      <View role="heading" aria-level={1} style={styles.heading}>
+        <Tap label={homeText.monthButton(formatMonth(month))} onPress={() => setChoosing(true)} style={styles.month}>
+          <Text variant="title" style={styles.name}>
+            {formatMonth(month)}
+          </Text>
+          <Icon shape={ChevronDown} color="muted" />
+        </Tap>
+      </View>
+      <IconButton label={homeText.previousMonth} icon={ChevronLeft} onPress={() => onChange(addMonths(month, -1))} />
+      <IconButton label={homeText.nextMonth} icon={ChevronRight} onPress={() => onChange(addMonths(month, 1))} />
+      {choosing && <JumpSheet {...props} onClose={() => setChoosing(false)} />}
+    </Inline>
+  );
+}
+
+function JumpSheet(props: Props & { onClose: () => void }) {
+  const span = useDiaryQuery((reader) => reader.span(), []).data;
+  return <MonthSheet {...props} firstMonth={span?.from.slice(0, 7)} />;
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 60, paddingLeft: space.l, paddingRight: space.xs },
+  heading: { flex: 1, alignItems: 'flex-start' },
+  month: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  name: { flexShrink: 1 },
+});

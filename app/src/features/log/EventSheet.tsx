@@ -1,0 +1,102 @@
+import { useRef } from 'react';
+import { useRemove } from '@/state/save';
+import { common } from '@/text/common';
+import { entryText } from '@/text/entry';
+import { logText } from '@/text/log';
+import { Button } from '@/ui/Button';
+import { Labelled } from '@/ui/Card';
+import { Choice } from '@/ui/Chip';
+import { Field } from '@/ui/Field';
+import { Notice } from '@/ui/Notice';
+import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { Inline } from '@/ui/Stack';
+import { WhenPicker } from '@/ui/WhenPicker';
+import { FoodTicks } from './FoodTicks';
+import { Symptoms } from './Symptoms';
+import { TypePicker } from './TypePicker';
+import { useEventForm, type EventRequest } from './useEventForm';
+
+const STRESS = [0, 1, 2, 3, 4].map((value) => ({
+  value,
+  label: entryText.stressLevel(value),
+  spokenLabel: logText.stressName(value),
+}));
+
+const INTENSITIES = [1, 2, 3].map((value) => ({
+  value,
+  label: entryText.gasIntensity(value),
+  spokenLabel: logText.intensityName(value),
+}));
+
+export function EventSheet({ request, onClose }: { request: EventRequest; onClose: () => void }) {
+  const form = useEventForm(request);
+  const remove = useRemove();
+  const sheet = useRef<SheetHandle>(null);
+  const { event, change } = form;
+  const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
+
+  // The one answer that is needed sits beside Save, under the thumb.
+  const footer = (
+    <>
+      {event.kind === 'bowel' ? (
+        <TypePicker value={event.bristol} missing={form.lacksType} onChange={(bristol) => change({ bristol })} />
+      ) : (
+        <Labelled label={logText.intensity}>
+          <Choice
+            label={logText.intensity}
+            options={INTENSITIES}
+            value={event.gasIntensity}
+            onChange={(gasIntensity) => change({ gasIntensity })}
+            fill
+          />
+        </Labelled>
+      )}
+      <Inline>
+        {request.event && (
+          <Button
+            large
+            kind="danger"
+            label={common.delete}
+            onPress={() => closeAfter(remove([event.id], logText.deleted))}
+          />
+        )}
+        <Button large label={common.save} onPress={() => closeAfter(form.save())} style={{ flex: 1 }} />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Sheet
+      ref={sheet}
+      title={(request.event ? logText.editTitle : logText.title)[event.kind]}
+      footer={footer}
+      unsaved={form.hasTypedText}
+      onClose={onClose}
+    >
+      {request.event?.assumed && <Notice text={logText.assumed} />}
+      <WhenPicker value={form.when} onChange={form.setWhen} />
+      <FoodTicks form={form} />
+      <Labelled label={entryText.stress}>
+        <Choice
+          label={entryText.stress}
+          options={STRESS}
+          value={event.stress}
+          onChange={(stress) => change({ stress })}
+          onClear={() => change({ stress: null })}
+          fill
+        />
+      </Labelled>
+      <Symptoms form={form} />
+      <Field
+        label={logText.note}
+        placeholder={logText.notePlaceholder}
+        value={event.note}
+        onChangeText={(note) => change({ note })}
+        error={form.noteTooLong ? logText.longNote(event.note.length) : null}
+        multiline
+        numberOfLines={event.note.length > 40 || event.note.includes('\n') ? 3 : 1}
+        style={{ minHeight: 44 }}
+      />
+    </Sheet>
+  );
+}

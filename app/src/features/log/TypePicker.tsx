@@ -1,0 +1,69 @@
+import { BRISTOL_TYPES } from '@gut-diary/core/diary/bristol';
+import { useWindowDimensions, View } from 'react-native';
+import { tick } from '@/platform/haptics';
+import { logText } from '@/text/log';
+import { BristolPicture } from '@/ui/BristolPicture';
+import { Stack } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { ErrorText, Text } from '@/ui/Text';
+import { FRAME_WIDTH, radius, space, themed } from '@/ui/theme';
+
+const RING = 2;
+
+interface Props {
+  value: number | null;
+  /** Save was tapped without a type. */
+  missing: boolean;
+  onChange: (bristol: number) => void;
+}
+
+export function TypePicker({ value, missing, onChange }: Props) {
+  const styles = useStyles();
+  const rowWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH) - 2 * space.s;
+  const size = Math.floor(rowWidth / BRISTOL_TYPES.length) - 4 * RING;
+  return (
+    <Stack gap="xs" style={styles.picker}>
+      {missing ? (
+        <ErrorText>{logText.noType}</ErrorText>
+      ) : (
+        <Text variant="label" color={value ? 'text' : 'muted'}>
+          {value ? logText.typeName(value) : logText.typeHint}
+        </Text>
+      )}
+      <View role="radiogroup" aria-label={logText.type} style={styles.row}>
+        {BRISTOL_TYPES.map((type) => (
+          <Tap
+            key={type}
+            role="radio"
+            label={logText.typeName(type)}
+            aria-checked={type === value}
+            onPress={() => {
+              tick();
+              onChange(type);
+            }}
+            style={[styles.type, type === value && styles.chosen]}
+          >
+            <BristolPicture type={type} size={size} />
+            <Text variant="label" color={type === value ? 'onAccent' : 'muted'}>
+              {type}
+            </Text>
+          </Tap>
+        ))}
+      </View>
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  picker: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },
+  row: { flexDirection: 'row', marginHorizontal: -space.s },
+  type: {
+    flex: 1,
+    alignItems: 'center',
+    gap: RING,
+    paddingTop: 2 * RING,
+    paddingBottom: RING,
+    borderRadius: radius.m + RING,
+  },
+  chosen: { backgroundColor: colors.accent },
+}));

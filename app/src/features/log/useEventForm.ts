@@ -1,0 +1,76 @@
+import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/event';
+import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
+import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '@gut-diary/core/diary/logEvent';
+import { validate } from '@gut-diary/core/diary/records';
+import { addDays, dayOf } from '@gut-diary/core/time/day';
+import { defaultWhen, momentOf } from '@gut-diary/core/time/when';
+import { useState } from 'react';
+import { newId } from '@/platform/random';
+import { useProfile } from '@/state/diary';
+import { useSlice } from '@/state/query';
+import { useSave } from '@/state/save';
+import type { SheetRequest } from '@/state/sheets';
+import { logText } from '@/text/log';
+
+/** Details used within this many days stay unfolded. */
+const RECENT_DAYS = 3;
+
+export type EventRequest = Extract<SheetRequest, { name: 'event' }>;
+export type EventForm = ReturnType<typeof useEventForm>;
+
+const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);
+
+/** The id is fixed when the sheet opens, so saving twice makes one entry. */
+const blankEvent = (kind: GutEvent['kind'], gasIntensity: number): GutEvent => ({
+  ...validate({ type: 'event', id: newId(), kind: 'gas', at: 0, offset: 0, createdAt: Date.now() }),
+  kind,
+  gasIntensity: kind === 'gas' ? gasIntensity : null,
+});
+
+export function useEventForm({ kind, day, event: original }: EventRequest) {
+  const { settings } = useProfile();
+  const write = useSave();
+  const [openedAt] = useState(() => Date.now());
+  const [start] = useState(() => original ?? blankEvent(kind, settings.lastGasIntensity));
+  const [when, setWhen] = useState(() => original ?? defaultWhen(day, openedAt, settings.dayStartHour));
+  const [edits, setEdits] = useState<Partial<GutEvent>>({});
+  const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
+  const [triedToSave, setTriedToSave] = useState(false);
+
+  const moment = momentOf(when, openedAt);
+  const eventDay = dayOf(moment, settings.dayStartHour);
+  const { events = [], consumptions = [] } =
+    useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data ?? {};
+
+  const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
+  const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: false };
+  const active = activeChips(consumptions, event.at);
+  const change = (fields: Partial<GutEvent>) => setEdits((earlier) => ({ ...earlier, ...fields }));
+  const problems = problemsWith(event, Date.now(), original);
+
+  return {
+    event,
+    change,
+    when,
+    setWhen,
+    foods: foodsOf(event, consumptions),
+    setFood: (chipId: string, selected: boolean) => change(withFood(event, chipId, selected, active.has(chipId))),
+    newFoods: event.ticked.filter((chipId) => !active.has(chipId) && !start.ticked.includes(chipId)),
+    hoursBefore,
+    setHoursBefore: (chipId: string, hours: number | undefined) => setHoursBefore({ ...hoursBefore, [chipId]: hours }),
+    detailsInUse: [start, ...events].some(hasDetails),
+    lacksType: triedToSave && problems.includes('noType'),
+    noteTooLong: problems.includes('longNote'),
+    hasTypedText: event.note !== start.note,
+
+    /** True once it is stored. */
+    async save(): Promise<boolean> {
+      setTriedToSave(true);
+      if (problems.length) return false;
+      return write(
+        (writer) => logEvent(writer, event, hoursBefore),
+        event.bristol ? logText.saved.bowel(event.bristol) : logText.saved.gas,
+      );
+    },
+  };
+}

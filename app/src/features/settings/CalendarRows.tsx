@@ -1,0 +1,84 @@
+import { setting, type Setting } from '@gut-diary/core/diary/settings';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Moon from 'lucide-react-native/icons/moon';
+import { useRef, useState, type ReactNode } from 'react';
+import { locale } from '@/platform/locale';
+import { useProfile } from '@/state/diary';
+import { useSave } from '@/state/save';
+import { common } from '@/text/common';
+import { formatHour, formatWeekday } from '@/text/format';
+import { settingsText } from '@/text/settings';
+import { Button } from '@/ui/Button';
+import { Choice } from '@/ui/Chip';
+import type { IconShape } from '@/ui/Icon';
+import { Row } from '@/ui/List';
+import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { Stepper } from '@/ui/Stepper';
+import { Text } from '@/ui/Text';
+
+const { week, dayStart } = settingsText;
+
+function useStore() {
+  const save = useSave();
+  return (changed: Setting) => save((writer) => writer.put([changed]));
+}
+
+export function WeekStartRow() {
+  const { firstWeekday } = useProfile().settings;
+  const store = useStore();
+  const options = [
+    { value: null, label: week.automatic(formatWeekday(locale.firstWeekday, 'long')) },
+    ...[1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: formatWeekday(value, 'long') })),
+  ];
+  return (
+    <SheetRow icon={CalendarDays} title={week.title} value={formatWeekday(firstWeekday ?? locale.firstWeekday, 'long')}>
+      <Choice
+        label={week.title}
+        options={options}
+        value={firstWeekday}
+        onChange={(weekday) => void store(setting('firstWeekday', weekday))}
+      />
+    </SheetRow>
+  );
+}
+
+export function DayStartRow() {
+  const { dayStartHour } = useProfile().settings;
+  const store = useStore();
+  return (
+    <SheetRow icon={Moon} title={dayStart.title} value={formatHour(dayStartHour)}>
+      <Stepper
+        label={dayStart.spoken}
+        value={dayStartHour}
+        min={0}
+        max={23}
+        format={formatHour}
+        onChange={(hour) => store(setting('dayStartHour', hour))}
+      />
+      <Text variant="small" color="muted">
+        {dayStart.note}
+      </Text>
+    </SheetRow>
+  );
+}
+
+/** A row that opens its control in a sheet. */
+function SheetRow({ children, ...row }: { icon: IconShape; title: string; value: string; children: ReactNode }) {
+  const sheet = useRef<SheetHandle>(null);
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Row {...row} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet
+          ref={sheet}
+          title={row.title}
+          onClose={() => setOpen(false)}
+          footer={<Button large label={common.done} onPress={() => sheet.current?.close()} />}
+        >
+          {children}
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { Consumption } from '@gut-diary/core/diary/consumption';
+import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/event';
+import { entryText } from './entry';
+
+export const dayText = {
+  previous: 'Previous day',
+  next: 'Next day',
+  checkIn: 'Check in',
+  checkInHint: 'Pain, bloating, or no bowel movement',
+  checkedIn: 'Check-in',
+  empty: { title: 'Nothing logged', body: 'Whatever you add here is saved to this day.' },
+  editSpoken: (entry: string) => `Edit ${entry}`,
+  deleteSpoken: (entry: string) => `Delete ${entry}`,
+  deleted: 'Entry deleted',
+  saved: 'Changes saved',
+  withFoods: (labels: readonly string[]) => `After ${labels.join(', ')}`,
+  unknownFood: 'Food',
+  unknownMedicine: 'Medicine',
+  food: 'Food',
+  amount: 'Amount',
+  about: (time: string) => `~${time}`,
+
+  eventTitle: ({ bristol, gasIntensity }: GutEvent) =>
+    bristol
+      ? `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}`
+      : [entryText.gas, gasIntensity && entryText.gasIntensity(gasIntensity).toLowerCase()].filter(Boolean).join(', '),
+
+  eventFacts: (event: GutEvent) =>
+    [
+      event.assumed && 'Assumed, not yet confirmed',
+      event.blood &&
+        (event.blood === 'alone'
+          ? entryText.bloodGrade.alone
+          : `${entryText.blood} (${entryText.bloodGrade[event.blood].toLowerCase()})`),
+      event.urgency && entryText.urgency,
+      event.pain && entryText.pain,
+      ...DETAIL_FLAGS.map((flag) => event[flag] && entryText.detail[flag]),
+      event.stress !== null && `${entryText.stress}: ${entryText.stressLevel(event.stress).toLowerCase()}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+
+  foodFacts: ({ recalled, stoppedAt }: Consumption) =>
+    [recalled && 'Ticked while logging', stoppedAt && 'Stopped early'].filter(Boolean).join(' · '),
+};

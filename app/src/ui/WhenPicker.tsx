@@ -1,0 +1,59 @@
+import { clockText, localMoment, type Moment } from '@gut-diary/core/time/moment';
+import { isTooLate, momentOf, withClock, type When } from '@gut-diary/core/time/when';
+import { whenText } from '@/text/when';
+import { Choice } from './Chip';
+import { DateField } from './DateField';
+import { Inline, Stack } from './Stack';
+import { ErrorText } from './Text';
+
+const OPTIONS = [
+  { value: 0, label: whenText.now },
+  { value: 15, label: whenText.quarterHour },
+  { value: 60, label: whenText.hour },
+  { value: 'other', label: whenText.other, spokenLabel: whenText.otherSpoken },
+] as const;
+
+export function WhenPicker({ value, onChange }: { value: When; onChange: (when: When) => void }) {
+  const isRelative = 'minutesAgo' in value;
+  return (
+    <Stack gap="s">
+      <Choice<number | 'other'>
+        label={whenText.label}
+        options={OPTIONS}
+        value={isRelative ? value.minutesAgo : 'other'}
+        onChange={(choice) => onChange(choice === 'other' ? momentOf(value, Date.now()) : { minutesAgo: choice })}
+        fill
+      />
+      {!isRelative && <MomentFields value={value} onChange={onChange} />}
+    </Stack>
+  );
+}
+
+export function MomentFields({ value, onChange }: { value: Moment; onChange: (moment: Moment) => void }) {
+  const [date = '', time = ''] = clockText(value).split('T');
+  const today = clockText(localMoment(Date.now())).slice(0, 10);
+  return (
+    <Stack gap="xs">
+      <Inline style={{ alignItems: 'flex-start' }}>
+        <Stack grow>
+          <DateField
+            mode="date"
+            label={whenText.date}
+            value={date}
+            latest={date > today ? date : today}
+            onChange={(next) => onChange(withClock(value, `${next}T${time}`))}
+          />
+        </Stack>
+        <Stack grow>
+          <DateField
+            mode="time"
+            label={whenText.time}
+            value={time}
+            onChange={(next) => onChange(withClock(value, `${date}T${next}`))}
+          />
+        </Stack>
+      </Inline>
+      {isTooLate(value, Date.now()) && <ErrorText>{whenText.future}</ErrorText>}
+    </Stack>
+  );
+}
