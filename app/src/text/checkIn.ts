@@ -1,6 +1,7 @@
 import type { CheckIn } from '@gut-diary/core/diary/checkIn';
-import type { Day } from '@gut-diary/core/time/day';
-import { formatDay, formatLongDay, formatNumber } from './format';
+import { weekdayOf, type Day } from '@gut-diary/core/time/day';
+import { common } from './common';
+import { formatDay, formatNumber, formatWeekday } from './format';
 
 const SEVERITIES = ['None', 'Mild', 'Moderate', 'Severe'];
 
@@ -8,7 +9,7 @@ export const checkInText = {
   title: (day: Day) => `Check in, ${formatDay(day)}`,
   noStool: 'No bowel movement',
   period: 'Period',
-  pain: 'Worst pain, from 0 (none) to 10 (worst imaginable)',
+  pain: 'Worst pain, 0 (none) to 10 (worst imaginable)',
   painLevel: (level: number) => `Pain ${formatNumber(level)} of 10`,
   bloating: 'Bloating',
   nausea: 'Nausea',
@@ -20,9 +21,17 @@ export const checkInText = {
   >,
   note: 'Note',
   saved: 'Check-in saved',
+  intro: 'All of this is optional. Tap an answer again to clear it.',
+  stoolsLogged: (count: number) => `${common.stools(count)} logged this day`,
   emptyDays: {
-    question: (count: number) => `No bowel movement on ${count === 1 ? 'this day' : 'these days'}?`,
-    confirm: (day: Day) => `Confirm none on ${formatLongDay(day)}`,
+    question(days: readonly Day[], yesterday: Day) {
+      const names = days.map((day) => (day === yesterday ? 'yesterday' : formatWeekday(weekdayOf(day), 'long')));
+      const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' or ');
+      return `No bowel movement ${days[0] === yesterday ? '' : 'on '}${listed}?`;
+    },
+    confirm: 'Confirm none',
+    decline: 'Leave unlogged',
+    confirmed: (count: number) => `${common.days(count)} marked as none`,
   },
 };
 

@@ -30,9 +30,14 @@ export interface Summary {
   };
   bristol: BristolFigures;
   /** Episodes, out of `days.forRates`. */
-  gas: Finding & { perDay: number | null; meanIntensity: number | null };
+  gas: Finding & {
+    perDay: number | null;
+    meanIntensity: number | null;
+    /** Observed intensities 1 to 3, at indexes 0 to 2. */
+    byIntensity: number[];
+  };
   /** From 0 to 4, over the events that give a level. */
-  stress: { mean: number | null; given: number };
+  stress: { mean: number | null; given: number; byLevel: number[] };
   /** Stools with each detail, out of all stools. */
   details: Record<StoolDetail, Finding>;
   bloodGrades: Record<BloodGrade, number>;
@@ -57,6 +62,9 @@ function spread(counts: number[]): Summary['stools']['daily'] {
   return median === null ? null : { fewest: Math.min(...sorted), median, most: Math.max(...sorted) };
 }
 
+const countEach = (levels: number[], values: number[]) =>
+  levels.map((level) => values.filter((value) => value === level).length);
+
 const recordOf = <Key extends string, T>(keys: readonly Key[], valueOf: (key: Key) => T) =>
   Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<Key, T>;
 
@@ -68,6 +76,7 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
   const rated = logs.filter(countsForRates);
   const stools = rated.flatMap((log) => log.stools);
   const stress = slice.events.flatMap((event) => event.stress ?? []);
+  const intensities = slice.events.flatMap((event) => observedGasIntensity(event) ?? []);
   const gas = findingOf(rated, used.has('gas'), (log) => log.gas.length);
   const askedPain = logs.filter((log) => log.stools.length || log.gas.length || typeof log.checkIn?.pain === 'number');
   const painDays = findingOf(askedPain, used.has('pain'), (log) => Number(hadPain(log)));
@@ -91,9 +100,10 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
     gas: {
       ...gas,
       perDay: gas.status === 'notRecorded' ? null : gas.share,
-      meanIntensity: meanOf(slice.events.flatMap((event) => observedGasIntensity(event) ?? [])),
+      meanIntensity: meanOf(intensities),
+      byIntensity: countEach([1, 2, 3], intensities),
     },
-    stress: { mean: meanOf(stress), given: stress.length },
+    stress: { mean: meanOf(stress), given: stress.length, byLevel: countEach([0, 1, 2, 3, 4], stress) },
     details: recordOf(STOOL_DETAILS, (detail) =>
       findingOf(rated, used.has(detail), (log) => sumOf(log.stools, (stool) => (stool[detail] ? 1 : 0)), stools.length),
     ),

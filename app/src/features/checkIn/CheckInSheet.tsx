@@ -1,1 +1,52 @@
-export const CheckInSheet = (_: { day: string; onClose: () => void }) => null;
+import { saveCheckIn } from '@gut-diary/core/checkIn/emptyDays';
+import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/checkIn';
+import type { Day } from '@gut-diary/core/time/day';
+import { useRef, useState } from 'react';
+import { useSlice } from '@/state/query';
+import { useSave } from '@/state/save';
+import { checkInText as text } from '@/text/checkIn';
+import { common } from '@/text/common';
+import { Button } from '@/ui/Button';
+import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { ReadFailed } from '@/ui/States';
+import { CheckInFields } from './CheckInFields';
+
+export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }) {
+  const save = useSave();
+  const sheet = useRef<SheetHandle>(null);
+  const { data: slice, failed, retry } = useSlice({ from: day, to: day });
+  const [changes, setChanges] = useState<Partial<CheckIn>>({});
+
+  if (failed)
+    return (
+      <Sheet title={text.title(day)} onClose={onClose}>
+        <ReadFailed retry={retry} />
+      </Sheet>
+    );
+  if (!slice) return null;
+
+  const stored = slice.checkIns[0] ?? blankCheckIn(day);
+  const checkIn = { ...stored, ...changes };
+  const stools = slice.events.filter(({ kind }) => kind === 'bowel').length;
+
+  async function submit() {
+    const answers = { ...checkIn, noStool: checkIn.noStool && !stools, note: checkIn.note.trim() };
+    if (await save((writer) => saveCheckIn(writer, answers), text.saved)) sheet.current?.close();
+  }
+
+  return (
+    <Sheet
+      ref={sheet}
+      title={text.title(day)}
+      onClose={onClose}
+      unsaved={checkIn.note.trim() !== stored.note.trim()}
+      footer={<Button large label={common.save} onPress={submit} />}
+    >
+      <CheckInFields
+        checkIn={checkIn}
+        stools={stools}
+        onChange={(change) => setChanges((earlier) => ({ ...earlier, ...change }))}
+      />
+    </Sheet>
+  );
+}

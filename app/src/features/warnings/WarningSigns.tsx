@@ -1,0 +1,15 @@
+import { SIGNS } from '@gut-diary/core/warnings/signs';
+import { warningText as text } from '@/text/warnings';
+import { Section } from '@/ui/Card';
+import { List, Row } from '@/ui/List';
+
+/** The cards' advice, to look up at any time. */
+export const WarningSigns = () => (
+  <Section title={text.list.title} note={text.list.note}>
+    <List>
+      {SIGNS.map((sign) => (
+        <Row key={sign} title={text.signs[sign].name} detail={text.signs[sign].title} />
+      ))}
+    </List>
+  </Section>
+);
