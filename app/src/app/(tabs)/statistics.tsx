@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { StatisticsScreen as default } from '@/features/statistics/StatisticsScreen';

@@ -1,4 +1,5 @@
 import type { CheckIn } from '@gut-diary/core/diary/checkIn';
+import { NOTE_LIMIT } from '@gut-diary/core/diary/logEvent';
 import { checkInText as text } from '@/text/checkIn';
 import { formatNumber } from '@/text/format';
 import { Labelled } from '@/ui/Card';
@@ -6,8 +7,6 @@ import { Chip, Choice } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-
-const NOTE_LIMIT = 500;
 
 const PAIN = Array.from({ length: 11 }, (_, value) => ({
   value,

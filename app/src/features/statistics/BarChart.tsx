@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { formatNumber, formatShortMonth } from '@/text/format';
+import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/statistics';
+import { Inline, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { space, useColors, useScheme } from '@/ui/theme';
+import { otherMonthColor } from './bars';
+import { LazyBars } from './LazyBars';
+
+interface Props {
+  pair: MonthPair;
+  groups: { label: string; spokenLabel: string; color?: string }[];
+  /** A count for each group, and what makes them fair to compare. Null where the month has no figures. */
+  countsOf: (month: NamedMonth) => { counts: number[]; per: number } | null;
+}
+
+/** Two months' bars side by side, over a table that says the same in text. */
+export function BarChart({ pair, groups, countsOf }: Props) {
+  const colors = useColors();
+  const edgeColor = useScheme() === 'dark' ? colors.outline : 'transparent';
+  const series = pair.map(countsOf);
+  const height = (month: number, place: number) => (series[month]?.counts[place] ?? 0) / (series[month]?.per || 1);
+  const totals = (place: number, missing: string) =>
+    series.map((month) => (month ? formatNumber(month.counts[place] ?? 0) : missing));
+  const bars = groups.map(({ color = colors.accent }, place) => ({
+    value: height(0, place),
+    other: height(1, place),
+    color,
+  }));
+  const sameName = formatShortMonth(pair[0].month) === formatShortMonth(pair[1].month);
+
+  return (
+    <Inline gap="xs" style={styles.chart}>
+      <View aria-hidden>
+        {pair.map(({ month }, index) => (
+          <Figure key={index} isOther={index > 0}>
+            {sameName ? month.slice(0, 4) : formatShortMonth(month)}
+          </Figure>
+        ))}
+      </View>
+      <Stack gap="xs" grow>
+        <LazyBars groups={bars} otherColor={otherMonthColor(colors)} edgeColor={edgeColor} />
+        <Inline gap="none" style={styles.chart}>
+          {groups.map(({ label, spokenLabel }, place) => (
+            <View
+              key={label}
+              accessible
+              role="img"
+              aria-label={text.inMonths(spokenLabel, pair, totals(place, text.cells.notLogged.figure.toLowerCase()))}
+              style={styles.column}
+            >
+              <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.3} style={styles.label}>
+                {label}
+              </Text>
+              {totals(place, '–').map((total, index) => (
+                <Figure key={index} isOther={index > 0}>
+                  {total}
+                </Figure>
+              ))}
+            </View>
+          ))}
+        </Inline>
+      </Stack>
+    </Inline>
+  );
+}
+
+const Figure = ({ isOther, children }: { isOther: boolean; children: string }) => (
+  <Text variant={isOther ? 'small' : 'label'} color={isOther ? 'muted' : 'text'} center maxFontSizeMultiplier={1.3}>
+    {children}
+  </Text>
+);
+
+const styles = StyleSheet.create({
+  chart: { alignItems: 'flex-end' },
+  column: { flex: 1 },
+  label: { marginBottom: space.xs },
+});

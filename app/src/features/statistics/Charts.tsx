@@ -1,0 +1,95 @@
+import { BRISTOL_TYPES } from '@gut-diary/core/diary/bristol';
+import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import type { ReactNode } from 'react';
+import { useProfile } from '@/state/diary';
+import { entryText } from '@/text/entry';
+import { statisticsText as text, type MonthPair } from '@/text/statistics';
+import { Card } from '@/ui/Card';
+import { Heading, Text } from '@/ui/Text';
+import { useColors } from '@/ui/theme';
+import { BarChart } from './BarChart';
+import { Meters } from './Meters';
+
+const TYPES = BRISTOL_TYPES.map((type) => ({
+  label: String(type),
+  spokenLabel: entryText.type(type),
+  color: bristolColor(type).fill,
+}));
+
+const levels = (what: string, labels: string[]) => labels.map((label) => ({ label, spokenLabel: `${what}, ${label}` }));
+const GAS = levels(entryText.gas, [1, 2, 3].map(entryText.gasIntensity));
+const STRESS = levels(entryText.stress, [0, 1, 2, 3, 4].map(entryText.stressLevel));
+
+/** One plain sentence above one simple graphic. */
+function Statistic(props: { sentence: string; notes: (string | false)[]; children: ReactNode }) {
+  return (
+    <Card>
+      <Heading>{props.sentence}</Heading>
+      {props.children}
+      <Text variant="caption" color="muted">
+        {props.notes.filter(Boolean).join(' ')}
+      </Text>
+    </Card>
+  );
+}
+
+export function Charts({ pair }: { pair: MonthPair }) {
+  const colors = useColors();
+  const { usualStoolsADay } = useProfile().settings;
+  const assumed = pair[0].stools.assumed + pair[1].stools.assumed;
+  return (
+    <>
+      <Statistic
+        sentence={text.types.sentence(pair)}
+        notes={[text.types.caption, assumed > 0 && text.types.assumed(assumed)]}
+      >
+        <BarChart
+          pair={pair}
+          groups={TYPES}
+          countsOf={({ bristol, days }) =>
+            days.forRates ? { counts: bristol.types.map(({ count }) => count), per: days.forRates } : null
+          }
+        />
+      </Statistic>
+      <Statistic sentence={text.normalDays.sentence(pair)} notes={[text.normalDays.caption]}>
+        <Meters
+          pair={pair}
+          valueOf={({ bristol }) => bristol.normalDays.share}
+          figureOf={text.normalDays.figure}
+          full={1}
+          color={bristolColor(3).fill}
+        />
+      </Statistic>
+      <Statistic
+        sentence={text.stools.sentence(pair)}
+        notes={[text.stools.caption, usualStoolsADay !== null && text.stools.usual(usualStoolsADay)]}
+      >
+        <Meters
+          pair={pair}
+          valueOf={({ stools }) => stools.perDay}
+          figureOf={text.stools.figure}
+          full={Math.max(1, ...pair.map(({ stools }) => stools.perDay ?? 0))}
+          color={colors.accent}
+        />
+      </Statistic>
+      {pair.some(({ gas }) => gas.count) && (
+        <Statistic sentence={text.gas.sentence(pair)} notes={[text.gas.caption, text.gas.total(pair)]}>
+          <BarChart
+            pair={pair}
+            groups={GAS}
+            countsOf={({ gas, days }) => (days.forRates ? { counts: gas.byIntensity, per: days.forRates } : null)}
+          />
+        </Statistic>
+      )}
+      {pair.some(({ stress }) => stress.given) && (
+        <Statistic sentence={text.stress.sentence(pair)} notes={[text.stress.caption]}>
+          <BarChart
+            pair={pair}
+            groups={STRESS}
+            countsOf={({ stress }) => (stress.given ? { counts: stress.byLevel, per: stress.given } : null)}
+          />
+        </Statistic>
+      )}
+    </>
+  );
+}

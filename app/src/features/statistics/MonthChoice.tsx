@@ -1,0 +1,81 @@
+import type { ChosenMonths } from '@gut-diary/core/figures/months';
+import { monthOf, type Month } from '@gut-diary/core/time/month';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useToday } from '@/state/clock';
+import { formatMonth } from '@/text/format';
+import { statisticsText as text, type MonthPair } from '@/text/statistics';
+import { Icon } from '@/ui/Icon';
+import { MonthSheet } from '@/ui/MonthSheet';
+import { Inline, Stack } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, themed } from '@/ui/theme';
+
+interface Props {
+  pair: MonthPair;
+  firstMonth: Month;
+  onChoose: (change: ChosenMonths) => void;
+}
+
+export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Props) {
+  const styles = useStyles();
+  const thisMonth = monthOf(useToday());
+  const sides = { month, against };
+  const [picking, setPicking] = useState<keyof typeof sides | null>(null);
+
+  return (
+    <Stack gap="s">
+      <Inline wrap style={{ alignItems: 'stretch' }}>
+        {(['month', 'against'] as const).map((side) => {
+          const [name, logged] = [formatMonth(sides[side].month), text.pick.logged(sides[side])];
+          return (
+            <Tap
+              key={side}
+              label={`${text.pick[side]}: ${name}, ${logged}`}
+              onPress={() => setPicking(side)}
+              style={styles.side}
+            >
+              <Inline spread>
+                <Text variant="caption" color="muted">
+                  {text.pick[side]}
+                </Text>
+                <Icon shape={ChevronDown} size={16} color="muted" />
+              </Inline>
+              <Text variant="strong" color="accent">
+                {name}
+              </Text>
+              <Text variant="caption" color="muted">
+                {logged}
+              </Text>
+            </Tap>
+          );
+        })}
+      </Inline>
+      <Text variant="caption" color="muted">
+        {text.fairness}
+      </Text>
+      {picking && (
+        <MonthSheet
+          month={sides[picking].month}
+          thisMonth={thisMonth}
+          firstMonth={firstMonth}
+          onChange={(chosen) => onChoose({ [picking]: chosen })}
+          onClose={() => setPicking(null)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  side: {
+    flexGrow: 1,
+    flexBasis: 130,
+    gap: 2,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radius.m,
+    backgroundColor: colors.sunken,
+  },
+}));

@@ -1,0 +1,47 @@
+import { Path } from '@shopify/react-native-skia';
+import { CartesianChart, useBarPath, type ChartBounds, type PointsArray } from 'victory-native';
+import type { BarsProps } from './bars';
+
+const CORNERS = { topLeft: 3, topRight: 3 };
+const WIDEST_BAR = 28;
+
+/** The only module that imports Skia and victory-native: `loadBars` brings it in. Labels are text outside the canvas. */
+export default function SkiaBars({ groups, otherColor, edgeColor }: BarsProps) {
+  const highest = Math.max(...groups.flatMap(({ value, other }) => [value, other])) || 1;
+  return (
+    <CartesianChart
+      data={groups.map(({ value, other }, place) => ({ place, value, other }))}
+      xKey="place"
+      yKeys={['value', 'other']}
+      domain={{ x: [-0.5, groups.length - 0.5], y: [0, highest * 1.02] }}
+      yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
+    >
+      {({ points, chartBounds }) => {
+        const width = Math.min(WIDEST_BAR, ((chartBounds.right - chartBounds.left) / groups.length) * 0.34);
+        const beside = (series: PointsArray, side: number) =>
+          series.map((point) => ({ ...point, x: point.x + side * (width / 2 + 1) }));
+        const shared = { bounds: chartBounds, width };
+        const values = beside(points.value, -1);
+        return (
+          <>
+            <Bars {...shared} points={beside(points.other, 1)} color={otherColor} />
+            {groups.map(({ color }, place) => (
+              <Bars key={place} {...shared} points={values.slice(place, place + 1)} color={color} edge={edgeColor} />
+            ))}
+          </>
+        );
+      }}
+    </CartesianChart>
+  );
+}
+
+function Bars(props: { points: PointsArray; bounds: ChartBounds; width: number; color: string; edge?: string }) {
+  const drawn = props.points.filter(({ yValue }) => yValue);
+  const { path } = useBarPath(drawn, props.bounds, 0, CORNERS, props.width);
+  return (
+    <>
+      <Path path={path} color={props.color} />
+      {props.edge ? <Path path={path} color={props.edge} style="stroke" strokeWidth={1} /> : null}
+    </>
+  );
+}

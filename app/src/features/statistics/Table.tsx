@@ -1,0 +1,66 @@
+import { StyleSheet } from 'react-native';
+import { statisticsText as text, type Cell, type MonthPair } from '@/text/statistics';
+import { List } from '@/ui/List';
+import { Inline, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+
+export interface TableRow {
+  label: string;
+  /** One for each month. */
+  cells: Cell[];
+}
+
+const spoken = ({ figure, detail }: Cell) => (detail ? `${figure} (${detail})` : figure);
+
+/** Each row is read out as one sentence, since phones' screen readers have no tables. */
+export function Table({ pair, rows }: { pair: MonthPair; rows: TableRow[] }) {
+  return (
+    <List>
+      <Inline aria-hidden style={styles.row}>
+        <Stack style={styles.label} />
+        {pair.map(({ name }, index) => (
+          <Text key={index} variant="label" color={index ? 'muted' : 'text'} style={[styles.cell, styles.figure]}>
+            {name}
+          </Text>
+        ))}
+      </Inline>
+      {rows.map(({ label, cells }, place) => (
+        <Inline
+          key={place}
+          accessible
+          role="img"
+          aria-label={text.inMonths(label, pair, cells.map(spoken))}
+          style={styles.row}
+        >
+          <Text variant="small" style={styles.label}>
+            {label}
+          </Text>
+          {cells.map(({ figure, detail, isMissing }, index) => (
+            <Stack key={index} gap="none" style={styles.cell}>
+              <Text
+                variant={index || isMissing ? 'small' : 'label'}
+                color={index || isMissing ? 'muted' : 'text'}
+                style={styles.figure}
+              >
+                {figure}
+              </Text>
+              {detail ? (
+                <Text variant="caption" color="muted" style={styles.figure}>
+                  {detail}
+                </Text>
+              ) : null}
+            </Stack>
+          ))}
+        </Inline>
+      ))}
+    </List>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start', paddingHorizontal: space.l, paddingVertical: 10 },
+  label: { flex: 1.2 },
+  cell: { flex: 1 },
+  figure: { textAlign: 'right' },
+});
