@@ -1,1 +1,3 @@
 export function tick(): void {}
+
+export function confirm(): void {}

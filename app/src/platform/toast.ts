@@ -1,7 +1,12 @@
 import { toast } from 'burnt';
+import { confirm } from './haptics';
 
-export const showToast = (title: string): void =>
-  void toast({ title, preset: 'done', haptic: 'success', duration: 2.5 });
+export function showToast(title: string): void {
+  confirm('success');
+  void toast({ title, preset: 'done', duration: 2.5 });
+}
 
-export const showErrorToast = (title: string): void =>
-  void toast({ title, preset: 'error', haptic: 'error', duration: 6 });
+export function showErrorToast(title: string): void {
+  confirm('error');
+  void toast({ title, preset: 'error', duration: 6 });
+}

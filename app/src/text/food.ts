@@ -7,7 +7,7 @@ const together = (labels: readonly string[]) => entryText.chip(labels.join(' + '
 
 export const foodText = {
   title: 'Food and drink',
-  hint: 'Tap to record. Hold to change how long it stays active.',
+  hint: 'Tap to record, or hold to edit',
   usual: 'Recent combinations',
   together,
   medicines: 'Medicines',

@@ -35,8 +35,8 @@ export const homeText = {
     stopped: (label: string) => `Stopped: ${label}`,
   },
   welcome: {
-    title: 'Tap Log after your next visit',
-    privacy: 'Your diary stays on this device. There is no account.',
+    title: 'Tap Log to make your first entry',
+    privacy: 'No account. Your diary stays on this device.',
     sample: 'See a sample diary',
     import: 'Import',
   },

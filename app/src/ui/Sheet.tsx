@@ -37,13 +37,17 @@ interface Props {
 }
 
 // The library takes components, and would remount them if they were made anew for each draw.
-const Parts = createContext<{ footer?: ReactNode; dismiss?: () => void }>({});
+const Parts = createContext<{ footer?: ReactNode; dismiss?: () => void; setFooterHeight?: (height: number) => void }>(
+  {},
+);
 
 export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const [asking, setAsking] = useState(false);
+  // The library's own allowance for the footer is lost in a browser.
+  const [footerHeight, setFooterHeight] = useState(0);
 
   const close = () => {
     sheet.current?.forceClose();
@@ -69,7 +73,7 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
       <GestureHandlerRootView style={styles.frame}>
-        <Parts value={{ footer: asking ? question : footer, dismiss }}>
+        <Parts value={{ footer: asking ? question : footer, dismiss, setFooterHeight }}>
           <BottomSheet
             ref={sheet}
             accessible={false}
@@ -80,6 +84,8 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             enablePanDownToClose={!unsaved}
             // With a mouse, dragging inside a field selects text.
             enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+            enableOverDrag={false}
+            overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
             onClose={onClose}
             handleComponent={Handle}
@@ -87,7 +93,10 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             backgroundComponent={Background}
             footerComponent={Footer}
           >
-            <BottomSheetScrollView enableFooterMarginAdjustment keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView
+              contentContainerStyle={{ paddingBottom: footerHeight }}
+              keyboardShouldPersistTaps="handled"
+            >
               <Inline spread style={styles.header}>
                 <Heading style={styles.fill}>{title}</Heading>
                 <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
@@ -120,10 +129,14 @@ function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
 
 function Footer(props: BottomSheetFooterProps) {
   const styles = useStyles();
-  const { footer } = use(Parts);
+  const { footer, setFooterHeight } = use(Parts);
   return (
     <BottomSheetFooter {...props}>
-      <Stack gap="s" style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}>
+      <Stack
+        gap="s"
+        onLayout={({ nativeEvent }) => setFooterHeight?.(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
+      >
         {footer}
       </Stack>
     </BottomSheetFooter>
@@ -152,6 +165,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.rule,
   },
   header: { paddingLeft: space.l, paddingRight: space.xs },
-  content: { paddingHorizontal: space.l, paddingBottom: space.xs },
+  content: { paddingHorizontal: space.l, paddingBottom: space.s },
   footer: { paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.card },
 }));

@@ -36,6 +36,6 @@ export const setting = <Key extends keyof Settings>(key: Key, value: Settings[Ke
 export function settingsFrom(records: readonly Setting[]): Settings {
   const shape: Partial<Record<string, z.ZodType>> = settingsSchema.shape;
   // A newer version may sync a key or value that this one does not know; the default then applies.
-  const known = records.filter(({ key, value }) => shape[key]?.safeParse(value).success);
+  const known = records.filter(({ key, value }) => Object.hasOwn(shape, key) && shape[key]?.safeParse(value).success);
   return settingsSchema.parse(Object.fromEntries(known.map(({ key, value }) => [key, value])));
 }
