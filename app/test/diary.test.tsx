@@ -1,0 +1,67 @@
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { food, stool } from '../../core/test/support/diary';
+import { launch, press, sheetClosed, storedDiary } from './support/app';
+import { device } from './support/device';
+
+const storedEvents = async () =>
+  (await (await storedDiary()).read((reader) => reader.slice({ from: '2027-01-01', to: '2027-01-31' }))).events;
+
+test('three taps log a stool, and a double tap on Save makes one entry', async () => {
+  await launch();
+  await press('Log');
+  await press(/^Type 4,/, 'radio');
+  await press('Save');
+  await press('Save');
+  await screen.findByRole('button', { name: /^6 January, type 4, 1 stool/ });
+  expect(device.toasts).toContain('Saved: type 4');
+  expect(await storedEvents()).toHaveLength(1);
+});
+
+test('two taps log gas', async () => {
+  await launch();
+  await press('Gas');
+  await press('Save');
+  await screen.findByRole('button', { name: /^6 January, no stool logged, gas/ });
+  expect(await storedEvents()).toMatchObject([{ kind: 'gas', gasIntensity: 2, stress: null }]);
+});
+
+test('a failed save says so and keeps the sheet as it was filled in', async () => {
+  await launch();
+  await press('Log');
+  await press(/^Type 6,/, 'radio');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'after lunch');
+  device.failSql = /^INSERT/;
+  await press('Save');
+  await waitFor(() => expect(device.toasts).toEqual([expect.stringMatching(/^Not saved/)]));
+  device.failSql = null;
+  await press('Save');
+  await sheetClosed();
+  expect(await storedEvents()).toMatchObject([{ bristol: 6, note: 'after lunch' }]);
+});
+
+test('a failed read is shown as an error, never as an empty diary', async () => {
+  device.failSql = /^SELECT/;
+  await launch({ records: [stool('2027-01-05T09:00', 3)] });
+  screen.getByText('Your diary could not be read');
+  expect(screen.queryByRole('button', { name: 'Log' })).toBeNull();
+  device.failSql = null;
+  await press('Try again');
+  await screen.findByRole('button', { name: /^5 January, type 3/ });
+});
+
+test('a chip runs out while the app stays open', async () => {
+  await launch({ records: [food('2027-01-06T06:30', 'coffee', 6)] });
+  await screen.findByRole('button', { name: 'Coffee, 30 min left' });
+  await act(() => jest.advanceTimersByTimeAsync(31 * 60_000));
+  expect(screen.queryByRole('button', { name: /^Coffee/ })).toBeNull();
+});
+
+test('a deleted entry comes back with Undo', async () => {
+  const entry = stool('2027-01-05T09:00', 3, { note: 'kept' });
+  await launch({ path: '/day/2027-01-05', records: [entry] });
+  await press(/^Delete Type 3/);
+  await screen.findByText('Nothing logged');
+  await press('Undo');
+  await screen.findByText('kept');
+  expect(await storedEvents()).toEqual([entry]);
+});

@@ -1,0 +1,23 @@
+import 'react-native-gesture-handler/jestSetup';
+import { resetDevice } from './device';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
+jest.mock('burnt', () => ({ toast: ({ title }) => require('./device').device.toasts.push(title) }));
+jest.mock('@/platform/privateFolder', () => ({ privateDatabaseFolder: () => undefined }));
+jest.mock('expo-sqlite', () => require('./device').sqlite);
+jest.mock('expo-secure-store', () => require('./device').secureStore);
+jest.mock('expo-crypto', () => ({
+  randomUUID: require('node:crypto').randomUUID,
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ languageTag: 'en-GB', regionCode: 'GB' }],
+  getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
+}));
+
+beforeEach(resetDevice);
