@@ -71,7 +71,7 @@ export const statisticsText = {
   },
   nothingLogged: ([month, against]: MonthPair) =>
     `Nothing was logged in ${month.name} or ${against.name}. Tap a month to choose another.`,
-  fairness: 'Rates and shares count only logged days, so a part month compares fairly.',
+  fairness: (against: string) => `Grey bars are ${against}. Only logged days count, so a part month compares fairly.`,
   noChart: 'The bars could not be drawn. The figures below are complete.',
   inMonths: (what: string, [month, against]: MonthPair, figures: readonly string[]) =>
     `${what}: ${figures[0]} in ${month.name}, ${figures[1]} in ${against.name}`,
@@ -119,7 +119,7 @@ export const statisticsText = {
     sentence: (pair: MonthPair) =>
       compared(pair, ({ stress }) => stress.mean, {
         format: formatNumber,
-        state: (mean) => `Average stress was ${formatNumber(mean)} of 4`,
+        state: (mean) => `Average stress was ${formatNumber(mean)} out of 4`,
         missing: 'No stress levels logged',
       }),
     caption: 'Bars show each level’s share of the entries that give one. The numbers are totals.',

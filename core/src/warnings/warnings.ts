@@ -78,7 +78,9 @@ export function warningsFor(slice: DiarySlice, dismissed: Dismissals, moment: Mo
     if (!latest || covered.has(sign)) return [];
     const milder = COVERS[sign] ?? [];
     for (const other of milder) covered.add(other);
-    const dismissals = [dismissal(sign, fresh), ...milder.map((other) => dismissal(other, all(other)))];
+    // Blood no heavier than that in the diarrhoea is not news either.
+    const along = milder.map((other) => dismissal(other, [...all(other), ...all('bloodyDiarrhoea')]));
+    const dismissals = [dismissal(sign, fresh), ...along];
     return { seen: latest.seen, dismissals: Object.fromEntries(dismissals) };
   });
 }

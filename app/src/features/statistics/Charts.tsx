@@ -24,7 +24,7 @@ const STRESS = levels(entryText.stress, [0, 1, 2, 3, 4].map(entryText.stressLeve
 function Statistic(props: { sentence: string; notes: (string | false)[]; children: ReactNode }) {
   return (
     <Card>
-      <Heading>{props.sentence}</Heading>
+      <Heading style={{ fontSize: 18, lineHeight: 24 }}>{props.sentence}</Heading>
       {props.children}
       <Text variant="caption" color="muted">
         {props.notes.filter(Boolean).join(' ')}
@@ -68,7 +68,7 @@ export function Charts({ pair }: { pair: MonthPair }) {
           pair={pair}
           valueOf={({ stools }) => stools.perDay}
           figureOf={text.stools.figure}
-          full={Math.max(1, ...pair.map(({ stools }) => stools.perDay ?? 0))}
+          full={1.15 * Math.max(1, ...pair.map(({ stools }) => stools.perDay ?? 0))}
           color={colors.accent}
         />
       </Statistic>

@@ -81,7 +81,7 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
 export function Medicines({ pair }: { pair: MonthPair }) {
   const taken = new Map(pair.flatMap(({ medicines }) => medicines.map(({ medicine }) => [medicine.id, medicine])));
   const rows = [...taken.values()].map(({ id, name, dose }) => ({
-    label: `${name} ${dose}`.trim(),
+    label: dose ? `${name}, ${dose}` : name,
     cells: pair.map(({ medicines, days }) => {
       const use = medicines.find(({ medicine }) => medicine.id === id);
       return use || days.logged ? cells.medicine(use) : cells.notLogged;

@@ -53,7 +53,7 @@ export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Pr
         })}
       </Inline>
       <Text variant="caption" color="muted">
-        {text.fairness}
+        {text.fairness(against.name)}
       </Text>
       {picking && (
         <MonthSheet
