@@ -2,10 +2,10 @@ import { shareOf, wilson, type Tally } from '../stats/proportions';
 import { plural } from '../text/plural';
 import {
   ENTRIES_NEEDED,
-  type CountedSymptom,
   type Doubt,
   type Evidence,
   type Link,
+  type Measure,
   type RatedFood,
   type StressFactor,
   type Symptom,
@@ -29,16 +29,23 @@ const SYMPTOMS: Record<Symptom, string> = {
   looser: 'looser stools',
   harder: 'harder stools',
   moreStools: 'more frequent stools',
+  urgency: 'urgency',
   gas: 'more gas',
+  bloating: 'bloating',
   pain: 'pain',
 };
 
 /** Each completes "12 of 20 …". */
-const COUNTED: Record<CountedSymptom, string> = {
+export const MEASURE_WORDS: Record<Measure, string> = {
   looser: 'stools were loose',
   harder: 'stools were hard',
   gas: 'entries were moderate or strong gas',
-  pain: 'entries had pain',
+  pain: 'stools were painful',
+  veryLoose: 'stools were type 6 or 7',
+  moreStools: 'two-hour spells had a stool',
+  urgency: 'stools were urgent',
+  bloating: 'check-ins had moderate or severe bloating',
+  abnormal: 'entries were abnormal',
 };
 
 const listed = (words: string[]) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
@@ -74,7 +81,7 @@ export function findingSentence({ evidence, link }: RatedFood): string {
 
 /** How often with it against without it, with the uncertainty of both. */
 export const comparisonSentence = ({ counted, withIt, without }: Link): string =>
-  `In that time ${withIt.count} of ${withIt.of} ${COUNTED[counted]} (${shareWithRange(withIt)}), ` +
+  `In that time ${withIt.count} of ${withIt.of} ${MEASURE_WORDS[counted]} (${shareWithRange(withIt)}), ` +
   `against ${without.count} of ${without.of} at other times (${shareWithRange(without)}).`;
 
 export function doubtSentence(doubt: Doubt): string {

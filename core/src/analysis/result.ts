@@ -12,7 +12,7 @@ export const analysisRange = (lastDay: Day): DayRange => lastDays(365, lastDay);
 
 export type Evidence = 'likely' | 'possible' | 'unclear' | 'unlikely';
 
-export type Symptom = 'looser' | 'harder' | 'moreStools' | 'gas' | 'pain';
+export type Symptom = 'looser' | 'harder' | 'moreStools' | 'urgency' | 'gas' | 'bloating' | 'pain';
 
 /** What a food seems to do. */
 export interface Link {
@@ -20,15 +20,15 @@ export interface Link {
   symptoms: Symptom[];
   /** Null when the food was only ever ticked on the log sheet, so that nobody knows when it was eaten. */
   delay: { fromHours: number; toHours: number } | null;
-  /** The symptom that the two tallies count. */
-  counted: CountedSymptom;
-  /** Entries within the delay after the food, and all others. */
+  /** What the two tallies count. */
+  counted: Measure;
+  /** Those within the delay after the food, and all others. */
   withIt: Tally;
   without: Tally;
 }
 
-/** The symptoms that a single entry has or lacks. */
-export type CountedSymptom = Exclude<Symptom, 'moreStools'>;
+/** A symptom as something that can be counted: see measures.ts. */
+export type Measure = Symptom | 'veryLoose' | 'abnormal';
 
 /** Why the diary cannot say more about a food. */
 export type Doubt =
@@ -67,8 +67,6 @@ export interface StressFactor {
   /** Abnormal entries among those with higher and lower stress. */
   higher: Tally;
   lower: Tally;
-  /** The lowest level that counts as higher. */
-  fromLevel: number;
 }
 
 /** Plain data, so that it can be stored as JSON. */

@@ -1,0 +1,127 @@
+import type { CheckIn } from '../diary/checkIn';
+import { countsForRates } from '../diary/days';
+import type { GutEvent } from '../diary/event';
+import type { Job } from '../job';
+import { countScale, gradeScale, type Scale } from '../stats/scales';
+import { addAt, zeros } from '../stats/vectors';
+import { hourOfDay } from '../time/moment';
+import { hoursAt, type Entry, type Study } from './study';
+
+export type OutcomeName =
+  'form' | 'stoolRate' | 'urgency' | 'pain' | 'gasIntensity' | 'gasRate' | 'dailyPain' | 'dailyBloating';
+
+/** A moment or a stretch of time in which something was observed. */
+export interface Point {
+  /** Its middle, in elapsed hours. */
+  time: number;
+  clockHour: number;
+  day: number;
+  entry?: Entry;
+}
+
+/** Points in time order, each `width` hours long. Outcomes that share one share the work on it. */
+export interface Timeline {
+  points: Point[];
+  width: number;
+}
+
+/** One thing that a food might change. */
+export interface Outcome {
+  name: OutcomeName;
+  timeline: Timeline;
+  values: number[];
+  scale: Scale;
+  isCount: boolean;
+}
+
+/** Events are counted in slots of this many hours. */
+export const SLOT_HOURS = 2;
+
+/** With fewer observations than this an outcome says nothing. */
+const FEWEST = 5;
+
+/** The outcomes that this diary has, and that vary in it. */
+export function* outcomesOf(study: Study): Job<Outcome[]> {
+  const stools = eventTimeline(study, 'bowel');
+  const gas = eventTimeline(study, 'gas');
+  const slots = slotTimeline(study);
+  const events = (name: OutcomeName, timeline: Timeline, grade: (event: GutEvent) => number | boolean | null) =>
+    graded(name, timeline, ({ entry }) => Number(entry && grade(entry.event)));
+  const makers = [
+    () => events('form', stools, ({ bristol }) => bristol),
+    () => events('pain', stools, ({ pain }) => pain),
+    () => events('urgency', stools, ({ urgency }) => urgency),
+    () => events('gasIntensity', gas, ({ gasIntensity }) => gasIntensity),
+    () => counted('stoolRate', study, slots, 'stools'),
+    () => counted('gasRate', study, slots, 'gas'),
+    () => daily('dailyPain', study, ({ pain }) => pain),
+    () => daily('dailyBloating', study, ({ bloating }) => bloating),
+  ];
+  const outcomes: Outcome[] = [];
+  for (const [index, make] of makers.entries()) {
+    yield index / makers.length;
+    const outcome = make();
+    if (outcome) outcomes.push(outcome);
+  }
+  return outcomes;
+}
+
+function eventTimeline({ entries }: Study, kind: GutEvent['kind']): Timeline {
+  const observed = entries.filter(({ event }) => event.kind === kind && !event.assumed);
+  return {
+    width: 0,
+    points: observed.map((entry) => ({
+      time: hoursAt(entry.event),
+      clockHour: hourOfDay(entry.event),
+      day: entry.day,
+      entry,
+    })),
+  };
+}
+
+function slotTimeline({ days, slice }: Study): Timeline {
+  // The last day may not be over, and its empty hours are then no evidence of calm.
+  const end = Math.max(hoursAt(slice.events.at(-1) ?? { at: 0 }), hoursAt(slice.consumptions.at(-1) ?? { at: 0 }));
+  const points: Point[] = [];
+  for (const [day, log] of days.entries()) {
+    if (!log.used || !countsForRates(log)) continue;
+    for (let hour = 0; hour < 24 && log.start + hour <= end; hour += SLOT_HOURS) {
+      const middle = hour + SLOT_HOURS / 2;
+      points.push({ time: log.start + middle, clockHour: (slice.settings.dayStartHour + middle) % 24, day });
+    }
+  }
+  return { width: SLOT_HOURS, points: points.sort((a, b) => a.time - b.time) };
+}
+
+function graded(name: OutcomeName, timeline: Timeline, grade: (point: Point) => number): Outcome | null {
+  const values = timeline.points.map(grade);
+  if (values.length < FEWEST || new Set(values).size < 2) return null;
+  return { name, timeline, values, scale: gradeScale(values), isCount: false };
+}
+
+function counted(name: OutcomeName, { days }: Study, timeline: Timeline, kind: 'stools' | 'gas'): Outcome | null {
+  const [events, slots] = [zeros(24), zeros(24)];
+  const values = timeline.points.map(({ day, clockHour }) => {
+    let count = 0;
+    for (const event of days[day]?.[kind] ?? [])
+      if ((hourOfDay(event) - clockHour + SLOT_HOURS / 2 + 24) % 24 < SLOT_HOURS) count++;
+    addAt(events, Math.floor(clockHour), count);
+    addAt(slots, Math.floor(clockHour), 1);
+    return count;
+  });
+  if (values.filter(Boolean).length < FEWEST) return null;
+  // Half an event is added, so that an hour in which nothing has happened yet is rare and not impossible.
+  const rates = events.map((count, hour) => (count + 0.5) / ((slots[hour] ?? 0) + 1));
+  const usual = timeline.points.map(({ clockHour }) => rates[Math.floor(clockHour)] ?? 0);
+  return { name, timeline, values, scale: countScale(values, usual), isCount: true };
+}
+
+/** A check-in speaks for the waking day, taken as 7:00 to 23:00. */
+function daily(name: OutcomeName, { days, slice }: Study, grade: (checkIn: CheckIn) => number | null): Outcome | null {
+  const grades = days.map(({ used, checkIn }) => (used && checkIn ? grade(checkIn) : null));
+  const middle = (15 - slice.settings.dayStartHour + 24) % 24;
+  const points = days.flatMap(({ start }, day) =>
+    grades[day] === null ? [] : [{ time: start + middle, clockHour: 15, day }],
+  );
+  return graded(name, { points, width: 16 }, ({ day }) => grades[day] ?? 0);
+}

@@ -1,0 +1,52 @@
+import type { Chip } from '../diary/chip';
+import type { Job } from '../job';
+import { sparse, type Sparse } from '../stats/vectors';
+import { delayChances, DELAYS, loadOn } from './delays';
+import { isTimed, timedIntakes } from './intakes';
+import type { Outcome, Timeline } from './outcomes';
+import type { Study } from './study';
+import { intakesFromTicks } from './ticks';
+
+/** A food acting with one delay. */
+export interface Exposure {
+  delay: number;
+  /** How probable this delay is for the food, before the diary is read. */
+  chance: number;
+  /** For each outcome, how strongly the food would be acting at each of its points. */
+  columns: Sparse[];
+}
+
+export interface Suspect {
+  chip: Chip;
+  exposures: Exposure[];
+}
+
+/** Helpings add up, as far as this many. */
+const FULL_LOAD = 2;
+const NOTHING: Sparse = { places: [], values: [] };
+
+export function* suspectsOf(study: Study, chips: Chip[], outcomes: Outcome[], unlogged: number[]): Job<Suspect[]> {
+  const suspects: Suspect[] = [];
+  for (const chip of chips) {
+    const timed = isTimed(study, chip.id);
+    const intakes = timed
+      ? timedIntakes(study, study.byChip.get(chip.id) ?? [], unlogged)
+      : intakesFromTicks(study, chip);
+    const exposures: Exposure[] = [];
+    for (const [index, chance] of delayChances(chip).entries()) {
+      yield (suspects.length + index / DELAYS.length) / chips.length;
+      const delay = DELAYS[index] ?? 0;
+      const made = new Map<Timeline, Sparse>();
+      const columns = outcomes.map(({ timeline }) => {
+        // Ticks exist only where there are events, so they would always seem to bring events on.
+        if (!timed && timeline.width) return NOTHING;
+        const column = made.get(timeline) ?? sparse(loadOn(timeline, intakes, delay), FULL_LOAD);
+        made.set(timeline, column);
+        return column;
+      });
+      exposures.push({ delay, chance, columns });
+    }
+    suspects.push({ chip, exposures });
+  }
+  return suspects;
+}
