@@ -1,1 +1,50 @@
-export const BackupReminder = () => null;
+import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/backup/reminder';
+import { router, useFocusEffect } from 'expo-router';
+import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
+import { useCallback, useState } from 'react';
+import { useToday } from '@/state/clock';
+import { useIsSample, useOwnDiary } from '@/state/diary';
+import { backupReminder } from '@/text/backupReminder';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Inline } from '@/ui/Stack';
+
+export function BackupReminder() {
+  const own = useOwnDiary();
+  const isSample = useIsSample();
+  const today = useToday();
+  const [due, setDue] = useState<Reminder>(null);
+
+  const putOff = useCallback(
+    () => own.write((writer) => writer.setLocal(REMINDED_KEY, Date.now())).catch(() => undefined),
+    [own],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      const check = () =>
+        void own
+          .read((reader) => dueReminder(reader, Date.now()))
+          .then((reminder) => (reminder === 'startCounting' ? putOff() : setDue(reminder)))
+          .catch(() => undefined);
+      check();
+      return own.subscribe(check);
+      // eslint-disable-next-line react-hooks/exhaustive-deps -- a new day can make it due
+    }, [own, putOff, today]),
+  );
+
+  if (isSample || !due || due === 'startCounting') return null;
+  const { text, action } = backupReminder[due];
+  return (
+    <Notice icon={HardDriveDownload} text={text}>
+      <Inline wrap>
+        <Button
+          kind="quiet"
+          label={action}
+          onPress={() => router.push(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
+        />
+        {due !== 'undecided' && <Button kind="quiet" label={backupReminder.later} onPress={putOff} />}
+      </Inline>
+    </Notice>
+  );
+}

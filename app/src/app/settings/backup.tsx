@@ -1,0 +1,1 @@
+export { BackupRoute as default } from '@/features/sync/routes';

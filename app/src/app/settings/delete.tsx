@@ -1,0 +1,1 @@
+export { DeleteAllScreen as default } from '@/features/deleteAll/DeleteAllScreen';

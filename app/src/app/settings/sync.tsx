@@ -1,0 +1,1 @@
+export { SyncRoute as default } from '@/features/sync/routes';

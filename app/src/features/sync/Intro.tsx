@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useIsSample } from '@/state/diary';
+import { sync } from '@/text/sync';
+import { Card } from '@/ui/Card';
+import { Icon, type IconShape } from '@/ui/Icon';
+import { Badge } from '@/ui/Notice';
+import { Heading, Text } from '@/ui/Text';
+
+interface Props {
+  icon: IconShape;
+  title: string;
+  text: string;
+  children?: ReactNode;
+}
+
+/** The card that opens the Sync and Backup screens. */
+export function Intro({ icon, title, text, children }: Props) {
+  return (
+    <Card>
+      <Icon shape={icon} size={28} color="accent" />
+      <Heading>{title}</Heading>
+      <Text color="muted" aria-live="polite">
+        {text}
+      </Text>
+      {children}
+      {useIsSample() && <Badge tone="caution" text={sync.ownDiary} />}
+    </Card>
+  );
+}

@@ -1,0 +1,114 @@
+import { disconnect, ignoreOtherDiaries } from '@gut-diary/core/sync/connect';
+import { decide } from '@gut-diary/core/sync/generation';
+import type { SyncState } from '@gut-diary/core/sync/state';
+import { dayOf } from '@gut-diary/core/time/day';
+import { localMoment } from '@gut-diary/core/time/moment';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useState, type ReactNode } from 'react';
+import { showErrorToast } from '@/platform/toast';
+import { useNow } from '@/state/clock';
+import { useOwnDiary } from '@/state/diary';
+import { common } from '@/text/common';
+import { formatDate, formatTime } from '@/text/format';
+import { sync as text } from '@/text/sync';
+import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { List, Row } from '@/ui/List';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Intro } from './Intro';
+import { ShowCodeRow } from './RecoveryCode';
+import { syncSoon, useSyncing } from './runner';
+import type { Setup } from './useSetup';
+
+interface Props {
+  state: SyncState;
+  setup: Setup;
+}
+
+const thenSync = (change: Promise<void>) => change.then(syncSoon, () => showErrorToast(common.saveFailed));
+
+function lastSynced(syncedAt: number | null, now: number): string {
+  if (syncedAt === null) return text.status.never;
+  const moment = localMoment(syncedAt);
+  const day = dayOf(moment, 0);
+  return text.status.last(day === dayOf(localMoment(now), 0) ? text.status.today : formatDate(day), formatTime(moment));
+}
+
+export function SyncStatus({ state, setup, children }: Props & { children: ReactNode }) {
+  const own = useOwnDiary();
+  const now = useNow();
+  const { syncing } = useSyncing();
+  const [asking, setAsking] = useState(false);
+  const deleting = state.mode === 'deleting';
+  const { action, ...question } = deleting ? text.deleting.giveUp : text.turnOff;
+
+  return (
+    <Screen
+      title={text.title}
+      footer={<Button label={deleting ? common.tryAgain : text.status.syncNow} onPress={syncSoon} />}
+    >
+      {deleting ? (
+        <Intro icon={CloudOff} title={text.deleting.title} text={text.deleting.text} />
+      ) : (
+        <Intro
+          icon={state.problem ? CloudAlert : CloudCheck}
+          title={text.status.on(state.provider)}
+          text={syncing ? text.status.running : lastSynced(state.syncedAt, now)}
+        />
+      )}
+      {children ?? <Problem state={state} setup={setup} />}
+      {!deleting && <Findings state={state} setup={setup} />}
+      <List>
+        {!deleting && <ShowCodeRow />}
+        <Row icon={CloudOff} title={action} onPress={() => setAsking(true)} />
+      </List>
+      {!deleting && (
+        <Text variant="small" color="muted">
+          {text.status.note}
+        </Text>
+      )}
+      {asking && (
+        <ConfirmSheet {...question} onConfirm={() => thenSync(disconnect(own))} onClose={() => setAsking(false)} />
+      )}
+    </Screen>
+  );
+}
+
+function Problem({ state: { problem, provider, mode }, setup }: Props) {
+  if (!problem) return null;
+  const words = text.problem(problem, provider);
+  const remedy = mode === 'on' || problem === 'signedOut' ? text.remedies[problem] : undefined;
+  const askLogin = problem === 'signedOut';
+  return (
+    <Notice tone="caution" title={words.title} text={mode === 'on' ? `${words.text} ${text.safe}` : words.text}>
+      {remedy && <Button label={remedy} onPress={() => setup.begin(provider, { askLogin })} />}
+    </Notice>
+  );
+}
+
+function Findings({ state: { undecided, findings, provider }, setup }: Props) {
+  const own = useOwnDiary();
+  const keyIds = findings.otherKeyIds;
+  return (
+    <>
+      {undecided.length > 0 && (
+        <Notice tone="caution" title={text.undecided.title} text={text.undecided.text(undecided.length)}>
+          <Button label={text.undecided.keep} onPress={() => thenSync(decide(own, 'keep'))} />
+          <Button kind="danger" label={text.undecided.delete} onPress={() => thenSync(decide(own, 'delete'))} />
+        </Notice>
+      )}
+      {findings.damaged > 0 && <Notice tone="danger" {...text.damaged(findings.damaged)} />}
+      {findings.tooNew > 0 && <Notice tone="caution" {...text.tooNew} />}
+      {keyIds.length > 0 && (
+        <Notice title={text.otherDiary.title} text={text.otherDiary.text}>
+          <Button label={text.otherDiary.join} onPress={() => setup.begin(provider, { keyIds })} />
+          <Button kind="quiet" label={text.otherDiary.ignore} onPress={() => thenSync(ignoreOtherDiaries(own))} />
+        </Notice>
+      )}
+    </>
+  );
+}

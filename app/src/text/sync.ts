@@ -1,0 +1,141 @@
+import type { Problem, Provider } from '@gut-diary/core/sync/cloud';
+import { counted } from './common';
+
+const providers: Record<Provider, { name: string; detail: string }> = {
+  icloud: { name: 'iCloud', detail: 'Your iPhones and iPads' },
+  drive: { name: 'Google Drive', detail: 'Your Android devices' },
+  webdav: { name: 'WebDAV', detail: 'Nextcloud and others, on any device' },
+};
+
+const signIn: Record<Provider, string> = {
+  icloud: 'Sign in to iCloud in the Settings app, and allow Gut Diary to use it.',
+  drive: 'Sign in to Google, and allow Gut Diary its own folder in Drive.',
+  webdav: 'The server did not accept the user name and password.',
+};
+
+const CORS = 'A browser also needs the server to allow this site (CORS), which many do not.';
+
+const problems: Record<Problem, (provider: Provider) => { title: string; text: string }> = {
+  signedOut: (provider) => ({ title: 'Signed out of your cloud', text: signIn[provider] }),
+  full: () => ({ title: 'Your cloud is full', text: 'Free some space there, and sync will carry on.' }),
+  unreachable: () => ({
+    title: 'Your cloud cannot be reached',
+    text: `Check your connection${process.env.EXPO_OS === 'web' ? ` and the address. ${CORS}` : '.'}`,
+  }),
+  busy: () => ({ title: 'Your cloud is busy', text: 'It asked us to wait, or has a fault of its own.' }),
+  refused: (provider) => ({
+    title: 'Your cloud refused',
+    text:
+      provider === 'webdav'
+        ? 'The address must be a WebDAV folder that exists and that you may write to.'
+        : 'It would not do what was asked. This may pass.',
+  }),
+  otherAccount: () => ({
+    title: 'This is another account',
+    text: 'Nothing has been sent to it. Sign back in to the account that you synced with, or move to this one.',
+  }),
+  emptied: () => ({
+    title: 'Your diary is no longer in the cloud',
+    text: 'Its files were removed there. They are uploaded again only if you say so.',
+  }),
+  damaged: () => ({
+    title: 'The diary in your cloud cannot be opened',
+    text: 'Its files were altered or cut. Add an entry on another device that syncs, or remove the files from your cloud.',
+  }),
+  keyMissing: () => ({
+    title: 'Sync needs setting up again',
+    text: 'This device no longer has the key or the sign-in.',
+  }),
+  device: () => ({ title: 'Something failed on this device', text: 'Check that there is free storage.' }),
+};
+
+const remedies: Partial<Record<Problem, string>> = {
+  signedOut: 'Sign in again',
+  keyMissing: 'Set up again',
+  otherAccount: 'Sync with this account',
+  emptied: 'Upload again',
+};
+
+export const sync = {
+  title: 'Sync',
+  providers,
+  problem: (problem: Problem, provider: Provider) => problems[problem](provider),
+  safe: 'Your diary is safe on this device.',
+  intro: {
+    title: 'Your diary, in your own cloud',
+    text: 'Keep devices in step, and lose nothing with a lost phone. Entries are encrypted before they leave, so neither the cloud nor we can read them.',
+    choose: 'Choose a cloud',
+    note: 'Entries that are already on each device are all kept.',
+  },
+  ownDiary: 'This is about your own diary, not the sample.',
+  login: {
+    address: 'Server address',
+    addressHint: 'On Nextcloud: Files, Files settings, WebDAV.',
+    addressExample: 'https://cloud.example.com/remote.php/dav/files/you',
+    user: 'User name',
+    password: 'Password',
+    passwordHint: 'Use an app password if your server offers one.',
+    connect: 'Connect',
+    notAnAddress: 'Enter the address of a WebDAV folder, without a user name or password in it.',
+    notEncrypted: 'Use an https address. Plain http would send your password unprotected.',
+    browser: {
+      title: 'In a browser',
+      text: 'The server must allow requests from this site (CORS). Nextcloud does not unless it is set up to. The phone apps need nothing of the kind.',
+    },
+  },
+  join: {
+    text: 'This cloud already holds a diary. Its code is under Settings, Sync on a device that has it. That code then also opens the backups that you make here.',
+    afresh: 'I do not have the code',
+    afreshTitle: 'Sync as a separate diary?',
+    afreshText:
+      'The diary that is there cannot be opened without its code, and is left untouched. This device will sync beside it.',
+    afreshConfirm: 'Sync separately',
+  },
+  status: {
+    on: (provider: Provider) => `Sync is on with ${providers[provider].name}`,
+    running: 'Syncing…',
+    never: 'Not synced yet',
+    last: (day: string, time: string) => `Last synced ${day} at ${time}`,
+    today: 'today',
+    syncNow: 'Sync now',
+    note: 'Sync runs by itself after each change, and whenever you open the app.',
+  },
+  remedies,
+  damaged: (count: number) => ({
+    title: `${counted(count, '# damaged file was', '# damaged files were')} refused`,
+    text: 'Something in your cloud was altered or cut. It is left there and nothing is taken from it, so some entries from another device may be missing here.',
+  }),
+  tooNew: {
+    title: 'Update Gut Diary',
+    text: 'Another device syncs in a newer format. Its latest entries arrive once you update.',
+  },
+  otherDiary: {
+    title: 'Another diary syncs here',
+    text: 'It has a different recovery code. If it is yours, enter that code to bring the two together.',
+    join: 'Enter its code',
+    ignore: 'Leave it alone',
+  },
+  undecided: {
+    title: 'The diary was deleted on another device',
+    text: (count: number) =>
+      `Everything that had synced is gone from here too. ${counted(count, '# entry on this device was', '# entries on this device were')} never uploaded. Sync waits for your choice.`,
+    keep: 'Keep and sync',
+    delete: 'Delete here too',
+  },
+  turnOff: {
+    action: 'Turn off sync',
+    title: 'Turn off sync?',
+    text: 'Your diary stays on this device, and its encrypted copy stays in your cloud. Delete all removes that copy only while sync is on.',
+    confirm: 'Turn off',
+  },
+  deleting: {
+    title: 'Deleting from your cloud',
+    text: 'This device is empty already. The synced copy goes as soon as your cloud can be reached.',
+    giveUp: {
+      action: 'Stop trying',
+      title: 'Leave the copy in your cloud?',
+      text: 'It stays there, encrypted, and your other devices may keep their entries.',
+      confirm: 'Leave it there',
+    },
+  },
+};

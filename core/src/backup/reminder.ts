@@ -1,0 +1,30 @@
+import type { Reader } from '../store/reader';
+import { readSyncState } from '../sync/state';
+import { DAY_MS } from '../time/moment';
+
+export const BACKED_UP_KEY = 'backup.madeAt';
+
+/** When the reminder was last put off, or when it first had a diary to watch over. */
+export const REMINDED_KEY = 'backup.remindedAt';
+
+const MONTH_MS = 30 * DAY_MS;
+
+/** How long sync may fail before Home mentions it. */
+const PATIENCE_MS = 7 * DAY_MS;
+
+export type Reminder = 'undecided' | 'syncStalled' | 'backUp' | 'startCounting' | null;
+
+/** What Home should say, if anything, about the diary's only copy being on this device. */
+export async function dueReminder(reader: Reader, now: number): Promise<Reminder> {
+  const sync = await readSyncState(reader);
+  const syncing = sync?.mode === 'on';
+  if (syncing && sync.undecided.length) return 'undecided';
+  if (syncing && (!sync.problem || now - (sync.syncedAt ?? 0) < PATIENCE_MS)) return null;
+  if (!(await reader.span())) return null;
+
+  const [backedUp, reminded] = [await reader.local<number>(BACKED_UP_KEY), await reader.local<number>(REMINDED_KEY)];
+  if (backedUp === null && reminded === null) return 'startCounting';
+  // A time far ahead came from a wrong clock, and must not silence it for years.
+  if ([backedUp, reminded].some((time) => time !== null && Math.abs(now - time) < MONTH_MS)) return null;
+  return syncing ? 'syncStalled' : 'backUp';
+}

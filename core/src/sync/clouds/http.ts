@@ -1,0 +1,33 @@
+import { SyncError } from '../cloud';
+
+export interface HttpRequest {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  body?: Uint8Array;
+}
+
+export interface HttpReply {
+  status: number;
+  retryAfter: string | null;
+  body: Uint8Array;
+}
+
+/** Rejects when no whole reply arrives. */
+export type Http = (request: HttpRequest) => Promise<HttpReply>;
+
+export const send = (http: Http, request: HttpRequest): Promise<HttpReply> =>
+  http(request).catch(() => {
+    throw new SyncError('unreachable');
+  });
+
+export const isOk = ({ status }: HttpReply): boolean => status >= 200 && status < 300;
+
+/** What a status means on any server. */
+export function failureOf({ status, retryAfter }: HttpReply): SyncError {
+  if (status === 401) return new SyncError('signedOut');
+  if (status === 507 || status === 413) return new SyncError('full');
+  if (status === 408 || status === 423 || status === 429 || status >= 500)
+    return new SyncError('busy', (Number(retryAfter) || 0) * 1000);
+  return new SyncError('refused');
+}

@@ -1,0 +1,34 @@
+import type { Diary } from '../store/diary';
+import type { Writer } from '../store/writer';
+import { changeSyncState, forgetCloud, readSyncState } from './state';
+
+/** Set with a wipe and cleared once all that lies outside the database is gone too, so that a crash only delays it. */
+export const WIPE_KEY = 'kept.wipe';
+
+/** Where Delete all was tapped. */
+export type WipeOrigin = 'here' | 'elsewhere';
+
+export async function wipeRecords(writer: Writer, origin: WipeOrigin): Promise<void> {
+  await writer.wipe();
+  await writer.database.exec('DELETE FROM cloud_contents');
+  await writer.setLocal(WIPE_KEY, origin);
+}
+
+/** Empties the diary at once. With sync on, the cloud follows at the next sync. */
+export const deleteAll = (diary: Diary): Promise<void> =>
+  diary.write(async (writer) => {
+    await wipeRecords(writer, 'here');
+    const state = await readSyncState(writer);
+    if (!state || state.mode === 'off') await forgetCloud(writer);
+    else await changeSyncState(writer, { mode: 'deleting', undecided: [], problem: null });
+  });
+
+/** Completes a wipe, if one is unfinished. `clearOutside` removes what the app keeps beside the database. */
+export async function finishWipe(diary: Diary, clearOutside: (origin: WipeOrigin) => Promise<void>): Promise<void> {
+  const origin = await diary.read((reader) => reader.local<WipeOrigin>(WIPE_KEY));
+  if (!origin) return;
+  await clearOutside(origin);
+  // Rebuilding the file leaves no freed page and no hint of its former size. It cannot run in a transaction.
+  await diary.read(({ database }) => database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+  await diary.write((writer) => writer.setLocal(WIPE_KEY, null));
+}
