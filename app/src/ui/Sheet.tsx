@@ -93,15 +93,13 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             backgroundComponent={Background}
             footerComponent={Footer}
           >
-            <BottomSheetScrollView
-              contentContainerStyle={{ paddingBottom: footerHeight }}
-              keyboardShouldPersistTaps="handled"
-            >
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
               <Inline spread style={styles.header}>
                 <Heading style={styles.fill}>{title}</Heading>
                 <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
               </Inline>
               <Stack style={styles.content}>{children}</Stack>
+              <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
         </Parts>

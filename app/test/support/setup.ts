@@ -9,6 +9,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('burnt', () => ({ toast: ({ title }) => require('./device').device.toasts.push(title) }));
 jest.mock('@/platform/privateFolder', () => ({ privateDatabaseFolder: () => undefined }));
+jest.mock('@shopify/react-native-skia', () => require('./charts').skia);
+jest.mock('victory-native', () => require('./charts').victory);
 jest.mock('expo-sqlite', () => require('./device').sqlite);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-crypto', () => ({

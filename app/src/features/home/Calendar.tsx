@@ -1,5 +1,8 @@
 import { dayLogs } from '@gut-diary/core/diary/days';
+import type { Day } from '@gut-diary/core/time/day';
 import { addMonths, monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
+import { router } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { locale } from '@/platform/locale';
@@ -27,10 +30,15 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
     [wanted],
   );
 
+  // A swipe made with a mouse ends in a click on the tile where it began.
+  const swiping = useRef(false);
+  const open = useCallback((day: Day) => swiping.current || router.push(`/day/${day}`), []);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-15, 15])
     .failOffsetY([-20, 20])
+    .onStart(() => (swiping.current = true))
+    .onFinalize(() => setTimeout(() => (swiping.current = false), 50))
     .onEnd(
       ({ translationX }) =>
         Math.abs(translationX) > SWIPE_POINTS && onChange(addMonths(wanted, translationX < 0 ? 1 : -1)),
@@ -60,7 +68,7 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
             {week.map((day, column) => (
               <View key={column} style={[styles.cell, styles.day]}>
                 {/* Unread days stay blank: drawn as missed, they would look like a lost diary. */}
-                {day && data && <DayTile day={day} today={today} {...data.facts.get(day)} />}
+                {day && data && <DayTile day={day} today={today} onOpen={open} {...data.facts.get(day)} />}
               </View>
             ))}
           </View>

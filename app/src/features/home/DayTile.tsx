@@ -2,7 +2,6 @@ import { dominantType } from '@gut-diary/core/diary/bristol';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
 import { isConfirmedEmpty, isLogged, type DayLog } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { common } from '@/text/common';
@@ -23,7 +22,7 @@ export const tileFacts = (log: DayLog) => ({
   logged: isLogged(log) || log.doses.length > 0,
 });
 
-type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day };
+type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day; onOpen: (day: Day) => void };
 
 function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }: Props): string {
   const { tile } = homeText;
@@ -59,12 +58,7 @@ export const DayTile = memo(function DayTile(props: Props) {
           : styles.missed;
 
   return (
-    <Tap
-      label={spokenLabel(props)}
-      disabled={isAhead}
-      onPress={() => router.push(`/day/${day}`)}
-      style={[styles.tile, ground]}
-    >
+    <Tap label={spokenLabel(props)} disabled={isAhead} onPress={() => props.onOpen(day)} style={[styles.tile, ground]}>
       {day === today && <View style={styles.today} />}
       <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
         {Number(day.slice(8))}
