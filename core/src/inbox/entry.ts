@@ -17,7 +17,7 @@ const entrySchema = z
 
 export type InboxEntry = z.output<typeof entrySchema>;
 
-export const entryText = ({ id, kind, at, offset, bristol }: Omit<InboxEntry, 'v'>): string =>
+export const inboxText = ({ id, kind, at, offset, bristol }: Omit<InboxEntry, 'v'>): string =>
   JSON.stringify({ v: 1, id, kind, at, offset, bristol });
 
 /** Null for a damaged file. */

@@ -1,1 +1,63 @@
-export const AppLock = ({ children }: { children: React.ReactNode }) => children;
+import Lock from 'lucide-react-native/icons/lock';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { hasDeviceLock } from '@/platform/deviceLock';
+import { TopLayer } from '@/platform/TopLayer';
+import { privacy } from '@/text/privacy';
+import { Button } from '@/ui/Button';
+import { EmptyState, ReadFailed } from '@/ui/States';
+import { FRAME_WIDTH, space, themed } from '@/ui/theme';
+import { useLockPreference } from './preferences';
+import { useLock } from './useLock';
+
+interface Props {
+  children: ReactNode;
+}
+
+export const AppLock = ({ children }: Props) => (hasDeviceLock ? <PhoneLock>{children}</PhoneLock> : children);
+
+/** Draws nothing of the diary until it is known whether the lock is on. */
+function PhoneLock({ children }: Props) {
+  const { data, failed, retry } = useLockPreference();
+  if (failed) return <ReadFailed retry={retry} />;
+  return data === undefined ? null : <Guarded enabled={data !== null}>{children}</Guarded>;
+}
+
+function Guarded({ enabled, children }: Props & { enabled: boolean }) {
+  const styles = useStyles();
+  const { locked, unlock } = useLock(enabled);
+  // After the first unlock the screens stay mounted under the lock, and so does a half-typed note.
+  const [opened, setOpened] = useState(false);
+  if (!locked && !opened) setOpened(true);
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={locked}
+        pointerEvents={locked ? 'none' : 'auto'}
+        style={[styles.fill, locked && styles.hidden]}
+      >
+        {opened && children}
+      </View>
+      {locked && (
+        <TopLayer>
+          <View aria-modal style={[StyleSheet.absoluteFill, styles.cover]}>
+            <View style={styles.message}>
+              <EmptyState icon={Lock} title={privacy.locked.title} text={privacy.locked.body}>
+                <Button large label={privacy.locked.unlock} onPress={unlock} />
+              </EmptyState>
+            </View>
+          </View>
+        </TopLayer>
+      )}
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  fill: { flex: 1 },
+  hidden: { opacity: 0 },
+  cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
+  message: { width: '100%', maxWidth: FRAME_WIDTH, padding: space.l },
+}));

@@ -1,1 +1,21 @@
-export const PrivacyService = () => null;
+import { useEffect } from 'react';
+import { scheduleReminder } from '@/platform/reminder';
+import { onForeground } from '@/state/clock';
+import { privacy } from '@/text/privacy';
+import { useReminderTime } from './preferences';
+
+/** Keeps the system's reminder in step with the choice. Android's is set for an instant, so travel needs it set anew. */
+export function PrivacyService() {
+  const time = useReminderTime().data;
+
+  useEffect(() => {
+    if (time === undefined) return;
+    const reminder = time === null ? null : { time, ...privacy.reminder.notification };
+    // The next foreground tries again.
+    const schedule = () => void scheduleReminder(reminder).catch(() => undefined);
+    schedule();
+    return onForeground(schedule);
+  }, [time]);
+
+  return null;
+}

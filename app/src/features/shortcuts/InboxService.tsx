@@ -1,1 +1,36 @@
-export const InboxService = () => null;
+import { mergeInbox } from '@gut-diary/core/inbox/merge';
+import { useCallback, useEffect, useRef } from 'react';
+import { AppState } from 'react-native';
+import { inbox } from '@/platform/inbox';
+import { showErrorToast } from '@/platform/toast';
+import { onForeground, useNow } from '@/state/clock';
+import { useOwnDiary } from '@/state/diary';
+import { assumed } from '@/text/assumed';
+
+/** Takes in quick logs at launch, on each return, and each minute for those that a watch sends meanwhile. */
+export function InboxService() {
+  const diary = useOwnDiary();
+  const minute = useNow();
+  const warned = useRef(false);
+
+  const merge = useCallback(() => {
+    mergeInbox(inbox, diary, Date.now()).then(
+      () => (warned.current = false),
+      () => {
+        if (!warned.current) showErrorToast(assumed.mergeFailed);
+        warned.current = true;
+      },
+    );
+  }, [diary]);
+
+  useEffect(merge, [merge, minute]);
+  useEffect(() => onForeground(merge), [merge]);
+  useEffect(() => {
+    // Android's Quick Settings slide over an app that stays active.
+    if (process.env.EXPO_OS !== 'android') return;
+    const subscription = AppState.addEventListener('focus', merge);
+    return () => subscription.remove();
+  }, [merge]);
+
+  return null;
+}

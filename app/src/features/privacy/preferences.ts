@@ -1,0 +1,21 @@
+import { KEPT_PREFIX } from '@gut-diary/core/store/writer';
+import { showErrorToast } from '@/platform/toast';
+import { useOwnDiary } from '@/state/diary';
+import { useLocal } from '@/state/query';
+import { common } from '@/text/common';
+
+/** A choice made for this device, whichever diary is on screen. Null is off. */
+function usePreference<T>(key: string) {
+  const diary = useOwnDiary();
+  return {
+    ...useLocal<T>(diary, key),
+    set: (value: T | null): Promise<void> =>
+      diary.write((writer) => writer.setLocal(key, value)).catch(() => showErrorToast(common.saveFailed)),
+  };
+}
+
+/** Kept, or Delete all on another device would silently unlock this one. */
+export const useLockPreference = () => usePreference<true>(`${KEPT_PREFIX}appLock`);
+
+/** "HH:mm". */
+export const useReminderTime = () => usePreference<string>('reminderTime');
