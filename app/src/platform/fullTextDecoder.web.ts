@@ -1,0 +1,2 @@
+// A browser's own decoder knows every encoding.
+export {};

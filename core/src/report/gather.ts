@@ -1,0 +1,68 @@
+import type { Analysis } from '../analysis/result';
+import { dayLogs, isLogged, type DayLog } from '../diary/days';
+import type { DiaryRecord } from '../diary/records';
+import { profileOf, sliceOf, type DiarySlice } from '../diary/slice';
+import { detailsEverUsed, detailsIn, type Detail } from '../figures/details';
+import { summarise, type Summary } from '../figures/summary';
+import { runJob, stage, type Pause } from '../job';
+import type { Diary } from '../store/diary';
+import { addDays, dayCount, lastDays, type DayRange } from '../time/day';
+import type { ReportOptions } from './options';
+
+/** Where a report's records come from. */
+export interface Source {
+  slice(range: DayRange): Promise<DiarySlice>;
+  detailsEverUsed(): Promise<Detail[]>;
+}
+
+export const storedSource = (diary: Diary): Source => ({
+  slice: (range) => diary.read((reader) => reader.slice(range)),
+  detailsEverUsed: () => diary.read(detailsEverUsed),
+});
+
+export function recordsSource(records: readonly DiaryRecord[]): Source {
+  const profile = profileOf(records);
+  return { slice: async (range) => sliceOf(records, range, profile), detailsEverUsed: async () => detailsIn(records) };
+}
+
+export interface TestResult {
+  food: string;
+  range: DayRange;
+  label: string;
+  account: string;
+}
+
+/** Everything that is printed. */
+export interface Report {
+  options: ReportOptions;
+  slice: DiarySlice;
+  logs: DayLog[];
+  summary: Summary;
+  /** The period of the same length just before. */
+  before: Summary;
+  /** Null when its section is left out. */
+  analysis: Analysis | null;
+  tests: TestResult[];
+}
+
+/** Null for a range in which nothing is logged. */
+export async function gather(source: Source, options: ReportOptions, pause: Pause): Promise<Report | null> {
+  const { range, sections } = options;
+  const slice = await source.slice(range);
+  await pause(0.05);
+  const logs = dayLogs(slice);
+  if (!logs.some(isLogged)) return null;
+
+  const used = await source.detailsEverUsed();
+  await pause(0.08);
+  const summary = summarise(slice, used);
+  await pause(0.12);
+  const earlier = await source.slice(lastDays(dayCount(range), addDays(range.from, -1)));
+  await pause(0.16);
+  const report: Report = { options, slice, logs, summary, before: summarise(earlier, used), analysis: null, tests: [] };
+  if (!sections.includes('triggers')) return report;
+
+  // Loaded on demand, as Insights loads it, which keeps the model out of the web app's first download.
+  const { analyze } = await import('../analysis/analyze');
+  return { ...report, analysis: await runJob(stage(0.2, 1, analyze(slice)), pause) };
+}

@@ -1,0 +1,52 @@
+import { runJob, stage, type Job, type Pause } from '../job';
+import { gather, type Report, type Source } from './gather';
+import { words } from './messages';
+import { PROBLEMS, problemWith, type ReportOptions } from './options';
+import { startDocument } from './pdf/document';
+import type { Flow } from './pdf/flow';
+import type { FontFiles } from './pdf/style';
+import { drawCalendar } from './sections/calendar';
+import { drawEntries } from './sections/entries';
+import { drawMargins, drawQuestions, drawTitle } from './sections/frame';
+import { drawMethod, drawSummary } from './sections/summary';
+import { drawFoodTests, drawTriggers } from './sections/triggers';
+
+export type Made =
+  { ok: true; bytes: Uint8Array; pages: number; hasMissingCharacters: boolean } | { ok: false; message: string };
+
+/** The doctor's report as a PDF: the same bytes on a phone, in a browser and from the command line. */
+export async function makeReport(
+  source: Source,
+  options: ReportOptions,
+  fonts: FontFiles,
+  pause: Pause = () => undefined,
+): Promise<Made> {
+  const problem = problemWith(options);
+  if (problem) return { ok: false, message: PROBLEMS[problem] };
+  const report = await gather(source, options, (progress) => pause(0.4 * progress));
+  if (!report) return { ok: false, message: words.empty(options.range) };
+
+  const { flow, bind, save } = await startDocument(words.title, options.paper, fonts, () => pause(0.42));
+  await runJob(stage(0.45, 0.7, draw(flow, report)), pause);
+  await runJob(stage(0.7, 0.97, bind()), pause);
+  const hasMissingCharacters = flow.pages.some((page) => page.hasMissing);
+  return { ok: true, bytes: await save(), pages: flow.pages.length, hasMissingCharacters };
+}
+
+function* draw(flow: Flow, report: Report): Job<void> {
+  const { sections } = report.options;
+  const hasSummary = sections.includes('summary');
+  const hasMore = sections.some((section) => section !== 'summary' && section !== 'notes');
+  drawTitle(flow, report);
+  if (hasSummary) yield* stage(0, 0.1, drawSummary(flow, report));
+  drawQuestions(flow, report);
+  // Page one stands alone, since it may be the only one that is read or scanned.
+  if (hasSummary && hasMore && flow.pages.length === 1) flow.endPage();
+  if (sections.includes('calendar')) yield* stage(0.1, 0.2, drawCalendar(flow, report));
+  drawTriggers(flow, report);
+  drawFoodTests(flow, report);
+  yield 0.2;
+  if (hasSummary) drawMethod(flow, report);
+  if (sections.includes('entries')) yield* stage(0.2, 0.98, drawEntries(flow, report));
+  yield* stage(0.98, 1, drawMargins(flow, report));
+}

@@ -1,0 +1,65 @@
+import type { Paper } from '../options';
+import { Page } from './page';
+import { flushRight, INK, lineHeight, TYPE, type TextStyle } from './style';
+import type { Typesetter } from './typesetter';
+
+const SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
+const MARGIN = { side: 42, firstTop: 38, top: 60, bottom: 50 };
+
+/** Pages, and how far down the last one is filled. */
+export class Flow {
+  readonly size: { width: number; height: number };
+  readonly left = MARGIN.side;
+  readonly right: number;
+  readonly width: number;
+  readonly bottom: number;
+  readonly pages: Page[] = [];
+  page: Page;
+  y = MARGIN.firstTop;
+
+  constructor(
+    readonly type: Typesetter,
+    paper: Paper,
+  ) {
+    this.size = SIZES[paper];
+    this.right = this.size.width - MARGIN.side;
+    this.width = this.right - this.left;
+    this.bottom = this.size.height - MARGIN.bottom;
+    this.pages.push((this.page = new Page(type, this.size.height)));
+  }
+
+  /** Whatever comes next starts a new page. */
+  endPage(): void {
+    this.y = this.bottom;
+  }
+
+  /** Starts a new page unless this much room is left. Tells whether it did. */
+  need(height: number): boolean {
+    if (this.y + height <= this.bottom) return false;
+    this.pages.push((this.page = new Page(this.type, this.size.height)));
+    this.y = MARGIN.top;
+    return true;
+  }
+
+  rule(stroke: string = INK.rule, thickness = 0.5): void {
+    this.page.line(this.left, this.y, this.right, this.y, { stroke, thickness });
+  }
+
+  /** Stays with the first `follows` points of what comes under it. */
+  heading(title: string, { aside = '', follows = 40 } = {}): void {
+    if (this.y > MARGIN.top) this.y += 14;
+    this.need(20 + follows);
+    this.page.text(title, this.left, this.y + 11, TYPE.heading);
+    if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small));
+    this.y += 18;
+  }
+
+  paragraph(text: string, style: TextStyle = TYPE.body, after = 3): void {
+    for (const line of this.type.wrap(text, style, this.width)) {
+      this.need(lineHeight(style));
+      this.page.text(line, this.left, this.y + style.size, style);
+      this.y += lineHeight(style);
+    }
+    this.y += after;
+  }
+}

@@ -1,0 +1,98 @@
+import type { TextStyle } from './style';
+import type { Typesetter } from './typesetter';
+
+export interface Box {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+interface Paint {
+  fill?: string;
+  stroke?: string;
+  thickness?: number;
+  dashed?: boolean;
+}
+
+/** How far along a tangent the control points of a quarter circle lie. */
+const KAPPA = 0.5523;
+
+const round = (value: number) => Math.round(value * 100) / 100;
+
+const colors = new Map<string, string>();
+
+function rgb(hex: string): string {
+  const known = colors.get(hex);
+  if (known) return known;
+  const channels = [1, 3, 5].map((at) => (parseInt(hex.slice(at, at + 2), 16) / 255).toFixed(3)).join(' ');
+  colors.set(hex, channels);
+  return channels;
+}
+
+/** A page's drawing operators, in points from the top left. Text goes in as glyph numbers, so it is never an operator. */
+export class Page {
+  readonly operators: string[] = [];
+  hasMissing = false;
+
+  constructor(
+    private readonly type: Typesetter,
+    private readonly height: number,
+  ) {}
+
+  private point = (x: number, y: number) => `${round(x)} ${round(this.height - y)}`;
+
+  /** `y` is the baseline. Returns the width. */
+  text(text: string, x: number, y: number, { face, size, color, align }: TextStyle): number {
+    const run = this.type.faces[face].shape(text);
+    const width = run.width * size;
+    const start = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
+    this.operators.push(`BT ${rgb(color)} rg /${face} ${size} Tf ${this.point(start, y)} Td <${run.hex}> Tj ET`);
+    this.hasMissing ||= run.hasMissing;
+    return width;
+  }
+
+  line(x1: number, y1: number, x2: number, y2: number, paint: Paint): void {
+    this.paint(`${this.point(x1, y1)} m ${this.point(x2, y2)} l`, paint);
+  }
+
+  polygon(corners: [x: number, y: number][], paint: Paint): void {
+    this.paint(`${corners.map(([x, y], index) => `${this.point(x, y)} ${index ? 'l' : 'm'}`).join(' ')} h`, paint);
+  }
+
+  box(box: Box, paint: Paint, radius = 0): void {
+    this.paint(this.outline(box, radius), paint);
+  }
+
+  dot(x: number, y: number, radius: number, paint: Paint): void {
+    this.box({ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius }, paint, radius);
+  }
+
+  /** Diagonal stripes, which still tell two fills apart in greyscale. They line up from box to box. */
+  hatch(box: Box, stroke: string, step = 3.2): void {
+    const { x, y, width, height } = box;
+    let stripes = '';
+    for (let sum = Math.floor((x + y) / step) * step; sum < x + y + width + height + step; sum += step)
+      stripes += `${this.point(sum - y + 1, y - 1)} m ${this.point(sum - y - height - 1, y + height + 1)} l `;
+    this.operators.push(`q ${this.outline(box, 0)} W n ${rgb(stroke)} RG 0.7 w ${stripes}S Q`);
+  }
+
+  private outline({ x, y, width, height }: Box, radius: number): string {
+    const { point } = this;
+    const [right, bottom, pull] = [x + width, y + height, radius * (1 - KAPPA)];
+    if (!radius) return `${point(x, bottom)} ${round(width)} ${round(height)} re`;
+    return (
+      `${point(x + radius, y)} m ${point(right - radius, y)} l ` +
+      `${point(right - pull, y)} ${point(right, y + pull)} ${point(right, y + radius)} c ${point(right, bottom - radius)} l ` +
+      `${point(right, bottom - pull)} ${point(right - pull, bottom)} ${point(right - radius, bottom)} c ${point(x + radius, bottom)} l ` +
+      `${point(x + pull, bottom)} ${point(x, bottom - pull)} ${point(x, bottom - radius)} c ${point(x, y + radius)} l ` +
+      `${point(x, y + pull)} ${point(x + pull, y)} ${point(x + radius, y)} c h`
+    );
+  }
+
+  private paint(path: string, { fill, stroke, thickness = 0.5, dashed }: Paint): void {
+    const filling = fill ? `${rgb(fill)} rg ` : '';
+    const stroking = stroke ? `${rgb(stroke)} RG ${thickness} w ${dashed ? '[2 2] 0 d ' : ''}` : '';
+    this.operators.push(`q ${filling}${stroking}${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'} Q`);
+  }
+}

@@ -1,0 +1,91 @@
+import { observedBristol } from '../../diary/bristol';
+import type { CheckIn } from '../../diary/checkIn';
+import type { Consumption } from '../../diary/consumption';
+import { isConfirmedEmpty, type DayLog } from '../../diary/days';
+import { DETAIL_FLAGS, type GutEvent } from '../../diary/event';
+import type { Dose } from '../../diary/medicine';
+import type { Profile } from '../../diary/slice';
+import type { Moment } from '../../time/moment';
+import { words } from '../messages';
+
+const text = words.entries;
+
+/** One row of the list of entries. */
+export interface EntryLine {
+  /** Null for a check-in, which is about the whole day. */
+  moment: Moment | null;
+  label: string;
+  bristol?: number | null;
+  isStool?: boolean;
+  isAlarm?: boolean;
+  details: string;
+  note?: string;
+}
+
+const listed = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(', ');
+
+function eventLine(event: GutEvent): EntryLine {
+  const [bristol, isStool] = [observedBristol(event), event.kind === 'bowel'];
+  return {
+    moment: event,
+    label: !isStool ? text.gas : bristol ? text.stool(bristol) : text.assumedStool,
+    bristol,
+    isStool,
+    isAlarm: event.blood !== null || event.black,
+    details: listed([
+      event.assumed ? isStool && text.assumed : text.gasIntensity[(event.gasIntensity ?? 0) - 1],
+      event.blood && text.blood(event.blood),
+      ...DETAIL_FLAGS.map((flag) => event[flag] && text.flags[flag]),
+      event.urgency && text.urgency,
+      event.pain && text.pain,
+      event.stress !== null && text.stress(event.stress),
+    ]),
+    note: event.note,
+  };
+}
+
+function mealLines(consumptions: Consumption[], { chips }: Profile): EntryLine[] {
+  const meals = new Map<number, Consumption[]>();
+  for (const food of consumptions) meals.set(food.at, [...(meals.get(food.at) ?? []), food]);
+  const nameOf = (food: Consumption) => food.words || chips.find(({ id }) => id === food.chipId)?.label;
+  return [...meals.values()].map((foods) => {
+    const doubt = foods.every((food) => food.recalled)
+      ? text.recalled
+      : foods.some((food) => food.approximate) && text.approximate;
+    const names = listed([...new Set(foods.map(nameOf))]);
+    return { moment: foods[0] ?? null, label: text.food, details: doubt ? `${names} (${doubt})` : names };
+  });
+}
+
+function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
+  const medicine = medicines.find(({ id }) => id === dose.medicineId);
+  return { moment: dose, label: text.medicine, details: `${medicine?.name ?? ''} ${dose.amount}` };
+}
+
+function checkInLine(checkIn: CheckIn, log: DayLog): EntryLine {
+  const graded = (scale: 'bloating' | 'nausea', level = checkIn[scale]) =>
+    level !== null && `${text.severity[level]} ${text[scale]}`;
+  return {
+    moment: null,
+    label: text.checkIn,
+    details: listed([
+      isConfirmedEmpty(log) && text.noStool,
+      checkIn.pain !== null && text.worstPain(checkIn.pain),
+      graded('bloating'),
+      graded('nausea'),
+      checkIn.period && text.period,
+      checkIn.leftOut && text.leftOut(checkIn.leftOut),
+    ]),
+    note: checkIn.note,
+  };
+}
+
+/** In time order, with the check-in last. */
+export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
+  const timed = [
+    ...mealLines(log.consumptions, profile),
+    ...log.doses.map((dose) => doseLine(dose, profile)),
+    ...[...log.stools, ...log.gas].map(eventLine),
+  ].sort((a, b) => (a.moment?.at ?? 0) - (b.moment?.at ?? 0));
+  return log.checkIn ? [...timed, checkInLine(log.checkIn, log)] : timed;
+}

@@ -1,0 +1,25 @@
+import { bristolColor } from '../../diary/bristolColors';
+import type { DayLog } from '../../diary/days';
+import type { Page } from '../pdf/page';
+import { INK } from '../pdf/style';
+
+export const hadBlood = ({ stools }: DayLog): boolean => stools.some(({ blood, black }) => blood !== null || black);
+
+/** Blood is a triangle everywhere, so that it needs no colour. */
+export function drawBloodMark(page: Page, x: number, y: number, size: number, fill: string = INK.blood): void {
+  page.polygon(
+    [
+      [x, y - size],
+      [x + size, y + size * 0.75],
+      [x - size, y + size * 0.75],
+    ],
+    { fill },
+  );
+}
+
+/** A Bristol type's digit on its colour, around a centre. */
+export function drawTypeMark(page: Page, type: number, x: number, y: number, side: number): void {
+  const { fill, text } = bristolColor(type);
+  page.box({ x: x - side / 2, y: y - side / 2, width: side, height: side }, { fill }, side / 4);
+  page.text(String(type), x, y + side * 0.25, { face: 'bold', size: side * 0.7, color: text, align: 'center' });
+}

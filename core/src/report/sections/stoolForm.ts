@@ -1,0 +1,85 @@
+import type { Band } from '../../diary/bristol';
+import { bristolColor } from '../../diary/bristolColors';
+import { bristolFigures, clinicalBandOf, type Portion } from '../../figures/bristolFigures';
+import { percent, whole } from '../format';
+import type { Report } from '../gather';
+import { BAND_WORDS, words } from '../messages';
+import type { Box, Page } from '../pdf/page';
+import { centred, flushRight, INK, TYPE, type TextStyle } from '../pdf/style';
+import { drawTypeMark } from './marks';
+
+const text = words.form;
+const BANDS = ['hard', 'normal', 'loose'] as const;
+const TALLEST_BAR = 56;
+const ROW = 12.6;
+
+type Area = Omit<Box, 'height'>;
+
+/** The Bristol chart and the shares under it. Returns where it ends. */
+export function drawStoolForm(page: Page, area: Area, report: Report): number {
+  page.text(text.title, area.x, area.y + 11, TYPE.heading);
+  const aside = text.aside(report.summary.bristol.observed);
+  page.text(aside, area.x + area.width, area.y + 11, flushRight(TYPE.small));
+  const baseline = area.y + 42 + TALLEST_BAR;
+  drawChart(page, { ...area, y: baseline }, report);
+  return drawShares(page, { ...area, y: baseline + 22 }, report);
+}
+
+function drawChart(page: Page, { x, y, width }: Area, { summary: { bristol }, before }: Report): void {
+  const slot = width / 7;
+  const tallest = Math.max(0.01, ...[...bristol.types, ...before.bristol.types].map(({ share }) => share ?? 0));
+  const heightOf = (portion?: Portion) => ((portion?.share ?? 0) / tallest) * TALLEST_BAR;
+  const hasBefore = before.bristol.observed > 0;
+
+  bristol.types.forEach((portion, index) => {
+    const centre = x + slot * (index + 0.5);
+    const [height, earlier] = [heightOf(portion), heightOf(before.bristol.types[index])];
+    const fill = bristolColor(portion.type).fill;
+    if (height) page.box({ x: centre - 9, y: y - height, width: 18, height }, { fill });
+    if (earlier) page.box({ x: centre + 10.5, y: y - earlier, width: 3, height: earlier }, { fill: INK.faint });
+    if (portion.share !== null) {
+      page.text(percent(portion.share), centre, y - height - 11.5, centred({ ...TYPE.label, color: INK.text }));
+      page.text(whole(portion.count), centre, y - height - 3, centred(TYPE.tiny));
+    }
+    drawTypeMark(page, portion.type, centre, y + 10, 12);
+  });
+  page.line(x, y, x + width, y, { stroke: INK.text });
+  if (!bristol.observed) page.text(text.none, x + width / 2, y - TALLEST_BAR - 8, centred(TYPE.quiet));
+  else if (hasBefore) {
+    // Over whichever end of the scale leaves more room.
+    const [low, high] = [0, 5].map((from) => Math.max(...bristol.types.slice(from, from + 2).map(heightOf)));
+    const left = (low ?? 0) <= (high ?? 0) ? x : x + width - 27;
+    page.box({ x: left, y: y - TALLEST_BAR - 19, width: 3, height: 7 }, { fill: INK.faint });
+    page.text(words.before, left + 6, y - TALLEST_BAR - 13, TYPE.tiny);
+  }
+}
+
+function drawShares(page: Page, { x, y, width }: Area, { summary, before, logs }: Report): number {
+  const abnormalDays = logs.filter(({ stools }) =>
+    stools.some(({ bristol, assumed }) => !assumed && bristol !== null && clinicalBandOf(bristol) !== 'normal'),
+  );
+  let top = y;
+  const row = (label: string, cell: (band: Band) => string, style: TextStyle) => {
+    page.text(label, x, top + 9, style);
+    BANDS.forEach((band, index) => page.text(cell(band), x + width - (2 - index) * 43, top + 9, flushRight(style)));
+    top += ROW;
+  };
+  const rule = (stroke: string) => page.line(x, top, x + width, top, { stroke });
+  const shares = (bands: Record<Band, Portion>) => (band: Band) => {
+    const { share } = bands[band];
+    return share === null ? '–' : percent(share);
+  };
+
+  row('', (band) => BAND_WORDS[band], TYPE.label);
+  top -= 3;
+  row(text.clinical, (band) => text.clinicalTypes[band], TYPE.label);
+  rule(INK.text);
+  row(words.thisPeriod, shares(summary.bristol.clinicalBands), TYPE.strong);
+  row(text.abnormalDays, shares(bristolFigures(abnormalDays).clinicalBands), TYPE.body);
+  row(words.before, shares(before.bristol.clinicalBands), TYPE.quiet);
+  top += 3;
+  row(text.inApp, (band) => text.appTypes[band], TYPE.label);
+  rule(INK.rule);
+  row(words.thisPeriod, shares(summary.bristol.bands), TYPE.body);
+  return top;
+}

@@ -1,0 +1,96 @@
+import {
+  comparisonSentence,
+  doubtSentence,
+  EVIDENCE_WORDS,
+  linkWords,
+  stressComparisonSentence,
+} from '../../analysis/messages';
+import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../analysis/result';
+import { capitalised, date, signed, whole } from '../format';
+import type { Report } from '../gather';
+import { words } from '../messages';
+import type { Flow } from '../pdf/flow';
+import { TYPE } from '../pdf/style';
+import { startTable, type Cell, type Column } from '../pdf/table';
+
+const text = words.triggers;
+
+const LAYOUT: Omit<Column, 'title'>[] = [
+  { width: 78 },
+  { width: 50 },
+  { width: 68, align: 'right' },
+  { width: 36, align: 'right' },
+  { width: 46, align: 'right' },
+  {},
+];
+
+const standsOut = ({ evidence }: RatedFood) => evidence === 'likely' || evidence === 'possible';
+
+function finding(food: RatedFood): Cell {
+  const { evidence, link, doubt } = food;
+  const doubts: Cell = doubt ? [[doubtSentence(doubt), TYPE.small]] : [];
+  if (evidence === 'unlikely') return [[text.noSign, TYPE.quiet]];
+  if (!link) return [[text.noLink, TYPE.quiet], ...doubts];
+  if (!standsOut(food)) return [[text.weakHint(linkWords(link)), TYPE.quiet], ...doubts];
+  return [[`${capitalised(linkWords(link))}.`, TYPE.body], [comparisonSentence(link), TYPE.small], ...doubts];
+}
+
+export function drawTriggers(flow: Flow, { analysis }: Report): void {
+  if (!analysis) return;
+  const { loggedDays, triggers } = analysis;
+  flow.heading(text.title, { aside: text.aside(loggedDays), follows: 80 });
+  if (loggedDays < DAYS_NEEDED) return flow.paragraph(text.tooFewDays(loggedDays, DAYS_NEEDED));
+  if (triggers.length) drawTable(flow, triggers);
+  else flow.paragraph(text.noFoods);
+  for (const sentence of remarks(analysis)) flow.paragraph(sentence, TYPE.body, 1);
+  flow.y += 2;
+  if (triggers.length) flow.paragraph(text.method, TYPE.small, 0);
+}
+
+function drawTable(flow: Flow, foods: RatedFood[]): void {
+  const columns = text.columns.map((title, index) => ({ title, ...LAYOUT[index] }));
+  const table = startTable(flow, columns, 2.5);
+  for (const food of foods) {
+    const style = standsOut(food) ? TYPE.strong : TYPE.body;
+    table.row([
+      [[capitalised(food.food), style]],
+      [[EVIDENCE_WORDS[food.evidence], style]],
+      [
+        [signed(food.score), TYPE.body],
+        [text.interval(signed(food.scoreRange.low), signed(food.scoreRange.high)), TYPE.small],
+      ],
+      [[whole(food.eventsWith), TYPE.body]],
+      [[whole(food.eventsWithout), TYPE.body]],
+      finding(food),
+    ]);
+  }
+  flow.rule();
+  flow.y += 5;
+}
+
+function remarks({ triggers, unrated, stress, leftOutDays }: Analysis): string[] {
+  const sentences = (Object.keys(text.unrated) as UnratedFood['reason'][]).flatMap((reason) => {
+    const foods = unrated.filter((food) => food.reason === reason).map(({ food }) => food);
+    return foods.length ? `${text.unrated[reason]}: ${foods.join(', ')}.` : [];
+  });
+  if (stress) sentences.push(`${text.stress(EVIDENCE_WORDS[stress.evidence])} ${stressComparisonSentence(stress)}`);
+  if (leftOutDays) sentences.push(text.leftOut(leftOutDays));
+  if (triggers.some((food) => food.chipId === 'gluten' && standsOut(food))) sentences.push(text.coeliacTest);
+  return sentences;
+}
+
+export function drawFoodTests(flow: Flow, { tests }: Report): void {
+  if (!tests.length) return;
+  flow.heading(words.foodTests.title, { follows: 70 });
+  const columns = words.foodTests.columns.map((title, index) => ({ title, width: [78, 100][index] }));
+  const table = startTable(flow, columns, 2.5);
+  for (const { food, range, label, account } of tests)
+    table.row([
+      [[capitalised(food), TYPE.strong]],
+      [
+        [label, TYPE.strong],
+        [words.foodTests.ended(date(range.to)), TYPE.small],
+      ],
+      [[account, TYPE.body]],
+    ]);
+}
