@@ -1,0 +1,26 @@
+import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
+import type { Settings } from '../settings';
+
+/** The database, or a transaction on it. */
+export type Db = PgDatabase<PgQueryResultHKT>;
+
+export const CHANNEL = 'group_events';
+
+export interface Listener {
+  hear(payload: string): void;
+  /** While false, events are being missed. */
+  setListening(listening: boolean): void;
+}
+
+export interface Store {
+  /** Connects and migrates. Call it once. */
+  open(listener?: Listener): Promise<Db>;
+  close(): Promise<void>;
+}
+
+/** Loads one driver only: the embedded database takes much memory. */
+export async function storeFor({ databaseUrl, dataDir }: Settings, migrationsFolder: string): Promise<Store> {
+  return databaseUrl
+    ? (await import('./postgres')).postgresStore(databaseUrl, migrationsFolder)
+    : (await import('./embedded')).embeddedStore(dataDir, migrationsFolder);
+}

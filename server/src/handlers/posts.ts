@@ -1,0 +1,70 @@
+import { Refusal } from '@gut-diary/core/groups/refusal';
+import { and, desc, eq, getTableColumns, lt, notInArray } from 'drizzle-orm';
+import { isAbusive } from '../abuse';
+import { memberships, posts } from '../db/schema';
+import type { Db } from '../db/store';
+import { broadcast } from '../live/events';
+import type { Handlers } from './handler';
+import { blockedBy } from './safety';
+
+const withAuthors = (db: Db) =>
+  db
+    .select({ ...getTableColumns(posts), nickname: memberships.nickname })
+    .from(posts)
+    .innerJoin(memberships, and(eq(memberships.group_id, posts.group_id), eq(memberships.member_id, posts.member_id)));
+
+export async function findPost(db: Db, id: string) {
+  const [post] = await withAuthors(db).where(eq(posts.id, id));
+  return post;
+}
+
+type StoredPost = NonNullable<Awaited<ReturnType<typeof findPost>>>;
+
+const announce = (db: Db, { seq, ...post }: StoredPost) => broadcast(db, post.group_id, { type: 'post', post });
+
+export async function erasePost(tx: Db, post: StoredPost): Promise<void> {
+  const erased = { body: '', summary: null, removed: true };
+  await tx.update(posts).set(erased).where(eq(posts.id, post.id));
+  await announce(tx, { ...post, ...erased });
+}
+
+export const postHandlers = {
+  async listPosts({ db, me, path, query: { before, limit } }) {
+    const found = await withAuthors(db)
+      .where(
+        and(
+          eq(posts.group_id, path.id),
+          before === undefined ? undefined : lt(posts.seq, Number(before)),
+          eq(posts.removed, false),
+          notInArray(posts.member_id, blockedBy(db, me.id)),
+        ),
+      )
+      .orderBy(desc(posts.seq))
+      .limit(limit + 1);
+    return { posts: found.slice(0, limit), next: found.length > limit ? String(found[limit - 1]?.seq) : null };
+  },
+
+  async addPost({ db, membership: { group_id, member_id, nickname }, body, now, repeated }) {
+    if (isAbusive(body.body)) throw new Refusal('abusive_text');
+    const [added] = await db
+      .insert(posts)
+      .values({ ...body, group_id, member_id, created_at: now.toISOString() })
+      .onConflictDoNothing()
+      .returning();
+    if (added) {
+      await announce(db, { ...added, nickname });
+      return { ...added, nickname };
+    }
+    const first = await findPost(db, body.id);
+    if (first?.group_id !== group_id || first.member_id !== member_id) throw new Refusal('id_taken');
+    repeated();
+    return first;
+  },
+
+  async removePost({ db, me, membership, path }) {
+    const post = await findPost(db, path.post_id);
+    if (post?.group_id !== path.id) throw new Refusal('not_found');
+    if (post.member_id !== me.id && membership.role !== 'owner') throw new Refusal('owner_only');
+    await erasePost(db, post);
+  },
+} satisfies Partial<Handlers>;
