@@ -3,6 +3,10 @@ import type { Day } from '../time/day';
 import { CHIP_LABEL_LIMIT, MAX_DIGESTION_HOURS } from './chip';
 import { day, flag, id, level, record } from './fields';
 
+/** The reaction that a test watches for above all. */
+export const OUTCOMES = ['any', 'loose', 'gassy', 'hard'] as const;
+export type Outcome = (typeof OUTCOMES)[number];
+
 export const STOP_REASONS = ['symptoms', 'other'] as const;
 export type StopReason = (typeof STOP_REASONS)[number];
 
@@ -13,13 +17,14 @@ export const foodTestSchema = record('foodTest', {
   food: z.string().trim().min(1).max(CHIP_LABEL_LIMIT),
   /** The portions contain wheat, barley or rye. */
   hasGluten: flag,
-  /** The version of the outcome and analysis, which are fixed beforehand. */
+  /** The version of the analysis, which like the outcome is fixed beforehand. */
   method: z.int().min(1).default(1),
+  outcome: z.enum(OUTCOMES).default('any'),
   startDay: day,
   /** The chip's digestion hours when the plan was made. */
   delayHours: z.int().min(1).max(MAX_DIGESTION_HOURS),
   /** A letter for each period, as drawn: F with the food, N with none. */
-  order: z.string().regex(/^(FN|NF){1,50}$/),
+  order: z.string().regex(/^([FN]{2}){1,50}$/),
   periodDays: z.int().min(1).max(7),
   /** Days without the food after every period. */
   restDays: z.int().min(0).max(7),

@@ -7,7 +7,7 @@ export type Instruction = 'eat' | 'avoid' | 'rest';
 export type Stage = 'waiting' | 'running' | 'finished' | 'stopped';
 
 export type Shape = Pick<FoodTest, 'periodDays' | 'restDays'>;
-export type Plan = Shape & Pick<FoodTest, 'order' | 'startDay'>;
+export type Plan = Shape & Pick<FoodTest, 'delayHours' | 'order' | 'startDay'>;
 
 /** From the start of one period to the start of the next. */
 export const cycleDays = ({ periodDays, restDays }: Shape): number => periodDays + restDays;

@@ -1,0 +1,61 @@
+import type { FoodTest, Outcome } from '../diary/foodTest';
+import { plural } from '../text/plural';
+import { plannedDays } from './plan';
+import type { Doubt, Verdict } from './verdict';
+
+export const OUTCOME_WORDS: Record<Outcome, string> = {
+  any: 'any gut symptom',
+  loose: 'looser stools',
+  gassy: 'gas or bloating',
+  hard: 'harder stools',
+};
+
+const LABELS = { affects: 'Affects you', noEffect: 'No effect that matters', unclear: 'Still unclear' };
+
+const DOUBTS: Record<Doubt, string> = {
+  close: 'The periods with and without it were too close to tell a reaction from ordinary ups and downs.',
+  stopped: 'The test was stopped before it could give an answer.',
+  fewEntries: 'Too few days had symptoms logged.',
+  slips: 'Too few days were marked as done.',
+  coeliac: 'With coeliac disease, gluten does harm even when it causes no symptoms. Keep avoiding it.',
+  newerMethod: 'A newer version of Gut Diary made this test. Update the app to read it.',
+};
+
+const days = (count: number) => plural(count, { one: '# day', other: '# days' });
+const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+export const verdictLabel = ({ answer }: Verdict): string => LABELS[answer];
+
+export function verdictSentence({ food }: FoodTest, { answer }: Verdict): string {
+  if (answer === 'affects') return `${capital(food)} affected you in this test.`;
+  if (answer === 'noEffect') return `${capital(food)} had no effect large enough to matter.`;
+  return `It is still unclear whether you react to ${food}.`;
+}
+
+/** A sentence or two to follow the verdict. */
+export function verdictReason(verdict: Verdict): string {
+  if (verdict.answer === 'unclear') return DOUBTS[verdict.doubt];
+  if (verdict.answer === 'noEffect')
+    return 'At two portions a day, a clear reaction would very probably have shown. A slight one, or one to larger portions, is still possible.';
+  const odds = verdict.fluke <= 0.01 ? 100 : 20;
+  return `You were worse after it, mainly with ${OUTCOME_WORDS[verdict.pattern]}. Chance alone would do this in at most 1 test in ${odds}.`;
+}
+
+export function verdictForDoctor(test: FoodTest, verdict: Verdict): string {
+  const { attendance, fluke } = verdict;
+  const finding =
+    verdict.answer === 'affects'
+      ? `Symptoms were worse with the food, mainly ${OUTCOME_WORDS[verdict.pattern]}`
+      : { noEffect: 'No effect large enough to matter', unclear: 'Inconclusive' }[verdict.answer];
+  const rest = test.restDays ? `, each followed by ${days(test.restDays)} of washout` : '';
+  const why = test.stopReason === 'symptoms' ? ' for strong symptoms' : '';
+  return [
+    `${finding} (randomisation test, as assigned, ${fluke < 0.001 ? 'p < 0.001' : `p = ${fluke.toFixed(3)}`}).`,
+    `Randomised, not blinded: ${test.order.length} periods of ${days(test.periodDays)}${rest}, half with two portions a day.`,
+    `Outcome fixed beforehand: ${OUTCOME_WORDS[test.outcome]}.`,
+    test.stoppedDay === null ? '' : `Stopped${why} after ${attendance.days} of ${days(plannedDays(test))}.`,
+    `Plan followed on ${attendance.followed} and symptoms logged on ${attendance.logged} of ${days(attendance.days)}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
