@@ -11,6 +11,11 @@ jest.mock('burnt', () => ({ toast: ({ title }) => require('./device').device.toa
 jest.mock('@/platform/privateFolder', () => ({ privateDatabaseFolder: () => undefined }));
 jest.mock('@shopify/react-native-skia', () => require('./charts').skia);
 jest.mock('victory-native', () => require('./charts').victory);
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-sqlite', () => require('./device').sqlite);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-crypto', () => ({
