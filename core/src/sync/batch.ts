@@ -6,8 +6,8 @@ import type { Version } from '../store/version';
 import { seal, SEAL_BYTES, unseal, type Key, type RandomBytes } from './key';
 import { fromLine, toLine } from './line';
 
-/** Even text that does not compress then fits in one CloudKit record. */
-const BATCH_CHARACTERS = 400_000;
+/** Sealing a batch is one step that the screen waits for. Even text that does not compress fits a CloudKit record. */
+const BATCH_CHARACTERS = 300_000;
 
 /** Sealed sizes are multiples of this, so that size does not tell a stool from gas or a meal. */
 const PADDING = 1024;
