@@ -1,3 +1,1 @@
-export default function Route() {
-  return null;
-}
+export { InsightsScreen as default } from '@/features/insights/InsightsScreen';

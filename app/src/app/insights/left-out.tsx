@@ -1,0 +1,1 @@
+export { LeftOutScreen as default } from '@/features/insights/LeftOutScreen';

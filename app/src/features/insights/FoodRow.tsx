@@ -1,0 +1,67 @@
+import {
+  COELIAC_TEST_ADVICE,
+  comparisonSentence,
+  doubtSentence,
+  EVIDENCE_WORDS,
+  findingSentence,
+} from '@gut-diary/core/analysis/messages';
+import type { Link, RatedFood } from '@gut-diary/core/analysis/result';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { entryText } from '@/text/entry';
+import { insights } from '@/text/insights';
+import { Icon } from '@/ui/Icon';
+import { Inline } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import { Comparison } from './Comparison';
+import { Rating, standsOut } from './Rating';
+
+export const openFood = (chipId: string): void => router.push({ pathname: '/insights/food', params: { chip: chipId } });
+
+export const LinkComparison = ({ link }: { link: Link }) => (
+  <Comparison
+    sentence={comparisonSentence(link)}
+    sides={[
+      [insights.sides.after, link.withIt],
+      [insights.sides.other, link.without],
+    ]}
+  />
+);
+
+export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string | undefined }) {
+  const name = entryText.chip(food.food);
+  const link = standsOut(food) ? food.link : null;
+  const notes = [
+    food.doubt && doubtSentence(food.doubt),
+    food.chipId === 'gluten' && standsOut(food) && COELIAC_TEST_ADVICE,
+    testNote,
+  ].filter((note) => typeof note === 'string');
+  const spoken = [findingSentence(food), link && comparisonSentence(link), ...notes, insights.score(food)];
+  return (
+    <Tap
+      label={`${name}, ${EVIDENCE_WORDS[food.evidence]}. ${spoken.filter(Boolean).join(' ')}`}
+      onPress={() => openFood(food.chipId)}
+      style={{ gap: space.s, padding: space.l }}
+    >
+      <Inline>
+        <Text variant="heading" style={{ flex: 1 }}>
+          {name}
+        </Text>
+        <Rating evidence={food.evidence} />
+        <Icon shape={ChevronRight} size={18} color="outline" />
+      </Inline>
+      <Text variant={standsOut(food) ? 'body' : 'small'}>{findingSentence(food)}</Text>
+      {link && <LinkComparison link={link} />}
+      {notes.map((note) => (
+        <Text key={note} variant="label">
+          {note}
+        </Text>
+      ))}
+      <Text variant="caption" color="muted">
+        {insights.score(food)}
+      </Text>
+    </Tap>
+  );
+}

@@ -1,0 +1,76 @@
+import { DAYS_NEEDED } from '@gut-diary/core/analysis/result';
+import { router } from 'expo-router';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import Lock from 'lucide-react-native/icons/lock';
+import Sprout from 'lucide-react-native/icons/sprout';
+import type { ReactNode } from 'react';
+import { showErrorToast } from '@/platform/toast';
+import type { StoredAnalysis } from '@/state/analysis';
+import { openSample, useIsSample } from '@/state/diary';
+import { useInsightsAccess } from '@/state/entitlement';
+import { common } from '@/text/common';
+import { insights } from '@/text/insights';
+import { Button } from '@/ui/Button';
+import { Stack } from '@/ui/Stack';
+import { EmptyState, Loading, ProgressBar, ReadFailed } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
+import type { AnalysisState } from './useAnalysis';
+
+/** Draws a result once there is one, with enough days behind it, that the user may see. Otherwise it says why not. */
+export function Gate({ state, children }: { state: AnalysisState; children: (stored: StoredAnalysis) => ReactNode }) {
+  const { allowed } = useInsightsAccess();
+  const { stored, progress, failed, recompute } = state;
+  if (!stored && failed) return <ReadFailed retry={recompute} />;
+  if (!stored) return progress === null ? <Loading /> : <Working progress={progress} />;
+  const { loggedDays } = stored.analysis;
+  if (loggedDays < DAYS_NEEDED) return <TooEarly loggedDays={loggedDays} />;
+  return allowed ? children(stored) : <Locked loggedDays={loggedDays} />;
+}
+
+function Working({ progress }: { progress: number }) {
+  return (
+    <Stack style={{ padding: space.xxl }}>
+      <Text color="muted" center>
+        {insights.working}
+      </Text>
+      <ProgressBar label={insights.working} value={progress} />
+    </Stack>
+  );
+}
+
+function TooEarly({ loggedDays }: { loggedDays: number }) {
+  const text = insights.tooEarly;
+  const isSample = useIsSample();
+  return (
+    <EmptyState icon={Sprout} title={text.title} text={text.body}>
+      <ProgressBar label={text.progress(loggedDays)} value={loggedDays / DAYS_NEEDED} />
+      <Text variant="label" center>
+        {text.progress(loggedDays)}
+      </Text>
+      {!isSample && (
+        <Button
+          kind="quiet"
+          label={text.sample}
+          onPress={() => openSample().catch(() => showErrorToast(common.readFailed.title))}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function Locked({ loggedDays }: { loggedDays: number }) {
+  const text = insights.locked;
+  const { trial, startTrial } = useInsightsAccess();
+  const toPaywall = () => router.push('/paywall?feature=insights');
+  return trial.status === 'unused' ? (
+    <EmptyState icon={Lightbulb} title={text.ready} text={text.offer(loggedDays)}>
+      <Button large label={text.start} onPress={startTrial} />
+      <Button kind="quiet" label={text.premium} onPress={toPaywall} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon={Lock} title={text.over} text={text.kept}>
+      <Button large label={text.premium} onPress={toPaywall} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,74 @@
+import type { FoodDetail, Occasion } from '@gut-diary/core/analysis/detail';
+import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { formatDate, formatTime } from '@/text/format';
+import { insights } from '@/text/insights';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/Card';
+import { List } from '@/ui/List';
+import { Inline } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, themed } from '@/ui/theme';
+
+const text = insights.food;
+const PAGE = 10;
+
+/** The entries behind a result. */
+export function Occasions({ detail: { occasions, hours } }: { detail: FoodDetail }) {
+  const [shown, setShown] = useState(PAGE);
+  if (!occasions.length) return null;
+  return (
+    <Section title={text.occasions}>
+      <Text variant="small" color="muted">
+        {text.occasionsNote(hours)}
+      </Text>
+      <List>
+        {occasions.slice(0, shown).map((occasion) => (
+          <OccasionRow key={occasion.at} occasion={occasion} />
+        ))}
+        {occasions.length > shown && (
+          <Button kind="quiet" label={text.more} onPress={() => setShown(shown + 2 * PAGE)} />
+        )}
+      </List>
+    </Section>
+  );
+}
+
+function OccasionRow({ occasion }: { occasion: Occasion }) {
+  const styles = useStyles();
+  const { at, day, recalled, events } = occasion;
+  const title = [formatDate(day), formatTime(occasion), recalled && text.recalled].filter(Boolean).join(', ');
+  const lines = events.map((event) => text.followed(event, event.at - at));
+  return (
+    <Tap
+      label={`${title}: ${lines.join('; ') || text.nothingFollowed}`}
+      onPress={() => router.push(`/day/${day}`)}
+      style={styles.row}
+    >
+      <Text variant="label">{title}</Text>
+      {events.map(({ id, bristol }, index) => (
+        <Inline key={id}>
+          <View style={[styles.mark, bristol ? { backgroundColor: bristolColor(bristol).fill } : styles.gas]} />
+          <Text variant="small" style={styles.line}>
+            {lines[index]}
+          </Text>
+        </Inline>
+      ))}
+      {!events.length && (
+        <Text variant="small" color="muted">
+          {text.nothingFollowed}
+        </Text>
+      )}
+    </Tap>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: { gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.m },
+  mark: { width: 12, height: 12, borderRadius: 3 },
+  gas: { borderRadius: radius.round, borderWidth: 2, borderColor: colors.outline },
+  line: { flex: 1 },
+}));

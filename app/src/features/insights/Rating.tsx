@@ -1,0 +1,13 @@
+import { EVIDENCE_WORDS } from '@gut-diary/core/analysis/messages';
+import type { Evidence } from '@gut-diary/core/analysis/result';
+import { Badge } from '@/ui/Notice';
+
+/** No green for "unlikely": the app never says all clear. */
+const TONES = { likely: 'danger', possible: 'caution', unclear: undefined, unlikely: 'info' } as const;
+
+export const Rating = ({ evidence }: { evidence: Evidence }) => (
+  <Badge tone={TONES[evidence]} text={EVIDENCE_WORDS[evidence]} />
+);
+
+export const standsOut = ({ evidence }: { evidence: Evidence }): boolean =>
+  evidence === 'likely' || evidence === 'possible';

@@ -1,0 +1,28 @@
+import type { FoodDetail } from '@gut-diary/core/analysis/detail';
+import type { Analysis } from '@gut-diary/core/analysis/result';
+import { runJob } from '@gut-diary/core/job';
+import { useEffect, useState } from 'react';
+import { pauseForScreen } from '@/state/pause';
+import { useSlice, type Query } from '@/state/query';
+import { loadModel } from './useAnalysis';
+
+/** The chart and the entries behind one food. They are not stored, as they hold much of the diary. */
+export function useFoodDetail({ range, triggers }: Analysis, chipId: string): Query<FoodDetail> {
+  const { data: slice, failed, retry } = useSlice(range);
+  const [answer, setAnswer] = useState<{ data?: FoodDetail; failed: boolean }>();
+
+  useEffect(() => {
+    if (!slice) return;
+    const stop = new AbortController();
+    const link = triggers.find((food) => food.chipId === chipId)?.link ?? null;
+    loadModel()
+      .then(({ foodDetail }) => runJob(foodDetail(slice, chipId, link), pauseForScreen(undefined, stop.signal)))
+      .then(
+        (data) => setAnswer({ data, failed: false }),
+        () => stop.signal.aborted || setAnswer({ failed: true }),
+      );
+    return () => stop.abort();
+  }, [slice, triggers, chipId]);
+
+  return { data: answer?.data, failed: failed || answer?.failed === true, retry };
+}

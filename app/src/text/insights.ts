@@ -1,0 +1,145 @@
+import type { LeftOutReason } from '@gut-diary/core/analysis/leftOut';
+import { DAYS_NEEDED, ENTRIES_NEEDED, type RatedFood } from '@gut-diary/core/analysis/result';
+import type { GutEvent } from '@gut-diary/core/diary/event';
+import { shareOf, type Interval, type Tally } from '@gut-diary/core/stats/proportions';
+import type { DayRange } from '@gut-diary/core/time/day';
+import { localMoment, wallClock } from '@gut-diary/core/time/moment';
+import { common, counted } from './common';
+import { entryText } from './entry';
+import { formatDate, formatDay, formatDecimal, formatNumber, formatPercent, formatTime } from './format';
+
+function signed(value: number): string {
+  const hundredths = Math.round(value * 100);
+  return `${hundredths > 0 ? '+' : hundredths < 0 ? '−' : ''}${formatDecimal(Math.abs(hundredths) / 100)}`;
+}
+
+const names = (foods: string[]) =>
+  entryText.chip([foods.slice(0, -1).join(', '), foods.at(-1)].filter(Boolean).join(' and '));
+
+function when(at: number): string {
+  const moment = localMoment(at);
+  return `${formatDay(wallClock(moment).toISOString().slice(0, 10))}, ${formatTime(moment)}`;
+}
+
+const sampleSizes = ({ eventsWith, eventsWithout }: Pick<RatedFood, 'eventsWith' | 'eventsWithout'>) =>
+  `${common.entries(eventsWith)} with, ${formatNumber(eventsWithout)} without`;
+
+export const insights = {
+  title: 'Insights',
+  recompute: 'Recompute',
+  working: 'Looking for patterns',
+  failed: 'The list could not be brought up to date. Nothing in your diary has changed.',
+  tooEarly: {
+    title: `Keep logging — ${DAYS_NEEDED} days needed.`,
+    body: 'Log foods when you have them, on good days too. The foods that go with your symptoms will be listed here.',
+    progress: (days: number) => `${formatNumber(days)} of ${DAYS_NEEDED} days logged`,
+    sample: 'See it with a sample diary',
+  },
+  locked: {
+    ready: 'Your first results are ready',
+    offer: (days: number) =>
+      `You have logged ${common.days(days)}. See which foods go with your symptoms, free for 7 days. Nothing is charged when the trial ends.`,
+    start: 'Start 7-day trial',
+    over: 'Insights needs Premium',
+    kept: 'Your trial has ended. Your diary is all still here, and logging stays free.',
+    premium: 'See Premium',
+  },
+  trialLeft: (days: number) => `Free trial: ${common.days(days)} left`,
+  headline: {
+    likely: (foods: string[]) => `${names(foods)} ${foods.length > 1 ? 'stand' : 'stands'} out.`,
+    possible: (foods: string[]) => `${names(foods)} may be worth watching.`,
+    none: 'No food stands out.',
+    noneNote: 'That is a normal answer: symptoms often have causes other than food.',
+    nothingRated: 'No food can be rated yet.',
+    nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without. Log foods with the Food button when you have them.`,
+  },
+  basis: (days: number, at: number) => `From ${counted(days, '# logged day', '# logged days')}. Updated ${when(at)}.`,
+  sampleSizes,
+  score: (food: RatedFood) => `Score ${signed(food.score)} · ${sampleSizes(food)}`,
+  sides: { after: 'After it', other: 'Other times', higher: 'Higher stress', lower: 'Lower stress' },
+  share: (tally: Tally) => (tally.of ? formatPercent(shareOf(tally)) : '–'),
+  showAll: (count: number) => `Show all ${formatNumber(count)}`,
+  stress: 'Stress',
+  unrated: 'Not rated',
+
+  food: {
+    missing: { title: 'Nothing on this food yet', body: 'It has not been logged in the last 12 months.' },
+    toList: 'Go to Insights',
+    next: 'What would teach most',
+    coeliacTest: 'Before cutting out gluten',
+    course: 'Hours after eating',
+    courseNote: (measure: string) => `How many ${measure}. The thin lines show how far chance could move each bar.`,
+    usual: (tally: Tally) => `Your usual level: ${formatPercent(shareOf(tally))}`,
+    hours: (from: number, to: number) => `${formatNumber(from)}–${formatNumber(to)}`,
+    step: (from: number, to: number, { count, of }: Tally) => `${from} to ${to} hours: ${count} of ${of}`,
+    scoreTitle: 'Score',
+    scoreRange: (score: number, { low, high }: Interval) =>
+      `${signed(score)}, plausibly ${signed(low)} to ${signed(high)}`,
+    scoreNote:
+      'The share of abnormal entries while the food was active, minus the share when it was not. It takes no account of delay, time of day or other foods, so it can differ from the rating.',
+    occasions: 'Each time, and what followed',
+    occasionsNote: (hours: number) => `Entries in the ${common.hours(hours)} after each time. Tap one to open its day.`,
+    recalled: 'ticked with an entry',
+    nothingFollowed: 'Nothing logged',
+    more: 'Show earlier times',
+    followed: ({ bristol, gasIntensity, pain, urgency }: GutEvent, afterMs: number) =>
+      [
+        bristol ? entryText.type(bristol) : `${entryText.gasIntensity(gasIntensity ?? 0)} gas`.trim(),
+        pain && 'pain',
+        urgency && 'urgent',
+      ]
+        .filter(Boolean)
+        .join(', ') + (afterMs ? `, ${common.duration(afterMs)} later` : ''),
+  },
+
+  leftOut: {
+    title: 'Days left out',
+    count: (days: number) => (days ? common.days(days) : 'None'),
+    intro:
+      'A stomach bug or a trip can make an innocent food look guilty. Days left out stay in your diary and statistics; only Insights skips them.',
+    from: 'First day',
+    to: 'Last day',
+    why: 'Reason',
+    reasons: { illness: 'Illness', travel: 'Travel', other: 'Other' } satisfies Record<LeftOutReason, string>,
+    save: 'Leave out these days',
+    saved: 'Left out of Insights',
+    problems: {
+      backwards: 'The last day is before the first.',
+      outside: 'Choose days within the last 12 months, up to today.',
+    },
+    list: 'Left out',
+    run: ({ from, to }: DayRange) => (from === to ? formatDate(from) : `${formatDay(from)} to ${formatDate(to)}`),
+    putBack: 'Put back',
+    putBackDone: 'Back in Insights',
+  },
+
+  how: {
+    title: 'How this works',
+    parts: [
+      {
+        title: 'It compares you with yourself',
+        text: 'For each food, it looks at your stools, pain and gas from one hour to two days after you had it, and compares them with other times. It uses your last 12 months, and runs on this device.',
+      },
+      {
+        title: 'It allows for what misleads',
+        text: 'Mornings, stressful days, flares, periods and medicines all move symptoms, so they are allowed for first. Foods that you eat together compete for the blame. A food ticked after a bad event counts for less than one logged when you had it.',
+      },
+      {
+        title: 'It can be wrong',
+        text: 'In simulated diaries with no trigger, fewer than 1 in 20 had a food called likely. Real triggers are often missed at first: about half were found after two months. A diary shows what goes together; a food test is the way to check a cause.',
+      },
+      {
+        title: 'What helps',
+        text: 'Log foods when you have them, on good days too. Have a suspect food on some days and not on others. Leave out days of illness or travel.',
+      },
+    ],
+    words: 'The four ratings',
+    meanings: {
+      likely: 'The pattern would be hard to get by chance.',
+      possible: 'There is a pattern, and it could still be chance.',
+      unclear: 'Your diary cannot tell yet. This is the usual answer at first.',
+      unlikely:
+        'Your diary speaks against a clear effect at your usual amounts. It says nothing of allergy or coeliac disease.',
+    },
+  },
+};
