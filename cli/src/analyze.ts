@@ -1,5 +1,46 @@
+import { parseArgs } from 'node:util';
+import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/analysis/analyze';
+import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
+import { dayLogs, isConfirmedEmpty, isLogged } from '@gut-diary/core/diary/days';
+import { narrow, sliceOf } from '@gut-diary/core/diary/slice';
+import { finish } from '@gut-diary/core/job';
+import { READ_OPTIONS, readDiary, type ReadDiary } from './readDiary';
 import { UsageError } from './usageError';
 
-export default function analyze(): Promise<void> {
-  throw new UsageError('This command is not built yet.');
+const USAGE = 'Usage: gut-diary analyze [--time-column N] [--bristol-column N] [--date-order dmy|mdy] PATH...';
+
+function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDiary) {
+  const slice = span && sliceOf(records, span);
+  const logs = slice ? dayLogs(slice) : [];
+  const logged = logs.filter(isLogged);
+  const stools = logs.flatMap((log) => log.stools);
+  const lastDay = logged.at(-1)?.day ?? null;
+  const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)))) : null;
+  return {
+    bowel: counts.bowel,
+    gas: counts.gas,
+    consumptions: slice?.consumptions.filter(({ chipId }) => chipId).length ?? 0,
+    meals: counts.meals,
+    doses: counts.doses,
+    checkIns: counts.checkIns,
+    loggedDays: logged.length,
+    noStoolDays: logs.filter(isConfirmedEmpty).length,
+    firstDay: logged[0]?.day ?? null,
+    lastDay,
+    bristol: BRISTOL_TYPES.map((type) => stools.filter((stool) => observedBristol(stool) === type).length),
+    urgent: stools.filter(({ urgency }) => urgency).length,
+    blood: stools.filter(({ blood }) => blood).length,
+    sources,
+    notices,
+    skipped,
+    triggers: analysis?.triggers ?? [],
+    unrated: analysis?.unrated ?? [],
+  };
+}
+
+/** Prints one line of JSON for each diary. */
+export default async function analyze(args: string[]): Promise<void> {
+  const { values, positionals: paths } = parseArgs({ args, options: READ_OPTIONS, allowPositionals: true });
+  if (!paths.length) throw new UsageError(USAGE);
+  for (const path of paths) console.log(JSON.stringify(figuresOf(await readDiary(path, values))));
 }

@@ -1,0 +1,85 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import type { DiaryRecord } from '@gut-diary/core/diary/records';
+import { profileOf } from '@gut-diary/core/diary/slice';
+import { isTableName, openFiles } from '@gut-diary/core/import/files/open';
+import { matchFoods, planImport } from '@gut-diary/core/import/foods';
+import { Refusal } from '@gut-diary/core/import/problems';
+import { Unanswered, type Answers, type Question } from '@gut-diary/core/import/questions';
+import { readTables } from '@gut-diary/core/import/read';
+import type { Reading } from '@gut-diary/core/import/reading';
+import { spanOf, tally, type Tally } from '@gut-diary/core/import/tally';
+import { finish } from '@gut-diary/core/job';
+import type { DayRange } from '@gut-diary/core/time/day';
+import { UsageError } from './usageError';
+
+/** For `parseArgs`: the flags that answer what the app would ask. */
+export const READ_OPTIONS = {
+  'time-column': { type: 'string' },
+  'bristol-column': { type: 'string' },
+  'date-order': { type: 'string' },
+} as const;
+
+export type ReadFlags = Partial<Record<keyof typeof READ_OPTIONS, string>>;
+
+export interface ReadDiary extends Pick<Reading, 'sources' | 'skipped' | 'notices'> {
+  records: DiaryRecord[];
+  counts: Tally;
+  /** Null for a diary with no entries. */
+  span: DayRange | null;
+}
+
+function answersOf(flags: ReadFlags): Answers {
+  const column = (flag: 'time-column' | 'bristol-column') => {
+    const text = flags[flag];
+    if (text !== undefined && !/^[1-9]\d*$/.test(text))
+      throw new UsageError(`--${flag} takes a column number, from 1.`);
+    return text === undefined ? undefined : Number(text);
+  };
+  const dateOrder = flags['date-order'];
+  if (dateOrder !== undefined && dateOrder !== 'dmy' && dateOrder !== 'mdy')
+    throw new UsageError('--date-order takes dmy or mdy.');
+  return { timeColumn: column('time-column'), bristolColumn: column('bristol-column'), dateOrder };
+}
+
+function ask(question: Question): string {
+  if (question.topic === 'dateOrder') {
+    const { example, readings } = question;
+    return `${question.file}: is ${example} ${readings.dmy} or ${readings.mdy}? Say with --date-order dmy or --date-order mdy.`;
+  }
+  const [what, flag] =
+    question.topic === 'timeColumn' ? ['when it happened', '--time-column'] : ['the Bristol type', '--bristol-column'];
+  const options = question.options.map(({ number, name, examples }) => `\n  ${number}  ${name} (${examples[0]})`);
+  return `${question.file}: which column holds ${what}? Say with ${flag} N.${options.join('')}`;
+}
+
+function filesAt(path: string): string[] {
+  const stats = statSync(path, { throwIfNoEntry: false });
+  if (!stats) throw new UsageError(`There is no file or folder ${path}.`);
+  if (!stats.isDirectory()) return [path];
+  const names = readdirSync(path).filter((name) => isTableName(name) || /^[^.~].*\.(xlsx|zip)$/i.test(name));
+  if (!names.length) throw new UsageError(`${path} holds no CSV, TSV or xlsx file.`);
+  return names.sort().map((name) => join(path, name));
+}
+
+/** A file, or all the files of a folder, through the app's own import into an empty diary. */
+export async function readDiary(path: string, flags: ReadFlags = {}): Promise<ReadDiary> {
+  const answers = answersOf(flags);
+  const empty = profileOf([]);
+  const files = filesAt(path).map((file) => ({
+    name: basename(file),
+    size: statSync(file).size,
+    read: async () => readFileSync(file),
+  }));
+  try {
+    const reading = finish(readTables(await openFiles(files, () => undefined), empty, () => answers));
+    const { entries, definitions } = finish(planImport(reading, finish(matchFoods(reading.meals, empty)), empty));
+    const records = [...definitions, ...entries.flat()];
+    const { sources, skipped, notices } = reading;
+    const span = spanOf(records, profileOf(records).settings.dayStartHour);
+    return { records, span, counts: tally(entries), sources, skipped, notices };
+  } catch (error) {
+    if (error instanceof Unanswered) throw new UsageError(ask(error.question));
+    throw error instanceof Refusal ? new UsageError(error.message) : error;
+  }
+}

@@ -1,0 +1,81 @@
+import { DAY_MS } from '../../time/moment';
+import type { DateOrder } from '../questions';
+import { plain } from '../table';
+import { clockOfFraction, parseClock, type Clock } from './clock';
+
+export interface WrittenDate {
+  /** The start of the day, as if it were in UTC. */
+  midnight: number;
+  clock: Clock | null;
+}
+
+const MONTHS = ['jan', 'feb', 'm(?:ar|är|rz)', 'apr', 'ma[yi]', 'jun', 'jul', 'aug', 'sep', 'o[ck]t', 'nov', 'de[cz]'];
+const MONTH_NAMES = MONTHS.map((start) => new RegExp(`^${start}`));
+
+const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* ?/;
+const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(\D.*)?$/;
+const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)([^\d:].*)?$/;
+const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/. ]*([a-zä]{3,9})[-/., ]*(\d{4}|\d\d)([^\d:.].*)?$/;
+const NAME_THEN_DAY = /^([a-zä]{3,9})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)([^\d:.].*)?$/;
+const BEFORE_CLOCK = /^(?:t|[-,@_ ]*(?:at |um )?)/;
+
+/** Days since 1899, as a spreadsheet shows a date that has lost its format: from 1995 to 2050. */
+const SERIAL = /^(3[5-9]|4\d|5[0-4])\d{3}([.,]\d+)?$/;
+const SERIAL_OF_1970 = 25_569;
+
+function dateOf(yearText: string, month: number, day: number, rest = ''): WrittenDate | null {
+  const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
+  const midnight = Date.UTC(year, month - 1, day);
+  const isReal = year > 1900 && month >= 1 && month <= 12 && day >= 1 && midnight < Date.UTC(year, month, 1);
+  const clock = rest ? parseClock(rest.replace(BEFORE_CLOCK, '')) : null;
+  return isReal && (clock || !rest) ? { midnight, clock } : null;
+}
+
+const monthNamed = (name: string) => MONTH_NAMES.findIndex((month) => month.test(name)) + 1;
+
+const tidy = (cell: string) => plain(cell).replace(WEEKDAY, '').replace(/ {2,}/g, ' ');
+
+/** A date with or without a time. `order` matters only for dates such as 03/04/2026. */
+export function parseDate(cell: string, order: DateOrder): WrittenDate | null {
+  const text = tidy(cell);
+  let match = YEAR_FIRST.exec(text);
+  if (match) return dateOf(match[1] ?? '', Number(match[2]), Number(match[3]), match[4]);
+  if ((match = YEAR_LAST.exec(text))) {
+    const [day, month] = order === 'dmy' ? [match[1], match[3]] : [match[3], match[1]];
+    return dateOf(match[4] ?? '', Number(month), Number(day), match[5]);
+  }
+  if ((match = DAY_THEN_NAME.exec(text)))
+    return dateOf(match[3] ?? '', monthNamed(match[2] ?? ''), Number(match[1]), match[4]);
+  if ((match = NAME_THEN_DAY.exec(text)))
+    return dateOf(match[3] ?? '', monthNamed(match[1] ?? ''), Number(match[2]), match[4]);
+  if (!(match = SERIAL.exec(text))) return null;
+  const serial = Number(text.replace(',', '.'));
+  return {
+    midnight: (Math.floor(serial) - SERIAL_OF_1970) * DAY_MS,
+    clock: match[2] ? clockOfFraction(serial % 1) : null,
+  };
+}
+
+export const parseEitherOrder = (cell: string): WrittenDate | null => parseDate(cell, 'dmy') ?? parseDate(cell, 'mdy');
+
+/** The order that a column's dates prove, or else one date that could be read both ways. */
+export function dateOrderOf(cells: readonly string[]): DateOrder | { unclear: string } {
+  const proofs = { dmy: 0, mdy: 0 };
+  let unclear: string | undefined;
+  let isDotted = true;
+  for (const cell of new Set(cells)) {
+    const match = YEAR_LAST.exec(tidy(cell));
+    if (!match) continue;
+    const [first, second] = [Number(match[1]), Number(match[3])];
+    if (first > 12 && first <= 31 && second <= 12) proofs.dmy++;
+    else if (second > 12 && second <= 31 && first <= 12) proofs.mdy++;
+    else if (first !== second && first <= 12) unclear ??= cell;
+    isDotted &&= match[2] === '.';
+  }
+  // A few dates the other way round are slips, and are listed. More mean that the file mixes both orders.
+  if (proofs.dmy > 10 * proofs.mdy) return 'dmy';
+  if (proofs.mdy > 10 * proofs.dmy) return 'mdy';
+  if (unclear === undefined) return proofs.mdy > proofs.dmy ? 'mdy' : 'dmy';
+  // Where dates are written with dots, the day comes first.
+  return isDotted && !proofs.mdy ? 'dmy' : { unclear };
+}

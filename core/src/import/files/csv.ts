@@ -1,0 +1,58 @@
+import Papa from 'papaparse';
+import type { Job } from '../../job';
+import { refusals } from '../messages';
+import { MAX_ROWS, Refusal } from '../problems';
+import type { Row } from '../table';
+
+/** Characters parsed between two pauses, and so the longest that a row can be. */
+const WINDOW = 2 ** 16;
+
+const QUOTED = '"[^"]*(?:""[^"]*)*"';
+
+/** The separator found on most lines. Counting lines is not misled by titles, or by commas between semicolons. */
+function separatorOf(text: string): string {
+  const lines = text.slice(0, WINDOW).replace(new RegExp(QUOTED, 'g'), '').split('\n');
+  const count = (separator: string) => lines.filter((line) => line.includes(separator)).length;
+  return ['\t', ';', ',', '|'].reduce((best, next) => (count(next) > count(best) ? next : best));
+}
+
+/** Some apps put a space after each comma, which would keep a quotation mark from opening its cell. */
+const closeUpQuotes = (text: string, separator: string) =>
+  text.includes(`${separator} "`) ? text.replace(new RegExp(`(^|[${separator}]) *(${QUOTED})`, 'gm'), '$1$2') : text;
+
+const lineEndAfter = (text: string, index: number) => text.indexOf('\n', index) + 1 || text.length;
+
+export function* readCsv(name: string, source: string): Job<Row[]> {
+  const unified = source.replace(/\r\n?/g, '\n');
+  const delimiter = separatorOf(unified);
+  const text = closeUpQuotes(unified, delimiter);
+  const rows: Row[] = [];
+  let [start, line] = [0, 1];
+
+  while (start < text.length) {
+    const window = text.slice(start, lineEndAfter(text, start + WINDOW));
+    let done = 0;
+    Papa.parse<string[]>(window, {
+      delimiter,
+      newline: '\n',
+      step({ data, errors, meta: { cursor } }, parser) {
+        const firstLineEnd = lineEndAfter(window, done);
+        if (errors.length && (cursor > firstLineEnd || errors.some(({ code }) => code === 'MissingQuotes'))) {
+          // The window may have cut a long cell: it gets one more try, at the start of the next.
+          if (done === 0) {
+            rows.push({ line: line++, cells: [window.slice(0, firstLineEnd).trim()], broken: true });
+            done = firstLineEnd;
+          }
+          return parser.abort();
+        }
+        const cells = data.map((cell) => cell.trim());
+        if (cells.some(Boolean)) rows.push({ line, cells });
+        for (; done < cursor; line++) done = lineEndAfter(window, done);
+      },
+    });
+    if (rows.length > MAX_ROWS) throw new Refusal(refusals.tooManyRows(name, MAX_ROWS / 1000));
+    start += done || window.length;
+    yield start / text.length;
+  }
+  return rows;
+}

@@ -1,0 +1,94 @@
+import type { Job } from '../../job';
+import { NOON } from '../cells/clock';
+import { parseEitherOrder, type WrittenDate } from '../cells/date';
+import { isBlank, meansNoStool, parseYesNo, readBristol } from '../cells/values';
+import { exactly, readClock, readDate, whenAt, type When } from '../cells/when';
+import type { EventFields } from '../collector';
+import { settleDateOrder, type Context } from '../context';
+import { notes, notices, reasons } from '../messages';
+import type { Row } from '../table';
+import type { Column, Layout } from './layout';
+import { ratingOf, scaleOf } from './roles';
+import { gradeOf, rate, splitList, stressOf, withDetail } from './symptoms';
+
+/** Commas between foods, but not in "1,5 l" or inside brackets. */
+const BETWEEN_FOODS = /[|;\n]|,(?!\d)(?![^(]*\))/;
+
+const cellOf = (row: Row, column: Column | null) => {
+  const cell = (column && row.cells[column.index]) ?? '';
+  return isBlank(cell) ? '' : cell;
+};
+
+export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
+  const { collect } = context;
+  const order = settleDateOrder(sheet, (row) => cellOf(row, sheet.date), context);
+  const hasTimes = sheet.clock !== null || sheet.date.sample.some((cell) => parseEitherOrder(cell)?.clock);
+  const unused = sheet.others.filter(({ role }) => !role).map(({ name }) => name);
+  if (unused.length) collect.notices.add(notices.unusedColumns(unused));
+  const columns = sheet.others.flatMap((column) => {
+    const { role, name } = column;
+    const cells = role?.is === 'rating' ? sheet.rows.map((row) => cellOf(row, column)) : [];
+    const scale = role?.is === 'rating' ? scaleOf(name, [...new Set(cells)], role.symptom) : null;
+    if (scale && !scale.stated) collect.notices.add(notices.scale(name, scale.low, scale.high));
+    return role ? { ...column, role, scale } : [];
+  });
+
+  let dateAbove: WrittenDate | null = null;
+  function dateOf(row: Row): WrittenDate {
+    const cell = cellOf(row, sheet.date);
+    if (!cell && dateAbove && cellOf(row, sheet.clock)) {
+      collect.notices.add(notices.carriedDates);
+      return dateAbove;
+    }
+    dateAbove = null;
+    return (dateAbove = readDate(cell, order));
+  }
+
+  yield* collect.eachRow(sheet, (row) => {
+    const date = dateOf(row);
+    const clock = sheet.clock ? readClock(cellOf(row, sheet.clock)) : date.clock;
+    const when = whenAt(date, clock ?? NOON);
+    const timed = (): When => (hasTimes && !clock ? exactly(when) : when);
+    const type = cellOf(row, sheet.bristol);
+    const isStool = type !== '' && !meansNoStool(type);
+    const details: Partial<EventFields> = {};
+    const remarks: string[] = [];
+    // Put off until the stool has proved readable, so that a listed row leaves nothing behind.
+    const rest: (() => void)[] = [];
+    let gas: EventFields | undefined;
+
+    for (const column of columns) {
+      const { role, name, scale } = column;
+      const cell = cellOf(row, column);
+      if (!cell || (role.is !== 'rating' && role.is !== 'note' && parseYesNo(cell) === false)) continue;
+      if (role.is === 'food') {
+        const recalled = isStool && clock !== null && !role.mealtime;
+        const eaten = role.mealtime && (isStool || !clock) ? whenAt(date, role.mealtime) : when;
+        rest.push(() => collect.meal(eaten, splitList(cell, BETWEEN_FOODS), { recalled }));
+      } else if (role.is === 'medicine' && parseYesNo(cell) === null)
+        rest.push(() => splitList(cell, BETWEEN_FOODS).forEach((medicine) => collect.dose(when, medicine, '')));
+      else if (role.is === 'period' && parseYesNo(cell)) rest.push(() => collect.checkIn(when, { period: true }));
+      else if (role.is !== 'rating') remarks.push(role.is === 'note' ? cell : notes.labelled(name, cell));
+      else {
+        const rating = ratingOf(cell, scale);
+        const share = typeof rating === 'number' ? rating : null;
+        const detail = role.symptom === 'pain' ? 'pain' : role.detail;
+        // On a scale from 1, the lowest mark may well mean none.
+        const isPresent = rating === 'yes' || (share ?? 0) > (scale ? scale.low / scale.high : 0);
+        if (detail && isPresent) Object.assign(details, withDetail(detail));
+        if (role.symptom === 'gas' && rating) gas = { kind: 'gas', gasIntensity: share && gradeOf(share) };
+        else if (role.symptom === 'stress' && share !== null && isStool) details.stress = stressOf(share);
+        else if (role.symptom && role.symptom !== 'gas' && share !== null && (share > 0 || scale || !detail))
+          rest.push(() => rate(collect, when, { name: role.symptom ?? name, share }));
+        else if (rating === null || (rating && !(detail && isStool))) remarks.push(notes.labelled(name, cell));
+      }
+    }
+
+    const note = remarks.join('\n');
+    if (isStool) collect.event(timed(), { ...details, kind: 'bowel', bristol: readBristol(type), note });
+    else if (!type && !gas && !rest.length) return collect.skip(sheet.bristol ? reasons.noType : reasons.noFood);
+    else if (type || note) collect.checkIn(when, { noStool: type !== '', note });
+    if (gas) collect.event(timed(), gas);
+    for (const step of rest) step();
+  });
+}

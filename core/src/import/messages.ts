@@ -1,0 +1,84 @@
+const MAX_QUOTED = 40;
+const quoted = (text: string) => `“${text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text}”`;
+
+export const sourceNames = {
+  own: 'Gut Diary',
+  mySymptoms: 'mySymptoms',
+  caraCare: 'Cara Care',
+  bearable: 'Bearable',
+  poopTracker: 'Poop Tracker',
+  spreadsheet: 'Spreadsheet',
+};
+
+export type Source = keyof typeof sourceNames;
+
+/** Why a whole file cannot be read. */
+export const refusals = {
+  tooLarge: (megabytes: number) =>
+    `The files hold more than ${megabytes} MB once unpacked, the most that one import takes. Export a shorter period.`,
+  tooManyRows: (file: string, thousands: number) =>
+    `${file} has more than ${thousands} thousand rows, the most that one file may have. Split it.`,
+  wrongKind: (file: string, kind: string) => `${file} is ${kind}. Choose a CSV, TSV or xlsx file.`,
+  kinds: {
+    pdf: 'a PDF',
+    picture: 'a picture',
+    oldExcel: 'an old Excel workbook, or one with a password',
+    database: 'a database',
+    markup: 'a web page or an XML file',
+    json: 'a JSON file',
+    archive: 'an archive or a document with no table that can be read',
+    binary: 'not text',
+  },
+  damaged: (file: string) => `${file} is damaged or incomplete. Export or save it again.`,
+  empty: (file: string) => `${file} is empty.`,
+  noRows: (file: string) => `${file} has no rows under its column names.`,
+  noDates: (file: string) => `${file} has no column of dates with a day, month and year, such as 31/01/2026.`,
+  noTypes: (file: string) => `${file} has no column of Bristol types (1 to 7) and no column of foods.`,
+  noSuchColumn: (file: string, number: number) => `${file} has no column ${number}.`,
+  notTimes: (file: string, number: number) => `Column ${number} of ${file} holds no dates or times.`,
+  caraCarePoints: 'Choose Cara Care’s three files together. tracking_data_points, which has the times, is missing.',
+};
+
+/** Why a row is left out. */
+export const reasons = {
+  openQuote: 'A quotation mark is opened and never closed',
+  extraCells: 'It has more cells than there are columns: a comma in a text may need quotation marks',
+  noDate: 'It has no date',
+  noTime: 'It has no time of day',
+  badDate: (text: string) => `${quoted(text)} is not a date`,
+  badTime: (text: string) => `${quoted(text)} is not a time of day`,
+  noType: 'The stool has no Bristol type',
+  badType: (text: string) => `${quoted(text)} is not a Bristol type from 1 to 7`,
+  badValue: (column: string, text: string) => `${quoted(text)} is not a value that ${column} can have`,
+  invalid: (problem: string) => `A value is out of range (${problem})`,
+  noRating: (symptom: string) => `${quoted(symptom)} has no rating that can be read`,
+  noPlace: (what: string) => `Gut Diary has no place for ${quoted(what)}`,
+  noKind: 'It has no kind',
+  noFood: 'The meal names no food',
+  noMedicine: 'It names no medicine',
+  stressAlone: 'Stress is kept with a stool or gas, and that day has neither',
+  mealsMissing: 'Its foods are in tracking_meal_items, which was not chosen',
+  orphanMeal: 'It belongs to a meal that is not in the export',
+  unknownCustomFood: 'One of its foods is missing from custom_food_items',
+};
+
+/** What the user should know of how a file was read. */
+export const notices = {
+  intensityAsType: 'mySymptoms gives each bowel movement an “Intensity”. It is read as the Bristol type: check a few.',
+  deviceZone: 'The file’s times are in UTC. They are shown in this device’s time zone.',
+  approximateMeals: 'Meals with no clock time are kept as approximate.',
+  approximateEvents: 'Stools and gas with no clock time are placed in the middle of their day, or part of the day.',
+  carriedDates: 'Rows with a time but no date take the date of the row above.',
+  scale: (column: string, low: number, high: number) => `${quoted(column)} is read as a scale from ${low} to ${high}.`,
+  unusedColumns: (names: string[]) => `These columns are not imported: ${names.map(quoted).join(', ')}.`,
+  unusedSheet: (cause: string) => `Left out: ${cause}`,
+};
+
+/** Written into imported entries. */
+export const notes = {
+  noClockTime: 'Time not recorded',
+  labelled: (label: string, text: string) => `${label}: ${text}`,
+  colour: 'Colour',
+};
+
+export const unnamedColumn = (number: number): string => `Column ${number}`;

@@ -1,0 +1,33 @@
+export type DateOrder = 'dmy' | 'mdy';
+
+/** What a table may be unable to tell. Columns count from 1. */
+export interface Answers {
+  timeColumn?: number;
+  bristolColumn?: number;
+  dateOrder?: DateOrder;
+}
+
+export interface ColumnOption {
+  number: number;
+  name: string;
+  examples: string[];
+}
+
+interface About {
+  file: string;
+  /** Tables with the same column names share it, and so share their answers. */
+  layout: string;
+}
+
+export type Question = About &
+  (
+    | { topic: 'timeColumn' | 'bristolColumn'; options: ColumnOption[]; answer?: number }
+    | { topic: 'dateOrder'; example: string; readings: Record<DateOrder, string>; answer?: DateOrder }
+  );
+
+/** Reading stops, and starts again once the user has answered. */
+export class Unanswered extends Error {
+  constructor(readonly question: Question) {
+    super(question.topic);
+  }
+}
