@@ -8,7 +8,7 @@ import type { FontFiles } from './pdf/style';
 import { drawCalendar } from './sections/calendar';
 import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle } from './sections/frame';
-import { drawMethod, drawSummary } from './sections/summary';
+import { drawMethod, drawSummary, methodFits } from './sections/summary';
 import { drawFoodTests, drawTriggers } from './sections/triggers';
 
 export type Made =
@@ -36,17 +36,18 @@ export async function makeReport(
 function* draw(flow: Flow, report: Report): Job<void> {
   const { sections } = report.options;
   const hasSummary = sections.includes('summary');
-  const hasMore = sections.some((section) => section !== 'summary' && section !== 'notes');
   drawTitle(flow, report);
   if (hasSummary) yield* stage(0, 0.1, drawSummary(flow, report));
   drawQuestions(flow, report);
+  const isMethodEarly = hasSummary && methodFits(flow, report);
+  if (isMethodEarly) drawMethod(flow, report);
   // Page one stands alone, since it may be the only one that is read or scanned.
-  if (hasSummary && hasMore && flow.pages.length === 1) flow.endPage();
+  if (hasSummary && flow.pages.length === 1) flow.endPage();
   if (sections.includes('calendar')) yield* stage(0.1, 0.2, drawCalendar(flow, report));
   drawTriggers(flow, report);
   drawFoodTests(flow, report);
   yield 0.2;
-  if (hasSummary) drawMethod(flow, report);
+  if (hasSummary && !isMethodEarly) drawMethod(flow, report);
   if (sections.includes('entries')) yield* stage(0.2, 0.98, drawEntries(flow, report));
   yield* stage(0.98, 1, drawMargins(flow, report));
 }

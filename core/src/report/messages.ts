@@ -48,7 +48,7 @@ export const words = {
     neverUsed: 'The patient has never used this item',
     before: (value: string) => `Before: ${value}`,
     comparison: (range: DayRange, count: number) => `“Before” is the ${days(count)} before: ${dates(range)}.`,
-    neverRecorded: '“Not recorded” means never used by the patient, not absent.',
+    neverRecorded: '“Not recorded”: the patient has never used that item.',
   },
 
   form: {
@@ -97,7 +97,6 @@ export const words = {
     blood: 'Blood or black',
     night: 'Night stool',
     pain: 'Pain',
-    medicines: 'Medicines',
     daily: (from: string, to: string | null) => (to ? `daily from ${from} to ${to}` : `daily since ${from}`),
     doses: (count: number, onDays: number) => `${counted(count, 'dose')} on ${days(onDays)}`,
     extraDoses: (count: number) => counted(count, 'logged dose'),
@@ -120,7 +119,7 @@ export const words = {
   triggers: {
     title: 'Possible food triggers',
     aside: (count: number) => `From ${counted(count, 'logged day')} in this period`,
-    columns: ['Food', 'Evidence', 'Score', 'With', 'Without', 'What the diary shows'],
+    columns: ['Food', 'Evidence', 'Score', '95% interval', 'With', 'Without', 'What the diary shows'],
     interval: (low: string, high: string) => `${low} to ${high}`,
     tooFewDays: (have: number, needed: number) =>
       `Foods are rated from ${needed} logged days, and this period has ${have}.`,
@@ -137,7 +136,7 @@ export const words = {
     leftOut: (count: number) => `The patient left ${days(count)} out of this analysis.`,
     coeliacTest: 'The app advises the patient to ask for a coeliac test before cutting out gluten.',
     method:
-      'Score: the share of abnormal entries (Bristol 1–2 or 5–7, pain, or strong gas) while the food was being digested, minus the share at other times, with its 95% interval. With and Without: the number of entries on each side. Foods are ranked by the evidence from a model of the whole diary, not by the score. These are associations in self-reported data, and not a diagnosis.',
+      'Score: the share of abnormal entries (Bristol 1–2 or 5–7, pain, or strong gas) while the food was being digested, minus the share at other times. With and Without: the number of entries on each side. Foods are ranked by the evidence from a model of the whole diary, not by the score. These are associations in self-reported data, and not a diagnosis.',
   },
 
   foodTests: {
@@ -155,6 +154,7 @@ export const words = {
     assumedStool: 'Stool',
     assumed: 'type not seen',
     gas: 'Gas',
+    episodes: (count: number) => `Gas ×${count}`,
     gasIntensity: ['mild', 'moderate', 'strong'],
     food: 'Food',
     medicine: 'Medicine',

@@ -6,6 +6,10 @@ import type { Typesetter } from './typesetter';
 const SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 const MARGIN = { side: 42, firstTop: 38, top: 60, bottom: 50 };
 
+const ABOVE_HEADING = 15;
+const HEADING = 18;
+export const HEADING_HEIGHT = ABOVE_HEADING + HEADING;
+
 /** Pages, and how far down the last one is filled. */
 export class Flow {
   readonly size: { width: number; height: number };
@@ -47,11 +51,15 @@ export class Flow {
 
   /** Stays with the first `follows` points of what comes under it. */
   heading(title: string, { aside = '', follows = 40 } = {}): void {
-    if (this.y > MARGIN.top) this.y += 14;
-    this.need(20 + follows);
+    if (this.y > MARGIN.top) this.y += ABOVE_HEADING;
+    this.need(HEADING + follows);
     this.page.text(title, this.left, this.y + 11, TYPE.heading);
     if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small));
-    this.y += 18;
+    this.y += HEADING;
+  }
+
+  heightOf(paragraph: string, style: TextStyle = TYPE.body): number {
+    return this.type.wrap(paragraph, style, this.width).length * lineHeight(style);
   }
 
   paragraph(text: string, style: TextStyle = TYPE.body, after = 3): void {

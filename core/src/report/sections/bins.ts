@@ -18,12 +18,12 @@ export function binDaysFor(range: DayRange): 1 | 7 | 28 {
   return count <= 93 ? 1 : count <= 731 ? 7 : 28;
 }
 
-/** Counted back from the last day, so that the latest bar is a whole one. */
+/** Counted back from the last day, with the odd days in the first bar. */
 export function binsOf(logs: readonly DayLog[], range: DayRange): Bin[] {
   const [size, count, first] = [binDaysFor(range), dayCount(range), dayNumber(range.from)];
-  const shortfall = (size - (count % size)) % size;
-  const grouped = Array.from({ length: Math.ceil(count / size) }, (): DayLog[] => []);
-  for (const log of logs) grouped[Math.floor((dayNumber(log.day) - first + shortfall) / size)]?.push(log);
+  const odd = count % size;
+  const grouped = Array.from({ length: Math.floor(count / size) }, (): DayLog[] => []);
+  for (const log of logs) grouped[Math.max(0, Math.floor((dayNumber(log.day) - first - odd) / size))]?.push(log);
 
   return grouped.map((inBin, index) => {
     const rated = inBin.filter(countsForRates);
@@ -34,7 +34,7 @@ export function binsOf(logs: readonly DayLog[], range: DayRange): Bin[] {
       loose: bands.loose.count / rated.length,
       assumed: (sumOf(rated, ({ stools }) => stools.length) - observed) / rated.length,
     };
-    const end = (index + 1) * size - shortfall;
-    return { start: Math.max(0, end - size), end, logs: inBin, rates: rated.length ? rates : null };
+    const end = (index + 1) * size + odd;
+    return { start: index ? end - size : 0, end, logs: inBin, rates: rated.length ? rates : null };
   });
 }

@@ -1,12 +1,11 @@
 import type { Job } from '../../job';
-import { clockText } from '../../time/moment';
 import { capitalised, weekdayDate } from '../format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
 import { startTable } from '../pdf/table';
-import { entryLines } from './entryLines';
+import { entryLines, timeOf } from './entryLines';
 import { drawBloodMark, drawTypeMark } from './marks';
 
 const text = words.entries;
@@ -34,7 +33,7 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
       table.row(
         [
           [],
-          [[moment ? clockText(moment).slice(11) : '', style]],
+          [[moment ? timeOf(moment) : '', style]],
           [[label, style]],
           [
             [capitalised(details), isAlarm ? ALARM : style],

@@ -5,14 +5,14 @@ import { isConfirmedEmpty, type DayLog } from '../../diary/days';
 import { DETAIL_FLAGS, type GutEvent } from '../../diary/event';
 import type { Dose } from '../../diary/medicine';
 import type { Profile } from '../../diary/slice';
-import type { Moment } from '../../time/moment';
+import { clockText, type Moment } from '../../time/moment';
 import { words } from '../messages';
 
 const text = words.entries;
 
 /** One row of the list of entries. */
 export interface EntryLine {
-  /** Null for a check-in, which is about the whole day. */
+  /** Null for a row about the whole day. */
   moment: Moment | null;
   label: string;
   bristol?: number | null;
@@ -80,12 +80,24 @@ function checkInLine(checkIn: CheckIn, log: DayLog): EntryLine {
   };
 }
 
-/** In time order, with the check-in last. */
+export const timeOf = (moment: Moment): string => clockText(moment).slice(11);
+
+/** Many episodes of gas a day would bury the stools, so those with nothing more to say share a row. */
+function gasLine(episodes: GutEvent[]): EntryLine {
+  const details = episodes.map((event) => `${timeOf(event)}\u00A0${eventLine(event).details}`.trim()).join('; ');
+  return { moment: null, label: text.episodes(episodes.length), details };
+}
+
+/** In time order, with the rows about the whole day last. */
 export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
+  const plainGas = log.gas.filter(({ note, pain, urgency }) => !note && !pain && !urgency);
+  const folded = new Set(plainGas.length > 1 ? plainGas : []);
   const timed = [
     ...mealLines(log.consumptions, profile),
     ...log.doses.map((dose) => doseLine(dose, profile)),
-    ...[...log.stools, ...log.gas].map(eventLine),
+    ...[...log.stools, ...log.gas.filter((event) => !folded.has(event))].map(eventLine),
   ].sort((a, b) => (a.moment?.at ?? 0) - (b.moment?.at ?? 0));
-  return log.checkIn ? [...timed, checkInLine(log.checkIn, log)] : timed;
+  if (folded.size) timed.push(gasLine(plainGas));
+  if (log.checkIn) timed.push(checkInLine(log.checkIn, log));
+  return timed;
 }

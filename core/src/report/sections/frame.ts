@@ -4,7 +4,7 @@ import { dayCount } from '../../time/day';
 import { date, dates } from '../format';
 import type { Report } from '../gather';
 import { days, words } from '../messages';
-import type { Flow } from '../pdf/flow';
+import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
 import { flushRight, INK, TYPE } from '../pdf/style';
 import { MISSING } from '../pdf/typeface';
 
@@ -29,9 +29,12 @@ export function drawTitle(flow: Flow, { options, slice: { settings } }: Report):
   flow.rule(INK.accent, 1.2);
 }
 
+export const questionsHeight = (flow: Flow, { options: { questions = '' } }: Report): number =>
+  questions.trim() ? HEADING_HEIGHT + flow.heightOf(questions) : 0;
+
 export function drawQuestions(flow: Flow, { options: { questions = '' } }: Report): void {
   if (!questions.trim()) return;
-  flow.heading(words.questions, { follows: 12 });
+  flow.heading(words.questions, { follows: 11 });
   flow.paragraph(questions);
 }
 

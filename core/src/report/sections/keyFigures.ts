@@ -6,6 +6,7 @@ import type { Report } from '../gather';
 import { BLOOD_WORDS, stools as stoolCount, words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import { INK, lineHeight, TYPE } from '../pdf/style';
+import { drawBloodMark } from './marks';
 
 const text = words.figures;
 
@@ -79,7 +80,8 @@ export function drawKeyFigures(flow: Flow, { summary, before }: Report): void {
     if (index) page.line(x - INSET, top, x - INSET, lastLine + 2, { stroke: INK.rule });
     page.text(label, x, top + 7, TYPE.label);
     const style = isBlank ? { size: 14, color: INK.muted } : { color: isAlarm ? INK.blood : INK.text };
-    page.text(value, x, top + 28, { ...TYPE.figure, ...style });
+    const width = page.text(value, x, top + 28, { ...TYPE.figure, ...style });
+    if (isAlarm) drawBloodMark(page, x + width + 10, top + 24, 5);
     lines.forEach((line, row) => page.text(line, x, top + 41 + row * lineHeight(TYPE.small), TYPE.small));
     const previous = before.days.logged ? earlier[index]?.value : STATUS_WORDS.notLogged;
     page.text(text.before(previous?.toLowerCase() ?? ''), x, lastLine, { ...TYPE.small, color: INK.text });

@@ -13,7 +13,7 @@ import { drawBloodMark, hadBlood } from './marks';
 const text = words.timeline;
 const LANE = 10;
 
-/** More would push the patient's questions off page one. The sentence underneath names them all. */
+/** More would push the patient's questions off page one. The sentences underneath name them all. */
 const MOST_MEDICINES = 6;
 
 export interface Scale {
@@ -21,6 +21,13 @@ export interface Scale {
   /** Takes days from the start of the range. */
   xOf(day: number): number;
 }
+
+const hadNightStool = ({ stools }: DayLog) => stools.some(({ night }) => night);
+
+export const lanesHeight = ({ logs, summary }: Report): number =>
+  LANE *
+  ([hadBlood, hadNightStool, hadPain].filter((happened) => logs.some(happened)).length +
+    Math.min(summary.medicines.length, MOST_MEDICINES));
 
 /** The rows under the timeline: when there was blood, pain or a night stool, and when each medicine was taken. */
 export function drawLanes(flow: Flow, { summary }: Report, { bins, xOf }: Scale): void {
@@ -39,11 +46,7 @@ export function drawLanes(flow: Flow, { summary }: Report, { bins, xOf }: Scale)
 
   const signs: [string, (log: DayLog) => boolean, (x: number, y: number) => void][] = [
     [text.blood, hadBlood, (x, y) => drawBloodMark(flow.page, x, y, radius * 1.3)],
-    [
-      text.night,
-      ({ stools }) => stools.some(({ night }) => night),
-      (x, y) => flow.page.dot(x, y, radius, { fill: INK.text }),
-    ],
+    [text.night, hadNightStool, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
     [text.pain, hadPain, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
   ];
   for (const [label, happened, mark] of signs) {
@@ -65,15 +68,11 @@ export function drawLanes(flow: Flow, { summary }: Report, { bins, xOf }: Scale)
   }
 }
 
-function describe({ medicine: { name, dose, startDay, stopDay }, doses, days }: MedicineUse): string {
-  const use = startDay
-    ? [text.daily(date(startDay), stopDay && date(stopDay)), ...(doses ? [text.extraDoses(doses)] : [])]
-    : [text.doses(doses, days)];
-  return [`${name} ${dose}`.trim(), ...use].join(', ');
+function describe({ medicine: { startDay, stopDay }, doses, days }: MedicineUse): string {
+  if (!startDay) return text.doses(doses, days);
+  const course = text.daily(date(startDay), stopDay && date(stopDay));
+  return doses ? `${course}, ${text.extraDoses(doses)}` : course;
 }
 
-export function describeMedicines(flow: Flow, { summary: { medicines } }: Report): void {
-  if (!medicines.length) return;
-  flow.y += 3;
-  flow.paragraph(`${text.medicines}: ${medicines.map(describe).join('; ')}.`, TYPE.body, 0);
-}
+export const medicineSentences = ({ summary: { medicines } }: Report): string[] =>
+  medicines.map((use) => `${`${use.medicine.name} ${use.medicine.dose}`.trim()}: ${describe(use)}.`);

@@ -1,8 +1,9 @@
 import type { Job } from '../../job';
 import type { Report } from '../gather';
 import { words } from '../messages';
-import type { Flow } from '../pdf/flow';
+import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
 import { TYPE } from '../pdf/style';
+import { questionsHeight } from './frame';
 import { drawKeyFigures } from './keyFigures';
 import { drawSigns } from './signs';
 import { drawStoolForm } from './stoolForm';
@@ -16,19 +17,26 @@ export function* drawSummary(flow: Flow, report: Report): Job<void> {
   const { before } = report;
   drawKeyFigures(flow, report);
   yield 0.25;
-  const top = flow.y + 10;
+  const top = flow.y + 12;
   const formEnd = drawStoolForm(flow.page, { x: flow.left, y: top, width: FORM_WIDTH }, report);
   yield 0.5;
   const x = flow.left + FORM_WIDTH + GUTTER;
   flow.y = Math.max(formEnd, drawSigns(flow.page, { x, y: top, width: flow.right - x }, report)) + 4;
   const comparison = words.figures.comparison(before.range, before.days.inRange);
-  flow.paragraph(`${comparison} ${words.figures.neverRecorded}`, TYPE.small, -4);
+  flow.paragraph(`${comparison} ${words.figures.neverRecorded}`, TYPE.small, -2);
   yield 0.75;
-  drawTimeline(flow, report);
+  drawTimeline(flow, report, questionsHeight(flow, report));
 }
 
-export function drawMethod(flow: Flow, { summary: { stools } }: Report): void {
-  const { title, rates, form, assumed } = words.method;
-  flow.heading(title);
-  flow.paragraph([rates, form, stools.assumed ? assumed(stools.assumed) : ''].join(' '), TYPE.small);
+function methodOf({ summary: { stools } }: Report): string {
+  const { rates, form, assumed } = words.method;
+  return [rates, form, stools.assumed ? assumed(stools.assumed) : ''].join(' ');
+}
+
+export const methodFits = (flow: Flow, report: Report): boolean =>
+  flow.y + HEADING_HEIGHT + flow.heightOf(methodOf(report), TYPE.small) < flow.bottom;
+
+export function drawMethod(flow: Flow, report: Report): void {
+  flow.heading(words.method.title, { follows: flow.heightOf(methodOf(report), TYPE.small) });
+  flow.paragraph(methodOf(report), TYPE.small);
 }

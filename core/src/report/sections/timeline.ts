@@ -8,11 +8,12 @@ import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { binDaysFor, binsOf } from './bins';
-import { drawLanes, describeMedicines, type Scale } from './lanes';
+import { drawLanes, lanesHeight, medicineSentences, type Scale } from './lanes';
 
 const text = words.timeline;
 const LABEL_WIDTH = 74;
-const HEIGHT = 66;
+const AXIS_WIDTH = 13;
+const HEIGHT = { least: 52, most: 120 };
 
 /** Dark, light and striped, which is how they differ in greyscale. */
 const LAYERS = {
@@ -30,19 +31,23 @@ const drawUnlogged = (page: Page, box: Box) => page.box(box, { fill: INK.wash })
 const drawUsual = (page: Page, { x, y, width, height }: Box) =>
   page.line(x, y + height / 2, x + width, y + height / 2, { stroke: INK.text, thickness: 0.7, dashed: true });
 
-export function drawTimeline(flow: Flow, report: Report): void {
+/** As tall as page one allows, with `reserved` points left for what follows. */
+export function drawTimeline(flow: Flow, report: Report, reserved: number): void {
   const { range, settings } = report.slice;
   const bins = binsOf(report.logs, range);
-  flow.heading(text.title(binDaysFor(range)), { follows: HEIGHT + 60 });
+  flow.heading(text.title(binDaysFor(range)), { follows: HEIGHT.least + 60 });
+  const medicines = medicineSentences(report).join(report.summary.medicines.length > 3 ? ' ' : '\n');
+  const below = 24 + lanesHeight(report) + flow.heightOf(medicines) + reserved;
+  const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, flow.bottom - flow.y - below));
   const { page } = flow;
-  const left = flow.left + LABEL_WIDTH;
+  const left = flow.left + (lanesHeight(report) ? LABEL_WIDTH : AXIS_WIDTH);
   const scale: Scale = { bins, xOf: (day) => left + ((flow.right - left) * day) / dayCount(range) };
   const usual = settings.usualStoolsADay;
   const most = Math.max(2, usual ?? 0, ...bins.map(({ rates }) => (rates ? sumOf(Object.values(rates), Number) : 0)));
   const step = Math.ceil(most / 5 - 1e-9);
   const ceiling = Math.ceil(most / step - 1e-9) * step;
-  const floor = flow.y + 5 + HEIGHT;
-  const yOf = (count: number) => floor - (count / ceiling) * HEIGHT;
+  const floor = flow.y + 5 + height;
+  const yOf = (count: number) => floor - (count / ceiling) * height;
 
   drawLegend(
     flow,
@@ -52,7 +57,7 @@ export function drawTimeline(flow: Flow, report: Report): void {
   for (const { start, end, rates } of bins) {
     const x = scale.xOf(start);
     // A little wider, so that neighbours show no seam.
-    if (!rates) drawUnlogged(page, { x, y: yOf(ceiling), width: scale.xOf(end) - x + 0.2, height: HEIGHT });
+    if (!rates) drawUnlogged(page, { x, y: yOf(ceiling), width: scale.xOf(end) - x + 0.2, height });
   }
   for (let count = 0; count <= ceiling; count += step) {
     if (count) page.line(left, yOf(count), flow.right, yOf(count), { stroke: INK.rule, thickness: 0.3 });
@@ -80,7 +85,8 @@ export function drawTimeline(flow: Flow, report: Report): void {
   }
   flow.y = floor + 14;
   drawLanes(flow, report, scale);
-  describeMedicines(flow, report);
+  flow.y += 4;
+  flow.paragraph(medicines, TYPE.body, 0);
 }
 
 /** Beside the heading, from the right. */

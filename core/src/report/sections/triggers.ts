@@ -16,11 +16,12 @@ import { startTable, type Cell, type Column } from '../pdf/table';
 const text = words.triggers;
 
 const LAYOUT: Omit<Column, 'title'>[] = [
-  { width: 78 },
-  { width: 50 },
-  { width: 68, align: 'right' },
+  { width: 70 },
+  { width: 46 },
   { width: 36, align: 'right' },
-  { width: 46, align: 'right' },
+  { width: 64 },
+  { width: 33, align: 'right' },
+  { width: 43, align: 'right' },
   {},
 ];
 
@@ -55,10 +56,8 @@ function drawTable(flow: Flow, foods: RatedFood[]): void {
     table.row([
       [[capitalised(food.food), style]],
       [[EVIDENCE_WORDS[food.evidence], style]],
-      [
-        [signed(food.score), TYPE.body],
-        [text.interval(signed(food.scoreRange.low), signed(food.scoreRange.high)), TYPE.small],
-      ],
+      [[signed(food.score), style]],
+      [[text.interval(signed(food.scoreRange.low), signed(food.scoreRange.high)), TYPE.small]],
       [[whole(food.eventsWith), TYPE.body]],
       [[whole(food.eventsWithout), TYPE.body]],
       finding(food),
