@@ -30,7 +30,7 @@ export async function makeReport(
   await runJob(stage(0.45, 0.7, draw(flow, report)), pause);
   await runJob(stage(0.7, 0.97, bind()), pause);
   const hasMissingCharacters = flow.pages.some((page) => page.hasMissing);
-  return { ok: true, bytes: await save(), pages: flow.pages.length, hasMissingCharacters };
+  return { ok: true, bytes: await save(() => pause(0.98)), pages: flow.pages.length, hasMissingCharacters };
 }
 
 function* draw(flow: Flow, report: Report): Job<void> {

@@ -6,8 +6,11 @@ import type { Face, FontFiles } from './style';
 import { embedTypeface } from './typeface';
 import { createTypesetter } from './typesetter';
 
-/** An empty PDF: draw on `flow`, run `bind`, then `save`. `pause` is awaited between the slow steps of loading. */
-export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: () => Promise<void> | void) {
+/** Awaited between slow steps. */
+type Wait = () => Promise<void> | void;
+
+/** An empty PDF: draw on `flow`, run `bind`, then `save`. */
+export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: Wait) {
   const document = await PDFDocument.create({ updateMetadata: false });
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setCreator('Gut Diary');
@@ -34,7 +37,7 @@ export async function startDocument(title: string, paper: Paper, fonts: FontFile
       }
     },
 
-    async save(): Promise<Uint8Array> {
+    async save(pause: Wait): Promise<Uint8Array> {
       for (const face of Object.values(faces)) {
         await face.finish();
         await pause();

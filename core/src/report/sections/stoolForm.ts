@@ -18,8 +18,13 @@ type Area = Omit<Box, 'height'>;
 /** The Bristol chart and the shares under it. Returns where it ends. */
 export function drawStoolForm(page: Page, area: Area, report: Report): number {
   page.text(text.title, area.x, area.y + 11, TYPE.heading);
-  const aside = text.aside(report.summary.bristol.observed);
-  page.text(aside, area.x + area.width, area.y + 11, flushRight(TYPE.small));
+  let right = area.x + area.width;
+  if (report.before.bristol.observed) {
+    right -= page.text(words.before, right, area.y + 11, flushRight(TYPE.small)) + 6;
+    page.box({ x: right, y: area.y + 4.5, width: 3, height: 7 }, { fill: INK.faint });
+    right -= 8;
+  }
+  page.text(text.aside(report.summary.bristol.observed), right, area.y + 11, flushRight(TYPE.small));
   const baseline = area.y + 42 + TALLEST_BAR;
   drawChart(page, { ...area, y: baseline }, report);
   return drawShares(page, { ...area, y: baseline + 22 }, report);
@@ -29,7 +34,6 @@ function drawChart(page: Page, { x, y, width }: Area, { summary: { bristol }, be
   const slot = width / 7;
   const tallest = Math.max(0.01, ...[...bristol.types, ...before.bristol.types].map(({ share }) => share ?? 0));
   const heightOf = (portion?: Portion) => ((portion?.share ?? 0) / tallest) * TALLEST_BAR;
-  const hasBefore = before.bristol.observed > 0;
 
   bristol.types.forEach((portion, index) => {
     const centre = x + slot * (index + 0.5);
@@ -45,13 +49,6 @@ function drawChart(page: Page, { x, y, width }: Area, { summary: { bristol }, be
   });
   page.line(x, y, x + width, y, { stroke: INK.text });
   if (!bristol.observed) page.text(text.none, x + width / 2, y - TALLEST_BAR - 8, centred(TYPE.quiet));
-  else if (hasBefore) {
-    // Over whichever end of the scale leaves more room.
-    const [low, high] = [0, 5].map((from) => Math.max(...bristol.types.slice(from, from + 2).map(heightOf)));
-    const left = (low ?? 0) <= (high ?? 0) ? x : x + width - 27;
-    page.box({ x: left, y: y - TALLEST_BAR - 19, width: 3, height: 7 }, { fill: INK.faint });
-    page.text(words.before, left + 6, y - TALLEST_BAR - 13, TYPE.tiny);
-  }
 }
 
 function drawShares(page: Page, { x, y, width }: Area, { summary, before, logs }: Report): number {
