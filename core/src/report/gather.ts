@@ -4,9 +4,11 @@ import type { DiaryRecord } from '../diary/records';
 import { profileOf, sliceOf, type DiarySlice } from '../diary/slice';
 import { detailsEverUsed, detailsIn, type Detail } from '../figures/details';
 import { summarise, type Summary } from '../figures/summary';
+import { verdictForDoctor } from '../foodTest/messages';
+import { endedTests, rangeOf } from '../foodTest/plan';
 import { runJob, stage, type Pause } from '../job';
 import type { Diary } from '../store/diary';
-import { addDays, dayCount, lastDays, type DayRange } from '../time/day';
+import { addDays, dayCount, lastDays, type Day, type DayRange } from '../time/day';
 import type { ReportOptions } from './options';
 
 /** Where a report's records come from. */
@@ -28,7 +30,6 @@ export function recordsSource(records: readonly DiaryRecord[]): Source {
 export interface TestResult {
   food: string;
   range: DayRange;
-  label: string;
   account: string;
 }
 
@@ -64,5 +65,18 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
 
   // Loaded on demand, as Insights loads it, which keeps the model out of the web app's first download.
   const { analyze } = await import('../analysis/analyze');
-  return { ...report, analysis: await runJob(stage(0.2, 1, analyze(slice)), pause) };
+  const analysis = await runJob(stage(0.2, 0.9, analyze(slice)), pause);
+  return { ...report, analysis, tests: await testResults(source, slice, options.today, () => pause(0.95)) };
+}
+
+/** A verdict stays true after its test, so earlier tests are listed too, each judged on its own days. */
+async function testResults(source: Source, slice: DiarySlice, today: Day, pause: Pause): Promise<TestResult[]> {
+  const results: TestResult[] = [];
+  for (const test of endedTests(slice.foodTests, today).filter(({ startDay }) => startDay <= slice.range.to)) {
+    const { judge } = await import('../foodTest/verdict');
+    const range = rangeOf(test);
+    const verdict = await runJob(judge(test, await source.slice(range)), pause);
+    results.push({ food: test.food, range, account: verdictForDoctor(test, verdict) });
+  }
+  return results;
 }

@@ -65,9 +65,10 @@ function signsOf({ details, painDays, painScore, bloating, nausea, gas, stress, 
 /** Returns where it ends. */
 export function drawSigns(page: Page, { x, y, width }: Omit<Box, 'height'>, { summary, before }: Report): number {
   const right = x + width;
-  const [valueX, lastX] = [x + 77, right - 35];
   // Within a year, a day and month can mean only one date.
-  const dayOf = summary.days.inRange > 366 ? (day: Day) => date(day).replace(/\d\d(\d\d)$/, '$1') : shortDay;
+  const isLong = summary.days.inRange > 365;
+  const [valueX, lastX] = [x + 77, right - (isLong ? 44 : 35)];
+  const dayOf = isLong ? (day: Day) => date(day).replace(/\d\d(\d\d)$/, '$1') : shortDay;
   const earlier = signsOf(before);
 
   page.text(text.title, x, y + 11, TYPE.heading);

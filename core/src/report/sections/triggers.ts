@@ -6,7 +6,7 @@ import {
   stressComparisonSentence,
 } from '../../analysis/messages';
 import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../analysis/result';
-import { capitalised, date, signed, whole } from '../format';
+import { capitalised, dates, signed, whole } from '../format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
@@ -81,15 +81,8 @@ function remarks({ triggers, unrated, stress, leftOutDays }: Analysis): string[]
 export function drawFoodTests(flow: Flow, { tests }: Report): void {
   if (!tests.length) return;
   flow.heading(words.foodTests.title, { follows: 70 });
-  const columns = words.foodTests.columns.map((title, index) => ({ title, width: [78, 100][index] }));
+  const columns = words.foodTests.columns.map((title, index) => ({ title, width: [70, 76][index] }));
   const table = startTable(flow, columns, 2.5);
-  for (const { food, range, label, account } of tests)
-    table.row([
-      [[capitalised(food), TYPE.strong]],
-      [
-        [label, TYPE.strong],
-        [words.foodTests.ended(date(range.to)), TYPE.small],
-      ],
-      [[account, TYPE.body]],
-    ]);
+  for (const { food, range, account } of tests)
+    table.row([[[capitalised(food), TYPE.strong]], [[dates(range), TYPE.body]], [[account, TYPE.body]]]);
 }
