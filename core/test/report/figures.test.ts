@@ -138,3 +138,16 @@ test('the trigger table is worked out on the report’s own days', async () => {
     'rated from 14 logged days, and this period has 10',
   );
 });
+
+test('a finished food test is judged on its own days, even before the period', async () => {
+  const plan = { chipId: 'lactose', food: 'lactose', delayHours: 8, order: 'FNNFFNNFFNNF', periodDays: 1, restDays: 0 };
+  const tests = ['2026-01-01', '2026-04-01'].map((startDay) =>
+    validate({ type: 'foodTest', id: startDay, startDay, ...plan }),
+  );
+  const during = [...plan.order].map((_, index) => stool(`2026-01-${String(index + 1).padStart(2, '0')}T15:00`, 4));
+  const { text } = await print([...DIARY, ...tests, ...during]);
+  expect(text).toMatch(
+    /Food tests .* Lactose 1 Jan 2026 to 12 Jan 2026 Inconclusive .* symptoms logged on 12 of 12 days/,
+  );
+  expect(text).not.toContain('Apr 2026');
+});
