@@ -1,8 +1,9 @@
 import type { FoodTest } from '@gut-diary/core/diary/foodTest';
-import type { Profile } from '@gut-diary/core/diary/slice';
-import { hasEnded, newestFirst, rangeOf } from '@gut-diary/core/foodTest/plan';
-import type { Verdict } from '@gut-diary/core/foodTest/verdict';
-import { runJob } from '@gut-diary/core/job';
+import type { DiarySlice, Profile } from '@gut-diary/core/diary/slice';
+import { verdictLabel } from '@gut-diary/core/foodTest/messages';
+import { endedTests, hasEnded, newestFirst, rangeOf } from '@gut-diary/core/foodTest/plan';
+import { judge, type Verdict } from '@gut-diary/core/foodTest/verdict';
+import { runJob, type Job } from '@gut-diary/core/job';
 import { useEffect, useMemo, useState } from 'react';
 import { foodTestLinks } from '@/text/foodTestCard';
 import { useToday } from './clock';
@@ -10,34 +11,39 @@ import { useProfile } from './diary';
 import { pauseForScreen } from './pause';
 import { useDiaryQuery, type Query } from './query';
 
-type Verdicts = Map<string, Verdict & { label: string }>;
-
-/** By test id. A verdict is never stored: it follows from entries, which sync and are backed up. */
-export function useVerdicts(tests: readonly FoodTest[]): Query<Verdicts> {
-  const { data: read, ...query } = useDiaryQuery(
-    (reader) => Promise.all(tests.map(async (test) => ({ test, slice: await reader.slice(rangeOf(test)) }))),
-    [tests],
-  );
-  const [answer, setAnswer] = useState<Verdicts | 'failed'>();
+/** Reads from the diary as `useDiaryQuery` does, then works on what it read without holding up the screen. */
+export function useWorkedOut<Read, Result>(query: Query<Read>, work: (read: Read) => Job<Result>): Query<Result> {
+  const { data: read } = query;
+  const [answer, setAnswer] = useState<{ data?: Result; failed: boolean }>({ failed: false });
 
   useEffect(() => {
-    if (!read) return;
+    if (read === undefined) return;
     const controller = new AbortController();
-    const judgeAll = async () => {
-      const verdicts: Verdicts = new Map();
-      for (const { test, slice } of read) {
-        const { judge, verdictLabel } = await import('./foodTestModel');
-        const verdict = await runJob(judge(test, slice), pauseForScreen(undefined, controller.signal));
-        verdicts.set(test.id, { ...verdict, label: verdictLabel(verdict) });
-      }
-      return verdicts;
-    };
-    const settle = (result: Verdicts | 'failed') => controller.signal.aborted || setAnswer(result);
-    judgeAll().then(settle, () => settle('failed'));
+    runJob(work(read), pauseForScreen(undefined, controller.signal)).then(
+      (data) => controller.signal.aborted || setAnswer({ data, failed: false }),
+      () => controller.signal.aborted || setAnswer({ failed: true }),
+    );
     return () => controller.abort();
-  }, [read]);
+  }, [read, work]);
 
-  return answer === 'failed' ? { ...query, data: undefined, failed: true } : { ...query, data: answer };
+  return { data: answer.data, failed: query.failed || answer.failed, retry: query.retry };
+}
+
+function* judgeAll(read: { test: FoodTest; slice: DiarySlice }[]): Job<Map<string, Verdict>> {
+  const verdicts = new Map<string, Verdict>();
+  for (const { test, slice } of read) verdicts.set(test.id, yield* judge(test, slice));
+  return verdicts;
+}
+
+/** By test id, for those that have ended. A verdict is never stored: it follows from entries, which sync. */
+export function useVerdicts(tests: readonly FoodTest[]): Query<Map<string, Verdict>> {
+  const today = useToday();
+  const read = useDiaryQuery(
+    (reader) =>
+      Promise.all(endedTests(tests, today).map(async (test) => ({ test, slice: await reader.slice(rangeOf(test)) }))),
+    [tests, today],
+  );
+  return useWorkedOut(read, judgeAll);
 }
 
 /** The latest test of each chip. A merged chip's tests go to the chip that it joined. */
@@ -55,12 +61,12 @@ export function useFoodTestNotes(): Map<string, string> {
   const profile = useProfile();
   const today = useToday();
   const latest = useMemo(() => latestTests(profile), [profile]);
-  const ended = useMemo(() => [...latest.values()].filter((test) => hasEnded(test, today)), [latest, today]);
-  const verdicts = useVerdicts(ended).data;
+  const verdicts = useVerdicts(useMemo(() => [...latest.values()], [latest])).data;
   return new Map(
     [...latest].flatMap(([chipId, test]) => {
-      const label = hasEnded(test, today) ? verdicts?.get(test.id)?.label : foodTestLinks.underWay;
-      return label ? [[chipId, foodTestLinks.note(label)]] : [];
+      const verdict = verdicts?.get(test.id);
+      if (!hasEnded(test, today)) return [[chipId, foodTestLinks.note(foodTestLinks.underWay)]];
+      return verdict ? [[chipId, foodTestLinks.note(verdictLabel(verdict))]] : [];
     }),
   );
 }

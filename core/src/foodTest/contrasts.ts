@@ -1,4 +1,5 @@
 import type { Job } from '../job';
+import { dot } from '../stats/vectors';
 import { sidesOf } from './design';
 import { cycleDays, type Plan } from './plan';
 import { CHANGES, PEAK_SHARES, reactionCurve, type Pattern } from './reactions';
@@ -12,12 +13,6 @@ export interface Contrast {
   scores: number[];
   /** What the scores with the food, less those without, come to if the reaction is real; also that total's variance. */
   information: number;
-}
-
-export function dot(first: readonly number[], second: readonly number[]): number {
-  let total = 0;
-  for (let index = 0; index < first.length; index++) total += first[index]! * second[index]!;
-  return total;
 }
 
 /** The periods whose food could show in a reading. Each side lies half of the reaction from the middle. */

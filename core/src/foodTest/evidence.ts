@@ -1,7 +1,8 @@
 import type { Outcome } from '../diary/foodTest';
 import type { Job } from '../job';
 import { seededRandom } from '../random';
-import { dot, type Contrast } from './contrasts';
+import { dot } from '../stats/vectors';
+import type { Contrast } from './contrasts';
 import { BLOCK_PERIODS, drawSides } from './design';
 import { weightOf } from './reactions';
 

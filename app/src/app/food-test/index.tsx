@@ -1,0 +1,1 @@
+export { TestListScreen as default } from '@/features/foodTest/TestListScreen';

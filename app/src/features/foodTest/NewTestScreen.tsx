@@ -1,0 +1,60 @@
+import { offeredChips, type Chip as Food } from '@gut-diary/core/diary/chip';
+import { openTests } from '@gut-diary/core/foodTest/plan';
+import { router } from 'expo-router';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import { useState } from 'react';
+import { useToday } from '@/state/clock';
+import { useProfile } from '@/state/diary';
+import { useInsightsAccess } from '@/state/entitlement';
+import { foodTest as text } from '@/text/foodTest';
+import { Button } from '@/ui/Button';
+import { Section } from '@/ui/Card';
+import { Chip, ChipGroup } from '@/ui/Chip';
+import { Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/States';
+import { pathOf } from './links';
+import { PlanStep } from './PlanStep';
+import { SafetyStep } from './SafetyStep';
+
+export function NewTestScreen({ chipId }: { chipId?: string }) {
+  const { chips, foodTests } = useProfile();
+  const [open] = openTests(foodTests, useToday());
+  const { allowed } = useInsightsAccess();
+  const wanted = chips.find(({ id }) => id === chipId);
+  const chip = chips.find(({ id }) => id === wanted?.mergedInto) ?? wanted;
+
+  if (open)
+    return (
+      <Screen title={text.pick.title}>
+        <EmptyState icon={FlaskConical} title={text.busy.title} text={text.busy.text(open.food)}>
+          <Button label={text.busy.action} onPress={() => router.replace(pathOf(open))} />
+        </EmptyState>
+      </Screen>
+    );
+  if (!allowed)
+    return (
+      <Screen title={text.pick.title}>
+        <EmptyState icon={FlaskConical} title={text.locked.title} text={text.locked.text}>
+          <Button label={text.locked.action} onPress={() => router.push('/paywall?feature=insights')} />
+        </EmptyState>
+      </Screen>
+    );
+  // Answers given for one food, or under one name, must never carry over to another.
+  if (chip) return <Steps key={`${chip.id} ${chip.label}`} chip={chip} />;
+  return (
+    <Screen title={text.pick.title}>
+      <Section title={text.pick.question}>
+        <ChipGroup label={text.pick.question}>
+          {offeredChips(chips).map(({ id, label }) => (
+            <Chip key={id} label={label} onPress={() => router.setParams({ chip: id })} />
+          ))}
+        </ChipGroup>
+      </Section>
+    </Screen>
+  );
+}
+
+function Steps({ chip }: { chip: Food }) {
+  const [safe, setSafe] = useState<{ hasGluten: boolean }>();
+  return safe ? <PlanStep chip={chip} hasGluten={safe.hasGluten} /> : <SafetyStep chip={chip} onSafe={setSafe} />;
+}

@@ -1,0 +1,68 @@
+import type { Verdict } from '@gut-diary/core/foodTest/verdict';
+import { View } from 'react-native';
+import { foodTest } from '@/text/foodTest';
+import { Inline, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { radius, themed } from '@/ui/theme';
+
+const text = foodTest.result;
+
+const DOT = 12;
+const LANE = 52;
+
+const average = (levels: number[]) => levels.reduce((total, level) => total + level, 0) / levels.length;
+
+/** One lane of dots for the periods with the food and one for those without, on one scale from better to worse. */
+export function PeriodDots({ food, periods }: { food: string; periods: Verdict['periods'] }) {
+  const styles = useStyles();
+  const levelsOf = (side: boolean) => periods.filter(({ withFood }) => withFood === side).map(({ level }) => level);
+  const [withFood, without] = [levelsOf(true), levelsOf(false)];
+  if (!withFood.length || !without.length) return null;
+
+  const widest = Math.max(...periods.map(({ level }) => Math.abs(level))) || 1;
+  const place = (level: number) => ({ left: `${50 + (46 * level) / widest}%` as const });
+  const worse = withFood.filter((level) => level > average(without)).length;
+
+  const lane = (name: string, levels: number[], dotStyle: object) => (
+    <Stack gap="xs">
+      <Text variant="label">{name}</Text>
+      <View style={styles.lane}>
+        {[...levels]
+          .sort((a, b) => a - b)
+          .map((level, rank) => (
+            // Neighbours take turns in three rows, so that they do not hide each other.
+            <View key={rank} style={[styles.dot, dotStyle, place(level), { top: 6 + (rank % 3) * (DOT + 2) }]} />
+          ))}
+        <View style={[styles.average, place(average(levels))]} />
+      </View>
+    </Stack>
+  );
+
+  return (
+    <Stack gap="s">
+      <Stack accessible role="img" aria-label={text.pictureSpoken(worse, withFood.length)} gap="s">
+        {lane(foodTest.days.withFood(food), withFood, styles.withFood)}
+        {lane(foodTest.days.without, without, styles.without)}
+        <Inline spread>
+          <Text variant="caption" color="muted">
+            {text.better}
+          </Text>
+          <Text variant="caption" color="muted">
+            {text.worse}
+          </Text>
+        </Inline>
+      </Stack>
+      <Text variant="small" color="muted">
+        {text.picture}
+      </Text>
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  lane: { height: LANE, borderRadius: radius.s, backgroundColor: colors.sunken },
+  dot: { position: 'absolute', width: DOT, height: DOT, marginLeft: -DOT / 2, borderRadius: radius.round },
+  withFood: { backgroundColor: colors.accent },
+  without: { borderWidth: 1.5, borderColor: colors.muted, backgroundColor: colors.card },
+  average: { position: 'absolute', width: 2, height: LANE, marginLeft: -1, backgroundColor: colors.text },
+}));

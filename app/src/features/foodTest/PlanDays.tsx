@@ -1,0 +1,117 @@
+import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { instructionOn, rangeOf } from '@gut-diary/core/foodTest/plan';
+import { daysIn, weekdayOf, type Day } from '@gut-diary/core/time/day';
+import Check from 'lucide-react-native/icons/check';
+import Minus from 'lucide-react-native/icons/minus';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useToday } from '@/state/clock';
+import { useSlice } from '@/state/query';
+import { foodTest } from '@/text/foodTest';
+import { formatSpokenDay, formatWeekday } from '@/text/format';
+import { Section } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Inline } from '@/ui/Stack';
+import { Loaded } from '@/ui/States';
+import { Tap } from '@/ui/Tap';
+import { Text } from '@/ui/Text';
+import { radius, space, themed, TOUCH } from '@/ui/theme';
+import { followedOn } from './DayAnswer';
+import { DaySheet } from './DaySheet';
+
+const text = foodTest.days;
+
+const ICONS = { done: Check, notDone: X, leftOut: Minus, unanswered: null };
+
+function markOf(test: FoodTest, slice: DiarySlice, day: Day): keyof typeof ICONS {
+  if (slice.checkIns.some((checkIn) => checkIn.day === day && checkIn.leftOut)) return 'leftOut';
+  const followed = followedOn(slice.foodTestDays, test, day);
+  return followed === null ? 'unanswered' : followed ? 'done' : 'notDone';
+}
+
+/** The plan, a week to a row. A day that has come can be tapped to mark it. */
+export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: string }) {
+  const styles = useStyles();
+  const today = useToday();
+  const [chosen, setChosen] = useState<Day>();
+  const days = daysIn(rangeOf(test));
+  const query = useSlice(rangeOf(test));
+
+  function tile(slice: DiarySlice, day: Day) {
+    const withFood = instructionOn(test, day) === 'eat';
+    const mark = markOf(test, slice, day);
+    const name = `${formatSpokenDay(day)}, ${withFood ? text.withFood(test.food) : text.without}`;
+    const style = [styles.tile, withFood ? styles.withFood : styles.without];
+    const color = withFood ? 'onAccent' : 'text';
+    const face = (
+      <>
+        <Text variant="label" color={color} maxFontSizeMultiplier={1.4}>
+          {Number(day.slice(-2))}
+        </Text>
+        {ICONS[mark] && <Icon shape={ICONS[mark]} size={14} color={color} />}
+      </>
+    );
+    return (
+      <View key={day} style={[styles.cell, day === today && styles.today]}>
+        {day > today ? (
+          <View accessible role="img" aria-label={name} style={style}>
+            {face}
+          </View>
+        ) : (
+          <Tap label={`${name}, ${text.marks[mark]}`} onPress={() => setChosen(day)} style={style}>
+            {face}
+          </Tap>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Section title={text.title} note={note}>
+      <Loaded query={query}>
+        {(slice) => (
+          <>
+            <View style={styles.grid}>
+              {[0, 1, 2, 3, 4, 5, 6].map((column) => (
+                <Text
+                  key={column}
+                  aria-hidden
+                  variant="caption"
+                  color="muted"
+                  center
+                  numberOfLines={1}
+                  style={styles.weekday}
+                >
+                  {formatWeekday((weekdayOf(test.startDay) + column) % 7, 'short')}
+                </Text>
+              ))}
+              {days.map((day) => tile(slice, day))}
+            </View>
+            {chosen && <DaySheet test={test} day={chosen} slice={slice} onClose={() => setChosen(undefined)} />}
+          </>
+        )}
+      </Loaded>
+      <Inline aria-hidden wrap>
+        <View style={[styles.key, styles.withFood]} />
+        <Text variant="small">{text.withFood(test.food)}</Text>
+        <View style={[styles.key, styles.without, { marginLeft: space.s }]} />
+        <Text variant="small">{text.without}</Text>
+      </Inline>
+    </Section>
+  );
+}
+
+const COLUMN = '14.28%';
+
+const useStyles = themed((colors) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  weekday: { width: COLUMN },
+  cell: { width: COLUMN, padding: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.m },
+  today: { borderColor: colors.text },
+  tile: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.s },
+  withFood: { backgroundColor: colors.accent },
+  without: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
+  key: { width: 14, height: 14, borderRadius: 4 },
+}));

@@ -1,0 +1,128 @@
+import type { Chip } from '@gut-diary/core/diary/chip';
+import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/foodTest';
+import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { startTest } from '@gut-diary/core/foodTest/actions';
+import { drawPlan, lengthsFor, periodsIn, shapeFor, type Length } from '@gut-diary/core/foodTest/design';
+import {
+  chancesOf,
+  DAYS_TO_FORECAST,
+  forecastRange,
+  sensitivityOf,
+  type Chances,
+} from '@gut-diary/core/foodTest/forecast';
+import { cycleDays } from '@gut-diary/core/foodTest/plan';
+import { addDays } from '@gut-diary/core/time/day';
+import { router } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { newId } from '@/platform/random';
+import { useToday } from '@/state/clock';
+import { useWorkedOut } from '@/state/foodTests';
+import { useSlice } from '@/state/query';
+import { useSave } from '@/state/save';
+import { common } from '@/text/common';
+import { foodTest } from '@/text/foodTest';
+import { formatDay } from '@/text/format';
+import { Button } from '@/ui/Button';
+import { Card, Section } from '@/ui/Card';
+import { Choice } from '@/ui/Chip';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { Inline, Stack } from '@/ui/Stack';
+import { Loaded, ProgressBar } from '@/ui/States';
+import { Text } from '@/ui/Text';
+import { pathOf } from './links';
+
+const text = foodTest.plan;
+
+const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[value] }));
+
+export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }) {
+  const today = useToday();
+  const save = useSave();
+  const { digestionHours } = chip;
+  const lengths = lengthsFor(digestionHours);
+  const [length, setLength] = useState<Length>(lengths[0]!);
+  const [outcome, setOutcome] = useState<Outcome>('any');
+  const sensitivity = useWorkedOut(
+    useSlice(forecastRange(today)),
+    useCallback((history: DiarySlice) => sensitivityOf(history, digestionHours), [digestionHours]),
+  );
+
+  const shape = shapeFor(digestionHours);
+  const daysOf = (nominal: Length) => periodsIn(nominal, shape) * cycleDays(shape);
+  const chances = sensitivity.data && chancesOf(sensitivity.data, periodsIn(length, shape), outcome);
+  // The order is drawn only now, and for tomorrow, so that neither it nor today's symptoms can sway the choice.
+  const startDay = addDays(today, 1);
+
+  async function start() {
+    const test = foodTestSchema.parse({
+      type: 'foodTest',
+      id: newId(),
+      chipId: chip.id,
+      food: chip.label,
+      hasGluten,
+      outcome,
+      confirmChance: chances && Math.round(100 * chances.confirm),
+      clearChance: chances && Math.round(100 * chances.clear),
+      ...drawPlan(digestionHours, length, startDay, Math.random),
+    });
+    let started = false;
+    await save(async (writer) => (started = await startTest(writer, test, today)));
+    if (started) router.replace(pathOf(test));
+  }
+
+  return (
+    <Screen
+      title={foodTest.newTitle(chip.label)}
+      footer={<Button large label={text.start} disabled={chances === undefined} onPress={start} />}
+    >
+      <Section title={text.how}>
+        {text.steps(chip.label, shape).map((step, index) => (
+          <Inline key={step} style={{ alignItems: 'flex-start' }}>
+            <Text variant="strong" color="accent" style={{ minWidth: 14 }}>
+              {index + 1}
+            </Text>
+            <Text style={{ flex: 1 }}>{step}</Text>
+          </Inline>
+        ))}
+      </Section>
+      <Notice tone="caution" title={text.notBlinded.title} text={text.notBlinded.text} />
+      <Section title={text.outcome} note={text.outcomeNote}>
+        <Choice fill label={text.outcome} options={OUTCOME_OPTIONS} value={outcome} onChange={setOutcome} />
+      </Section>
+      <Section
+        title={text.length}
+        note={text.lengthNote(formatDay(startDay), formatDay(addDays(today, daysOf(length))))}
+      >
+        <Choice
+          fill
+          label={text.length}
+          options={lengths.map((value) => ({ value, label: common.days(daysOf(value)) }))}
+          value={length}
+          onChange={setLength}
+        />
+      </Section>
+      <Section title={text.chances}>
+        <Loaded query={sensitivity}>
+          {() => (chances ? <ChanceCard chances={chances} /> : <Text>{text.noChances(DAYS_TO_FORECAST)}</Text>)}
+        </Loaded>
+      </Section>
+    </Screen>
+  );
+}
+
+function ChanceCard({ chances }: { chances: Chances }) {
+  return (
+    <Card>
+      {(['confirm', 'clear'] as const).map((kind) => (
+        <Stack key={kind} gap="s">
+          <Text>{text[kind](chances[kind])}</Text>
+          <ProgressBar label={text[kind](chances[kind])} value={chances[kind]} />
+        </Stack>
+      ))}
+      <Text variant="small" color="muted">
+        {text.chancesNote}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import { idsOf } from '@gut-diary/core/foodTest/actions';
+import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/foodTest/messages';
+import { barrierToContinuing } from '@gut-diary/core/foodTest/safety';
+import type { Verdict } from '@gut-diary/core/foodTest/verdict';
+import { router } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+import { useDiary, useProfile } from '@/state/diary';
+import { useVerdicts } from '@/state/foodTests';
+import { useRemove } from '@/state/save';
+import { foodTest } from '@/text/foodTest';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
+import { goBack, Screen } from '@/ui/Screen';
+import { Loaded } from '@/ui/States';
+import { Heading, Text } from '@/ui/Text';
+import { NEW_PATH, SEEN_KEY } from './links';
+import { PeriodDots } from './PeriodDots';
+import { PlanDays } from './PlanDays';
+import { SideBySide } from './SideBySide';
+
+const text = foodTest.result;
+
+export function Result({ test }: { test: FoodTest }) {
+  const diary = useDiary();
+  const remove = useRemove();
+  const verdicts = useVerdicts(useMemo(() => [test], [test]));
+
+  useEffect(() => {
+    // If this fails, Home only announces the result once more.
+    if (test.stoppedDay === null) diary.write((writer) => writer.setLocal(SEEN_KEY, test.id)).catch(() => undefined);
+  }, [diary, test]);
+
+  return (
+    <Screen title={foodTest.title(test.food)}>
+      <Loaded query={{ ...verdicts, data: verdicts.data?.get(test.id) }}>
+        {(verdict) => (
+          <>
+            <Findings test={test} verdict={verdict} />
+            <Button
+              kind="quiet"
+              label={text.delete}
+              onPress={async () => (await remove(idsOf(test), text.deleted)) && goBack()}
+            />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
+
+function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
+  const barrier = barrierToContinuing(test, useProfile().settings.diagnoses);
+  const hadStrongSymptoms = test.stopReason === 'symptoms';
+  const warning = barrier ? foodTest.safety.barriers[barrier] : hadStrongSymptoms && text.advice.strongSymptoms;
+  return (
+    <>
+      <Card>
+        <Heading>{verdictSentence(test, verdict)}</Heading>
+        <Text>{verdictReason(verdict)}</Text>
+        <PeriodDots food={test.food} periods={verdict.periods} />
+      </Card>
+      {warning ? (
+        <Notice tone="caution" text={warning} />
+      ) : (
+        <Notice text={`${text.advice[verdict.answer]} ${text.notBlinded}`} />
+      )}
+      <SideBySide verdict={verdict} note={text.watched(OUTCOME_WORDS[test.outcome])} />
+      <PlanDays test={test} note={text.attendance(verdict.attendance)} />
+      {!warning && (
+        <Button
+          kind="secondary"
+          label={text.again}
+          onPress={() => router.push(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
+        />
+      )}
+    </>
+  );
+}

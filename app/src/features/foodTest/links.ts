@@ -1,0 +1,9 @@
+import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+
+export const LIST_PATH = '/food-test';
+export const NEW_PATH = '/food-test/new';
+
+export const pathOf = ({ id }: FoodTest): string => `${LIST_PATH}/${encodeURIComponent(id)}`;
+
+/** The test whose result was last opened on this device, so that Home stops announcing it. */
+export const SEEN_KEY = 'foodTest.seen';
