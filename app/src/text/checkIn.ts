@@ -29,7 +29,8 @@ export const checkInText = {
       const listed = [names.slice(0, -1).join(', '), names.at(-1)].filter(Boolean).join(' or ');
       return `No bowel movement ${days[0] === yesterday ? '' : 'on '}${listed}?`;
     },
-    confirm: 'Confirm none',
+    confirm: 'Confirm',
+    confirmSpoken: 'Confirm none',
     decline: 'Leave unlogged',
     confirmed: (count: number) => `${common.days(count)} marked as none`,
   },

@@ -11,7 +11,7 @@ function streak(fact: StreakFact | StartFact): string {
   const days = `${fact.orMore ? 'at least ' : ''}${common.days(fact.days)} in a row`;
   return fact.of === 'normal'
     ? `Your main type has been 3 or 4, the normal range, for ${days}.`
-    : `Your diary covers ${days}.`;
+    : `You have kept your diary for ${days}.`;
 }
 
 const MEASURES = {

@@ -17,7 +17,7 @@ export const medicineText = {
     stopped: 'Kept for reports that cover those dates.',
   } satisfies Record<Regimen, string>,
   course: ({ startDay, stopDay }: Medicine) =>
-    startDay && (stopDay ? `${formatDate(startDay)} to ${formatDate(stopDay)}` : `From ${formatDate(startDay)}`),
+    startDay && (stopDay ? `${formatDate(startDay)} to ${formatDate(stopDay)}` : `from ${formatDate(startDay)}`),
   name: 'Name',
   dose: 'Dose (optional)',
   doseExample: 'Such as 2 mg',

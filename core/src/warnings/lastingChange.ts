@@ -15,21 +15,25 @@ const LEAST = { week: { days: 4, stools: 2 }, baseline: { days: 14, stools: 10 }
 interface Habit {
   type: number;
   rate: number;
+  /** How far the type has to move to be a change: further for someone whose stools vary a lot anyway. */
+  margin: number;
 }
 
 /** Every week has to meet one. A move into the normal range is no warning. */
 const CHANGES: [Change, (week: Habit, usual: Habit) => boolean][] = [
-  ['looser', (week, usual) => week.type >= usual.type + 1 && week.type > 4.5],
-  ['harder', (week, usual) => week.type <= usual.type - 1 && week.type < 2.5],
+  ['looser', (week, usual) => week.type >= usual.type + usual.margin && week.type > 4.5],
+  ['harder', (week, usual) => week.type <= usual.type - usual.margin && week.type < 2.5],
   ['moreOften', (week, usual) => week.rate >= Math.max(1.5 * usual.rate, usual.rate + 1.5)],
   ['lessOften', (week, usual) => week.rate <= usual.rate / 2 && week.rate < 0.5],
 ];
 
 function habitOf(logs: readonly DayLog[], least: { days: number; stools: number }): Habit {
-  if (logs.length < least.days) return { type: NaN, rate: NaN };
+  if (logs.length < least.days) return { type: NaN, rate: NaN, margin: NaN };
   const types = logs.flatMap(({ stools }) => stools.flatMap((stool) => observedBristol(stool) ?? []));
+  const type = meanOf(types.length < least.stools ? [] : types) ?? NaN;
   return {
-    type: meanOf(types.length < least.stools ? [] : types) ?? NaN,
+    type,
+    margin: Math.max(1, Math.sqrt(meanOf(types.map((each) => (each - type) ** 2)) ?? NaN)),
     rate: meanOf(logs.map(({ stools }) => stools.length)) ?? NaN,
   };
 }

@@ -237,6 +237,12 @@ describe('a lasting change', () => {
     expect(changeOf(before(4), since(4, 5))).toBeUndefined();
   });
 
+  test('has to be larger for someone whose stools vary a lot', () => {
+    expect(changeOf(before(4, 4), since(5, 5))).toBe('looser');
+    expect(changeOf(before(2, 6), since(5, 5))).toBeUndefined();
+    expect(changeOf(before(2, 6), since(6, 6))).toBe('looser');
+  });
+
   test('is not two bad weeks', () => {
     expect(
       changeOf(

@@ -31,7 +31,7 @@ export function EmptyDaysCard() {
       <Text variant="small" style={{ flex: 1, paddingVertical: space.xs }}>
         {text.question(days, slice.range.to)}
       </Text>
-      <Button kind="quiet" label={text.confirm} onPress={confirm} style={{ maxWidth: '40%' }} />
+      <Button kind="quiet" label={text.confirm} spokenLabel={text.confirmSpoken} onPress={confirm} />
       <IconButton
         label={text.decline}
         icon={X}

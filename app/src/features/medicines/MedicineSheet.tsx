@@ -12,7 +12,7 @@ import { Chip, Choice } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
 import { Field } from '@/ui/Field';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { ErrorText, Text } from '@/ui/Text';
 
 const REGIMENS = (['asNeeded', 'daily'] as const).map((value) => ({ value, label: text.regimens[value] }));
 
@@ -91,11 +91,7 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
       {stopDay !== null && (
         <DateField label={text.stopDay} mode="date" value={stopDay} onChange={(stopDay) => change({ stopDay })} />
       )}
-      {problem === 'stopsBeforeStart' && (
-        <Text role="alert" variant="small" color="danger">
-          {text.problems[problem]}
-        </Text>
-      )}
+      {problem === 'stopsBeforeStart' && <ErrorText>{text.problems[problem]}</ErrorText>}
       {!isNew && <Button kind="danger" label={common.delete} onPress={remove} />}
       {original.startDay !== null && (
         <Text variant="small" color="muted">

@@ -46,8 +46,7 @@ export function MedicinesScreen() {
                 <Row
                   key={medicine.id}
                   title={medicine.name}
-                  value={medicine.dose}
-                  detail={text.course(medicine) ?? undefined}
+                  detail={[medicine.dose, text.course(medicine)].filter(Boolean).join(', ')}
                   onPress={() => setEditing(medicine)}
                 />
               ))}

@@ -1,0 +1,66 @@
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { templateInsights } from '@/text/dailyInsight';
+import { checkIn, stool } from '../../core/test/support/diary';
+import { launch, press, sheetClosed, storedDiary } from './support/app';
+import { device } from './support/device';
+
+const HIDDEN = { includeHiddenElements: true };
+
+test('Statistics draws a part month per logged day, beside its totals in text', async () => {
+  const december = ['01', '02', '03', '04'].map((date, index) => stool(`2026-12-${date}T08:00`, index ? 4 : 6));
+  await launch({ path: '/statistics', records: [...december, stool('2027-01-02T08:00', 4)] });
+
+  await screen.findByLabelText('Type 4: 1 in January, 3 in December');
+  screen.getByText('100% of days were in the normal range in January, up from 75% in December.');
+  screen.getByText('1 stool a day in January, as in December.');
+  const bars = await screen.findAllByTestId('bars', HIDDEN);
+  expect(bars.flatMap(({ props }) => props.values)).toEqual([0.75, 0.25, 1]);
+});
+
+test('confirming empty days reveals a long gap with pain, whose card can be put away and brought back', async () => {
+  await launch({ records: [stool('2027-01-02T08:00', 2), checkIn('2027-01-05', { pain: 5 })] });
+
+  await screen.findByText('No bowel movement on Sunday, Monday or yesterday?');
+  expect(screen.queryByText('Get medical advice today')).toBeNull();
+  await press('Confirm none');
+  await screen.findByText(/You have logged pain, and no bowel movement for 3 days/);
+
+  await press(/^I have read this/);
+  await waitFor(() => expect(screen.queryByText('Get medical advice today')).toBeNull());
+  await press('Undo');
+  await screen.findByText('Get medical advice today');
+});
+
+test('a check-in that cannot be saved keeps its answers for another try', async () => {
+  await launch();
+  await press(/^5 January/);
+  await press(/^Check in/);
+  await press('Pain 6 of 10', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Cramps all evening');
+
+  device.failSql = /INSERT/;
+  await press('Save');
+  await waitFor(() => expect(device.toasts.at(-1)).toMatch(/^Not saved/));
+  device.failSql = null;
+  await press('Save');
+  await sheetClosed();
+
+  const stored = await (await storedDiary()).read((reader) => reader.record('checkIn', 'checkIn:2027-01-05'));
+  expect(stored).toMatchObject({ pain: 6, bloating: null, note: 'Cramps all evening' });
+});
+
+test('an insight says its own figures, and never calls figures that read the same a change', () => {
+  const link = { symptoms: ['looser'], delay: { fromHours: 2, toHours: 8 } };
+  const facts = [
+    { kind: 'streak', of: 'normal', days: 28, orMore: true },
+    { kind: 'comparison', of: 'normalShare', recent: 0.5, before: 0.75 },
+    { kind: 'comparison', of: 'stoolsADay', recent: 1.04, before: 1 },
+    { kind: 'trigger', trigger: { chipId: 'gluten', food: 'gluten', link } },
+  ];
+  expect(facts.map(templateInsights.textFor)).toEqual([
+    'Your main type has been 3 or 4, the normal range, for at least 28 days in a row.',
+    'In the past week 50% of stools were type 3 or 4, down from 75% the week before.',
+    'In the past week you logged 1 stool a day, as in the week before.',
+    expect.stringMatching(/^Gluten is likely linked to looser stools .*Ask for a coeliac test before cutting it out/),
+  ]);
+});

@@ -1,0 +1,133 @@
+import { expect, test } from '@playwright/test';
+import { button, logStool, openApp, openSetting, openTab, saveSheet, sheet, watchRequests } from './support/app';
+
+const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
+const figure = (page, name) => page.getByRole('img', { name, exact: true });
+
+/** Relaunches the app at another time. */
+const at = (page, now) => openApp(page, { now });
+
+async function logDetail(page, role, name) {
+  await button(page, 'Log').click();
+  await page.getByRole('radio', { name: /^Type 4,/ }).click();
+  const detail = sheet(page).getByRole(role, { name, exact: true });
+  await expect(button(sheet(page), 'Save')).toBeVisible();
+  // A detail used lately is unfolded already.
+  if (!(await detail.count())) await button(sheet(page), /^More/).click();
+  await detail.click();
+  await saveSheet(page);
+}
+
+test('Statistics offers the sample, draws its bars with no outside request, and compares any two months', async ({
+  page,
+  baseURL,
+}) => {
+  const requests = watchRequests(page, baseURL);
+  await openApp(page, { path: '/statistics', now: '2027-01-20T12:00Z' });
+  await button(page, 'Look at a sample diary').click();
+  await expect(page.getByRole('heading', { name: /of days were in the normal range in January/ })).toBeVisible();
+
+  // A blank canvas compresses to almost nothing.
+  const chart = page.locator('canvas').first();
+  await expect.poll(async () => (await chart.screenshot()).length).toBeGreaterThan(800);
+
+  await button(page, /^Compare with/).click();
+  await button(sheet(page), 'Decrease year').click();
+  await radio(page, 'January 2025').click();
+  await expect(figure(page, /^Type 4: \d+ in January 2027, not logged in January 2025$/)).toBeVisible();
+
+  await openTab(page, 'Diary');
+  await expect(button(page, /^Daily insight: /)).toBeVisible();
+  await openTab(page, 'Statistics');
+  await expect(chart).toBeVisible();
+  expect(requests).toEqual([]);
+});
+
+test('the figures stand without the charts’ engine, and keep none, not logged and not recorded apart', async ({
+  page,
+}) => {
+  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await at(page, '2026-12-30T09:00Z');
+  await logDetail(page, 'checkbox', 'Mucus');
+  await at(page, '2027-01-02T09:00Z');
+  await logStool(page, 6);
+
+  await openTab(page, 'Statistics');
+  await expect(page.getByText(/^The bars could not be drawn/)).toBeVisible();
+  await expect(figure(page, 'Type 6: 1 in January, 0 in December')).toBeVisible();
+  await expect(figure(page, 'Mucus: None in January, 1 of 1 (100% of stools) in December')).toBeVisible();
+  await expect(figure(page, 'Stress: Not logged in January, Not logged in December')).toBeVisible();
+  await expect(page.getByText(/^Not recorded: blood, black stool, woke me at night/)).toBeVisible();
+});
+
+test('empty days, a check-in, medicines and About me all reach Statistics', async ({ page }) => {
+  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await at(page, '2027-01-03T09:00Z');
+  await logStool(page, 2);
+  await at(page, '2027-01-06T10:00Z');
+  await expect(page.getByText('No bowel movement on Monday or yesterday?')).toBeVisible();
+  await button(page, 'Confirm none').click();
+
+  await button(page, /^6 January/).click();
+  await button(page, /^Check in/).click();
+  await radio(page, 'Pain 4 of 10').click();
+  await radio(page.getByRole('radiogroup', { name: 'Bloating' }), 'Moderate').click();
+  await radio(page, 'Travel').click();
+  await saveSheet(page);
+  await expect(page.getByText('Pain 4 of 10 · Moderate bloating · Left out of the analysis (travel)')).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasText: 'no bowel movement for 3 days' })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await openSetting(page, 'Medicines');
+  await button(page, 'Add a medicine').click();
+  await button(sheet(page), 'Save').click();
+  await expect(sheet(page).getByText('Enter the medicine’s name.')).toBeVisible();
+  await sheet(page).getByLabel('Name').fill('Mesalazine');
+  await page.getByLabel('Dose (optional)').fill('2 g');
+  await radio(page, 'Every day').click();
+  await page.getByLabel('First day').fill('2026-12-20');
+  await page.getByRole('checkbox', { name: 'Has a stop date' }).click();
+  await page.getByLabel('Last day').fill('2026-12-01');
+  await expect(sheet(page).getByText('The last day is before the first.')).toBeVisible();
+  await page.getByLabel('Last day').fill('2027-01-04');
+  await saveSheet(page);
+  await button(page, /^Mesalazine, 2 g, 20 Dec 2026 to 4 Jan 2027/).click();
+  await button(sheet(page), 'Delete').click();
+  await expect(page.getByText('No medicines yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await button(page, 'Back').click();
+
+  await openSetting(page, 'About me');
+  await page.getByRole('checkbox', { name: 'Ulcerative colitis' }).click();
+  await radio(page, '2 stools a day').click();
+  await button(page, 'Back').click();
+
+  await openTab(page, 'Statistics');
+  await expect(figure(page, /^Days with no stool: 2 of 3 in January/)).toBeVisible();
+  await expect(figure(page, /^Worst daily pain: 4 of 10 /)).toBeVisible();
+  await expect(
+    figure(page, 'Mesalazine, 2 g: Daily (for 4 days) in January, Daily (for 12 days) in December'),
+  ).toBeVisible();
+  await expect(page.getByText('Your usual when well is 2 stools a day.')).toBeVisible();
+  await expect(page.getByText('Your diagnoses: Ulcerative colitis.')).toBeVisible();
+});
+
+test('blood warns once and not daily, and a black stool warns every time', async ({ page }) => {
+  const dismiss = button(page, /^I have read this/);
+  await at(page, '2027-01-05T09:00Z');
+  await logDetail(page, 'radio', 'Streaks');
+  await expect(page.getByText('Book a doctor’s appointment this week')).toBeVisible();
+  await expect(page.getByText(/^Source: NHS/)).toBeVisible();
+  await dismiss.click();
+  await expect(dismiss).toBeHidden();
+
+  await at(page, '2027-01-06T09:00Z');
+  await logDetail(page, 'radio', 'Streaks');
+  for (let times = 0; times < 2; times++) {
+    await logDetail(page, 'checkbox', 'Black stool');
+    await expect(page.getByText(/^You logged a black stool on 6 Jan/)).toBeVisible();
+    await expect(dismiss).toHaveCount(1);
+    await dismiss.click();
+    await expect(dismiss).toBeHidden();
+  }
+});
