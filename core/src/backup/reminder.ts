@@ -4,7 +4,7 @@ import { DAY_MS } from '../time/moment';
 
 export const BACKED_UP_KEY = 'backup.madeAt';
 
-/** When the reminder was last put off, or when it first had a diary to watch over. */
+/** When the reminder was last put off, by the user or by a restore. */
 export const REMINDED_KEY = 'backup.remindedAt';
 
 const MONTH_MS = 30 * DAY_MS;
@@ -12,7 +12,7 @@ const MONTH_MS = 30 * DAY_MS;
 /** How long sync may fail before Home mentions it. */
 const PATIENCE_MS = 7 * DAY_MS;
 
-export type Reminder = 'undecided' | 'syncStalled' | 'backUp' | 'startCounting' | null;
+export type Reminder = 'undecided' | 'syncStalled' | 'backUp' | null;
 
 /** What Home should say, if anything, about the diary's only copy being on this device. */
 export async function dueReminder(reader: Reader, now: number): Promise<Reminder> {
@@ -20,11 +20,14 @@ export async function dueReminder(reader: Reader, now: number): Promise<Reminder
   const syncing = sync?.mode === 'on';
   if (syncing && sync.undecided.length) return 'undecided';
   if (syncing && (!sync.problem || now - (sync.syncedAt ?? 0) < PATIENCE_MS)) return null;
-  if (!(await reader.span())) return null;
 
-  const [backedUp, reminded] = [await reader.local<number>(BACKED_UP_KEY), await reader.local<number>(REMINDED_KEY)];
-  if (backedUp === null && reminded === null) return 'startCounting';
+  const [first] = await reader.database.all<{ updatedAt: number }>(
+    `SELECT updatedAt FROM records NOT INDEXED WHERE body IS NOT NULL AND type != 'setting' ORDER BY rowid LIMIT 1`,
+    [],
+  );
+  if (!first) return null;
+  const times = [first.updatedAt, await reader.local<number>(BACKED_UP_KEY), await reader.local<number>(REMINDED_KEY)];
   // A time far ahead came from a wrong clock, and must not silence it for years.
-  if ([backedUp, reminded].some((time) => time !== null && Math.abs(now - time) < MONTH_MS)) return null;
+  if (times.some((time) => time !== null && Math.abs(now - time) < MONTH_MS)) return null;
   return syncing ? 'syncStalled' : 'backUp';
 }

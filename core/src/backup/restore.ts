@@ -1,6 +1,7 @@
 import type { Diary } from '../store/diary';
 import type { Reader } from '../store/reader';
 import { nextStamp, supersedes, type Version } from '../store/version';
+import { REMINDED_KEY } from './reminder';
 
 const ROWS_A_READ = 250;
 
@@ -62,4 +63,5 @@ export const restore = (
         if (effectOf(version, stored) === 'deleted') revived.push({ ...version, updatedAt: nextStamp(now, stored) });
       });
     await writer.merge([...versions, ...revived], { unsent: true });
+    await writer.setLocal(REMINDED_KEY, now);
   });

@@ -82,19 +82,19 @@ describe('the reminder', () => {
   const note = (diary, key, day) => diary.write((writer) => writer.setLocal(key, day * DAY_MS));
 
   test('comes a month after the first entry, a backup or being put off, and never for an empty diary', async () => {
-    const { diary } = await testDiary();
+    const { diary, clock } = await testDiary();
+    clock.now = 100 * DAY_MS;
     expect(await due(diary, 100)).toBeNull();
     await diary.write((writer) => writer.put([entry('a')]));
-    expect(await due(diary, 100)).toBe('startCounting');
-    await note(diary, REMINDED_KEY, 100);
     expect([await due(diary, 129), await due(diary, 130)]).toEqual([null, 'backUp']);
     await note(diary, BACKED_UP_KEY, 131);
     expect([await due(diary, 160), await due(diary, 161)]).toEqual([null, 'backUp']);
+    await note(diary, REMINDED_KEY, 161);
+    expect([await due(diary, 190), await due(diary, 191)]).toEqual([null, 'backUp']);
   });
 
   test('is silent while sync works, and speaks once it has failed for a week', async () => {
     const { diary } = await deviceOn(memoryCloud(), { records: [entry('a')] });
-    await note(diary, REMINDED_KEY, 0);
     expect(await due(diary, 100)).toBeNull();
     await diary.write((writer) => changeSyncState(writer, { problem: 'full', syncedAt: 100 * DAY_MS }));
     expect([await due(diary, 106), await due(diary, 107)]).toEqual([null, 'syncStalled']);

@@ -2,9 +2,11 @@ import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/backup
 import { router, useFocusEffect } from 'expo-router';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { useCallback, useState } from 'react';
+import { showErrorToast } from '@/platform/toast';
 import { useToday } from '@/state/clock';
 import { useIsSample, useOwnDiary } from '@/state/diary';
 import { backupReminder } from '@/text/backupReminder';
+import { common } from '@/text/common';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Inline } from '@/ui/Stack';
@@ -15,25 +17,23 @@ export function BackupReminder() {
   const today = useToday();
   const [due, setDue] = useState<Reminder>(null);
 
-  const putOff = useCallback(
-    () => own.write((writer) => writer.setLocal(REMINDED_KEY, Date.now())).catch(() => undefined),
-    [own],
-  );
+  const putOff = () =>
+    own.write((writer) => writer.setLocal(REMINDED_KEY, Date.now())).catch(() => showErrorToast(common.saveFailed));
 
   useFocusEffect(
     useCallback(() => {
       const check = () =>
         void own
           .read((reader) => dueReminder(reader, Date.now()))
-          .then((reminder) => (reminder === 'startCounting' ? putOff() : setDue(reminder)))
+          .then(setDue)
           .catch(() => undefined);
       check();
       return own.subscribe(check);
       // eslint-disable-next-line react-hooks/exhaustive-deps -- a new day can make it due
-    }, [own, putOff, today]),
+    }, [own, today]),
   );
 
-  if (isSample || !due || due === 'startCounting') return null;
+  if (isSample || !due) return null;
   const { text, action } = backupReminder[due];
   return (
     <Notice icon={HardDriveDownload} text={text}>
