@@ -21,7 +21,7 @@ export const foodTestSchema = record('foodTest', {
   method: z.int().min(1).default(1),
   outcome: z.enum(OUTCOMES).default('any'),
   startDay: day,
-  /** The chip's digestion hours when the plan was made. */
+  /** How long the food may take to act, from its chip when the plan was made. */
   delayHours: z.int().min(1).max(MAX_DIGESTION_HOURS),
   /** A letter for each period, as drawn: F with the food, N with none. */
   order: z.string().regex(/^([FN]{2}){1,50}$/),

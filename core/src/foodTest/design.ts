@@ -1,3 +1,4 @@
+import { BUILT_IN_CHIPS, type Chip } from '../diary/chip';
 import type { Day } from '../time/day';
 import { cycleDays, type Plan, type Shape } from './plan';
 
@@ -9,6 +10,12 @@ export const BLOCK_PERIODS = 4;
 
 /** With fewer, there are too few possible orders for any result to stand out from chance. */
 const FEWEST_PERIODS = 10;
+
+/** Coffee moves the bowel within two hours, long before it is digested. A user's own figure is respected. */
+export function delayOf({ id, digestionHours }: Pick<Chip, 'id' | 'digestionHours'>): number {
+  const isUnedited = BUILT_IN_CHIPS.some((chip) => chip.id === id && chip.digestionHours === digestionHours);
+  return id === 'coffee' && isUnedited ? 2 : digestionHours;
+}
 
 /** A slower food gets longer to act, and to wear off. For a quick one the night is rest enough. */
 export function shapeFor(delayHours: number): Shape {

@@ -1,5 +1,5 @@
 import type { Outcome } from '../diary/foodTest';
-import type { Shape } from './plan';
+import { cycleDays, type Shape } from './plan';
 import type { Sign } from './readings';
 
 export type Pattern = Exclude<Outcome, 'any'>;
@@ -14,7 +14,7 @@ export const CHANGES: Record<Pattern, Record<Sign, number>> = {
   hard: { form: -1, stools: -0.3, pain: 0.7, urgency: -0.1, gas: 0.3, gasStrength: 0.2, dayPain: 1, bloating: 0.6 },
 };
 
-/** When a reaction may peak, as shares of the food's digestion hours. */
+/** When a reaction may peak, as shares of the food's delay. */
 export const PEAK_SHARES = [0.2, 0.4, 0.7, 1.1];
 
 const USUAL_WEIGHTS: Record<Pattern, number> = { loose: 0.5, gassy: 0.3, hard: 0.2 };
@@ -39,14 +39,17 @@ const STRONGEST = 1.5;
 const response = (hours: number, peak: number) => (hours > 0 ? Math.exp(-(Math.log(hours / peak) ** 2)) : 0);
 
 /** The strength of a reaction to one period with the food, for each hour from that period's first midnight. */
-export function reactionCurve({ periodDays }: Shape, peak: number, dayStartHour: number): number[] {
-  const portions = Array.from({ length: periodDays }, (_, day) =>
+export function reactionCurve(shape: Shape, peak: number, dayStartHour: number): number[] {
+  const portions = Array.from({ length: shape.periodDays }, (_, day) =>
     portionHours(dayStartHour).map((hour) => day * 24 + hour),
   ).flat();
-  return Array.from({ length: Math.ceil(Math.max(...portions) + 5 * peak) }, (_, hour) =>
+  const curve = Array.from({ length: Math.ceil(Math.max(...portions) + 5 * peak) }, (_, hour) =>
     Math.min(
       STRONGEST,
       portions.reduce((strength, at) => strength + response(hour + 0.5 - at, peak), 0),
     ),
   );
+  // A slow reaction runs into that of the next period, and the two together are no stronger than the strongest.
+  const overlap = Math.max(...curve.map((strength, hour) => strength + (curve[hour + 24 * cycleDays(shape)] ?? 0)));
+  return curve.map((strength) => strength * Math.min(1, STRONGEST / overlap));
 }

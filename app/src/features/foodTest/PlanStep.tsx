@@ -2,7 +2,7 @@ import type { Chip } from '@gut-diary/core/diary/chip';
 import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { startTest } from '@gut-diary/core/foodTest/actions';
-import { drawPlan, lengthsFor, periodsIn, shapeFor, type Length } from '@gut-diary/core/foodTest/design';
+import { delayOf, drawPlan, lengthsFor, periodsIn, shapeFor, type Length } from '@gut-diary/core/foodTest/design';
 import {
   chancesOf,
   DAYS_TO_FORECAST,
@@ -39,16 +39,16 @@ const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[v
 export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
-  const { digestionHours } = chip;
-  const lengths = lengthsFor(digestionHours);
+  const delayHours = delayOf(chip);
+  const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0]!);
   const [outcome, setOutcome] = useState<Outcome>('any');
   const sensitivity = useWorkedOut(
     useSlice(forecastRange(today)),
-    useCallback((history: DiarySlice) => sensitivityOf(history, digestionHours), [digestionHours]),
+    useCallback((history: DiarySlice) => sensitivityOf(history, delayHours), [delayHours]),
   );
 
-  const shape = shapeFor(digestionHours);
+  const shape = shapeFor(delayHours);
   const daysOf = (nominal: Length) => periodsIn(nominal, shape) * cycleDays(shape);
   const chances = sensitivity.data && chancesOf(sensitivity.data, periodsIn(length, shape), outcome);
   // The order is drawn only now, and for tomorrow, so that neither it nor today's symptoms can sway the choice.
@@ -64,7 +64,7 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
       outcome,
       confirmChance: chances && Math.round(100 * chances.confirm),
       clearChance: chances && Math.round(100 * chances.clear),
-      ...drawPlan(digestionHours, length, startDay, Math.random),
+      ...drawPlan(delayHours, length, startDay, Math.random),
     });
     let started = false;
     await save(async (writer) => (started = await startTest(writer, test, today)));

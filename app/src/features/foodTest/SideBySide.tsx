@@ -19,7 +19,7 @@ function shown(side: Side, figure: keyof Side): string {
 export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }) {
   return (
     <Section title={text.figures} note={note}>
-      <Card gap="s">
+      <Card>
         <Inline aria-hidden style={styles.head}>
           {[text.with, foodTest.days.without].map((name) => (
             <Text key={name} variant="label" color="muted" style={styles.figure}>

@@ -22,7 +22,7 @@ export function TodayCard({ test, action }: { test: FoodTest; action?: ReactNode
   const [before, now, next] = [-1, 0, 1].map((days) => instructionOn(test, addDays(today, days)));
 
   return (
-    <Card role="region" aria-label={text.name} gap="s" style={{ paddingVertical: space.m }}>
+    <Card role="region" aria-label={text.name} style={{ gap: space.s, paddingVertical: space.m }}>
       <Inline>
         <Stack gap="none" grow>
           <Text variant="label" color="muted">
