@@ -35,8 +35,10 @@ async function refreshProfile(diary: Diary): Promise<void> {
     useStore.setState({ open: { ...open, profile } });
 }
 
+export const forgetDiary = (): void => useStore.setState({ startup: 'opening', open: null });
+
 export async function startDiary(): Promise<void> {
-  useStore.setState({ startup: 'opening', open: null });
+  forgetDiary();
   try {
     await claimStorage(() => useStore.setState({ startup: 'inAnotherTab' }));
     const own = await openDiary(await openStoredDatabase(), () => Date.now());

@@ -16,6 +16,13 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: {},
+  getGenericPassword: async () => false,
+  setGenericPassword: async () => false,
+  resetGenericPassword: async () => true,
+}));
+jest.mock('expo-notifications', () => ({ cancelScheduledNotificationAsync: async () => undefined }));
 jest.mock('expo-sqlite', () => require('./device').sqlite);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-crypto', () => ({

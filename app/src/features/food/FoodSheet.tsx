@@ -14,6 +14,7 @@ import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { ChipSheet, type ChipRequest } from './ChipSheet';
+import { FoodSearch } from './FoodSearch';
 import { FoodTile } from './FoodTile';
 import { foodItem, medicineItem } from './items';
 import { useMeal, type Meal } from './useMeal';
@@ -37,6 +38,7 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
   return (
     <Sheet ref={sheet} title={foodText.title} footer={footer} onClose={onClose}>
       <WhenPicker value={meal.when} onChange={meal.setWhen} />
+      <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
       <Combinations meal={meal} />
       <Labelled label={foodText.hint}>
         <ChipGroup label={foodText.title}>

@@ -6,7 +6,7 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type ReactNode } from 'react';
 import { ToastHost } from '@/platform/ToastHost';
 import { startClock } from '@/state/clock';
-import { startDiary, useStartup, type Startup } from '@/state/diary';
+import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
 import { shell } from '@/text/shell';
 import { EmptyState, ReadFailed } from '@/ui/States';
 import { SERIF } from '@/ui/theme';
@@ -20,8 +20,9 @@ export function Shell({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     void startDiary();
-    return startClock();
+    return forgetDiary;
   }, []);
+  useEffect(startClock, []);
 
   if (startup === 'opening' || !(fontLoaded || fontError)) return <Frame />;
   return (
