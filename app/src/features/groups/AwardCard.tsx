@@ -1,0 +1,121 @@
+import { standings, type Figure, type Standing } from '@gut-diary/core/groups/ranking';
+import type { RankingEntry } from '@gut-diary/core/groups/responses';
+import Crown from 'lucide-react-native/icons/crown';
+import Scroll from 'lucide-react-native/icons/scroll';
+import Weight from 'lucide-react-native/icons/weight';
+import Wind from 'lucide-react-native/icons/wind';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { groups, ranking as text } from '@/text/groups';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+import { Inline, Stack } from '@/ui/Stack';
+import { Heading, Text } from '@/ui/Text';
+import { radius, space, useColors } from '@/ui/theme';
+
+const LOOKS = {
+  kilograms: { icon: Weight, ink: 'caution', wash: 'cautionWash' },
+  metres: { icon: Scroll, ink: 'accent', wash: 'accentWash' },
+  watts: { icon: Wind, ink: 'good', wash: 'goodWash' },
+} as const;
+
+/** Second, first and third from left to right, with the height of each place's step. */
+const PODIUM_ORDER = [1, 0, 2];
+const STEP_HEIGHTS = [76, 56, 40];
+
+const ROWS_AT_A_TIME = 20;
+
+export function AwardCard({ figure, entries, me }: { figure: Figure; entries: RankingEntry[]; me: string }) {
+  const colors = useColors();
+  const [shown, setShown] = useState(5);
+  const [{ icon, ink, wash }, award] = [LOOKS[figure], text.awards[figure]];
+  const all = standings(entries, figure);
+  const rest = all.filter(
+    ({ member_id }, index) => index >= PODIUM_ORDER.length && (index < shown || member_id === me),
+  );
+  const total = all.reduce((sum, { value }) => sum + value, 0);
+  const nameOf = ({ member_id, nickname }: Standing) => (member_id === me ? groups.feed.you(nickname) : nickname);
+  const amountOf = ({ value }: Standing) => text.amount(value, award.unit);
+  const spoken = (standing: Standing) =>
+    ({
+      accessible: true,
+      role: 'img',
+      'aria-label': text.place(standing.place, nameOf(standing), amountOf(standing)),
+    }) as const;
+
+  const step = (standing: Standing) => {
+    const isFirst = standing.place === 1;
+    return (
+      <Stack key={standing.member_id} {...spoken(standing)} gap="none" style={styles.column}>
+        {isFirst && <Icon shape={Crown} size={22} color={ink} />}
+        <Text variant="small" center numberOfLines={2} style={styles.wide}>
+          {nameOf(standing)}
+        </Text>
+        <Text variant="heading" center style={styles.wide}>
+          {amountOf(standing)}
+        </Text>
+        <View
+          style={[
+            styles.step,
+            { minHeight: STEP_HEIGHTS[standing.place - 1], backgroundColor: colors[isFirst ? ink : wash] },
+          ]}
+        >
+          <Text variant="figure" color={isFirst ? 'onAccent' : ink}>
+            {standing.place}
+          </Text>
+        </View>
+      </Stack>
+    );
+  };
+
+  return (
+    <Card>
+      <Inline gap="m">
+        <View style={[styles.emblem, { backgroundColor: colors[wash] }]}>
+          <Icon shape={icon} size={24} color={ink} />
+        </View>
+        <Stack gap="none" grow>
+          <Heading level={3}>{award.title}</Heading>
+          <Text variant="small" color="muted">
+            {award.measure}
+          </Text>
+        </Stack>
+      </Inline>
+      <Inline gap="xs" style={[styles.podium, { borderBottomColor: colors[ink] }]}>
+        {PODIUM_ORDER.flatMap((index) => all[index] ?? []).map(step)}
+      </Inline>
+      {rest.map((standing) => (
+        <Inline key={standing.member_id} {...spoken(standing)} gap="m">
+          <Text color="muted">{standing.place}</Text>
+          <Text style={styles.name}>{nameOf(standing)}</Text>
+          <Text variant="strong">{amountOf(standing)}</Text>
+        </Inline>
+      ))}
+      {all.length > shown && (
+        <Button kind="quiet" label={groups.about.more} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
+      )}
+      {total > 0 && (
+        <Text variant="small" color="muted">
+          {award.likeness(total)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  emblem: { padding: 10, borderRadius: radius.m, transform: [{ rotate: '-6deg' }] },
+  podium: { alignItems: 'flex-end', justifyContent: 'center', borderBottomWidth: 2 },
+  column: { flex: 1, maxWidth: 140, alignItems: 'center' },
+  wide: { alignSelf: 'stretch' },
+  step: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginTop: space.xs,
+    borderTopLeftRadius: radius.s,
+    borderTopRightRadius: radius.s,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,113 @@
+import { POST_LENGTH } from '@gut-diary/core/groups/limits';
+import { newPost, type NewPost } from '@gut-diary/core/groups/requests';
+import type { Group } from '@gut-diary/core/groups/responses';
+import { monthOf } from '@gut-diary/core/time/month';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { newId } from '@/platform/random';
+import { useToday } from '@/state/clock';
+import { useIsSample } from '@/state/diary';
+import { monthSummary } from '@/state/groups/counts';
+import { changeOutbox, setTyped, useOutbox } from '@/state/groups/outbox';
+import { useDiaryQuery } from '@/state/query';
+import { common } from '@/text/common';
+import { exampleGroup, groups } from '@/text/groups';
+import { Button } from '@/ui/Button';
+import { useFieldStyles } from '@/ui/Field';
+import { Icon } from '@/ui/Icon';
+import { Inline } from '@/ui/Stack';
+import { Tap } from '@/ui/Tap';
+import { ErrorText, Text } from '@/ui/Text';
+import { space, TOUCH, useColors } from '@/ui/theme';
+import { RulesSheet } from './Rules';
+import { SummaryFigures } from './SummaryFigures';
+
+const text = groups.composer;
+
+/** How near the limit the count appears. */
+const WARN_WITHIN = 100;
+
+export function Composer({ group, onQueued }: { group: Group; onQueued: () => void }) {
+  const [isSample, today] = [useIsSample(), useToday()];
+  const body = useOutbox(({ typed }) => typed[group.id] ?? '');
+  const [isAttached, setAttached] = useState(false);
+  const [error, setError] = useState<string>();
+  const [awaitingRules, setAwaitingRules] = useState<NewPost | null>(null);
+  const month = useDiaryQuery(
+    async (reader) => monthSummary(await reader.slice({ from: `${monthOf(today)}-01`, to: today })),
+    [today],
+  );
+  const summary = isAttached ? month.data : undefined;
+  const left = POST_LENGTH - body.length;
+
+  async function queue(post: NewPost) {
+    setAttached(false);
+    onQueued();
+    const isStored = await changeOutbox(({ typed }) => ({
+      draft: { groupId: group.id, groupName: group.name, post },
+      typed: { ...typed, [group.id]: undefined },
+      rulesAccepted: true,
+    }));
+    if (!isStored) setError(common.saveFailed);
+  }
+
+  async function submit() {
+    const { draft, rulesAccepted } = useOutbox.getState();
+    const { data: post, error: invalid } = newPost.safeParse({ id: newId(), body, summary });
+    const problem = isSample ? exampleGroup.readOnly : draft ? text.oneAtATime : invalid?.issues[0]?.message;
+    setError(problem);
+    if (problem || !post) return;
+    if (rulesAccepted) await queue(post);
+    else setAwaitingRules(post);
+  }
+
+  return (
+    <>
+      {summary && <SummaryFigures label={text.preview} summary={summary} />}
+      <TextInput
+        multiline
+        aria-label={text.label}
+        placeholder={text.label}
+        placeholderTextColor={useColors().muted}
+        value={body}
+        onChangeText={(typed) => {
+          setError(undefined);
+          void setTyped(group.id, typed);
+        }}
+        style={[useFieldStyles().input, styles.input]}
+      />
+      {error ? (
+        <ErrorText>{error}</ErrorText>
+      ) : left <= WARN_WITHIN ? (
+        <Text variant="small" color={left < 0 ? 'danger' : 'muted'}>
+          {left < 0 ? text.over(-left) : text.left(left)}
+        </Text>
+      ) : null}
+      <Inline spread>
+        <Tap
+          role="checkbox"
+          label={text.attach}
+          aria-checked={isAttached}
+          disabled={!month.data}
+          onPress={() => setAttached(!isAttached)}
+          style={styles.attach}
+        >
+          <Icon shape={isAttached ? SquareCheck : Square} size={22} color="accent" />
+          <Text variant="small" style={styles.shrink}>
+            {text.attach}
+          </Text>
+        </Tap>
+        <Button label={text.post} onPress={submit} />
+      </Inline>
+      {awaitingRules && <RulesSheet onAccept={() => queue(awaitingRules)} onClose={() => setAwaitingRules(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 132, textAlignVertical: 'top' },
+  attach: { flexShrink: 1, minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.s },
+  shrink: { flexShrink: 1 },
+});

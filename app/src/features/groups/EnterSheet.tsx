@@ -1,0 +1,98 @@
+import { setting } from '@gut-diary/core/diary/settings';
+import { isRefusal } from '@gut-diary/core/groups/refusal';
+import * as rules from '@gut-diary/core/groups/requests';
+import { router } from 'expo-router';
+import { useRef, useState } from 'react';
+import { useOwnDiary, useProfile } from '@/state/diary';
+import { takeGroup } from '@/state/groups/cache';
+import { call, withMembership } from '@/state/groups/client';
+import { messageFor } from '@/state/groups/queries';
+import { useSave } from '@/state/save';
+import { groups } from '@/text/groups';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { ErrorText } from '@/ui/Text';
+
+const WAYS_IN = {
+  create: {
+    rule: rules.groupName,
+    input: { autoCapitalize: 'sentences' },
+    enter: (name: string, nickname: string) => call('createGroup', { body: { name, nickname } }),
+  },
+  join: {
+    rule: rules.inviteCode,
+    input: { autoCapitalize: 'characters', autoCorrect: false },
+    enter: (invite_code: string, nickname: string) => call('joinGroup', { body: { invite_code, nickname } }),
+  },
+} as const;
+
+export type WayIn = keyof typeof WAYS_IN;
+
+type Place = 'group' | 'nickname' | 'form';
+
+function placeOf(error: unknown): Place {
+  if (isRefusal(error, 'nickname_taken', 'abusive_nickname')) return 'nickname';
+  return isRefusal(error, 'unknown_code', 'abusive_text') ? 'group' : 'form';
+}
+
+/** Creates a group or joins one: each asks for one thing about the group, and a nickname. */
+export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => void }) {
+  const [{ rule, input, enter }, text] = [WAYS_IN[wayIn], groups.form[wayIn]];
+  const [own, save, { settings }] = [useOwnDiary(), useSave(), useProfile()];
+  const sheet = useRef<SheetHandle>(null);
+  const entered = useRef<string>(null);
+  const [group, setGroup] = useState('');
+  const [nickname, setNickname] = useState(settings.nickname);
+  const [errors, setErrors] = useState<Partial<Record<Place, string>>>({});
+
+  async function submit() {
+    if (entered.current) return;
+    const [named, called] = [rule.safeParse(group), rules.nickname.safeParse(nickname)];
+    setErrors({ group: named.error?.issues[0]?.message, nickname: called.error?.issues[0]?.message });
+    if (!named.success || !called.success) return;
+    try {
+      const joined = await withMembership(own, () => enter(named.data, called.data));
+      await takeGroup(joined);
+      entered.current = joined.id;
+    } catch (error) {
+      return setErrors({ [placeOf(error)]: messageFor(error) });
+    }
+    if (!settings.nickname) await save((writer) => writer.put([setting('nickname', called.data)]));
+    sheet.current?.close();
+  }
+
+  function closed() {
+    onClose();
+    if (entered.current) router.push(`/groups/${entered.current}`);
+    entered.current = null;
+  }
+
+  return (
+    <Sheet
+      ref={sheet}
+      title={text.title}
+      unsaved={group !== ''}
+      onClose={closed}
+      footer={<Button label={text.submit} onPress={submit} />}
+    >
+      <Field
+        {...input}
+        label={text.label}
+        hint={text.hint}
+        error={errors.group}
+        value={group}
+        onChangeText={setGroup}
+      />
+      <Field
+        label={groups.form.nickname}
+        hint={groups.form.nicknameHint}
+        error={errors.nickname}
+        autoCorrect={false}
+        value={nickname}
+        onChangeText={setNickname}
+      />
+      {errors.form ? <ErrorText>{errors.form}</ErrorText> : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,7 @@
+import { addNetworkStateListener } from 'expo-network';
+
+/** Calls back when the device gains or loses its network. Returns the way to stop. */
+export function onConnectionChange(listener: (connected: boolean) => void): () => void {
+  const subscription = addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+  return () => subscription.remove();
+}
