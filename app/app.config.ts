@@ -6,6 +6,11 @@ const APP_ID = 'com.example.gutdiary';
 const APPLE_TEAM_ID = 'XXXXXXXXXX';
 const EAS_PROJECT_ID: string | undefined = undefined;
 
+// Without these a store build would have no groups, and a privacy policy that names nobody.
+if (process.env.EAS_BUILD_PROFILE === 'production')
+  for (const name of ['EXPO_PUBLIC_PUBLISHER', 'EXPO_PUBLIC_CONTACT_EMAIL', 'EXPO_PUBLIC_GROUPS_URL'])
+    if (!process.env[name]) throw new Error(`A store build needs ${name}: see docs/phones.md`);
+
 const iCloud = process.env.EXPO_PUBLIC_ICLOUD !== 'off' && {
   'com.apple.developer.icloud-services': ['CloudKit'],
   'com.apple.developer.icloud-container-identifiers': [`iCloud.${APP_ID}`],

@@ -1,0 +1,61 @@
+import type { LegalDocument } from './legal';
+
+/** The only copy. It describes the code: change it with anything that stores or sends something new. */
+export const privacyPolicy: LegalDocument = {
+  title: 'Privacy policy',
+  summary:
+    'Your diary stays on your device, and we cannot read it. There is no sign-up, no advertising and no analytics. Nothing is sent anywhere until you use sync, groups or the subscription.',
+  sections: [
+    {
+      heading: 'Your diary',
+      paragraphs: [
+        'Entries, foods, medicines, notes and settings are stored on your device. Statistics, warnings, possible triggers and reports are worked out there too.',
+        'On a phone the diary is protected by the phone’s own encryption, and left out of its cloud backups. Without sync or a backup file, losing the phone means losing the diary. Android can copy it directly to a new phone when you set one up.',
+        'In a browser the diary lies in that browser’s storage, and clearing the site’s data erases it. The site that serves the app sees your internet address and the pages that you load, as any site does.',
+      ],
+    },
+    {
+      heading: 'Quick logging, lock and reminder',
+      paragraphs: [
+        'Controls, tiles, widgets and the watch show nothing from your diary. Each keeps a new entry on the device until the app takes it in. What you say to Siri is handled under Apple’s privacy policy.',
+        'Your phone checks your face, fingerprint or passcode, and tells the app only whether it matched. The reminder is scheduled on your phone, and says nothing about your health.',
+      ],
+    },
+    {
+      heading: 'Sync and backup',
+      paragraphs: [
+        'If you turn on sync, your diary is encrypted on your device and stored in your own iCloud, Google Drive or WebDAV account. It never passes through our server. The provider sees how many files there are, their sizes and when they arrive, but not what they say.',
+        'The key stays on your devices and in your recovery code. On an iPhone it can also travel in your iCloud Keychain. We never have it, so we cannot recover it for you. A backup file is encrypted too.',
+      ],
+    },
+    {
+      heading: 'Files that you share',
+      paragraphs: [
+        'A doctor’s report and a CSV export are not encrypted. They go only where you send them. A file that you import is read on your device.',
+      ],
+    },
+    {
+      heading: 'Groups',
+      paragraphs: [
+        'When you first use groups, our server gives your device a random member number. It stores that number, the date on which your subscription runs out, your groups and nickname, your posts, and whom you block or report.',
+        'It holds figures from your diary only when you choose to send them: a month summary that you attach to a post, and two counts for each finished month if you join a group’s ranking. It never receives an entry. Leaving the ranking erases your counts.',
+        'Members of a group see your nickname and what you share there. Posts are not encrypted end to end: the people who run the server can read them, and review those that are reported. A report keeps a copy of the post until it is dealt with.',
+        'The server sees your internet address. To limit abuse it keeps a scrambled form of it for a few hours at most. We use all this only to run groups, and never sell it.',
+      ],
+    },
+    {
+      heading: 'Subscription',
+      paragraphs: [
+        'Apple or Google takes the payment, under its own privacy policy. The app asks the store whether your subscription is active. We never see your payment details, and the store gets nothing from your diary.',
+      ],
+    },
+    {
+      heading: 'Your choices',
+      paragraphs: [
+        'Export CSV gives you your entries at any time, free. Leaving a group erases your posts and counts in it. Leave all groups also erases your member number, and needs no subscription.',
+        'Delete all erases the diary on this device and in your cloud, empties your other devices when they next sync, and leaves all groups. It cannot reach files that you saved or sent, and does not cancel a subscription. This device remembers only your purchase, your trial and whether the lock is on.',
+        'You can ask us what the groups server holds about you, or to correct or erase it. You can also complain to your data protection authority.',
+      ],
+    },
+  ],
+};
