@@ -137,9 +137,9 @@ export const foodTest = {
   result: {
     picture: 'Each dot is one period of the test, and each line is their average.',
     pictureSpoken: (worse: number, of: number) =>
-      `${worse} of the ${of} periods with the food were worse than the average period without it.`,
-    better: 'Better',
-    worse: 'Worse',
+      `${worse} of the ${of} periods with the food had more symptoms than the average period without it.`,
+    better: 'Fewer symptoms',
+    worse: 'More symptoms',
     figures: 'Side by side',
     with: 'With',
     rows: {

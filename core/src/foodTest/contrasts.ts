@@ -3,7 +3,7 @@ import { dot } from '../stats/vectors';
 import { sidesOf } from './design';
 import { cycleDays, type Plan } from './plan';
 import { CHANGES, PEAK_SHARES, reactionCurve, type Pattern } from './reactions';
-import type { Reading } from './readings';
+import type { Reading, Sign } from './readings';
 import { spellFilter } from './spells';
 
 /** What the readings say of one possible reaction: a pattern of symptoms, at one delay. */
@@ -13,6 +13,8 @@ export interface Contrast {
   scores: number[];
   /** What the scores with the food, less those without, come to if the reaction is real; also that total's variance. */
   information: number;
+  /** The sign that did most to make the periods with the food look like this reaction. */
+  leadingSign: Sign;
 }
 
 /** The periods whose food could show in a reading. Each side lies half of the reaction from the middle. */
@@ -28,6 +30,12 @@ function reachOf(plan: Plan, { from, to }: Reading, curve: number[]) {
     if (total) reach.push({ period, strength: total / (end - first + 1) / 2 });
   }
   return reach;
+}
+
+function leadingSign(readings: readonly Reading[], expected: number[], excess: number[]): Sign {
+  const shares = new Map<Sign, number>();
+  readings.forEach(({ sign }, index) => shares.set(sign, (shares.get(sign) ?? 0) + expected[index]! * excess[index]!));
+  return [...shares].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 'form';
 }
 
 export function* contrastsOf(plan: Plan, readings: readonly Reading[], dayStartHour: number): Job<Contrast[]> {
@@ -52,7 +60,8 @@ export function* contrastsOf(plan: Plan, readings: readonly Reading[], dayStartH
         }
         return total;
       });
-      contrasts.push({ pattern, scores, information: dot(expected, weigh(expected)) });
+      const information = dot(expected, weigh(expected));
+      contrasts.push({ pattern, scores, information, leadingSign: leadingSign(readings, expected, excess) });
     }
   }
   return contrasts;

@@ -21,6 +21,20 @@ const DOUBTS: Record<Doubt, string> = {
   newerMethod: 'A newer version of Gut Diary made this test. Update the app to read it.',
 };
 
+function changeWords({ pattern, sign }: Extract<Verdict, { answer: 'affects' }>): string {
+  const isHard = pattern === 'hard';
+  return {
+    form: isHard ? 'harder stools' : 'looser stools',
+    stools: isHard ? 'fewer bowel movements' : 'more bowel movements',
+    pain: 'more pain',
+    dayPain: 'more pain',
+    urgency: 'more urgency',
+    gas: 'more gas',
+    gasStrength: 'stronger gas',
+    bloating: 'more bloating',
+  }[sign];
+}
+
 const days = (count: number) => plural(count, { one: '# day', other: '# days' });
 const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
@@ -38,14 +52,14 @@ export function verdictReason(verdict: Verdict): string {
   if (verdict.answer === 'noEffect')
     return 'At two portions a day, a clear reaction would very probably have shown. A slight one, or one to larger portions, is still possible.';
   const odds = verdict.fluke <= 0.01 ? 100 : 20;
-  return `You were worse after it, mainly with ${OUTCOME_WORDS[verdict.pattern]}. Chance alone would do this in at most 1 test in ${odds}.`;
+  return `The clearest change after it was ${changeWords(verdict)}. Chance alone would do this in at most 1 test in ${odds}.`;
 }
 
 export function verdictForDoctor(test: FoodTest, verdict: Verdict): string {
   const { attendance, fluke } = verdict;
   const finding =
     verdict.answer === 'affects'
-      ? `Symptoms were worse with the food, mainly ${OUTCOME_WORDS[verdict.pattern]}`
+      ? `Reaction shown, chiefly ${changeWords(verdict)}`
       : { noEffect: 'No effect large enough to matter', unclear: 'Inconclusive' }[verdict.answer];
   const rest = test.restDays ? `, each followed by ${days(test.restDays)} of washout` : '';
   const why = test.stopReason === 'symptoms' ? ' for strong symptoms' : '';

@@ -11,7 +11,7 @@ export type Pattern = Exclude<Outcome, 'any'>;
 export const CHANGES: Record<Pattern, Record<Sign, number>> = {
   loose: { form: 1, stools: 0.3, pain: 0.7, urgency: 0.3, gas: 0.3, gasStrength: 0.2, dayPain: 1, bloating: 0.3 },
   gassy: { form: 0.3, stools: 0.1, pain: 0.7, urgency: 0.1, gas: 0.7, gasStrength: 0.5, dayPain: 1, bloating: 0.8 },
-  hard: { form: -1, stools: -0.3, pain: 0.7, urgency: -0.1, gas: 0.3, gasStrength: 0.2, dayPain: 1, bloating: 0.6 },
+  hard: { form: -1, stools: -0.3, pain: 0.7, urgency: 0, gas: 0.3, gasStrength: 0.2, dayPain: 1, bloating: 0.6 },
 };
 
 /** When a reaction may peak, as shares of the food's delay. */

@@ -1,13 +1,14 @@
 import type { FoodTest } from '../diary/foodTest';
 import { narrow, type DiarySlice } from '../diary/slice';
 import { stage, type Job } from '../job';
+import { dot } from '../stats/vectors';
 import { attendanceOf, shareKept, type Attendance } from './attendance';
 import { contrastsOf, type Contrast } from './contrasts';
 import { sidesOf } from './design';
 import { bestFit, chanceOfFluke, oddsOfReaction, withinBlocks } from './evidence';
 import { plannedDays, rangeOf } from './plan';
 import { weightOf, type Pattern } from './reactions';
-import { readingsOf, usableLogs } from './readings';
+import { readingsOf, usableLogs, type Sign } from './readings';
 import { periodOf, sideOf, type Side } from './sides';
 
 const METHOD = 1;
@@ -23,7 +24,8 @@ const LEAST_SHARE = 0.5;
 
 export type Doubt = 'stopped' | 'fewEntries' | 'slips' | 'close' | 'coeliac' | 'newerMethod';
 
-type Answer = { answer: 'affects'; pattern: Pattern } | { answer: 'noEffect' } | { answer: 'unclear'; doubt: Doubt };
+type Answer =
+  { answer: 'affects'; pattern: Pattern; sign: Sign } | { answer: 'noEffect' } | { answer: 'unclear'; doubt: Doubt };
 
 export type Verdict = Answer & {
   /** The randomisation test's p-value. */
@@ -65,7 +67,10 @@ export function* judge(test: FoodTest, covering: DiarySlice): Job<Verdict> {
     const cutShort = attendance.days < plannedDays(test);
     const kept = shareKept(attendance);
     if (test.method !== METHOD) return unclear('newerMethod');
-    if (fluke <= (cutShort ? FLUKE_LIMIT_IF_STOPPED : FLUKE_LIMIT)) return { answer: 'affects', pattern: best.pattern };
+    // Among days that are all but identical, some order fits best; that is no reaction.
+    const isSizeable = dot(best.scores, sides) > Math.sqrt(best.information);
+    if (isSizeable && fluke <= (cutShort ? FLUKE_LIMIT_IF_STOPPED : FLUKE_LIMIT))
+      return { answer: 'affects', pattern: best.pattern, sign: best.leadingSign };
     // Coeliac disease does its harm with or without symptoms.
     if (test.hasGluten && diagnoses.includes('coeliac')) return unclear('coeliac');
     if (cutShort || test.stopReason === 'symptoms') return unclear('stopped');
