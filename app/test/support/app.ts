@@ -22,4 +22,4 @@ export async function launch({ path = '/', records = [], now = NOW } = {}) {
 
 export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
 
-export const sheetClosed = () => waitFor(() => expect(screen.queryByRole('button', { name: 'Close' })).toBeNull());
+export const sheetClosed = () => waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));

@@ -1,0 +1,94 @@
+import { expect, test } from '@playwright/test';
+import { button, logStool, openApp, openSample, openSetting, openTab, sheet } from './support/app';
+
+const NOW = '2027-01-06T09:00:00Z';
+const topSheet = (page) => page.locator('[aria-modal]').last();
+
+async function closeSheet(page) {
+  await button(page, 'Done').click();
+  await expect(sheet(page)).toBeHidden();
+}
+
+test('a chip can be added, timed by a long press, renamed, moved and deleted without losing its history', async ({
+  page,
+}) => {
+  await openApp(page, { now: NOW });
+  await button(page, 'Food').click();
+  await button(page, 'New chip').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('COFFEE');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Another chip has that name.');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Eggs');
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
+
+  await button(page, /^Eggs/).click({ delay: 900 });
+  await button(topSheet(page), 'Decrease digestion hours').click();
+  await button(page, 'Save').click();
+  await button(page, 'Eggs, Active for 11 hours').click();
+  await closeSheet(page);
+  await expect(button(page, 'Eggs, 11 h left')).toBeVisible();
+
+  await openSetting(page, 'Food chips');
+  await button(page, 'Move Eggs up').click();
+  await expect(button(page, /^Edit/).last()).toHaveAccessibleName('Edit sugar');
+  await button(page, 'Edit Eggs').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Omelette');
+  await button(page, 'Save').click();
+  await button(page, 'Edit Omelette').click();
+  await button(page, /^Delete chip/).click();
+  await expect(button(page, 'Edit Omelette')).toBeHidden();
+
+  await page.goto('/day/2027-01-06');
+  await expect(button(page, /^Edit Omelette/)).toBeVisible();
+});
+
+test('a food is looked up, repeated as a combination, and stopped without touching earlier entries', async ({
+  page,
+}) => {
+  await openApp(page, { now: NOW });
+  await button(page, 'Food').click();
+  await page.getByRole('radio', { name: '1 h ago' }).click();
+  await page.getByLabel('Which chip is this?').fill('latte');
+  await page.getByRole('checkbox', { name: 'Record lactose + coffee' }).click();
+  await closeSheet(page);
+  await expect(button(page, 'Coffee, 5 h left')).toBeVisible();
+  await logStool(page, 5);
+
+  await page.clock.setFixedTime(new Date('2027-01-06T10:00:00Z'));
+  await button(page, 'Food').click();
+  await page.getByRole('checkbox', { name: 'Lactose + coffee' }).click();
+  await closeSheet(page);
+  await button(page, 'Coffee, 6 h left').click();
+  await button(page, 'Stop').click();
+  await expect(button(page, /^Coffee,/)).toBeHidden();
+
+  await button(page, /^6 January/).click();
+  await expect(button(page, /^Edit Type 5.*After (lactose, coffee|coffee, lactose)/)).toBeVisible();
+});
+
+test('the week and the day start where Settings says', async ({ page }) => {
+  await openApp(page, { now: '2027-01-06T00:30:00Z' });
+  await logStool(page, 3);
+  await openSetting(page, 'Day starts at');
+  await button(page, /^Increase/).click();
+  await closeSheet(page);
+  await button(page, 'Week starts on, Monday').click();
+  await page.getByRole('radio', { name: 'Sunday' }).click();
+  await closeSheet(page);
+
+  await openTab(page, 'Diary');
+  await expect(button(page, '5 January, type 3, 1 stool, today')).toBeVisible();
+  const left = async (name) => (await button(page, name).boundingBox()).x;
+  expect(await left(/^3 January/)).toBeLessThan(await left(/^4 January/));
+});
+
+test('the sample diary fills the month and leaves the real one as it was', async ({ page }) => {
+  await openApp(page, { now: '2027-01-26T16:00:00Z' });
+  await logStool(page, 1);
+  await openSample(page);
+  await expect.poll(() => button(page, /January, type/).count()).toBeGreaterThan(15);
+  await logStool(page, 7);
+  await button(page, 'Leave sample').click();
+  await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
+});
