@@ -38,7 +38,9 @@ test('bloating that is only in the daily check-in is confirmed', () => {
 test('a food is cleared only when the plan was followed and the days were logged', () => {
   expect(verdictOf([...calm, ...allDone(planned)]).answer).toBe('noEffect');
   expect(verdictOf(calm)).toMatchObject({ answer: 'unclear', doubt: 'slips' });
-  expect(verdictOf([...calm.slice(0, 50), ...allDone(planned)])).toMatchObject({ doubt: 'fewEntries' });
+  expect(
+    verdictOf([...stoolsOf(planned, ({ index }) => index < 13 && { bristol: 4 }), ...allDone(planned)]),
+  ).toMatchObject({ doubt: 'fewEntries' });
   expect(verdictOf(allDone(planned))).toMatchObject({ doubt: 'fewEntries', fluke: 1, periods: [] });
 });
 
@@ -58,7 +60,9 @@ test('days of illness and types assumed by a shortcut are no evidence', () => {
     .filter((day) => instructionOn(planned, day) === 'eat')
     .map((day) => checkIn(day, { leftOut: 'illness' }));
   expect(verdictOf([...loose, ...ill])).toMatchObject({ withFood: { days: 0 }, attendance: { leftOut: 14 } });
-  expect(verdictOf(stoolsOf(planned, upsetBy({ bristol: 7, assumed: true }))).answer).toBe('unclear');
+  expect(
+    verdictOf(stoolsOf(planned, ({ afterFood }) => ({ bristol: afterFood ? 7 : 4, assumed: afterFood }))).answer,
+  ).toBe('unclear');
 });
 
 test('a stopped test reads no later day, needs stronger evidence and never clears', () => {
