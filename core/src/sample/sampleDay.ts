@@ -19,37 +19,45 @@ const HABITS: { hour: number; chance: number; foods: BuiltInChipId[] }[] = [
   { hour: 20.5, chance: 0.16, foods: ['alcohol'] },
 ];
 
+const TEST_PORTIONS: typeof HABITS = [8, 13].map((hour) => ({ hour, chance: 1, foods: ['lactose'] }));
+
 const NOTES = ['Had to leave a meeting', 'Cramps eased afterwards', 'Came on quickly', 'Bloated for an hour before'];
 
 const within = (low: number, high: number, value: number) => Math.min(high, Math.max(low, Math.round(value)));
 
-/** One day's meals, and the stools and gas that follow from them. */
-export function sampleDay(day: Day, random: Random): Draft[] {
+/** One day's meals, and the stools and gas that follow. `milk` says whether a food test has it eaten or avoided. */
+export function sampleDay(day: Day, random: Random, milk: boolean | null = null): Draft[] {
   const midnight = momentAtClock(`${day}T00:00`).at;
   const drafts: Draft[] = [];
   const id = () => `${day}:${drafts.length}`;
   const at = (hour: number) => localMoment(midnight + Math.round((hour * HOUR_MS) / MINUTE_MS) * MINUTE_MS);
   const stress = within(0, 4, 1.3 + random.normal());
 
-  const meals = HABITS.filter(({ chance }) => random.chance(chance)).map((meal) => ({
-    ...meal,
-    hour: meal.hour + 0.3 * random.normal(),
-  }));
+  const habits =
+    milk === null
+      ? HABITS
+      : [...HABITS.filter(({ foods }) => !foods.includes('lactose')), ...(milk ? TEST_PORTIONS : [])];
+  const meals = habits
+    .filter(({ chance }) => random.chance(chance))
+    .map((meal) => ({
+      ...meal,
+      hour: meal.hour + 0.3 * random.normal(),
+    }));
   for (const { hour, foods } of meals) {
     for (const chip of BUILT_IN_CHIPS)
       if (foods.some((food) => food === chip.id)) drafts.push(consume(id(), chip, at(hour)));
   }
 
   const milkHours = meals.filter(({ foods }) => foods.includes('lactose')).map(({ hour }) => hour);
-  const isUpset = (hour: number) => milkHours.some((milk) => hour - milk > 1.5 && hour - milk < 7);
+  const isUpset = (hour: number) => milkHours.some((eaten) => hour - eaten > 1.5 && hour - eaten < 7);
   const afterMilk = (chance: number) =>
-    milkHours.filter(() => random.chance(chance)).map((milk) => milk + random.between(2, 6));
+    milkHours.filter(() => random.chance(chance)).map((eaten) => eaten + random.between(2, 6));
   const sometime = (chance: number, from: number, to: number) =>
     random.chance(chance) ? [random.between(from, to)] : [];
 
   const stoolHours = [...sometime(0.85, 7, 9.5), ...sometime(0.55, 12, 22), ...afterMilk(0.75)];
   for (const hour of stoolHours) {
-    const bristol = within(1, 7, 3.45 + 0.12 * stress + (isUpset(hour) ? 2.1 : 0) + 0.75 * random.normal());
+    const bristol = within(1, 7, 3.45 + 0.12 * stress + (isUpset(hour) ? 1.9 : 0) + 0.9 * random.normal());
     drafts.push({
       type: 'event',
       id: id(),

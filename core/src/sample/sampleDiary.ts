@@ -1,6 +1,7 @@
 import { checkInId } from '../diary/checkIn';
 import type { Draft } from '../diary/records';
 import { setting } from '../diary/settings';
+import { sampleFoodTest } from '../foodTest/sample';
 import { seededRandom } from '../random';
 import { addDays, dayOf, daysIn, lastDays } from '../time/day';
 import { localMoment } from '../time/moment';
@@ -12,15 +13,17 @@ const DAYS = 120;
 export function sampleDiary(now: number): Draft[] {
   const today = dayOf(localMoment(now), 0);
   const random = seededRandom(7);
+  const foodTest = sampleFoodTest(today);
   const days = daysIn(lastDays(DAYS, today)).flatMap((day, index) =>
-    index < DAYS - 3 && random.chance(0.05) ? [] : sampleDay(day, random),
+    index < DAYS - 3 && random.chance(0.05) ? [] : sampleDay(day, random, foodTest.milkOn(day)),
   );
-  const awayDay = addDays(today, -70);
+  const awayDay = addDays(today, -75);
   return [
     setting('diagnoses', ['ibs']),
     setting('usualStoolsADay', 2),
     { type: 'medicine', id: 'loperamide', name: 'Loperamide', dose: '2 mg' },
     { type: 'medicine', id: 'peppermint', name: 'Peppermint oil', dose: '1 capsule', startDay: addDays(today, -20) },
+    ...foodTest.records,
     ...days.filter((draft) =>
       'at' in draft ? draft.at <= now : 'day' in draft && draft.day < today && draft.day !== awayDay,
     ),

@@ -1,0 +1,24 @@
+import { expect, test } from 'vitest';
+import { analysisRange, analyze } from '../../src/analysis/analyze';
+import { validate } from '../../src/diary/records';
+import { sliceOf } from '../../src/diary/slice';
+import { judge } from '../../src/foodTest/verdict';
+import { finish } from '../../src/job';
+import { sampleDiary } from '../../src/sample/sampleDiary';
+import { dayOf } from '../../src/time/day';
+import { localMoment } from '../../src/time/moment';
+
+test.each(['2027-01-01T00:05', '2027-03-28T14:00', '2027-08-15T23:55'])(
+  'the sample diary of %s ends then, and points to lactose alone',
+  (time) => {
+    const now = Date.parse(time);
+    const records = sampleDiary(now).map(validate);
+    expect(new Set(records.map(({ id }) => id)).size).toBe(records.length);
+    expect(records.filter(({ at }) => at > now)).toEqual([]);
+
+    const slice = sliceOf(records, analysisRange(dayOf(localMoment(now), 0)));
+    const likely = finish(analyze(slice)).triggers.filter(({ evidence }) => evidence === 'likely');
+    expect(likely.map(({ food }) => food)).toEqual(['lactose']);
+    expect(finish(judge(slice.foodTests[0], slice)).answer).toBe('affects');
+  },
+);
