@@ -1,4 +1,4 @@
-import { cpSync, existsSync, rmSync } from 'node:fs';
+import { cpSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { bundle } from './bundle.mjs';
 import { ROOT } from './shell.mjs';
@@ -12,14 +12,11 @@ export const buildCli = () =>
   whenStale(
     {
       stamp: 'dist/cli/.built',
-      inputs: ['package-lock.json', 'core/src', 'cli/src', 'server/src', MIGRATIONS].filter((path) =>
-        existsSync(join(ROOT, path)),
-      ),
+      inputs: ['package-lock.json', 'core/src', 'cli/src', 'server/src', MIGRATIONS],
     },
     async () => {
       rmSync(join(ROOT, 'dist/cli'), { recursive: true, force: true });
       await bundle('cli/src/main.ts', { outdir: 'dist/cli', splitting: true, loader: { '.ttf': 'binary' } });
-      if (existsSync(join(ROOT, MIGRATIONS)))
-        cpSync(join(ROOT, MIGRATIONS), join(ROOT, 'dist/migrations'), { recursive: true });
+      cpSync(join(ROOT, MIGRATIONS), join(ROOT, 'dist/migrations'), { recursive: true });
     },
   );
