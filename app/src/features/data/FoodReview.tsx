@@ -1,0 +1,78 @@
+import { offeredChips } from '@gut-diary/core/diary/chip';
+import type { FoodMatch } from '@gut-diary/core/import/foods';
+import { useRef, useState } from 'react';
+import { useProfile } from '@/state/diary';
+import { common } from '@/text/common';
+import { importText } from '@/text/data';
+import { entryText } from '@/text/entry';
+import { Button } from '@/ui/Button';
+import { Labelled, Section } from '@/ui/Card';
+import { Chip, ChipGroup } from '@/ui/Chip';
+import { List, Row, SwitchRow } from '@/ui/List';
+import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { ShortList } from './ShortList';
+
+const text = importText.foods;
+
+type OnChange = (food: FoodMatch) => void;
+
+export function FoodReview({ foods, onChange }: { foods: readonly FoodMatch[]; onChange: OnChange }) {
+  const { chips } = useProfile();
+  const [openWords, setOpenWords] = useState<string | null>(null);
+  const open = foods.find(({ words }) => words === openWords);
+
+  function chipsOf({ chipIds, ownChip, unknown }: FoodMatch): string {
+    const labels = chips.filter(({ id }) => chipIds.includes(id)).map(({ label }) => entryText.chip(label));
+    return [...labels, ...(ownChip ? [text.ownChip] : [])].join(', ') || (unknown ? text.unknown : text.none);
+  }
+
+  if (!foods.length) return null;
+  return (
+    <Section title={text.title} note={text.note}>
+      <ShortList items={foods}>
+        {(food) => (
+          <Row
+            key={food.words}
+            title={food.words}
+            detail={chipsOf(food)}
+            value={text.times(food.times)}
+            onPress={() => setOpenWords(food.words)}
+          />
+        )}
+      </ShortList>
+      {open && <FoodMatchSheet food={open} onChange={onChange} onClose={() => setOpenWords(null)} />}
+    </Section>
+  );
+}
+
+function FoodMatchSheet({ food, onChange, onClose }: { food: FoodMatch; onChange: OnChange; onClose: () => void }) {
+  const sheet = useRef<SheetHandle>(null);
+  const { chips } = useProfile();
+  const { chipIds } = food;
+  const toggle = (id: string) =>
+    onChange({ ...food, chipIds: chipIds.includes(id) ? chipIds.filter((other) => other !== id) : [...chipIds, id] });
+  return (
+    <Sheet
+      ref={sheet}
+      title={food.words}
+      onClose={onClose}
+      footer={<Button label={common.done} onPress={() => sheet.current?.close()} />}
+    >
+      <Labelled label={text.countsAs}>
+        <ChipGroup label={text.countsAs}>
+          {offeredChips(chips).map(({ id, label }) => (
+            <Chip key={id} label={entryText.chip(label)} checked={chipIds.includes(id)} onPress={() => toggle(id)} />
+          ))}
+        </ChipGroup>
+      </Labelled>
+      <List>
+        <SwitchRow
+          title={text.keep}
+          detail={text.keepDetail}
+          on={food.ownChip}
+          onChange={(ownChip) => onChange({ ...food, ownChip })}
+        />
+      </List>
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState, type ReactNode } from 'react';
+import { importText } from '@/text/data';
+import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
+
+const FIRST = 6;
+const STEP = 30;
+
+/** The start of a list that can run to thousands, with the rest a tap away. */
+export function ShortList<T>({ items, children }: { items: readonly T[]; children: (item: T) => ReactNode }) {
+  const [shown, setShown] = useState(FIRST);
+  const next = Math.min(STEP, items.length - shown);
+  return (
+    <List>
+      {items.slice(0, shown).map(children)}
+      {next > 0 && <Button kind="quiet" label={importText.showMore(next)} onPress={() => setShown(shown + STEP)} />}
+    </List>
+  );
+}

@@ -1,0 +1,122 @@
+import { applyImport } from '@gut-diary/core/import/apply';
+import { compare, type Comparison } from '@gut-diary/core/import/compare';
+import { openFiles } from '@gut-diary/core/import/files/open';
+import { matchFoods, planImport, type FoodMatch } from '@gut-diary/core/import/foods';
+import type { PastImport } from '@gut-diary/core/import/history';
+import { Refusal } from '@gut-diary/core/import/problems';
+import { Unanswered, type Answers, type Question } from '@gut-diary/core/import/questions';
+import { readTables } from '@gut-diary/core/import/read';
+import type { Reading } from '@gut-diary/core/import/reading';
+import type { Table } from '@gut-diary/core/import/table';
+import { runJob, type Pause } from '@gut-diary/core/job';
+import { useEffect, useRef, useState } from 'react';
+import { pickFiles } from '@/platform/files';
+import { newId } from '@/platform/random';
+import { useDiary, useProfile } from '@/state/diary';
+import { CancelledError, pauseForScreen } from '@/state/pause';
+import { importText as text } from '@/text/data';
+
+interface Chosen {
+  files: string[];
+  tables: Table[];
+  /** By layout. */
+  answers: Record<string, Answers>;
+}
+
+export interface Preview extends Chosen {
+  reading: Reading;
+  foods: FoodMatch[];
+  comparison: Comparison;
+}
+
+type Step =
+  | { name: 'start' }
+  | ({ name: 'question'; question: Question } & Chosen)
+  | ({ name: 'preview' } & Preview)
+  | { name: 'done'; result: PastImport };
+
+const between =
+  (from: number, to: number, pause: Pause): Pause =>
+  (progress) =>
+    pause(from + (to - from) * progress);
+
+/** The steps from choosing files to having them in the diary. */
+export function useImport() {
+  const diary = useDiary();
+  const profile = useProfile();
+  const [step, setStep] = useState<Step>({ name: 'start' });
+  const [work, setWork] = useState<{ label: string; progress: number } | null>(null);
+  const [problem, setProblem] = useState('');
+  const running = useRef<AbortController>(null);
+  const cancel = () => running.current?.abort();
+  useEffect(() => cancel, []);
+
+  /** A failure or a cancellation leaves the step as it was. */
+  async function run(label: string, failure: string, next: (pause: Pause) => Promise<Step>) {
+    running.current = new AbortController();
+    setProblem('');
+    setWork({ label, progress: 0 });
+    try {
+      setStep(await next(pauseForScreen((progress) => setWork({ label, progress }), running.current.signal)));
+    } catch (error) {
+      if (!(error instanceof CancelledError)) setProblem(error instanceof Refusal ? error.message : failure);
+    }
+    setWork(null);
+  }
+
+  async function read(chosen: Chosen, pause: Pause): Promise<Step> {
+    try {
+      const job = readTables(chosen.tables, profile, (layout) => chosen.answers[layout] ?? {});
+      const reading = await runJob(job, between(0.2, 0.6, pause));
+      const foods = await runJob(matchFoods(reading.meals, profile), between(0.6, 0.7, pause));
+      const { entries } = await runJob(planImport(reading, foods, profile), between(0.7, 0.8, pause));
+      const comparison = await diary.read((reader) => compare(reader, entries, between(0.8, 1, pause)));
+      return { ...chosen, name: 'preview', reading, foods, comparison };
+    } catch (error) {
+      if (error instanceof Unanswered) return { ...chosen, name: 'question', question: error.question };
+      throw error;
+    }
+  }
+
+  return {
+    step,
+    work,
+    problem,
+    cancel,
+    restart: () => setStep({ name: 'start' }),
+
+    async choose() {
+      const picked = await pickFiles({ multiple: true }).catch(() => setProblem(text.unreadable));
+      if (!picked?.length) return;
+      setStep({ name: 'start' });
+      await run(text.reading, text.unreadable, async (pause) => {
+        const tables = await openFiles(picked, between(0, 0.2, pause));
+        return read({ files: picked.map(({ name }) => name), tables, answers: {} }, pause);
+      });
+    },
+
+    answer({ files, tables, answers }: Chosen, { layout, topic }: Question, value: Answers[keyof Answers]) {
+      const given = { ...answers, [layout]: { ...answers[layout], [topic]: value } };
+      return run(text.reading, text.unreadable, (pause) => read({ files, tables, answers: given }, pause));
+    },
+
+    reconsider: (chosen: Chosen, question: Question) => setStep({ ...chosen, name: 'question', question }),
+
+    changeFood: (preview: Preview, food: FoodMatch) =>
+      setStep({
+        ...preview,
+        name: 'preview',
+        foods: preview.foods.map((other) => (other.words === food.words ? food : other)),
+      }),
+
+    confirm: ({ reading, foods, files }: Preview, restoreDeleted: boolean) =>
+      run(text.adding, text.failed, async (pause) => {
+        const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
+        const request = { id: newId(), at: Date.now(), sources: reading.sources, files, restoreDeleted };
+        const result = await diary.write((writer) => applyImport(writer, plan, request, between(0.1, 1, pause)));
+        return { name: 'done', result };
+      }),
+  };
+}
+
+export type Import = ReturnType<typeof useImport>;

@@ -1,0 +1,98 @@
+import type { Tally } from '@gut-diary/core/import/tally';
+import type { DayRange } from '@gut-diary/core/time/day';
+import { common, counted } from './common';
+import { formatDate, formatNumber } from './format';
+
+export const spanText = ({ from, to }: DayRange): string =>
+  from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+
+export const importText = {
+  title: 'Import',
+  start: {
+    heading: 'Bring your history',
+    body: 'Choose an export from another app, or a spreadsheet of your own. You see what it holds before anything is added, and the file never leaves this device.',
+    choose: 'Choose files',
+    accepted: 'What can be read',
+    sources: [
+      ['Your own spreadsheet', 'CSV, TSV or xlsx, with a date and a Bristol type'],
+      ['mySymptoms, Bearable, Poop Tracker', 'The app’s CSV export'],
+      ['Cara Care', 'Its three files, chosen together'],
+      ['Gut Diary', 'A file from Export CSV'],
+    ],
+    limit: (megabytes: number) => `Up to ${megabytes} MB at a time. Importing a file twice adds nothing twice.`,
+  },
+  sample: { title: 'This is the sample diary', body: 'Leave it to import into your own.', leave: 'Go to my diary' },
+  refused: 'Nothing was imported',
+  unreadable: 'The file could not be opened. If it is in a cloud folder, download it first.',
+  failed: 'Your diary is as it was. Check that there is free storage, then try again.',
+  reading: 'Reading',
+  adding: 'Adding to your diary',
+  question: {
+    timeColumn: 'Which column says when it happened?',
+    bristolColumn: 'Which column holds the Bristol type?',
+    dateOrder: (example: string) => `Which day is ${example}?`,
+    orders: { dmy: 'Day first', mdy: 'Month first' },
+    settled: { timeColumn: 'Time', bristolColumn: 'Bristol type', dateOrder: 'Dates' },
+    howRead: 'How it is read',
+  },
+  preview: {
+    toAdd: (count: number) => (count ? `${common.entries(count)} to add` : 'Nothing new to add'),
+    kinds: {
+      bowel: 'Bowel movements',
+      gas: 'Gas',
+      meals: 'Meals and drinks',
+      doses: 'Medicine doses',
+      checkIns: 'Day check-ins',
+      other: 'Chips, medicines and the rest',
+    } satisfies Record<Exclude<keyof Tally, 'total'>, string>,
+    present: 'Already in your diary',
+    restore: (count: number) => `Bring back ${counted(count, '# deleted entry', '# deleted entries')}`,
+    restoreDetail: 'In this file, and deleted from your diary earlier',
+    confirm: (count: number) => `Import ${common.entries(count)}`,
+    another: 'Choose other files',
+  },
+  skipped: {
+    title: (count: number) => `Skipped: ${counted(count, '# row', '# rows')}`,
+    lines: (lines: number[], more: number) =>
+      `${lines.length > 1 ? 'Lines' : 'Line'} ${lines.join(', ')}${more ? ` and ${formatNumber(more)} more` : ''}`,
+  },
+  foods: {
+    title: 'Foods',
+    note: 'Tap a food to change its chips, or to keep it as a chip of its own. Your words are kept either way.',
+    times: (count: number) => counted(count, '# time', '# times'),
+    none: 'No chip',
+    unknown: 'Not recognised',
+    ownChip: 'Its own chip',
+    countsAs: 'Counts as',
+    keep: 'Keep as its own chip',
+    keepDetail: 'Insights then rates this food by itself',
+  },
+  showMore: (count: number) => `Show ${formatNumber(count)} more`,
+  done: {
+    heading: (count: number) => `${common.entries(count)} added`,
+    see: 'See the calendar',
+    undo: 'Undo this import',
+  },
+  history: {
+    title: 'Earlier imports',
+    undo: (files: string) => `Undo the import of ${files}`,
+    question: 'Undo this import?',
+    effect: (count: number) =>
+      `This removes the ${common.entries(count)} that it added, with any changes you have made to them. Your other entries stay.`,
+    confirm: 'Undo import',
+    undone: 'Import undone',
+  },
+};
+
+export const exportText = {
+  title: 'Export CSV',
+  heading: 'Your whole diary, in one file',
+  body: 'Every stool, gas episode, food, check-in, medicine and food test, one to a row. It opens in any spreadsheet, and Import reads it back with nothing lost. It is always free.',
+  covers: 'Covers',
+  caution: 'The file is not encrypted. Anyone who has it can read your diary.',
+  empty: { title: 'Nothing to export yet', body: 'Once you have logged something, you can save it as a file here.' },
+  button: 'Save CSV file',
+  writing: 'Writing the file',
+  failed: 'The file could not be written. Check that there is free storage, then try again.',
+  file: (day: string, isSample: boolean) => `gut-diary-${isSample ? 'sample-' : ''}${day}.csv`,
+};
