@@ -1,20 +1,21 @@
 import { stage, type Job } from '../job';
-import { residuals, type Regression } from '../stats/regression';
-import { add, addSparse, dotSparse, zeros, type Sparse, type Vector } from '../stats/vectors';
+import { addSparse, dotSparse, type Sparse, type Vector } from '../stats/vectors';
+import { sumOf, unexplainedBy, type Baseline, type Effect } from './baseline';
+import { hypothesesFor } from './bouts';
+import { repeatedShare } from './repeats';
 import type { Exposure, Suspect } from './suspects';
 import { logSum, weigh, type Hypothesis, type Signal, type Weighed } from './weigh';
 
-/** Before the diary is read: the odds that there is a first trigger among the foods, a second, and so on. */
-const ODDS_OF_ANOTHER = [2, 1.2, 0.8, 0.5, 0.5];
+/**
+ * Before the diary is read: the odds that there is a first trigger among the foods, a second, and so on.
+ * People who react to one food mostly react to two or three.
+ */
+const ODDS_OF_ANOTHER = [2, 3, 2, 1, 1];
 
-export interface Case {
-  suspects: Suspect[];
-  regressions: Regression[];
-  information: Map<Exposure, number[]>;
-  hypotheses: Hypothesis[];
-}
+/** A further place is opened while the last one has a food with at least this share. */
+const CONTENDER = 0.3;
 
-/** One suspect's claim to one place. */
+/** One suspect's claim to a place. A place is room for one trigger, and may stay empty. */
 export interface Claim {
   /** The probability that this food holds the place. */
   share: number;
@@ -22,70 +23,94 @@ export interface Claim {
   delays: (Weighed & Signal & { exposure: Exposure; share: number })[];
 }
 
-/** Room for one trigger. The foods compete for it, and it may stay empty. */
-export interface Place {
-  claims: Claim[];
-  /** What its holder adds to each outcome at each point, averaged over who that may be. */
-  effect: Vector[];
+export interface Blame {
+  /** For each place, every suspect's claim. */
+  places: Claim[][];
+  effects: Effect[];
+  hypotheses: Hypothesis[];
 }
 
 /**
- * Shares out the blame (the "sum of single effects" of Wang and others, 2020). Each place is given what the
- * others leave unexplained, so a food that only keeps a trigger company is cleared, and two foods that cannot
- * be told apart split one place. Places are added until one stays empty.
+ * Shares out the blame, as a "sum of single effects". The foods compete for each place, on what the other
+ * places leave unexplained. So a food that only keeps a trigger company is cleared, and two foods that
+ * cannot be told apart split one place.
  */
-export function* shareBlame(evidence: Case, earlier: Place[] = []): Job<Place[]> {
-  const places = [...earlier];
+export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Blame> {
+  const places: Claim[][] = [];
+  const effects: Effect[] = [];
+  let unexplained = yield* stage(0, 0.1, unexplainedBy(baselines, []));
+  let hypotheses = hypothesesFor(baselines, unexplained);
+
+  // First, each place goes outright to its strongest claim, to see whether anything is left for another.
   for (const [index, odds] of ODDS_OF_ANOTHER.entries()) {
-    const others = places.filter((_, other) => other !== index);
-    const [from, to] = [1 - 0.5 ** index, 1 - 0.5 ** (index + 1)];
-    const place = (places[index] = yield* stage(from, to, fill(evidence, totalEffect(evidence, others), odds)));
-    const taken = place.claims.reduce((sum, { share }) => sum + share, 0);
-    if (taken < 0.7 && index >= earlier.length - 1) break;
+    const [from, to] = [0.1 + 0.08 * index, 0.18 + 0.08 * index];
+    const claims = yield* stage(from, to, compete(suspects, baselines, unexplained, hypotheses, odds));
+    places.push(claims);
+    const leader = claims.find(({ share }) => share >= CONTENDER && claims.every((other) => other.share <= share));
+    if (!leader) break;
+    effects.push(yield* stage(to, to, effectOf(baselines, [{ ...leader, share: 1 }])));
+    unexplained = yield* stage(to, to, unexplainedBy(baselines, effects));
+    // Until now these reactions looked like bouts.
+    hypotheses = hypothesesFor(baselines, unexplained);
   }
-  return places;
+
+  // Then each is contested again, knowing of the others, and is shared by probability.
+  const taken = effects.length;
+  for (let index = 0; index < taken; index++) {
+    const [from, to] = [0.5 + (0.5 * index) / taken, 0.5 + (0.5 * (index + 1)) / taken];
+    const others = effects.filter((_, other) => other !== index);
+    unexplained = yield* stage(from, from, unexplainedBy(baselines, others));
+    const claims = yield* stage(
+      from,
+      to,
+      compete(suspects, baselines, unexplained, hypotheses, ODDS_OF_ANOTHER[index] ?? 1),
+    );
+    places[index] = claims;
+    effects[index] = yield* stage(to, to, effectOf(baselines, claims));
+  }
+  return { places, effects, hypotheses };
 }
 
-export const totalEffect = ({ regressions }: Pick<Case, 'regressions'>, places: Place[]): Vector[] =>
-  regressions.map(({ target }, outcome) => {
-    const total = zeros(target.length);
-    for (const { effect } of places) add(total, effect[outcome] ?? []);
-    return total;
-  });
-
-function* fill(evidence: Case, explained: Vector[], odds: number): Job<Place> {
-  const { suspects, regressions, hypotheses } = evidence;
-  const unexplained: Vector[] = [];
-  for (const [outcome, regression] of regressions.entries()) {
-    unexplained.push(residuals(regression, explained[outcome] as Vector));
-    yield 0;
-  }
-
+function* compete(
+  suspects: Suspect[],
+  baselines: Baseline[],
+  unexplained: Vector[],
+  hypotheses: Hypothesis[],
+  odds: number,
+): Job<Claim[]> {
   const claims: Claim[] = [];
   for (const { exposures } of suspects) {
+    yield claims.length / suspects.length;
     const delays = exposures.map((exposure) => {
       const lean = exposure.columns.map((column, outcome) => dotSparse(column, unexplained[outcome] as Vector));
-      const signal = { lean, information: evidence.information.get(exposure) ?? [] };
-      return { exposure, share: 0, ...signal, ...weigh(signal, hypotheses) };
+      const signal = { lean, information: exposure.information };
+      let weighed = weigh(signal, hypotheses);
+      if (weighed.logFactor > 1) {
+        const repeated = repeatedShare(exposure, weighed.shifts, baselines, unexplained);
+        weighed = weigh({ ...signal, lean: lean.map((value) => value * repeated) }, hypotheses);
+      }
+      return { exposure, share: 0, ...signal, ...weighed };
     });
     const logFactor = logSum(delays.map((delay) => delay.logFactor + Math.log(delay.exposure.chance)));
     for (const delay of delays) delay.share = delay.exposure.chance * Math.exp(delay.logFactor - logFactor);
     claims.push({ share: 0, logFactor, delays });
-    yield (0.8 * claims.length) / suspects.length;
   }
 
   // The odds are divided among the foods: tracking more of them must not bring more false alarms.
   const prior = Math.log(odds / Math.max(8, suspects.length));
   const logTotal = logSum([0, ...claims.map(({ logFactor }) => prior + logFactor)]);
-  const effect = totalEffect(evidence, []);
-  for (const claim of claims) {
-    claim.share = Math.exp(prior + claim.logFactor - logTotal);
+  return claims.map((claim) => ({ ...claim, share: Math.exp(prior + claim.logFactor - logTotal) }));
+}
+
+/** The effect of a place's holder, averaged over who that may be and with which delay. */
+function* effectOf(baselines: Baseline[], claims: Claim[]): Job<Effect> {
+  const effect = sumOf(baselines, []);
+  for (const claim of claims)
     for (const { exposure, share, shifts } of claim.delays) {
       const weight = claim.share * share;
       if (weight < 0.01) continue;
+      yield 0;
       effect.forEach((sum, i) => addSparse(sum, exposure.columns[i] as Sparse, weight * (shifts[i] ?? 0)));
-      yield 0.9;
     }
-  }
-  return { claims, effect };
+  return effect;
 }

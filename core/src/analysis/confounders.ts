@@ -2,15 +2,15 @@ import type { Design } from '../stats/adjustment';
 import type { Sparse } from '../stats/vectors';
 import { weekdayOf } from '../time/day';
 import { loadOn, type Intake } from './delays';
-import { isTimed } from './intakes';
+import { asMeals, isTimed, loggedWhenEaten } from './intakes';
 import type { Outcome, Point } from './outcomes';
-import { hoursAt, type Study, type StudyDay } from './study';
+import { hoursAt, type Entry, type Study, type StudyDay } from './study';
 
 /** Something other than one food that moves symptoms, and the size that its effect may plausibly have. */
 type Covariate = [values: ArrayLike<number>, plausible: number];
 
 /** Stress comes first among the covariates. Its effect is for one level. */
-export const STRESS = { place: 0, plausible: 0.2 };
+export const STRESS_PLACE = 0;
 
 /** More medicines than this would slow the analysis, so the least used ones are left to the drift. */
 const MOST_MEDICINES = 5;
@@ -19,8 +19,16 @@ const MOST_MEDICINES = 5;
 export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome) => Design {
   const daily = dailyCovariates(study);
   const doses = dosesByMedicine(study);
-  const tickedOnly = new Set(study.slice.chips.map(({ id }) => id).filter((id) => !isTimed(study, id)));
-  const ticks = ({ entry }: Point) => entry?.foods.filter((id) => tickedOnly.has(id)).length ?? 0;
+  const chipIds = study.slice.chips.map(({ id }) => id);
+  const tickedOnly = new Set(chipIds.filter((id) => !isTimed(study, id)));
+  const ticked = ({ foods }: Entry) => foods.filter((id) => tickedOnly.has(id));
+
+  const mealsWith = (id: string) => asMeals(loggedWhenEaten(study.byChip.get(id))).length;
+  const mealsVary = isVaried(chipIds.map(mealsWith), asMeals(loggedWhenEaten(study.slice.consumptions)).length);
+  const lists = study.entries.map(ticked).filter((foods) => foods.length);
+  const listsWith = (id: string) => lists.filter((foods) => foods.includes(id)).length;
+  const ticksVary = isVaried([...tickedOnly].map(listsWith), lists.length);
+  const ticks = ({ entry }: Point) => (ticksVary && entry ? ticked(entry).length : 0);
 
   return ({ name, timeline, isCount }) => {
     const { points } = timeline;
@@ -28,8 +36,9 @@ export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome)
       ...daily.map(([values, plausible]): Covariate => [points.map(({ day }) => values[day] ?? 0), plausible]),
       ...timeOfDay(points, isCount),
       // Any meal wakes the gut, whatever is in it.
-      [loadOn(timeline, meals, 1), isCount ? 0.4 : 0.15],
-      // People tick more foods after a bad event.
+      [loadOn(timeline, mealsVary ? meals : [], 1), isCount ? 0.4 : 0.15],
+      // After a bad event people tick more foods, and are more likely to tick any.
+      [points.map((point) => Math.sign(ticks(point))), 0.6],
       [points.map(ticks), 0.1],
       ...doses.flatMap((taken) => [3, 13].map((delay): Covariate => [loadOn(timeline, taken, delay), 1])),
     ];
@@ -39,7 +48,7 @@ export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome)
     const rows = points.map((): Sparse => ({ places: [], values: [] }));
     const plausible: number[] = [];
     for (const [place, [values, size]] of covariates.entries()) {
-      let isUsed = place === STRESS.place;
+      let isUsed = place === STRESS_PLACE;
       for (let row = 0; row < rows.length; row++) {
         const value = values[row];
         if (!value) continue;
@@ -52,6 +61,9 @@ export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome)
     return { rows, plausible, days: points.map(({ day }) => day), dayCount: study.days.length };
   };
 }
+
+/** Where nearly every meal has the same food, to allow for meals as such would be to excuse that food. */
+const isVaried = (timesByFood: number[], occasions: number) => Math.max(0, ...timesByFood) < 0.8 * occasions;
 
 /** Counts get a level for each slot. Grades get a common level, and a curve through every third hour. */
 function timeOfDay(points: Point[], isCount: boolean): Covariate[] {
@@ -77,7 +89,7 @@ function dailyCovariates({ days, slice }: Study): Covariate[] {
     .map(({ startDay, stopDay }) => flag(({ day }) => startDay && day >= startDay && day <= (stopDay ?? day)))
     .filter((taken) => new Set(taken).size > 1);
   return [
-    [dailyStress(days), STRESS.plausible],
+    [dailyStress(days), 0.2],
     [flag(({ day }) => weekdayOf(day) % 6 === 0), 0.15],
     [flag(({ checkIn }) => checkIn?.period), 0.5],
     ...courses.slice(0, MOST_MEDICINES).map((taken): Covariate => [taken, 1]),

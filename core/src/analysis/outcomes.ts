@@ -79,15 +79,23 @@ function eventTimeline({ entries }: Study, kind: GutEvent['kind']): Timeline {
   };
 }
 
-function slotTimeline({ days, slice }: Study): Timeline {
+/** Slots with less than this share of a person's events, mostly their nights, would cost time and say nothing. */
+const QUIET = 0.015;
+
+function slotTimeline({ days, slice, entries }: Study): Timeline {
+  const { dayStartHour } = slice.settings;
+  const busy = zeros(24 / SLOT_HOURS);
+  for (const { event } of entries)
+    addAt(busy, Math.floor(((hourOfDay(event) - dayStartHour + 24) % 24) / SLOT_HOURS), 1);
   // The last day may not be over, and its empty hours are then no evidence of calm.
   const end = Math.max(hoursAt(slice.events.at(-1) ?? { at: 0 }), hoursAt(slice.consumptions.at(-1) ?? { at: 0 }));
   const points: Point[] = [];
   for (const [day, log] of days.entries()) {
     if (!log.used || !countsForRates(log)) continue;
     for (let hour = 0; hour < 24 && log.start + hour <= end; hour += SLOT_HOURS) {
+      if ((busy[hour / SLOT_HOURS] ?? 0) <= QUIET * entries.length) continue;
       const middle = hour + SLOT_HOURS / 2;
-      points.push({ time: log.start + middle, clockHour: (slice.settings.dayStartHour + middle) % 24, day });
+      points.push({ time: log.start + middle, clockHour: (dayStartHour + middle) % 24, day });
     }
   }
   return { width: SLOT_HOURS, points: points.sort((a, b) => a.time - b.time) };

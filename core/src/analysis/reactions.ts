@@ -53,4 +53,4 @@ export const REACTIONS: Reaction[] = [
 ];
 
 /** From mild to severe, all equally probable. At 1, a stool moves about one Bristol type at the peak. */
-export const STRENGTHS = [0.55, 0.8, 1.1, 1.5];
+export const STRENGTHS = [0.55, 0.85, 1.25, 1.8];

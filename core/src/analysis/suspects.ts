@@ -1,9 +1,10 @@
 import type { Chip } from '../diary/chip';
 import type { Job } from '../job';
 import { sparse, type Sparse } from '../stats/vectors';
+import type { Baseline } from './baseline';
 import { delayChances, DELAYS, loadOn } from './delays';
 import { isTimed, timedIntakes } from './intakes';
-import type { Outcome, Timeline } from './outcomes';
+import type { Timeline } from './outcomes';
 import type { Study } from './study';
 import { intakesFromTicks } from './ticks';
 
@@ -14,6 +15,8 @@ export interface Exposure {
   chance: number;
   /** For each outcome, how strongly the food would be acting at each of its points. */
   columns: Sparse[];
+  /** For each outcome, how much the diary could reveal: little for a food eaten at the same hour every day. */
+  information: number[];
 }
 
 export interface Suspect {
@@ -25,7 +28,7 @@ export interface Suspect {
 const FULL_LOAD = 2;
 const NOTHING: Sparse = { places: [], values: [] };
 
-export function* suspectsOf(study: Study, chips: Chip[], outcomes: Outcome[], unlogged: number[]): Job<Suspect[]> {
+export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], unlogged: number[]): Job<Suspect[]> {
   const suspects: Suspect[] = [];
   for (const chip of chips) {
     const timed = isTimed(study, chip.id);
@@ -37,14 +40,15 @@ export function* suspectsOf(study: Study, chips: Chip[], outcomes: Outcome[], un
       yield (suspects.length + index / DELAYS.length) / chips.length;
       const delay = DELAYS[index] ?? 0;
       const made = new Map<Timeline, Sparse>();
-      const columns = outcomes.map(({ timeline }) => {
+      const columns = baselines.map(({ outcome: { timeline } }) => {
         // Ticks exist only where there are events, so they would always seem to bring events on.
         if (!timed && timeline.width) return NOTHING;
         const column = made.get(timeline) ?? sparse(loadOn(timeline, intakes, delay), FULL_LOAD);
         made.set(timeline, column);
         return column;
       });
-      exposures.push({ delay, chance, columns });
+      const information = baselines.map(({ adjustment }, i) => adjustment.information(columns[i] ?? NOTHING));
+      exposures.push({ delay, chance, columns, information });
     }
     suspects.push({ chip, exposures });
   }

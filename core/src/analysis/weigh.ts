@@ -5,7 +5,7 @@ import { STRENGTHS } from './reactions';
 export interface Hypothesis {
   chance: number;
   shifts: number[];
-  /** See `boutFactors`. */
+  /** See bouts.ts. */
   boutFactor: number;
 }
 

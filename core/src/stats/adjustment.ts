@@ -1,6 +1,6 @@
 import { cholesky } from './cholesky';
 import { factorDrift, type Drift } from './drift';
-import { add, addAt, addSparse, dot, dotSparse, zeros, type Sparse, type Vector } from './vectors';
+import { add, addAt, addSparse, dot, dotSparse, sparse, zeros, type Sparse, type Vector } from './vectors';
 
 /** What is to be allowed for, observation by observation. */
 export interface Design {
@@ -37,15 +37,17 @@ export function adjustFor(design: Design, weights: Vector, drift: Drift) {
     }),
   );
   const dayPart = factorDrift(drift, sumByDay(design, weights));
-  const overlaps = daily.map(dayPart.forward);
+  // For each covariate, the daily levels that would stand in for it.
+  const standIns = daily.map((sums) => dayPart.backward(dayPart.forward(sums)));
   products.forEach((product, i) => {
     addAt(product, i, 1 / (plausible[i] ?? 1) ** 2);
-    for (let j = 0; j <= i; j++) addAt(product, j, -dot(overlaps[i] as Vector, overlaps[j] as Vector));
+    const sums = sparse(daily[i] as Vector);
+    for (let j = 0; j <= i; j++) addAt(product, j, -dotSparse(sums, standIns[j] as Vector));
   });
   const covariatePart = cholesky(products);
 
   /** Splits a column into independent parts that the days and the covariates can explain. */
-  function explain({ places, values }: Sparse) {
+  function explain(places: number[], values: ArrayLike<number>) {
     const [daySums, covariateSums] = [zeros(dayCount), zeros(plausible.length)];
     let total = 0;
     for (let i = 0, end = places.length; i < end; i++) {
@@ -55,33 +57,41 @@ export function adjustFor(design: Design, weights: Vector, drift: Drift) {
       const day = days[row] ?? 0;
       total += weighted * value;
       daySums[day] = (daySums[day] ?? 0) + weighted;
-      addSparse(covariateSums, rows[row] as Sparse, weighted);
+      // `addSparse`, written out: this is the innermost loop of the whole analysis.
+      const { places: covariates, values: amounts } = rows[row] as Sparse;
+      for (let k = covariates.length; k--;) {
+        const covariate = covariates[k] as number;
+        covariateSums[covariate] = (covariateSums[covariate] as number) + weighted * (amounts[k] as number);
+      }
     }
-    const byDays = dayPart.forward(daySums);
-    const byCovariates = covariatePart.forward(covariateSums.map((sum, i) => sum - dot(overlaps[i] as Vector, byDays)));
-    return { total, byDays, byCovariates };
+    const touched = sparse(daySums);
+    standIns.forEach((standIn, i) => addAt(covariateSums, i, -dotSparse(touched, standIn)));
+    return { total, byDays: dayPart.forward(daySums), byCovariates: covariatePart.forward(covariateSums) };
   }
 
   const everyRow = rows.map((_, row) => row);
 
   return {
     weights,
+    plausible,
     dayVariances: dayPart.variances,
 
     /** How much the data could say about this column's effect, once all else is allowed for: 1 / its variance. */
     information(column: Sparse): number {
-      const { total, byDays, byCovariates } = explain(column);
-      return total - dot(byDays, byDays) - dot(byCovariates, byCovariates);
+      const { total, byDays, byCovariates } = explain(column.places, column.values);
+      return Math.max(0, total - dot(byDays, byDays) - dot(byCovariates, byCovariates));
     },
 
     /** The regression of `target`: its coefficients, and what the covariates and the days give for each row. */
     fit(target: Vector) {
-      const { byDays, byCovariates } = explain({ places: everyRow, values: Array.from(target) });
+      const { byDays, byCovariates } = explain(everyRow, target);
       const coefficients = covariatePart.backward(byCovariates);
-      overlaps.forEach((overlap, i) => add(byDays, overlap, -(coefficients[i] ?? 0)));
       const dayLevels = dayPart.backward(byDays);
-      const steady = target.map((_, row) => dotSparse(rows[row] as Sparse, coefficients));
-      return { coefficients, steady, fitted: steady.map((value, row) => value + (dayLevels[days[row] ?? 0] ?? 0)) };
+      standIns.forEach((standIn, i) => add(dayLevels, standIn, -(coefficients[i] ?? 0)));
+      const [steady, fitted] = [zeros(rows.length), zeros(rows.length)];
+      for (let row = 0; row < rows.length; row++)
+        fitted[row] = (steady[row] = dotSparse(rows[row] as Sparse, coefficients)) + (dayLevels[days[row] ?? 0] ?? 0);
+      return { coefficients, steady, fitted };
     },
 
     coefficientVariance(covariate: number): number {

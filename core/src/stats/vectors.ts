@@ -30,7 +30,7 @@ export function dot(a: ArrayLike<number>, b: ArrayLike<number>): number {
 
 export function dotSparse({ places, values }: Sparse, dense: Vector): number {
   let sum = 0;
-  for (let i = 0, end = places.length; i < end; i++) sum += (values[i] ?? 0) * (dense[places[i] ?? 0] ?? 0);
+  for (let i = places.length; i--;) sum += (values[i] as number) * (dense[places[i] as number] as number);
   return sum;
 }
 

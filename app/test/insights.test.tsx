@@ -1,0 +1,22 @@
+import { setting } from '@gut-diary/core/diary/settings';
+import { act, screen } from 'expo-router/testing-library';
+import { food, stool } from '../../core/test/support/diary';
+import { launch, press, storedDiary } from './support/app';
+
+const december = [...Array(20).keys()].flatMap((index) => {
+  const day = `2026-12-${index + 10}`;
+  return index % 2 ? [food(`${day}T08:00`, 'gluten'), stool(`${day}T14:00`, 6)] : [stool(`${day}T14:00`, 4)];
+});
+
+test('gluten is rated on trial with coeliac advice, and no longer once coeliac disease is diagnosed', async () => {
+  await launch({ path: '/insights', records: december });
+  await press('Start 7-day trial');
+  await screen.findByRole('button', { name: /^Gluten, Likely.*coeliac test.*10 entries with, 10 without/ });
+
+  const diary = await storedDiary();
+  await act(() => diary.write((writer) => writer.put([setting('diagnoses', ['coeliac'])])));
+  await press('Recompute');
+  await press(/^Gluten, Never rated with coeliac disease/);
+  expect(await screen.findAllByRole('button', { name: /Type 6, 6 h later/ })).toHaveLength(10);
+  expect(screen.queryByRole('button', { name: 'Test this food' })).toBeNull();
+});
