@@ -80,7 +80,7 @@ export const foodTest = {
       'Eat and log as usual otherwise, and tap Done or Not done each day.',
     ],
     outcome: 'What should it watch for?',
-    outcomeNote: 'This is fixed once you start. Naming the right symptom makes an answer more likely.',
+    outcomeNote: 'This is fixed once you start. If you know which symptom it gives you, naming it helps a little.',
     outcomes: {
       any: 'Any symptom',
       loose: 'Loose stools',

@@ -1,4 +1,3 @@
-import type { Outcome } from '../diary/foodTest';
 import { narrow, type DiarySlice } from '../diary/slice';
 import type { Job } from '../job';
 import { seededRandom } from '../random';
@@ -8,7 +7,6 @@ import { drawPlan } from './design';
 import { plannedRange } from './plan';
 import { weightOf, type Pattern } from './reactions';
 import { readingsOf, usableLogs } from './readings';
-import { CLEARING_ODDS } from './verdict';
 
 /** Fewer logged days say too little about how someone's days vary. */
 export const DAYS_TO_FORECAST = 10;
@@ -45,15 +43,16 @@ export function* sensitivityOf(history: DiarySlice, delayHours: number): Job<Sen
 /** An S-curve close to the normal distribution's. */
 const below = (z: number) => 1 / (1 + Math.exp(-1.7 * z));
 
-export function chancesOf(sensitivity: Sensitivity, periods: number, outcome: Outcome): Chances {
-  const average = (of: Outcome, chance: (signal: number) => number) =>
+/** The constants of both curves are fitted to simulated tests, and bench/foodTest/accuracy.ts checks them on others. */
+export function chancesOf(sensitivity: Sensitivity, periods: number): Chances {
+  const average = (of: (signal: number) => number) =>
     sensitivity.reduce(
       (total, { pattern, perPeriod }) =>
-        total + weightOf(pattern, of) * chance(USUALLY_KEPT * Math.sqrt(perPeriod * periods)),
+        total + weightOf(pattern, 'any') * of(USUALLY_KEPT * Math.sqrt(perPeriod * periods)),
       0,
     );
   return {
-    confirm: average(outcome, (signal) => below((signal - 1.9) / 1.2)),
-    clear: average('any', (signal) => below(signal / 2 - Math.log(CLEARING_ODDS) / signal)),
+    confirm: average((signal) => below(0.56 * signal - 1.34)),
+    clear: below(2.2 * Math.log(average((signal) => signal) / 2.6)),
   };
 }

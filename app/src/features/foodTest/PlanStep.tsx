@@ -50,7 +50,7 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
 
   const shape = shapeFor(delayHours);
   const daysOf = (nominal: Length) => periodsIn(nominal, shape) * cycleDays(shape);
-  const chances = sensitivity.data && chancesOf(sensitivity.data, periodsIn(length, shape), outcome);
+  const chances = sensitivity.data && chancesOf(sensitivity.data, periodsIn(length, shape));
   // The order is drawn only now, and for tomorrow, so that neither it nor today's symptoms can sway the choice.
   const startDay = addDays(today, 1);
 
