@@ -5,7 +5,7 @@ export const assumed = {
   stoolQuestion: (bristol: number) => `Was it type ${bristol}?`,
   gasQuestion: (intensity: string) => `Was the gas ${intensity.toLowerCase()}?`,
   when: (day: string, time: string, waiting: number) =>
-    `Quick log, ${day} ${time}${waiting > 1 ? ` · 1 of ${formatNumber(waiting)}` : ''}`,
+    `Quick log, ${day} ${time}${waiting > 1 ? ` · ${formatNumber(waiting - 1)} more` : ''}`,
   yes: 'Yes',
   change: 'Change',
   spokenYes: 'Yes, confirm this quick log',

@@ -68,12 +68,13 @@ const web: Surface[] = [
   {
     name: 'install',
     title: 'Install Gut Diary',
-    steps: 'In your browser’s menu, choose Install or Add to Home Screen.',
+    steps:
+      'In your browser’s menu, choose Install or Add to Home Screen. On an iPhone the installed copy has a diary of its own: bring yours over with Backup.',
   },
   {
     name: 'launcher',
     title: 'App icon',
-    steps: 'Touch and hold, or right-click, the installed icon. On an iPhone, bookmark the pages below instead.',
+    steps: 'Touch and hold, or right-click, the installed icon. An iPhone offers no such shortcuts for a web app.',
   },
 ];
 
@@ -88,7 +89,7 @@ export const shortcuts = {
     android: 'None of these shows anything from your diary.',
     web: 'The phone app also logs from the lock screen and from widgets.',
   },
-  links: { heading: 'Links', note: 'A link never logs by itself: it asks for one tap first.' },
+  links: { heading: 'Links', note: 'Bookmark either page. A link never logs by itself: it asks for one tap first.' },
   damaged: (count: number) =>
     counted(
       count,

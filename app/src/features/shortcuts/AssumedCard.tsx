@@ -16,6 +16,9 @@ import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
+/** The next question takes this one's place, where a double tap would answer it unread. */
+const SETTLE_MS = 500;
+
 const question = ({ bristol, gasIntensity }: GutEvent) =>
   bristol === null ? assumed.gasQuestion(entryText.gasIntensity(gasIntensity ?? 0)) : assumed.stoolQuestion(bristol);
 
@@ -27,6 +30,11 @@ export function AssumedCard() {
   const waiting = useDiaryQuery((reader) => eventsToConfirm(reader, Date.now()), []).data ?? [];
   const [event] = waiting;
   if (!event) return null;
+
+  const confirm = async () => {
+    await save((writer) => writer.put([{ ...event, assumed: false }]), assumed.confirmed);
+    await new Promise((resume) => setTimeout(resume, SETTLE_MS));
+  };
 
   const day = dayOf(event, dayStartHour);
   const dayName = day === today ? common.today.toLowerCase() : formatDay(day);
@@ -46,12 +54,7 @@ export function AssumedCard() {
             spokenLabel={assumed.spokenChange}
             onPress={() => openSheet({ name: 'event', kind: event.kind, event })}
           />
-          <Button
-            kind="secondary"
-            label={assumed.yes}
-            spokenLabel={assumed.spokenYes}
-            onPress={() => save((writer) => writer.put([{ ...event, assumed: false }]), assumed.confirmed)}
-          />
+          <Button kind="secondary" label={assumed.yes} spokenLabel={assumed.spokenYes} onPress={confirm} />
         </Inline>
       </Inline>
     </Card>

@@ -2,9 +2,8 @@ import { inboxText } from '@gut-diary/core/inbox/entry';
 import { mergeInbox } from '@gut-diary/core/inbox/merge';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { router, useLocalSearchParams } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import Wind from 'lucide-react-native/icons/wind';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { inbox } from '@/platform/inbox';
 import { newId } from '@/platform/random';
 import { showErrorToast, showToast } from '@/platform/toast';
@@ -12,14 +11,20 @@ import { leaveSample, useIsSample, useOwnDiary, useProfile } from '@/state/diary
 import { common } from '@/text/common';
 import { entryText } from '@/text/entry';
 import { shortcuts } from '@/text/shortcuts';
+import { BristolPicture } from '@/ui/BristolPicture';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/States';
+import { Heading, Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 
 /** Where a link leads. Any page can hold a link, so only the tap here writes. */
 export function QuickScreen() {
   const text = shortcuts.quick;
   const kind = useLocalSearchParams().kind === 'gas' ? 'gas' : 'bowel';
+  // One id for the visit, so that a second tap while the screen slides away adds nothing.
+  const [id] = useState(newId);
   const diary = useOwnDiary();
   const isSample = useIsSample();
   const { lastBristol, lastGasIntensity } = useProfile().settings;
@@ -30,7 +35,6 @@ export function QuickScreen() {
   }, [isSample]);
 
   async function log() {
-    const id = newId();
     try {
       inbox.add(`${id}.json`, inboxText({ id, kind, ...localMoment(Date.now()), bristol: null }));
     } catch {
@@ -48,7 +52,17 @@ export function QuickScreen() {
       : `${entryText.type(lastBristol)}, ${entryText.typeLook(lastBristol)}`;
   return (
     <Screen title={text.title} footer={<Button large label={text.name[kind]} onPress={log} />}>
-      <EmptyState icon={kind === 'gas' ? Wind : Plus} title={what} text={text.hint} />
+      <Card style={{ alignItems: 'center', paddingVertical: space.xxl }}>
+        {kind === 'gas' ? (
+          <Icon shape={Wind} size={64} color="muted" />
+        ) : (
+          <BristolPicture type={lastBristol} size={96} />
+        )}
+        <Heading center>{what}</Heading>
+        <Text color="muted" center>
+          {text.hint}
+        </Text>
+      </Card>
     </Screen>
   );
 }
