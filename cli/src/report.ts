@@ -1,5 +1,76 @@
+import { writeFileSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { day as daySchema } from '@gut-diary/core/diary/fields';
+import { counted, dates } from '@gut-diary/core/report/format';
+import { recordsSource } from '@gut-diary/core/report/gather';
+import { makeReport } from '@gut-diary/core/report/makeReport';
+import { DEFAULT_DAYS, paperFor, SECTIONS } from '@gut-diary/core/report/options';
+import { dayOf, lastDays, type Day } from '@gut-diary/core/time/day';
+import { localMoment } from '@gut-diary/core/time/moment';
+import { READ_OPTIONS, readDiary } from './readDiary';
+import { reportFonts } from './reportFonts';
 import { UsageError } from './usageError';
 
-export default function report(): Promise<void> {
-  throw new UsageError('This command is not built yet.');
+const USAGE = `Usage: gut-diary report PATH --out FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]
+  [--name TEXT] [--questions TEXT] [--paper a4|letter] [--sample]
+  [--time-column N] [--bristol-column N] [--date-order dmy|mdy]`;
+
+const TEXT = { type: 'string' } as const;
+const OPTIONS = {
+  ...READ_OPTIONS,
+  from: TEXT,
+  to: TEXT,
+  out: TEXT,
+  name: TEXT,
+  questions: TEXT,
+  paper: TEXT,
+  sample: { type: 'boolean' },
+} as const;
+
+function checkedDay(flag: string, text: string | undefined): Day | undefined {
+  if (text === undefined || daySchema.safeParse(text).success) return text;
+  throw new UsageError(`--${flag} takes a date as YYYY-MM-DD, which "${text}" is not.`);
+}
+
+let shownPercent = -1;
+
+function showProgress(progress: number): void {
+  const percent = Math.floor(progress * 100);
+  if (percent !== shownPercent) process.stderr.write(`\r${(shownPercent = percent)}%\r`);
+}
+
+export default async function report(args: string[]): Promise<void> {
+  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  const { out, name, questions, sample: isSample } = values;
+  const [path, ...others] = positionals;
+  if (!path || others.length || !out) throw new UsageError(USAGE);
+  if (resolve(out) === resolve(path)) throw new UsageError('--out names the diary itself, which would be overwritten.');
+  const [from, to] = [checkedDay('from', values.from), checkedDay('to', values.to)];
+  const { region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize();
+  const paper = values.paper ?? paperFor(region);
+  if (paper !== 'a4' && paper !== 'letter') throw new UsageError('--paper takes a4 or letter.');
+
+  const { records, span, skipped } = await readDiary(path, values);
+  if (!span) throw new UsageError(`${path} holds no entries, so there is nothing to report.`);
+  const last = to ?? span.to;
+  const range = { from: from ?? lastDays(DEFAULT_DAYS, last).from, to: last };
+  const today = dayOf(localMoment(Date.now()), 0);
+  const made = await makeReport(
+    recordsSource(records),
+    { range, sections: SECTIONS, paper, today, name, questions, isSample },
+    reportFonts,
+    process.stderr.isTTY ? showProgress : undefined,
+  );
+  if (!made.ok) throw new UsageError(`${made.message} The diary covers ${dates(span)}.`);
+
+  try {
+    writeFileSync(out, made.bytes);
+  } catch (error) {
+    throw new UsageError(`The report could not be written. ${(error as Error).message}`);
+  }
+  if (skipped.length)
+    console.error(`Left out as unreadable: ${counted(skipped.length, 'row')}. The analyze command lists the reasons.`);
+  if (made.hasMissingCharacters) console.error('Characters that the font lacks are marked in the report.');
+  console.log(`Wrote ${out}: ${dates(range)}, ${counted(made.pages, 'page')}.`);
 }

@@ -8,14 +8,14 @@ export const premiumText = {
   title: 'Gut Diary Premium',
   lead: {
     any: 'Get more from what you log',
-    report: 'The doctor’s report is part of Premium',
+    report: 'Reports are part of Premium',
     groups: 'Groups are part of Premium',
     insights: 'Insights are part of Premium',
   },
   benefits: {
-    insights: { title: 'Possible triggers', detail: 'Your foods, ranked by the evidence in your own diary.' },
-    report: { title: 'A report for your doctor', detail: 'A PDF with everything that matters on page one.' },
-    groups: { title: 'Support groups', detail: 'Private groups, under a nickname.' },
+    insights: { title: 'Possible triggers', detail: 'Your foods, ranked by the evidence' },
+    report: { title: 'A report for your doctor', detail: 'A PDF with what matters on page one' },
+    groups: { title: 'Support groups', detail: 'Private, and under a nickname' },
   },
   alwaysFree:
     'Logging, the calendar, statistics, warnings, sync, backups and CSV export are always free. If Premium ends, all your data stays.',

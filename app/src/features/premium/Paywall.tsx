@@ -1,7 +1,7 @@
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Users from 'lucide-react-native/icons/users';
-import { router } from 'expo-router';
 import { showErrorToast } from '@/platform/toast';
 import { openSample } from '@/state/diary';
 import { useSubscription } from '@/state/entitlement';
@@ -14,21 +14,22 @@ import { Screen } from '@/ui/Screen';
 import { Inline, Stack } from '@/ui/Stack';
 import { Loading } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
+import { PremiumPicture } from './PremiumPicture';
 import { usePrice, usePurchase } from './usePurchase';
 
 const ICONS = { insights: Lightbulb, report: FileText, groups: Users };
-export type PremiumFeature = keyof typeof ICONS;
-export const FEATURES = Object.keys(ICONS) as PremiumFeature[];
+const FEATURES = Object.keys(ICONS) as (keyof typeof ICONS)[];
 
 interface Props {
-  /** What the user was reaching for. */
-  feature?: PremiumFeature;
+  /** What the user was reaching for: "insights", "report" or "groups". */
+  feature?: string;
   tab?: boolean;
   /** Called once the sample diary is open, where that does not itself take the paywall away. */
   onSample?: () => void;
 }
 
-export function Paywall({ feature, tab, onSample }: Props) {
+export function Paywall({ feature: wanted, tab, onSample }: Props) {
+  const feature = FEATURES.find((name) => name === wanted);
   const { problem, purchase, restore } = usePurchase();
   const { price, failed, retry } = usePrice();
   const isPending = useSubscription()?.status === 'pending';
@@ -72,6 +73,7 @@ export function Paywall({ feature, tab, onSample }: Props) {
       }
     >
       {isPending && <Notice {...text.pending} />}
+      <PremiumPicture />
       <Heading>{text.lead[feature ?? 'any']}</Heading>
       <List>
         {benefits.map((name) => (

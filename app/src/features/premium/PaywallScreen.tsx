@@ -2,7 +2,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { usePremiumUntil } from '@/state/entitlement';
 import { goBack } from '@/ui/Screen';
-import { FEATURES, Paywall } from './Paywall';
+import { LazyPaywall } from './LazyPaywall';
 
 /** The paywall as a page of its own, which leads back to where the user was once they have Premium. */
 export function PaywallScreen() {
@@ -12,5 +12,5 @@ export function PaywallScreen() {
   useEffect(() => {
     if (isPremium && isFocused) goBack();
   }, [isPremium, isFocused]);
-  return <Paywall feature={FEATURES.find((name) => name === feature)} onSample={goBack} />;
+  return <LazyPaywall feature={feature} onSample={goBack} />;
 }
