@@ -21,7 +21,8 @@ const now = '2027-01-06T12:00:00Z';
 const OTHER_CODE = 'Q5FP-7TPE-GEFK-QMT6-S722-RT4M-EQQV-2Z6C';
 
 const today = (page, words) => button(page, new RegExp(`^6 January, ${words}`));
-const synced = (page) => expect(page.getByText(/^Last synced today at/)).toBeVisible();
+const synced = (page) =>
+  expect(page.getByRole('main', { name: 'Sync' }).getByText(/^Last synced today at/)).toBeVisible();
 
 async function goHome(page) {
   await button(page, 'Back').click();

@@ -1,5 +1,6 @@
 import type { Problem, Provider } from '@gut-diary/core/sync/cloud';
 import { counted } from './common';
+import { syncStatus } from './syncStatus';
 
 const providers: Record<Provider, { name: string; detail: string }> = {
   icloud: { name: 'iCloud', detail: 'Your iPhones and iPads' },
@@ -15,39 +16,22 @@ const signIn: Record<Provider, string> = {
 
 const CORS = 'A browser also needs the server to allow this site (CORS), which many do not.';
 
-const problems: Record<Problem, (provider: Provider) => { title: string; text: string }> = {
-  signedOut: (provider) => ({ title: 'Signed out of your cloud', text: signIn[provider] }),
-  full: () => ({ title: 'Your cloud is full', text: 'Free some space there, and sync will carry on.' }),
-  unreachable: () => ({
-    title: 'Your cloud cannot be reached',
-    text: `Check your connection${process.env.EXPO_OS === 'web' ? ` and the address. ${CORS}` : '.'}`,
-  }),
-  busy: () => ({ title: 'Your cloud is busy', text: 'It asked us to wait, or has a fault of its own.' }),
-  refused: (provider) => ({
-    title: 'Your cloud refused',
-    text:
-      provider === 'webdav'
-        ? 'The address must be a WebDAV folder that exists and that you may write to.'
-        : 'It would not do what was asked. This may pass.',
-  }),
-  otherAccount: () => ({
-    title: 'This is another account',
-    text: 'Nothing has been sent to it. Sign back in to the account that you synced with, or move to this one.',
-  }),
-  emptied: () => ({
-    title: 'Your diary is no longer in the cloud',
-    text: 'Its files were removed there. They are uploaded again only if you say so.',
-  }),
-  damaged: () => ({
-    title: 'The diary in your cloud cannot be opened',
-    text: 'Its files were altered or cut. Add an entry on another device that syncs, or remove the files from your cloud.',
-  }),
-  keyMissing: () => ({
-    title: 'Sync needs setting up again',
-    text: 'This device no longer has the key or the sign-in.',
-  }),
-  device: () => ({ title: 'Something failed on this device', text: 'Check that there is free storage.' }),
-};
+const advice = (provider: Provider): Record<Problem, string> => ({
+  signedOut: signIn[provider],
+  full: 'Free some space there, and sync will carry on.',
+  unreachable: `Check your connection${process.env.EXPO_OS === 'web' ? ` and the address. ${CORS}` : '.'}`,
+  busy: 'It asked us to wait, or has a fault of its own.',
+  refused:
+    provider === 'webdav'
+      ? 'The address must be a WebDAV folder that exists and that you may write to.'
+      : 'It would not do what was asked. This may pass.',
+  otherAccount: 'Nothing has been sent to it. Sign back in to the account that you synced with, or move to this one.',
+  emptied: 'Its files were removed there. They are uploaded again only if you say so.',
+  damaged:
+    'Its files were altered or cut. Add an entry on another device that syncs, or remove the files from your cloud.',
+  keyMissing: 'This device no longer has the key or the sign-in.',
+  device: 'Check that there is free storage.',
+});
 
 const remedies: Partial<Record<Problem, string>> = {
   signedOut: 'Sign in again',
@@ -59,7 +43,10 @@ const remedies: Partial<Record<Problem, string>> = {
 export const sync = {
   title: 'Sync',
   providers,
-  problem: (problem: Problem, provider: Provider) => problems[problem](provider),
+  problem: (problem: Problem, provider: Provider) => ({
+    title: syncStatus.problems[problem],
+    text: advice(provider)[problem],
+  }),
   safe: 'Your diary is safe on this device.',
   intro: {
     title: 'Your diary, in your own cloud',
@@ -94,9 +81,6 @@ export const sync = {
   status: {
     on: (provider: Provider) => `Sync is on with ${providers[provider].name}`,
     running: 'Syncing…',
-    never: 'Not synced yet',
-    last: (day: string, time: string) => `Last synced ${day} at ${time}`,
-    today: 'today',
     syncNow: 'Sync now',
     note: 'Sync runs by itself after each change, and whenever you open the app.',
   },
@@ -129,7 +113,7 @@ export const sync = {
     confirm: 'Turn off',
   },
   deleting: {
-    title: 'Deleting from your cloud',
+    title: syncStatus.deleting,
     text: 'This device is empty already. The synced copy goes as soon as your cloud can be reached.',
     giveUp: {
       action: 'Stop trying',

@@ -8,7 +8,7 @@ import { wipeRecords } from './wipe';
 const VERSIONS = 'SELECT id, type, updatedAt, body FROM records WHERE body IS NOT NULL';
 
 /** Wipes all but the entries that were never uploaded, and the foods, medicines and tests that those name. */
-async function keepUnsent(writer: Writer, except: readonly string[]): Promise<string[]> {
+async function keepUnsent(writer: Writer, except: readonly string[], wipe: () => Promise<void>): Promise<string[]> {
   const { database } = writer;
   const entries = await database.all<Version>(
     `${VERSIONS} AND unsent = 1 AND type != 'setting' AND id NOT IN (SELECT value FROM json_each(?))`,
@@ -20,7 +20,7 @@ async function keepUnsent(writer: Writer, except: readonly string[]): Promise<st
        SELECT atom FROM records, json_tree(body) WHERE records.id IN (SELECT value FROM json_each(?)))`,
     [JSON.stringify(ids)],
   );
-  await wipeRecords(writer, 'elsewhere');
+  await wipe();
   await writer.merge(entries, { unsent: true });
   await writer.merge(named, { unsent: false });
   await database.exec('UPDATE records SET unsent = 2 WHERE NOT unsent');
@@ -33,7 +33,9 @@ export async function enterGeneration(
   from: number | null,
   { generation }: { generation: number },
 ): Promise<Partial<SyncState>> {
-  return { generation, undecided: from === null ? [] : await keepUnsent(writer, []) };
+  if (from === null) return { generation };
+  const undecided = await keepUnsent(writer, [], () => wipeRecords(writer, 'elsewhere'));
+  return { generation, undecided, problem: null };
 }
 
 /** The user's word on the undecided entries. Those logged since the question came up stay either way. */
@@ -41,6 +43,6 @@ export const decide = (diary: Diary, answer: 'keep' | 'delete'): Promise<void> =
   diary.write(async (writer) => {
     const undecided = (await readSyncState(writer))?.undecided;
     if (!undecided?.length) return;
-    if (answer === 'delete') await keepUnsent(writer, undecided);
+    if (answer === 'delete') await keepUnsent(writer, undecided, writer.wipe);
     await changeSyncState(writer, { undecided: [] });
   });

@@ -31,7 +31,7 @@ async function round(link: Link): Promise<void> {
 
 async function exchange(session: Session, { diary, key, now }: Link): Promise<void> {
   const damaged = await pull(session);
-  if (session.state().undecided.length) return session.update({ problem: null });
+  if (session.state().undecided.length) return;
   const generation = await settleGeneration(session);
   const files = await session.files();
 

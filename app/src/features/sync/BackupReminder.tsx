@@ -10,6 +10,7 @@ import { common } from '@/text/common';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Inline } from '@/ui/Stack';
+import { space } from '@/ui/theme';
 
 export function BackupReminder() {
   const own = useOwnDiary();
@@ -37,7 +38,7 @@ export function BackupReminder() {
   const { text, action } = backupReminder[due];
   return (
     <Notice icon={HardDriveDownload} text={text}>
-      <Inline wrap>
+      <Inline wrap style={{ marginLeft: -space.s, marginVertical: -space.s }}>
         <Button
           kind="quiet"
           label={action}

@@ -1,8 +1,6 @@
 import { disconnect, ignoreOtherDiaries } from '@gut-diary/core/sync/connect';
 import { decide } from '@gut-diary/core/sync/generation';
 import type { SyncState } from '@gut-diary/core/sync/state';
-import { dayOf } from '@gut-diary/core/time/day';
-import { localMoment } from '@gut-diary/core/time/moment';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -11,8 +9,8 @@ import { showErrorToast } from '@/platform/toast';
 import { useNow } from '@/state/clock';
 import { useOwnDiary } from '@/state/diary';
 import { common } from '@/text/common';
-import { formatDate, formatTime } from '@/text/format';
 import { sync as text } from '@/text/sync';
+import { syncStatus } from '@/text/syncStatus';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { List, Row } from '@/ui/List';
@@ -30,13 +28,6 @@ interface Props {
 }
 
 const thenSync = (change: Promise<void>) => change.then(syncSoon, () => showErrorToast(common.saveFailed));
-
-function lastSynced(syncedAt: number | null, now: number): string {
-  if (syncedAt === null) return text.status.never;
-  const moment = localMoment(syncedAt);
-  const day = dayOf(moment, 0);
-  return text.status.last(day === dayOf(localMoment(now), 0) ? text.status.today : formatDate(day), formatTime(moment));
-}
 
 export function SyncStatus({ state, setup, children }: Props & { children: ReactNode }) {
   const own = useOwnDiary();
@@ -57,7 +48,7 @@ export function SyncStatus({ state, setup, children }: Props & { children: React
         <Intro
           icon={state.problem ? CloudAlert : CloudCheck}
           title={text.status.on(state.provider)}
-          text={syncing ? text.status.running : lastSynced(state.syncedAt, now)}
+          text={syncing ? text.status.running : syncStatus.lastSynced(state.syncedAt, now)}
         />
       )}
       {children ?? <Problem state={state} setup={setup} />}

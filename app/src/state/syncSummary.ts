@@ -1,0 +1,17 @@
+import { SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
+import { syncStatus } from '@/text/syncStatus';
+import { useNow } from './clock';
+import { useOwnDiary } from './diary';
+import { useLocal } from './query';
+
+/** One line on how sync stands, or undefined while it is off. */
+export function useSyncSummary(): string | undefined {
+  const state = useLocal<SyncState>(useOwnDiary(), SYNC_KEY).data;
+  const now = useNow();
+  if (!state || state.mode === 'off') return undefined;
+  if (state.mode === 'deleting') return syncStatus.deleting;
+  if (state.problem) return syncStatus.problems[state.problem];
+  const { damaged, tooNew, otherKeyIds } = state.findings;
+  if (damaged || tooNew || otherKeyIds.length || state.undecided.length) return syncStatus.needsAttention;
+  return syncStatus.lastSynced(state.syncedAt, now);
+}
