@@ -5,7 +5,7 @@ import { setting } from '../../src/diary/settings';
 import { finish } from '../../src/job';
 import { sealBatch } from '../../src/sync/batch';
 import { disconnect, ignoreOtherDiaries } from '../../src/sync/connect';
-import { newFileName } from '../../src/sync/fileName';
+import { keyIdsIn, newFileName } from '../../src/sync/fileName';
 import { newKey } from '../../src/sync/key';
 import { food, gas, stool } from '../support/diary';
 import { contentsOf, deviceOn, KEY, syncInOrder } from './support/device';
@@ -131,11 +131,14 @@ describe('another key', () => {
 
   test('brings both diaries together once its code is entered, and leaves no second copy', async () => {
     const { cloud, phone, tablet } = await strangers();
-    const former = tablet.link.key;
     tablet.link.key = KEY;
     await tablet.connect();
     await syncInOrder(tablet, phone);
-    expect([await phone.ids(), await tablet.ids(), contentsOf(cloud, former)]).toEqual([['a', 'b'], ['a', 'b'], []]);
+    expect([await phone.ids(), await tablet.ids(), keyIdsIn([...cloud.files.values()])]).toEqual([
+      ['a', 'b'],
+      ['a', 'b'],
+      [KEY.id],
+    ]);
     expect((await phone.state()).findings.otherKeyIds).toEqual([]);
   });
 });

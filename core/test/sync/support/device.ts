@@ -12,9 +12,13 @@ export const KEY = newKey(randomBytes);
 export const versionsOf = (diary) =>
   diary.read(({ database }) => database.all('SELECT id, type, updatedAt, body FROM records ORDER BY id', []));
 
-/** Every version in every file of a memory cloud that opens. */
-export const contentsOf = (cloud, key = KEY) =>
-  [...cloud.files.values()].flatMap(({ name, bytes }) => finish(openBatch(key, name, bytes)) ?? []);
+const opened = new WeakMap();
+
+/** Every version in every file of a memory cloud that opens with `KEY`. */
+export const contentsOf = (cloud) =>
+  [...cloud.files.values()].flatMap(
+    ({ name, bytes }) => opened.get(bytes) ?? opened.set(bytes, finish(openBatch(KEY, name, bytes)) ?? []).get(bytes),
+  );
 
 /** A diary on real SQLite, with sync turned on but not yet run. */
 export async function deviceOn(cloud, { records = [], key = KEY, database = undefined, ...overrides } = {}) {

@@ -10,7 +10,7 @@ import { readSyncState } from '../../../src/sync/state';
 import { deleteAll } from '../../../src/sync/wipe';
 import { DAY_MS, HOUR_MS } from '../../../src/time/moment';
 import { stool } from '../../support/diary';
-import { contentsOf, deviceOn, syncInOrder } from './device';
+import { contentsOf, deviceOn } from './device';
 import { Crash, faultsFor } from './faults';
 import { memoryCloud } from './memoryCloud';
 
@@ -49,9 +49,13 @@ function quickDatabase() {
 
 /** The rule for conflicts, written apart from the product's. */
 const rank = ({ updatedAt, body }) => `${String(updatedAt).padStart(16, '0')}${body ?? '\uffff'}`;
-const sorted = (versions, by) => [...versions].sort((a, b) => (by(a) < by(b) ? -1 : 1));
-const winners = (versions) =>
-  sorted(new Map(sorted(versions, rank).map((version) => [version.id, version])).values(), ({ id }) => id);
+
+function winners(versions) {
+  const best = new Map();
+  for (const version of versions)
+    if (!best.has(version.id) || rank(version) > rank(best.get(version.id))) best.set(version.id, version);
+  return [...best.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
+}
 
 const survive = (work) => work.catch((error) => assert(error instanceof Crash || error instanceof SyncError, error));
 
@@ -68,6 +72,13 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
   let deleted = false;
   let backup = [];
   let notes = 0;
+
+  /** Checked after every single deletion, since a device would soon make good a loss and hide it. */
+  function checkNothingLost() {
+    const found = new Map(winners(contentsOf(cloud)).map((version) => [version.id, rank(version)]));
+    for (const version of acknowledged) assert(found.get(version.id) >= rank(version), `lost ${version.id}`);
+  }
+  const watched = { ...cloud, delete: (refs) => cloud.delete(refs).then(checkNothingLost) };
 
   /** Notes the versions that `work` wrote, unless Delete all has doomed them already. */
   async function write(device, ids, work) {
@@ -96,7 +107,7 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
     const sending = [...device.unsent];
     await device.sync();
     const after = await device.state();
-    if (before?.mode === 'on' && !after.undecided.length) acknowledged.push(...sending);
+    if (before?.mode === 'on' && !after.undecided.length) acknowledged = winners([...acknowledged, ...sending]);
   }
 
   async function syncBadly(group, meanwhile = async () => undefined) {
@@ -151,7 +162,7 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
   try {
     for (const [number, database] of databases.slice(0, 3).entries()) {
       const faults = faultsFor(random);
-      const device = await deviceOn(faults.cloud(cloud), { database: faults.database(database), randomBytes });
+      const device = await deviceOn(faults.cloud(watched), { database: faults.database(database), randomBytes });
       devices.push(Object.assign(device, { faults: Object.assign(faults, { met }), unsent: [], awayFor: 0 }));
       await edit(device, `entry-${number}`);
       await sync(device);
@@ -174,22 +185,16 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
       }
     }
 
-    // Before any device can make good a loss, a new one must find all that a sync ever acknowledged.
+    checkNothingLost();
     cloud.lag = () => 0;
     cloud.catchUp();
-    const newcomer = await deviceOn(cloud, { database: databases[3], randomBytes });
-    if (acknowledged.length) {
-      await newcomer.sync();
-      const found = new Map((await newcomer.versions()).map((version) => [version.id, rank(version)]));
-      for (const version of acknowledged) assert(found.get(version.id) >= rank(version), `lost ${version.id}`);
-    }
-
     for (let round = 0; round < (deleted ? 3 : 2); round++)
       for (const device of devices) {
         await device.sync();
         await carryOn(device);
       }
-    await syncInOrder(newcomer);
+    const newcomer = await deviceOn(cloud, { database: databases[3], randomBytes });
+    await newcomer.sync();
 
     const expected = winners(written);
     for (const device of [...devices, newcomer]) assert.deepEqual(await device.versions(), expected);
