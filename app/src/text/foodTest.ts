@@ -11,6 +11,8 @@ function inTen(share: number): string {
 }
 
 export const foodTest = {
+  /** Two built-in chips are adjectives. */
+  foodName: (label: string) => (label === 'spicy' || label === 'fried' ? `${label} food` : label),
   newTitle: (food: string) => `Test ${food}`,
   title: (food: string) => `Food test: ${food}`,
 
@@ -79,12 +81,13 @@ export const foodTest = {
       'On days with it, have one ordinary portion at breakfast and one at lunch. On the others, have none.',
       'Eat and log as usual otherwise, and tap Done or Not done each day.',
     ],
-    outcome: 'What should it watch for?',
-    outcomeNote: 'This is fixed once you start. If you know which symptom it gives you, naming it helps a little.',
+    outcome: 'Which symptom should it watch?',
+    outcomeNote:
+      'This is fixed once you start. Pain always counts, and bloating counts with gas. Naming the right one helps a little.',
     outcomes: {
-      any: 'Any symptom',
+      any: 'Any',
       loose: 'Loose stools',
-      gassy: 'Gas or bloating',
+      gassy: 'Gas',
       hard: 'Hard stools',
     } satisfies Record<Outcome, string>,
     length: 'How long?',
@@ -130,7 +133,7 @@ export const foodTest = {
     without: 'Without',
     planned: (withFood: boolean, food: string) => `Planned: ${withFood ? 'two portions of' : 'no'} ${food}`,
     marks: { done: 'done', notDone: 'not done', leftOut: 'left out', unanswered: 'not marked' },
-    ill: 'Ill: leave this day out',
+    ill: 'I was ill: leave this day out',
     illDetail: 'For a bug or fever, not for a reaction to food',
   },
 

@@ -39,6 +39,7 @@ const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[v
 export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
+  const food = foodTest.foodName(chip.label);
   const delayHours = delayOf(chip);
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0]!);
@@ -59,7 +60,7 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
       type: 'foodTest',
       id: newId(),
       chipId: chip.id,
-      food: chip.label,
+      food,
       hasGluten,
       outcome,
       confirmChance: chances && Math.round(100 * chances.confirm),
@@ -72,12 +73,9 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
   }
 
   return (
-    <Screen
-      title={foodTest.newTitle(chip.label)}
-      footer={<Button large label={text.start} disabled={chances === undefined} onPress={start} />}
-    >
+    <Screen title={foodTest.newTitle(food)}>
       <Section title={text.how}>
-        {text.steps(chip.label, shape).map((step, index) => (
+        {text.steps(food, shape).map((step, index) => (
           <Inline key={step} style={{ alignItems: 'flex-start' }}>
             <Text variant="strong" color="accent" style={{ minWidth: 14 }}>
               {index + 1}
@@ -107,6 +105,8 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
           {() => (chances ? <ChanceCard chances={chances} /> : <Text>{text.noChances(DAYS_TO_FORECAST)}</Text>)}
         </Loaded>
       </Section>
+      {/* Not pinned, so that nobody starts without passing the length and the chances. */}
+      <Button large label={text.start} disabled={chances === undefined} onPress={start} />
     </Screen>
   );
 }

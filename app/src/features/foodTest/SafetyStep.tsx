@@ -44,7 +44,7 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
   const recognised = useRecognised(chip.label);
   const [answers, setAnswers] = useState<Answers>({});
   const [submitted, setSubmitted] = useState(false);
-  const title = foodTest.newTitle(chip.label);
+  const title = foodTest.newTitle(foodTest.foodName(chip.label));
   if (!recognised)
     return (
       <Screen title={title}>

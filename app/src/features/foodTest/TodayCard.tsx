@@ -34,7 +34,7 @@ export function TodayCard({ test, action }: { test: FoodTest; action?: ReactNode
         </Stack>
         {action}
       </Inline>
-      {now === 'eat' && <Text variant="small">{isCoeliac ? text.glutenFreePortions : text.portions}</Text>}
+      {now === 'eat' && <Text variant="small">{text.portions(test.food, isCoeliac)}</Text>}
       {now && answers && <DayAnswer test={test} day={today} answers={answers} />}
       {before && answers && followedOn(answers, test, yesterday) === null && (
         <Inline wrap spread>
