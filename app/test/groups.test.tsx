@@ -1,0 +1,96 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Share } from 'react-native';
+import { stool } from '../../core/test/support/diary';
+import { leaveAllGroups } from '@/state/groups/leaveAll';
+import { launch, press, storedDiary } from './support/app';
+
+jest.mock('@/platform/groupServer', () => ({ groupServer: 'https://groups.example' }));
+jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {} }) }));
+
+// The browser tests use the real server. This stand-in shows that the screens also run with the phones' modules.
+const [ME, GROUP] = ['1', '2'].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
+const created_at = '2027-01-01T00:00:00Z';
+let calls, sockets, group, refusing;
+
+const ANSWERS = {
+  'POST /members': () => ({ member_id: ME, token: 'first', renewal_secret: 'secret' }),
+  'POST /tokens': () => ({ member_id: ME, token: 'renewed' }),
+  'POST /groups': ({ name, nickname }) => {
+    const mine = { member_id: ME, nickname, role: 'owner', in_ranking: false };
+    return (group = { id: GROUP, name, invite_code: 'K7M2PQ9X', created_at, member_count: 1, ...mine });
+  },
+  'GET /groups': () => ({ groups: [group] }),
+  'GET /groups/ID/posts': () => ({ posts: [], next: null }),
+  'PUT /groups/ID/ranking': () => ((group.in_ranking = true), {}),
+  'GET /groups/ID/ranking/2026-12': () => ({ entries: [], waiting: 0 }),
+};
+
+beforeEach(async () => {
+  [calls, sockets, refusing] = [[], [], null];
+  await AsyncStorage.clear();
+  globalThis.fetch = async (url, { method, body }) => {
+    const route = `${method} ${url.replace('https://groups.example/v1', '').replace(GROUP, 'ID')}`;
+    calls.push(body && route.includes('ranking') ? `${route} ${body}` : route);
+    const refusal = route === refusing && { error: 'not_a_member', message: 'No' };
+    const json = refusal || (ANSWERS[route]?.(body && JSON.parse(body)) ?? {});
+    return { status: refusal ? 403 : 200, headers: new Map(), json: async () => json };
+  };
+  globalThis.WebSocket = class {
+    constructor(url) {
+      sockets.push(Object.assign(this, { url }));
+    }
+    close() {}
+  };
+});
+afterEach(() => act(async () => leaveAllGroups(await storedDiary())));
+
+async function createGroup(options = {}) {
+  await launch({ path: '/groups', ...options });
+  await press('Test purchase (no charge)');
+  await press('Create');
+  fireEvent.changeText(screen.getByLabelText('Group name'), 'Morning club');
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'Fern');
+  expect(calls).toEqual([]);
+  await press('Create group');
+}
+
+test('a new group shares its code through the system sheet, and shows what its socket brings', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await createGroup();
+  await press('Share code');
+  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('K7M2PQ9X') });
+
+  const post = { id: ME, group_id: GROUP, member_id: GROUP, nickname: 'Moss', summary: null, removed: false };
+  expect(sockets.map(({ url }) => url)).toEqual(['wss://groups.example/v1/live']);
+  act(() =>
+    sockets[0].onmessage({ data: JSON.stringify({ type: 'post', post: { ...post, body: 'Hello', created_at } }) }),
+  );
+  await screen.findByText('Hello');
+});
+
+test('a refusal renews the token once, and then shows "Group unavailable"', async () => {
+  refusing = 'GET /groups/ID/posts';
+  await createGroup();
+  await screen.findByText('Group unavailable');
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  expect(calls.filter((call) => /posts|tokens/.test(call))).toEqual([refusing, 'POST /tokens', refusing]);
+});
+
+test("a month's counts go up when it ends with the app open, and never before", async () => {
+  await createGroup({
+    now: '2027-01-31T12:00:00Z',
+    records: [stool('2026-12-15T09:00', 4), stool('2027-01-15T09:00', 4), stool('2027-01-16T09:00', 6)],
+  });
+  const uploads = () => calls.filter((call) => call.includes('bowel_count'));
+  expect(uploads()).toEqual([]);
+  await press('Ranking');
+  await press(/^Take part/, 'switch');
+  await waitFor(() => expect(uploads()).toEqual(['PUT /groups/ID/ranking/2026-12 {"bowel_count":1,"gas_count":0}']));
+
+  jest.setSystemTime(new Date('2027-02-01T12:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await waitFor(() =>
+    expect(uploads().slice(1)).toEqual(['PUT /groups/ID/ranking/2027-01 {"bowel_count":2,"gas_count":0}']),
+  );
+});
