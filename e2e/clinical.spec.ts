@@ -7,14 +7,12 @@ const figure = (page, name) => page.getByRole('img', { name, exact: true });
 /** Relaunches the app at another time. */
 const at = (page, now) => openApp(page, { now });
 
-async function logDetail(page, role, name) {
+/** Details that were used lately unfold by themselves. */
+async function logDetail(page, role, name, { folded = false } = {}) {
   await button(page, 'Log').click();
   await page.getByRole('radio', { name: /^Type 4,/ }).click();
-  const detail = sheet(page).getByRole(role, { name, exact: true });
-  await expect(button(sheet(page), 'Save')).toBeVisible();
-  // A detail used lately is unfolded already.
-  if (!(await detail.count())) await button(sheet(page), /^More/).click();
-  await detail.click();
+  if (folded) await button(sheet(page), 'More').click();
+  await sheet(page).getByRole(role, { name, exact: true }).click();
   await saveSheet(page);
 }
 
@@ -48,7 +46,7 @@ test('the figures stand without the charts’ engine, and keep none, not logged 
 }) => {
   await page.route('**/canvaskit.wasm', (route) => route.abort());
   await at(page, '2026-12-30T09:00Z');
-  await logDetail(page, 'checkbox', 'Mucus');
+  await logDetail(page, 'checkbox', 'Mucus', { folded: true });
   await at(page, '2027-01-02T09:00Z');
   await logStool(page, 6);
 
@@ -115,7 +113,7 @@ test('empty days, a check-in, medicines and About me all reach Statistics', asyn
 test('blood warns once and not daily, and a black stool warns every time', async ({ page }) => {
   const dismiss = button(page, /^I have read this/);
   await at(page, '2027-01-05T09:00Z');
-  await logDetail(page, 'radio', 'Streaks');
+  await logDetail(page, 'radio', 'Streaks', { folded: true });
   await expect(page.getByText('Book a doctor’s appointment this week')).toBeVisible();
   await expect(page.getByText(/^Source: NHS/)).toBeVisible();
   await dismiss.click();

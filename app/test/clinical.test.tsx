@@ -1,8 +1,11 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { templateInsights } from '@/text/dailyInsight';
 import { checkIn, stool } from '../../core/test/support/diary';
-import { launch, press, sheetClosed, storedDiary } from './support/app';
+import { launch, storedDiary } from './support/app';
 import { device } from './support/device';
+
+// Queries by role take seconds on a screen with a calendar.
+const press = async (label) => fireEvent.press(await screen.findByLabelText(label));
 
 const HIDDEN = { includeHiddenElements: true };
 
@@ -35,7 +38,7 @@ test('a check-in that cannot be saved keeps its answers for another try', async 
   await launch();
   await press(/^5 January/);
   await press(/^Check in/);
-  await press('Pain 6 of 10', 'radio');
+  await press('Pain 6 of 10');
   fireEvent.changeText(screen.getByLabelText('Note'), 'Cramps all evening');
 
   device.failSql = /INSERT/;
@@ -43,7 +46,7 @@ test('a check-in that cannot be saved keeps its answers for another try', async 
   await waitFor(() => expect(device.toasts.at(-1)).toMatch(/^Not saved/));
   device.failSql = null;
   await press('Save');
-  await sheetClosed();
+  await waitFor(() => expect(device.toasts.at(-1)).toBe('Check-in saved'));
 
   const stored = await (await storedDiary()).read((reader) => reader.record('checkIn', 'checkIn:2027-01-05'));
   expect(stored).toMatchObject({ pain: 6, bloating: null, note: 'Cramps all evening' });
