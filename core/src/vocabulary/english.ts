@@ -7,7 +7,7 @@ export const ENGLISH: Terms = [
      malt, bran, bread, breadcrumb, breadstick, toast, sourdough, baguette, ciabatta, focaccia, bagel, roll, bun, bap,
      brioche, pitta, pita, naan, roti, chapati, paratha, flatbread, crispbread, wrap, tortilla, sandwich, sub, blt,
      crumpet, english muffin, croissant, pastry, pie, pasty, cracker, pretzel, crouton, pasta, spaghetti, penne, fusilli,
-     linguine, tagliatelle, fettuccine, rigatoni, macaroni, orzo, gnocchi, ravioli, tortellini, noodle, ramen, udon,
+     linguine, tagliatelle, fettuccine, rigatoni, macaroni, mac, orzo, gnocchi, ravioli, tortellini, noodle, ramen, udon,
      dumpling, gyoza, cereal, muesli, granola, weetabix, shreddies, cheerios, burger, hamburger, hot dog, hotdog,
      breaded, tabbouleh, sausage roll, cream cracker`,
   ],
@@ -52,7 +52,7 @@ export const ENGLISH: Terms = [
   [['coffee', 'sugar'], 'energy drink, red bull'],
   [
     ['gluten', 'lactose'],
-    `pizza, calzone, lasagne, lasagna, cannelloni, carbonara, alfredo, mac n cheese, quiche, quesadilla, cheeseburger,
+    `pizza, calzone, lasagne, lasagna, cannelloni, carbonara, alfredo, quiche, quesadilla, cheeseburger,
      toastie, panini, grilled cheese, pancake, crepe, waffle, scone, french toast, yorkshire pudding`,
   ],
   [

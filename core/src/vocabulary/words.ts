@@ -1,6 +1,7 @@
 /** Gives a word and its plural, in English or German, one spelling. It need not be a real word. */
 function stem(word: string): string {
-  if (word.length <= 3) return word;
+  // These German words end in an s of their own.
+  if (word.length <= 3 || /(reis|mais|keks|pils|glas)$/.test(word)) return word;
   const singular = word.replace(/ies$/, 'i').replace(/([^s])s$/, '$1');
   return singular.length <= 3
     ? singular

@@ -24,7 +24,7 @@ const SERIAL = /^(3[5-9]|4\d|5[0-4])\d{3}([.,]\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
 
 function dateOf(yearText: string, month: number, day: number, rest = ''): WrittenDate | null {
-  const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
+  const year = Number(yearText) + (yearText.length > 2 ? 0 : Number(yearText) < 70 ? 2000 : 1900);
   const midnight = Date.UTC(year, month - 1, day);
   const isReal = year > 1900 && month >= 1 && month <= 12 && day >= 1 && midnight < Date.UTC(year, month, 1);
   const clock = rest ? parseClock(rest.replace(BEFORE_CLOCK, '')) : null;
