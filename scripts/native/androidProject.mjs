@@ -78,6 +78,19 @@ export function checkAndroidProject({ android }, linked) {
       assertDeclared(attribute('name')(component), QUICK_LOG);
   });
 
+  test('a change of time zone reaches expo-notifications as an action on which it reschedules', async () => {
+    const folder = join(PROJECT, 'modules/privacy/android/src/main');
+    const [{ receiver }] = (await manifestIn(folder)).application;
+    assertDeclared(attribute('name')(receiver[0]), folder);
+    const [, action, service] = /Intent\((".*")\)\s+\.setClassName\(context, "(.*)"\)/.exec(kotlinIn(folder));
+    const source = read(
+      ROOT,
+      'node_modules/expo-notifications/android/src/main/java',
+      `${service.replaceAll('.', '/')}.kt`,
+    );
+    assert.ok(/SETUP_ACTIONS = listOf\([^)]*/.exec(source)[0].includes(action));
+  });
+
   test('the launcher offers a shortcut for each kind', async () => {
     const [{ activity }] = (await manifestIn(MAIN)).application;
     assert.deepEqual(activity[0]['meta-data'].map(attribute('resource')), ['@xml/shortcuts']);

@@ -4,14 +4,13 @@ import { onForeground } from '@/state/clock';
 import { privacy } from '@/text/privacy';
 import { useReminderTime } from './preferences';
 
-/** Keeps the system's reminder in step with the choice. Android's is set for an instant, so travel needs it set anew. */
+/** Keeps the system's reminder in step with the choice. Each return sets it anew, in case it failed or was dropped. */
 export function PrivacyService() {
   const time = useReminderTime().data;
 
   useEffect(() => {
     if (time === undefined) return;
     const reminder = time === null ? null : { time, ...privacy.reminder.notification };
-    // The next foreground tries again.
     const schedule = () => void scheduleReminder(reminder).catch(() => undefined);
     schedule();
     return onForeground(schedule);
