@@ -43,7 +43,7 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
       {header ?? (
         <Inline gap="none" style={[styles.header, !tab && styles.afterBack]}>
           {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
-          <Heading level={1} style={[styles.title, !tab && styles.smallTitle]}>
+          <Heading level={1} numberOfLines={2} style={[styles.title, !tab && styles.smallTitle]}>
             {title}
           </Heading>
           {action}

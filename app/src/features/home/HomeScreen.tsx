@@ -1,5 +1,6 @@
 import { monthOf, type Month } from '@gut-diary/core/time/month';
-import { useState, type ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { openSheet } from '@/state/sheets';
 import { homeText } from '@/text/home';
@@ -16,6 +17,14 @@ export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: 
   const [chosen, setChosen] = useState<Month | null>(null);
   const month = chosen ?? thisMonth;
   const show = (next: Month) => setChosen(next === thisMonth ? null : next);
+
+  // An import comes back here with a month that shows what it brought.
+  const { month: linked } = useLocalSearchParams<{ month?: string }>();
+  useEffect(() => {
+    if (!linked) return;
+    if (/^(19|2\d)\d\d-(0[1-9]|1[0-2])$/.test(linked)) setChosen(linked < thisMonth ? linked : null);
+    router.setParams({ month: undefined });
+  }, [linked, thisMonth]);
 
   return (
     <Screen

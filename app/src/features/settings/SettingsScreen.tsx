@@ -17,6 +17,7 @@ import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
 import { openSample } from '@/state/diary';
+import { useSyncSummary } from '@/state/syncSummary';
 import { settingsText } from '@/text/settings';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
@@ -59,7 +60,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={sections.data} note={settingsText.dataNote}>
         <List>
-          <Row icon={Cloud} title={rows.sync} onPress={open('/settings/sync')} />
+          <Row icon={Cloud} title={rows.sync} detail={useSyncSummary()} onPress={open('/settings/sync')} />
           <Row icon={Archive} title={rows.backup} onPress={open('/settings/backup')} />
           <Row icon={FileDown} title={rows.import} onPress={open('/settings/import')} />
           <Row icon={FileUp} title={rows.export} onPress={open('/settings/export')} />
