@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { button, logStool, openApp, openSetting, openTab, saveSheet, sheet, watchRequests } from './support/app';
+import { importCsv } from './support/import';
 
 const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 const figure = (page, name) => page.getByRole('img', { name, exact: true });
@@ -128,4 +129,18 @@ test('blood warns once and not daily, and a black stool warns every time', async
     await dismiss.click();
     await expect(dismiss).toBeHidden();
   }
+});
+
+test('an imported flare brings no warning, and Statistics opens on its month', async ({ page }) => {
+  await page.route('**/canvaskit.wasm', (route) => route.abort());
+  await at(page, '2027-01-06T09:00Z');
+  const flare = [1, 2, 3, 4, 5, 6].map((hour) => `2026-11-20T0${hour}:00:00Z,bowel,7,obvious,yes`);
+  await importCsv(page, ['time,kind,bristol,blood,black', ...flare].join('\n'));
+
+  await openTab(page, 'Statistics');
+  await expect(figure(page, 'Blood: 6 of 6 (last on 20 Nov) in November, Not logged in October')).toBeVisible();
+  await openTab(page, 'Diary');
+  await logStool(page, 4);
+  await expect(button(page, /^Daily insight: 1 logged day/)).toBeVisible();
+  await expect(button(page, /^I have read this/)).toHaveCount(0);
 });
