@@ -194,3 +194,20 @@ test('a second tab waits, and takes over when the first closes', async ({ page, 
   await page.close();
   await expect(day(second, '6 January, type 4')).toBeVisible();
 });
+
+test('a sheet opened just after another closed stays open', async ({ page }) => {
+  await openApp(page, { now: NOW });
+  await button(page, 'Gas').click();
+  await button(page, 'Close').click();
+  await button(page, 'Log').click();
+  await page.getByRole('radio', { name: /^Type 2,/ }).click();
+  await saveSheet(page);
+  await expect(button(page, /^6 January, type 2/)).toBeVisible();
+});
+
+test('the whole screen follows a change to dark mode', async ({ page }) => {
+  await openApp(page, { now: NOW });
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
+  await expect(page.getByText('January 2027')).toHaveCSS('color', 'rgb(242, 235, 221)');
+});

@@ -6,7 +6,7 @@ import BottomSheet, {
   type BottomSheetFooterProps,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
@@ -49,10 +49,18 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
 
+  // A sheet that has gone must not close the one opened after it.
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+  const closed = () => isMounted.current && onClose();
+
   const close = () => {
     sheet.current?.forceClose();
     // Not left to the animation's end, which never comes if the sheet was still opening.
-    setTimeout(onClose, SLIDE.duration);
+    setTimeout(closed, SLIDE.duration);
   };
   const dismiss = () => (unsaved ? setAsking(true) : close());
   useImperativeHandle(ref, () => ({ close }));
@@ -87,7 +95,7 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             enableOverDrag={false}
             overDragResistanceFactor={0}
             keyboardBlurBehavior="restore"
-            onClose={onClose}
+            onClose={closed}
             handleComponent={Handle}
             backdropComponent={Backdrop}
             backgroundComponent={Background}

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
+import { create } from 'zustand';
 
 const palette = {
   paper: {
@@ -82,7 +83,11 @@ export const FRAME_WIDTH = 520;
 
 export const SERIF = 'SourceSerif4_600SemiBold';
 
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light');
+const schemeNow = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+// One listener for the whole app: useColorScheme asks the system on every draw, and a browser then skips its event.
+export const useScheme = create<keyof typeof schemes>(schemeNow);
+Appearance.addChangeListener(() => useScheme.setState(schemeNow(), true));
 
 export const useColors = (): Colors => schemes[useScheme()];
 
