@@ -164,6 +164,8 @@ export const foodTest = {
         'Smaller portions may still suit you. Talk to your doctor or a dietitian before cutting it out for good.',
       noEffect: 'If your symptoms go on, talk to your doctor.',
       unclear: 'Unclear does not mean guilty. A longer test, or a dietitian, may settle it.',
+      wheat:
+        'Wheat also holds fructans, a FODMAP, which are more often the cause than gluten. This test cannot tell the two apart.',
       strongSymptoms: 'You stopped for strong symptoms. See your doctor before you have this food again.',
     },
     notBlinded: 'The test was not blinded, and is not a diagnosis.',

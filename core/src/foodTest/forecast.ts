@@ -53,6 +53,6 @@ export function chancesOf(sensitivity: Sensitivity, periods: number): Chances {
     );
   return {
     confirm: average((signal) => below(0.56 * signal - 1.34)),
-    clear: below(2.2 * Math.log(average((signal) => signal) / 2.6)),
+    clear: below(2.3 * Math.log(average((signal) => signal) / 2.8)),
   };
 }

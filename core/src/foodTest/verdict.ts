@@ -18,7 +18,7 @@ const FLUKE_LIMIT = 0.045;
 /** People stop when the food looks guilty, which alone would blame innocent foods: the bar is higher then. */
 const FLUKE_LIMIT_IF_STOPPED = 0.005;
 /** To clear a food, the symptoms must be this much likelier without a reaction than with one. */
-const CLEARING_ODDS = 4;
+const CLEARING_ODDS = 5;
 /** Clearing also needs entries on this share of the days, and this share of a reaction left after slips. */
 const LEAST_SHARE = 0.5;
 

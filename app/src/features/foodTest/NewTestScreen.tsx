@@ -1,8 +1,9 @@
 import { offeredChips, type Chip as Food } from '@gut-diary/core/diary/chip';
 import { openTests } from '@gut-diary/core/foodTest/plan';
-import { router } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
+import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useInsightsAccess } from '@/state/entitlement';
@@ -20,9 +21,11 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
   const { chips, foodTests } = useProfile();
   const [open] = openTests(foodTests, useToday());
   const { allowed } = useInsightsAccess();
+  const [testId] = useState(newId);
   const wanted = chips.find(({ id }) => id === chipId);
   const chip = chips.find(({ id }) => id === wanted?.mergedInto) ?? wanted;
 
+  if (open?.id === testId) return <Redirect href={pathOf(open)} />;
   if (open)
     return (
       <Screen title={text.pick.title}>
@@ -40,7 +43,7 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
       </Screen>
     );
   // Answers given for one food, or under one name, must never carry over to another.
-  if (chip) return <Steps key={`${chip.id} ${chip.label}`} chip={chip} />;
+  if (chip) return <Steps key={`${chip.id} ${chip.label}`} chip={chip} testId={testId} />;
   return (
     <Screen title={text.pick.title}>
       <Section title={text.pick.question}>
@@ -54,7 +57,11 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
   );
 }
 
-function Steps({ chip }: { chip: Food }) {
+function Steps({ chip, testId }: { chip: Food; testId: string }) {
   const [safe, setSafe] = useState<{ hasGluten: boolean }>();
-  return safe ? <PlanStep chip={chip} hasGluten={safe.hasGluten} /> : <SafetyStep chip={chip} onSafe={setSafe} />;
+  return safe ? (
+    <PlanStep id={testId} chip={chip} hasGluten={safe.hasGluten} />
+  ) : (
+    <SafetyStep chip={chip} onSafe={setSafe} />
+  );
 }

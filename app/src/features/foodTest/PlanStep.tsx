@@ -12,9 +12,7 @@ import {
 } from '@gut-diary/core/foodTest/forecast';
 import { cycleDays } from '@gut-diary/core/foodTest/plan';
 import { addDays } from '@gut-diary/core/time/day';
-import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useWorkedOut } from '@/state/foodTests';
 import { useSlice } from '@/state/query';
@@ -30,13 +28,12 @@ import { Screen } from '@/ui/Screen';
 import { Inline, Stack } from '@/ui/Stack';
 import { Loaded, ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { pathOf } from './links';
 
 const text = foodTest.plan;
 
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[value] }));
 
-export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }) {
+export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
   const food = foodTest.foodName(chip.label);
@@ -55,10 +52,10 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
   // The order is drawn only now, and for tomorrow, so that neither it nor today's symptoms can sway the choice.
   const startDay = addDays(today, 1);
 
-  async function start() {
+  function start() {
     const test = foodTestSchema.parse({
       type: 'foodTest',
-      id: newId(),
+      id,
       chipId: chip.id,
       food,
       hasGluten,
@@ -67,9 +64,7 @@ export function PlanStep({ chip, hasGluten }: { chip: Chip; hasGluten: boolean }
       clearChance: chances && Math.round(100 * chances.clear),
       ...drawPlan(delayHours, length, startDay, Math.random),
     });
-    let started = false;
-    await save(async (writer) => (started = await startTest(writer, test, today)));
-    if (started) router.replace(pathOf(test));
+    return save((writer) => startTest(writer, test, today));
   }
 
   return (

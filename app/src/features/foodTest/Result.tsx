@@ -66,6 +66,7 @@ function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
       ) : (
         <Notice text={`${text.advice[verdict.answer]} ${text.notBlinded}`} />
       )}
+      {test.hasGluten && verdict.answer === 'affects' && !warning && <Notice text={text.advice.wheat} />}
       <SideBySide verdict={verdict} note={text.watched(OUTCOME_WORDS[test.outcome])} />
       <PlanDays test={test} note={text.attendance(verdict.attendance)} />
       {!warning && (

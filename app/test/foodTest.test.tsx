@@ -1,0 +1,22 @@
+import { setting } from '@gut-diary/core/diary/settings';
+import { screen, waitFor } from 'expo-router/testing-library';
+import { lactoseTest } from '../../core/test/foodTest/fixtures';
+import { launch, press, storedDiary } from './support/app';
+
+const startDay = '2027-01-06';
+
+test('Home gives the day’s instruction, and one tap records it', async () => {
+  await launch({ records: [lactoseTest({ startDay })] });
+  await screen.findByText('Have lactose with breakfast and lunch');
+  await press('Done', 'radio');
+  await waitFor(() => expect(screen.getByRole('radio', { name: 'Done' })).toBeChecked());
+  const slice = await (await storedDiary()).read((reader) => reader.slice({ from: startDay, to: startDay }));
+  expect(slice.foodTestDays).toMatchObject([{ testId: 'test', day: startDay, followed: true }]);
+});
+
+test('Home stops asking for gluten once coeliac disease is recorded', async () => {
+  const gluten = lactoseTest({ startDay, chipId: 'gluten', food: 'gluten', hasGluten: true });
+  await launch({ records: [gluten, setting('diagnoses', ['coeliac'])] });
+  await screen.findByText('Do not go on with the test of gluten');
+  expect(screen.queryByText(/^Have gluten/)).toBeNull();
+});
