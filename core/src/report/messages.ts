@@ -139,7 +139,11 @@ export const words = {
       'Score: the share of abnormal entries (Bristol 1–2 or 5–7, pain, or strong gas) while the food was being digested, minus the share at other times. With and Without: the number of entries on each side. Foods are ranked by the evidence from a model of the whole diary, not by the score. These are associations in self-reported data, and not a diagnosis.',
   },
 
-  foodTests: { title: 'Food tests', columns: ['Food', 'Dates', 'Result and design'] },
+  foodTests: {
+    title: 'Food tests',
+    columns: ['Food', 'Dates', 'Result and design'],
+    dates: (from: string, to: string) => `${from} to\n${to}`,
+  },
 
   entries: {
     title: 'Entries',

@@ -6,6 +6,9 @@ import type { Face, FontFiles } from './style';
 import { embedTypeface } from './typeface';
 import { createTypesetter } from './typesetter';
 
+/** A page of calendars, compressed in one go, would hold up a phone's screen. */
+const OPERATORS_A_STREAM = 120;
+
 /** Awaited between slow steps. */
 type Wait = () => Promise<void> | void;
 
@@ -32,8 +35,11 @@ export async function startDocument(title: string, paper: Paper, fonts: FontFile
       for (const [index, { operators }] of flow.pages.entries()) {
         const { node } = document.addPage([flow.size.width, flow.size.height]);
         for (const [face, { ref }] of Object.entries(faces)) node.setFontDictionary(PDFName.of(face), ref);
-        node.addContentStream(context.register(context.flateStream(operators.join('\n'))));
-        yield (index + 1) / flow.pages.length;
+        for (let start = 0; start < operators.length; start += OPERATORS_A_STREAM) {
+          const content = `${operators.slice(start, start + OPERATORS_A_STREAM).join('\n')}\n`;
+          node.addContentStream(context.register(context.flateStream(content)));
+          yield (index + start / operators.length) / flow.pages.length;
+        }
       }
     },
 

@@ -47,7 +47,7 @@ export class Page {
     const run = this.type.faces[face].shape(text);
     const width = run.width * size;
     const start = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
-    this.operators.push(`BT ${rgb(color)} rg /${face} ${size} Tf ${this.point(start, y)} Td <${run.hex}> Tj ET`);
+    this.operators.push(`BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(start, y)} Td <${run.hex}> Tj ET`);
     this.hasMissing ||= run.hasMissing;
     return width;
   }

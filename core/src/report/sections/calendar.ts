@@ -42,15 +42,16 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
       const left = flow.left + index * (monthWidth + GUTTER);
       page.text(monthTitle(month), left, y + 9, TYPE.strong);
       for (let place = 0; place < 7; place++) {
-        const x = left + place * column;
-        page.text(WEEKDAYS[(firstWeekday + place) % 7] ?? '', x + (column - GAP) / 2, y + 20, centred(TYPE.tiny));
-        weeks.forEach(({ [place]: day }, week) => {
-          if (!day) return;
-          const box = { x, y: y + MONTH_HEAD + week * row, width: column - GAP, height: row - GAP };
-          const ink = day < range.from || day > range.to ? INK.faint : drawTile(page, box, byDay.get(day));
-          page.text(String(Number(day.slice(8))), x + 2.4, box.y + 7, { ...TYPE.tiny, size: row / 4.4, color: ink });
-        });
+        const x = left + place * column + (column - GAP) / 2;
+        page.text(WEEKDAYS[(firstWeekday + place) % 7] ?? '', x, y + 20, centred(TYPE.tiny));
       }
+      weeks.flat().forEach((day, cell) => {
+        if (!day) return;
+        const [x, top] = [left + (cell % 7) * column, y + MONTH_HEAD + Math.floor(cell / 7) * row];
+        const box = { x, y: top, width: column - GAP, height: row - GAP };
+        const ink = day < range.from || day > range.to ? INK.faint : drawTile(page, box, byDay.get(day));
+        page.text(String(Number(day.slice(8))), x + 2.4, top + 7, { ...TYPE.tiny, size: row / 4.4, color: ink });
+      });
       yield (start + index) / months.length;
     }
     flow.y += height + 6;

@@ -6,7 +6,7 @@ import {
   stressComparisonSentence,
 } from '../../analysis/messages';
 import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../analysis/result';
-import { capitalised, dates, signed, whole } from '../format';
+import { capitalised, date, signed, whole } from '../format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
@@ -84,5 +84,9 @@ export function drawFoodTests(flow: Flow, { tests }: Report): void {
   const columns = words.foodTests.columns.map((title, index) => ({ title, width: [70, 76][index] }));
   const table = startTable(flow, columns, 2.5);
   for (const { food, range, account } of tests)
-    table.row([[[capitalised(food), TYPE.strong]], [[dates(range), TYPE.body]], [[account, TYPE.body]]]);
+    table.row([
+      [[capitalised(food), TYPE.strong]],
+      [[words.foodTests.dates(date(range.from), date(range.to)), TYPE.body]],
+      [[account, TYPE.body]],
+    ]);
 }
