@@ -5,7 +5,7 @@ import { profileOf } from '@gut-diary/core/diary/slice';
 import { isTableName, openFiles } from '@gut-diary/core/import/files/open';
 import { matchFoods, planImport } from '@gut-diary/core/import/foods';
 import { Refusal } from '@gut-diary/core/import/problems';
-import { Unanswered, type Answers, type Question } from '@gut-diary/core/import/questions';
+import { NO_COLUMN, Unanswered, type Answers, type Question } from '@gut-diary/core/import/questions';
 import { readTables } from '@gut-diary/core/import/read';
 import type { Reading } from '@gut-diary/core/import/reading';
 import { spanOf, tally, type Tally } from '@gut-diary/core/import/tally';
@@ -32,7 +32,7 @@ export interface ReadDiary extends Pick<Reading, 'sources' | 'skipped' | 'notice
 function answersOf(flags: ReadFlags): Answers {
   const column = (flag: 'time-column' | 'bristol-column') => {
     const text = flags[flag];
-    if (text !== undefined && !/^[1-9]\d*$/.test(text))
+    if (text !== undefined && !(/^[1-9]\d*$/.test(text) || (text === '0' && flag === 'bristol-column')))
       throw new UsageError(`--${flag} takes a column number, from 1.`);
     return text === undefined ? undefined : Number(text);
   };
@@ -50,6 +50,7 @@ function ask(question: Question): string {
   const [what, flag] =
     question.topic === 'timeColumn' ? ['when it happened', '--time-column'] : ['the Bristol type', '--bristol-column'];
   const options = question.options.map(({ number, name, examples }) => `\n  ${number}  ${name} (${examples[0]})`);
+  if (question.mayBeNone) options.push(`\n  ${NO_COLUMN}  none of these`);
   return `${question.file}: which column holds ${what}? Say with ${flag} N.${options.join('')}`;
 }
 

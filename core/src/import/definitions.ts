@@ -10,6 +10,7 @@ export class Definitions {
   readonly made: DiaryRecord[] = [];
   private readonly chips: Chip[];
   private readonly chipsByName = new Map<string, Chip>();
+  private readonly adopted = new Set<string>();
   private readonly medicineIds: Map<string, string>;
 
   constructor(profile: Profile) {
@@ -25,7 +26,6 @@ export class Definitions {
     this.chips.push(chip);
     return twin && !isBuiltIn(twin.id) ? { ...chip, mergedInto: chip.mergedInto ?? twin.id } : chip;
   }
-  private readonly adopted = new Set<string>();
 
   withId(chipId: string): Chip | undefined {
     return this.chips.find(({ id }) => id === chipId);

@@ -18,6 +18,7 @@ export const refusals = {
     `The files hold more than ${megabytes} MB once unpacked, the most that one import takes. Export a shorter period.`,
   tooManyRows: (file: string, thousands: number) =>
     `${file} has more than ${thousands} thousand rows, the most that one file may have. Split it.`,
+  vast: (file: string) => `${file} has values in cells far outside its table. Delete them, or save the sheet as CSV.`,
   wrongKind: (file: string, kind: string) => `${file} is ${kind}. Choose a CSV, TSV or xlsx file.`,
   kinds: {
     pdf: 'a PDF',

@@ -7,6 +7,9 @@ export interface Answers {
   dateOrder?: DateOrder;
 }
 
+/** As an answer: none of the columns holds Bristol types. */
+export const NO_COLUMN = 0;
+
 export interface ColumnOption {
   number: number;
   name: string;
@@ -21,7 +24,7 @@ interface About {
 
 export type Question = About &
   (
-    | { topic: 'timeColumn' | 'bristolColumn'; options: ColumnOption[]; answer?: number }
+    | { topic: 'timeColumn' | 'bristolColumn'; options: ColumnOption[]; mayBeNone: boolean; answer?: number }
     | { topic: 'dateOrder'; example: string; readings: Record<DateOrder, string>; answer?: DateOrder }
   );
 

@@ -71,6 +71,24 @@ describe('the same two stools, as people keep them', () => {
 });
 
 describe('questions', () => {
+  test('a sheet of counts beside the diary need not be read as types', async () => {
+    const day = new Date('2026-03-02T08:30Z');
+    const book = file(
+      workbook({
+        Log: [
+          ['Time', 'Type'],
+          [day, 4],
+        ],
+        Totals: [
+          ['Day', 'Stools'],
+          [day, 1],
+        ],
+      }),
+    );
+    expect(await questionOf(book)).toMatchObject({ topic: 'bristolColumn', mayBeNone: true });
+    expect((await read(book, { answers: { bristolColumn: 0 } })).stools).toEqual([RIGHT[0]]);
+  });
+
   test('the order of day and month is asked only when no date tells', async () => {
     const text = 'Time,Type\n03/04/2026 08:00,4';
     expect(await questionOf(text)).toMatchObject({
@@ -92,6 +110,13 @@ describe('questions', () => {
 });
 
 describe('rows', () => {
+  test('a row of gas is gas, whichever column says so', async () => {
+    const diary = await read(
+      'Date,Time,Event,Type,Notes\n2026-03-02,8:30,BM,4,\n2026-03-02,9:00,Gas,,loud\n2026-03-02,10:00,,wind,',
+    );
+    expect(diary.of('event')).toMatchObject([{ bristol: 4 }, { kind: 'gas', note: 'loud' }, { kind: 'gas' }]);
+  });
+
   test('one that cannot be placed is listed by its line, and costs no other', async () => {
     const diary = await read(`Date,Time,Type,Notes
 2026-03-02,8:30,4,"two
@@ -153,6 +178,15 @@ describe('refusals name the cause', () => {
   new DataView(understated.buffer).setUint32(Buffer.from(bomb).lastIndexOf('PK\x01\x02') + 24, 1000, true);
 
   test.each([
+    [
+      'far outside its table',
+      file(
+        zipSync({
+          'xl/workbook.xml': strToU8('<a/>'),
+          'xl/worksheets/sheet1.xml': strToU8('<c r="XFD1048576"><v>1</v></c>'),
+        }),
+      ),
+    ],
     ['is empty', file('\n\n')],
     ['is a PDF', file('%PDF-1.7\n')],
     ['is a picture', file(Buffer.from('89504e470d0a1a0a0000000d', 'hex'))],

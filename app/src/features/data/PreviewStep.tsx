@@ -59,6 +59,7 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
             <Row key={kind} title={text.kinds[kind]} value={formatNumber(toAdd[kind])} />
           ))}
           {present > 0 && <Row title={text.present} value={formatNumber(present)} />}
+          {reading.repeats > 0 && <Row title={text.repeats} value={formatNumber(reading.repeats)} />}
           {deleted > 0 && (
             <SwitchRow title={text.restore(deleted)} detail={text.restoreDetail} on={restore} onChange={setRestore} />
           )}

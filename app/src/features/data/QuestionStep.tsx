@@ -1,4 +1,4 @@
-import type { Question } from '@gut-diary/core/import/questions';
+import { NO_COLUMN, type Question } from '@gut-diary/core/import/questions';
 import { common } from '@/text/common';
 import { importText } from '@/text/data';
 import { formatDate } from '@/text/format';
@@ -38,6 +38,9 @@ export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Impor
         {optionsOf(question).map(({ value, title, detail }) => (
           <Row key={value} title={title} detail={detail} onPress={() => flow.answer(step, question, value)} />
         ))}
+        {'mayBeNone' in question && question.mayBeNone && (
+          <Row title={text.none} onPress={() => flow.answer(step, question, NO_COLUMN)} />
+        )}
       </List>
     </Screen>
   );

@@ -1,12 +1,16 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 import { Zip, ZipPassThrough } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { runJob, stage, type Job, type Pause } from '../../job';
 import { DAY_MS } from '../../time/moment';
+import { refusals } from '../messages';
+import { Refusal } from '../problems';
 import type { Row, Table } from '../table';
 import { joined } from './zip';
 
 const STEP_BYTES = 2 ** 17;
 const STEP_ROWS = 250;
+const MAX_CELLS = 60_000_000;
 
 /** A cell that holds only a time is dated at the start of the workbook's calendar, in 1899 or 1904. */
 const FIRST_REAL_YEAR = 1905;
@@ -25,6 +29,15 @@ function* uncompressed(parts: Map<string, Uint8Array>): Job<Uint8Array> {
   }
   archive.end();
   return joined(chunks);
+}
+
+/** The reader fills in every cell up to the furthest one, so one stray value can take all the memory there is. */
+function isVast(sheet: Uint8Array): boolean {
+  const xml = isomorphicDecode(sheet);
+  const isFilled = (columns: string) => new RegExp(`<c r="${columns}\\d+"[^>/]*>`).test(xml);
+  const lastCell = xml.lastIndexOf('<c r="', xml.lastIndexOf('</c>'));
+  const rows = Number(/\d+/.exec(xml.slice(lastCell, lastCell + 20))?.[0]);
+  return rows * (isFilled('[A-Z]{3}') ? 16_384 : isFilled('[B-Z][A-Z]') ? 702 : 52) > MAX_CELLS;
 }
 
 /** To the second, since a workbook keeps times as fractions of a day. */
@@ -57,6 +70,8 @@ function* rowsOf(data: unknown[][]): Job<Row[]> {
 
 /** Each sheet of an unpacked workbook, with its cells as a CSV file would spell them. */
 export async function readXlsx(name: string, parts: Map<string, Uint8Array>, pause: Pause): Promise<Table[]> {
+  if ([...parts].some(([path, xml]) => path.startsWith('xl/worksheets/') && isVast(xml)))
+    throw new Refusal(refusals.vast(name));
   const sheets = await readWorkbook((await runJob(uncompressed(parts), pause)).buffer as ArrayBuffer);
   const tables: Table[] = [];
   for (const { sheet, data } of sheets)

@@ -4,7 +4,7 @@ import { exactly, readWhen } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
 import { derivedId } from '../ids';
 import { notes, notices } from '../messages';
-import { plain, withColumns, type NamedTable, type Table } from '../table';
+import { keyOf, plain, withColumns, type NamedTable, type Table } from '../table';
 import { detailsOf } from './symptoms';
 
 export const asPoopTracker = (table: Table): NamedTable | null => {
@@ -29,8 +29,8 @@ export function* readPoopTracker(table: NamedTable, context: Context): Job<void>
       return { true: [name], false: [], null: [notes.labelled(name, answer)] }[`${parseYesNo(answer)}`];
     });
     const colour = cell(row, 'color');
-    if (colour && plain(colour) !== 'brown')
-      tags.push(plain(colour) === 'black' ? colour : notes.labelled(notes.colour, colour));
+    if (colour && keyOf(colour) !== 'brown')
+      tags.push(keyOf(colour) === 'black' ? 'black' : notes.labelled(notes.colour, colour));
     // Times follow the phone's zone on the day of export, so only the id says which entry this is.
     const id = cell(row, '_id') ? derivedId(`poopTracker|${plain(cell(row, '_id'))}`) : undefined;
     collect.event(exactly(when), { kind: 'bowel', bristol, ...detailsOf(tags, cell(row, 'notes')) }, id);

@@ -5,7 +5,7 @@ import { detailNamed, symptomNamed, type Detail, type Symptom } from './symptoms
 
 /** What a spreadsheet's column is for, going by its name. */
 export type Role =
-  | { is: 'note' | 'medicine' | 'period' }
+  | { is: 'note' | 'medicine' | 'period' | 'kind' }
   | { is: 'food'; /** For a column such as "Lunch". */ mealtime: Clock | null }
   | { is: 'rating'; symptom?: Symptom; detail?: Detail };
 
@@ -16,6 +16,7 @@ export function roleOf(heading: string): Role | null {
     .replace(/^(any|had) /, '');
   if (/\b(notes?|comments?|remarks?|description|details|symptoms|notiz(en)?|bemerkung(en)?)\b/.test(name))
     return { is: 'note' };
+  if (/^(kind|event|category|entry)( type)?$/.test(name)) return { is: 'kind' };
   if (/\b(time|type)\b/.test(name)) return null;
   if (/\b(foods?|meals?|ate|eat(en)?|drinks?|drank|diet|snacks?|breakfast|lunch|dinner|supper|essen)\b/.test(name))
     return { is: 'food', mealtime: partOfDay(name) };

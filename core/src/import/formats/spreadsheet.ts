@@ -7,9 +7,10 @@ import type { EventFields } from '../collector';
 import { settleDateOrder, type Context } from '../context';
 import { notes, notices, reasons } from '../messages';
 import type { Row } from '../table';
-import type { Column, Layout } from './layout';
+import type { Column } from './columns';
+import type { Layout } from './layout';
 import { ratingOf, scaleOf } from './roles';
-import { gradeOf, rate, splitList, stressOf, withDetail } from './symptoms';
+import { gradeOf, rate, splitList, stressOf, symptomNamed, withDetail } from './symptoms';
 
 /** Commas between foods, but not in "1,5 l" or inside brackets. */
 const BETWEEN_FOODS = /[|;\n]|,(?!\d)(?![^(]*\))/;
@@ -33,6 +34,8 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     return role ? { ...column, role, scale } : [];
   });
 
+  const kinds = columns.filter(({ role }) => role.is === 'kind');
+
   let dateAbove: WrittenDate | null = null;
   function dateOf(row: Row): WrittenDate {
     const cell = cellOf(row, sheet.date);
@@ -49,18 +52,20 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const clock = sheet.clock ? readClock(cellOf(row, sheet.clock)) : date.clock;
     const when = whenAt(date, clock ?? NOON);
     const timed = (): When => (hasTimes && !clock ? exactly(when) : when);
-    const type = cellOf(row, sheet.bristol);
+    const isGas = (column: Column | null) => symptomNamed(cellOf(row, column)) === 'gas';
+    const type = isGas(sheet.bristol) ? '' : cellOf(row, sheet.bristol);
     const isStool = type !== '' && !meansNoStool(type);
     const details: Partial<EventFields> = {};
     const remarks: string[] = [];
     // Put off until the stool has proved readable, so that a listed row leaves nothing behind.
     const rest: (() => void)[] = [];
-    let gas: EventFields | undefined;
+    let gas: EventFields | null = !type && [sheet.bristol, ...kinds].some(isGas) ? { kind: 'gas' } : null;
 
     for (const column of columns) {
       const { role, name, scale } = column;
       const cell = cellOf(row, column);
-      if (!cell || (role.is !== 'rating' && role.is !== 'note' && parseYesNo(cell) === false)) continue;
+      if (!cell || role.is === 'kind' || (role.is !== 'rating' && role.is !== 'note' && parseYesNo(cell) === false))
+        continue;
       if (role.is === 'food') {
         const recalled = isStool && clock !== null && !role.mealtime;
         const eaten = role.mealtime && (isStool || !clock) ? whenAt(date, role.mealtime) : when;
@@ -87,6 +92,7 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const note = remarks.join('\n');
     if (isStool) collect.event(timed(), { ...details, kind: 'bowel', bristol: readBristol(type), note });
     else if (!type && !gas && !rest.length) return collect.skip(sheet.bristol ? reasons.noType : reasons.noFood);
+    else if (gas && !type) gas.note = note;
     else if (type || note) collect.checkIn(when, { noStool: type !== '', note });
     if (gas) collect.event(timed(), gas);
     for (const step of rest) step();
