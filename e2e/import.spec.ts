@@ -22,7 +22,7 @@ test('a mySymptoms export is previewed, its foods are reviewed, and the import c
   await expect(page.getByText('It is read as the Bristol type')).toBeVisible();
   await expect(page.getByText('The stool has no Bristol typeLine 7')).toBeVisible();
 
-  await button(page, 'Onion, 1 time, FODMAPs').click();
+  await button(page, 'Onion, FODMAPs · once').click();
   await page.getByRole('switch', { name: /^Keep as its own chip/ }).click();
   await button(sheet(page), 'Done').click();
   await expect(sheet(page)).toBeHidden();
@@ -57,7 +57,7 @@ test('Cara Care’s three files are chosen together, after a wrong file is refus
     readdirSync(folder).map((name) => join(folder, name)),
   );
   await expect(page.getByText('tracking_meal_items.tsv · Line 4')).toBeVisible();
-  await expect(button(page, 'Weizenbrötchen, 1 time, Gluten')).toBeVisible();
+  await expect(button(page, 'Weizenbrötchen, Gluten · once')).toBeVisible();
   await confirmImport(page);
   await button(page, 'See the calendar').click();
   for (const day of [/^14 March, type 3.*gas/, /^15 March, type 6/, /^16 March, no (stool|bowel)/])

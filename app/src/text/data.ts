@@ -19,7 +19,8 @@ export const importText = {
       ['Cara Care', 'Its three files, chosen together'],
       ['Gut Diary', 'A file from Export CSV'],
     ],
-    limit: (megabytes: number) => `Up to ${megabytes} MB at a time. Importing a file twice adds nothing twice.`,
+    limit: (megabytes: number) =>
+      `Up to ${megabytes} MB at a time. Entries that you already have are never added twice.`,
   },
   sample: { title: 'This is the sample diary', body: 'Leave it to import into your own.', leave: 'Go to my diary' },
   refused: 'Nothing was imported',
@@ -61,7 +62,7 @@ export const importText = {
   foods: {
     title: 'Foods',
     note: 'Tap a food to change its chips, or to keep it as a chip of its own. Your words are kept either way.',
-    times: (count: number) => counted(count, '# time', '# times'),
+    times: (count: number) => counted(count, 'once', '# times'),
     none: 'No chip',
     unknown: 'Not recognised',
     ownChip: 'Its own chip',

@@ -19,6 +19,7 @@ export const refusals = {
   tooManyRows: (file: string, thousands: number) =>
     `${file} has more than ${thousands} thousand rows, the most that one file may have. Split it.`,
   vast: (file: string) => `${file} has values in cells far outside its table. Delete them, or save the sheet as CSV.`,
+  openQuotes: (file: string) => `${file} has many quotation marks that are never closed. Save it as CSV again.`,
   wrongKind: (file: string, kind: string) => `${file} is ${kind}. Choose a CSV, TSV or xlsx file.`,
   kinds: {
     pdf: 'a PDF',

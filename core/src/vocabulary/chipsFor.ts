@@ -47,7 +47,9 @@ function meaningsIn(name: string, lexicon: Lexicon): Meaning[] {
 }
 
 function meaningsOfDish(dish: string, lexicon: Lexicon): Meaning[] {
-  const names = dish.split(BETWEEN_NAMES);
+  // "No onion or garlic" leaves out both, and "0%" says of a drink what "alcohol free" does.
+  const spelledOut = dish.replace(/(\b(?:no|without) \w+) n?or /gi, '$1 no ').replace(/\b0(\.0)? ?%/, 'alcohol free');
+  const names = spelledOut.split(BETWEEN_NAMES);
   // Food lists put the kind last: "Milk, oat", "Bohne (grün)".
   const [head = '', kind = ''] = names;
   const turned = /[,(]/.test(dish) && lexicon.meanings.get(wordsOf(`${kind} ${head}`).join(' '));

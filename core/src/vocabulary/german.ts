@@ -59,5 +59,5 @@ export const GERMAN_QUALIFIERS: Qualifiers = {
   milky: 'milch, joghurt, sahne, quark',
   flours: 'reis, mais, buchweizen, hirse, linsen, kartoffel, mandel, kokos, glas',
   starchy: 'mehl, nudel, brot, grieß',
-  condiments: 'marmelade, konfitüre, gelee, senf, essig, öl',
+  condiments: 'erdnussbutter, marmelade, konfitüre, gelee, senf, essig, öl',
 };

@@ -1,5 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Refusal } from '../../src/import/problems';
 import { clockText } from '../../src/time/moment';
 import { file, read } from './support';
@@ -21,6 +21,12 @@ describe('the same two stools, as people keep them', () => {
     [
       'titles and empty rows',
       'My diary, 2026\nExported,2026-04-01\n\nDate,Time,BSS\n,,\n2/3/2026,8:30,4\n\n14/3/2026,20:05,6\n,,',
+    ],
+    ['AM and PM in a column of their own', 'Date,Time,AM/PM,Type\n2026-03-02,830,AM,4\n2026-03-14,~8:05,PM,6'],
+    ['a form’s zone names', 'Timestamp,Type\n2026/03/02 8:30:00 AM EST,4\nSat Mar 14 2026 20:05:00 GMT+0100 (CET),6'],
+    [
+      'dates and times that a spreadsheet has padded',
+      'Date,Time,Type\n2026-03-02 00:00,12/30/1899 8:30:00,4\n2026-03-14 00:00,12/30/1899 20:05:00,6',
     ],
     ['no column names', '2026-03-02 08:30,Type 4\n2026-03-14 20:05,Type 6'],
     ['serial numbers', 'Date,Bristol\n46083.354166667,4\n46095.836805556,6'],
@@ -110,6 +116,18 @@ describe('questions', () => {
 });
 
 describe('rows', () => {
+  test('times that are all in UTC take the device’s zone', async () => {
+    vi.stubEnv('TZ', 'Europe/Berlin');
+    onTestFinished(() => void vi.unstubAllEnvs());
+    expect((await read('timestamp,bristol_type\n2026-03-02T07:30:00Z,4\n1773515100,6')).stools).toEqual(RIGHT);
+  });
+
+  test('times that cannot be read are listed, not put at noon', async () => {
+    expect((await read('Date,Time,Type\n2026-03-02,early,4')).skipped).toMatchObject([
+      { reason: '“early” is not a time of day' },
+    ]);
+  });
+
   test('a row of gas is gas, whichever column says so', async () => {
     const diary = await read(
       'Date,Time,Event,Type,Notes\n2026-03-02,8:30,BM,4,\n2026-03-02,9:00,Gas,,loud\n2026-03-02,10:00,,wind,',
@@ -187,6 +205,7 @@ describe('refusals name the cause', () => {
         }),
       ),
     ],
+    ['never closed', file('"a\n'.repeat(500))],
     ['is empty', file('\n\n')],
     ['is a PDF', file('%PDF-1.7\n')],
     ['is a picture', file(Buffer.from('89504e470d0a1a0a0000000d', 'hex'))],

@@ -14,6 +14,7 @@ const CASES = {
     'Vollkornnudeln',
     'Alkoholfreies Bier',
     'vegan pizza',
+    '0% beer',
     'peanut butter sandwich',
   ],
   lactose: ['Cow’s milk', 'Milch (Kuhmilch)', 'Joghurt (Natur)', 'gluten-free pizza', 'cottage cheese', 'cream cheese'],
@@ -72,6 +73,7 @@ const CASES = {
     'coconut milk',
     'Erdbeeren',
     'Zucchini',
+    'Salad, no onion or garlic',
   ],
 };
 

@@ -34,8 +34,7 @@ export function FoodReview({ foods, onChange }: { foods: readonly FoodMatch[]; o
           <Row
             key={food.words}
             title={food.words}
-            detail={chipsOf(food)}
-            value={text.times(food.times)}
+            detail={`${chipsOf(food)} · ${text.times(food.times)}`}
             onPress={() => setOpenWords(food.words)}
           />
         )}

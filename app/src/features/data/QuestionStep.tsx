@@ -22,7 +22,7 @@ export const optionsOf = (question: Question) =>
     : question.options.map(({ number, name, examples }) => ({
         value: number,
         title: name,
-        detail: examples.slice(0, 2).join(' · '),
+        detail: examples.slice(0, 2).join('\n'),
       }));
 
 export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Import['step'], { name: 'question' }> }) {

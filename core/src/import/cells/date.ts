@@ -23,6 +23,9 @@ const BEFORE_CLOCK = /^(?:t|[-,@_ ]*(?:at |um )?)/;
 const SERIAL = /^(3[5-9]|4\d|5[0-4])\d{3}([.,]\d+)?$/;
 const SERIAL_OF_1970 = 25_569;
 
+/** In seconds or milliseconds, from 2001 to 2033. */
+const UNIX_TIME = /^1\d{9}(\d{3})?$/;
+
 function dateOf(yearText: string, month: number, day: number, rest = ''): WrittenDate | null {
   const year = Number(yearText) + (yearText.length > 2 ? 0 : Number(yearText) < 70 ? 2000 : 1900);
   const midnight = Date.UTC(year, month - 1, day);
@@ -48,6 +51,11 @@ export function parseDate(cell: string, order: DateOrder): WrittenDate | null {
     return dateOf(match[3] ?? '', monthNamed(match[2] ?? ''), Number(match[1]), match[4]);
   if ((match = NAME_THEN_DAY.exec(text)))
     return dateOf(match[3] ?? '', monthNamed(match[1] ?? ''), Number(match[2]), match[4]);
+  if ((match = /^(20\d\d)(\d\d)(\d\d)$/.exec(text))) return dateOf(match[1] ?? '', Number(match[2]), Number(match[3]));
+  if (UNIX_TIME.test(text)) {
+    const at = Number(text.padEnd(13, '0'));
+    return { midnight: at - (at % DAY_MS), clock: { sinceMidnight: at % DAY_MS, offset: 0 } };
+  }
   if (!(match = SERIAL.exec(text))) return null;
   const serial = Number(text.replace(',', '.'));
   return {

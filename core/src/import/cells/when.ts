@@ -1,4 +1,4 @@
-import { MINUTE_MS, type Moment } from '../../time/moment';
+import { localMoment, MINUTE_MS, type Moment } from '../../time/moment';
 import { reasons } from '../messages';
 import { Unplaceable } from '../problems';
 import type { DateOrder } from '../questions';
@@ -26,6 +26,9 @@ function localOffsetAt(reading: Date): number {
   const local = new Date(year, month, day, hours, minutes).getTime();
   return Math.round((Date.UTC(year, month, day, hours, minutes) - local) / MINUTE_MS);
 }
+
+/** For a file that gives all its times in UTC, and so does not say what the clock showed. */
+export const inDeviceZone = (when: When): When => ({ ...when, ...localMoment(when.at) });
 
 export function readDate(cell: string, order: DateOrder): WrittenDate {
   const date = parseDate(cell, order);

@@ -7,6 +7,9 @@ import type { Row } from '../table';
 /** Characters parsed between two pauses, and so the longest that a row can be. */
 const WINDOW = 2 ** 16;
 
+/** Each costs a search through a whole window. */
+const MAX_BROKEN_ROWS = 200;
+
 const QUOTED = '"[^"]*(?:""[^"]*)*"';
 
 /** The separator found on most lines. Counting lines is not misled by titles, or by commas between semicolons. */
@@ -27,7 +30,7 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
   const delimiter = separatorOf(unified);
   const text = closeUpQuotes(unified, delimiter);
   const rows: Row[] = [];
-  let [start, line] = [0, 1];
+  let [start, line, broken] = [0, 1, 0];
 
   while (start < text.length) {
     const window = text.slice(start, lineEndAfter(text, start + WINDOW));
@@ -42,6 +45,7 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
           if (done === 0) {
             rows.push({ line: line++, cells: [window.slice(0, firstLineEnd).trim()], broken: true });
             done = firstLineEnd;
+            broken++;
           }
           return parser.abort();
         }
@@ -50,6 +54,7 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
         for (; done < cursor; line++) done = lineEndAfter(window, done);
       },
     });
+    if (broken > MAX_BROKEN_ROWS) throw new Refusal(refusals.openQuotes(name));
     if (rows.length > MAX_ROWS) throw new Refusal(refusals.tooManyRows(name, MAX_ROWS / 1000));
     start += done || window.length;
     yield start / text.length;

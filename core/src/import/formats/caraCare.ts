@@ -1,7 +1,6 @@
 import { stage, type Job } from '../../job';
-import { localMoment } from '../../time/moment';
 import { parseNumber } from '../cells/values';
-import { readDate, whenAt, type When } from '../cells/when';
+import { inDeviceZone, readDate, whenAt, type When } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
 import { derivedId } from '../ids';
 import { notices, reasons, refusals } from '../messages';
@@ -26,7 +25,7 @@ function instantOf(text: string, order: DateOrder): When {
   const date = readDate(text, order);
   if (!date.clock) throw new Unplaceable(reasons.noTime);
   const when = whenAt(date, { offset: 0, ...date.clock });
-  return when.offset ? when : { ...when, ...localMoment(when.at) };
+  return when.offset ? when : inDeviceZone(when);
 }
 
 /** The foods of each meal, by the id of its data point. */

@@ -10,7 +10,7 @@ const MAX_COLUMNS = 200;
 
 export const TIME_NAME = /date|day|time|when|hour|datum|zeit|tag\b/;
 export const BRISTOL_NAME = /bristol|\bbs[fc]?s\b/;
-export const STOOL_NAME = /\btype?\b|stool|stuhl|poo|\bbm\b|bowel|consistenc|konsistenz|\bform\b/;
+export const STOOL_NAME = /\b(type?|tipo)\b|stool|stuhl|poo|\bbm\b|bowel|consistenc|konsistenz|\bform\b/;
 
 export interface Column extends ColumnOption {
   index: number;
@@ -53,11 +53,13 @@ export function columnsOf(header: Row | null, rows: Row[]): Column[] {
     }
     const name = header?.cells[index] ?? '';
     const number = index + 1;
+    const isMealNames =
+      sample.length > 0 && sample.every((cell) => /^(breakfast|lunch|dinner|supper|snack|drink)$/i.test(cell));
     return {
       index,
       number,
       name: name || unnamedColumn(number),
-      role: roleOf(name),
+      role: isMealNames ? { is: 'kind' } : roleOf(name),
       sample,
       examples: sample.slice(0, 3),
     };

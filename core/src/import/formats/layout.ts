@@ -18,6 +18,8 @@ export interface Layout extends Table {
   header: Row | null;
   date: Column;
   clock: Column | null;
+  /** Holds AM or PM for the clock column. */
+  half: Column | null;
   bristol: Column | null;
   others: Column[];
 }
@@ -31,8 +33,11 @@ function timeColumns(columns: Column[]) {
     isNamed(column, TIME_NAME) || !mostly(column, (cell) => /^\d+([.,]\d+)?$/.test(cell));
   const timely = columns.filter((column) => !isNamed(column, NOT_A_TIME_OF_DAY) && isClear(column));
   const dated = timely.filter((column) => mostly(column, parseEitherOrder));
-  const stamps = dated.filter((column) => mostly(column, (cell) => parseEitherOrder(cell)?.clock));
-  const exact = timely.filter((column) => mostly(column, parseClock));
+  const stamps = dated.filter((column) => mostly(column, (cell) => parseEitherOrder(cell)?.clock?.sinceMidnight));
+  // A column called "Time" is the time even where it cannot be read, so that its rows are listed, not put at noon.
+  const isTime = (column: Column) =>
+    isNamed(column, /^(time|uhrzeit)$/) && column.sample.length && !dated.includes(column);
+  const exact = timely.filter((column) => mostly(column, parseClock) || isTime(column));
   return {
     stamps,
     days: dated.filter((column) => !stamps.includes(column)),
@@ -88,13 +93,16 @@ export function findLayout(source: Table, { collect, answersFor }: Context): Lay
 
   const times = columns.filter((column) => [...stamps, ...(clocks.length ? clocks : days)].includes(column));
   const time = choose('timeColumn', times, stamps.length === 1 && !clocks.length ? stamps : times);
-  const isClockOnly = mostly(time, isClock);
+  const isClockOnly = clocks.includes(time) || mostly(time, isClock);
   const date = isClockOnly ? nearest(days.length ? days : stamps, time) : time;
   if (!date || !mostly(date, parseEitherOrder)) throw new Refusal(refusals.notTimes(file, time.number));
   const clock = isClockOnly ? time : stamps.includes(time) ? null : nearest(clocks, time);
+  const half =
+    columns.find((column) => clock && column !== clock && mostly(column, (cell) => /^[ap]\.?m\.?$/i.test(cell))) ??
+    null;
   const bristol = hasTypes ? choose('bristolColumn', possible, likely) : null;
 
   collect.answered.push(...answered);
-  const others = columns.filter((column) => ![date, clock, bristol].includes(column) && column.sample.length);
-  return { ...table, date, clock, bristol, others };
+  const others = columns.filter((column) => ![date, clock, half, bristol].includes(column) && column.sample.length);
+  return { ...table, date, clock, half, bristol, others };
 }

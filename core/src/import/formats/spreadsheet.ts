@@ -1,8 +1,8 @@
 import type { Job } from '../../job';
-import { NOON } from '../cells/clock';
+import { NOON, type Clock } from '../cells/clock';
 import { parseEitherOrder, type WrittenDate } from '../cells/date';
 import { isBlank, meansNoStool, parseYesNo, readBristol } from '../cells/values';
-import { exactly, readClock, readDate, whenAt, type When } from '../cells/when';
+import { exactly, inDeviceZone, readClock, readDate, whenAt, type When } from '../cells/when';
 import type { EventFields } from '../collector';
 import { settleDateOrder, type Context } from '../context';
 import { notes, notices, reasons } from '../messages';
@@ -23,7 +23,11 @@ const cellOf = (row: Row, column: Column | null) => {
 export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   const { collect } = context;
   const order = settleDateOrder(sheet, (row) => cellOf(row, sheet.date), context);
-  const hasTimes = sheet.clock !== null || sheet.date.sample.some((cell) => parseEitherOrder(cell)?.clock);
+  const stamps = sheet.clock ? [] : sheet.date.sample.flatMap((cell) => parseEitherOrder(cell)?.clock ?? []);
+  // Where every time is midnight, the column holds only dates.
+  const hasTimes = sheet.clock !== null || stamps.some(({ sinceMidnight }) => sinceMidnight);
+  const isUtc = hasTimes && stamps.length > 0 && stamps.every(({ offset }) => offset === 0);
+  if (isUtc) collect.notices.add(notices.deviceZone);
   const unused = sheet.others.filter(({ role }) => !role).map(({ name }) => name);
   if (unused.length) collect.notices.add(notices.unusedColumns(unused));
   const columns = sheet.others.flatMap((column) => {
@@ -47,10 +51,18 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     return (dateAbove = readDate(cell, order));
   }
 
+  function clockOf(row: Row, date: WrittenDate): Clock | null {
+    if (!sheet.clock) return hasTimes ? date.clock : null;
+    const cell = cellOf(row, sheet.clock);
+    const half = /[ap]/i.test(cell) ? '' : cellOf(row, sheet.half);
+    // Under the name of a time, a bare number is an hour.
+    return readClock(`${cell.replace(/^\d\d?$/, '$&:00')} ${half}`.trim());
+  }
+
   yield* collect.eachRow(sheet, (row) => {
     const date = dateOf(row);
-    const clock = sheet.clock ? readClock(cellOf(row, sheet.clock)) : date.clock;
-    const when = whenAt(date, clock ?? NOON);
+    const clock = clockOf(row, date);
+    const when = isUtc && clock ? inDeviceZone(whenAt(date, clock)) : whenAt(date, clock ?? NOON);
     const timed = (): When => (hasTimes && !clock ? exactly(when) : when);
     const isGas = (column: Column | null) => symptomNamed(cellOf(row, column)) === 'gas';
     const type = isGas(sheet.bristol) ? '' : cellOf(row, sheet.bristol);
