@@ -118,7 +118,7 @@ export const insights = {
     parts: [
       {
         title: 'It compares you with yourself',
-        text: 'For each food, it looks at your stools, pain and gas from one hour to two days after you had it, and compares them with other times. It uses your last 12 months, and runs on this device.',
+        text: 'For each food, it looks at your stools, pain and gas in the two days after you had it, and compares them with other times. It uses your last 12 months, and runs on this device.',
       },
       {
         title: 'It allows for what misleads',

@@ -2,7 +2,7 @@ import type { DiarySlice } from '../diary/slice';
 import { stage, type Job } from '../job';
 import { newcombe, shareOf } from '../stats/proportions';
 import { doubtAbout } from './doubt';
-import { EVIDENCE_ORDER, evidenceOf } from './evidence';
+import { EVIDENCE_ORDER, evidenceOf, POSSIBLE } from './evidence';
 import { linksIn } from './link';
 import { weighFoods } from './model';
 import { DAYS_NEEDED, ENTRIES_NEEDED, type Analysis, type RatedFood, type UnratedFood } from './result';
@@ -50,8 +50,8 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
         chance,
         score: shareOf(withIt) - shareOf(without),
         scoreRange: newcombe(withIt, without),
-        // Where the diary leans against a food, a hint would only plant a doubt.
-        link: claim.logFactor > 0 ? linkOf(chip.id, claim) : null,
+        // A hint that the diary barely supports would only plant a doubt.
+        link: claim.logFactor > Math.LN2 || chance >= POSSIBLE ? linkOf(chip.id, claim) : null,
         doubt: doubtAbout(study, chip, evidence),
       });
     }

@@ -97,9 +97,10 @@ function* compete(
   }
 
   // The odds are divided among the foods: tracking more of them must not bring more false alarms.
-  const prior = Math.log(odds / Math.max(8, suspects.length));
-  const logTotal = logSum([0, ...claims.map(({ logFactor }) => prior + logFactor)]);
-  return claims.map((claim) => ({ ...claim, share: Math.exp(prior + claim.logFactor - logTotal) }));
+  const oddsEach = odds / Math.max(8, suspects.length);
+  const logOdds = claims.map(({ logFactor }, i) => logFactor + Math.log(oddsEach * (suspects[i]?.trust ?? 1)));
+  const logTotal = logSum([0, ...logOdds]);
+  return claims.map((claim, i) => ({ ...claim, share: Math.exp((logOdds[i] ?? 0) - logTotal) }));
 }
 
 /** The effect of a place's holder, averaged over who that may be and with which delay. */

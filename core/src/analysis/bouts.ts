@@ -6,6 +6,9 @@ import type { Hypothesis } from './weigh';
 const BOUT_HOURS = 8;
 const PER_DAY = 24 / BOUT_HOURS;
 
+/** Bouts that straddle two stretches are half missed, and chance runs of them are commoner than a bell curve allows. */
+const CAUTION = 1.4;
+
 /**
  * Symptoms come in bouts: three loose, painful stools in one morning are not six separate pieces of evidence.
  * So each reaction gets a factor by which its evidence is divided: how many times more its unexplained symptoms
@@ -18,7 +21,7 @@ export function hypothesesFor(baselines: Baseline[], unexplained: Vector[]): Hyp
     const shifts = baselines.map(({ outcome }) => reaction.shifts[outcome.name] ?? 0);
     const seen = together.reduce((sum, row, i) => sum + (shifts[i] ?? 0) * dot(row, shifts), 0);
     const expected = stretches.reduce((sum, outcome, i) => sum + outcome.expected * (shifts[i] ?? 0) ** 2, 0);
-    return { chance: reaction.chance, shifts, boutFactor: expected > 0 ? Math.max(1, seen / expected) : 1 };
+    return { chance: reaction.chance, shifts, boutFactor: expected > 0 ? Math.max(1, seen / expected) ** CAUTION : 1 };
   });
 }
 

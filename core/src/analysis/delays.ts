@@ -3,7 +3,7 @@ import { zeros, type Vector } from '../stats/vectors';
 import type { Timeline } from './outcomes';
 
 /** The hours after eating at which a reaction may peak. Each is tried for each food. */
-export const DELAYS = [1, 1.7, 3, 5, 8, 13, 21, 34];
+export const DELAYS = [0.6, 1.3, 2.6, 4.6, 8, 13, 21, 34];
 
 /** The hours between which studies put each food's symptoms. docs/analysis.md has the table. */
 const USUAL_HOURS: Record<BuiltInChipId, [number, number]> = {

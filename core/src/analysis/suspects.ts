@@ -20,12 +20,17 @@ export interface Exposure {
 }
 
 export interface Suspect {
-  chip: Chip;
+  /** Scales the odds that it is a trigger. */
+  trust: number;
   exposures: Exposure[];
 }
 
 /** Helpings add up, as far as this many. */
 const FULL_LOAD = 2;
+
+/** Memory favours bad events in ways that cannot all be allowed for, so ticks alone need more evidence. */
+const TRUST_IN_TICKS = 0.6;
+
 const NOTHING: Sparse = { places: [], values: [] };
 
 export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], unlogged: number[]): Job<Suspect[]> {
@@ -50,7 +55,7 @@ export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], 
       const information = baselines.map(({ adjustment }, i) => adjustment.information(columns[i] ?? NOTHING));
       exposures.push({ delay, chance, columns, information });
     }
-    suspects.push({ chip, exposures });
+    suspects.push({ trust: timed ? 1 : TRUST_IN_TICKS, exposures });
   }
   return suspects;
 }

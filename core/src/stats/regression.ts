@@ -48,7 +48,7 @@ export function* regress({ design, scale, usualDrift }: Problem, rounds = 3): Jo
     // An effect larger than was thought plausible is given room, or its remainder would land on something else.
     plausible = plausible.map((size, i) => {
       const found = Math.abs(fit.coefficients[i] ?? 0);
-      return found > 1.3 * size ? 3 * found : size;
+      return found > 1.8 * size ? 3 * found : size;
     });
     add(
       levels,

@@ -1,1 +1,3 @@
-export { InsightsScreen as default } from '@/features/insights/InsightsScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/insights/screens'), 'InsightsScreen');

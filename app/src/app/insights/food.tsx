@@ -1,1 +1,3 @@
-export { FoodScreen as default } from '@/features/insights/FoodScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/insights/screens'), 'FoodScreen');

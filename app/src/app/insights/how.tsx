@@ -1,1 +1,3 @@
-export { HowScreen as default } from '@/features/insights/HowScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/insights/screens'), 'HowScreen');

@@ -1,1 +1,3 @@
-export { LeftOutScreen as default } from '@/features/insights/LeftOutScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/insights/screens'), 'LeftOutScreen');

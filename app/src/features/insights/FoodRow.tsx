@@ -4,6 +4,7 @@ import {
   doubtSentence,
   EVIDENCE_WORDS,
   findingSentence,
+  nextStepSentence,
 } from '@gut-diary/core/analysis/messages';
 import type { Link, RatedFood } from '@gut-diary/core/analysis/result';
 import { router } from 'expo-router';
@@ -30,15 +31,18 @@ export const LinkComparison = ({ link }: { link: Link }) => (
   />
 );
 
+/** A button's name has to hold all the words that it shows, for those who use voice control. */
+const spokenLink = (link: Link) =>
+  `${comparisonSentence(link)} ${insights.sides.after} ${insights.share(link.withIt)}, ${insights.sides.other} ${insights.share(link.without)}.`;
+
 export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string | undefined }) {
   const name = entryText.chip(food.food);
   const link = standsOut(food) ? food.link : null;
   const notes = [
-    food.doubt && doubtSentence(food.doubt),
+    food.doubt && `${doubtSentence(food.doubt)} ${nextStepSentence(food)}`,
     food.chipId === 'gluten' && standsOut(food) && COELIAC_TEST_ADVICE,
-    testNote,
   ].filter((note) => typeof note === 'string');
-  const spoken = [findingSentence(food), link && comparisonSentence(link), ...notes, insights.score(food)];
+  const spoken = [findingSentence(food), link && spokenLink(link), ...notes, testNote, insights.score(food)];
   return (
     <Tap
       label={`${name}, ${EVIDENCE_WORDS[food.evidence]}. ${spoken.filter(Boolean).join(' ')}`}
@@ -55,10 +59,11 @@ export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string 
       <Text variant={standsOut(food) ? 'body' : 'small'}>{findingSentence(food)}</Text>
       {link && <LinkComparison link={link} />}
       {notes.map((note) => (
-        <Text key={note} variant="label">
+        <Text key={note} variant="small" color="accent">
           {note}
         </Text>
       ))}
+      {testNote ? <Text variant="label">{testNote}</Text> : null}
       <Text variant="caption" color="muted">
         {insights.score(food)}
       </Text>

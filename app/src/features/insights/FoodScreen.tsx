@@ -65,7 +65,7 @@ function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | Unrate
   const course = isRated && detail.data?.course;
   return (
     <>
-      {isRated ? <Finding food={food} /> : <NoFinding food={food} />}
+      {isRated ? <Finding food={food} isTested={testNote !== undefined} /> : <NoFinding food={food} />}
       {testNote ? <Notice icon={FlaskConical} text={testNote} /> : null}
       {food.chipId === 'gluten' && (isRated || food.reason !== 'coeliac') && (
         <Notice tone="caution" title={text.coeliacTest} text={COELIAC_TEST_ADVICE} />
@@ -90,8 +90,8 @@ function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | Unrate
   );
 }
 
-function Finding({ food }: { food: RatedFood }) {
-  const nextStep = nextStepSentence(food);
+function Finding({ food, isTested }: { food: RatedFood; isTested: boolean }) {
+  const nextStep = isTested ? null : nextStepSentence(food);
   return (
     <>
       <Card>
