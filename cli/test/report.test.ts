@@ -33,7 +33,7 @@ afterEach(() => {
 test('it writes every section for the dates given, and tells of rows that were left out', async () => {
   await report([diary, '--from', '2026-03-01', '--to', '2026-03-20', '--out', out]);
   expect((await readPdf(readFileSync(out))).text).toMatch(
-    /Days logged 2 of 20 .* Stool form .*Calendar .* Possible food triggers .* Rushed, before the train/s,
+    /Days logged 2 of 20 .* Stool form .*Calendar .* Possible food triggers .*Rushed, before the train/s,
   );
   expect(warnings).toHaveBeenCalledWith(expect.stringContaining('1 row'));
 });

@@ -5,7 +5,7 @@ import type { PDFDocument, PDFRef } from '@cantoo/pdf-lib';
 export const MISSING = '\uFFFD';
 
 /** The font has Devanagari, whose letters would come out in the wrong order without shaping. */
-const NEEDS_SHAPING = /[\u0900-\u097F\uA8E0-\uA8FF]/;
+const NEEDS_SHAPING = /[\u0900-\u097F]|[\uA8E0-\uA8FF]/;
 
 /** Soft hyphens, joiners, direction marks and emoji variants: they have no shape of their own. */
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
