@@ -34,7 +34,8 @@ function reachOf(plan: Plan, { from, to }: Reading, curve: number[]) {
 
 function leadingSign(readings: readonly Reading[], expected: number[], excess: number[]): Sign {
   const shares = new Map<Sign, number>();
-  readings.forEach(({ sign }, index) => shares.set(sign, (shares.get(sign) ?? 0) + expected[index]! * excess[index]!));
+  for (const [index, { sign }] of readings.entries())
+    shares.set(sign, (shares.get(sign) ?? 0) + (expected[index] ?? 0) * (excess[index] ?? 0));
   return [...shares].sort((a, b) => b[1] - a[1])[0]?.[0] ?? 'form';
 }
 
@@ -54,9 +55,9 @@ export function* contrastsOf(plan: Plan, readings: readonly Reading[], dayStartH
       const expected = readings.map(({ sign }, index) => {
         const change = CHANGES[pattern][sign];
         let total = 0;
-        for (const { period, strength } of reach[index]!) {
-          scores[period]! += strength * change * excess[index]!;
-          total += strength * change * sides[period]!;
+        for (const { period, strength } of reach[index] ?? []) {
+          scores[period] = (scores[period] ?? 0) + strength * change * (excess[index] ?? 0);
+          total += strength * change * (sides[period] ?? 0);
         }
         return total;
       });

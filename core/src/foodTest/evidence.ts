@@ -36,7 +36,8 @@ function fitter(contrasts: readonly Contrast[], outcome: Outcome): (sides: reado
 
 export function bestFit(contrasts: readonly Contrast[], outcome: Outcome, sides: readonly number[]): Contrast {
   const fits = fitter(contrasts, outcome)(sides);
-  return contrasts[fits.indexOf(Math.max(...fits))]!;
+  const best = fits.indexOf(Math.max(...fits));
+  return contrasts.reduce((found, contrast, index) => (index === best ? contrast : found));
 }
 
 /**

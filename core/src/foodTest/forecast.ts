@@ -30,9 +30,9 @@ export const forecastRange = (today: Day): DayRange => lastDays(56, addDays(toda
 /** Lays a plan over the recent diary, to see how much it could have shown. Null with too little diary. */
 export function* sensitivityOf(history: DiarySlice, delayHours: number): Job<Sensitivity | null> {
   const logged = usableLogs(history);
-  if (logged.length < DAYS_TO_FORECAST) return null;
+  const from = logged[0]?.day;
+  if (!from || logged.length < DAYS_TO_FORECAST) return null;
   const { dayStartHour } = history.settings;
-  const from = logged[0]!.day;
   const plan = drawPlan(delayHours, dayCount({ from, to: history.range.to }), from, seededRandom(1).unit);
   yield 0;
   const readings = readingsOf(usableLogs(narrow(history, plannedRange(plan))), from, dayStartHour);

@@ -40,14 +40,11 @@ const slotOf = ({ from }: Value) => Math.floor((from % 24) / SLOT_HOURS);
 /** The usual value at each one's time of day: mornings differ, with or without the food. */
 function usualFor(values: Value[]): (value: Value) => number {
   const overall = totalOf(values) / values.length;
-  const slots = Array.from({ length: 24 / SLOT_HOURS }, () => ({ total: TRUST * overall, count: TRUST }));
-  for (const value of values) {
-    const slot = slots[slotOf(value)]!;
-    slot.total += value.value;
-    slot.count++;
-  }
-  const usual = slots.map(({ total, count }) => total / count);
-  return (value) => usual[slotOf(value)]!;
+  const usual = Array.from({ length: 24 / SLOT_HOURS }, (_, slot) => {
+    const alike = values.filter((value) => slotOf(value) === slot);
+    return (totalOf(alike) + TRUST * overall) / (alike.length + TRUST);
+  });
+  return (value) => usual[slotOf(value)] ?? overall;
 }
 
 function onScale(sign: Sign, values: Value[], typicalSpread: number): Reading[] {

@@ -21,17 +21,17 @@ export function spellFilter(readings: readonly Reading[]): (values: readonly num
 
   return (values) => {
     let spell = 0;
-    const weighed = steps.map(({ swing, decay, variance, gain }, index) => {
-      const surprise = values[index]! - swing * spell;
+    const surprises = steps.map(({ swing, decay, variance, gain }, index) => {
+      const surprise = (values[index] ?? 0) - swing * spell;
       spell = decay * spell + gain * surprise;
       return surprise / variance;
     });
     let later = 0;
-    for (let index = steps.length - 1; index >= 0; index--) {
-      const { swing, decay, gain } = steps[index]!;
-      weighed[index]! -= gain * later;
-      later = swing * weighed[index]! + decay * later;
-    }
-    return weighed;
+    return steps.reduceRight((weighed, { swing, decay, gain }, index) => {
+      const value = (weighed[index] ?? 0) - gain * later;
+      later = swing * value + decay * later;
+      weighed[index] = value;
+      return weighed;
+    }, surprises);
   };
 }

@@ -39,7 +39,10 @@ export type Verdict = Answer & {
 
 function blend(test: FoodTest, contrasts: readonly Contrast[]): number[] {
   return [...test.order].map((_, period) =>
-    contrasts.reduce((total, { pattern, scores }) => total + weightOf(pattern, test.outcome) * scores[period]!, 0),
+    contrasts.reduce(
+      (total, { pattern, scores }) => total + weightOf(pattern, test.outcome) * (scores[period] ?? 0),
+      0,
+    ),
   );
 }
 
@@ -89,8 +92,8 @@ export function* judge(test: FoodTest, covering: DiarySlice): Job<Verdict> {
     withFood: sideOf(test, logs, 'F'),
     without: sideOf(test, logs, 'N'),
     periods: [...new Set(logs.map((log) => periodOf(test, log)))].map((period) => ({
-      withFood: sides[period]! > 0,
-      level: levels[period]!,
+      withFood: sides[period] === 1,
+      level: levels[period] ?? 0,
     })),
   };
 }

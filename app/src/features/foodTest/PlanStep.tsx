@@ -39,7 +39,7 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   const food = foodTest.foodName(chip.label);
   const delayHours = delayOf(chip);
   const lengths = lengthsFor(delayHours);
-  const [length, setLength] = useState<Length>(lengths[0]!);
+  const [length, setLength] = useState<Length>(lengths[0] ?? 56);
   const [outcome, setOutcome] = useState<Outcome>('any');
   const sensitivity = useWorkedOut(
     useSlice(forecastRange(today)),
