@@ -13,6 +13,11 @@ export const backup = {
   last: (day: string) => `Last backup made on ${day}.`,
   make: 'Make a backup',
   making: 'Making the backup',
+  saved: {
+    title: 'Did you save the file?',
+    text: 'It is a backup only once it is somewhere other than this app.',
+    confirm: 'I saved it',
+  },
   restore: 'Restore from a backup',
   opening: 'Opening the backup',
   needsCode: 'This backup opens with the recovery code of the diary that it was made from.',

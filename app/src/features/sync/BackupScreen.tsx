@@ -22,7 +22,7 @@ import { useBackup, type Opened } from './useBackup';
 
 export function BackupScreen() {
   const madeAt = useLocal<number>(useOwnDiary(), BACKED_UP_KEY).data;
-  const { step, cancel, make, makeWith, pick, openWith, restore } = useBackup();
+  const { step, cancel, make, makeWith, confirmSaved, pick, openWith, restore } = useBackup();
 
   if (step.name === 'newCode') return <KeepCodeScreen title={text.title} onDone={makeWith} onCancel={cancel} />;
   if (step.name === 'enterCode')
@@ -45,6 +45,11 @@ export function BackupScreen() {
         <Text variant="label">{madeAt ? text.last(formatDate(dayOf(localMoment(madeAt), 0))) : text.never}</Text>
       </Intro>
       {step.name === 'failed' && <Notice tone="danger" text={text.faults[step.fault]} />}
+      {step.name === 'handedOver' && (
+        <Notice title={text.saved.title} text={text.saved.text}>
+          <Button label={text.saved.confirm} onPress={confirmSaved} />
+        </Notice>
+      )}
       {step.name === 'restored' && <Notice tone="good" {...text.restored(step.count)} />}
       {working ? (
         <ProgressBar label={step.label} value={step.progress} />

@@ -22,7 +22,7 @@ export interface Opened {
 }
 
 type Step =
-  | { name: 'idle' | 'newCode' }
+  | { name: 'idle' | 'newCode' | 'handedOver' }
   | { name: 'working'; label: string; progress: number }
   | { name: 'enterCode'; bytes: Uint8Array; keyId: string }
   | Opened
@@ -41,6 +41,11 @@ export function useBackup() {
     const bytes = await makeBackup(own, key, randomBytes, showing(text.making));
     const name = text.fileName(dayOf(localMoment(Date.now()), 0));
     await shareFile({ name, mimeType: 'application/octet-stream', bytes });
+    // A share sheet ends in the same way whether the file was saved or not, so only the user can say.
+    return process.env.EXPO_OS === 'web' ? noteSaved() : { name: 'handedOver' };
+  }
+
+  async function noteSaved(): Promise<Step> {
     await own.write((writer) => writer.setLocal(BACKED_UP_KEY, Date.now()));
     return { name: 'idle' };
   }
@@ -60,6 +65,8 @@ export function useBackup() {
         const key = await currentKey();
         return key ? make(key) : { name: 'newCode' };
       }),
+
+    confirmSaved: () => attempt(noteSaved),
 
     makeWith: (key: Key) =>
       attempt(async () => {
