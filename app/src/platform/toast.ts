@@ -1,4 +1,5 @@
 import { toast } from 'burnt';
+import { Alert } from 'react-native';
 import { confirm } from './haptics';
 
 export function showToast(title: string): void {
@@ -8,5 +9,7 @@ export function showToast(title: string): void {
 
 export function showErrorToast(title: string): void {
   confirm('error');
-  void toast({ title, preset: 'error', duration: 6 });
+  // A phone's toast holds about 28 characters, and an error needs a sentence.
+  if (process.env.EXPO_OS === 'web') void toast({ title, preset: 'error', duration: 6 });
+  else Alert.alert(title);
 }

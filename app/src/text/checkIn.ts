@@ -22,7 +22,6 @@ export const checkInText = {
   note: 'Note',
   saved: 'Check-in saved',
   intro: 'All of this is optional. Tap an answer again to clear it.',
-  stoolsLogged: (count: number) => `${common.stools(count)} logged this day`,
   emptyDays: {
     question(days: readonly Day[], yesterday: Day) {
       const names = days.map((day) => (day === yesterday ? 'yesterday' : formatWeekday(weekdayOf(day), 'long')));

@@ -23,7 +23,7 @@ export const common = {
   discard: { question: 'Close without saving what you typed?', keep: 'Keep editing', confirm: 'Discard' },
   readFailed: { title: 'Your diary could not be read', body: 'Nothing has been changed or deleted.' },
   saveFailed: 'Not saved. Check that there is free storage, then try again.',
-  savedInSample: 'Changed in the sample diary only',
+  savedInSample: 'Changed in the sample only',
   increase: (what: string) => `Increase ${what}`,
   decrease: (what: string) => `Decrease ${what}`,
   days: (count: number) => counted(count, '# day', '# days'),

@@ -16,6 +16,7 @@ import { Button, IconButton } from './Button';
 import { Inline, Stack } from './Stack';
 import { Heading, Text } from './Text';
 import { FRAME_WIDTH, radius, space, themed } from './theme';
+import { useRevealField } from './useRevealField';
 
 const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
 
@@ -45,6 +46,7 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const { scroll, content } = useRevealField();
   const [asking, setAsking] = useState(false);
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
@@ -79,7 +81,14 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
 
   // The modal holds the keyboard's focus, and turns Escape and Android's back button into `dismiss`.
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={dismiss}>
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss}
+    >
       <GestureHandlerRootView style={styles.frame}>
         <Parts value={{ footer: asking ? question : footer, dismiss, setFooterHeight }}>
           <BottomSheet
@@ -101,12 +110,14 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             backgroundComponent={Background}
             footerComponent={Footer}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
               <Inline spread style={styles.header}>
                 <Heading style={styles.fill}>{title}</Heading>
                 <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
               </Inline>
-              <Stack style={styles.content}>{children}</Stack>
+              <View ref={content} collapsable={false} style={styles.content}>
+                {children}
+              </View>
               <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
           </BottomSheet>
@@ -171,6 +182,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.rule,
   },
   header: { paddingLeft: space.l, paddingRight: space.xs },
-  content: { paddingHorizontal: space.l, paddingBottom: space.s },
+  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.s },
   footer: { paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.card },
 }));

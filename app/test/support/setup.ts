@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { resetDevice } from './device';
+import { Alert } from 'react-native';
+import { device, resetDevice } from './device';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
@@ -34,4 +35,7 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 
-beforeEach(resetDevice);
+beforeEach(() => {
+  resetDevice();
+  jest.spyOn(Alert, 'alert').mockImplementation((title) => device.toasts.push(title));
+});

@@ -18,12 +18,11 @@ const REASONS = (['illness', 'travel', 'other'] as const).map((value) => ({ valu
 
 interface Props {
   checkIn: CheckIn;
-  /** How many the day has. */
-  stools: number;
+  hasStools: boolean;
   onChange: (change: Partial<CheckIn>) => void;
 }
 
-export function CheckInFields({ checkIn, stools, onChange }: Props) {
+export function CheckInFields({ checkIn, hasStools, onChange }: Props) {
   const question = <Key extends 'pain' | 'bloating' | 'nausea' | 'leftOut'>(
     key: Key,
     options: { value: NonNullable<CheckIn[Key]>; label: string }[],
@@ -46,7 +45,7 @@ export function CheckInFields({ checkIn, stools, onChange }: Props) {
         {text.intro}
       </Text>
       <Inline wrap>
-        {!stools && (
+        {!hasStools && (
           <Chip
             label={text.noStool}
             checked={checkIn.noStool}
@@ -54,11 +53,6 @@ export function CheckInFields({ checkIn, stools, onChange }: Props) {
           />
         )}
         <Chip label={text.period} checked={checkIn.period} onPress={() => onChange({ period: !checkIn.period })} />
-        {stools > 0 && (
-          <Text variant="small" color="muted">
-            {text.stoolsLogged(stools)}
-          </Text>
-        )}
       </Inline>
       {question('pain', PAIN)}
       {question('bloating', SEVERITIES)}

@@ -27,10 +27,10 @@ export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }
 
   const stored = slice.checkIns[0] ?? blankCheckIn(day);
   const checkIn = { ...stored, ...changes };
-  const stools = slice.events.filter(({ kind }) => kind === 'bowel').length;
+  const hasStools = slice.events.some(({ kind }) => kind === 'bowel');
 
   async function submit() {
-    const answers = { ...checkIn, noStool: checkIn.noStool && !stools, note: checkIn.note.trim() };
+    const answers = { ...checkIn, noStool: checkIn.noStool && !hasStools, note: checkIn.note.trim() };
     if (await save((writer) => saveCheckIn(writer, answers), text.saved)) sheet.current?.close();
   }
 
@@ -44,7 +44,7 @@ export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }
     >
       <CheckInFields
         checkIn={checkIn}
-        stools={stools}
+        hasStools={hasStools}
         onChange={(change) => setChanges((earlier) => ({ ...earlier, ...change }))}
       />
     </Sheet>

@@ -28,6 +28,12 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
   const sheet = useRef<SheetHandle>(null);
   const [editing, setEditing] = useState<ChipRequest | null>(null);
 
+  // One after the other: iOS leaves the lower sheet up when two go at once.
+  function leave() {
+    setEditing(null);
+    sheet.current?.close();
+  }
+
   const footer = (
     <Inline>
       <Button large kind="secondary" icon={Plus} label={foodText.chips.add} onPress={() => setEditing({ label: '' })} />
@@ -54,7 +60,7 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
         </ChipGroup>
       </Labelled>
       <Medicines meal={meal} />
-      {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={onClose} />}
+      {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
   );
 }
