@@ -1,4 +1,4 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
+import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { isBuiltIn } from '../diary/chip';
 import type { Consumption } from '../diary/consumption';
@@ -86,7 +86,7 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
     parts.push(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) }));
   }
-  return utf8fromStringLoose(`${parts.join('\r\n')}\r\n`);
+  return strToU8(`${parts.join('\r\n')}\r\n`);
 }
 
 /** As stored, with the history of merged chips still their own. Types that only a newer version knows are left. */

@@ -50,6 +50,7 @@ export const reasons = {
   badDate: (text: string) => `${quoted(text)} is not a date`,
   badTime: (text: string) => `${quoted(text)} is not a time of day`,
   noType: 'The stool has no Bristol type',
+  onlyRatings: 'It has no Bristol type, so only its ratings of the day are kept',
   badType: (text: string) => `${quoted(text)} is not a Bristol type from 1 to 7`,
   badValue: (column: string, text: string) => `${quoted(text)} is not a value that ${column} can have`,
   invalid: (problem: string) => `A value is out of range (${problem})`,

@@ -116,6 +116,12 @@ describe('questions', () => {
 });
 
 describe('rows', () => {
+  test('a row with symptoms and no type is listed, and its symptoms are kept', async () => {
+    const diary = await read('Time,Type,Pain,Blood\n2026-03-02 08:30,4,0,no\n2026-03-03 08:30,,6,yes');
+    expect(diary.skippedLines).toEqual([3]);
+    expect(diary.of('checkIn')).toMatchObject([{ pain: 0 }, { pain: 6, note: 'Blood: yes' }]);
+  });
+
   test('times that are all in UTC take the device’s zone', async () => {
     vi.stubEnv('TZ', 'Europe/Berlin');
     onTestFinished(() => void vi.unstubAllEnvs());

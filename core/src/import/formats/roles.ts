@@ -23,7 +23,7 @@ export function roleOf(heading: string): Role | null {
   if (/^(medic(ine|ation)s?|meds?|supplements?)\b/.test(name)) return { is: 'medicine' };
   if (/^(period|menstruation)$/.test(name)) return { is: 'period' };
   const bare = name.replace(/ (level|score|scale|rating|intensity|severity)$/, '');
-  const [symptom, detail] = [symptomNamed(bare), detailNamed(bare)];
+  const [symptom, detail] = [symptomNamed(bare), symptomNamed(bare) === 'pain' ? 'pain' : detailNamed(bare)] as const;
   return symptom || detail ? { is: 'rating', symptom, detail } : null;
 }
 
