@@ -69,6 +69,15 @@ test('a new group shares its code through the system sheet, and shows what its s
   await screen.findByText('Hello');
 });
 
+test('a burst of changes by others costs one reading of the feed', async () => {
+  await createGroup();
+  await screen.findByText('K7M2PQ9X');
+  calls = [];
+  for (let count = 0; count < 20; count++) await act(async () => sockets[0].onmessage({ data: '{"type":"members"}' }));
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(calls.filter((call) => call.includes('posts'))).toHaveLength(1);
+});
+
 test('a refusal renews the token once, and then shows "Group unavailable"', async () => {
   refusing = 'GET /groups/ID/posts';
   await createGroup();

@@ -1,5 +1,6 @@
 import { Refusal } from '@gut-diary/core/groups/refusal';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder } from 'drizzle-orm';
+import { prepared } from './db/prepared';
 import { groups, members, memberships } from './db/schema';
 import type { Db } from './db/store';
 import { hashOf } from './secrets';
@@ -7,20 +8,33 @@ import { hashOf } from './secrets';
 export type Caller = typeof members.$inferSelect;
 export type Membership = typeof memberships.$inferSelect;
 
-export async function callerWith(db: Db, token: string, now: Date): Promise<Caller> {
-  const [caller] = await db
+const selectCaller = prepared((db) =>
+  db
     .select()
     .from(members)
-    .where(eq(members.token_hash, hashOf(token)));
+    .where(eq(members.token_hash, sql.placeholder('hash')))
+    .prepare('select_caller'),
+);
+
+export async function callerWith(db: Db, token: string, now: Date): Promise<Caller> {
+  const [caller] = await selectCaller(db).execute({ hash: hashOf(token) });
   if (!caller || caller.token_expires_at <= now.toISOString()) throw new Refusal('unauthorised');
   return caller;
 }
 
-export const isMembership = (groupId: string, memberId: string) =>
+export const isMembership = (groupId: string | Placeholder, memberId: string | Placeholder) =>
   and(eq(memberships.group_id, groupId), eq(memberships.member_id, memberId));
 
+const selectMembership = prepared((db) =>
+  db
+    .select()
+    .from(memberships)
+    .where(isMembership(sql.placeholder('groupId'), sql.placeholder('memberId')))
+    .prepare('select_membership'),
+);
+
 export async function findMembership(db: Db, groupId: string, memberId: string): Promise<Membership | undefined> {
-  const [membership] = await db.select().from(memberships).where(isMembership(groupId, memberId));
+  const [membership] = await selectMembership(db).execute({ groupId, memberId });
   return membership;
 }
 

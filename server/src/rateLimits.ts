@@ -2,6 +2,7 @@ import { Refusal } from '@gut-diary/core/groups/refusal';
 import { HOUR_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
+import { prepared } from './db/prepared';
 import { rateWindows } from './db/schema';
 import type { Db } from './db/store';
 import { hashOf } from './secrets';
@@ -34,13 +35,12 @@ export function networkOf(address: string): string {
 
 const keyOf = (name: LimitName, subject: string) => hashOf(`${name} ${subject}`);
 
-/** Counts in the database, so that all instances share one count. Call it outside transactions, which may roll back. */
-export async function spend(db: Db, name: LimitName, subject: string, now: Date): Promise<void> {
-  const { max, windowMs } = RATE_LIMITS[name];
-  const isOver = lte(rateWindows.ends_at, now.toISOString());
-  const [window] = await db
+const isOver = lte(rateWindows.ends_at, sql.placeholder('now'));
+
+const countOne = prepared((db) =>
+  db
     .insert(rateWindows)
-    .values({ key: keyOf(name, subject), used: 1, ends_at: new Date(now.getTime() + windowMs).toISOString() })
+    .values({ key: sql.placeholder('key'), used: 1, ends_at: sql.placeholder('endsAt') })
     .onConflictDoUpdate({
       target: rateWindows.key,
       set: {
@@ -48,7 +48,15 @@ export async function spend(db: Db, name: LimitName, subject: string, now: Date)
         ends_at: sql`CASE WHEN ${isOver} THEN excluded.ends_at ELSE ${rateWindows.ends_at} END`,
       },
     })
-    .returning();
+    .returning()
+    .prepare('count_one'),
+);
+
+/** Counts in the database, so that all instances share one count. Call it outside transactions, which may roll back. */
+export async function spend(db: Db, name: LimitName, subject: string, now: Date): Promise<void> {
+  const { max, windowMs } = RATE_LIMITS[name];
+  const endsAt = new Date(now.getTime() + windowMs).toISOString();
+  const [window] = await countOne(db).execute({ key: keyOf(name, subject), now: now.toISOString(), endsAt });
   if (window && window.used > max) throw new TooOften(Math.ceil((Date.parse(window.ends_at) - now.getTime()) / 1000));
 }
 

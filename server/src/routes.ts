@@ -65,7 +65,8 @@ async function answer(name: EndpointName, services: Services, request: FastifyRe
     if (access === 'owner' && membership.role !== 'owner') throw new Refusal('owner_only');
     return handle({ db, membership });
   };
-  if (request.method === 'GET') return inGroup(db);
+  // A post needs no lock: its foreign key stops one that a removal has overtaken.
+  if (request.method === 'GET' || name === 'addPost') return inGroup(db);
   return db.transaction(async (tx) => {
     await lockGroup(tx, path.id);
     return inGroup(tx);

@@ -49,11 +49,14 @@ test('the server stops cleanly, the operator acts on a report, and the rest is t
 });
 
 test.skipIf(process.env.TEST_DATABASE_URL)(
-  'a folder serves one server at a time, and is free again after a kill',
+  'a folder serves one server at a time, and after kill -9 is free again with every acknowledged post',
   async () => {
     const first = await command.serve(database.env);
     await expect(command.serve(database.env)).rejects.toThrow('Another Gut Diary server is using');
+    const { id, owner } = await groupWith(first.origin);
+    await owner.post(id, 'Acknowledged');
     await first.stop('SIGKILL');
-    await command.serve(database.env);
+    const second = await command.serve(database.env);
+    expect(await owner.at(second.origin).feed(id)).toEqual(['Acknowledged']);
   },
 );

@@ -13,7 +13,7 @@ export interface Services {
 }
 
 export interface Context extends Pick<Services, 'hub' | 'settings'> {
-  /** For a change to a group, a transaction that holds the group's lock. */
+  /** For a change to a group, other than a post, a transaction that holds the group's lock. */
   db: Db;
   now: Date;
   /** The caller's address, as rate limits count it. */

@@ -1,6 +1,8 @@
 import { Refusal } from '@gut-diary/core/groups/refusal';
-import { and, desc, eq, getTableColumns, lt, notInArray } from 'drizzle-orm';
+import type { Post } from '@gut-diary/core/groups/responses';
+import { and, desc, eq, getTableColumns, lt, notInArray, sql } from 'drizzle-orm';
 import { isAbusive } from '../abuse';
+import { prepared } from '../db/prepared';
 import { memberships, posts } from '../db/schema';
 import type { Db } from '../db/store';
 import { broadcast } from '../live/events';
@@ -18,7 +20,7 @@ export async function findPost(db: Db, id: string) {
   return post;
 }
 
-type StoredPost = NonNullable<Awaited<ReturnType<typeof findPost>>>;
+type StoredPost = Post & { seq: number };
 
 const announce = (db: Db, { seq, ...post }: StoredPost) => broadcast(db, post.group_id, { type: 'post', post });
 
@@ -27,6 +29,22 @@ export async function erasePost(tx: Db, post: StoredPost): Promise<void> {
   await tx.update(posts).set(erased).where(eq(posts.id, post.id));
   await announce(tx, { ...post, ...erased });
 }
+
+const insertPost = prepared((db) =>
+  db
+    .insert(posts)
+    .values({
+      id: sql.placeholder('id'),
+      group_id: sql.placeholder('group_id'),
+      member_id: sql.placeholder('member_id'),
+      body: sql.placeholder('body'),
+      summary: sql.placeholder('summary'),
+      created_at: sql.placeholder('created_at'),
+    })
+    .onConflictDoNothing()
+    .returning()
+    .prepare('insert_post'),
+);
 
 export const postHandlers = {
   async listPosts({ db, me, path, query: { before, limit } }) {
@@ -46,19 +64,15 @@ export const postHandlers = {
 
   async addPost({ db, membership: { group_id, member_id, nickname }, body, now, repeated }) {
     if (isAbusive(body.body)) throw new Refusal('abusive_text');
-    const [added] = await db
-      .insert(posts)
-      .values({ ...body, group_id, member_id, created_at: now.toISOString() })
-      .onConflictDoNothing()
-      .returning();
-    if (added) {
-      await announce(db, { ...added, nickname });
-      return { ...added, nickname };
-    }
-    const first = await findPost(db, body.id);
-    if (first?.group_id !== group_id || first.member_id !== member_id) throw new Refusal('id_taken');
-    repeated();
-    return first;
+    const row = { summary: null, ...body, group_id, member_id, created_at: now.toISOString() };
+    const [added] = await insertPost(db).execute(row);
+    const post = added ? { ...added, nickname } : await findPost(db, body.id);
+    if (post?.group_id !== group_id || post.member_id !== member_id) throw new Refusal('id_taken');
+    if (!added) repeated();
+    // After the commit, since transactions that notify wait for the disk one at a time. A crash in between leaves the
+    // post unanswered, so it is sent again and announced then.
+    await announce(db, post);
+    return post;
   },
 
   async removePost({ db, me, membership, path }) {

@@ -45,7 +45,7 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
     }) as const;
 
   const step = (standing: Standing) => {
-    const isFirst = standing.place === 1;
+    const isFirst = standing.place === 1 && standing.value > 0;
     return (
       <Stack key={standing.member_id} {...spoken(standing)} gap="none" style={styles.column}>
         {isFirst && <Icon shape={Crown} size={22} color={ink} />}

@@ -17,11 +17,23 @@ function readFrame(data: unknown): LiveFrame | undefined {
   }
 }
 
+/** However fast others come, go and rename, this device stays within its own limit on calls. */
+const REFRESH_GAP_MS = 1000;
+
+let dueRefresh: ReturnType<typeof setTimeout> | undefined;
+
+function refreshSoon(): void {
+  dueRefresh ??= setTimeout(() => {
+    dueRefresh = undefined;
+    void refresh();
+  }, REFRESH_GAP_MS);
+}
+
 function takeFrame(frame: LiveFrame | undefined): void {
   if (frame?.type === 'post') takePost(frame.post);
-  else if (frame?.type === 'ranking') void refresh(['readRanking']);
   // Reading the feed again is how missed posts and removals arrive.
-  else if (frame?.type === 'ready' || frame?.type === 'members') void refresh();
+  else if (frame?.type === 'ready') void refresh();
+  else if (frame?.type === 'members' || frame?.type === 'ranking') refreshSoon();
 }
 
 /** Keeps a group's live socket open while the app is in front and online. Returns the way to stop. */
