@@ -24,7 +24,7 @@ export const privacyPolicy: LegalDocument = {
     {
       heading: 'Sync and backup',
       paragraphs: [
-        'If you turn on sync, your diary is encrypted on your device and stored in your own iCloud, Google Drive or WebDAV account. It never passes through our server. The provider sees how many files there are, their sizes and when they arrive, but not what they say.',
+        'If you turn on sync, your diary is encrypted on your device and stored in your own iCloud, Google Drive or WebDAV account. It never passes through our server. The provider sees how many files there are, their sizes, and when they arrive, which is often just after you log. It cannot see what they say.',
         'The key stays on your devices and in your recovery code. On an iPhone it can also travel in your iCloud Keychain. We never have it, so we cannot recover it for you. A backup file is encrypted too.',
       ],
     },
@@ -37,10 +37,10 @@ export const privacyPolicy: LegalDocument = {
     {
       heading: 'Groups',
       paragraphs: [
-        'When you first use groups, our server gives your device a random member number. It stores that number, the date on which your subscription runs out, your groups and nickname, your posts, and whom you block or report.',
+        'When you first use groups, our server gives your device a random member number. It stores that number, the date on which your subscription runs out, your groups and their names, your nickname, your posts, and whom you block or report.',
         'It holds figures from your diary only when you choose to send them: a month summary that you attach to a post, and two counts for each finished month if you join a group’s ranking. It never receives an entry. Leaving the ranking erases your counts.',
         'Members of a group see your nickname and what you share there. Posts are not encrypted end to end: the people who run the server can read them, and review those that are reported. A report keeps a copy of the post until it is dealt with.',
-        'The server sees your internet address. To limit abuse it keeps a scrambled form of it for a few hours at most. We use all this only to run groups, and never sell it.',
+        'The server sees your internet address. To limit abuse it keeps a scrambled form of it for about an hour. We use all this only to run groups, and never sell it.',
       ],
     },
     {
@@ -53,7 +53,7 @@ export const privacyPolicy: LegalDocument = {
       heading: 'Your choices',
       paragraphs: [
         'Export CSV gives you your entries at any time, free. Leaving a group erases your posts and counts in it. Leave all groups also erases your member number, and needs no subscription.',
-        'Delete all erases the diary on this device and in your cloud, empties your other devices when they next sync, and leaves all groups. It cannot reach files that you saved or sent, and does not cancel a subscription. This device remembers only your purchase, your trial and whether the lock is on.',
+        'Delete all erases the diary on this device and leaves all groups. While sync is on, it also erases the copy in your cloud and empties your other devices when they next sync. It cannot reach files that you saved or sent, or old versions that your cloud keeps, and it does not cancel a subscription. The dates of your trial and subscription, and whether the lock is on, stay on the device.',
         'You can ask us what the groups server holds about you, or to correct or erase it. You can also complain to your data protection authority.',
       ],
     },
