@@ -50,6 +50,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
+    // EAS numbers only the app, and the store refuses a watch app or widget whose number differs.
+    buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`], ...iCloud },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -76,11 +78,14 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    // Listed first so that it runs last, after the plugins whose work it trims.
-    './plugins/withPrivacy',
+    // Listed first so that it runs last, after the plugins whose work it corrects.
+    './plugins/withEntitlements',
+    './plugins/withBackupRules',
     './plugins/withQuickLog',
     // In a browser each screen's code loads when it is first opened.
     ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    // Built with Xcode 27, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',
     'expo-localization',
     'expo-font',

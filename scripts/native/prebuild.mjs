@@ -9,10 +9,15 @@ export const PROJECT = join(ROOT, '.build/native/project');
 
 const INPUTS = ['app.config.ts', 'package.json', 'assets', 'modules', 'plugins', 'targets'];
 
+export const BUILD_NUMBER = '42';
+
+/** As EAS would run it. */
+const ENVIRONMENT = { CI: '1', EAS_BUILD: 'true', EAS_BUILD_IOS_BUILD_NUMBER: BUILD_NUMBER, EXPO_PUBLIC_ICLOUD: '' };
+
 export function prebuild() {
   rmSync(PROJECT, { recursive: true, force: true });
   for (const input of INPUTS) cpSync(join(APP, input), join(PROJECT, input), { recursive: true });
-  run('expo', ['prebuild', '--no-install'], { cwd: PROJECT, env: { CI: '1', EXPO_PUBLIC_ICLOUD: '' }, ...QUIET });
+  run('expo', ['prebuild', '--no-install'], { cwd: PROJECT, env: ENVIRONMENT, ...QUIET });
 }
 
 /** Runs one of Expo's own commands in the project, and reads its answer. */

@@ -6,7 +6,7 @@ import { XcodeProject } from '@bacons/xcode';
 import plist from 'plist';
 import { ROOT } from '../lib/shell.mjs';
 import { filesIn, read } from './files.mjs';
-import { ask, PROJECT } from './prebuild.mjs';
+import { ask, BUILD_NUMBER, PROJECT } from './prebuild.mjs';
 
 const IOS = join(PROJECT, 'ios');
 const APP_GROUPS = 'com.apple.security.application-groups';
@@ -60,6 +60,15 @@ export function checkXcodeProject({ ios, version }, linked) {
     }
   });
 
+  test('the widgets and the watch app carry the app’s build number', () => {
+    assert.equal(readPlist(IOS, 'GutDiary/Info.plist').CFBundleVersion, BUILD_NUMBER);
+    for (const target of [widgets, watch]) assert.equal(`${setting(target, 'CURRENT_PROJECT_VERSION')}`, BUILD_NUMBER);
+  });
+
+  test('the app uses scenes, without which Xcode 27’s builds stop at launch', () => {
+    assert.ok(readPlist(IOS, 'GutDiary/Info.plist').UIApplicationSceneManifest);
+  });
+
   test('each target compiles its own Swift and the inbox, and Siri’s phrases are in the app alone', () => {
     const swift = (target) => members(target, 'PBXSourcesBuildPhase', /\.swift$/);
     const withInbox = (folder) => [...filesIn(join(PROJECT, folder), /\.swift$/), 'Inbox.swift'].sort();
@@ -91,6 +100,7 @@ export function checkXcodeProject({ ios, version }, linked) {
     assert.deepEqual(entitlements(widgets), group);
     assert.deepEqual(entitlements(app), {
       ...group,
+      'com.apple.developer.icloud-container-environment': 'Production',
       'com.apple.developer.icloud-services': ['CloudKit'],
       'com.apple.developer.icloud-container-identifiers': [`iCloud.${id}`],
     });

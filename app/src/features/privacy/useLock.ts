@@ -28,7 +28,7 @@ export function useLock(enabled: boolean): { locked: boolean; unlock: () => Prom
       Keyboard.dismiss();
       setLocked(true);
     };
-    // Siri or the watch can start the app unseen.
+    // The system refuses to ask for an app that is not in front yet.
     if (AppState.currentState === 'active') follow('active');
     const subscription = AppState.addEventListener('change', follow);
     return () => subscription.remove();

@@ -1,4 +1,4 @@
-const { AndroidConfig, withAndroidManifest, withEntitlementsPlist, withPlugins } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { withAndroidXml } = require('./withAndroidXml');
 
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
@@ -16,18 +16,9 @@ const RULES = `<data-extraction-rules>
 </data-extraction-rules>`;
 
 /** From Android 12 these rules apply, and `allowBackup` alone is not enough. */
-const withBackupRules = (config) =>
+module.exports = (config) =>
   withAndroidManifest(withAndroidXml(config, 'data_extraction_rules', RULES), (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = '@xml/data_extraction_rules';
     return mod;
   });
-
-/** expo-notifications asks for push, but the reminder is local. */
-const withoutPush = (config) =>
-  withEntitlementsPlist(config, (mod) => {
-    delete mod.modResults['aps-environment'];
-    return mod;
-  });
-
-module.exports = (config) => withPlugins(config, [withBackupRules, withoutPush]);
