@@ -4,7 +4,7 @@ import type { LegalDocument } from './legal';
 export const privacyPolicy: LegalDocument = {
   title: 'Privacy policy',
   summary:
-    'Your diary stays on your device, and we cannot read it. There is no sign-up, no advertising and no analytics. Nothing is sent anywhere until you use sync, groups or the subscription.',
+    'Your diary stays on your device, and we cannot read it. There is no sign-up, no advertising and no analytics. Nothing is sent anywhere until you use sync or groups, or look at the subscription.',
   sections: [
     {
       heading: 'Your diary',
@@ -40,13 +40,13 @@ export const privacyPolicy: LegalDocument = {
         'When you first use groups, our server gives your device a random member number. It stores that number, the date on which your subscription runs out, your groups and their names, your nickname, your posts, and whom you block or report.',
         'It holds figures from your diary only when you choose to send them: a month summary that you attach to a post, and two counts for each finished month if you join a group’s ranking. It never receives an entry. Leaving the ranking erases your counts.',
         'Members of a group see your nickname and what you share there. Posts are not encrypted end to end: the people who run the server can read them, and review those that are reported. A report keeps a copy of the post until it is dealt with.',
-        'The server sees your internet address. To limit abuse it keeps a scrambled form of it for about an hour. We use all this only to run groups, and never sell it.',
+        'The server sees your internet address. To limit abuse it keeps a scrambled form of it for about an hour. We use all this only to run groups, and never sell it. What you erase can remain in the server’s backups until those are replaced.',
       ],
     },
     {
       heading: 'Subscription',
       paragraphs: [
-        'Apple or Google takes the payment, under its own privacy policy. The app asks the store whether your subscription is active. We never see your payment details, and the store gets nothing from your diary.',
+        'Apple or Google takes the payment, under its own privacy policy. The app asks the store for the price when it shows you the offer, and after a purchase whether it is still active. We never see your payment details, and the store gets nothing from your diary.',
       ],
     },
     {
