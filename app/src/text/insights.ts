@@ -31,7 +31,7 @@ export const insights = {
   failed: 'The list could not be brought up to date. Nothing in your diary has changed.',
   tooEarly: {
     title: `Keep logging — ${DAYS_NEEDED} days needed.`,
-    body: 'Log foods when you have them, on good days too. The foods that go with your symptoms will be listed here.',
+    body: 'Log foods when you have them, on good days too. The foods that go with your symptoms will be listed here, from your last 12 months.',
     progress: (days: number) => `${formatNumber(days)} of ${DAYS_NEEDED} days logged`,
     sample: 'See it with a sample diary',
   },
