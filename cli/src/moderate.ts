@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { storeFor, type Db } from '@gut-diary/server/db/store';
+import type { Db } from '@gut-diary/server/db/store';
+import { storeFor } from '@gut-diary/server/db/storeFor';
 import { decide, openReports, type Decision, type Report } from '@gut-diary/server/moderation';
 import { settingsFrom } from '@gut-diary/server/settings';
 import { explainingSetup, migrationsFolder } from './groupServer';

@@ -3,6 +3,7 @@ import { GROUPS_PER_MEMBER } from '@gut-diary/core/groups/limits';
 import { HOUR_MS } from '@gut-diary/core/time/moment';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { decide, openReports } from '../src/moderation';
+import { RATE_LIMITS, spend } from '../src/rateLimits';
 import { eventually, groupWith, subscriber } from './support/client';
 import { startServer } from './support/server';
 
@@ -49,6 +50,13 @@ describe('joining', () => {
     expect((await owner.call('rename', { id, body: { nickname: 'fern' } })).status).toBe(409);
     await owner.ok('rename', { id, body: { nickname: 'OWNER' } });
     expect((await owner.ok('listPosts', { id })).posts[0].nickname).toBe('OWNER');
+  });
+
+  test("with no proxy named, a caller's word about its address counts for nothing", async () => {
+    const { call } = await subscriber(origin);
+    for (let used = 1; used < RATE_LIMITS.registrationsByAddress.max; used++)
+      await spend(server.db, 'registrationsByAddress', '127.0.0.1', new Date(server.advance(0)));
+    expect((await call('register', {}, { 'x-forwarded-for': '192.0.2.1' })).status).toBe(429);
   });
 
   test('a member can be in only so many groups', async () => {

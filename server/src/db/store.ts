@@ -1,5 +1,4 @@
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
-import type { Settings } from '../settings';
 
 /** The database, or a transaction on it. */
 export type Db = PgDatabase<PgQueryResultHKT>;
@@ -16,11 +15,4 @@ export interface Store {
   /** Connects and migrates. Call it once. */
   open(listener?: Listener): Promise<Db>;
   close(): Promise<void>;
-}
-
-/** Loads one driver only: the embedded database takes much memory. */
-export async function storeFor({ databaseUrl, dataDir }: Settings, migrationsFolder: string): Promise<Store> {
-  return databaseUrl
-    ? (await import('./postgres')).postgresStore(databaseUrl, migrationsFolder)
-    : (await import('./embedded')).embeddedStore(dataDir, migrationsFolder);
 }
