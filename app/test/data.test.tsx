@@ -13,14 +13,6 @@ jest.mock('@/platform/files', () => ({
   clearTemporaryFiles: () => undefined,
 }));
 
-// Finding Node's Buffer, which a phone lacks, the decoder would take Expo's UTF-8-only TextDecoder for Node's.
-beforeAll(() => {
-  const nodeBuffer = globalThis.Buffer;
-  globalThis.Buffer = undefined;
-  require('@exodus/bytes/encoding-lite.js');
-  globalThis.Buffer = nodeBuffer;
-});
-
 async function choose(name, bytes) {
   mockFiles.picked = [{ name, size: bytes.length, read: async () => new Uint8Array(bytes) }];
   const button = await screen.findByRole('button', { name: 'Choose files' });

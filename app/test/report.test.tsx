@@ -53,15 +53,6 @@ jest.mock('@/platform/seller', () => {
   return { seller, loadProvider: (diary) => asRelease(() => loadProvider(diary)) };
 });
 
-// A phone has no Buffer. Finding Node's, this library would take Expo's decoder for a complete one.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const { Buffer } = global;
-  global.Buffer = undefined;
-  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  global.Buffer = Buffer;
-  return library;
-});
-
 let store;
 beforeEach(() => {
   store = fakeStore(process.env.EXPO_OS, () => Date.now());

@@ -35,6 +35,15 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ firstWeekday: 2, uses24hourClock: true }],
 }));
 
+// A phone has no Buffer. Finding Node's, this library would take Expo's decoder for a complete one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = global;
+  global.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  global.Buffer = Buffer;
+  return library;
+});
+
 beforeEach(() => {
   resetDevice();
   jest.spyOn(Alert, 'alert').mockImplementation((title) => device.toasts.push(title));
