@@ -1,5 +1,5 @@
 import { DETAIL_FLAGS, type GutEvent } from '../diary/event';
-import type { DiaryRecord } from '../diary/records';
+import type { DiaryRecord, RecordType } from '../diary/records';
 import type { Reader } from '../store/reader';
 
 export const STOOL_DETAILS = ['blood', ...DETAIL_FLAGS, 'urgency'] as const;
@@ -9,7 +9,7 @@ export const SCALES = ['pain', 'bloating', 'nausea'] as const;
 export type Scale = (typeof SCALES)[number];
 
 /** What a user may never have recorded at all, and which then must not be reported as "none". */
-export type Detail = StoolDetail | Scale | 'period' | 'gas';
+export type Detail = StoolDetail | Scale | 'painScore' | 'period' | 'gas' | 'stress';
 
 const EVENT_DETAILS = [...STOOL_DETAILS, 'pain'] as const satisfies (keyof GutEvent)[];
 
@@ -19,17 +19,30 @@ export function detailsIn(records: readonly DiaryRecord[]): Detail[] {
   for (const record of records) {
     if (record.type === 'event') {
       if (record.kind === 'gas') used.add('gas');
+      if (record.stress !== null) used.add('stress');
       for (const detail of EVENT_DETAILS) if (record[detail]) used.add(detail);
     } else if (record.type === 'checkIn') {
       if (record.period) used.add('period');
+      if (record.pain !== null) used.add('painScore');
       for (const scale of SCALES) if (record[scale] !== null) used.add(scale);
     }
   }
   return [...used];
 }
 
-/** `detailsIn` for the whole stored diary, from an index, so that no entry is read. */
+/** Looks back from the latest record, so it ends at once for someone who uses the field. */
+const everGiven = (detail: Detail, type: RecordType, field: string) =>
+  `SELECT '${detail}' WHERE (SELECT 1 FROM records WHERE type = '${type}' AND body IS NOT NULL
+     AND body ->> '${field}' IS NOT NULL ORDER BY at DESC LIMIT 1)`;
+
+const EVER_USED = [
+  `SELECT DISTINCT details FROM records WHERE details <> ''`,
+  everGiven('stress', 'event', 'stress'),
+  everGiven('painScore', 'checkIn', 'pain'),
+].join(' UNION ALL ');
+
+/** `detailsIn` for the whole stored diary. All but two details come from an index. */
 export async function detailsEverUsed({ database }: Reader): Promise<Detail[]> {
-  const rows = await database.all<{ details: string }>(`SELECT DISTINCT details FROM records WHERE details <> ''`, []);
+  const rows = await database.all<{ details: string }>(EVER_USED, []);
   return [...new Set(rows.flatMap(({ details }) => details.trim().split(' ') as Detail[]))];
 }

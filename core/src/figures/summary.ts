@@ -5,7 +5,16 @@ import type { DiarySlice } from '../diary/slice';
 import { dayCount, type DayRange } from '../time/day';
 import { bristolFigures, type BristolFigures } from './bristolFigures';
 import { detailsIn, STOOL_DETAILS, type Detail, type StoolDetail } from './details';
-import { findingOf, meanOf, ratio, scaleFindingOf, sumOf, type Finding, type ScaleFinding } from './finding';
+import {
+  findingOf,
+  meanOf,
+  ratio,
+  scaleFindingOf,
+  sumOf,
+  type Finding,
+  type ScaleFinding,
+  type Status,
+} from './finding';
 import { longestGap, type Gap } from './gap';
 import { medicineUse, type MedicineUse } from './medicines';
 
@@ -37,7 +46,7 @@ export interface Summary {
     byIntensity: number[];
   };
   /** From 0 to 4, over the events that give a level. */
-  stress: { mean: number | null; given: number; byLevel: number[] };
+  stress: { status: Exclude<Status, 'none'>; mean: number | null; given: number; byLevel: number[] };
   /** Stools with each detail, out of all stools. */
   details: Record<StoolDetail, Finding>;
   bloodGrades: Record<BloodGrade, number>;
@@ -103,13 +112,18 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
       meanIntensity: meanOf(intensities),
       byIntensity: countEach([1, 2, 3], intensities),
     },
-    stress: { mean: meanOf(stress), given: stress.length, byLevel: countEach([0, 1, 2, 3, 4], stress) },
+    stress: {
+      status: stress.length ? 'seen' : used.has('stress') ? 'notLogged' : 'notRecorded',
+      mean: meanOf(stress),
+      given: stress.length,
+      byLevel: countEach([0, 1, 2, 3, 4], stress),
+    },
     details: recordOf(STOOL_DETAILS, (detail) =>
       findingOf(rated, used.has(detail), (log) => sumOf(log.stools, (stool) => (stool[detail] ? 1 : 0)), stools.length),
     ),
     bloodGrades: recordOf(BLOOD_GRADES, (grade) => sumOf(stools, ({ blood }) => Number(blood === grade))),
     painDays,
-    painScore: scaleFindingOf(logs, used.has('pain') || painDays.count > 0, 'pain'),
+    painScore: scaleFindingOf(logs, used.has('painScore'), 'pain'),
     bloating: scaleFindingOf(logs, used.has('bloating'), 'bloating'),
     nausea: scaleFindingOf(logs, used.has('nausea'), 'nausea'),
     period: findingOf(logged, used.has('period'), (log) => (log.checkIn?.period ? 1 : 0)),

@@ -188,6 +188,7 @@ export const words = {
     rates:
       'Stools a day counts only days with a stool, gas or a confirmed “no stool”: a day without entries is unknown, not zero. Pain is out of the days with a stool, gas or a pain score. Bloating, nausea and worst pain are out of the days on which they were answered.',
     form: 'Types follow the Bristol Stool Form Scale (Lewis and Heaton, 1997), as judged by the patient. “On abnormal days” counts all stools on days with a type 1–2 or 6–7.',
+    dayStart: (hour: number) => `The patient’s day starts at ${hour}:00, so earlier entries count for the day before.`,
     assumed: (count: number) =>
       `Logged by a shortcut with no type seen: ${stools(count)}, counted in frequency and left out of stool form.`,
   },

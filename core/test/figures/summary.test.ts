@@ -36,6 +36,7 @@ describe('days and rates', () => {
   test('unknown stress is left out of the average, and a level of 0 is not', () => {
     const events = [stool('2026-03-02T08:00', 4, { stress: 3 }), gas('2026-03-02T09:00', 1, { stress: 0 })];
     expect(march([...events, stool('2026-03-02T10:00', 4)]).stress).toEqual({
+      status: 'seen',
       mean: 1.5,
       given: 2,
       byLevel: [1, 0, 0, 1, 0],
@@ -132,6 +133,15 @@ describe('none, not logged and not recorded', () => {
     expect(summary.bloodGrades).toEqual({ streaks: 2, obvious: 1, alone: 0, ungraded: 0 });
   });
 
+  test('stress and the pain score are "not recorded" until they have been given once', () => {
+    const statuses = (everUsed) => {
+      const { stress, painScore } = march([stool('2026-03-02T08:00', 4, { pain: true })], everUsed);
+      return [stress.status, painScore.status];
+    };
+    expect(statuses(['pain'])).toEqual(['notRecorded', 'notRecorded']);
+    expect(statuses(['stress', 'painScore'])).toEqual(['notLogged', 'notLogged']);
+  });
+
   test('pain counts from events and from check-ins, once a day', () => {
     const { painDays, painScore } = march([
       stool('2026-03-02T08:00', 4, { pain: true }),
@@ -149,7 +159,7 @@ describe('none, not logged and not recorded', () => {
       fc
         .constantFrom(...STOOL_DETAILS, 'pain')
         .map((detail) => stool('2016-03-02T08:00', 4, { [detail]: detail === 'blood' ? 'streaks' : true })),
-      fc.constant(null).map(() => gas('2016-03-02T08:00', 1)),
+      fc.constantFrom(null, 0).map((stress) => gas('2016-03-02T08:00', 1, { stress })),
       fc
         .tuple(fc.constantFrom(...SCALES, 'period'), fc.nat(1))
         .map(([detail, level]) =>

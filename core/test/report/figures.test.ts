@@ -60,6 +60,7 @@ test('page one gives the figures of the period and of the one before', async () 
 test('a detail never used is "not recorded", and one used long ago is "none"', async () => {
   const [{ text }] = (await print(DIARY, { range: TEN_DAYS })).pages;
   expect(text).toContain('Black stool Not recorded');
+  expect(text).toContain('Stress, 0–4 Not recorded');
   expect(text).toContain('Mucus None');
 });
 

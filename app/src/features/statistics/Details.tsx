@@ -21,7 +21,7 @@ const DETAIL_NAMES: Record<StoolDetail, string> = {
 export function Symptoms({ pair }: { pair: MonthPair }) {
   const { diagnoses } = useProfile().settings;
   const row = (label: string, cellOf: (month: NamedMonth) => Cell): TableRow => ({ label, cells: pair.map(cellOf) });
-  const optional = <F extends Finding>(
+  const optional = <F extends Pick<Finding, 'status'>>(
     label: string,
     findingOf: (month: NamedMonth) => F,
     cellOf: (finding: F) => Cell,
@@ -51,8 +51,17 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
     optional(checkInText.bloating, (month) => month.bloating, cells.days),
     optional(checkInText.nausea, (month) => month.nausea, cells.days),
     optional(checkInText.period, (month) => month.period, cells.days),
-    // Gas has a chart of its own once there is some.
+    // Gas and stress have charts of their own once there is some.
     ...(pair.some(({ gas }) => gas.count) ? [] : [optional(entryText.gas, (month) => month.gas, cells.count)]),
+    ...(pair.some(({ stress }) => stress.given)
+      ? []
+      : [
+          optional(
+            entryText.stress,
+            (month) => month.stress,
+            () => cells.notLogged,
+          ),
+        ]),
   ];
   const neverUsed = details.filter(({ isRecorded }) => !isRecorded).map(({ label }) => label);
 
@@ -60,7 +69,6 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
     row(symptoms.longestGap, ({ stools }) => (stools.longestGap ? cells.gap(stools.longestGap) : cells.notLogged)),
     row(symptoms.emptyDays, (month) => (month.days.forRates ? cells.emptyDays(month) : cells.notLogged)),
     ...details.filter(({ isRecorded }) => isRecorded),
-    ...(pair.some(({ stress }) => stress.given) ? [] : [row(entryText.stress, () => cells.notLogged)]),
   ];
 
   return (

@@ -38,7 +38,7 @@ function shareSign(label: string, finding: Finding, unit: (count: number) => str
 
 function signsOf({ details, painDays, painScore, bloating, nausea, gas, stress, period }: Summary): Sign[] {
   const [meanPain, gasRate] = [decimal(painScore.mean ?? 0), decimal(gas.perDay ?? 0)];
-  const meanStress = stress.mean === null ? null : decimal(stress.mean);
+  const meanStress = decimal(stress.mean ?? 0);
   return [
     ...(Object.keys(text.stool) as StoolDetail[]).map((detail) => ({
       ...shareSign(text.stool[detail], details[detail], stools),
@@ -54,9 +54,9 @@ function signsOf({ details, painDays, painScore, bloating, nausea, gas, stress, 
     signOf(text.gas, gas, text.aDay(gasRate), gasRate),
     {
       label: text.stress,
-      value: meanStress ? text.mean(meanStress) : STATUS_WORDS.notLogged,
-      brief: meanStress ?? '–',
-      isSeen: meanStress !== null,
+      value: stress.status === 'seen' ? text.mean(meanStress) : STATUS_WORDS[stress.status],
+      brief: stress.status === 'seen' ? meanStress : '–',
+      isSeen: stress.status === 'seen',
     },
     signOf(text.period, period, days(period.count), days(period.count)),
   ];

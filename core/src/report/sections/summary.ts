@@ -28,9 +28,12 @@ export function* drawSummary(flow: Flow, report: Report): Job<void> {
   drawTimeline(flow, report, questionsHeight(flow, report));
 }
 
-function methodOf({ summary: { stools } }: Report): string {
-  const { rates, form, assumed } = words.method;
-  return [rates, form, stools.assumed ? assumed(stools.assumed) : ''].join(' ');
+function methodOf({ summary: { stools }, slice }: Report): string {
+  const { dayStartHour } = slice.settings;
+  const { rates, dayStart, form, assumed } = words.method;
+  return [rates, dayStartHour && dayStart(dayStartHour), form, stools.assumed && assumed(stools.assumed)]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export const methodFits = (flow: Flow, report: Report): boolean =>
