@@ -6,12 +6,19 @@ import { formatDate, formatNumber } from './format';
 export const spanText = ({ from, to }: DayRange): string =>
   from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
 
+export const inSampleText = {
+  title: 'This is the sample diary',
+  body: 'Only your own diary can be imported into or exported.',
+  leave: 'Go to my diary',
+};
+
 export const importText = {
   title: 'Import',
   start: {
     heading: 'Bring your history',
     body: 'Choose an export from another app, or a spreadsheet of your own. You see what it holds before anything is added, and the file never leaves this device.',
     choose: 'Choose files',
+    restore: { title: 'Moving from another device?', detail: 'Restore a Gut Diary backup' },
     accepted: 'What can be read',
     sources: [
       ['Your own spreadsheet', 'CSV, TSV or xlsx, with a date and a Bristol type'],
@@ -22,7 +29,6 @@ export const importText = {
     limit: (megabytes: number) =>
       `Up to ${megabytes} MB at a time. Entries that you already have are never added twice.`,
   },
-  sample: { title: 'This is the sample diary', body: 'Leave it to import into your own.', leave: 'Go to my diary' },
   refused: 'Nothing was imported',
   unreadable: 'The file could not be opened. If it is in a cloud folder, download it first.',
   failed: 'Your diary is as it was. Check that there is free storage, then try again.',
@@ -97,5 +103,5 @@ export const exportText = {
   button: 'Save CSV file',
   writing: 'Writing the file',
   failed: 'The file could not be written. Check that there is free storage, then try again.',
-  file: (day: string, isSample: boolean) => `gut-diary-${isSample ? 'sample-' : ''}${day}.csv`,
+  file: (day: string) => `gut-diary-${day}.csv`,
 };

@@ -213,6 +213,7 @@ describe('refusals name the cause', () => {
     ],
     ['never closed', file('"a\n'.repeat(500))],
     ['is empty', file('\n\n')],
+    ['is a Gut Diary backup', file('gut-diary-backup 1 ab cd\n\0\0\0\0')],
     ['is a PDF', file('%PDF-1.7\n')],
     ['is a picture', file(Buffer.from('89504e470d0a1a0a0000000d', 'hex'))],
     ['old Excel workbook', file(Buffer.from('d0cf11e0a1b11ae10000', 'hex'))],

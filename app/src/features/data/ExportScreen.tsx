@@ -15,10 +15,12 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { EmptyState, Loaded, ProgressBar } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
+import { SampleNotice } from './SampleNotice';
 
 export function ExportScreen() {
   const diary = useDiary();
-  const name = text.file(useToday(), useIsSample());
+  const name = text.file(useToday());
+  const isSample = useIsSample();
   const query = useDiaryQuery((reader) => reader.span(), []);
   const [progress, setProgress] = useState<number | null>(null);
   const [failed, setFailed] = useState(false);
@@ -35,6 +37,7 @@ export function ExportScreen() {
     setProgress(null);
   }
 
+  if (isSample) return <SampleNotice title={text.title} />;
   const footer = query.data && (
     <>
       {progress !== null && <ProgressBar label={text.writing} value={progress} />}

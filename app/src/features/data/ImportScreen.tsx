@@ -2,10 +2,11 @@ import type { PastImport } from '@gut-diary/core/import/history';
 import { MAX_MEGABYTES } from '@gut-diary/core/import/problems';
 import { monthOf } from '@gut-diary/core/time/month';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
-import { leaveSample, useIsSample } from '@/state/diary';
+import { useIsSample } from '@/state/diary';
 import { common } from '@/text/common';
 import { importText as text, spanText } from '@/text/data';
 import { Button } from '@/ui/Button';
@@ -19,19 +20,13 @@ import { Heading, Text } from '@/ui/Text';
 import { History, UndoSheet } from './History';
 import { PreviewStep } from './PreviewStep';
 import { QuestionStep } from './QuestionStep';
+import { SampleNotice } from './SampleNotice';
 import { useImport, type Import } from './useImport';
 
 export function ImportScreen() {
   const flow = useImport();
   const { step, work } = flow;
-  if (useIsSample())
-    return (
-      <Screen title={text.title}>
-        <EmptyState icon={FileDown} title={text.sample.title} text={text.sample.body}>
-          <Button label={text.sample.leave} onPress={leaveSample} />
-        </EmptyState>
-      </Screen>
-    );
+  if (useIsSample()) return <SampleNotice title={text.title} />;
   if (work)
     return (
       <Screen title={text.title} footer={<Button kind="secondary" label={common.cancel} onPress={flow.cancel} />}>
@@ -54,6 +49,9 @@ function Start({ flow }: { flow: Import }) {
         <Heading>{text.start.heading}</Heading>
         <Text color="muted">{text.start.body}</Text>
       </Stack>
+      <List>
+        <Row icon={Archive} {...text.start.restore} onPress={() => router.navigate('/settings/backup')} />
+      </List>
       <History />
       <Section title={text.start.accepted} note={text.start.limit(MAX_MEGABYTES)}>
         <List>
