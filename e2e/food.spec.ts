@@ -71,8 +71,9 @@ test('the week and the day start where Settings says', async ({ page }) => {
   await openApp(page, { now: '2027-01-06T00:30:00Z' });
   await logStool(page, 3);
   await openSetting(page, 'Day starts at');
-  await button(page, /^Increase/).click();
+  await button(page, /^Increase/).click({ clickCount: 4 });
   await closeSheet(page);
+  await expect(button(page, 'Day starts at, 4:00')).toBeVisible();
   await button(page, 'Week starts on, Monday').click();
   await page.getByRole('radio', { name: 'Sunday' }).click();
   await closeSheet(page);
@@ -89,6 +90,10 @@ test('the sample diary fills the month and leaves the real one as it was', async
   await openSample(page);
   await expect.poll(() => button(page, /January, type/).count()).toBeGreaterThan(15);
   await logStool(page, 7);
+  await openSetting(page, 'Export CSV');
+  await expect(page.getByRole('heading', { name: 'This is the sample diary' })).toBeVisible();
+  await button(page, 'Back').click();
+  await openTab(page, 'Diary');
   await button(page, 'Leave sample').click();
   await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
 });

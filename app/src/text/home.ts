@@ -1,3 +1,4 @@
+import { DAY_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { common, counted } from './common';
 import { entryText } from './entry';
 
@@ -24,7 +25,8 @@ export const homeText = {
     stools: (count: number) => (count ? `${common.stools(count)} today` : 'No stool logged today'),
     confirmedNone: 'No bowel movement today',
     gas: (count: number) => counted(count, '# episode of gas', '# episodes of gas'),
-    lastStool: (ms: number) => (ms < 60_000 ? 'Last stool just now' : `Last stool ${common.duration(ms)} ago`),
+    lastStool: (ms: number) =>
+      `${ms < DAY_MS ? 'Last stool' : 'Last logged stool'} ${ms < MINUTE_MS ? 'just now' : `${common.duration(ms)} ago`}`,
   },
   active: {
     label: 'Active foods',

@@ -10,7 +10,7 @@ export const reportText = {
   intro: 'A PDF to hand over or send. It is made on this device, and goes only where you share it.',
   period: 'Period',
   lastDays: (count: number) => `Last ${common.days(count)}`,
-  lastYear: 'Last year',
+  lastYear: 'Past year',
   sinceLastReport: 'Since my last report',
   from: 'From',
   to: 'To',

@@ -13,7 +13,7 @@ export const settingsText = {
     about: 'About me',
     medicines: 'Medicines',
     foodTests: 'Food tests',
-    report: "Doctor's report",
+    report: 'Doctor’s report',
     shortcuts: 'Quick logging',
     lock: 'Lock and reminder',
     sync: 'Sync',

@@ -39,3 +39,8 @@ export const eventSchema = record('event', {
 });
 
 export type GutEvent = z.output<typeof eventSchema>;
+
+/** An import adds this to the note of an event that had no clock time. The user who corrects the time takes it out. */
+export const UNTIMED_NOTE = 'Time not recorded';
+
+export const isUntimed = ({ note }: GutEvent): boolean => note.includes(UNTIMED_NOTE);

@@ -1,5 +1,5 @@
 import { checkInId, type CheckIn } from '../diary/checkIn';
-import type { GutEvent } from '../diary/event';
+import { UNTIMED_NOTE, type GutEvent } from '../diary/event';
 import { InvalidRecordError, validate } from '../diary/records';
 import type { Profile } from '../diary/slice';
 import type { Job } from '../job';
@@ -8,7 +8,7 @@ import type { When } from './cells/when';
 import { Definitions } from './definitions';
 import { derivedId } from './ids';
 import { mergeCheckIns } from './mergeCheckIns';
-import { notes, notices, reasons, type Source } from './messages';
+import { notices, reasons, type Source } from './messages';
 import { Unplaceable } from './problems';
 import type { Question } from './questions';
 import type { Entry, Meal, Reading, Skipped } from './reading';
@@ -80,7 +80,7 @@ export class Collector {
   }
 
   event(when: When, fields: EventFields, id = this.eventId(when, fields)): void {
-    const note = [fields.note, when.approximate && notes.noClockTime].filter(Boolean).join('\n');
+    const note = [fields.note, when.approximate && UNTIMED_NOTE].filter(Boolean).join('\n');
     this.add([validate({ ...fields, type: 'event', id, at: when.at, offset: when.offset, source: 'import', note })]);
     if (when.approximate) this.notices.add(notices.approximateEvents);
   }

@@ -31,6 +31,7 @@ export const refusals = {
     archive: 'an archive or a document with no table that can be read',
     binary: 'not text',
   },
+  backup: (file: string) => `${file} is a Gut Diary backup. Open it under Settings, Backup.`,
   damaged: (file: string) => `${file} is damaged or incomplete. Export or save it again.`,
   empty: (file: string) => `${file} is empty.`,
   noRows: (file: string) => `${file} has no rows under its column names.`,
@@ -70,7 +71,8 @@ export const notices = {
   intensityAsType: 'mySymptoms gives each bowel movement an “Intensity”. It is read as the Bristol type: check a few.',
   deviceZone: 'The file’s times are in UTC. They are shown in this device’s time zone.',
   approximateMeals: 'Meals with no clock time are kept as approximate.',
-  approximateEvents: 'Stools and gas with no clock time are placed in the middle of their day, or part of the day.',
+  approximateEvents:
+    'Stools and gas with no clock time are placed in the middle of their day, or part of the day, and kept as approximate.',
   carriedDates: 'Rows with a time but no date take the date of the row above.',
   scale: (column: string, low: number, high: number) => `${quoted(column)} is read as a scale from ${low} to ${high}.`,
   unusedColumns: (names: string[]) => `These columns are not imported: ${names.map(quoted).join(', ')}.`,
@@ -79,7 +81,6 @@ export const notices = {
 
 /** Written into imported entries. */
 export const notes = {
-  noClockTime: 'Time not recorded',
   labelled: (label: string, text: string) => `${label}: ${text}`,
   colour: 'Colour',
 };

@@ -1,5 +1,6 @@
 import type { Consumption } from '@gut-diary/core/diary/consumption';
 import type { DayLog } from '@gut-diary/core/diary/days';
+import { isUntimed } from '@gut-diary/core/diary/event';
 import { foodsOf } from '@gut-diary/core/diary/foods';
 import type { Dose } from '@gut-diary/core/diary/medicine';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
@@ -29,7 +30,7 @@ export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
       record: food,
       title: entryText.chip(title),
       picture: <Icon shape={Utensils} color="muted" />,
-      lines: [...words, dayText.foodFacts(food)],
+      lines: [...words.filter((said) => said.toLowerCase() !== title.toLowerCase()), dayText.foodFacts(food)],
     };
   });
   const doses = log.doses.map((dose) => ({
@@ -62,7 +63,7 @@ export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
               key={record.id}
               {...row}
               time={
-                record.type === 'consumption' && record.approximate
+                (record.type === 'consumption' && record.approximate) || (record.type === 'event' && isUntimed(record))
                   ? dayText.about(formatTime(record))
                   : formatTime(record)
               }

@@ -44,22 +44,25 @@ export function WeekStartRow() {
 
 export function DayStartRow() {
   const { dayStartHour } = useProfile().settings;
-  const store = useStore();
   return (
     <SheetRow icon={Moon} title={dayStart.title} value={formatHour(dayStartHour)}>
-      <Stepper
-        label={dayStart.spoken}
-        value={dayStartHour}
-        min={0}
-        max={23}
-        format={formatHour}
-        onChange={(hour) => store(setting('dayStartHour', hour))}
-      />
+      <DayStartStepper stored={dayStartHour} />
       <Text variant="small" color="muted">
         {dayStart.note}
       </Text>
     </SheetRow>
   );
+}
+
+/** Counts ahead of the database, so that no quick tap is lost while the one before is stored. */
+function DayStartStepper({ stored }: { stored: number }) {
+  const store = useStore();
+  const [hour, setHour] = useState(stored);
+  function change(next: number) {
+    setHour(next);
+    void store(setting('dayStartHour', next)).then((saved) => saved || setHour(stored));
+  }
+  return <Stepper label={dayStart.spoken} value={hour} min={0} max={23} format={formatHour} onChange={change} />;
 }
 
 /** A row that opens its control in a sheet. */
