@@ -3,6 +3,8 @@ const layer = (names) => ({ path: `^app/src/(${names})/` });
 
 module.exports = {
   forbidden: [
+    // An import that is not understood would slip past every rule below.
+    forbid('all-resolve', {}, { couldNotResolve: true }),
     forbid('no-cycles', {}, { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } }),
     forbid('core-is-plain', { path: '^core/' }, { path: '^(app|server|cli)/|node_modules/(react|expo|@expo|@react)' }),
     forbid('no-node-on-phones', { path: '^(core|app)/' }, { dependencyTypes: ['core'] }),
@@ -26,7 +28,7 @@ module.exports = {
   options: {
     doNotFollow: { path: 'node_modules' },
     tsPreCompilationDeps: true,
-    tsConfig: { fileName: require('node:path').join(__dirname, 'app/tsconfig.json') },
+    tsConfig: { fileName: 'tsconfig.json' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'require', 'default'] },
   },
 };

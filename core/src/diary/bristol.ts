@@ -1,7 +1,6 @@
 import type { GutEvent } from './event';
 
 export const BRISTOL_TYPES = [1, 2, 3, 4, 5, 6, 7] as const;
-export type BristolType = (typeof BRISTOL_TYPES)[number];
 
 export type Band = 'hard' | 'normal' | 'loose';
 
