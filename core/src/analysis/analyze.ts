@@ -1,7 +1,7 @@
 import type { DiarySlice } from '../diary/slice';
 import { stage, type Job } from '../job';
 import { newcombe, shareOf } from '../stats/proportions';
-import { doubtAbout } from './doubt';
+import { doubtAbout, isInseparable } from './doubt';
 import { EVIDENCE_ORDER, evidenceOf, POSSIBLE } from './evidence';
 import { linksIn } from './link';
 import { weighFoods } from './model';
@@ -43,7 +43,7 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
     else if (without.of < ENTRIES_NEEDED) unrated.push({ ...food, reason: 'fewWithout' });
     else {
       const { chance, claim } = finding;
-      const evidence = evidenceOf(chance, claim.logFactor);
+      const evidence = evidenceOf(chance, claim.logFactor, chance >= POSSIBLE && isInseparable(study, chip));
       triggers.push({
         ...food,
         evidence,

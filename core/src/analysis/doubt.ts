@@ -21,6 +21,12 @@ export function doubtAbout(study: Study, chip: Chip, evidence: Evidence): Doubt 
   return times < FEW_DAYS ? { kind: 'fewTimes', times } : null;
 }
 
+/** Whether the food is one of a pair that are each almost always eaten with the other. */
+export function isInseparable(study: Study, chip: Chip): boolean {
+  const other = constantCompanion(study, chip);
+  return other !== undefined && constantCompanion(study, other) === chip;
+}
+
 /** Another food that is almost always eaten within an hour of this one. */
 function constantCompanion(study: Study, chip: Chip): Chip | undefined {
   const { consumptions, chips } = study.slice;

@@ -7,8 +7,11 @@ export const POSSIBLE = 0.3;
 /** Clearing takes evidence, and not just its absence: the diary must fit "no effect" this many times better. */
 const CLEARED = 4.5;
 
-export function evidenceOf(chance: number, logFactor: number): Evidence {
-  if (chance >= LIKELY) return 'likely';
+/** Two foods that always come together get about half each, and a slight edge must not convict either. */
+const LIKELY_IN_A_PAIR = 0.85;
+
+export function evidenceOf(chance: number, logFactor: number, isInAPair = false): Evidence {
+  if (chance >= (isInAPair ? LIKELY_IN_A_PAIR : LIKELY)) return 'likely';
   if (chance >= POSSIBLE) return 'possible';
   return logFactor <= -Math.log(CLEARED) ? 'unlikely' : 'unclear';
 }
