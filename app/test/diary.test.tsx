@@ -3,8 +3,15 @@ import { food, stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';
 
-const storedEvents = async () =>
-  (await (await storedDiary()).read((reader) => reader.slice({ from: '2027-01-01', to: '2027-01-31' }))).events;
+const stored = async () =>
+  (await storedDiary()).read((reader) => reader.slice({ from: '2027-01-01', to: '2027-01-31' }));
+const storedEvents = async () => (await stored()).events;
+const hourOf = ({ at }) => new Date(at).getUTCHours();
+
+async function comeBackAt(time) {
+  jest.setSystemTime(new Date(time));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+}
 
 test('three taps log a stool, and a double tap on Save makes one entry', async () => {
   await launch();
@@ -64,4 +71,36 @@ test('a deleted entry comes back with Undo', async () => {
   await press('Undo');
   await screen.findByText('kept');
   expect(await storedEvents()).toEqual([entry]);
+});
+
+test('a double tap on a bin deletes one entry, which Undo brings back', async () => {
+  const entries = [stool('2027-01-05T09:00', 3), stool('2027-01-05T10:00', 4)];
+  await launch({ path: '/day/2027-01-05', records: entries });
+  const [first, next] = await screen.findAllByRole('button', { name: /^Delete Type/ });
+  await act(async () => fireEvent.press(first));
+  await act(async () => fireEvent.press(next));
+  await press('Undo');
+  await waitFor(async () => expect(await storedEvents()).toEqual(entries));
+});
+
+test('a food sheet left open since noon records the evening’s coffee then, and keeps the earlier one', async () => {
+  await launch();
+  await press('Food');
+  await press(/^Coffee/);
+  await screen.findByRole('button', { name: /^Coffee, Recorded/ });
+  await comeBackAt('2027-01-06T18:00:00Z');
+  await press(/^Coffee, (?!.*left)/);
+  await waitFor(async () => expect((await stored()).consumptions.map(hourOf)).toEqual([12, 18]));
+});
+
+test('a log sheet left open untouched means the present by "Now", and a half-filled one keeps its time', async () => {
+  await launch();
+  await press('Log');
+  await comeBackAt('2027-01-06T18:00:00Z');
+  await press(/^Type 4,/, 'radio');
+  await comeBackAt('2027-01-06T20:00:00Z');
+  expect(screen.getByRole('radio', { name: 'Now' })).not.toBeChecked();
+  await press('Save');
+  await sheetClosed();
+  expect((await storedEvents()).map(hourOf)).toEqual([18]);
 });

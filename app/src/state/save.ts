@@ -1,9 +1,13 @@
+import type { DiaryRecord } from '@gut-diary/core/diary/records';
 import type { Writer } from '@gut-diary/core/store/writer';
-import { useCallback } from 'react';
+import { useCallback, useRef } from 'react';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/platform/toast';
 import { common } from '@/text/common';
 import { useDiary, useIsSample } from './diary';
+
+/** A second tap sooner than this is a slip of the thumb. */
+export const DOUBLE_TAP_MS = 600;
 
 type Work = (writer: Writer) => Promise<unknown>;
 
@@ -35,14 +39,14 @@ export const withdrawUndo = (): void => useUndoOffer.setState({ offer: null });
 /** Deletes records and offers Undo. */
 export function useRemove(): (ids: readonly string[], message: string) => Promise<boolean> {
   const save = useSave();
+  const lastTap = useRef(-Infinity);
   return async (ids, message) => {
-    let undo: Work | undefined;
-    const done = await save(async (writer) => {
-      const removed = await writer.remove(ids);
-      undo = (again) => again.put(removed);
-    });
-    const restore = undo;
-    if (done && restore) useUndoOffer.setState({ offer: { message, undo: () => save(restore) } });
+    // The second tap of a pair would hit the row that has moved up, and its Undo would replace this one's.
+    if (performance.now() - lastTap.current < DOUBLE_TAP_MS) return false;
+    lastTap.current = performance.now();
+    let removed: DiaryRecord[] = [];
+    const done = await save(async (writer) => (removed = await writer.remove(ids)));
+    if (done) useUndoOffer.setState({ offer: { message, undo: () => save((writer) => writer.put(removed)) } });
     return done;
   };
 }

@@ -23,9 +23,9 @@ export function daysToConfirm(slice: DiarySlice, declinedUpTo: Day | null): Day[
   );
 }
 
-/** A check-in with nothing in it is not kept. */
+/** A check-in with nothing in it is not kept. One that came from an import is the user's own from here on. */
 export async function saveCheckIn(writer: Writer, checkIn: CheckIn): Promise<void> {
-  if (saysSomething(checkIn) || checkIn.leftOut) await writer.put([checkIn]);
+  if (saysSomething(checkIn) || checkIn.leftOut) await writer.put([{ ...checkIn, importId: undefined }]);
   else await writer.remove([checkIn.id]);
 }
 

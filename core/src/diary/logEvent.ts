@@ -2,10 +2,11 @@ import type { Writer } from '../store/writer';
 import { addDays, dayOf } from '../time/day';
 import { HOUR_MS, type Moment } from '../time/moment';
 import { isTooLate } from '../time/when';
-import { consume, type Consumption } from './consumption';
+import { consume } from './consumption';
+import { withChanges } from './edit';
 import type { GutEvent } from './event';
-import { activeChips } from './foods';
-import { setting } from './settings';
+import { activeChips, foodsOf } from './foods';
+import { setting, type Setting } from './settings';
 
 export const NOTE_LIMIT = 500;
 
@@ -42,37 +43,52 @@ export function stressEarlierThatDay(events: readonly GutEvent[], moment: Moment
 
 const recalledId = (eventId: string, chipId: string) => `${eventId}:${chipId}`.slice(-100);
 
-/** Saves from the log sheet. `hoursBefore` holds the answers to "when?" for newly ticked foods. */
+/** A food ticked with no "when?" is timed from its event, so it moves with the event and goes with the tick. */
+async function followEvent(writer: Writer, event: GutEvent, chipId: string, isSelected: boolean): Promise<void> {
+  const intake = await writer.record('consumption', recalledId(event.id, chipId));
+  if (!intake?.approximate || intake.chipId !== chipId) return;
+  if (isSelected) await writer.put([{ ...intake, at: event.at, offset: event.offset }]);
+  else await writer.remove([intake.id]);
+}
+
+function lastUsed({ bristol, gasIntensity }: GutEvent): Setting[] {
+  if (bristol) return [setting('lastBristol', bristol)];
+  return gasIntensity ? [setting('lastGasIntensity', gasIntensity)] : [];
+}
+
+/**
+ * Saves from the log sheet. `hoursBefore` holds the answers to "when?" for newly ticked foods, and `seen` is the entry
+ * as it was when the sheet opened to edit it.
+ */
 export async function logEvent(
   writer: Writer,
-  event: GutEvent,
+  edited: GutEvent,
   hoursBefore: Partial<Record<string, number>> = {},
+  seen?: GutEvent,
 ): Promise<void> {
-  const original = await writer.record('event', event.id);
+  const original = await writer.record('event', edited.id);
+  const event = seen ? withChanges(original, seen, edited) : edited;
   const day = dayOf(event, 0);
   const { chips, consumptions } = await writer.slice({ from: day, to: addDays(day, 1) });
-  const active = activeChips(consumptions, event.at);
+  const shownAs = (chipId: string) => chips.find(({ id }) => id === chipId)?.mergedInto ?? chipId;
+  const ticked = event.ticked.map(shownAs);
+  const selected = foodsOf({ at: event.at, ticked, unticked: event.unticked.map(shownAs) }, consumptions);
 
-  const recalled: Consumption[] = [];
-  for (const chip of chips.filter(({ id }) => event.ticked.includes(id))) {
-    const id = recalledId(event.id, chip.id);
-    if (original?.ticked.includes(chip.id)) {
-      // A food ticked here was timed from the event, so it moves with it.
-      const earlier = await writer.record('consumption', id);
-      if (earlier?.approximate) recalled.push({ ...earlier, at: event.at, offset: event.offset });
-    } else if (!active.has(chip.id)) {
+  const tickedBefore = original?.ticked ?? [];
+  for (const chipId of tickedBefore) await followEvent(writer, event, chipId, selected.includes(shownAs(chipId)));
+
+  const known = new Set([...tickedBefore.map(shownAs), ...activeChips(consumptions, event.at).keys()]);
+  const recalled = chips
+    .filter(({ id }) => ticked.includes(id) && !known.has(id))
+    .map((chip) => {
       const hours = hoursBefore[chip.id];
       const eaten = { at: event.at - (hours ?? 0) * HOUR_MS, offset: event.offset };
-      recalled.push({ ...consume(id, chip, eaten), recalled: true, approximate: hours === undefined });
-    }
-  }
+      return {
+        ...consume(recalledId(event.id, chip.id), chip, eaten),
+        recalled: true,
+        approximate: hours === undefined,
+      };
+    });
 
-  const lastUsed = original
-    ? []
-    : event.bristol
-      ? [setting('lastBristol', event.bristol)]
-      : event.gasIntensity
-        ? [setting('lastGasIntensity', event.gasIntensity)]
-        : [];
-  await writer.put([event, ...recalled, ...lastUsed]);
+  await writer.put([event, ...recalled, ...(!original || original.assumed ? lastUsed(event) : [])]);
 }

@@ -1,5 +1,7 @@
+import type { Writer } from '../store/writer';
 import { MINUTE_MS } from '../time/moment';
 import { activeUntil, type Consumption } from './consumption';
+import { amend } from './edit';
 
 /** Foods logged this close together were one meal. */
 const MEAL_MS = 10 * MINUTE_MS;
@@ -21,8 +23,14 @@ export function usualCombinations(consumptions: readonly Consumption[], offered:
   return [...combinations.values()].sort((a, b) => b.count - a.count || b.at - a.at).map(({ chipIds }) => chipIds);
 }
 
-/** The intakes that keep a chip active, switched off from now on. */
-export const stopChip = (consumptions: readonly Consumption[], chipId: string, now: number): Consumption[] =>
-  consumptions
-    .filter((food) => food.chipId === chipId && food.at <= now && now < activeUntil(food))
-    .map((food) => ({ ...food, stoppedAt: now }));
+/** Switches off, from now on, the intakes that keep a chip active. */
+export async function stopChip(
+  writer: Writer,
+  consumptions: readonly Consumption[],
+  chipId: string,
+  now: number,
+): Promise<void> {
+  for (const food of consumptions)
+    if (food.chipId === chipId && food.at <= now && now < activeUntil(food))
+      await amend(writer, food, { ...food, stoppedAt: now });
+}

@@ -27,7 +27,11 @@ export async function mergeInbox(inbox: Inbox, diary: Diary, now: number): Promi
   });
   if (!entries.size) return 0;
 
-  const added = await diary.write((writer) => addEntries(writer, [...entries.values()], now));
+  const added = await diary.write((writer) => {
+    // Listed again, since Delete all may have come while the files were read.
+    const waiting = inbox.list().flatMap((name) => entries.get(name) ?? []);
+    return addEntries(writer, waiting, now);
+  });
   await forEachFile(entries.keys(), (name) => inbox.remove(name));
   return added;
 }

@@ -52,7 +52,8 @@ export function createWriter(database: Database, now: () => number, change: Chan
         const stored = await reader.versions(records.map(({ id }) => id));
         const versions = records.map((record) => {
           const previous = stored.get(record.id);
-          const body = JSON.stringify({ ...parse(previous), ...record });
+          // What replaces an imported record is the user's own, and outlasts an undoing of the import.
+          const body = JSON.stringify({ ...parse(previous), ...record, importId: record.importId });
           return { id: record.id, type: record.type, updatedAt: nextStamp(now(), previous), body };
         });
         await store(

@@ -9,6 +9,13 @@ export const NOW: When = { minutesAgo: 0 };
 /** Allows for a clock that is a little ahead. */
 const FUTURE_ALLOWANCE_MS = 5 * MINUTE_MS;
 
+/** How long "Now" stays the time at which it was chosen. */
+const PRESENT_MS = 10 * MINUTE_MS;
+
+/** The sheet was left open, so "Now" or "15 min" no longer means what it did at `chosenAt`. */
+export const hasLapsed = (when: When, chosenAt: number, now: number): boolean =>
+  'minutesAgo' in when && now - chosenAt > PRESENT_MS;
+
 export const momentOf = (when: When, now: number): Moment =>
   'minutesAgo' in when ? localMoment(now - when.minutesAgo * MINUTE_MS) : { at: when.at, offset: when.offset };
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { dominantType } from '../../src/diary/bristol';
 import { activeChips, foodsOf } from '../../src/diary/foods';
-import { logEvent, problemsWith, stressEarlierThatDay } from '../../src/diary/logEvent';
+import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '../../src/diary/logEvent';
 import { stopChip, usualCombinations } from '../../src/diary/meals';
 import { food, gas, moment, stool, testDiary } from '../support/diary';
 
@@ -27,10 +27,12 @@ test('digestion runs on elapsed time across both clock changes', () => {
   expect(['05:29', '05:30'].map((time) => activeChips(autumn, at(`2026-10-25T${time}`)).size)).toEqual([1, 0]);
 });
 
-test('having a food again extends it, and stopping it leaves earlier events alone', () => {
+test('having a food again extends it, and stopping it leaves earlier events alone', async () => {
   const twice = [food('2026-03-02T08:00', 'coffee', 6), food('2026-03-02T11:00', 'coffee', 6)];
   expect(activeChips(twice, at('2026-03-02T12:00')).get('coffee')).toBe(at('2026-03-02T17:00'));
-  const stopped = stopChip(twice, 'coffee', at('2026-03-02T12:00'));
+  const { diary } = await testDiary(twice);
+  await diary.write((writer) => stopChip(writer, twice, 'coffee', at('2026-03-02T12:00')));
+  const stopped = (await read(diary)).consumptions;
   expect(['11:30', '12:30'].map((time) => foodsOf(stool(`2026-03-02T${time}`, 4), stopped))).toEqual([['coffee'], []]);
 });
 
@@ -107,4 +109,39 @@ test('combinations are foods logged together, the most frequent first', () => {
     ['b', 'a'],
     ['a', 'c'],
   ]);
+});
+
+test('unticking a food on the entry where it was ticked takes its intake back', async () => {
+  const { diary } = await testDiary();
+  const entry = stool('2026-03-02T09:00', 6, { ticked: ['coffee', 'spicy'] });
+  await log(diary, entry);
+  const unticked = { ...entry, ...withFood(entry, 'coffee', false, true) };
+  const spicyOffAndOn = withFood(withFood(unticked, 'spicy', false, true), 'spicy', true, true);
+  await log(diary, { ...entry, ...spicyOffAndOn }, {}, entry);
+  expect((await read(diary)).consumptions).toMatchObject([{ chipId: 'spicy' }]);
+});
+
+test('an edit keeps what a sync changed in the entry while the sheet was open', async () => {
+  const seen = stool('2026-03-02T09:00', 6);
+  const { diary } = await testDiary([{ ...seen, note: 'from the tablet' }]);
+  await log(diary, { ...seen, bristol: 5 }, {}, seen);
+  expect((await read(diary)).events).toMatchObject([{ bristol: 5, note: 'from the tablet' }]);
+});
+
+test('editing an entry of a merged chip doubles no food, and the chips can still be separated', async () => {
+  const milk = { type: 'chip', id: 'milk', label: 'milk', digestionHours: 2 };
+  const { diary } = await testDiary([milk]);
+  await log(diary, stool('2026-03-02T19:00', 6, { ticked: ['milk'] }), { milk: 12 });
+  await diary.write((writer) => writer.put([{ ...milk, mergedInto: 'lactose' }]));
+  const [seen] = (await read(diary)).events;
+  await log(diary, { ...seen, note: 'cramps' }, {}, seen);
+  await diary.write((writer) => writer.put([milk]));
+  expect(await read(diary)).toMatchObject({ events: [{ ticked: ['milk'] }], consumptions: [{ chipId: 'milk' }] });
+});
+
+test('correcting a quick log’s type makes it the last-used one', async () => {
+  const seen = stool('2026-03-02T09:00', 4, { assumed: true });
+  const { diary } = await testDiary([seen]);
+  await log(diary, { ...seen, bristol: 6, assumed: false }, {}, seen);
+  expect((await read(diary)).settings.lastBristol).toBe(6);
 });

@@ -1,4 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { saveCheckIn } from '../../src/checkIn/emptyDays';
+import { setting } from '../../src/diary/settings';
 import { allRecords } from '../../src/export/csv';
 import { IMPORTS_KEY, undoImport } from '../../src/import/history';
 import { derivedId } from '../../src/import/ids';
@@ -100,4 +102,21 @@ test('a full disk in mid-import changes nothing', async () => {
   await expect(importInto(diary, LONG)).rejects.toThrow('full');
   expect(await stored(diary)).toEqual(own);
   expect(await diary.read((reader) => reader.local(IMPORTS_KEY))).toBeNull();
+});
+
+test('undoing an import keeps the check-ins and settings that the user has given since', async () => {
+  const { diary } = await testDiary([checkIn('2026-03-02', { nausea: 1 })]);
+  const days = 'time,kind,worst_pain,id,more\n2026-03-01,day,2,,\n2026-03-02,day,3,,';
+  const done = await importInto(
+    diary,
+    `${days}\n,setting,,setting:dayStartHour,"{""key"":""dayStartHour"",""value"":3}"`,
+  );
+  expect(done.count).toBe(3);
+  await diary.write(async (writer) => {
+    for (const id of ['checkIn:2026-03-01', 'checkIn:2026-03-02'])
+      await saveCheckIn(writer, { ...(await writer.record('checkIn', id)), note: 'mine' });
+    await writer.put([setting('dayStartHour', 4)]);
+  });
+  await undo(diary, done);
+  expect((await stored(diary)).map(({ note, value }) => note ?? value).sort()).toEqual([4, 'mine', 'mine']);
 });

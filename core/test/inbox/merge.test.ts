@@ -6,6 +6,7 @@ import { setting } from '../../src/diary/settings';
 import { eventsToConfirm } from '../../src/inbox/assumed';
 import { inboxText, parseEntry } from '../../src/inbox/entry';
 import { mergeInbox } from '../../src/inbox/merge';
+import { deleteAll } from '../../src/sync/wipe';
 import { food, moment, stool, testDiary } from '../support/diary';
 
 const FIXTURE = readFileSync(new URL('entry.txt', import.meta.url), 'utf8').trim();
@@ -159,4 +160,16 @@ test('Home asks about assumed entries of the last week and from a fast clock, ne
   const taps = [tap('old', '2026-02-20T07:00'), tap('recent', '2026-03-02T07:00'), tap('fast', '2026-03-09T07:00')];
   await mergeInbox(inboxOf(...taps), diary, NOW);
   expect(await diary.read((reader) => eventsToConfirm(reader, NOW))).toMatchObject([{ id: 'fast' }, { id: 'recent' }]);
+});
+
+test('a merge that Delete all overtakes puts nothing into the emptied diary', async () => {
+  const { diary } = await testDiary();
+  const inbox = inboxOf(FIXTURE);
+  inbox.read = async () => {
+    inbox.files.clear();
+    await deleteAll(diary);
+    return FIXTURE;
+  };
+  await mergeInbox(inbox, diary, NOW);
+  expect(await events(diary)).toEqual([]);
 });

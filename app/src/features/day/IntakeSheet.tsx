@@ -1,5 +1,6 @@
 import { offeredChips, type Chip } from '@gut-diary/core/diary/chip';
 import type { Consumption } from '@gut-diary/core/diary/consumption';
+import { amend } from '@gut-diary/core/diary/edit';
 import type { Dose } from '@gut-diary/core/diary/medicine';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { isTooLate } from '@gut-diary/core/time/when';
@@ -53,7 +54,7 @@ export function IntakeSheet({
         large
         label={common.save}
         disabled={isFuture}
-        onPress={() => closeAfter(save((writer) => writer.put([intake]), dayText.saved))}
+        onPress={() => closeAfter(save((writer) => amend(writer, original, intake), dayText.saved))}
         style={{ flex: 1 }}
       />
     </Inline>

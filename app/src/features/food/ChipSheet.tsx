@@ -6,6 +6,7 @@ import {
   type Chip,
 } from '@gut-diary/core/diary/chip';
 import { labelProblem, newChip } from '@gut-diary/core/diary/chipEdits';
+import { amend } from '@gut-diary/core/diary/edit';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Merge from 'lucide-react-native/icons/merge';
@@ -52,7 +53,8 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   const isCustom = !chip || !isBuiltIn(chip.id);
 
   const store = async (changed: Chip, toast: string) =>
-    (await save((writer) => writer.put([changed]), toast)) && sheet.current?.close();
+    (await save((writer) => (chip ? amend(writer, chip, changed) : writer.put([changed])), toast)) &&
+    sheet.current?.close();
 
   function submit() {
     if (chip && merge?.into) return store({ ...chip, mergedInto: merge.into }, text.merged);

@@ -1,15 +1,13 @@
 import type { Draft } from '@gut-diary/core/diary/records';
 import type { Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
-import { defaultWhen, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
+import { defaultWhen, hasLapsed, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
+import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { useSave } from '@/state/save';
+import { DOUBLE_TAP_MS, useSave } from '@/state/save';
 import { foodText } from '@/text/food';
-
-/** A second tap sooner than this is a slip of the thumb, not an undo. */
-const DOUBLE_TAP_MS = 600;
 
 /** A food or a medicine that one tap records. */
 export interface Item {
@@ -20,12 +18,16 @@ export interface Item {
 
 export type Meal = ReturnType<typeof useMeal>;
 
-/** What is tapped at one chosen time is one meal. Choosing another time starts the next. */
+const start = (when: When, chosenAt: number) => ({ id: newId(), when, chosenAt, itemIds: [] as string[] });
+
+/** What is tapped at one chosen time is one meal. Choosing another time, or coming back later, starts the next. */
 export function useMeal(day: Day | undefined) {
   const { dayStartHour } = useProfile().settings;
   const save = useSave();
-  const start = (when: When) => ({ id: newId(), when, moment: momentOf(when, Date.now()), itemIds: [] as string[] });
-  const [meal, setMeal] = useState(() => start(defaultWhen(day, Date.now(), dayStartHour)));
+  const now = useNow();
+  const [meal, setMeal] = useState(() => start(defaultWhen(day, Date.now(), dayStartHour), Date.now()));
+  if (hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
+  const moment = momentOf(meal.when, meal.chosenAt);
   const lastTap = useRef({ key: '', at: 0 });
 
   const has = (items: readonly Item[]) => items.every(({ id }) => meal.itemIds.includes(id));
@@ -36,7 +38,7 @@ export function useMeal(day: Day | undefined) {
     const ids = items.map(({ id }) => id);
     const tap = { key: meal.id + ids.join(), at: performance.now() };
     if (
-      isTooLate(meal.moment, Date.now()) ||
+      isTooLate(moment, Date.now()) ||
       (tap.key === lastTap.current.key && tap.at - lastTap.current.at < DOUBLE_TAP_MS)
     )
       return;
@@ -47,7 +49,7 @@ export function useMeal(day: Day | undefined) {
     const done = undoing
       ? await save((writer) => writer.remove(items.map(recordId)), foodText.removed(labels))
       : await save(
-          (writer) => writer.put(items.map((item) => item.record(recordId(item), meal.moment))),
+          (writer) => writer.put(items.map((item) => item.record(recordId(item), moment))),
           foodText.saved(labels),
         );
     if (!done) return;
@@ -61,5 +63,5 @@ export function useMeal(day: Day | undefined) {
     );
   }
 
-  return { when: meal.when, setWhen: (when: When) => setMeal(start(when)), has, toggle };
+  return { when: meal.when, setWhen: (when: When) => setMeal(start(when, Date.now())), has, toggle };
 }

@@ -2,6 +2,7 @@ import type { Chip as FoodChip } from '@gut-diary/core/diary/chip';
 import { consume, type Consumption } from '@gut-diary/core/diary/consumption';
 import { activeChips } from '@gut-diary/core/diary/foods';
 import { stopChip } from '@gut-diary/core/diary/meals';
+import type { Writer } from '@gut-diary/core/store/writer';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
@@ -60,8 +61,8 @@ function ActiveFoodSheet({
   const save = useSave();
   const sheet = useRef<SheetHandle>(null);
   const [id] = useState(newId);
-  const store = async (changed: Consumption[], toast: string) =>
-    (await save((writer) => writer.put(changed), toast)) && sheet.current?.close();
+  const store = async (work: (writer: Writer) => Promise<void>, toast: string) =>
+    (await save(work, toast)) && sheet.current?.close();
 
   const footer = (
     <Inline>
@@ -69,13 +70,15 @@ function ActiveFoodSheet({
         large
         kind="secondary"
         label={text.stop}
-        onPress={() => store(stopChip(consumptions, chip.id, Date.now()), text.stopped(chip.label))}
+        onPress={() => store((writer) => stopChip(writer, consumptions, chip.id, Date.now()), text.stopped(chip.label))}
         style={{ flex: 1 }}
       />
       <Button
         large
         label={text.again}
-        onPress={() => store([consume(id, chip, localMoment(Date.now()))], foodText.saved([chip.label]))}
+        onPress={() =>
+          store((writer) => writer.put([consume(id, chip, localMoment(Date.now()))]), foodText.saved([chip.label]))
+        }
         style={{ flex: 2 }}
       />
     </Inline>

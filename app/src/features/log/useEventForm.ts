@@ -3,9 +3,10 @@ import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
 import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '@gut-diary/core/diary/logEvent';
 import { validate } from '@gut-diary/core/diary/records';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
-import { defaultWhen, momentOf } from '@gut-diary/core/time/when';
+import { defaultWhen, hasLapsed, momentOf, type When } from '@gut-diary/core/time/when';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
+import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useSlice } from '@/state/query';
 import { useSave } from '@/state/save';
@@ -30,14 +31,20 @@ const blankEvent = (kind: GutEvent['kind'], gasIntensity: number): GutEvent => (
 export function useEventForm({ kind, day, event: original }: EventRequest) {
   const { settings } = useProfile();
   const write = useSave();
-  const [openedAt] = useState(() => Date.now());
+  const now = useNow();
+  const [chosenAt, setChosenAt] = useState(() => Date.now());
   const [start] = useState(() => original ?? blankEvent(kind, settings.lastGasIntensity));
-  const [when, setWhen] = useState(() => original ?? defaultWhen(day, openedAt, settings.dayStartHour));
+  const [when, setWhen] = useState<When>(() => original ?? defaultWhen(day, chosenAt, settings.dayStartHour));
   const [edits, setEdits] = useState<Partial<GutEvent>>({});
   const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
 
-  const moment = momentOf(when, openedAt);
+  const moment = momentOf(when, chosenAt);
+  // A sheet that was left half filled in keeps its time, and shows it. An untouched one moves on with the clock.
+  if (hasLapsed(when, chosenAt, now)) {
+    if (Object.keys(edits).length) setWhen(moment);
+    else setChosenAt(now);
+  }
   const eventDay = dayOf(moment, settings.dayStartHour);
   const { events = [], consumptions = [] } =
     useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data ?? {};
@@ -52,7 +59,10 @@ export function useEventForm({ kind, day, event: original }: EventRequest) {
     event,
     change,
     when,
-    setWhen,
+    setWhen(chosen: When) {
+      setWhen(chosen);
+      setChosenAt(Date.now());
+    },
     foods: foodsOf(event, consumptions),
     setFood: (chipId: string, selected: boolean) => change(withFood(event, chipId, selected, active.has(chipId))),
     newFoods: event.ticked.filter((chipId) => !active.has(chipId) && !start.ticked.includes(chipId)),
@@ -68,7 +78,7 @@ export function useEventForm({ kind, day, event: original }: EventRequest) {
       setTriedToSave(true);
       if (problems.length) return false;
       return write(
-        (writer) => logEvent(writer, event, hoursBefore),
+        (writer) => logEvent(writer, event, hoursBefore, original),
         event.bristol ? logText.saved.bowel(event.bristol) : logText.saved.gas,
       );
     },

@@ -1,3 +1,4 @@
+import { amend } from '@gut-diary/core/diary/edit';
 import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/medicine';
 import { deleted, DOSE_LIMIT, medicineProblem } from '@gut-diary/core/medicines/rules';
 import { useRef, useState } from 'react';
@@ -28,7 +29,7 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
 
   async function submit() {
     setTried(true);
-    if (!problem && (await save((writer) => writer.put([medicine]), text.saved))) sheet.current?.close();
+    if (!problem && (await save((writer) => amend(writer, original, medicine), text.saved))) sheet.current?.close();
   }
 
   async function remove() {
