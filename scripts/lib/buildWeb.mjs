@@ -1,5 +1,6 @@
-import { cpSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { announce, QUIET, ROOT, run } from './shell.mjs';
 import { whenStale } from './stale.mjs';
 
@@ -27,6 +28,12 @@ async function writeServiceWorker() {
   });
 }
 
+/** Once here, so that the server never spends time on it. */
+function compress() {
+  for (const name of readdirSync(OUTPUT, { recursive: true }).filter((path) => /\.(js|wasm|ttf)$/.test(path)))
+    writeFileSync(join(OUTPUT, `${name}.gz`), gzipSync(readFileSync(join(OUTPUT, name))));
+}
+
 export function buildWeb() {
   copyCanvasKit();
   const inputs = [
@@ -36,6 +43,7 @@ export function buildWeb() {
     'app/public',
     'app/assets',
     'app/app.config.ts',
+    'app/babel.config.js',
     'app/metro.config.js',
   ];
   const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
@@ -44,5 +52,6 @@ export function buildWeb() {
     rmSync(OUTPUT, { recursive: true, force: true });
     run('expo', ['export', '--platform', 'web', '--output-dir', OUTPUT], { cwd: APP, ...QUIET });
     await writeServiceWorker();
+    compress();
   });
 }
