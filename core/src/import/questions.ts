@@ -1,4 +1,4 @@
-export type DateOrder = 'dmy' | 'mdy';
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
 /** What a table may be unable to tell. Columns count from 1. */
 export interface Answers {
@@ -25,7 +25,7 @@ interface About {
 export type Question = About &
   (
     | { topic: 'timeColumn' | 'bristolColumn'; options: ColumnOption[]; mayBeNone: boolean; answer?: number }
-    | { topic: 'dateOrder'; example: string; readings: Record<DateOrder, string>; answer?: DateOrder }
+    | { topic: 'dateOrder'; example: string; readings: Record<'dmy' | 'mdy', string>; answer?: DateOrder }
   );
 
 /** Reading stops, and starts again once the user has answered. */

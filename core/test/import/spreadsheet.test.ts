@@ -232,3 +232,75 @@ describe('refusals name the cause', () => {
     expect(error.message).toContain(cause);
   });
 });
+
+describe('what could be misread in silence', () => {
+  const days = ['01', '02', '14'];
+
+  test('a two-digit year in front is not taken for the day', async () => {
+    const { stools } = await read(['Date,Type', ...days.map((day) => `26-03-${day} 08:00,4`)].join('\n'));
+    expect(stools).toEqual(days.map((day) => `2026-03-${day}T08:00 4`));
+  });
+
+  test('words after a time that put it in the evening are heard, or the row is listed', async () => {
+    const times = ['8:30 (pm)', '11:30 night', '7:15 (evening)', '9:00 (roughly)', '21.10', '0.25'];
+    const diary = await read(['Date,Time,Type', ...times.map((time) => `2026-03-14,${time},4`)].join('\n'));
+    expect(diary.stools.map((stool) => stool.slice(11, 16))).toEqual(['20:30', '09:00', '21:10', '00:25']);
+    expect(diary.skippedLines).toEqual([3, 4]);
+  });
+
+  test('a type given twice over is listed, not counted once', async () => {
+    expect((await read('Time,Type\n2026-03-14 08:00,Type 4\n2026-03-14 09:00,Type 6 twice')).skippedLines).toEqual([3]);
+  });
+
+  test('blood and pain count when they are described, and the words are kept', async () => {
+    const answers = ['streaks', 'on paper', '"Yes, a little"', 'no streaks', 'maybe red pepper?'];
+    const rows = answers.map((blood) => `2026-03-14 08:00,4,${blood},yes - cramps`);
+    const events = (await read(['Time,Type,Blood,Pain', ...rows].join('\n'))).of('event');
+    expect(events.map(({ blood }) => blood !== null)).toEqual([true, true, true, false, false]);
+    expect(events[0]).toMatchObject({ pain: true, note: 'Blood: streaks\nPain: yes - cramps' });
+  });
+
+  test('stress from 1 to 5 keeps its five levels', async () => {
+    const rows = [1, 2, 3, 4, 5].map((level) => `2026-03-14 0${level}:00,4,${level}`);
+    const events = (await read(['Time,Type,Stress (1-5)', ...rows].join('\n'))).of('event');
+    expect(events.map(({ stress }) => stress)).toEqual([0, 1, 2, 3, 4]);
+  });
+
+  test('a ticked column is the food that it names, and a meal that starts with "not" is kept', async () => {
+    const diary = await read(`Date,Type,Coffee,Dairy,Spicy food,Lunch,Blood sugar
+2026-03-14,4,2,x,y,"not much, toast",5
+2026-03-15,4,0,,n,not hungry,6`);
+    expect(diary.of('consumption').map(({ chipId, words }) => chipId ?? words)).toEqual([
+      'coffee',
+      'lactose',
+      'spicy',
+      'not much',
+      'gluten',
+    ]);
+  });
+
+  test.each(['Event', 'Type'])('under "%s", each row is of the kind that it says', async (name) => {
+    const diary = await read(`Date,Time,${name},Bristol,Details
+2026-03-14,08:00,Food,,"latte, apple"
+2026-03-14,08:30,BM,4,fine
+2026-03-14,09:30,Gas,2,
+2026-03-14,10:30,Medication,,Loperamide`);
+    expect(diary.of('event')).toMatchObject([
+      { bristol: 4, note: 'fine' },
+      { kind: 'gas', note: 'Bristol: 2' },
+    ]);
+    expect(diary.meals).toMatchObject([{ foods: ['latte', 'apple'] }]);
+    expect(diary.of('medicine')).toMatchObject([{ name: 'Loperamide' }]);
+  });
+
+  test('a stool that came with gas is still a stool', async () => {
+    expect((await read('Time,Event,Bristol\n2026-03-14 08:00,BM with gas,6')).stools).toHaveLength(1);
+  });
+
+  test('two files that both number their rows from 1 keep all their entries', async () => {
+    const { stools } = await read(
+      ['03', '04'].map((month) => `ID,Time,Kind,Bristol\n1,2026-${month}-01 08:00,bowel,4`),
+    );
+    expect(stools).toHaveLength(2);
+  });
+});

@@ -14,7 +14,7 @@ const CLOCK =
 
 /** "About", the date that a spreadsheet gives to a bare time, and a zone's name, which is too ambiguous to use. */
 const AROUND_CLOCK =
-  /^(~|about|approx\.?|ca?\.|1899-12-3[01]|12\/3[01]\/1899|3[01][/.]12[/.]1899) ?| \(.*\)$| (?!gmt)[a-z]{2,4}t$/g;
+  /^(~|about|approx\.?|ca?\.|1899-12-3[01]|12\/3[01]\/1899|3[01][/.]12[/.]1899) ?| \((?!.*(\bp\.?m|afternoon|evening|night)).*\)$| (?!gmt|night)[a-z]{2,4}t$/g;
 
 /** The middle of each part of the day. The first four are Bearable's. */
 const PARTS_OF_DAY: [RegExp, number][] = [
@@ -45,6 +45,7 @@ export const clockOfFraction = (fraction: number): Clock => ({
 /** "8:30", "08:30:00 PM", "8.30", "8am", "0830" or "08:30:00.250+01:00". A bare "8" is not a time. */
 export function parseClock(cell: string): Clock | null {
   const text = plain(cell)
+    .replace(/\(([ap]\.?m\.?)\)$/, '$1')
     .replace(AROUND_CLOCK, '')
     .replace(/^(\d\d?)(\d\d)(?= ?[ap]|$)/, '$1:$2');
   if (/^0[.,](\d{3,}|5|25|75)$/.test(text)) return clockOfFraction(Number(text.replace(',', '.')));

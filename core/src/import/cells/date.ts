@@ -44,6 +44,7 @@ export function parseDate(cell: string, order: DateOrder): WrittenDate | null {
   let match = YEAR_FIRST.exec(text);
   if (match) return dateOf(match[1] ?? '', Number(match[2]), Number(match[3]), match[4]);
   if ((match = YEAR_LAST.exec(text))) {
+    if (order === 'ymd') return dateOf(match[1] ?? '', Number(match[3]), Number(match[4]), match[5]);
     const [day, month] = order === 'dmy' ? [match[1], match[3]] : [match[3], match[1]];
     return dateOf(match[4] ?? '', Number(month), Number(day), match[5]);
   }
@@ -66,20 +67,29 @@ export function parseDate(cell: string, order: DateOrder): WrittenDate | null {
 
 export const parseEitherOrder = (cell: string): WrittenDate | null => parseDate(cell, 'dmy') ?? parseDate(cell, 'mdy');
 
+/** In 26-03-01, 26-03-02 and 26-03-14 it is the day that changes: nobody logs only the 26th, year after year. */
+function isYearFirst(dates: readonly RegExpExecArray[]): boolean {
+  const [firsts, lasts] = [new Set(dates.map((date) => date[1])), new Set(dates.map((date) => date[4]))];
+  return lasts.size > Math.max(2, firsts.size) && dates.every((date) => Number(date[1]) > 12 && Number(date[4]) <= 31);
+}
+
 /** The order that a column's dates prove, or else one date that could be read both ways. */
 export function dateOrderOf(cells: readonly string[]): DateOrder | { unclear: string } {
   const proofs = { dmy: 0, mdy: 0 };
   let unclear: string | undefined;
   let isDotted = true;
+  const dates: RegExpExecArray[] = [];
   for (const cell of new Set(cells)) {
     const match = YEAR_LAST.exec(tidy(cell));
     if (!match) continue;
+    dates.push(match);
     const [first, second] = [Number(match[1]), Number(match[3])];
     if (first > 12 && first <= 31 && second <= 12) proofs.dmy++;
     else if (second > 12 && second <= 31 && first <= 12) proofs.mdy++;
     else if (first !== second && first <= 12) unclear ??= cell;
     isDotted &&= match[2] === '.';
   }
+  if (isYearFirst(dates)) return 'ymd';
   // A few dates the other way round are slips, and are listed. More mean that the file mixes both orders.
   if (proofs.dmy > 10 * proofs.mdy) return 'dmy';
   if (proofs.mdy > 10 * proofs.dmy) return 'mdy';

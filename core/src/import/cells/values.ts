@@ -15,7 +15,7 @@ export function parseNumber(cell: string): number | null {
 
 export function parseYesNo(cell: string): boolean | null {
   const text = word(cell);
-  if (/^(no?|false|none|nil|nein|falsch|not .+)$/.test(text)) return false;
+  if (/^(no?|false|none|nil|nein|falsch|not( [a-z]+){1,2})$/.test(text)) return false;
   if (/^(y(es)?|true|x|✓|✔|ja?|wahr|(very )?urgent|painful)$/.test(text)) return true;
   const number = parseNumber(text);
   return number === 0 || number === 1 ? number === 1 : null;
@@ -43,6 +43,7 @@ export function parseBristol(cell: string, named = false): number | null {
   if (number !== null) return !named && Number.isInteger(number) && number >= 1 && number <= 7 ? number : null;
   const text = plain(cell);
   const [, label, digit, mark] = BRISTOL.exec(text) ?? [];
+  if (/\b(twice|times)\b/.test(text)) return null;
   return digit && (/[a-z]/.test(label ?? '') || (mark && !named)) ? Number(digit) : null;
 }
 

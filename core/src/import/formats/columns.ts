@@ -3,7 +3,7 @@ import { isBlank, parseBristol } from '../cells/values';
 import { unnamedColumn } from '../messages';
 import type { ColumnOption } from '../questions';
 import { HEADER_SEARCH_ROWS, plain, type Row, type Table } from '../table';
-import { roleOf, type Role } from './roles';
+import { roleOf, roleWith, type Role } from './roles';
 
 const SAMPLE_ROWS = 200;
 const MAX_COLUMNS = 200;
@@ -53,13 +53,11 @@ export function columnsOf(header: Row | null, rows: Row[]): Column[] {
     }
     const name = header?.cells[index] ?? '';
     const number = index + 1;
-    const isMealNames =
-      sample.length > 0 && sample.every((cell) => /^(breakfast|lunch|dinner|supper|snack|drink)$/i.test(cell));
     return {
       index,
       number,
       name: name || unnamedColumn(number),
-      role: isMealNames ? { is: 'kind' } : roleOf(name),
+      role: roleWith(name, sample),
       sample,
       examples: sample.slice(0, 3),
     };

@@ -77,7 +77,8 @@ export function findLayout(source: Table, { collect, answersFor }: Context): Lay
     columns.filter((column) => ![...stamps, ...days, ...clocks].includes(column)),
   );
   const hasTypes = answers.bristolColumn === NO_COLUMN ? likely.length : answers.bristolColumn || possible.length;
-  if (!hasTypes && !columns.some(({ role }) => role?.is === 'food')) throw new Refusal(refusals.noTypes(file));
+  if (!hasTypes && !columns.some(({ role }) => role?.is === 'food' || role?.is === 'tick'))
+    throw new Refusal(refusals.noTypes(file));
 
   /** The user's answer, else the one likely column, else a question. */
   function choose(topic: 'timeColumn' | 'bristolColumn', offered: Column[], first: Column[]): Column {

@@ -64,7 +64,9 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   /** A row that was copied in a spreadsheet and given another time is a new entry, whatever its id says. */
   function ownIdOf(row: Row): string {
     const id = unguardText(cell(row, 'id'));
-    if (id && !firstTimes.has(id)) firstTimes.set(id, cell(row, 'time'));
+    // A plain number counts the rows of one file, and the next file starts again.
+    if (/^\d*$/.test(id)) return '';
+    if (!firstTimes.has(id)) firstTimes.set(id, cell(row, 'time'));
     return firstTimes.get(id) === cell(row, 'time') ? id : '';
   }
 

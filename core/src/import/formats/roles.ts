@@ -1,3 +1,4 @@
+import { chipsFor } from '../../vocabulary/chipsFor';
 import { partOfDay, type Clock } from '../cells/clock';
 import { parseNumber, parseSeverity, parseYesNo } from '../cells/values';
 import { plain } from '../table';
@@ -7,6 +8,8 @@ import { detailNamed, symptomNamed, type Detail, type Symptom } from './symptoms
 export type Role =
   | { is: 'note' | 'medicine' | 'period' | 'kind' }
   | { is: 'food'; /** For a column such as "Lunch". */ mealtime: Clock | null }
+  /** The column's name is a food, and its cells say whether, or how much. */
+  | { is: 'tick' }
   | { is: 'rating'; symptom?: Symptom; detail?: Detail };
 
 export function roleOf(heading: string): Role | null {
@@ -25,6 +28,29 @@ export function roleOf(heading: string): Role | null {
   const bare = name.replace(/ (level|score|scale|rating|intensity|severity)$/, '');
   const [symptom, detail] = [symptomNamed(bare), symptomNamed(bare) === 'pain' ? 'pain' : detailNamed(bare)] as const;
   return symptom || detail ? { is: 'rating', symptom, detail } : null;
+}
+
+const KINDS = [
+  ['stool', /^(stool|bowel( movement)?|bm|poop?)$/],
+  ['gas', /^(gas|wind|flatulence|fart)$/],
+  ['food', /^(food|meal|breakfast|lunch|dinner|supper|snack|drink)$/],
+  ['medicine', /^(medic(ine|ation)|meds?|supplement)$/],
+] as const;
+
+/** What a cell says that its row is. */
+export const kindNamed = (cell: string) => KINDS.find(([, words]) => words.test(plain(cell)))?.[0];
+
+/** As `roleOf`, for a column whose first cells are known too. */
+export function roleWith(heading: string, sample: readonly string[]): Role | null {
+  const role = roleOf(heading);
+  if (!sample.length) return role;
+  if (!role || role.is === 'food') {
+    if (sample.every(kindNamed)) return { is: 'kind' };
+    // A number may count cups under "Coffee", but not under "Blood sugar".
+    const isTick = (cell: string) => parseYesNo(cell) !== null || (/^\d$/.test(cell) && !heading.includes(' '));
+    if (sample.every(isTick) && chipsFor(heading)?.length) return { is: 'tick' };
+  }
+  return role;
 }
 
 export interface Scale {

@@ -4,11 +4,11 @@ import { parseEitherOrder, type WrittenDate } from '../cells/date';
 import { meansNoStool, readBristol } from '../cells/values';
 import { exactly, inDeviceZone, readClock, readDate, whenAt } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
-import { notices, reasons } from '../messages';
+import { notes, notices, reasons } from '../messages';
 import type { Row } from '../table';
 import type { Layout } from './layout';
 import { scaleOf } from './roles';
-import { cellOf, contentOf } from './sheetRow';
+import { cellOf, contentOf, kindOf } from './sheetRow';
 import { rate, symptomNamed } from './symptoms';
 
 export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
@@ -40,12 +40,14 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     return (dateAbove = readDate(cell, order));
   }
 
+  const hasDottedClocks = sheet.clock?.sample.some((cell) => /^[1-9]\d?\.\d\d$/.test(cell));
   function clockOf(row: Row, date: WrittenDate): Clock | null {
     if (!sheet.clock) return hasTimes ? date.clock : null;
     const cell = cellOf(row, sheet.clock);
     const half = /[ap]/i.test(cell) ? '' : cellOf(row, sheet.half);
-    // Under the name of a time, a bare number is an hour.
-    return readClock(`${cell.replace(/^\d\d?$/, '$&:00')} ${half}`.trim());
+    // Under the name of a time, a bare number is an hour. Among times like 8.30, 0.25 is no fraction of a day.
+    const text = cell.replace(/^\d\d?$/, '$&:00').replace(/^0\.(?=\d\d?$)/, hasDottedClocks ? '0:' : '$&');
+    return readClock(`${text} ${half}`.trim());
   }
 
   yield* collect.eachRow(sheet, (row) => {
@@ -53,11 +55,14 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const clock = clockOf(row, date);
     const when = isUtc && clock ? inDeviceZone(whenAt(date, clock)) : whenAt(date, clock ?? NOON);
     const timed = () => (hasTimes && !clock ? exactly(when) : when);
-    const saysGas = symptomNamed(cellOf(row, sheet.bristol)) === 'gas';
-    const type = saysGas ? '' : cellOf(row, sheet.bristol);
+    const typeCell = cellOf(row, sheet.bristol);
+    const isGasRow = kindOf(row, columns) === 'gas';
+    const saysGas = isGasRow || symptomNamed(typeCell) === 'gas';
+    const type = saysGas ? '' : typeCell;
     const isStool = type !== '' && !meansNoStool(type);
     const { details, meals, medicines, period, ratings, remarks, ...content } = contentOf(row, columns, isStool);
     const gas = content.gas ?? (saysGas ? ({ kind: 'gas' } as const) : null);
+    if (isGasRow && typeCell && sheet.bristol) remarks.push(notes.labelled(sheet.bristol.name, typeCell));
     const note = remarks.join('\n');
 
     if (!type && !gas && !meals.length && !medicines.length) {
