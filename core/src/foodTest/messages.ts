@@ -68,7 +68,7 @@ export function verdictForDoctor(test: FoodTest, verdict: Verdict): string {
     `Randomised, not blinded: ${test.order.length} periods of ${days(test.periodDays)}${rest}, half with two portions a day.`,
     `Outcome fixed beforehand: ${OUTCOME_WORDS[test.outcome]}.`,
     test.stoppedDay === null ? '' : `Stopped${why} after ${attendance.days} of ${days(plannedDays(test))}.`,
-    `Plan followed on ${attendance.followed} and symptoms logged on ${attendance.logged} of ${days(attendance.days)}.`,
+    `Plan marked as followed on ${attendance.followed} and symptoms logged on ${attendance.logged} of ${days(attendance.days)}.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -86,7 +86,7 @@ export function DeleteAllScreen() {
         </List>
       </Section>
       {sync?.mode === 'off' && <Notice {...text.syncOff} />}
-      <Button kind="secondary" label={text.makeBackup} onPress={() => router.push('/settings/backup')} />
+      <Button kind="secondary" label={text.makeBackup} onPress={() => router.navigate('/settings/backup')} />
     </Screen>
   );
 }

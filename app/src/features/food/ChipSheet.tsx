@@ -73,7 +73,7 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
 
   function startTest(chipId: string) {
     onLeave();
-    router.push(`/food-test/new?chip=${encodeURIComponent(chipId)}`);
+    router.navigate(`/food-test/new?chip=${encodeURIComponent(chipId)}`);
   }
 
   return (

@@ -38,7 +38,7 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
     return (
       <Screen title={text.pick.title}>
         <EmptyState icon={FlaskConical} title={text.locked.title} text={text.locked.text}>
-          <Button label={text.locked.action} onPress={() => router.push('/paywall?feature=insights')} />
+          <Button label={text.locked.action} onPress={() => router.navigate('/paywall?feature=insights')} />
         </EmptyState>
       </Screen>
     );

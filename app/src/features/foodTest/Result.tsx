@@ -73,7 +73,7 @@ function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
         <Button
           kind="secondary"
           label={text.again}
-          onPress={() => router.push(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
+          onPress={() => router.navigate(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
         />
       )}
     </>

@@ -31,7 +31,7 @@ export function TestListScreen() {
   return (
     <Screen
       title={text.title}
-      footer={open.length === 0 && <Button large label={text.add} onPress={() => router.push(NEW_PATH)} />}
+      footer={open.length === 0 && <Button large label={text.add} onPress={() => router.navigate(NEW_PATH)} />}
     >
       {open.length > 1 && <Notice tone="caution" title={foodTestCard.clash.title} text={foodTestCard.clash.text} />}
       {foodTests.length === 0 ? (
@@ -44,7 +44,7 @@ export function TestListScreen() {
               title={test.food}
               value={statusOf(test)}
               detail={text.dates(formatDay(test.startDay), formatDate(rangeOf(test).to))}
-              onPress={() => router.push(pathOf(test))}
+              onPress={() => router.navigate(pathOf(test))}
             />
           ))}
         </List>

@@ -64,7 +64,7 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
 
   function closed() {
     onClose();
-    if (entered.current) router.push(`/groups/${entered.current}`);
+    if (entered.current) router.navigate(`/groups/${entered.current}`);
     entered.current = null;
   }
 

@@ -40,8 +40,8 @@ export function FeedScreen({ group }: { group: Group }) {
 
   const links = (
     <>
-      <IconButton label={text.ranking} icon={Trophy} onPress={() => router.push(`/groups/${group.id}/ranking`)} />
-      <IconButton label={text.about} icon={Users} onPress={() => router.push(`/groups/${group.id}/about`)} />
+      <IconButton label={text.ranking} icon={Trophy} onPress={() => router.navigate(`/groups/${group.id}/ranking`)} />
+      <IconButton label={text.about} icon={Users} onPress={() => router.navigate(`/groups/${group.id}/about`)} />
     </>
   );
   // The socket can bring the post before its sending is answered.

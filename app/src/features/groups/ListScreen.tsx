@@ -55,7 +55,7 @@ export function ListScreen() {
                 icon={MessagesSquare}
                 title={name}
                 detail={text.detail(member_count, role === 'owner')}
-                onPress={() => router.push(`/groups/${id}`)}
+                onPress={() => router.navigate(`/groups/${id}`)}
               />
             ))}
           </List>

@@ -45,7 +45,7 @@ export function Today() {
     <Stack gap="s">
       <Tap
         label={[count, ...details].join(', ')}
-        onPress={() => router.push(`/day/${today}`)}
+        onPress={() => router.navigate(`/day/${today}`)}
         style={{ minHeight: TOUCH, flexDirection: 'row', alignItems: 'center' }}
       >
         <Stack gap="none" grow>
@@ -76,7 +76,7 @@ function Welcome() {
       </Inline>
       <Inline wrap>
         <Button kind="secondary" label={text.sample} onPress={openSample} style={{ flexGrow: 1 }} />
-        <Button kind="secondary" label={text.import} onPress={() => router.push('/settings/import')} />
+        <Button kind="secondary" label={text.import} onPress={() => router.navigate('/settings/import')} />
       </Inline>
     </Card>
   );

@@ -19,7 +19,8 @@ import { space } from '@/ui/theme';
 import { Comparison } from './Comparison';
 import { Rating, standsOut } from './Rating';
 
-export const openFood = (chipId: string): void => router.push({ pathname: '/insights/food', params: { chip: chipId } });
+export const openFood = (chipId: string): void =>
+  router.navigate({ pathname: '/insights/food', params: { chip: chipId } });
 
 export const LinkComparison = ({ link }: { link: Link }) => (
   <Comparison

@@ -62,7 +62,7 @@ function TooEarly({ loggedDays }: { loggedDays: number }) {
 function Locked({ loggedDays }: { loggedDays: number }) {
   const text = insights.locked;
   const { trial, startTrial } = useInsightsAccess();
-  const toPaywall = () => router.push('/paywall?feature=insights');
+  const toPaywall = () => router.navigate('/paywall?feature=insights');
   return trial.status === 'unused' ? (
     <EmptyState icon={Lightbulb} title={text.ready} text={text.offer(loggedDays)}>
       <Button large label={text.start} onPress={startTrial} />

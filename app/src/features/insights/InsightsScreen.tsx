@@ -43,10 +43,10 @@ export function InsightsScreen() {
               icon={CalendarOff}
               title={insights.leftOut.title}
               value={insights.leftOut.count(leftOutDays)}
-              onPress={() => router.push('/insights/left-out')}
+              onPress={() => router.navigate('/insights/left-out')}
             />
           )}
-          <Row icon={BookOpen} title={insights.how.title} onPress={() => router.push('/insights/how')} />
+          <Row icon={BookOpen} title={insights.how.title} onPress={() => router.navigate('/insights/how')} />
         </List>
       )}
     </Screen>

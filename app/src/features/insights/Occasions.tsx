@@ -45,7 +45,7 @@ function OccasionRow({ occasion }: { occasion: Occasion }) {
   return (
     <Tap
       label={`${title}: ${lines.join('; ') || text.nothingFollowed}`}
-      onPress={() => router.push(`/day/${day}`)}
+      onPress={() => router.navigate(`/day/${day}`)}
       style={styles.row}
     >
       <Text variant="label">{title}</Text>

@@ -43,7 +43,7 @@ export function SubscriptionScreen() {
   return (
     <Screen
       title={text.title}
-      footer={!isPremium && <Button large label={text.seePremium} onPress={() => router.push('/paywall')} />}
+      footer={!isPremium && <Button large label={text.seePremium} onPress={() => router.navigate('/paywall')} />}
     >
       <Card style={{ gap: space.xs }}>
         <Heading>{state.title}</Heading>

@@ -28,7 +28,7 @@ export function PrivacyScreen() {
           <Section title={privacy.always.heading}>
             <List>
               <Row icon={EyeOff} {...privacy.always.switcher} />
-              <Row icon={CloudOff} {...privacy.always.backups} onPress={() => router.push('/settings/backup')} />
+              <Row icon={CloudOff} {...privacy.always.backups} onPress={() => router.navigate('/settings/backup')} />
             </List>
           </Section>
         </>

@@ -119,7 +119,7 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
         />
         {!diagnoses.length && usualStoolsADay === null && (
           <List>
-            <Row {...text.aboutMe} onPress={() => router.push('/settings/about')} />
+            <Row {...text.aboutMe} onPress={() => router.navigate('/settings/about')} />
           </List>
         )}
       </Section>

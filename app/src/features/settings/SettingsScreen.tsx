@@ -26,7 +26,7 @@ import { DayStartRow, WeekStartRow } from './CalendarRows';
 
 const { sections, rows } = settingsText;
 
-const open = (path: string) => () => router.push(path);
+const open = (path: string) => () => router.navigate(path);
 
 async function showSample() {
   await openSample();

@@ -48,8 +48,8 @@ export function ShortcutsScreen() {
       {PLATFORM === 'web' && (
         <Section title={shortcuts.links.heading} note={shortcuts.links.note}>
           <List>
-            <Row icon={Plus} title={shortcuts.quick.name.bowel} onPress={() => router.push('/quick?kind=bowel')} />
-            <Row icon={Wind} title={shortcuts.quick.name.gas} onPress={() => router.push('/quick?kind=gas')} />
+            <Row icon={Plus} title={shortcuts.quick.name.bowel} onPress={() => router.navigate('/quick?kind=bowel')} />
+            <Row icon={Wind} title={shortcuts.quick.name.gas} onPress={() => router.navigate('/quick?kind=gas')} />
           </List>
         </Section>
       )}

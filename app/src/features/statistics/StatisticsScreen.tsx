@@ -22,7 +22,7 @@ export function StatisticsScreen() {
     <Screen
       tab
       title={text.title}
-      action={<Button kind="quiet" icon={Share} label={text.export} onPress={() => router.push('/report')} />}
+      action={<Button kind="quiet" icon={Share} label={text.export} onPress={() => router.navigate('/report')} />}
     >
       {/* Months chosen in one diary mean nothing in the other. */}
       <Comparison key={String(useIsSample())} />

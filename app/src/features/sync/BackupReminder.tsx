@@ -42,7 +42,7 @@ export function BackupReminder() {
         <Button
           kind="quiet"
           label={action}
-          onPress={() => router.push(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
+          onPress={() => router.navigate(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
         />
         {due !== 'undecided' && <Button kind="quiet" label={backupReminder.later} onPress={putOff} />}
       </Inline>
