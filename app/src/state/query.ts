@@ -3,7 +3,7 @@ import type { Diary } from '@gut-diary/core/store/diary';
 import type { Reader } from '@gut-diary/core/store/reader';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useIsFocused } from 'expo-router';
-import { useCallback, useEffect, useState, type DependencyList } from 'react';
+import { startTransition, useCallback, useEffect, useState, type DependencyList } from 'react';
 import { useDiary } from './diary';
 
 export interface Query<T> {
@@ -21,11 +21,24 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
   useEffect(() => {
     if (!isFocused) return;
     let wanted = true;
-    const read = () =>
-      void diary.read(load).then(
-        (data) => wanted && setAnswer({ diary, data, failed: false }),
-        () => wanted && setAnswer({ diary, failed: true }),
-      );
+    let queued = false;
+    // As a transition, so that drawing an answer gives way to taps and toasts.
+    const show = (next: { data?: T; failed: boolean }) =>
+      wanted && startTransition(() => setAnswer({ diary, ...next }));
+    function read() {
+      // A read that still waits for its turn will see this change too.
+      if (queued) return;
+      queued = true;
+      diary
+        .read(async (reader) => {
+          queued = false;
+          return wanted ? load(reader) : undefined;
+        })
+        .then(
+          (data) => show({ data, failed: false }),
+          () => show({ failed: true }),
+        );
+    }
     read();
     const stop = diary.subscribe(
       ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records) && read(),

@@ -56,25 +56,22 @@ function lastUsed({ bristol, gasIntensity }: GutEvent): Setting[] {
   return gasIntensity ? [setting('lastGasIntensity', gasIntensity)] : [];
 }
 
-/**
- * Saves from the log sheet. `hoursBefore` holds the answers to "when?" for newly ticked foods, and `seen` is the entry
- * as it was when the sheet opened to edit it.
- */
-export async function logEvent(
+type HoursBefore = Partial<Record<string, number>>;
+
+/** Keeps the intakes that come from an event's ticks in step with them. */
+async function recallFoods(
   writer: Writer,
-  edited: GutEvent,
-  hoursBefore: Partial<Record<string, number>> = {},
-  seen?: GutEvent,
+  event: GutEvent,
+  tickedBefore: string[],
+  hoursBefore: HoursBefore,
 ): Promise<void> {
-  const original = await writer.record('event', edited.id);
-  const event = seen ? withChanges(original, seen, edited) : edited;
+  if (!event.ticked.length && !tickedBefore.length) return;
   const day = dayOf(event, 0);
   const { chips, consumptions } = await writer.slice({ from: day, to: addDays(day, 1) });
   const shownAs = (chipId: string) => chips.find(({ id }) => id === chipId)?.mergedInto ?? chipId;
   const ticked = event.ticked.map(shownAs);
   const selected = foodsOf({ at: event.at, ticked, unticked: event.unticked.map(shownAs) }, consumptions);
 
-  const tickedBefore = original?.ticked ?? [];
   for (const chipId of tickedBefore) await followEvent(writer, event, chipId, selected.includes(shownAs(chipId)));
 
   const known = new Set([...tickedBefore.map(shownAs), ...activeChips(consumptions, event.at).keys()]);
@@ -89,6 +86,21 @@ export async function logEvent(
         approximate: hours === undefined,
       };
     });
+  await writer.put(recalled);
+}
 
-  await writer.put([event, ...recalled, ...(!original || original.assumed ? lastUsed(event) : [])]);
+/**
+ * Saves from the log sheet. `hoursBefore` holds the answers to "when?" for newly ticked foods, and `seen` is the entry
+ * as it was when the sheet opened to edit it.
+ */
+export async function logEvent(
+  writer: Writer,
+  edited: GutEvent,
+  hoursBefore: HoursBefore = {},
+  seen?: GutEvent,
+): Promise<void> {
+  const original = await writer.record('event', edited.id);
+  const event = seen ? withChanges(original, seen, edited) : edited;
+  await recallFoods(writer, event, original?.ticked ?? [], hoursBefore);
+  await writer.put([event, ...(!original || original.assumed ? lastUsed(event) : [])]);
 }

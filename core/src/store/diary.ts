@@ -19,7 +19,9 @@ export async function openDiary(database: Database, now: () => number): Promise<
   await migrate(database);
 
   const inTurn = pLimit(1);
-  const reader = createReader(database);
+  // Every slice needs the profile, which only a write can change.
+  const memory = { profile: null };
+  const reader = createReader(database, memory);
   const listeners = new Set<(change: Change) => void>();
 
   return {
@@ -27,7 +29,10 @@ export async function openDiary(database: Database, now: () => number): Promise<
 
     async write(work) {
       const change: Change = { edited: false, records: false, localKeys: [] };
-      const result = await inTurn(() => inTransaction(database, () => work(createWriter(database, now, change))));
+      const result = await inTurn(() => {
+        memory.profile = null;
+        return inTransaction(database, () => work(createWriter(database, now, change)));
+      });
       if (change.records || change.localKeys.length) for (const listener of [...listeners]) listener(change);
       return result;
     },

@@ -17,13 +17,15 @@ const PAGE_ROWS = 1000;
 
 export type Reader = ReturnType<typeof createReader>;
 
-export function createReader(database: Database) {
+/** The profile is kept in `memory`, if that is given, until its owner clears it. */
+export function createReader(database: Database, memory?: { profile: Profile | null }) {
   async function records<T = DiaryRecord>(where: string, params: SqlValue[] = []): Promise<T[]> {
-    const rows = await database.all<{ body: string }>(
-      `SELECT body FROM records WHERE body IS NOT NULL AND ${where}`,
+    // One text crosses from SQLite's thread far more cheaply than many rows do.
+    const [row] = await database.all<{ bodies: string | null }>(
+      `SELECT group_concat(body) AS bodies FROM (SELECT body FROM records WHERE body IS NOT NULL AND ${where})`,
       params,
     );
-    return rows.map(({ body }) => JSON.parse(body) as T);
+    return JSON.parse(`[${row?.bodies ?? ''}]`) as T[];
   }
 
   async function dated(range: DayRange): Promise<DiaryRecord[]> {
@@ -41,7 +43,8 @@ export function createReader(database: Database) {
     return found;
   }
 
-  const profile = async (): Promise<Profile> => profileOf(await records(`type IN ${PROFILE_TYPES}`));
+  const readProfile = async () => profileOf(await records(`type IN ${PROFILE_TYPES}`));
+  const profile = async (): Promise<Profile> => (memory ? (memory.profile ??= await readProfile()) : readProfile());
 
   return {
     /** For queries that have no method here. */

@@ -38,6 +38,32 @@ test('a slice holds the days of its range by the clock where each entry was made
   expect(await diary.read((reader) => reader.span())).toEqual({ from: '2026-02-27', to: '2026-04-09' });
 });
 
+test('entries come in the order of their times, and of their saving where times are equal', async () => {
+  const [late, ...tied] = ['09:00', '08:00', '08:00', '08:00'].map((time, index) =>
+    stool(`2026-03-10T${time}`, 4, { id: `id-${9 - index}` }),
+  );
+  const { diary } = await testDiary([late, ...tied]);
+  expect(await marchEvents(diary)).toEqual([...tied, late]);
+});
+
+test('the profile is read once between writes, and never shows a write that failed', async () => {
+  const { diary, database } = await testDiary();
+  const startHour = async (reader) => (await reader.slice(MARCH)).settings.dayStartHour;
+  const before = await diary.read(startHour);
+  const all = vi.spyOn(database, 'all');
+  await diary.read((reader) => reader.profile());
+  expect(all).not.toHaveBeenCalled();
+
+  const failing = diary.write(async (writer) => {
+    await writer.put([setting('dayStartHour', 5)]);
+    throw new Error(`Stopped at ${await startHour(writer)}`);
+  });
+  await expect(failing).rejects.toThrow('Stopped at 5');
+  expect(await diary.read(startHour)).toBe(before);
+  await diary.write((writer) => writer.put([setting('dayStartHour', 5)]));
+  expect(await diary.read(startHour)).toBe(5);
+});
+
 test('a slice longer than one page loses and repeats nothing', async () => {
   const stools = Array.from({ length: 2100 }, (_, index) => stool(`2026-03-${10 + (index % 3)}T08:00`, 4));
   const { diary } = await testDiary(stools);

@@ -1,4 +1,5 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { homeText } from '@/text/home';
 import { Inline } from '@/ui/Stack';
@@ -11,7 +12,7 @@ const BANDS = [
   { label: homeText.legend.loose, types: [5, 6, 7] },
 ];
 
-export function Legend() {
+export const Legend = memo(function Legend() {
   const colors = useColors();
   return (
     <Inline aria-hidden wrap spread gap="xs" style={styles.legend}>
@@ -35,7 +36,7 @@ export function Legend() {
       </Inline>
     </Inline>
   );
-}
+});
 
 const styles = StyleSheet.create({
   legend: { marginTop: space.xs },

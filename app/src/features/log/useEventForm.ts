@@ -75,8 +75,10 @@ export function useEventForm({ kind, day, event: original }: EventRequest) {
 
     /** True once it is stored. */
     async save(): Promise<boolean> {
-      setTriedToSave(true);
-      if (problems.length) return false;
+      if (problems.length) {
+        setTriedToSave(true);
+        return false;
+      }
       return write(
         (writer) => logEvent(writer, event, hoursBefore, original),
         event.bristol ? logText.saved.bowel(event.bristol) : logText.saved.gas,
