@@ -50,6 +50,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     appleTeamId: APPLE_TEAM_ID,
+    supportsTablet: true,
     // EAS numbers only the app, and the store refuses a watch app or widget whose number differs.
     buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`], ...iCloud },

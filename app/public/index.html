@@ -28,6 +28,16 @@
       #root {
         display: flex;
       }
+      /* Two tones, to show on any ground, and inside the control, where no list can clip it. */
+      :focus-visible {
+        outline: 2px solid CanvasText;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px Canvas;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #191714;

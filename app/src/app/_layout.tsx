@@ -7,7 +7,6 @@ import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
 import { RootStack } from '@/features/shell/Navigation';
 import { Shell } from '@/features/shell/Shell';
-import { UndoBar } from '@/features/shell/UndoBar';
 import { InboxService } from '@/features/shortcuts/InboxService';
 import { SyncService } from '@/features/sync/SyncService';
 import { closeSheet, useOpenSheet } from '@/state/sheets';
@@ -25,7 +24,6 @@ export default function Root() {
       <PrivacyService />
       <AppLock>
         <RootStack />
-        <UndoBar />
         {sheet?.name === 'event' && <EventSheet request={sheet} onClose={closeSheet} />}
         {sheet?.name === 'food' && <FoodSheet day={sheet.day} onClose={closeSheet} />}
         {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}

@@ -1,9 +1,12 @@
 import { toast } from 'burnt';
 import { Alert } from 'react-native';
+import { announce } from './announce';
 import { confirm } from './haptics';
 
 export function showToast(title: string): void {
   confirm('success');
+  // Android's toasts and a browser's are read out; this one is not.
+  if (process.env.EXPO_OS === 'ios') announce(title);
   void toast({ title, preset: 'done', duration: 2.5 });
 }
 

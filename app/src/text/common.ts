@@ -16,6 +16,7 @@ export const common = {
   edit: 'Edit',
   save: 'Save',
   undo: 'Undo',
+  canUndo: (done: string) => `${done}. Undo is near the foot of the screen.`,
   today: 'Today',
   yesterday: 'Yesterday',
   loading: 'Loading',

@@ -3,8 +3,8 @@ import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/event';
 import { entryText } from './entry';
 
 export const dayText = {
-  previous: 'Previous day',
-  next: 'Next day',
+  previous: (day: string) => `Previous day, ${day}`,
+  next: (day: string) => `Next day, ${day}`,
   checkIn: 'Check in',
   checkInHint: 'Pain, bloating, or no bowel movement',
   checkedIn: 'Check-in',

@@ -69,6 +69,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: {
     minHeight: TOUCH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,13 +5,12 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 
-interface ChipProps extends Omit<TapProps, 'onPress' | 'children'> {
+interface ChipProps extends Omit<TapProps, 'children'> {
   spokenLabel?: string;
   /** Given for a checkbox or radio, left out for a button. */
   checked?: boolean;
   /** A quieter word after the label. */
   detail?: string;
-  onPress: () => void;
 }
 
 export function Chip({ label, detail, spokenLabel, checked, role, onPress, style, ...props }: ChipProps) {
@@ -62,6 +61,8 @@ export function Choice<T>({ label, options, value, onChange, onClear, fill }: Ch
           role="radio"
           label={option.label}
           spokenLabel={option.spokenLabel}
+          // Phones do not read out the group's name.
+          accessibilityHint={label}
           checked={option.value === value}
           onPress={() => (option.value === value && onClear ? onClear() : onChange(option.value))}
           style={fill && styles.fill}
@@ -72,8 +73,16 @@ export function Choice<T>({ label, options, value, onChange, onClear, fill }: Ch
 }
 
 /** Lays out chips in rows. */
-export const ChipGroup = ({ label, children }: { label: string; children: React.ReactNode }) => (
-  <Inline role="group" aria-label={label} wrap style={styles.group}>
+export const ChipGroup = ({
+  label,
+  role = 'group',
+  children,
+}: {
+  label: string;
+  role?: 'group' | 'radiogroup';
+  children: React.ReactNode;
+}) => (
+  <Inline role={role} aria-label={label} wrap style={styles.group}>
     {children}
   </Inline>
 );

@@ -31,7 +31,7 @@ export function DateField({ label, mode, value, onChange, latest }: DateFieldPro
           border: `1px solid ${colors.outline}`,
           background: colors.card,
           color: colors.text,
-          font: '16px system-ui, sans-serif',
+          font: '16px -apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
         }}
       />
     </Labelled>

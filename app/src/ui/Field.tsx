@@ -1,7 +1,9 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
+import { use, useId } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Labelled } from './Card';
 import { ErrorText, Text } from './Text';
+import { TextScaleLimit } from './textScale';
 import { radius, space, themed, TOUCH, useColors } from './theme';
 
 interface Props extends TextInputProps {
@@ -13,6 +15,7 @@ interface Props extends TextInputProps {
 export function Field({ label, hint, error, style, ...props }: Props) {
   const styles = useFieldStyles();
   const colors = useColors();
+  const noteId = useId();
   // The sheet's own input keeps it above the keyboard, but throws on blur in a browser.
   const Input = useBottomSheetInternal(true) && process.env.EXPO_OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
@@ -20,13 +23,17 @@ export function Field({ label, hint, error, style, ...props }: Props) {
       <Input
         {...props}
         aria-label={label}
+        aria-invalid={Boolean(error)}
+        aria-describedby={error || hint ? noteId : undefined}
+        accessibilityHint={error || hint}
+        maxFontSizeMultiplier={use(TextScaleLimit)}
         placeholderTextColor={colors.muted}
         style={[styles.input, props.multiline && styles.multiline, error ? styles.invalid : null, style]}
       />
       {error ? (
-        <ErrorText>{error}</ErrorText>
+        <ErrorText id={noteId}>{error}</ErrorText>
       ) : hint ? (
-        <Text variant="small" color="muted">
+        <Text id={noteId} variant="small" color="muted">
           {hint}
         </Text>
       ) : null}

@@ -39,18 +39,22 @@ function RowText({ title, detail, icon, value, danger }: RowProps) {
     <>
       {icon && <Icon shape={icon} color={danger ? 'danger' : 'muted'} />}
       <Stack gap="none" grow>
-        <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+        <Inline wrap spread style={{ rowGap: 0 }}>
+          <Text color={danger ? 'danger' : 'text'} style={{ flexShrink: 1 }}>
+            {title}
+          </Text>
+          {value ? (
+            <Text color="muted" style={{ flexShrink: 1 }}>
+              {value}
+            </Text>
+          ) : null}
+        </Inline>
         {detail ? (
           <Text variant="small" color="muted">
             {detail}
           </Text>
         ) : null}
       </Stack>
-      {value ? (
-        <Text color="muted" style={{ maxWidth: '45%', textAlign: 'right' }}>
-          {value}
-        </Text>
-      ) : null}
     </>
   );
 }

@@ -50,7 +50,7 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
         format={String}
         onChange={setYear}
       />
-      <ChipGroup label={homeText.chooseMonth}>
+      <ChipGroup role="radiogroup" label={homeText.chooseMonth}>
         {Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index)).map((option) => (
           <Chip
             key={option}

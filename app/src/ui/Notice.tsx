@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Icon, type IconShape } from './Icon';
+import { useAnnouncement } from './Live';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
@@ -21,16 +22,20 @@ interface Props {
   icon?: IconShape;
   title?: string;
   text: string;
+  /** It is news, which a screen reader says when it appears. The danger tone always is. */
+  announced?: boolean;
   /** Buttons, or more text. */
   children?: ReactNode;
 }
 
-/** A tinted message. One with the danger tone is announced when it appears. */
-export function Notice({ tone = 'info', icon, title, text, children }: Props) {
+/** A tinted message. */
+export function Notice({ tone = 'info', icon, title, text, announced, children }: Props) {
+  const role = tone === 'danger' ? 'alert' : announced ? 'status' : undefined;
+  useAnnouncement(role && (title ?? text));
   const { wash, ink, icon: usualIcon } = TONES[tone];
   return (
     <Inline
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={role}
       gap="m"
       style={{ alignItems: 'flex-start', padding: space.m, borderRadius: radius.m, backgroundColor: useColors()[wash] }}
     >

@@ -1,13 +1,16 @@
 import { router, useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
-import { Inline, Stack } from './Stack';
+import { useAnnouncement } from './Live';
+import { Inline } from './Stack';
 import { Heading } from './Text';
+import { Pinned } from './textScale';
 import { space, themed } from './theme';
+import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
   title: string;
@@ -24,49 +27,64 @@ interface Props {
   children: ReactNode;
 }
 
+/** What the shell adds to every screen: the height of a banner above it, and a bar to show above its footer. */
+export const Surround = createContext<{ bannerHeight: number; bar: ReactNode }>({ bannerHeight: 0, bar: null });
+
 /** A link can open a screen with nothing behind it. */
 export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
 
 export function Screen({ title, tab, header, action, footer, fixed, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { bannerHeight, bar } = use(Surround);
+  const isInFront = useIsFocused();
+  const main = useScreenFocus(isInFront);
+  useAnnouncement(title, { changesOnly: true });
   // A browser keeps a tab that was left under the one in front, where the keyboard would still reach it.
-  const isBehind = !useIsFocused() && tab && process.env.EXPO_OS === 'web';
+  const isBehind = !isInFront && tab && process.env.EXPO_OS === 'web';
   return (
-    <KeyboardAvoidingView
-      role="main"
-      aria-label={title}
-      behavior="padding"
-      keyboardVerticalOffset={insets.top}
-      style={[styles.screen, isBehind && styles.behind]}
-    >
-      {header ?? (
-        <Inline gap="none" style={[styles.header, !tab && styles.afterBack]}>
-          {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
-          <Heading level={1} numberOfLines={2} style={[styles.title, !tab && styles.smallTitle]}>
-            {title}
-          </Heading>
-          {action}
-        </Inline>
-      )}
-      {fixed ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <ScrollView
-          tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      )}
-      {footer ? (
-        <Stack gap="s" style={styles.footer}>
-          {footer}
-        </Stack>
-      ) : null}
-      {!tab && <View style={{ height: insets.bottom }} />}
-    </KeyboardAvoidingView>
+    <View ref={main} role="main" aria-label={title} style={[styles.screen, isBehind && styles.behind]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top + bannerHeight} style={styles.fill}>
+        <Pinned>
+          {header ?? (
+            <Inline gap="none" wrap={tab} style={[styles.header, !tab && styles.afterBack]}>
+              {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
+              <Heading level={1} numberOfLines={2} style={tab ? styles.title : styles.smallTitle}>
+                {title}
+              </Heading>
+              {action}
+            </Inline>
+          )}
+        </Pinned>
+        {fixed ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+            style={styles.fill}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        <Pinned>
+          {isInFront && bar}
+          {footer ? (
+            // It scrolls only as a last resort: on its side, or with a keyboard, a phone may have no room for it.
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              style={styles.footer}
+              contentContainerStyle={styles.actions}
+            >
+              {footer}
+            </ScrollView>
+          ) : null}
+        </Pinned>
+        {!tab && <View style={{ height: insets.bottom }} />}
+      </KeyboardAvoidingView>
+    </View>
   );
 }
 
@@ -75,9 +93,10 @@ const useStyles = themed((colors) => ({
   behind: { display: 'none' },
   header: { minHeight: 60, paddingLeft: space.l, paddingRight: space.s, paddingVertical: space.s },
   afterBack: { paddingLeft: space.xs },
-  title: { flex: 1 },
-  smallTitle: { fontSize: 22, lineHeight: 28 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  smallTitle: { flex: 1, fontSize: 22, lineHeight: 28 },
   fill: { flex: 1 },
   content: { gap: space.l, paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
-  footer: { paddingHorizontal: space.l, paddingVertical: space.m, borderTopWidth: 1, borderTopColor: colors.rule },
+  footer: { flexGrow: 0, flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.rule },
+  actions: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
 }));

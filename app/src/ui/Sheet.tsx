@@ -7,14 +7,15 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button, IconButton } from './Button';
 import { Inline, Stack } from './Stack';
-import { Heading, Text } from './Text';
+import { AlertText, Heading } from './Text';
+import { Pinned, SCALE, TextScaleLimit } from './textScale';
 import { FRAME_WIDTH, radius, space, themed } from './theme';
 import { useRevealField } from './useRevealField';
 
@@ -41,6 +42,10 @@ interface Props {
 const Parts = createContext<{ footer?: ReactNode; dismiss?: () => void; setFooterHeight?: (height: number) => void }>(
   {},
 );
+
+/** Makes a browser scroll a focused control out from under the footer. */
+const clearOf = (footerHeight: number) =>
+  process.env.EXPO_OS === 'web' ? ({ scrollPaddingBottom: footerHeight } as ViewStyle) : undefined;
 
 export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props) {
   const styles = useStyles();
@@ -69,9 +74,7 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
 
   const question = (
     <>
-      <Text role="alert" center>
-        {common.discard.question}
-      </Text>
+      <AlertText center>{common.discard.question}</AlertText>
       <Inline>
         <Button kind="danger" label={common.discard.confirm} onPress={close} style={styles.fill} />
         <Button label={common.discard.keep} onPress={() => setAsking(false)} style={styles.fill} />
@@ -89,7 +92,9 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
       aria-label={title}
       onRequestClose={dismiss}
     >
-      <GestureHandlerRootView style={styles.frame}>
+      <GestureHandlerRootView onAccessibilityEscape={dismiss} style={styles.frame}>
+        {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
+        {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
         <Parts value={{ footer: asking ? question : footer, dismiss, setFooterHeight }}>
           <BottomSheet
             ref={sheet}
@@ -110,13 +115,15 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             backgroundComponent={Background}
             footerComponent={Footer}
           >
-            <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled">
+            <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
               <Inline spread style={styles.header}>
-                <Heading style={styles.fill}>{title}</Heading>
+                <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
+                  {title}
+                </Heading>
                 <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
               </Inline>
               <View ref={content} collapsable={false} style={styles.content}>
-                {children}
+                <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
               </View>
               <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>
@@ -137,10 +144,14 @@ function Background({ style }: BottomSheetBackgroundProps) {
 
 function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
   const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }), [animatedIndex]);
+  // Not a Pressable, which could take the focus though it is hidden.
   return (
-    <Animated.View aria-hidden style={[useStyles().backdrop, fade]}>
-      <Pressable accessible={false} tabIndex={-1} onPress={use(Parts).dismiss} style={StyleSheet.absoluteFill} />
-    </Animated.View>
+    <Animated.View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={use(Parts).dismiss}
+      style={[useStyles().backdrop, fade]}
+    />
   );
 }
 
@@ -154,7 +165,7 @@ function Footer(props: BottomSheetFooterProps) {
         onLayout={({ nativeEvent }) => setFooterHeight?.(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
       >
-        {footer}
+        <Pinned>{footer}</Pinned>
       </Stack>
     </BottomSheetFooter>
   );

@@ -1,4 +1,6 @@
+import { Children, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useLargeText } from './textScale';
 import { space } from './theme';
 
 interface Props extends ViewProps {
@@ -27,5 +29,17 @@ export function Inline({ gap = 's', wrap, spread, style, ...props }: Props & { w
         style,
       ]}
     />
+  );
+}
+
+/** Children in equal columns, or one under another when the text is large. */
+export function Columns({ children }: { children: ReactNode }) {
+  if (useLargeText()) return <Stack gap="s">{children}</Stack>;
+  return (
+    <Inline style={{ alignItems: 'stretch' }}>
+      {Children.map(children, (child) => (
+        <Stack grow>{child}</Stack>
+      ))}
+    </Inline>
   );
 }

@@ -40,7 +40,14 @@ export function EmptyState({
 }
 
 export function Loading() {
-  return <ActivityIndicator aria-label={common.loading} color={useColors().muted} style={{ padding: space.xxl }} />;
+  return (
+    <ActivityIndicator
+      accessible
+      aria-label={common.loading}
+      color={useColors().muted}
+      style={{ padding: space.xxl }}
+    />
+  );
 }
 
 export function ReadFailed({ retry }: { retry: () => unknown }) {

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
+import { Live } from './Live';
 import { Inline } from './Stack';
 import { Text } from './Text';
 import { radius, useColors } from './theme';
@@ -25,9 +26,11 @@ export function Stepper({ label, value, min, max, format, onChange }: Props) {
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text variant="strong" center aria-live="polite" style={{ minWidth: 56 }}>
-        {format(value)}
-      </Text>
+      <Live says={format(value)} style={{ minWidth: 56, flexShrink: 1 }}>
+        <Text variant="strong" center>
+          {format(value)}
+        </Text>
+      </Live>
       <IconButton
         label={common.increase(label)}
         icon={Plus}

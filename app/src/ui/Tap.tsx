@@ -1,26 +1,19 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { keysFor } from './keys';
 
-export interface TapProps extends Omit<PressableProps, 'style'> {
-  /** What a screen reader calls it. */
+export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** What a screen reader calls it. For voice control, it holds the words that are shown, in their order. */
   label: string;
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: it has a name and shows that it was pressed. */
 export function Tap({ label, role = 'button', style, disabled, onPress, ...props }: TapProps) {
-  // react-native-web gives the space bar to buttons only.
-  const spaceBar = role !== 'button' &&
-    process.env.EXPO_OS === 'web' && {
-      onKeyDown(event: Parameters<NonNullable<typeof onPress>>[0] & { key: string }) {
-        if (event.key !== ' ' || disabled) return;
-        event.preventDefault();
-        onPress?.(event);
-      },
-    };
   return (
     <Pressable
       {...props}
-      {...spaceBar}
+      {...(!disabled && keysFor(role, onPress))}
       role={role}
       aria-label={label}
       disabled={disabled}

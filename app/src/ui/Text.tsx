@@ -1,4 +1,7 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useAnnouncement } from './Live';
+import { TextScaleLimit } from './textScale';
 import { SERIF, useColors, type Colors } from './theme';
 
 const variants = StyleSheet.create({
@@ -14,6 +17,9 @@ const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 16 },
 });
 
+/** Text that is large already grows less, as the systems' own titles do. */
+const GROWTH: Partial<Record<keyof typeof variants, number>> = { title: 1.4, figure: 1.5, heading: 1.7 };
+
 interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: keyof Colors;
@@ -22,8 +28,10 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', center, style, ...props }: Props) {
   const colors = useColors();
+  const limit = use(TextScaleLimit);
   return (
     <NativeText
+      maxFontSizeMultiplier={Math.min(limit, GROWTH[variant] ?? limit)}
       {...props}
       style={[variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
     />
@@ -35,9 +43,13 @@ export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }) 
   return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...props} />;
 }
 
-/** What is wrong, beside the control at fault. It is announced when it appears. */
-export const ErrorText = ({ children }: { children: string }) => (
-  <Text role="alert" variant="small" color="danger">
-    {children}
-  </Text>
+/** Text that is announced when it appears. */
+export function AlertText(props: Props & { children: string }) {
+  useAnnouncement(props.children);
+  return <Text role="alert" {...props} />;
+}
+
+/** What is wrong, beside the control at fault. */
+export const ErrorText = (props: { id?: string; children: string }) => (
+  <AlertText variant="small" color="danger" {...props} />
 );

@@ -3,7 +3,7 @@ import { isTooLate, momentOf, withClock, type When } from '@gut-diary/core/time/
 import { whenText } from '@/text/when';
 import { Choice } from './Chip';
 import { DateField } from './DateField';
-import { Inline, Stack } from './Stack';
+import { Columns, Stack } from './Stack';
 import { ErrorText } from './Text';
 
 const OPTIONS = [
@@ -34,25 +34,21 @@ export function MomentFields({ value, onChange }: { value: Moment; onChange: (mo
   const today = clockText(localMoment(Date.now())).slice(0, 10);
   return (
     <Stack gap="xs">
-      <Inline style={{ alignItems: 'flex-start' }}>
-        <Stack grow>
-          <DateField
-            mode="date"
-            label={whenText.date}
-            value={date}
-            latest={date > today ? date : today}
-            onChange={(next) => onChange(withClock(value, `${next}T${time}`))}
-          />
-        </Stack>
-        <Stack grow>
-          <DateField
-            mode="time"
-            label={whenText.time}
-            value={time}
-            onChange={(next) => onChange(withClock(value, `${date}T${next}`))}
-          />
-        </Stack>
-      </Inline>
+      <Columns>
+        <DateField
+          mode="date"
+          label={whenText.date}
+          value={date}
+          latest={date > today ? date : today}
+          onChange={(next) => onChange(withClock(value, `${next}T${time}`))}
+        />
+        <DateField
+          mode="time"
+          label={whenText.time}
+          value={time}
+          onChange={(next) => onChange(withClock(value, `${date}T${next}`))}
+        />
+      </Columns>
       {isTooLate(value, Date.now()) && <ErrorText>{whenText.future}</ErrorText>}
     </Stack>
   );

@@ -46,12 +46,12 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
     >
       {urgent}
       <Loaded query={query}>{(slice) => <Entries slice={slice} />}</Loaded>
-      <Inline spread>
+      <Inline spread wrap>
         <Button
           kind="quiet"
           icon={ChevronLeft}
           label={formatDay(previous)}
-          spokenLabel={dayText.previous}
+          spokenLabel={dayText.previous(formatDay(previous))}
           onPress={() => router.setParams({ day: previous })}
         />
         {day < today && (
@@ -59,7 +59,7 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
             kind="quiet"
             icon={ChevronRight}
             label={formatDay(next)}
-            spokenLabel={dayText.next}
+            spokenLabel={dayText.next(formatDay(next))}
             onPress={() => router.setParams({ day: next })}
             style={{ flexDirection: 'row-reverse' }}
           />

@@ -5,8 +5,10 @@ import { foodText } from '@/text/food';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
+import { Live } from '@/ui/Live';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 import { foodItem } from './items';
 import type { Meal } from './useMeal';
 
@@ -30,9 +32,11 @@ export function FoodSearch({ meal, onKeep }: { meal: Meal; onKeep: (label: strin
   const isOwnMatch = ({ id, label }: (typeof offered)[number]) =>
     !isBuiltIn(id) && label.toLowerCase() === words.toLowerCase();
   const items = offered.filter((chip) => chipIds?.includes(chip.id) || isOwnMatch(chip)).map(foodItem);
+  const { record, none, unknown } = foodText.search;
+  const answer = items.length ? record(items.map(({ label }) => label)) : chipIds ? none : unknown;
 
   return (
-    <Stack gap="s">
+    <Stack gap="none">
       <Field
         label={foodText.search.label}
         placeholder={foodText.search.placeholder}
@@ -41,22 +45,20 @@ export function FoodSearch({ meal, onKeep }: { meal: Meal; onKeep: (label: strin
         maxLength={100}
         autoCorrect={false}
       />
-      {chipIds !== undefined && (
-        <Inline wrap aria-live="polite">
-          {items.length ? (
-            <Chip
-              label={foodText.search.record(items.map(({ label }) => label))}
-              checked={meal.has(items)}
-              onPress={() => void meal.toggle(items)}
-            />
-          ) : (
-            <Text variant="small">{chipIds ? foodText.search.none : foodText.search.unknown}</Text>
-          )}
-          {!chipNamed(offered, words) && (
-            <Button kind="quiet" label={foodText.search.keep} onPress={() => onKeep(words)} />
-          )}
-        </Inline>
-      )}
+      <Live says={chipIds === undefined ? undefined : answer}>
+        {chipIds !== undefined && (
+          <Inline wrap style={{ marginTop: space.s }}>
+            {items.length ? (
+              <Chip label={answer} checked={meal.has(items)} onPress={() => void meal.toggle(items)} />
+            ) : (
+              <Text variant="small">{answer}</Text>
+            )}
+            {!chipNamed(offered, words) && (
+              <Button kind="quiet" label={foodText.search.keep} onPress={() => onKeep(words)} />
+            )}
+          </Inline>
+        )}
+      </Live>
     </Stack>
   );
 }

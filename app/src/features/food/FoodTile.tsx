@@ -3,6 +3,7 @@ import { entryText } from '@/text/entry';
 import { foodText } from '@/text/food';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { radius, space, themed } from '@/ui/theme';
 
 interface Props {
@@ -14,6 +15,7 @@ interface Props {
 
 export function FoodTile({ chip, added, onPress, onEdit }: Props) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const name = entryText.chip(chip.label);
   const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
   const detail = added ? foodText.justAdded : about;
@@ -22,7 +24,7 @@ export function FoodTile({ chip, added, onPress, onEdit }: Props) {
       label={`${name}, ${detail}`}
       onPress={onPress}
       onLongPress={onEdit}
-      style={[styles.tile, added && styles.added]}
+      style={[styles.tile, isLarge && styles.wide, added && styles.added]}
     >
       <Text variant="strong" color={added ? 'onAccent' : 'text'} selectable={false}>
         {name}
@@ -43,5 +45,6 @@ const useStyles = themed((colors) => ({
     borderRadius: radius.m,
     backgroundColor: colors.sunken,
   },
+  wide: { flexBasis: '100%' },
   added: { backgroundColor: colors.accent },
 }));

@@ -13,8 +13,8 @@ import { formatWeekday } from '@/text/format';
 import { Stack } from '@/ui/Stack';
 import { ReadFailed } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
-import { DayTile, tileFacts } from './DayTile';
+import { TOUCH } from '@/ui/theme';
+import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 import { Legend } from './Legend';
 
 const SWIPE_POINTS = 50;
@@ -47,7 +47,7 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
   if (failed) return <ReadFailed retry={retry} />;
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
-      <Stack gap="xs" collapsable={false}>
+      <Stack gap="xs" collapsable={false} style={styles.month}>
         <View aria-hidden style={styles.week}>
           {Array.from({ length: 7 }, (_, column) => (
             <Text
@@ -80,7 +80,9 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', gap: space.xs },
+  // On the narrowest phones it takes from the margins, so that a day is still wide enough for a thumb.
+  month: { alignSelf: 'center', width: '100%', minWidth: 7 * TOUCH - TILE_GAP },
+  week: { flexDirection: 'row', gap: TILE_GAP },
   cell: { flex: 1 },
   day: { height: 50 },
 });

@@ -12,6 +12,8 @@ import { radius, SERIF, themed, useColors } from '@/ui/theme';
 
 const MOST_MARKS = 5;
 
+export const TILE_GAP = 4;
+
 /** Plain values, so that a save draws only the tile that changed. */
 export const tileFacts = (log: DayLog) => ({
   type: dominantType(log.stools),
@@ -58,26 +60,37 @@ export const DayTile = memo(function DayTile(props: Props) {
           : styles.missed;
 
   return (
-    <Tap label={spokenLabel(props)} disabled={isAhead} onPress={() => props.onOpen(day)} style={[styles.tile, ground]}>
-      {day === today && <View style={styles.today} />}
-      <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
-        {Number(day.slice(8))}
-      </Text>
-      {(type || none) && (
-        <Text maxFontSizeMultiplier={1.2} style={[styles.type, { color: ink }]}>
-          {type ?? '–'}
+    <>
+      <Tap
+        label={spokenLabel(props)}
+        disabled={isAhead}
+        hitSlop={TILE_GAP / 2}
+        onPress={() => props.onOpen(day)}
+        style={[styles.tile, ground]}
+      >
+        {day === today && <View style={styles.today} />}
+        <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
+          {Number(day.slice(8))}
         </Text>
-      )}
-      {stools > 0 && (
-        <View style={styles.marks}>
-          {Array.from({ length: Math.min(stools, MOST_MARKS) }, (_, index) => (
-            <View key={index} style={[styles.mark, { backgroundColor: ink }]} />
-          ))}
+        {stools > 0 && (
+          <View style={styles.marks}>
+            {Array.from({ length: Math.min(stools, MOST_MARKS) }, (_, index) => (
+              <View key={index} style={[styles.mark, { backgroundColor: ink }]} />
+            ))}
+          </View>
+        )}
+        {gas && <View style={[styles.gas, { backgroundColor: ink }]} />}
+        {blood && <View style={styles.blood} />}
+      </Tap>
+      {/* Over the button and not in it: voice control knows a button by the words that it holds, here the date. */}
+      {(type || none) && (
+        <View aria-hidden style={styles.corner}>
+          <Text maxFontSizeMultiplier={1.2} style={[styles.type, { color: ink }]}>
+            {type ?? '–'}
+          </Text>
         </View>
       )}
-      {gas && <View style={[styles.gas, { backgroundColor: ink }]} />}
-      {blood && <View style={styles.blood} />}
-    </Tap>
+    </>
   );
 });
 
@@ -88,7 +101,8 @@ const useStyles = themed((colors) => ({
   none: { backgroundColor: colors.card, boxShadow: `inset 0 0 0 1.5px ${colors.outline}` },
   today: { position: 'absolute', inset: -3, borderRadius: radius.s + 5, borderWidth: 2, borderColor: colors.accent },
   date: { position: 'absolute', top: 4, left: 6, fontSize: 12, lineHeight: 15, fontWeight: '600' },
-  type: { position: 'absolute', right: 7, bottom: 2, fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
+  corner: { position: 'absolute', right: 7, bottom: 2, pointerEvents: 'none' },
+  type: { fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
   marks: { position: 'absolute', left: 6, bottom: 8, flexDirection: 'row', gap: 2 },
   mark: { width: 2, height: 8, borderRadius: 1 },
   gas: { position: 'absolute', top: 8, right: 8, width: 6, height: 6, borderRadius: 3 },

@@ -3,11 +3,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatMonth } from '@/text/format';
 import { homeText } from '@/text/home';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
+import { Live } from '@/ui/Live';
 import { MonthSheet } from '@/ui/MonthSheet';
 import { Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
@@ -26,14 +27,14 @@ export function MonthHeader(props: Props) {
   const [choosing, setChoosing] = useState(false);
   return (
     <Inline gap="none" style={styles.header}>
-      <View role="heading" aria-level={1} style={styles.heading}>
+      <Live says={formatMonth(month)} role="heading" aria-level={1} style={styles.heading}>
         <Tap label={homeText.monthButton(formatMonth(month))} onPress={() => setChoosing(true)} style={styles.month}>
           <Text variant="title" style={styles.name}>
             {formatMonth(month)}
           </Text>
           <Icon shape={ChevronDown} color="muted" />
         </Tap>
-      </View>
+      </Live>
       <IconButton label={homeText.previousMonth} icon={ChevronLeft} onPress={() => onChange(addMonths(month, -1))} />
       <IconButton label={homeText.nextMonth} icon={ChevronRight} onPress={() => onChange(addMonths(month, 1))} />
       {choosing && <JumpSheet {...props} onClose={() => setChoosing(false)} />}

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
 import { common } from '@/text/common';
 import { entryText } from '@/text/entry';
@@ -10,6 +11,8 @@ import { Field } from '@/ui/Field';
 import { Notice } from '@/ui/Notice';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
+import { ErrorText } from '@/ui/Text';
+import { space, themed } from '@/ui/theme';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { FoodTicks } from './FoodTicks';
 import { Symptoms } from './Symptoms';
@@ -28,28 +31,44 @@ const INTENSITIES = [1, 2, 3].map((value) => ({
   spokenLabel: logText.intensityName(value),
 }));
 
+/** More than a phone on its side has. */
+const ROOMY_HEIGHT = 480;
+
 export function EventSheet({ request, onClose }: { request: EventRequest; onClose: () => void }) {
   const form = useEventForm(request);
   const remove = useRemove();
+  const styles = useStyles();
+  const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
   const sheet = useRef<SheetHandle>(null);
   const { event, change } = form;
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
 
-  // The one answer that is needed sits beside Save, under the thumb.
+  const answer =
+    event.kind === 'bowel' ? (
+      <TypePicker
+        value={event.bristol}
+        missing={hasRoom && form.lacksType}
+        onChange={(bristol) => change({ bristol })}
+      />
+    ) : (
+      <Labelled label={logText.intensity}>
+        <Choice
+          label={logText.intensity}
+          options={INTENSITIES}
+          value={event.gasIntensity}
+          onChange={(gasIntensity) => change({ gasIntensity })}
+          fill
+        />
+      </Labelled>
+    );
+
+  // The one answer that is needed sits beside Save, under the thumb. Without room for that, it comes first.
   const footer = (
     <>
-      {event.kind === 'bowel' ? (
-        <TypePicker value={event.bristol} missing={form.lacksType} onChange={(bristol) => change({ bristol })} />
+      {hasRoom ? (
+        <View style={styles.answer}>{answer}</View>
       ) : (
-        <Labelled label={logText.intensity}>
-          <Choice
-            label={logText.intensity}
-            options={INTENSITIES}
-            value={event.gasIntensity}
-            onChange={(gasIntensity) => change({ gasIntensity })}
-            fill
-          />
-        </Labelled>
+        form.lacksType && <ErrorText>{logText.noType}</ErrorText>
       )}
       <Inline>
         {request.event && (
@@ -74,6 +93,7 @@ export function EventSheet({ request, onClose }: { request: EventRequest; onClos
       onClose={onClose}
     >
       {request.event?.assumed && <Notice text={logText.assumed} />}
+      {!hasRoom && answer}
       <WhenPicker value={form.when} onChange={form.setWhen} />
       <FoodTicks form={form} />
       <Labelled label={entryText.stress}>
@@ -100,3 +120,7 @@ export function EventSheet({ request, onClose }: { request: EventRequest; onClos
     </Sheet>
   );
 }
+
+const useStyles = themed((colors) => ({
+  answer: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },
+}));

@@ -10,6 +10,9 @@ import { FRAME_WIDTH, radius, space, themed } from '@/ui/theme';
 
 const RING = 2;
 
+/** Into the sheet's margins, so that seven thumbs fit across the narrowest phone. */
+const BLEED = 10;
+
 interface Props {
   value: number | null;
   /** Save was tapped without a type. */
@@ -19,10 +22,10 @@ interface Props {
 
 export function TypePicker({ value, missing, onChange }: Props) {
   const styles = useStyles();
-  const rowWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH) - 2 * space.s;
+  const rowWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH) - 2 * (space.l - BLEED);
   const size = Math.floor(rowWidth / BRISTOL_TYPES.length) - 4 * RING;
   return (
-    <Stack gap="xs" style={styles.picker}>
+    <Stack gap="xs">
       {missing ? (
         <ErrorText>{logText.noType}</ErrorText>
       ) : (
@@ -55,8 +58,7 @@ export function TypePicker({ value, missing, onChange }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  picker: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },
-  row: { flexDirection: 'row', marginHorizontal: -space.s },
+  row: { flexDirection: 'row', marginHorizontal: -BLEED },
   type: {
     flex: 1,
     alignItems: 'center',

@@ -50,7 +50,7 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
         </Text>
       ) : null}
       <Button large label={price ? text.subscribe : text.test.buy} onPress={purchase} />
-      <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color="muted" center>
         {price ? text.renewal : text.test.terms}
       </Text>
     </>
@@ -64,11 +64,6 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
         <>
           {problem ? <Notice tone="danger" text={problem} /> : null}
           {offer}
-          <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
-            <Button kind="quiet" label={text.restore} onPress={restore} />
-            <Button kind="quiet" label={text.terms} onPress={() => router.push('/legal/terms')} />
-            <Button kind="quiet" label={text.privacy} onPress={() => router.push('/legal/privacy')} />
-          </Inline>
         </>
       }
     >
@@ -91,6 +86,11 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
             onPress={() => openSample().then(onSample, () => showErrorToast(text.sampleFailed))}
           />
         )}
+        <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
+          <Button kind="quiet" label={text.restore} onPress={restore} />
+          <Button kind="quiet" label={text.terms} onPress={() => router.push('/legal/terms')} />
+          <Button kind="quiet" label={text.privacy} onPress={() => router.push('/legal/privacy')} />
+        </Inline>
       </Stack>
     </Screen>
   );

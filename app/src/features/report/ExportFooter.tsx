@@ -1,5 +1,4 @@
 import Share from 'lucide-react-native/icons/share';
-import { View } from 'react-native';
 import { common } from '@/text/common';
 import { reportText as text } from '@/text/report';
 import { Button } from '@/ui/Button';
@@ -32,12 +31,11 @@ export function ExportFooter({ state, onExport, onCancel }: Props) {
     <>
       {state.name === 'failed' && <Notice tone="danger" text={state.message} />}
       {state.name === 'made' && (
-        <View role="status" aria-live="polite">
-          <Notice
-            tone={state.hasMissingCharacters ? 'caution' : 'good'}
-            text={`${text.made(state.pages)}${state.hasMissingCharacters ? ` ${text.missingCharacters}` : ''}`}
-          />
-        </View>
+        <Notice
+          announced
+          tone={state.hasMissingCharacters ? 'caution' : 'good'}
+          text={`${text.made(state.pages)}${state.hasMissingCharacters ? ` ${text.missingCharacters}` : ''}`}
+        />
       )}
       <Button large icon={Share} label={text.export} onPress={onExport} />
     </>

@@ -6,6 +6,7 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClockAfterWrites } from '@/state/clock';
 import { shell } from '@/text/shell';
@@ -19,7 +20,10 @@ const NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
 
 export function RootStack() {
   useClockAfterWrites();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: useColors().page } }} />;
+  const animation = useReducedMotion() ? 'none' : 'default';
+  return (
+    <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: useColors().page } }} />
+  );
 }
 
 export function MainTabs() {
@@ -48,7 +52,8 @@ function TabBar({ current, open }: { current: string | undefined; open: (name: s
           return (
             <Tap
               key={name}
-              role="tab"
+              // VoiceOver has no tab, and would read it as plain text.
+              role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
               label={shell.tabs[name]}
               aria-selected={selected}
               onPress={() => open(name)}

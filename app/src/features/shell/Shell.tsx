@@ -3,15 +3,19 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ToastHost } from '@/platform/ToastHost';
 import { startClock } from '@/state/clock';
 import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
 import { shell } from '@/text/shell';
+import { Surround } from '@/ui/Screen';
 import { EmptyState, ReadFailed } from '@/ui/States';
+import { Pinned } from '@/ui/textScale';
 import { SERIF } from '@/ui/theme';
 import { Frame } from './Frame';
 import { SampleBanner } from './SampleBanner';
+import { UndoBar } from './UndoBar';
 
 /** Draws its children once the diary is open. Until then nothing can be written. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -28,16 +32,24 @@ export function Shell({ children }: { children: ReactNode }) {
   return (
     <Frame centred={startup !== 'open'}>
       <StatusBar />
-      {startup === 'open' ? (
-        <>
-          <SampleBanner />
-          {children}
-        </>
-      ) : (
-        <NotOpen reason={startup} />
-      )}
+      {startup === 'open' ? <Open>{children}</Open> : <NotOpen reason={startup} />}
       <ToastHost />
     </Frame>
+  );
+}
+
+function Open({ children }: { children: ReactNode }) {
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const surround = useMemo(() => ({ bannerHeight, bar: <UndoBar /> }), [bannerHeight]);
+  return (
+    <Surround value={surround}>
+      <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
+        <Pinned>
+          <SampleBanner />
+        </Pinned>
+      </View>
+      {children}
+    </Surround>
   );
 }
 

@@ -1,44 +1,50 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AccessibilityInfo } from 'react-native';
+import { announce } from '@/platform/announce';
 import { useUndoOffer, withdrawUndo } from '@/state/save';
 import { common } from '@/text/common';
 import { Button, IconButton } from '@/ui/Button';
+import { Live } from '@/ui/Live';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 
 const OFFER_MS = 12_000;
 
-/** Clears the buttons at the foot of a screen. */
-const ABOVE_FOOTER = 92;
-
 export function UndoBar() {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
   const offer = useUndoOffer((state) => state.offer);
+
+  // Each offer is said, even one in the same words as the last.
+  useEffect(() => useUndoOffer.subscribe(({ offer }) => offer && announce(common.canUndo(offer.message))), []);
 
   useEffect(() => {
     if (!offer) return;
-    const timer = setTimeout(withdrawUndo, OFFER_MS);
+    const timer = setTimeout(async () => {
+      // Reaching it by screen reader takes longer, so it then stays until closed. A browser always claims to have one.
+      if (process.env.EXPO_OS === 'web' || !(await AccessibilityInfo.isScreenReaderEnabled())) withdrawUndo();
+    }, OFFER_MS);
     return () => clearTimeout(timer);
   }, [offer]);
 
-  if (!offer) return null;
   return (
-    <Inline role="status" gap="none" style={[styles.bar, { bottom: bottom + ABOVE_FOOTER }]}>
-      <Text style={{ flex: 1 }}>{offer.message}</Text>
-      <Button kind="quiet" label={common.undo} onPress={async () => (await offer.undo()) && withdrawUndo()} />
-      <IconButton label={common.close} icon={X} color="muted" onPress={withdrawUndo} />
-    </Inline>
+    <Live>
+      {offer && (
+        <Inline gap="none" style={styles.bar}>
+          <Text style={{ flex: 1 }}>{offer.message}</Text>
+          <Button kind="quiet" label={common.undo} onPress={async () => (await offer.undo()) && withdrawUndo()} />
+          <IconButton label={common.close} icon={X} color="muted" onPress={withdrawUndo} />
+        </Inline>
+      )}
+    </Live>
   );
 }
 
 const useStyles = themed((colors) => ({
   bar: {
-    position: 'absolute',
-    left: space.l,
-    right: space.l,
+    marginHorizontal: space.l,
+    marginVertical: space.s,
     padding: space.xs,
     paddingLeft: space.l,
     borderRadius: radius.m,

@@ -12,7 +12,8 @@ import { entryText } from '@/text/entry';
 import { formatDay, formatTime } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Inline, Stack } from '@/ui/Stack';
+import { Live } from '@/ui/Live';
+import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
@@ -41,12 +42,12 @@ export function AssumedCard() {
   return (
     <Card style={{ paddingVertical: space.s, paddingRight: space.s }}>
       <Inline wrap gap="xs" style={{ justifyContent: 'flex-end' }}>
-        <Stack gap="none" aria-live="polite" style={{ flexGrow: 1, flexBasis: 160 }}>
+        <Live says={question(event)} style={{ flexGrow: 1, flexBasis: 160 }}>
           <Text variant="strong">{question(event)}</Text>
           <Text variant="small" color="muted">
             {assumed.when(dayName, formatTime(event), waiting.length)}
           </Text>
-        </Stack>
+        </Live>
         <Inline gap="xs">
           <Button
             kind="quiet"

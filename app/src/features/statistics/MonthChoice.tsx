@@ -7,7 +7,7 @@ import { formatMonth } from '@/text/format';
 import { statisticsText as text, type MonthPair } from '@/text/statistics';
 import { Icon } from '@/ui/Icon';
 import { MonthSheet } from '@/ui/MonthSheet';
-import { Inline, Stack } from '@/ui/Stack';
+import { Columns, Inline, Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
@@ -26,7 +26,7 @@ export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Pr
 
   return (
     <Stack gap="s">
-      <Inline wrap style={{ alignItems: 'stretch' }}>
+      <Columns>
         {(['month', 'against'] as const).map((side) => {
           const [name, logged] = [formatMonth(sides[side].month), text.pick.logged(sides[side])];
           return (
@@ -51,7 +51,7 @@ export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Pr
             </Tap>
           );
         })}
-      </Inline>
+      </Columns>
       <Text variant="caption" color="muted">
         {text.fairness(against.name)}
       </Text>
@@ -71,7 +71,6 @@ export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Pr
 const useStyles = themed((colors) => ({
   side: {
     flexGrow: 1,
-    flexBasis: 130,
     gap: 2,
     paddingHorizontal: space.m,
     paddingVertical: space.s,

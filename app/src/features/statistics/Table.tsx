@@ -3,6 +3,7 @@ import { statisticsText as text, type Cell, type MonthPair } from '@/text/statis
 import { List } from '@/ui/List';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 
 export interface TableRow {
@@ -15,10 +16,11 @@ const spoken = ({ figure, detail }: Cell) => (detail ? `${figure} (${detail})` :
 
 /** Each row is read out as one sentence, since phones' screen readers have no tables. */
 export function Table({ pair, rows }: { pair: MonthPair; rows: TableRow[] }) {
+  const isLarge = useLargeText();
   return (
     <List>
       <Inline aria-hidden style={styles.row}>
-        <Stack style={styles.label} />
+        {!isLarge && <Stack style={styles.label} />}
         {pair.map(({ name }, index) => (
           <Text key={index} variant="label" color={index ? 'muted' : 'text'} style={[styles.cell, styles.figure]}>
             {name}
@@ -28,12 +30,13 @@ export function Table({ pair, rows }: { pair: MonthPair; rows: TableRow[] }) {
       {rows.map(({ label, cells }, place) => (
         <Inline
           key={place}
+          wrap={isLarge}
           accessible
           role="img"
           aria-label={text.inMonths(label, pair, cells.map(spoken))}
           style={styles.row}
         >
-          <Text variant="small" style={styles.label}>
+          <Text variant="small" style={isLarge ? styles.labelAbove : styles.label}>
             {label}
           </Text>
           {cells.map(({ figure, detail, isMissing }, index) => (
@@ -61,6 +64,7 @@ export function Table({ pair, rows }: { pair: MonthPair; rows: TableRow[] }) {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingHorizontal: space.l, paddingVertical: 10 },
   label: { flex: 1.2 },
+  labelAbove: { width: '100%' },
   cell: { flex: 1 },
   figure: { textAlign: 'right' },
 });

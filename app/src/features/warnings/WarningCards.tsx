@@ -49,6 +49,7 @@ function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
   return (
     <Notice
       tone={canWait ? 'caution' : 'danger'}
+      announced
       icon={Stethoscope}
       title={title}
       text={`${text.seen(seen)} ${advice}`}
