@@ -11,7 +11,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {}
 // The browser tests use the real server. This stand-in shows that the screens also run with the phones' modules.
 const [ME, GROUP] = ['1', '2'].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
 const created_at = '2027-01-01T00:00:00Z';
-let calls, sockets, group, refusing;
+let calls, sockets, group, refusing, slowAnswer;
 
 const ANSWERS = {
   'POST /members': () => ({ member_id: ME, token: 'first', renewal_secret: 'secret' }),
@@ -27,11 +27,12 @@ const ANSWERS = {
 };
 
 beforeEach(async () => {
-  [calls, sockets, refusing] = [[], [], null];
+  [calls, sockets, refusing, slowAnswer] = [[], [], null, null];
   await AsyncStorage.clear();
   globalThis.fetch = async (url, { method, body }) => {
     const route = `${method} ${url.replace('https://groups.example/v1', '').replace(GROUP, 'ID')}`;
     calls.push(body && route.includes('ranking') ? `${route} ${body}` : route);
+    if (body?.includes('bowel_count')) await slowAnswer;
     const refusal = route === refusing && { error: 'not_a_member', message: 'No' };
     const json = refusal || (ANSWERS[route]?.(body && JSON.parse(body)) ?? {});
     return { status: refusal ? 403 : 200, headers: new Map(), json: async () => json };
@@ -102,4 +103,17 @@ test("a month's counts go up when it ends with the app open, and never before", 
   await waitFor(() =>
     expect(uploads().slice(1)).toEqual(['PUT /groups/ID/ranking/2027-01 {"bowel_count":2,"gas_count":0}']),
   );
+});
+
+test('an answer that comes after leaving all groups writes no counts back to the device', async () => {
+  let answer;
+  slowAnswer = new Promise((resolve) => (answer = resolve));
+  await createGroup({ records: [stool('2026-12-15T09:00', 4)] });
+  await press('Ranking');
+  await press(/^Take part/, 'switch');
+  await waitFor(() => expect(calls.join()).toContain('bowel_count'));
+  await act(async () => leaveAllGroups(await storedDiary()));
+  answer();
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(await AsyncStorage.getItem('groups.outbox.v1')).toBeNull();
 });

@@ -29,3 +29,15 @@ export async function runJob<T>(job: Job<T>, pause: Pause): Promise<T> {
     await pause(step.value);
   }
 }
+
+/** Reports to `pause` as the stretch between `from` and `to` of its progress. */
+export const between =
+  (from: number, to: number, pause: Pause): Pause =>
+  (progress) =>
+    pause(from + (to - from) * progress);
+
+/** A long list in parts of at most `size`, each with the progress at its start. */
+export function* partsOf<T>(items: readonly T[], size: number): Generator<[part: T[], progress: number]> {
+  for (let start = 0; start < items.length; start += size)
+    yield [items.slice(start, start + size), start / items.length];
+}

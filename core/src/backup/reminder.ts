@@ -4,7 +4,7 @@ import { DAY_MS } from '../time/moment';
 
 export const BACKED_UP_KEY = 'backup.madeAt';
 
-/** When the reminder was last put off, by the user or by a restore. */
+/** When the reminder was last put off, by the user, a restore or a first import. */
 export const REMINDED_KEY = 'backup.remindedAt';
 
 const MONTH_MS = 30 * DAY_MS;

@@ -1,3 +1,4 @@
+import { partsOf } from '../job';
 import type { Diary } from '../store/diary';
 import type { Reader } from '../store/reader';
 import { nextStamp, supersedes, type Version } from '../store/version';
@@ -32,8 +33,7 @@ async function compare(
   versions: readonly Version[],
   visit: (version: Version, stored: Version | undefined) => void,
 ): Promise<void> {
-  for (let start = 0; start < versions.length; start += ROWS_A_READ) {
-    const part = versions.slice(start, start + ROWS_A_READ);
+  for (const [part] of partsOf(versions, ROWS_A_READ)) {
     const stored = await reader.versions(part.map(({ id }) => id));
     for (const version of part) visit(version, stored.get(version.id));
   }

@@ -5,7 +5,7 @@ import type { Consumption } from '../diary/consumption';
 import { foodsOf } from '../diary/foods';
 import type { DiaryRecord } from '../diary/records';
 import { profileOf } from '../diary/slice';
-import type { Job } from '../job';
+import { partsOf, type Job } from '../job';
 import type { Reader } from '../store/reader';
 import { wallClock, type Moment } from '../time/moment';
 import { COLUMNS, FIELDS, guardText, KINDS, NO_FOODS } from './columns';
@@ -80,9 +80,9 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     ]),
   };
   const parts = [BYTE_ORDER_MARK + COLUMNS.join()];
-  for (let start = 0; start < sorted.length; start += STEP_RECORDS) {
-    yield start / sorted.length;
-    const rows = sorted.slice(start, start + STEP_RECORDS).map((record) => rowOf(record, names));
+  for (const [part, progress] of partsOf(sorted, STEP_RECORDS)) {
+    yield progress;
+    const rows = part.map((record) => rowOf(record, names));
     // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
     parts.push(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) }));
   }

@@ -1,5 +1,6 @@
+import { REMINDED_KEY } from '../backup/reminder';
 import type { DiaryRecord } from '../diary/records';
-import type { Pause } from '../job';
+import { between, partsOf, type Pause } from '../job';
 import type { Writer } from '../store/writer';
 import { BATCH_ENTRIES, compare } from './compare';
 import type { Plan } from './foods';
@@ -26,16 +27,20 @@ export async function applyImport(
 ): Promise<PastImport> {
   const { restoreDeleted, ...about } = request;
   // Compared again: a sync may have changed the diary since the preview.
-  const { fresh, deleted, extended } = await compare(writer, plan.entries, (progress) => pause(progress * 0.2));
+  const { fresh, deleted, extended } = await compare(writer, plan.entries, between(0, 0.2, pause));
   const entries = restoreDeleted ? [...fresh, ...deleted] : fresh;
 
   const named = new Set<string | null>();
-  const add = (records: DiaryRecord[]) => writer.put(records.map((record) => ({ ...record, importId: about.id })));
-  for (let start = 0; start < entries.length; start += BATCH_ENTRIES) {
-    const records = entries.slice(start, start + BATCH_ENTRIES).flat();
+  const add = (records: DiaryRecord[]) =>
+    writer.put(
+      records.map((record) => ({ ...record, importId: about.id })),
+      { imported: true },
+    );
+  for (const [part, progress] of partsOf(entries, BATCH_ENTRIES)) {
+    const records = part.flat();
     for (const id of records.flatMap(namedBy)) named.add(id);
     await add(records);
-    await pause(0.2 + (0.8 * start) / entries.length);
+    await pause(0.2 + 0.8 * progress);
   }
   const needed = plan.definitions.filter(({ id }) => named.has(id));
   const stored = await writer.versions(needed.map(({ id }) => id));
@@ -48,5 +53,7 @@ export async function applyImport(
   );
   const done: PastImport = { ...about, count: tally(entries).total, span, extended };
   if (entries.length) await remember(writer, done);
+  // Imported stamps do not tell the backup reminder when the diary began.
+  if (entries.length && (await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, about.at);
   return done;
 }

@@ -1,5 +1,5 @@
 import type { CheckIn } from '../diary/checkIn';
-import type { Pause } from '../job';
+import { partsOf, type Pause } from '../job';
 import type { Reader } from '../store/reader';
 import { mergeCheckIns } from './mergeCheckIns';
 import type { Entry } from './reading';
@@ -18,8 +18,7 @@ export interface Comparison {
 
 export async function compare(reader: Reader, entries: readonly Entry[], pause: Pause): Promise<Comparison> {
   const result: Comparison = { fresh: [], present: [], deleted: [], extended: [] };
-  for (let start = 0; start < entries.length; start += BATCH_ENTRIES) {
-    const batch = entries.slice(start, start + BATCH_ENTRIES);
+  for (const [batch, progress] of partsOf(entries, BATCH_ENTRIES)) {
     const stored = await reader.versions(batch.flat().map(({ id }) => id));
     for (const entry of batch) {
       const [first] = entry;
@@ -34,7 +33,7 @@ export async function compare(reader: Reader, entries: readonly Entry[], pause: 
       } else if (entry.some(({ id, type }) => type === first.type && stored.get(id)?.body)) result.present.push(entry);
       else result[body === null ? 'deleted' : 'fresh'].push(entry);
     }
-    await pause(start / entries.length);
+    await pause(progress);
   }
   return result;
 }

@@ -17,3 +17,9 @@ export function supersedes(candidate: Version, current: Version): boolean {
 /** An edit always outranks the version that it replaces, whatever the clock says. */
 export const nextStamp = (now: number, previous: Version | undefined): number =>
   Math.max(now, (previous?.updatedAt ?? 0) + 1);
+
+/**
+ * For what a file brings. Another device may have had the same entry for long and edited or deleted it, so the stamp
+ * must lose to every real one. Seconds read as January 1970, and still keep imports in order.
+ */
+export const importStamp = (now: number): number => Math.floor(now / 1000);

@@ -1,7 +1,8 @@
 import { validate, type DiaryRecord, type Draft } from '../diary/records';
+import { partsOf } from '../job';
 import type { Database } from './database';
 import { createReader } from './reader';
-import { nextStamp, supersedes, type Version } from './version';
+import { importStamp, nextStamp, supersedes, type Version } from './version';
 
 /** Rows in one statement: few enough that validating them never holds up the screen. */
 const BATCH_ROWS = 250;
@@ -19,10 +20,6 @@ export interface Change {
 }
 
 export type Writer = ReturnType<typeof createWriter>;
-
-function* batches<T>(items: readonly T[]): Generator<T[]> {
-  for (let start = 0; start < items.length; start += BATCH_ROWS) yield items.slice(start, start + BATCH_ROWS);
-}
 
 const parse = (version: Version | undefined) => (version?.body ? (JSON.parse(version.body) as DiaryRecord) : null);
 
@@ -46,15 +43,16 @@ export function createWriter(database: Database, now: () => number, change: Chan
     ...reader,
 
     /** Adds or replaces whole records. Stored fields that this version does not know are kept. */
-    async put(drafts: readonly Draft[]): Promise<void> {
-      for (const batch of batches(drafts)) {
+    async put(drafts: readonly Draft[], { imported = false } = {}): Promise<void> {
+      for (const [batch] of partsOf(drafts, BATCH_ROWS)) {
         const records = batch.map(validate);
         const stored = await reader.versions(records.map(({ id }) => id));
         const versions = records.map((record) => {
           const previous = stored.get(record.id);
           // What replaces an imported record is the user's own, and outlasts an undoing of the import.
           const body = JSON.stringify({ ...parse(previous), ...record, importId: record.importId });
-          return { id: record.id, type: record.type, updatedAt: nextStamp(now(), previous), body };
+          const updatedAt = imported && !previous ? importStamp(now()) : nextStamp(now(), previous);
+          return { id: record.id, type: record.type, updatedAt, body };
         });
         await store(
           versions.filter(({ id, body }) => body !== stored.get(id)?.body),
@@ -66,7 +64,7 @@ export function createWriter(database: Database, now: () => number, change: Chan
     /** Leaves only each id and a stamp. Returns the records, which `put` brings back for Undo. */
     async remove(ids: readonly string[]): Promise<DiaryRecord[]> {
       const removed: DiaryRecord[] = [];
-      for (const batch of batches(ids)) {
+      for (const [batch] of partsOf(ids, BATCH_ROWS)) {
         const live = [...(await reader.versions(batch)).values()].filter(({ body }) => body !== null);
         await store(
           live.map((version) => ({ ...version, updatedAt: nextStamp(now(), version), body: null })),
@@ -80,7 +78,7 @@ export function createWriter(database: Database, now: () => number, change: Chan
     /** Takes versions made elsewhere, stamps and all, where they are newer. Returns how many were. */
     async merge(versions: readonly Version[], { unsent }: { unsent: boolean }): Promise<number> {
       let taken = 0;
-      for (const batch of batches(versions)) {
+      for (const [batch] of partsOf(versions, BATCH_ROWS)) {
         const stored = await reader.versions(batch.map(({ id }) => id));
         const newer = new Map<string, Version>();
         for (const version of batch) {

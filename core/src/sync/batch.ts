@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 import { DecodeUTF8, Deflate, Inflate, strToU8 } from 'fflate';
-import type { Job } from '../job';
+import { partsOf, type Job } from '../job';
 import type { Diary } from '../store/diary';
 import type { Version } from '../store/version';
 import { seal, SEAL_BYTES, unseal, type Key, type RandomBytes } from './key';
@@ -26,10 +26,9 @@ export function* sealBatch(
 ): Job<Uint8Array> {
   const parts: Uint8Array[] = [];
   const deflate = new Deflate({ level: 1 }, (part) => parts.push(part));
-  for (let start = 0; start < versions.length; start += LINES_A_STEP) {
-    const lines = versions.slice(start, start + LINES_A_STEP).map(toLine);
-    deflate.push(strToU8(lines.join('')));
-    yield start / versions.length;
+  for (const [part, progress] of partsOf(versions, LINES_A_STEP)) {
+    deflate.push(strToU8(part.map(toLine).join('')));
+    yield progress;
   }
   deflate.push(new Uint8Array(), true);
   yield 1;
@@ -77,8 +76,8 @@ export async function inBatches(
 ): Promise<void> {
   let batch: Version[] = [];
   let characters = 0;
-  for (let start = 0; start < ids.length; start += ROWS_A_READ) {
-    const stored = await diary.read((reader) => reader.versions(ids.slice(start, start + ROWS_A_READ)));
+  for (const [part] of partsOf(ids, ROWS_A_READ)) {
+    const stored = await diary.read((reader) => reader.versions(part));
     for (const version of stored.values()) {
       const length = version.id.length + (version.body?.length ?? 0);
       if (batch.length && characters + length > BATCH_CHARACTERS) {

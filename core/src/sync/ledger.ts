@@ -1,4 +1,5 @@
 // What this device knows of the cloud: its files, and the records that each holds.
+import { partsOf } from '../job';
 import type { Database, SqlValue } from '../store/database';
 import type { Version } from '../store/version';
 import type { CloudFile } from './cloud';
@@ -59,8 +60,7 @@ export async function noteContents(
      ON CONFLICT (ref) DO UPDATE SET size = excluded.size RETURNING number`,
     [ref, name, size],
   );
-  for (let start = 0; start < versions.length; start += ROWS_A_STATEMENT) {
-    const part = versions.slice(start, start + ROWS_A_STATEMENT);
+  for (const [part] of partsOf(versions, ROWS_A_STATEMENT)) {
     const rows = JSON.stringify(part.map(({ id, updatedAt, body }) => [id, updatedAt, body]));
     await database.run(
       'INSERT OR IGNORE INTO cloud_contents SELECT value ->> 0, ?, value ->> 2 IS NOT NULL FROM json_each(?)',

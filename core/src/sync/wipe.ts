@@ -30,5 +30,9 @@ export async function finishWipe(diary: Diary, clearOutside: (origin: WipeOrigin
   await clearOutside(origin);
   // Rebuilding the file leaves no freed page and no hint of its former size. It cannot run in a transaction.
   await diary.read(({ database }) => database.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
-  await diary.write((writer) => writer.setLocal(WIPE_KEY, null));
+  await diary.write(async (writer) => {
+    if ((await writer.local(WIPE_KEY)) === origin) await writer.setLocal(WIPE_KEY, null);
+  });
+  // Delete all may have been tapped here while another device's was being finished.
+  await finishWipe(diary, clearOutside);
 }

@@ -1,9 +1,11 @@
 import { afterEach, expect, test, vi } from 'vitest';
+import { dueReminder } from '../../src/backup/reminder';
 import { saveCheckIn } from '../../src/checkIn/emptyDays';
 import { setting } from '../../src/diary/settings';
 import { allRecords } from '../../src/export/csv';
 import { IMPORTS_KEY, undoImport } from '../../src/import/history';
 import { derivedId } from '../../src/import/ids';
+import { DAY_MS } from '../../src/time/moment';
 import { checkIn, food, stool, testDiary } from '../support/diary';
 import { importInto, read, sample } from './support';
 
@@ -119,4 +121,11 @@ test('undoing an import keeps the check-ins and settings that the user has given
   });
   await undo(diary, done);
   expect((await stored(diary)).map(({ note, value }) => note ?? value).sort()).toEqual([4, 'mine', 'mine']);
+});
+
+test('a diary that starts with an import is reminded of a backup a month later', async () => {
+  const { diary, clock } = await testDiary();
+  await importInto(diary, sheet('2026-03-01 08:00,3,'), { at: clock.now });
+  const due = (days) => diary.read((reader) => dueReminder(reader, clock.now + days * DAY_MS));
+  expect([await due(29), await due(30)]).toEqual([null, 'backUp']);
 });

@@ -5,7 +5,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { SyncError } from '../../src/sync/cloud';
 import { disconnect } from '../../src/sync/connect';
 import { decide } from '../../src/sync/generation';
-import { deleteAll, finishWipe } from '../../src/sync/wipe';
+import { deleteAll, finishWipe, wipeRecords } from '../../src/sync/wipe';
 import { openDatabase } from '../support/database';
 import { checkIn, food, stool, testDiary } from '../support/diary';
 import { contentsOf, deviceOn, syncInOrder } from './support/device';
@@ -58,6 +58,14 @@ test('finishes outside the database after an interruption, and only once', async
   await finishWipe(diary, clear);
   await finishWipe(diary, clear);
   expect(clear.mock.calls).toEqual([['here']]);
+});
+
+test('tapped while another device’s is being finished here, it is still finished in full', async () => {
+  const { diary } = await testDiary([entry('a')]);
+  await diary.write((writer) => wipeRecords(writer, 'elsewhere'));
+  const clear = vi.fn().mockImplementationOnce(() => deleteAll(diary));
+  await finishWipe(diary, clear);
+  expect(clear.mock.calls).toEqual([['elsewhere'], ['here']]);
 });
 
 test('started offline, it finishes later and spares what was logged since', async () => {

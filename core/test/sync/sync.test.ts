@@ -7,7 +7,8 @@ import { sealBatch } from '../../src/sync/batch';
 import { disconnect, ignoreOtherDiaries } from '../../src/sync/connect';
 import { keyIdsIn, newFileName } from '../../src/sync/fileName';
 import { newKey } from '../../src/sync/key';
-import { food, gas, stool } from '../support/diary';
+import { importInto } from '../import/support';
+import { checkIn, food, gas, stool } from '../support/diary';
 import { contentsOf, deviceOn, KEY, syncInOrder } from './support/device';
 import { memoryCloud } from './support/memoryCloud';
 
@@ -223,4 +224,21 @@ test('turned off, it makes no request; turned on again, it carries on', async ()
   await phone.connect();
   await syncInOrder(phone, tablet);
   expect(contentsOf(cloud).map(({ id }) => id)).toEqual(['a', 'b']);
+});
+
+test('importing a file on a device that has not synced yet undoes no edit, deletion or check-in', async () => {
+  const file = 'Time,Type,Pain (0-10)\n2026-03-01 08:00,3,\n2026-03-02 08:00,4,\n2026-03-03 08:00,5,2';
+  const cloud = memoryCloud();
+  const phone = await deviceOn(cloud, { records: [checkIn('2026-03-03', { note: 'by hand' })] });
+  const march = () => phone.diary.read((reader) => reader.slice(MARCH));
+  await importInto(phone.diary, file);
+  const [edited, deleted] = (await march()).events;
+  await phone.put({ ...edited, bristol: 7 });
+  await phone.remove(deleted.id);
+
+  const tablet = await deviceOn(cloud);
+  tablet.clock.now += 3_600_000;
+  await importInto(tablet.diary, file);
+  await syncInOrder(phone, tablet, phone);
+  expect(await march()).toMatchObject({ events: [{ bristol: 7 }, { bristol: 5 }], checkIns: [{ note: 'by hand' }] });
 });

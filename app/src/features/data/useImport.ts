@@ -8,7 +8,7 @@ import { Unanswered, type Answers, type Question } from '@gut-diary/core/import/
 import { readTables } from '@gut-diary/core/import/read';
 import type { Reading } from '@gut-diary/core/import/reading';
 import type { Table } from '@gut-diary/core/import/table';
-import { runJob, type Pause } from '@gut-diary/core/job';
+import { between, runJob, type Pause } from '@gut-diary/core/job';
 import { useEffect, useRef, useState } from 'react';
 import { pickFiles } from '@/platform/files';
 import { newId } from '@/platform/random';
@@ -34,11 +34,6 @@ type Step =
   | ({ name: 'question'; question: Question } & Chosen)
   | ({ name: 'preview' } & Preview)
   | { name: 'done'; result: PastImport };
-
-const between =
-  (from: number, to: number, pause: Pause): Pause =>
-  (progress) =>
-    pause(from + (to - from) * progress);
 
 /** The steps from choosing files to having them in the diary. */
 export function useImport() {

@@ -24,8 +24,11 @@ export function monthSummary(slice: DiarySlice): MonthSummary {
 /** Only a finished month is ranked: running totals would give away each day. */
 export const rankedMonth = (today: Day): Month => addMonths(monthOf(today), -1);
 
-const noteShared = (groupId: string, state?: string) =>
-  changeOutbox(({ shared }) => ({ shared: { ...shared, [groupId]: state } }));
+async function noteShared(groupId: string, state?: string): Promise<void> {
+  // The server's answer can come after Delete all, which must leave no counts behind.
+  if (knownGroups().some(({ id }) => id === groupId))
+    await changeOutbox(({ shared }) => ({ shared: { ...shared, [groupId]: state } }));
+}
 
 const inTurn = pLimit(1);
 

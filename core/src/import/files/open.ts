@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
-import { runJob, stage, type Pause } from '../../job';
+import { between, runJob, stage, type Pause } from '../../job';
 import { refusals } from '../messages';
 import { checkSize, Refusal } from '../problems';
 import type { Table } from '../table';
@@ -65,7 +65,7 @@ export async function openFiles(files: readonly SourceFile[], pause: Pause): Pro
     if (!wanted.length) throw new Refusal(refusals.wrongKind(name, refusals.kinds.archive));
     checkSize((size += total(wanted.map(([, unpacked]) => unpacked)) - bytes.length));
     const parts = await runJob(stage(0, 0.3, unzip(bytes, new Map(wanted))), pause);
-    const later: Pause = (progress) => pause(0.3 + 0.7 * progress);
+    const later = between(0.3, 1, pause);
     if (isWorkbook) return readXlsx(name, parts, later);
     const tables: Table[] = [];
     for (const [path, part] of parts) tables.push(await openText(path, part, true, later));
@@ -75,7 +75,7 @@ export async function openFiles(files: readonly SourceFile[], pause: Pause): Pro
   const tables: Table[] = [];
   for (const [index, file] of files.entries()) {
     const bytes = await file.read();
-    const share: Pause = (progress) => pause((index + progress) / files.length);
+    const share = between(index / files.length, (index + 1) / files.length, pause);
     const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
     if (isZip) tables.push(...(await unlessDamaged(file.name, share, (inner) => openZip(file.name, bytes, inner))));
     else tables.push(await openText(file.name, bytes, false, share));
