@@ -260,6 +260,23 @@ describe('what could be misread in silence', () => {
     expect(events[0]).toMatchObject({ pain: true, note: 'Blood: streaks\nPain: yes - cramps' });
   });
 
+  test('a rating may carry its scale, and a column’s name may spell one out', async () => {
+    const diary = await read(`Time,Type,Pain,Urgency (1=none 2=some 3=severe)
+2026-03-14 08:00,4,8/10,1
+2026-03-15 08:00,4,0 out of 10,3`);
+    expect(diary.of('event')).toMatchObject([
+      { pain: true, urgency: false },
+      { pain: false, urgency: true },
+    ]);
+    expect(diary.of('checkIn')).toMatchObject([{ pain: 8 }, { pain: 0 }]);
+  });
+
+  test('being free of a symptom, or taking something for it, is not having it', async () => {
+    const diary = await read('Time,Type,Pain free,Gas-free,Pain relief,Blood thinner\n2026-03-14 08:00,4,y,y,y,y');
+    expect(diary.records).toMatchObject([{ kind: 'bowel', pain: false, blood: null }]);
+    expect(diary.notices.join()).toContain('“Pain free”, “Gas-free”, “Pain relief”, “Blood thinner”');
+  });
+
   test('stress from 1 to 5 keeps its five levels', async () => {
     const rows = [1, 2, 3, 4, 5].map((level) => `2026-03-14 0${level}:00,4,${level}`);
     const events = (await read(['Time,Type,Stress (1-5)', ...rows].join('\n'))).of('event');

@@ -25,6 +25,7 @@ export function roleOf(heading: string): Role | null {
     return { is: 'food', mealtime: partOfDay(name) };
   if (/^(medic(ine|ation)s?|meds?|supplements?)\b/.test(name)) return { is: 'medicine' };
   if (/^(period|menstruation)$/.test(name)) return { is: 'period' };
+  if (/^no |\b(free|relief|killers?|thinners?|meds?|medic\w+|pills?|tablets?)\b/.test(name)) return null;
   const bare = name.replace(/ (level|score|scale|rating|intensity|severity)$/, '');
   const [symptom, detail] = [symptomNamed(bare), symptomNamed(bare) === 'pain' ? 'pain' : detailNamed(bare)] as const;
   return symptom || detail ? { is: 'rating', symptom, detail } : null;
@@ -65,7 +66,8 @@ const OWN_HIGH: Partial<Record<Symptom, number>> = { pain: 10, stress: 4 };
 /** A stated scale, else the diary's own for that symptom, else the smallest usual one that holds the numbers. */
 export function scaleOf(heading: string, cells: string[], symptom?: Symptom): Scale | null {
   const highest = cells.reduce((most, cell) => Math.max(most, parseNumber(cell) ?? -1), -1);
-  const [, low, high, outOf] = /([01]) ?(?:-|–|to) ?(\d+)|(?:\/|out of) ?(\d+)/.exec(plain(heading)) ?? [];
+  const [, low, high, outOf] =
+    /\b([01]) ?(?:-|–|to|=.*\D(?=\d+ ?=)) ?(\d+)|(?:\/|out of) ?(\d+)/.exec(plain(heading)) ?? [];
   if (Number(high ?? outOf) > 1) return { low: Number(low ?? 0), high: Number(high ?? outOf), stated: true };
   if (highest <= 1 && symptom !== 'stress') return null;
   const fitting = [(symptom && OWN_HIGH[symptom]) ?? 3, 5, 10, 100].find((top) => top >= highest);
@@ -74,6 +76,8 @@ export function scaleOf(heading: string, cells: string[], symptom?: Symptom): Sc
 
 /** A share of the worst from 0 to 1, "yes" where the cell says no more, or null where it cannot be read. */
 export function ratingOf(cell: string, scale: Scale | null): number | 'yes' | null {
+  const [, mark, outOf] = /^(\d+(?:\.\d)?) ?(?:\/|out of) ?(5|10)$/.exec(plain(cell)) ?? [];
+  if (mark) return Number(mark) <= Number(outOf) ? Number(mark) / Number(outOf) : null;
   const number = parseNumber(cell);
   if (number !== null && scale) return number >= 0 && number <= scale.high ? number / scale.high : null;
   const answer = parseYesNo(cell);

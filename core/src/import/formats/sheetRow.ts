@@ -67,7 +67,8 @@ function addRating(content: RowContent, cell: string, { role, scale }: UsedColum
     else content.ratings.push({ name: symptom, share: level });
   }
   // A plain "no" under Pain is about that stool, not the whole day.
-  else if (symptom && share !== null && (share > 0 || scale || !detail)) content.ratings.push({ name: symptom, share });
+  else if (symptom && share !== null && (parseYesNo(cell) === null || scale || !detail))
+    content.ratings.push({ name: symptom, share });
   else return !isPresent || (detail !== undefined && isStool);
   return true;
 }
