@@ -15,7 +15,7 @@ import { forgetEndedWindows } from './rateLimits';
 import { addRoutes } from './routes';
 import type { Settings } from './settings';
 
-export const MAX_BODY_BYTES = 16 * 1024;
+const MAX_BODY_BYTES = 16 * 1024;
 
 interface Options {
   settings: Settings;

@@ -7,7 +7,7 @@ import { day, flag, id, level, record } from './fields';
 export const OUTCOMES = ['any', 'loose', 'gassy', 'hard'] as const;
 export type Outcome = (typeof OUTCOMES)[number];
 
-export const STOP_REASONS = ['symptoms', 'other'] as const;
+const STOP_REASONS = ['symptoms', 'other'] as const;
 export type StopReason = (typeof STOP_REASONS)[number];
 
 /** A planned experiment with one food. Only `stoppedDay` and `stopReason` change once it is made. */

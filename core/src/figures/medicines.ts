@@ -13,7 +13,7 @@ export interface MedicineUse {
 }
 
 /** The days of a range on which a daily medicine was taken, the stop day included. */
-export function courseWithin({ startDay, stopDay }: Medicine, range: DayRange): DayRange | null {
+function courseWithin({ startDay, stopDay }: Medicine, range: DayRange): DayRange | null {
   if (!startDay) return null;
   const from = startDay > range.from ? startDay : range.from;
   const to = stopDay && stopDay < range.to ? stopDay : range.to;

@@ -2,7 +2,7 @@ import { BUILT_IN_CHIPS, type Chip } from '../diary/chip';
 import type { Day } from '../time/day';
 import { cycleDays, type Plan, type Shape } from './plan';
 
-export const LENGTHS = [28, 56] as const;
+const LENGTHS = [28, 56] as const;
 export type Length = (typeof LENGTHS)[number];
 
 /** Periods are drawn a block at a time, half of each with the food, so that no bad week falls to one side. */

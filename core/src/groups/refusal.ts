@@ -2,7 +2,7 @@ import { refusalMessages } from './messages';
 
 export type RefusalCode = keyof typeof refusalMessages;
 
-export const REFUSAL_STATUS: Record<RefusalCode, number> = {
+const REFUSAL_STATUS: Record<RefusalCode, number> = {
   invalid: 400,
   unauthorised: 401,
   banned: 403,

@@ -1,7 +1,7 @@
 import type { Writer } from '../store/writer';
 import { DAY_MS } from '../time/moment';
 
-export const TRIAL_DAYS = 7;
+const TRIAL_DAYS = 7;
 
 /** When the trial started. It is kept, so that Delete all does not renew it. */
 export const TRIAL_KEY = 'kept.trial.v1';

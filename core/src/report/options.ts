@@ -7,7 +7,7 @@ export type Section = (typeof SECTIONS)[number];
 export type Paper = 'a4' | 'letter';
 
 export const DEFAULT_DAYS = 30;
-export const MAX_YEARS = 10;
+const MAX_YEARS = 10;
 export const NAME_LIMIT = 80;
 export const QUESTIONS_LIMIT = 1000;
 

@@ -9,7 +9,7 @@ export type RandomBytes = (count: number) => Uint8Array;
 const SECRET_BYTES = 16;
 const NONCE_BYTES = 24;
 export const SEAL_BYTES = NONCE_BYTES + 16;
-export const CODE_LENGTH = 32;
+const CODE_LENGTH = 32;
 
 /** Enters the code's checksum and is never shown. */
 const PREFIX = 'gut';

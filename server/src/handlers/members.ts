@@ -8,7 +8,7 @@ import { spend } from '../rateLimits';
 import { hashOf, newSecret } from '../secrets';
 import type { Handlers } from './handler';
 
-export const TOKEN_DAYS = 30;
+const TOKEN_DAYS = 30;
 
 const LAST_INSTANT = Date.UTC(9999, 0);
 

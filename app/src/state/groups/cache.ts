@@ -17,7 +17,7 @@ export const newQueryClient = () =>
 /** A key is an endpoint's name and its input. */
 export const cache = newQueryClient();
 
-export const LIST_KEY = ['listGroups', {}] as const;
+const LIST_KEY = ['listGroups', {}] as const;
 export const feedKey = (id: string) => ['listPosts', { id }] as const;
 
 type Feed = InfiniteData<PostPage>;
