@@ -8,6 +8,12 @@ const december = [...Array(20).keys()].flatMap((index) => {
   return index % 2 ? [food(`${day}T08:00`, 'gluten'), stool(`${day}T14:00`, 6)] : [stool(`${day}T14:00`, 4)];
 });
 
+test('the trial is not promised results while no food can be rated', async () => {
+  await launch({ path: '/insights', records: december.filter(({ type }) => type === 'event') });
+  await screen.findByText(/Your free trial can wait/);
+  expect(screen.queryByText('Your first results are ready')).toBeNull();
+});
+
 test('gluten is rated on trial with coeliac advice, and no longer once coeliac disease is diagnosed', async () => {
   await launch({ path: '/insights', records: december });
   await press('Start 7-day trial');

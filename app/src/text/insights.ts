@@ -40,7 +40,8 @@ export const insights = {
     offer: (days: number) =>
       `You have logged ${common.days(days)}. See which foods go with your symptoms, free for 7 days. Nothing is charged when the trial ends.`,
     start: 'Start 7-day trial',
-    over: 'Insights needs Premium',
+    canWait: 'Your free trial can wait until then.',
+    over: 'Insights are part of Premium',
     kept: 'Your trial has ended. Your diary is all still here, and logging stays free.',
     premium: 'See Premium',
   },
@@ -65,6 +66,8 @@ export const insights = {
   food: {
     missing: { title: 'Nothing on this food yet', body: 'It has not been logged in the last 12 months.' },
     toList: 'Go to Insights',
+    seldomActive: (hours: number) =>
+      `Only a stool or gas within ${common.hours(hours)} of this food counts, and yours mostly come later. To count them from now on, give it more hours in Settings, Food chips.`,
     next: 'What would teach most',
     coeliacTest: 'Before cutting out gluten',
     course: 'Hours after eating',

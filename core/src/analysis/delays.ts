@@ -53,7 +53,7 @@ function curveFor(delay: number, width: number): Vector {
 }
 
 /** How strongly the intakes, which are in time order, would be acting at each point if they act with this delay. */
-export function loadOn({ points, width }: Timeline, intakes: readonly Intake[], delay: number): Vector {
+export function loadOn({ points, width, untimed }: Timeline, intakes: readonly Intake[], delay: number): Vector {
   const curve = curveFor(delay, width);
   const steps = curve.length;
   const load = zeros(points.length);
@@ -67,5 +67,6 @@ export function loadOn({ points, width }: Timeline, intakes: readonly Intake[], 
       load[row] = (load[row] ?? 0) + amount * (curve[step | 0] ?? 0);
     }
   }
+  if (untimed) loadOn(untimed, intakes, delay).forEach((spread, index) => (load[untimed.rows[index] ?? 0] = spread));
   return load;
 }

@@ -5,7 +5,7 @@ import { stage, type Job } from '../job';
 import { tally, type Tally } from '../stats/proportions';
 import { dayOf, type Day } from '../time/day';
 import { HOUR_MS, type Moment } from '../time/moment';
-import { asMeals, isTimed, loggedWhenEaten } from './intakes';
+import { asMeals, loggedWhenEaten, showsDelay } from './intakes';
 import { follows, observationsOf } from './measures';
 import { outcomesOf } from './outcomes';
 import type { Link, Measure } from './result';
@@ -50,7 +50,7 @@ export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null
     }))
     .filter(({ day }) => used.has(day))
     .reverse();
-  if (!isTimed(study, chipId)) return { course: null, hours, occasions };
+  if (!showsDelay(study, chipId)) return { course: null, hours, occasions };
 
   yield 0.8;
   const counted = link?.counted ?? 'abnormal';

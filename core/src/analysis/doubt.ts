@@ -12,7 +12,9 @@ const FEW_DAYS = 6;
 export function doubtAbout(study: Study, chip: Chip, evidence: Evidence): Doubt | null {
   if (evidence === 'unlikely') return null;
   const other = constantCompanion(study, chip);
-  if (other) return { kind: 'eatenTogether', other: other.label };
+  // A likely food has stood out from a companion that is often eaten without it.
+  if (other && (evidence !== 'likely' || isInseparable(study, chip)))
+    return { kind: 'eatenTogether', other: other.label };
 
   const used = study.days.filter((day) => day.used);
   const times = used.filter(({ consumptions }) => consumptions.some(({ chipId }) => chipId === chip.id)).length;

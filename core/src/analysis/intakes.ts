@@ -13,6 +13,10 @@ export function isTimed({ byChip }: Study, chipId: string): boolean {
   return all.length > 0 && loggedWhenEaten(all).length >= all.length / 3;
 }
 
+/** Hours since eating mean something only where both the food and most of the events have times. */
+export const showsDelay = (study: Study, chipId: string): boolean =>
+  isTimed(study, chipId) && study.untimedEntries < study.entries.length / 2;
+
 /** Foods logged within half an hour of the first are one meal, and so is one food logged twice. */
 export function asMeals(consumptions: readonly Consumption[]): Consumption[] {
   let last = -Infinity;

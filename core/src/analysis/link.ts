@@ -1,6 +1,6 @@
 import { shareOf, tally } from '../stats/proportions';
 import type { Claim } from './blame';
-import { isTimed, loggedWhenEaten } from './intakes';
+import { loggedWhenEaten, showsDelay } from './intakes';
 import { follows, observationsOf, type Observation } from './measures';
 import type { Outcome, OutcomeName } from './outcomes';
 import type { Link, Measure, Symptom } from './result';
@@ -40,7 +40,7 @@ export function linksIn(study: Study, outcomes: Outcome[]): (chipId: string, cla
       .map(({ symptom }) => symptom);
     if (!symptoms.length) return null;
 
-    const delay = isTimed(study, chipId) ? windowOf(claim) : null;
+    const delay = showsDelay(study, chipId) ? windowOf(claim) : null;
     const meals = loggedWhenEaten(study.byChip.get(chipId));
     const isAfter = ({ at, foods }: Observation) =>
       delay ? follows(meals, at, delay.fromHours, delay.toHours) : foods.includes(chipId);

@@ -97,10 +97,11 @@ export function doubtSentence(doubt: Doubt): string {
   }
 }
 
-/** The one thing that would teach most. It never proposes going without gluten, which spoils a coeliac test. */
+/** The one thing that would teach most. It never proposes going without gluten, which spoils a coeliac test, nor a drink. */
 export function nextStepSentence({ chipId, food, doubt, evidence }: RatedFood): string | null {
   switch (doubt?.kind) {
     case 'eatenTogether':
+      if (chipId === 'alcohol') return 'Have the same meals without alcohol a few times.';
       return `Try ${food} without ${doubt.other} a few times.`;
     case 'eatenDaily':
       return chipId === 'gluten'
@@ -112,7 +113,11 @@ export function nextStepSentence({ chipId, food, doubt, evidence }: RatedFood): 
       return `Keep logging ${food} each time you have it.`;
     default:
       if (evidence === 'unlikely' || chipId === 'gluten') return null;
-      return evidence === 'unclear' ? 'More logged days will help.' : 'A planned test would check this.';
+      return evidence === 'unclear'
+        ? 'More logged days will help.'
+        : chipId === 'alcohol'
+          ? 'A few weeks without it would teach most.'
+          : 'A food test would check this.';
   }
 }
 

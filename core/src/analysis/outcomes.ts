@@ -1,11 +1,11 @@
 import type { CheckIn } from '../diary/checkIn';
 import { countsForRates } from '../diary/days';
-import type { GutEvent } from '../diary/event';
+import { isUntimed, type GutEvent } from '../diary/event';
 import type { Job } from '../job';
 import { countScale, gradeScale, type Scale } from '../stats/scales';
 import { addAt, zeros } from '../stats/vectors';
 import { hourOfDay } from '../time/moment';
-import { hoursAt, type Entry, type Study } from './study';
+import { hoursAt, UNTIMED_HOURS, type Entry, type Study } from './study';
 
 export type OutcomeName =
   'form' | 'stoolRate' | 'urgency' | 'pain' | 'gasIntensity' | 'gasRate' | 'dailyPain' | 'dailyBloating';
@@ -23,6 +23,8 @@ export interface Point {
 export interface Timeline {
   points: Point[];
   width: number;
+  /** Those of its events that have no clock time, each as a stretch around the guess, and their places in `points`. */
+  untimed?: Timeline & { rows: number[] };
 }
 
 /** One thing that a food might change. */
@@ -68,14 +70,18 @@ export function* outcomesOf(study: Study): Job<Outcome[]> {
 
 function eventTimeline({ entries }: Study, kind: GutEvent['kind']): Timeline {
   const observed = entries.filter(({ event }) => event.kind === kind && !event.assumed);
+  const pointOf = (entry: Entry): Point => ({
+    time: hoursAt(entry.event),
+    clockHour: hourOfDay(entry.event),
+    day: entry.day,
+    entry,
+  });
+  const rows = observed.flatMap(({ event }, row) => (isUntimed(event) ? row : []));
+  const untimed = observed.filter(({ event }) => isUntimed(event)).map(pointOf);
   return {
     width: 0,
-    points: observed.map((entry) => ({
-      time: hoursAt(entry.event),
-      clockHour: hourOfDay(entry.event),
-      day: entry.day,
-      entry,
-    })),
+    points: observed.map(pointOf),
+    ...(rows.length && { untimed: { width: UNTIMED_HOURS, points: untimed, rows } }),
   };
 }
 
@@ -91,7 +97,7 @@ function slotTimeline({ days, slice, entries }: Study): Timeline {
   const end = Math.max(hoursAt(slice.events.at(-1) ?? { at: 0 }), hoursAt(slice.consumptions.at(-1) ?? { at: 0 }));
   const points: Point[] = [];
   for (const [day, log] of days.entries()) {
-    if (!log.used || !countsForRates(log)) continue;
+    if (!log.used || !countsForRates(log) || log.stools.some(isUntimed) || log.gas.some(isUntimed)) continue;
     for (let hour = 0; hour < 24 && log.start + hour <= end; hour += SLOT_HOURS) {
       if ((busy[hour / SLOT_HOURS] ?? 0) <= QUIET * entries.length) continue;
       const middle = hour + SLOT_HOURS / 2;

@@ -1,7 +1,7 @@
 import type { Consumption } from '../diary/consumption';
 import { dayLogs, emptyDayLog, isLogged, type DayLog } from '../diary/days';
-import type { GutEvent } from '../diary/event';
-import { foodsOf } from '../diary/foods';
+import { isUntimed, type GutEvent } from '../diary/event';
+import { countUpTo, foodsOf } from '../diary/foods';
 import type { DiarySlice } from '../diary/slice';
 import { stage, type Job } from '../job';
 import { dayNumber, daysIn } from '../time/day';
@@ -9,6 +9,9 @@ import { HOUR_MS } from '../time/moment';
 
 /** The model's times are elapsed hours since 1970. */
 export const hoursAt = ({ at }: { at: number }): number => at / HOUR_MS;
+
+/** An event with no clock time is spread over this many hours around the guess. */
+export const UNTIMED_HOURS = 16;
 
 export interface StudyDay extends DayLog {
   /** When it began, in elapsed hours. */
@@ -31,6 +34,8 @@ export interface Study {
   days: StudyDay[];
   /** The events of the days that are used, in time order. */
   entries: Entry[];
+  /** How many of them have no clock time. */
+  untimedEntries: number;
   byChip: Map<string, Consumption[]>;
 }
 
@@ -47,7 +52,8 @@ export function* studyOf(slice: DiarySlice): Job<Study> {
         .get(chipId)
         ?.push(consumption);
   }
-  return { slice, days, byChip, entries: yield* stage(0.2, 1, entriesOf(days, slice.consumptions)) };
+  const entries = yield* stage(0.2, 1, entriesOf(days, slice.consumptions));
+  return { slice, days, byChip, entries, untimedEntries: entries.filter(({ event }) => isUntimed(event)).length };
 }
 
 function everyDay(logs: DayLog[], dayStartHour: number): StudyDay[] {
@@ -65,11 +71,19 @@ function everyDay(logs: DayLog[], dayStartHour: number): StudyDay[] {
 
 const offsetOn = ({ stools, gas, consumptions }: DayLog) => (stools[0] ?? gas[0] ?? consumptions[0])?.offset;
 
+/** An event with no clock time may also have followed what was eaten a little after the guess. */
+function foodsAround(event: GutEvent, consumptions: Consumption[]): string[] {
+  if (!isUntimed(event)) return foodsOf(event, consumptions);
+  const latest = event.at + (UNTIMED_HOURS / 2) * HOUR_MS;
+  const later = consumptions.slice(countUpTo(consumptions, event.at), countUpTo(consumptions, latest));
+  return foodsOf({ ...event, ticked: [...event.ticked, ...later.flatMap(({ chipId }) => chipId ?? [])] }, consumptions);
+}
+
 function* entriesOf(days: StudyDay[], consumptions: Consumption[]): Job<Entry[]> {
   const entries: Entry[] = [];
   for (const [day, { used, stools, gas }] of days.entries()) {
     if (used)
-      for (const event of [...stools, ...gas]) entries.push({ event, day, foods: foodsOf(event, consumptions) });
+      for (const event of [...stools, ...gas]) entries.push({ event, day, foods: foodsAround(event, consumptions) });
     if (day % 10 === 0) yield day / days.length;
   }
   return entries.sort((a, b) => a.event.at - b.event.at);

@@ -4,6 +4,7 @@ import { toSlice } from '../../../bench/triggers/records';
 import { MAIN } from '../../../bench/triggers/scenarios';
 import { analyze, foodDetail } from '../../src/analysis/analyze';
 import { comparisonSentence, findingSentence, nextStepSentence } from '../../src/analysis/messages';
+import { UNTIMED_NOTE } from '../../src/diary/event';
 import { validate } from '../../src/diary/records';
 import { finish } from '../../src/job';
 import { shareOf } from '../../src/stats/proportions';
@@ -71,6 +72,32 @@ test('two foods always eaten together are both in doubt, and the way to tell the
   const { triggers } = analysisOf(lactoseDiary((at, _, eaten) => eaten && food(at('12:00'), 'sugar')));
   expect(triggers.map(({ evidence }) => evidence)).toEqual(['possible', 'possible']);
   expect(triggers.map(nextStepSentence)).toContain('Try sugar without lactose a few times.');
+});
+
+test('a trigger that stands out from an everyday companion is not called hard to tell apart', () => {
+  const row = rowFor(
+    lactoseDiary((at) => food(at('12:00'), 'sugar')),
+    'lactose',
+  );
+  expect(row).toMatchObject({ evidence: 'likely', doubt: null });
+});
+
+test('no next step asks for alcohol', () => {
+  const alcohol = { chipId: 'alcohol', food: 'alcohol', evidence: 'possible' };
+  expect(nextStepSentence({ ...alcohol, doubt: { kind: 'eatenTogether', other: 'fried' } })).toBe(
+    'Have the same meals without alcohol a few times.',
+  );
+  expect(nextStepSentence({ ...alcohol, doubt: null })).toBe('A few weeks without it would teach most.');
+});
+
+test('a stool with no clock time may have followed any meal of its day, and gives no delay', () => {
+  const untimed = diaryOf(60, (at, random) => {
+    const eaten = random.chance(0.4);
+    const bristol = (eaten ? 5 : 3) + Math.floor(3 * random.unit());
+    return [eaten && food(at('13:00'), 'coffee'), stool(at('12:00'), bristol, { note: UNTIMED_NOTE })];
+  });
+  const row = rowFor(untimed, 'coffee');
+  expect(row).toMatchObject({ evidence: 'likely', link: { symptoms: ['looser'], delay: null } });
 });
 
 test('morning coffee is not blamed for loose mornings', () => {

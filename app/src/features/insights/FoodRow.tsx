@@ -40,7 +40,7 @@ export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string 
   const name = entryText.chip(food.food);
   const link = standsOut(food) ? food.link : null;
   const notes = [
-    food.doubt && `${doubtSentence(food.doubt)} ${nextStepSentence(food)}`,
+    food.doubt && [doubtSentence(food.doubt), !testNote && nextStepSentence(food)].filter(Boolean).join(' '),
     food.chipId === 'gluten' && standsOut(food) && COELIAC_TEST_ADVICE,
   ].filter((note) => typeof note === 'string');
   const spoken = [findingSentence(food), link && spokenLink(link), ...notes, testNote, insights.score(food)];

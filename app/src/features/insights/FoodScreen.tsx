@@ -7,7 +7,7 @@ import {
   nextStepSentence,
   unratedSentence,
 } from '@gut-diary/core/analysis/messages';
-import type { Analysis, RatedFood, UnratedFood } from '@gut-diary/core/analysis/result';
+import { ENTRIES_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '@gut-diary/core/analysis/result';
 import { router, useLocalSearchParams } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -66,6 +66,9 @@ function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | Unrate
   return (
     <>
       {isRated ? <Finding food={food} isTested={testNote !== undefined} /> : <NoFinding food={food} />}
+      {!isRated && food.reason === 'fewWith' && detail.data && detail.data.occasions.length >= ENTRIES_NEEDED && (
+        <Notice icon={Lightbulb} text={text.seldomActive(detail.data.hours)} />
+      )}
       {testNote ? <Notice icon={FlaskConical} text={testNote} /> : null}
       {food.chipId === 'gluten' && (isRated || food.reason !== 'coeliac') && (
         <Notice tone="caution" title={text.coeliacTest} text={COELIAC_TEST_ADVICE} />

@@ -23,9 +23,9 @@ export function Gate({ state, children }: { state: AnalysisState; children: (sto
   const { stored, progress, failed, recompute } = state;
   if (!stored && failed) return <ReadFailed retry={recompute} />;
   if (!stored) return progress === null ? <Loading /> : <Working progress={progress} />;
-  const { loggedDays } = stored.analysis;
+  const { loggedDays, triggers } = stored.analysis;
   if (loggedDays < DAYS_NEEDED) return <TooEarly loggedDays={loggedDays} />;
-  return allowed ? children(stored) : <Locked loggedDays={loggedDays} />;
+  return allowed ? children(stored) : <Locked loggedDays={loggedDays} hasResults={triggers.length > 0} />;
 }
 
 function Working({ progress }: { progress: number }) {
@@ -59,10 +59,21 @@ function TooEarly({ loggedDays }: { loggedDays: number }) {
   );
 }
 
-function Locked({ loggedDays }: { loggedDays: number }) {
+function Locked({ loggedDays, hasResults }: { loggedDays: number; hasResults: boolean }) {
   const text = insights.locked;
   const { trial, startTrial } = useInsightsAccess();
   const toPaywall = () => router.navigate('/paywall?feature=insights');
+  // The trial comes once, so it must not be spent unawares on an empty list.
+  if (trial.status === 'unused' && !hasResults)
+    return (
+      <EmptyState
+        icon={Sprout}
+        title={insights.headline.nothingRated}
+        text={`${insights.headline.nothingRatedNote} ${text.canWait}`}
+      >
+        <Button kind="quiet" label={text.start} onPress={startTrial} />
+      </EmptyState>
+    );
   return trial.status === 'unused' ? (
     <EmptyState icon={Lightbulb} title={text.ready} text={text.offer(loggedDays)}>
       <Button large label={text.start} onPress={startTrial} />

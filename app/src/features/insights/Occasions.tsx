@@ -1,5 +1,6 @@
 import type { FoodDetail, Occasion } from '@gut-diary/core/analysis/detail';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { isUntimed } from '@gut-diary/core/diary/event';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -41,7 +42,7 @@ function OccasionRow({ occasion }: { occasion: Occasion }) {
   const styles = useStyles();
   const { at, day, recalled, events } = occasion;
   const title = [formatDate(day), formatTime(occasion), recalled && text.recalled].filter(Boolean).join(', ');
-  const lines = events.map((event) => text.followed(event, event.at - at));
+  const lines = events.map((event) => text.followed(event, isUntimed(event) ? 0 : event.at - at));
   return (
     <Tap
       label={`${title}: ${lines.join('; ') || text.nothingFollowed}`}
