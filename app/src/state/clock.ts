@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 import { useDiary, useProfile } from './diary';
+import { useUnhurried } from './unhurried';
 
 const useClock = create(() => ({ now: Date.now() }));
 
@@ -37,7 +38,7 @@ export function useClockAfterWrites(): void {
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */
-export const useNow = (): number => useClock(({ now }) => now);
+export const useNow = (): number => useUnhurried(useClock).now;
 
 export function useToday(): Day {
   const { dayStartHour } = useProfile().settings;

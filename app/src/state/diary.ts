@@ -5,6 +5,7 @@ import { create } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
 import { claimStorage, keepStorage } from '@/platform/storage';
+import { useUnhurried } from './unhurried';
 
 export type Startup = 'opening' | 'inAnotherTab' | 'unreadable' | 'tooNew' | 'open';
 
@@ -80,4 +81,9 @@ export const useOwnDiary = (): Diary => useStore(({ open }) => opened(open).own)
 export const useIsSample = (): boolean => useStore(({ open }) => open?.shown !== open?.own);
 
 /** Settings, chips, medicines and food tests of the diary on screen. */
-export const useProfile = (): Profile => useStore(({ open }) => opened(open).profile);
+export function useProfile(): Profile {
+  const shown = useDiary();
+  const { open } = useUnhurried(useStore);
+  // It may lag a moment behind an edit, but never belongs to the other diary.
+  return (open?.shown === shown ? open : opened()).profile;
+}

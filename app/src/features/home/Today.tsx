@@ -4,6 +4,7 @@ import { DAY_MS } from '@gut-diary/core/time/moment';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { useNow, useToday } from '@/state/clock';
 import { openSample } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
@@ -17,7 +18,7 @@ import { Heading, Text } from '@/ui/Text';
 import { TOUCH } from '@/ui/theme';
 import { ActiveFoods } from './ActiveFoods';
 
-export function Today() {
+export const Today = memo(function Today() {
   const now = useNow();
   const today = useToday();
   const { data } = useDiaryQuery(
@@ -61,7 +62,7 @@ export function Today() {
       <ActiveFoods consumptions={data.consumptions} now={now} />
     </Stack>
   );
-}
+});
 
 function Welcome() {
   const text = homeText.welcome;
