@@ -14,7 +14,6 @@ import { closeSheet, useOpenSheet } from '@/state/sheets';
 export { Crashed as ErrorBoundary } from '@/features/shell/Problems';
 
 export default function Root() {
-  const sheet = useOpenSheet((state) => state.sheet);
   return (
     <Shell>
       <PremiumService />
@@ -24,10 +23,20 @@ export default function Root() {
       <PrivacyService />
       <AppLock>
         <RootStack />
-        {sheet?.name === 'event' && <EventSheet request={sheet} onClose={closeSheet} />}
-        {sheet?.name === 'food' && <FoodSheet day={sheet.day} onClose={closeSheet} />}
-        {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}
+        <Sheets />
       </AppLock>
     </Shell>
+  );
+}
+
+/** Apart from the root, so that opening a sheet draws nothing else again. */
+function Sheets() {
+  const sheet = useOpenSheet((state) => state.sheet);
+  return (
+    <>
+      {sheet?.name === 'event' && <EventSheet request={sheet} onClose={closeSheet} />}
+      {sheet?.name === 'food' && <FoodSheet day={sheet.day} onClose={closeSheet} />}
+      {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}
+    </>
   );
 }

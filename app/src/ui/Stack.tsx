@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLargeText } from './textScale';
 import { space } from './theme';
 
@@ -9,27 +9,23 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const gapOf = (gap: NonNullable<Props['gap']>) => (gap === 'none' ? 0 : space[gap]);
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
+
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});
 
 /** Children one under another. */
 export function Stack({ gap = 'm', grow, style, ...props }: Props) {
-  return <View {...props} style={[{ gap: gapOf(gap) }, grow && { flex: 1 }, style]} />;
+  return <View {...props} style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */
 export function Inline({ gap = 's', wrap, spread, style, ...props }: Props & { wrap?: boolean; spread?: boolean }) {
-  return (
-    <Stack
-      {...props}
-      gap={gap}
-      style={[
-        { flexDirection: 'row', alignItems: 'center' },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
-        style,
-      ]}
-    />
-  );
+  return <Stack {...props} gap={gap} style={[styles.inline, wrap && styles.wrap, spread && styles.spread, style]} />;
 }
 
 /** Children in equal columns, or one under another when the text is large. */

@@ -2,7 +2,7 @@ import { use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useAnnouncement } from './Live';
 import { TextScaleLimit } from './textScale';
-import { SERIF, useColors, type Colors } from './theme';
+import { SERIF, themed, type Colors } from './theme';
 
 const variants = StyleSheet.create({
   /** A screen's name. */
@@ -17,6 +17,11 @@ const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 16 },
 });
 
+/** Styles made ahead are converted once; an inline one is converted at every draw. */
+const useInks = themed((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
 /** Text that is large already grows less, as the systems' own titles do. */
 const GROWTH: Partial<Record<keyof typeof variants, number>> = { title: 1.4, figure: 1.5, heading: 1.7 };
 
@@ -27,13 +32,13 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...props }: Props) {
-  const colors = useColors();
+  const inks = useInks();
   const limit = use(TextScaleLimit);
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(limit, GROWTH[variant] ?? limit)}
       {...props}
-      style={[variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
+      style={[variants[variant], inks[color], center && { textAlign: 'center' }, style]}
     />
   );
 }

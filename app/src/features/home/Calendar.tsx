@@ -2,7 +2,7 @@ import { dayLogs } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
 import { addMonths, monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
 import { router } from 'expo-router';
-import { useCallback, useRef } from 'react';
+import { memo, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { locale } from '@/platform/locale';
@@ -20,7 +20,6 @@ import { Legend } from './Legend';
 const SWIPE_POINTS = 50;
 
 export function Calendar({ month: wanted, onChange }: { month: Month; onChange: (month: Month) => void }) {
-  const today = useToday();
   const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
   const { data, failed, retry } = useDiaryQuery(
     async (reader) => {
@@ -48,36 +47,55 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Stack gap="xs" collapsable={false} style={styles.month}>
-        <View aria-hidden style={styles.week}>
-          {Array.from({ length: 7 }, (_, column) => (
-            <Text
-              key={column}
-              variant="caption"
-              color="muted"
-              center
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={styles.cell}
-            >
-              {formatWeekday((firstWeekday + column) % 7, 'short')}
-            </Text>
-          ))}
-        </View>
-        {weeksOf(data?.month ?? wanted, firstWeekday).map((week, row) => (
-          <View key={row} style={styles.week}>
-            {week.map((day, column) => (
-              <View key={column} style={[styles.cell, styles.day]}>
-                {/* Unread days stay blank: drawn as missed, they would look like a lost diary. */}
-                {day && data && <DayTile day={day} today={today} onOpen={open} {...data.facts.get(day)} />}
-              </View>
-            ))}
-          </View>
-        ))}
+        <Weekdays first={firstWeekday} />
+        <Weeks month={data?.month ?? wanted} facts={data?.facts} firstWeekday={firstWeekday} onOpen={open} />
         <Legend />
       </Stack>
     </GestureDetector>
   );
 }
+
+const Weekdays = memo(function Weekdays({ first }: { first: number }) {
+  return (
+    <View aria-hidden style={styles.week}>
+      {Array.from({ length: 7 }, (_, column) => (
+        <Text
+          key={column}
+          variant="caption"
+          color="muted"
+          center
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.cell}
+        >
+          {formatWeekday((first + column) % 7, 'short')}
+        </Text>
+      ))}
+    </View>
+  );
+});
+
+interface WeeksProps {
+  month: Month;
+  facts: Map<Day, ReturnType<typeof tileFacts>> | undefined;
+  firstWeekday: number;
+  onOpen: (day: Day) => void;
+}
+
+/** Drawn once for a change of month: when its days have been read. */
+const Weeks = memo(function Weeks({ month, facts, firstWeekday, onOpen }: WeeksProps) {
+  const today = useToday();
+  return weeksOf(month, firstWeekday).map((week, row) => (
+    <View key={row} style={styles.week}>
+      {week.map((day, column) => (
+        <View key={column} style={[styles.cell, styles.day]}>
+          {/* Unread days stay blank: drawn as missed, they would look like a lost diary. */}
+          {day && facts && <DayTile day={day} today={today} onOpen={onOpen} {...facts.get(day)} />}
+        </View>
+      ))}
+    </View>
+  ));
+});
 
 const styles = StyleSheet.create({
   // On the narrowest phones it takes from the margins, so that a day is still wide enough for a thumb.
