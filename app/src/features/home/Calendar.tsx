@@ -31,7 +31,7 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
 
   // A swipe made with a mouse ends in a click on the tile where it began.
   const swiping = useRef(false);
-  const open = useCallback((day: Day) => swiping.current || router.push(`/day/${day}`), []);
+  const open = useCallback((day: Day) => swiping.current || router.navigate(`/day/${day}`), []);
   const swipe = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-15, 15])
