@@ -106,7 +106,7 @@ async function settings({ page }, check) {
     await stop('Medicine sheet', page.getByText('Enter the medicine’s name.'));
     await close();
   });
-  const plain = ['About me', 'Food tests', "Doctor's report", 'Quick logging', 'Lock and reminder', 'Backup'];
+  const plain = ['About me', 'Food tests', 'Doctor’s report', 'Quick logging', 'Lock and reminder', 'Backup'];
   for (const row of [...plain, 'Export CSV', 'Delete all', 'Subscription', 'Privacy policy', 'Terms'])
     await setting(row);
   await setting('Import', async () => {
