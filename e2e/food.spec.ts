@@ -96,4 +96,30 @@ test('the sample diary fills the month and leaves the real one as it was', async
   await openTab(page, 'Diary');
   await button(page, 'Leave sample').click();
   await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
+
+  await test.step('a sample that was forgotten is left, with the sheet that was open in it', async () => {
+    const setVisibility = (value) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, value);
+    await openSample(page);
+    await button(page, /January, type/)
+      .first()
+      .click();
+    await button(page, /^Edit Type/)
+      .first()
+      .click();
+    await setVisibility('hidden');
+    await page.clock.setFixedTime(new Date('2027-01-26T17:00:00Z'));
+    await setVisibility('visible');
+    await expect(sheet(page)).toBeHidden();
+    await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
+  });
+
+  await test.step('a double tap opens a day once', async () => {
+    await button(page, /January, type/).evaluate((tile: HTMLElement) => [tile.click(), tile.click()]);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('tab', { name: 'Diary' })).toBeVisible();
+  });
 });

@@ -72,7 +72,9 @@ test('food test: too little to go on is called unclear, never cleared', async ({
   await expect(page.getByText(/too close to tell/)).toBeVisible();
 
   await button(page, /^8 January, Without, done/).click();
-  await sheet(page).getByRole('switch', { name: /^I was ill/ }).click();
+  await sheet(page)
+    .getByRole('switch', { name: /^I was ill/ })
+    .click();
   await button(sheet(page), 'Close').click();
   await expect(page.getByText(/1 day left out/)).toBeVisible();
   await button(page, 'Back').click();
@@ -131,4 +133,6 @@ test('food test: the sample diary has a verdict, on the list and on the row in I
   await openSetting(page, 'Food tests');
   await button(page, /^lactose, Affects you/).click();
   await expect(heading(page, 'Lactose affected you in this test.')).toBeVisible();
+  await button(page, 'Leave sample').click();
+  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
 });

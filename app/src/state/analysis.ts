@@ -1,5 +1,7 @@
 import type { Analysis, RatedFood } from '@gut-diary/core/analysis/result';
+import { addDays } from '@gut-diary/core/time/day';
 import { useMemo } from 'react';
+import { useToday } from './clock';
 import { useDiary, useProfile } from './diary';
 import { useInsightsAccess } from './entitlement';
 import { useLocal, type Query } from './query';
@@ -17,19 +19,23 @@ export interface StoredAnalysis {
 /** The last result for the diary on screen, or null before the first. */
 export const useStoredAnalysis = (): Query<StoredAnalysis | null> => useLocal<StoredAnalysis>(useDiary(), ANALYSIS_KEY);
 
-/** The foods that the last result rates as likely, the strongest first. Empty while Insights is locked. */
+/** Only Insights computes a result, so an older one may no longer be what the diary shows. */
+const FRESH_DAYS = 28;
+
+/** The foods that a recent result rates as likely, the strongest first. Empty while Insights is locked. */
 export function useLikelyTriggers(): RatedFood[] {
   const { data } = useStoredAnalysis();
   const { allowed } = useInsightsAccess();
   const { chips, settings } = useProfile();
+  const oldest = addDays(useToday(), -FRESH_DAYS);
   return useMemo(
     () =>
-      (allowed && data ? data.analysis.triggers : []).flatMap((trigger) => {
+      (allowed && data && data.analysis.range.to >= oldest ? data.analysis.triggers : []).flatMap((trigger) => {
         // The result may be older than a renamed chip or a new diagnosis.
         const chip = chips.find(({ id, mergedInto }) => id === trigger.chipId && !mergedInto);
         const neverRated = trigger.chipId === 'gluten' && settings.diagnoses.includes('coeliac');
         return chip && trigger.evidence === 'likely' && !neverRated ? [{ ...trigger, food: chip.label }] : [];
       }),
-    [allowed, data, chips, settings],
+    [allowed, data, chips, settings, oldest],
   );
 }

@@ -1,7 +1,9 @@
 import { IMPORTS_KEY, undoImport, type PastImport } from '@gut-diary/core/import/history';
+import type { Writer } from '@gut-diary/core/store/writer';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { useState } from 'react';
+import { ANALYSIS_KEY } from '@/state/analysis';
 import { useDiary } from '@/state/diary';
 import { useLocal } from '@/state/query';
 import { useSave } from '@/state/save';
@@ -53,12 +55,17 @@ interface UndoProps {
 
 export function UndoSheet({ past, onUndone, onClose }: UndoProps) {
   const save = useSave();
+  async function undo(writer: Writer) {
+    await undoImport(writer, past.id);
+    // Or Home would go on naming a trigger that was found in those entries.
+    await writer.setLocal(ANALYSIS_KEY, null);
+  }
   return (
     <ConfirmSheet
       title={text.question}
       text={text.effect(past.count)}
       confirm={text.confirm}
-      onConfirm={async () => (await save((writer) => undoImport(writer, past.id), text.undone)) && onUndone?.()}
+      onConfirm={async () => (await save(undo, text.undone)) && onUndone?.()}
       onClose={onClose}
     />
   );

@@ -88,8 +88,8 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
         )}
         <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
           <Button kind="quiet" label={text.restore} onPress={restore} />
-          <Button kind="quiet" label={text.terms} onPress={() => router.push('/legal/terms')} />
-          <Button kind="quiet" label={text.privacy} onPress={() => router.push('/legal/privacy')} />
+          <Button kind="quiet" label={text.terms} onPress={() => router.navigate('/legal/terms')} />
+          <Button kind="quiet" label={text.privacy} onPress={() => router.navigate('/legal/privacy')} />
         </Inline>
       </Stack>
     </Screen>
