@@ -38,6 +38,11 @@ export default defineConfig(
     files: ['app/src/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
+      'no-restricted-properties': [
+        'error',
+        ...missingOnHermes,
+        { object: 'router', property: 'push', message: 'A double tap would open the screen twice. Use navigate.' },
+      ],
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useDiaryQuery' }],
     },

@@ -1,7 +1,9 @@
 import { setting } from '@gut-diary/core/diary/settings';
-import { act, screen } from 'expo-router/testing-library';
+import { startTrial } from '@gut-diary/core/premium/trial';
+import { act, screen, waitFor } from 'expo-router/testing-library';
+import { ANALYSIS_KEY } from '@/state/analysis';
 import { food, stool } from '../../core/test/support/diary';
-import { launch, press, storedDiary } from './support/app';
+import { launch, NOW, press, storedDiary } from './support/app';
 
 const december = [...Array(20).keys()].flatMap((index) => {
   const day = `2026-12-${index + 10}`;
@@ -12,6 +14,20 @@ test('the trial is not promised results while no food can be rated', async () =>
   await launch({ path: '/insights', records: december.filter(({ type }) => type === 'event') });
   await screen.findByText(/Your free trial can wait/);
   expect(screen.queryByText('Your first results are ready')).toBeNull();
+});
+
+test('Home names a likely trigger from a recent result, and not once that is four weeks old', async () => {
+  const triggers = [{ chipId: 'lactose', evidence: 'likely', link: null }];
+  const diary = await storedDiary();
+  await diary.write(async (writer) => {
+    await startTrial(writer, Date.parse(NOW));
+    await writer.setLocal(ANALYSIS_KEY, { analysis: { range: { to: '2026-12-09' }, triggers } });
+  });
+  await launch();
+  await screen.findByText(/^Lactose is likely linked/);
+  jest.setSystemTime(new Date('2027-01-08T12:00:00Z'));
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await waitFor(() => expect(screen.queryByText(/^Lactose is likely linked/)).toBeNull());
 });
 
 test('gluten is rated on trial with coeliac advice, and no longer once coeliac disease is diagnosed', async () => {

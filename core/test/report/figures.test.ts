@@ -64,6 +64,11 @@ test('a detail never used is "not recorded", and one used long ago is "none"', a
   expect(text).toContain('Mucus None');
 });
 
+test('a day that starts later than midnight is explained', async () => {
+  const { text } = await print([setting('dayStartHour', 4), stool('2026-03-05T02:00', 6)]);
+  expect(text).toContain('day starts at 4:00');
+});
+
 test('a type that a shortcut assumed is never printed as seen', async () => {
   const { text } = await print([stool('2026-03-05T09:00', 7, { assumed: true })]);
   expect(text).toContain('No stool with an observed type');
