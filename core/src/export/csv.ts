@@ -1,3 +1,4 @@
+import { concatBytes } from '@noble/hashes/utils.js';
 import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { isBuiltIn } from '../diary/chip';
@@ -66,6 +67,8 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   return COLUMNS.map((column) => cells[column] ?? '');
 }
 
+const lines = (text: string) => strToU8(`${text}\r\n`);
+
 /** Every record as a row, in time order. Chips, medicines, food tests and settings come last. */
 export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
   const { chips, medicines } = profileOf(records);
@@ -79,14 +82,14 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
       ...medicines.map(({ id, name }) => [id, name] as const),
     ]),
   };
-  const parts = [BYTE_ORDER_MARK + COLUMNS.join()];
+  const parts = [lines(BYTE_ORDER_MARK + COLUMNS.join())];
   for (const [part, progress] of partsOf(sorted, STEP_RECORDS)) {
     yield progress;
     const rows = part.map((record) => rowOf(record, names));
     // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
-    parts.push(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) }));
+    parts.push(lines(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })));
   }
-  return strToU8(`${parts.join('\r\n')}\r\n`);
+  return concatBytes(...parts);
 }
 
 /** As stored, with the history of merged chips still their own. Types that only a newer version knows are left. */

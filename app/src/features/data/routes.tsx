@@ -1,18 +1,5 @@
-import { lazy, Suspense } from 'react';
-import { Loading } from '@/ui/States';
+import { lazyScreen } from '@/ui/lazyScreen';
 
 // Both screens come from one module, or the parsers that they share would load with the first screen.
-const Import = lazy(async () => ({ default: (await import('./screens')).ImportScreen }));
-const Export = lazy(async () => ({ default: (await import('./screens')).ExportScreen }));
-
-export const ImportRoute = () => (
-  <Suspense fallback={<Loading />}>
-    <Import />
-  </Suspense>
-);
-
-export const ExportRoute = () => (
-  <Suspense fallback={<Loading />}>
-    <Export />
-  </Suspense>
-);
+export const ImportRoute = lazyScreen(() => import('./screens'), 'ImportScreen');
+export const ExportRoute = lazyScreen(() => import('./screens'), 'ExportScreen');

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { Component, lazy, Suspense, type ReactNode } from 'react';
+import { Component, lazy, Suspense, useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { statisticsText } from '@/text/statistics';
 import { Text } from '@/ui/Text';
@@ -14,6 +14,9 @@ export function LazyBars(props: BarsProps) {
   const styles = useStyles();
   // In a browser a hidden canvas goes on asking for frames, and fails for having no size.
   const isHidden = !useIsFocused() && process.env.EXPO_OS === 'web';
+  // Loading the engine takes the thread, so it starts only once the figures have been drawn.
+  const isDue = useDeferredValue(true, false);
+  const waiting = <View style={styles.waiting} />;
   const failed = (
     <Text variant="small" color="muted" center style={styles.failed}>
       {statisticsText.noChart}
@@ -22,7 +25,13 @@ export function LazyBars(props: BarsProps) {
   return (
     <View aria-hidden pointerEvents="none" style={styles.chart}>
       <Boundary fallback={failed}>
-        <Suspense fallback={<View style={styles.waiting} />}>{!isHidden && <SkiaBars {...props} />}</Suspense>
+        {isDue && !isHidden ? (
+          <Suspense fallback={waiting}>
+            <SkiaBars {...props} />
+          </Suspense>
+        ) : (
+          waiting
+        )}
       </Boundary>
     </View>
   );

@@ -1,16 +1,4 @@
-import { lazy, Suspense } from 'react';
-import { Loading } from '@/ui/States';
+import { lazyScreen } from '@/ui/lazyScreen';
 
-function routeTo(name: 'SyncScreen' | 'BackupScreen') {
-  const Page = lazy(async () => ({ default: (await import('./lazy'))[name] }));
-  return function Route() {
-    return (
-      <Suspense fallback={<Loading />}>
-        <Page />
-      </Suspense>
-    );
-  };
-}
-
-export const SyncRoute = routeTo('SyncScreen');
-export const BackupRoute = routeTo('BackupScreen');
+export const SyncRoute = lazyScreen(() => import('./lazy'), 'SyncScreen');
+export const BackupRoute = lazyScreen(() => import('./lazy'), 'BackupScreen');
