@@ -22,6 +22,8 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
 
+  // The sheet grows for the new chip, and a scroll during the press would make it a tap.
+  await button(page, /^Eggs/).click({ trial: true });
   await button(page, /^Eggs/).click({ delay: 900 });
   await button(topSheet(page), 'Decrease digestion hours').click();
   await button(page, 'Save').click();
@@ -86,7 +88,10 @@ test('the week and the day start where Settings says', async ({ page }) => {
 
 test('the sample diary fills the month and leaves the real one as it was', async ({ page }) => {
   await openApp(page, { now: '2027-01-26T16:00:00Z' });
+  await button(page, 'Previous month').click();
   await logStool(page, 1);
+  await expect(button(page, /^26 January, type 1/)).toBeVisible();
+  await button(page, 'Previous month').click();
   await openSample(page);
   await expect.poll(() => button(page, /January, type/).count()).toBeGreaterThan(15);
   await logStool(page, 7);
@@ -95,6 +100,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
   await button(page, 'Back').click();
   await openTab(page, 'Diary');
   await button(page, 'Leave sample').click();
+  await expect(button(page, /January, type/)).toHaveCount(1);
   await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
 
   await test.step('a sample that was forgotten is left, with the sheet that was open in it', async () => {
@@ -104,6 +110,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
         document.dispatchEvent(new Event('visibilitychange'));
       }, value);
     await openSample(page);
+    await expect.poll(() => button(page, /January, type/).count()).toBeGreaterThan(15);
     await button(page, /January, type/)
       .first()
       .click();
@@ -114,6 +121,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
     await page.clock.setFixedTime(new Date('2027-01-26T17:00:00Z'));
     await setVisibility('visible');
     await expect(sheet(page)).toBeHidden();
+    await expect(button(page, /January, type/)).toHaveCount(1);
     await expect(button(page, /January, type/)).toHaveAccessibleName('26 January, type 1, 1 stool, today');
   });
 

@@ -1,4 +1,4 @@
-import type { GutEvent } from '../diary/event';
+import { isUntimed, type GutEvent } from '../diary/event';
 import { countUpTo } from '../diary/foods';
 import type { DiarySlice } from '../diary/slice';
 import { stage, type Job } from '../job';
@@ -10,7 +10,7 @@ import { follows, observationsOf } from './measures';
 import { outcomesOf } from './outcomes';
 import type { Link, Measure } from './result';
 import { observed } from './score';
-import { studyOf } from './study';
+import { studyOf, UNTIMED_HOURS } from './study';
 
 /** One time that a food was eaten, and the entries that followed. */
 export interface Occasion extends Moment {
@@ -46,7 +46,9 @@ export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null
       offset,
       recalled,
       day: dayOf({ at, offset }, dayStartHour),
-      events: events.slice(countUpTo(events, at - 1), countUpTo(events, at + hours * HOUR_MS - 1)),
+      events: events
+        .slice(countUpTo(events, at - (UNTIMED_HOURS / 2) * HOUR_MS - 1), countUpTo(events, at + hours * HOUR_MS - 1))
+        .filter((event) => event.at >= at || isUntimed(event)),
     }))
     .filter(({ day }) => used.has(day))
     .reverse();

@@ -98,6 +98,9 @@ test('a stool with no clock time may have followed any meal of its day, and give
   });
   const row = rowFor(untimed, 'coffee');
   expect(row).toMatchObject({ evidence: 'likely', link: { symptoms: ['looser'], delay: null } });
+  const { course, occasions } = finish(foodDetail(sliceFor(untimed), 'coffee', row.link));
+  expect(course).toBeNull();
+  expect(occasions.every(({ events }) => events.length === 1)).toBe(true);
 });
 
 test('morning coffee is not blamed for loose mornings', () => {

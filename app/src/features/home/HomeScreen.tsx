@@ -2,7 +2,8 @@ import { monthOf, type Month } from '@gut-diary/core/time/month';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
-import { openSheet } from '@/state/sheets';
+import { useIsSample } from '@/state/diary';
+import { openSheet, type SheetRequest } from '@/state/sheets';
 import { homeText } from '@/text/home';
 import { LogButtons } from '@/ui/LogButtons';
 import { Screen } from '@/ui/Screen';
@@ -18,6 +19,16 @@ export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: 
   const month = chosen ?? thisMonth;
   const show = (next: Month) => setChosen(next === thisMonth ? null : next);
 
+  // The other diary may have nothing in the month that was chosen.
+  const isSample = useIsSample();
+  useEffect(() => setChosen(null), [isSample]);
+
+  // These buttons log for today, so its tile must be in view.
+  function logToday(sheet: SheetRequest) {
+    setChosen(null);
+    openSheet(sheet);
+  }
+
   // An import comes back here with a month that shows what it brought.
   const { month: linked } = useLocalSearchParams<{ month?: string }>();
   useEffect(() => {
@@ -32,7 +43,7 @@ export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: 
       title={homeText.title}
       header={<MonthHeader month={month} thisMonth={thisMonth} onChange={show} />}
       footer={
-        <LogButtons onEvent={(kind) => openSheet({ name: 'event', kind })} onFood={() => openSheet({ name: 'food' })} />
+        <LogButtons onEvent={(kind) => logToday({ name: 'event', kind })} onFood={() => logToday({ name: 'food' })} />
       }
     >
       {urgent}
