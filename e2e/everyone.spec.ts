@@ -75,7 +75,7 @@ test('by keyboard alone an entry is logged, deleted and brought back', async ({ 
 
   await test.step('the note and Save stay in view above an on-screen keyboard', async () => {
     await tabTo(page.getByLabel('Note'), 'Shift+Tab');
-    await page.setViewportSize({ width: 320, height: 330 });
+    for (const height of [560, 480, 400, 330]) await page.setViewportSize({ width: 320, height });
     await keyboard.type('after lunch');
     await expect.poll(() => isInView(button(page, 'Save'))).toBe(true);
     await expect.poll(() => isInView(page.getByLabel('Note'))).toBe(true);

@@ -10,6 +10,7 @@ import { Inline } from './Stack';
 import { Heading } from './Text';
 import { Pinned } from './textScale';
 import { space, themed } from './theme';
+import { useRevealField } from './useRevealField';
 import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
@@ -38,6 +39,7 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
   const insets = useSafeAreaInsets();
   const { bannerHeight, bar } = use(Surround);
   const isInFront = useIsFocused();
+  const { scroll, content } = useRevealField<ScrollView>();
   const main = useScreenFocus(isInFront);
   useAnnouncement(title, { changesOnly: true });
   // A browser keeps a tab that was left under the one in front, where the keyboard would still reach it.
@@ -60,12 +62,14 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            ref={scroll}
             tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
             style={styles.fill}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
           >
-            {children}
+            <View ref={content} collapsable={false} style={styles.content}>
+              {children}
+            </View>
           </ScrollView>
         )}
         <Pinned>

@@ -4,10 +4,11 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Modal, View, type ViewStyle } from 'react-native';
+import { Modal, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,9 +50,9 @@ const clearOf = (footerHeight: number) =>
 
 export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
-  const { scroll, content } = useRevealField();
+  const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
   const [asking, setAsking] = useState(false);
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
@@ -102,7 +103,9 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             accessibilityRole={null}
             accessibilityLabel={null}
             animationConfigs={SLIDE}
-            topInset={insets.top + space.s}
+            topInset={top}
+            // A point short of the top, a position that the library will not move to after the window is resized.
+            maxDynamicContentSize={useWindowDimensions().height - top - 1}
             enablePanDownToClose={!unsaved}
             // With a mouse, dragging inside a field selects text.
             enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
@@ -116,14 +119,16 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
             footerComponent={Footer}
           >
             <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
-              <Inline spread style={styles.header}>
-                <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
-                  {title}
-                </Heading>
-                <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
-              </Inline>
-              <View ref={content} collapsable={false} style={styles.content}>
-                <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
+              <View ref={content} collapsable={false}>
+                <Inline spread style={styles.header}>
+                  <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
+                    {title}
+                  </Heading>
+                  <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
+                </Inline>
+                <View style={styles.content}>
+                  <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
+                </View>
               </View>
               <View style={{ height: footerHeight }} />
             </BottomSheetScrollView>

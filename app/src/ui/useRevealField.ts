@@ -1,20 +1,20 @@
-import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useEffect, useRef } from 'react';
 import { Keyboard, TextInput, type View } from 'react-native';
 
-/** Until the sheet has made room for the keyboard. */
+/** Until the screen or sheet has made room for the keyboard. */
 const SETTLE_MS = 300;
 
-/** The sheet shrinks for the keyboard but would leave the focused field under its footer. This scrolls to it. */
-export function useRevealField() {
-  const scroll = useRef<BottomSheetScrollViewMethods>(null);
+const LABEL_HEIGHT = 28;
+
+/** A screen or sheet shrinks for the keyboard but would leave the focused field under its footer. This scrolls to it. */
+export function useRevealField<Scroller extends { scrollTo(place: { y: number }): void }>() {
+  const scroll = useRef<Scroller>(null);
   const content = useRef<View>(null);
   useEffect(() => {
     function reveal() {
       if (!content.current) return;
-      // The content starts below the title, which leaves room for the field's label.
       TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_x, y) =>
-        scroll.current?.scrollTo({ y }),
+        scroll.current?.scrollTo({ y: Math.max(0, y - LABEL_HEIGHT) }),
       );
     }
     const shown = Keyboard.addListener('keyboardDidShow', () => setTimeout(reveal, SETTLE_MS));

@@ -1,21 +1,22 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
-/** Until a sheet has followed the window. */
-const SETTLE_MS = 400;
+/** A sheet changes size over several frames. */
+const SETTLE_MS = 100;
 
-/** An on-screen keyboard shrinks the window, which can leave the focused field under the sheet's footer. */
+/** An on-screen keyboard shrinks what scrolls, which can leave the focused field under a footer. */
 export function useRevealField() {
+  const scroll = useRef<HTMLElement>(null);
   useEffect(() => {
+    const scroller = scroll.current;
+    if (!scroller) return;
     let timer: ReturnType<typeof setTimeout>;
-    function revealSoon() {
+    const reveal = () => scroller.querySelector('input:focus, textarea:focus')?.scrollIntoView({ block: 'nearest' });
+    const resized = new ResizeObserver(() => {
       clearTimeout(timer);
-      timer = setTimeout(() => document.activeElement?.scrollIntoView({ block: 'nearest' }), SETTLE_MS);
-    }
-    window.addEventListener('resize', revealSoon);
-    return () => {
-      clearTimeout(timer);
-      window.removeEventListener('resize', revealSoon);
-    };
+      timer = setTimeout(reveal, SETTLE_MS);
+    });
+    resized.observe(scroller);
+    return () => resized.disconnect();
   }, []);
-  return { scroll: null, content: null };
+  return { scroll, content: null };
 }
