@@ -23,7 +23,7 @@ test('Statistics offers the sample, draws its bars with no outside request, and 
 }) => {
   const requests = watchRequests(page, baseURL);
   await openApp(page, { path: '/statistics', now: '2027-01-20T12:00Z' });
-  await button(page, 'Look at a sample diary').click();
+  await button(page, 'See a sample diary').click();
   await expect(page.getByRole('heading', { name: /of days were in the normal range in January/ })).toBeVisible();
 
   // A blank canvas compresses to almost nothing.

@@ -33,7 +33,7 @@ export const insights = {
     title: `Keep logging — ${DAYS_NEEDED} days needed.`,
     body: 'Log foods when you have them, on good days too. The foods that go with your symptoms will be listed here, from your last 12 months.',
     progress: (days: number) => `${formatNumber(days)} of ${DAYS_NEEDED} days logged`,
-    sample: 'See it with a sample diary',
+    sample: 'See a sample diary',
   },
   locked: {
     ready: 'Your first results are ready',

@@ -61,7 +61,7 @@ export const statisticsText = {
   empty: {
     title: 'Nothing to count yet',
     body: 'Log a few days, and this page compares each month with the last.',
-    sample: 'Look at a sample diary',
+    sample: 'See a sample diary',
     sampleFailed: 'The sample diary could not be opened.',
   },
   pick: {

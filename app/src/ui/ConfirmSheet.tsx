@@ -19,6 +19,7 @@ export function ConfirmSheet({ title, text, confirm, onConfirm, onClose }: Props
   const footer = (
     <>
       <Button
+        large
         kind="danger"
         label={confirm}
         onPress={async () => {

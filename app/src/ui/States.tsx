@@ -13,11 +13,13 @@ export function EmptyState({
   icon,
   title,
   text,
+  announced,
   children,
 }: {
   icon: IconShape;
   title: string;
   text: string;
+  announced?: boolean;
   children?: ReactNode;
 }) {
   const styles = useStyles();
@@ -26,7 +28,9 @@ export function EmptyState({
       <View style={styles.emblem}>
         <Icon shape={icon} size={28} color="muted" />
       </View>
-      <Heading center>{title}</Heading>
+      <Heading center announced={announced}>
+        {title}
+      </Heading>
       <Text color="muted" center>
         {text}
       </Text>
@@ -52,7 +56,7 @@ export function Loading() {
 
 export function ReadFailed({ retry }: { retry: () => unknown }) {
   return (
-    <EmptyState icon={TriangleAlert} title={common.readFailed.title} text={common.readFailed.body}>
+    <EmptyState announced icon={TriangleAlert} title={common.readFailed.title} text={common.readFailed.body}>
       <Button label={common.tryAgain} onPress={retry} />
     </EmptyState>
   );

@@ -43,8 +43,9 @@ export function Text({ variant = 'body', color = 'text', center, style, ...props
   );
 }
 
-/** Text that screen readers list as a heading. */
-export function Heading({ level = 2, ...props }: Props & { level?: 1 | 2 | 3 }) {
+/** Text that screen readers list as a heading. `announced` is for a new step that takes the place of the last. */
+export function Heading({ level = 2, announced, ...props }: Props & { level?: 1 | 2 | 3; announced?: boolean }) {
+  useAnnouncement(announced ? String(props.children) : undefined);
   return <Text role="heading" aria-level={level} variant={level === 1 ? 'title' : 'heading'} {...props} />;
 }
 

@@ -9,12 +9,14 @@ import { checkInText } from '@/text/checkIn';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 
 const text = checkInText.emptyDays;
 
 export function EmptyDaysCard() {
   const save = useSave();
+  const isLarge = useLargeText();
   const { data: slice } = useSlice(emptyDaysRange(useToday()));
   const { data: declinedUpTo } = useLocal<Day>(useDiary(), DECLINED_KEY);
   const days = slice && declinedUpTo !== undefined ? daysToConfirm(slice, declinedUpTo) : [];
@@ -27,8 +29,18 @@ export function EmptyDaysCard() {
   }
 
   return (
-    <Card style={{ flexDirection: 'row', alignItems: 'center', gap: 0, padding: space.xs, paddingLeft: space.m }}>
-      <Text variant="small" style={{ flex: 1, paddingVertical: space.xs }}>
+    <Card
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        alignItems: 'center',
+        gap: 0,
+        padding: space.xs,
+        paddingLeft: space.m,
+      }}
+    >
+      <Text variant="small" style={{ flex: 1, minWidth: isLarge ? '100%' : 0, paddingVertical: space.xs }}>
         {text.question(days, slice.range.to)}
       </Text>
       <Button kind="quiet" label={text.confirm} spokenLabel={text.confirmSpoken} onPress={confirm} />

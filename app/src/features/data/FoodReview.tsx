@@ -55,7 +55,7 @@ function FoodMatchSheet({ food, onChange, onClose }: { food: FoodMatch; onChange
       ref={sheet}
       title={food.words}
       onClose={onClose}
-      footer={<Button label={common.done} onPress={() => sheet.current?.close()} />}
+      footer={<Button large label={common.done} onPress={() => sheet.current?.close()} />}
     >
       <Labelled label={text.countsAs}>
         <ChipGroup label={text.countsAs}>

@@ -30,7 +30,7 @@ export function ImportScreen() {
   if (work)
     return (
       <Screen title={text.title} footer={<Button kind="secondary" label={common.cancel} onPress={flow.cancel} />}>
-        <Heading>{work.label}</Heading>
+        <Heading announced>{work.label}</Heading>
         <ProgressBar label={work.label} value={work.progress} />
       </Screen>
     );
@@ -76,7 +76,7 @@ function Done({ result, onUndone }: { result: PastImport; onUndone: () => void }
   );
   return (
     <Screen title={text.title} footer={footer}>
-      <EmptyState icon={CircleCheck} title={text.done.heading(count)} text={span ? spanText(span) : ''} />
+      <EmptyState announced icon={CircleCheck} title={text.done.heading(count)} text={span ? spanText(span) : ''} />
       {isUndoing && <UndoSheet past={result} onUndone={onUndone} onClose={() => setIsUndoing(false)} />}
     </Screen>
   );

@@ -50,7 +50,7 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
     <Screen title={importText.title} footer={footer}>
       {flow.problem ? <Notice tone="danger" title={importText.refused} text={flow.problem} /> : null}
       <Stack gap="xs">
-        <Heading>{text.toAdd(toAdd.total)}</Heading>
+        <Heading announced>{text.toAdd(toAdd.total)}</Heading>
         <Text color="muted">{about.filter(Boolean).join(' · ')}</Text>
       </Stack>
       {toAdd.total + present + deleted > 0 && (

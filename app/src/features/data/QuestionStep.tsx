@@ -31,7 +31,9 @@ export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Impor
     <Screen title={importText.title} footer={<Button kind="secondary" label={common.cancel} onPress={flow.restart} />}>
       {flow.problem ? <Notice tone="danger" text={flow.problem} /> : null}
       <Stack gap="xs">
-        <Heading>{question.topic === 'dateOrder' ? text.dateOrder(question.example) : text[question.topic]}</Heading>
+        <Heading announced>
+          {question.topic === 'dateOrder' ? text.dateOrder(question.example) : text[question.topic]}
+        </Heading>
         <Text color="muted">{question.file}</Text>
       </Stack>
       <List>

@@ -43,8 +43,9 @@ export function DeleteAllScreen() {
   if (outcome === 'deleted' || outcome === 'deletedWithCloud') {
     const cloudText = sync ? text.done.cloudPending : text.done.cloudDone;
     return (
-      <Screen title={text.title} footer={<Button label={common.done} onPress={goBack} />}>
+      <Screen title={text.title} footer={<Button large label={common.done} onPress={goBack} />}>
         <EmptyState
+          announced
           icon={CircleCheck}
           title={text.done.title}
           text={outcome === 'deleted' ? text.done.text : cloudText}
@@ -68,6 +69,7 @@ export function DeleteAllScreen() {
         error={outcome && text.failed}
       />
       <Button
+        large
         kind="danger"
         label={text.confirm}
         disabled={typed.trim().toUpperCase() !== text.word}

@@ -7,6 +7,7 @@ import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useInsightsAccess } from '@/state/entitlement';
+import { entryText } from '@/text/entry';
 import { foodTest as text } from '@/text/foodTest';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
@@ -49,7 +50,7 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
       <Section title={text.pick.question}>
         <ChipGroup label={text.pick.question}>
           {offeredChips(chips).map(({ id, label }) => (
-            <Chip key={id} label={label} onPress={() => router.setParams({ chip: id })} />
+            <Chip key={id} label={entryText.chip(label)} onPress={() => router.setParams({ chip: id })} />
           ))}
         </ChipGroup>
       </Section>

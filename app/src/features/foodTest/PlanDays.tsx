@@ -60,7 +60,7 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
             {face}
           </View>
         ) : (
-          <Tap label={`${name}, ${text.marks[mark]}`} onPress={() => setChosen(day)} style={style}>
+          <Tap label={`${name}, ${text.marks[mark]}`} hitSlop={3} onPress={() => setChosen(day)} style={style}>
             {face}
           </Tap>
         )}
@@ -82,6 +82,7 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
                   color="muted"
                   center
                   numberOfLines={1}
+                  maxFontSizeMultiplier={1.3}
                   style={styles.weekday}
                 >
                   {formatWeekday((weekdayOf(test.startDay) + column) % 7, 'short')}

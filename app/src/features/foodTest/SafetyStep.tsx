@@ -18,6 +18,7 @@ import { goBack, Screen } from '@/ui/Screen';
 import { Inline } from '@/ui/Stack';
 import { Loading } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 
 const text = foodTest.safety;
@@ -44,6 +45,7 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
   const recognised = useRecognised(chip.label);
   const [answers, setAnswers] = useState<Answers>({});
   const [submitted, setSubmitted] = useState(false);
+  const isLarge = useLargeText();
   const title = foodTest.newTitle(foodTest.foodName(chip.label));
   if (!recognised)
     return (
@@ -70,8 +72,8 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
       <Text color="muted">{text.intro}</Text>
       <List>
         {questions.map((question) => (
-          <Inline key={question} gap="m" style={{ padding: space.m, paddingLeft: space.l }}>
-            <Text variant="small" style={{ flex: 1 }}>
+          <Inline key={question} wrap={isLarge} gap="m" style={{ padding: space.m, paddingLeft: space.l }}>
+            <Text variant="small" style={isLarge ? { width: '100%' } : { flex: 1 }}>
               {text.questions[question]}
             </Text>
             <Choice

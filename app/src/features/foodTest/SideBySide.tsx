@@ -6,6 +6,7 @@ import { formatNumber, formatPercent } from '@/text/format';
 import { Card, Section } from '@/ui/Card';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 
 const text = foodTest.result;
 
@@ -17,12 +18,14 @@ function shown(side: Side, figure: keyof Side): string {
 }
 
 export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }) {
+  const isLarge = useLargeText();
+  const column = [styles.figure, isLarge && styles.half];
   return (
     <Section title={text.figures} note={note}>
       <Card>
         <Inline aria-hidden style={styles.head}>
           {[text.with, foodTest.days.without].map((name) => (
-            <Text key={name} variant="label" color="muted" style={styles.figure}>
+            <Text key={name} variant="label" color="muted" style={column}>
               {name}
             </Text>
           ))}
@@ -32,15 +35,16 @@ export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }
           return (
             <Inline
               key={figure}
+              wrap={isLarge}
               accessible
               role="group"
               aria-label={text.rowSpoken(text.rows[figure], withFood, without)}
             >
-              <Text style={styles.name}>{text.rows[figure]}</Text>
-              <Text variant="strong" style={styles.figure}>
+              <Text style={isLarge ? styles.nameAbove : styles.name}>{text.rows[figure]}</Text>
+              <Text variant="strong" style={column}>
                 {withFood}
               </Text>
-              <Text style={styles.figure}>{without}</Text>
+              <Text style={column}>{without}</Text>
             </Inline>
           );
         })}
@@ -52,5 +56,7 @@ export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }
 const styles = StyleSheet.create({
   head: { justifyContent: 'flex-end' },
   name: { flex: 1 },
+  nameAbove: { width: '100%' },
+  half: { flex: 1 },
   figure: { width: '24%', textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -6,6 +6,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useVerdicts } from '@/state/foodTests';
+import { entryText } from '@/text/entry';
 import { foodTestCard, foodTestLinks } from '@/text/foodTestCard';
 import { foodTestList as text } from '@/text/foodTestList';
 import { formatDate, formatDay } from '@/text/format';
@@ -41,7 +42,7 @@ export function TestListScreen() {
           {newestFirst(foodTests).map((test) => (
             <Row
               key={test.id}
-              title={test.food}
+              title={entryText.chip(test.food)}
               value={statusOf(test)}
               detail={text.dates(formatDay(test.startDay), formatDate(rangeOf(test).to))}
               onPress={() => router.navigate(pathOf(test))}

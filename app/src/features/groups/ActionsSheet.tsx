@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import type { IconShape } from '@/ui/Icon';
 import { List, Row } from '@/ui/List';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
-import { Text } from '@/ui/Text';
+import { AlertText } from '@/ui/Text';
 
 const text = groups.actions;
 
@@ -87,7 +87,7 @@ export function ActionsSheet({ onClose, ...subject }: Subject & { onClose: () =>
   return (
     <Sheet ref={sheet} title={subject.post ? text.postTitle(nickname) : nickname} onClose={onClose} footer={footer}>
       {chosen ? (
-        <Text role="alert">{chosen.text}</Text>
+        <AlertText>{chosen.text}</AlertText>
       ) : (
         <List>
           {actionsOn(subject).map((action) => (

@@ -12,6 +12,7 @@ import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Inline, Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { radius, space, useColors } from '@/ui/theme';
 
 const LOOKS = {
@@ -31,9 +32,9 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
   const [shown, setShown] = useState(5);
   const [{ icon, ink, wash }, award] = [LOOKS[figure], text.awards[figure]];
   const all = standings(entries, figure);
-  const rest = all.filter(
-    ({ member_id }, index) => index >= PODIUM_ORDER.length && (index < shown || member_id === me),
-  );
+  // Large text has no room on a podium, and everyone is listed instead.
+  const podium = useLargeText() ? [] : PODIUM_ORDER;
+  const rest = all.filter(({ member_id }, index) => index >= podium.length && (index < shown || member_id === me));
   const total = all.reduce((sum, { value }) => sum + value, 0);
   const nameOf = ({ member_id, nickname }: Standing) => (member_id === me ? groups.feed.you(nickname) : nickname);
   const amountOf = ({ value }: Standing) => text.amount(value, award.unit);
@@ -83,7 +84,7 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
         </Stack>
       </Inline>
       <Inline gap="xs" style={[styles.podium, { borderBottomColor: colors[ink] }]}>
-        {PODIUM_ORDER.flatMap((index) => all[index] ?? []).map(step)}
+        {podium.flatMap((index) => all[index] ?? []).map(step)}
       </Inline>
       {rest.map((standing) => (
         <Inline key={standing.member_id} {...spoken(standing)} gap="m">

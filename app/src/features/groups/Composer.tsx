@@ -20,6 +20,7 @@ import { Icon } from '@/ui/Icon';
 import { Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { ErrorText, Text } from '@/ui/Text';
+import { SCALE } from '@/ui/textScale';
 import { space, TOUCH, useColors } from '@/ui/theme';
 import { RulesSheet } from './Rules';
 import { SummaryFigures } from './SummaryFigures';
@@ -68,6 +69,7 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
       {summary && <SummaryFigures label={text.preview} summary={summary} />}
       <TextInput
         multiline
+        maxFontSizeMultiplier={SCALE.pinned}
         aria-label={text.label}
         placeholder={text.label}
         placeholderTextColor={useColors().muted}

@@ -74,7 +74,7 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
       title={text.title}
       unsaved={group !== ''}
       onClose={closed}
-      footer={<Button label={text.submit} onPress={submit} />}
+      footer={<Button large label={text.submit} onPress={submit} />}
     >
       <Field
         {...input}

@@ -36,8 +36,8 @@ export function ListScreen() {
 
   const footer = (
     <Inline wrap>
-      <Button kind="secondary" icon={KeyRound} label={text.join} onPress={() => setWayIn('join')} style={GROW} />
-      <Button icon={Plus} label={text.create} onPress={() => setWayIn('create')} style={GROW} />
+      <Button large kind="secondary" icon={KeyRound} label={text.join} onPress={() => setWayIn('join')} style={GROW} />
+      <Button large icon={Plus} label={text.create} onPress={() => setWayIn('create')} style={GROW} />
     </Inline>
   );
 

@@ -7,18 +7,13 @@ import { common } from '@/text/common';
 import { exampleGroup, groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { Stack } from '@/ui/Stack';
 import { EmptyState, Loading } from '@/ui/States';
 
 /** Says so when what is shown is saved, or an example. */
 export function SourceNotice({ problem }: Pick<Answer<unknown>, 'problem'>) {
   if (useIsSample()) return <Notice text={exampleGroup.label} />;
   if (problem !== 'offline') return null;
-  return (
-    <Stack role="status">
-      <Notice tone="caution" icon={CloudOff} text={groups.offline} />
-    </Stack>
-  );
+  return <Notice announced tone="caution" icon={CloudOff} text={groups.offline} />;
 }
 
 export const openList = (): void => router.dismissTo('/groups');

@@ -27,7 +27,7 @@ export function RulesSheet({ onAccept, onClose }: { onAccept?: () => Promise<voi
       ref={sheet}
       title={text.title}
       onClose={onClose}
-      footer={<Button label={onAccept ? text.accept : common.done} onPress={accept} />}
+      footer={<Button large label={onAccept ? text.accept : common.done} onPress={accept} />}
     >
       {text.items.map((rule, index) => (
         <Inline key={rule} gap="m" style={{ alignItems: 'flex-start' }}>

@@ -8,7 +8,7 @@ import { common } from '@/text/common';
 import { formatSpokenDay } from '@/text/format';
 import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
-import { radius, SERIF, themed, useColors } from '@/ui/theme';
+import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
 
 const MOST_MARKS = 5;
 
@@ -50,7 +50,7 @@ export const DayTile = memo(function DayTile(props: Props) {
   const scale = type ? bristolColor(type) : null;
   const ink = scale?.text ?? (logged || day === today ? colors.text : colors.muted);
   const ground = scale
-    ? { backgroundColor: scale.fill }
+    ? [styles.filled, { backgroundColor: scale.fill }]
     : none
       ? styles.none
       : logged
@@ -96,6 +96,8 @@ export const DayTile = memo(function DayTile(props: Props) {
 
 const useStyles = themed((colors) => ({
   tile: { flex: 1, borderRadius: radius.s + 2 },
+  // On a dark page, the edge is what tells type 1 from a missed day for colour-blind eyes.
+  filled: colors === schemes.dark ? { boxShadow: 'inset 0 0 0 1px rgba(255, 255, 255, 0.3)' } : {},
   missed: { backgroundColor: colors.sunken },
   logged: { backgroundColor: colors.rule },
   none: { backgroundColor: colors.card, boxShadow: `inset 0 0 0 1.5px ${colors.outline}` },

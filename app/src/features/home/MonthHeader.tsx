@@ -29,7 +29,7 @@ export function MonthHeader(props: Props) {
     <Inline gap="none" style={styles.header}>
       <Live says={formatMonth(month)} role="heading" aria-level={1} style={styles.heading}>
         <Tap label={homeText.monthButton(formatMonth(month))} onPress={() => setChoosing(true)} style={styles.month}>
-          <Text variant="title" style={styles.name}>
+          <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
             {formatMonth(month)}
           </Text>
           <Icon shape={ChevronDown} color="muted" />

@@ -45,7 +45,9 @@ export function FoodScreen() {
   return (
     <Screen
       title={chip ? entryText.chip(chip.label) : insights.title}
-      footer={canTest && <Button icon={FlaskConical} label={test.label} onPress={() => router.navigate(test.href)} />}
+      footer={
+        canTest && <Button large icon={FlaskConical} label={test.label} onPress={() => router.navigate(test.href)} />
+      }
     >
       <Gate state={state}>{({ analysis }) => (food ? <Food analysis={analysis} food={food} /> : <Missing />)}</Gate>
     </Screen>

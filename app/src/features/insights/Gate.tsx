@@ -50,7 +50,7 @@ function TooEarly({ loggedDays }: { loggedDays: number }) {
       </Text>
       {!isSample && (
         <Button
-          kind="quiet"
+          kind="secondary"
           label={text.sample}
           onPress={() => openSample().catch(() => showErrorToast(common.readFailed.title))}
         />

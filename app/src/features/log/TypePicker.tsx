@@ -6,12 +6,9 @@ import { BristolPicture } from '@/ui/BristolPicture';
 import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { ErrorText, Text } from '@/ui/Text';
-import { FRAME_WIDTH, radius, space, themed } from '@/ui/theme';
+import { FRAME_WIDTH, radius, space, themed, TOUCH } from '@/ui/theme';
 
 const RING = 2;
-
-/** Into the sheet's margins, so that seven thumbs fit across the narrowest phone. */
-const BLEED = 10;
 
 interface Props {
   value: number | null;
@@ -22,7 +19,9 @@ interface Props {
 
 export function TypePicker({ value, missing, onChange }: Props) {
   const styles = useStyles();
-  const rowWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH) - 2 * (space.l - BLEED);
+  const sheetWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH);
+  // On the narrowest phones it takes from the margins, so that each type is still wide enough for a thumb.
+  const rowWidth = Math.max(sheetWidth - 2 * space.m, BRISTOL_TYPES.length * TOUCH);
   const size = Math.floor(rowWidth / BRISTOL_TYPES.length) - 4 * RING;
   return (
     <Stack gap="xs">
@@ -33,7 +32,7 @@ export function TypePicker({ value, missing, onChange }: Props) {
           {value ? logText.typeName(value) : logText.typeHint}
         </Text>
       )}
-      <View role="radiogroup" aria-label={logText.type} style={styles.row}>
+      <View role="radiogroup" aria-label={logText.type} style={[styles.row, { width: rowWidth }]}>
         {BRISTOL_TYPES.map((type) => (
           <Tap
             key={type}
@@ -58,7 +57,7 @@ export function TypePicker({ value, missing, onChange }: Props) {
 }
 
 const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', marginHorizontal: -BLEED },
+  row: { flexDirection: 'row', alignSelf: 'center' },
   type: {
     flex: 1,
     alignItems: 'center',

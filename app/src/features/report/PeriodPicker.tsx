@@ -5,6 +5,7 @@ import { reportText as text } from '@/text/report';
 import { Choice } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
 import { Inline, Stack } from '@/ui/Stack';
+import { useLargeText } from '@/ui/textScale';
 
 interface Props {
   range: DayRange;
@@ -19,13 +20,14 @@ export function PeriodPicker({ range, today, onChange }: Props) {
     { label: text.lastYear, value: lastDays(365, today) },
     ...(lastReportDay ? [{ label: text.sinceLastReport, value: sinceLastReport(lastReportDay, today) }] : []),
   ];
+  const isLarge = useLargeText();
   const chosen = presets.find(({ value }) => value.from === range.from && value.to === range.to);
   return (
     <Stack>
       <Choice label={text.period} options={presets} value={chosen?.value ?? null} onChange={onChange} fill />
       <Inline wrap>
         {(['from', 'to'] as const).map((end) => (
-          <Stack key={end} style={{ flexGrow: 1, flexBasis: 150 }}>
+          <Stack key={end} style={{ flexGrow: 1, flexBasis: isLarge ? '100%' : 150 }}>
             <DateField
               label={text[end]}
               mode="date"

@@ -40,7 +40,7 @@ export function BackupScreen() {
 
   const working = step.name === 'working';
   return (
-    <Screen title={text.title} footer={<Button label={text.make} disabled={working} onPress={make} />}>
+    <Screen title={text.title} footer={<Button large label={text.make} disabled={working} onPress={make} />}>
       <Intro icon={FileLock} {...text.intro}>
         <Text variant="label">{madeAt ? text.last(formatDate(dayOf(localMoment(madeAt), 0))) : text.never}</Text>
       </Intro>
@@ -71,7 +71,7 @@ function Preview({
   const [bringBack, setBringBack] = useState(false);
   const footer = (
     <>
-      <Button label={text.preview.confirm} onPress={() => onRestore(bringBack)} />
+      <Button large label={text.preview.confirm} onPress={() => onRestore(bringBack)} />
       <Button kind="quiet" label={common.cancel} onPress={onCancel} />
     </>
   );

@@ -3,6 +3,7 @@ import { useIsSample } from '@/state/diary';
 import { sync } from '@/text/sync';
 import { Card } from '@/ui/Card';
 import { Icon, type IconShape } from '@/ui/Icon';
+import { Live } from '@/ui/Live';
 import { Badge } from '@/ui/Notice';
 import { Heading, Text } from '@/ui/Text';
 
@@ -19,9 +20,9 @@ export function Intro({ icon, title, text, children }: Props) {
     <Card>
       <Icon shape={icon} size={28} color="accent" />
       <Heading>{title}</Heading>
-      <Text color="muted" aria-live="polite">
-        {text}
-      </Text>
+      <Live says={text}>
+        <Text color="muted">{text}</Text>
+      </Live>
       {children}
       {useIsSample() && <Badge tone="caution" text={sync.ownDiary} />}
     </Card>

@@ -31,7 +31,7 @@ export function LoginScreen({ initial, onDone, onCancel, children }: Props) {
 
   const footer = (
     <>
-      <Button label={text.connect} onPress={submit} />
+      <Button large label={text.connect} onPress={submit} />
       <Button kind="quiet" label={common.cancel} onPress={onCancel} />
     </>
   );

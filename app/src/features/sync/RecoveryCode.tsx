@@ -43,13 +43,13 @@ export function KeepCodeScreen({ title, onDone, onCancel, children }: StepProps)
   const [kept, setKept] = useState(false);
   const footer = (
     <>
-      <Button label={text.keep.next} disabled={!kept} onPress={() => onDone(key)} />
+      <Button large label={text.keep.next} disabled={!kept} onPress={() => onDone(key)} />
       <Button kind="quiet" label={common.cancel} onPress={onCancel} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Heading>{text.keep.title}</Heading>
+      <Heading announced>{text.keep.title}</Heading>
       <Text>{text.keep.text}</Text>
       <Code code={key.code} />
       <Text color="muted">{text.keep.advice}</Text>
@@ -81,13 +81,13 @@ export function EnterCodeScreen({
 
   const footer = (
     <>
-      <Button label={text.enter.unlock} onPress={unlock} />
+      <Button large label={text.enter.unlock} onPress={unlock} />
       <Button kind="quiet" label={common.cancel} onPress={onCancel} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Heading>{text.enter.title}</Heading>
+      <Heading announced>{text.enter.title}</Heading>
       <Text>{reason}</Text>
       <Field
         label={text.title}

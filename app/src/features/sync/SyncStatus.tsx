@@ -40,7 +40,7 @@ export function SyncStatus({ state, setup, children }: Props & { children: React
   return (
     <Screen
       title={text.title}
-      footer={<Button label={deleting ? common.tryAgain : text.status.syncNow} onPress={syncSoon} />}
+      footer={<Button large label={deleting ? common.tryAgain : text.status.syncNow} onPress={syncSoon} />}
     >
       {deleting ? (
         <Intro icon={CloudOff} title={text.deleting.title} text={text.deleting.text} />
