@@ -43,7 +43,12 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
     else if (without.of < ENTRIES_NEEDED) unrated.push({ ...food, reason: 'fewWithout' });
     else {
       const { chance, claim } = finding;
-      const evidence = evidenceOf(chance, claim.logFactor, chance >= POSSIBLE && isInseparable(study, chip));
+      const evidence = evidenceOf(
+        chance,
+        claim.logFactor,
+        loggedDays,
+        chance >= POSSIBLE && isInseparable(study, chip),
+      );
       triggers.push({
         ...food,
         evidence,
@@ -58,5 +63,5 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
   }
   const rank = ({ evidence }: RatedFood) => EVIDENCE_ORDER.indexOf(evidence);
   triggers.sort((a, b) => rank(a) - rank(b) || b.chance - a.chance);
-  return { ...summary, triggers, unrated, stress: stressFactor(study, findings.stressLogFactor) };
+  return { ...summary, triggers, unrated, stress: stressFactor(study, findings.stressLogFactor, loggedDays) };
 }

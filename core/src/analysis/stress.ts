@@ -7,7 +7,7 @@ import type { Study } from './study';
 /** As for one of the foods, so that "likely" means as much here as there. */
 const ODDS_BEFOREHAND = 0.25;
 
-export function stressFactor({ entries }: Study, logFactor: number): StressFactor | null {
+export function stressFactor({ entries }: Study, logFactor: number, loggedDays: number): StressFactor | null {
   const rated = observed(entries).flatMap(({ event }) => (event.stress === null ? [] : [event]));
   const abnormal = (test: (stress: number) => boolean) =>
     tally(
@@ -20,5 +20,5 @@ export function stressFactor({ entries }: Study, logFactor: number): StressFacto
     .sort((a, b) => b.higher.of * b.lower.of - a.higher.of * a.lower.of);
   if (!split || Math.min(split.higher.of, split.lower.of) < ENTRIES_NEEDED) return null;
   const chance = 1 / (1 + Math.exp(-logFactor) / ODDS_BEFOREHAND);
-  return { ...split, evidence: evidenceOf(chance, logFactor) };
+  return { ...split, evidence: evidenceOf(chance, logFactor, loggedDays) };
 }

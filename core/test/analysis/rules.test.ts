@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { evidenceOf } from '../../src/analysis/evidence';
 import { expect, test } from 'vitest';
 import { analyze, foodDetail } from '../../src/analysis/analyze';
 import { fingerprintOf } from '../../src/analysis/fingerprint';
@@ -108,4 +109,9 @@ test('any diary gives a result of finite numbers, with progress that only moves 
     expect(JSON.parse(JSON.stringify(step.value))).toEqual(step.value);
   });
   fc.assert(property, { seed: 1, numRuns: 40 });
+});
+
+test('a long diary needs more for "likely", and none gets it under an even chance', () => {
+  expect([14, 60, 360].map((days) => evidenceOf(0.55, 2, days))).toEqual(['likely', 'likely', 'possible']);
+  expect(evidenceOf(0.49, 2, 14)).toBe('possible');
 });
