@@ -27,6 +27,7 @@ const lineEndAfter = (text: string, index: number) => text.indexOf('\n', index) 
 
 export function* readCsv(name: string, source: string): Job<Row[]> {
   const unified = source.replace(/\r\n?/g, '\n');
+  yield 0;
   const delimiter = separatorOf(unified);
   const text = closeUpQuotes(unified, delimiter);
   const rows: Row[] = [];

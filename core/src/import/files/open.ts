@@ -30,7 +30,10 @@ const WRONG_KINDS: [RegExp, string][] = [
 ];
 
 async function openText(name: string, bytes: Uint8Array, packed: boolean, pause: Pause): Promise<Table> {
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252');
+  const encoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  await pause(0);
+  const text = legacyHookDecode(bytes, encoding);
+  await pause(0);
   if (text.startsWith('gut-diary-backup ')) throw new Refusal(refusals.backup(name));
   const [, kind] = WRONG_KINDS.find(([start]) => start.test(text.slice(0, 1000))) ?? [];
   if (kind) throw new Refusal(refusals.wrongKind(name, kind));
