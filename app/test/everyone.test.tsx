@@ -34,6 +34,7 @@ test('VoiceOver’s escape gesture closes a sheet', async () => {
 test('a new month, an error and a save are each said once', async () => {
   await launch();
   await press('Previous month');
+  await press('Next month');
   await press('Log');
   await press('Save');
   await screen.findByText('Choose a type to save this.');
@@ -41,7 +42,7 @@ test('a new month, an error and a save are each said once', async () => {
   await press('Save');
   await sheetClosed();
   const toast = Platform.OS === 'ios' ? ['Saved: type 4'] : [];
-  expect(said()).toEqual(['December 2026', 'Choose a type to save this.', ...toast]);
+  expect(said()).toEqual(['December 2026', 'January 2027', 'Choose a type to save this.', ...toast]);
 });
 
 test.each([
