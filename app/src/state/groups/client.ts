@@ -34,9 +34,15 @@ async function renew({ member_id, renewal_secret }: Credentials): Promise<Creden
 async function reportSubscription({ member_id, token }: Credentials): Promise<void> {
   const state = `${member_id} ${premiumUntil}`;
   if (state === lastReported) return;
-  // A device whose clock is behind would otherwise be told to buy what it has.
-  const until = premiumUntil && new Date(Math.max(premiumUntil, onServerClock(premiumUntil))).toISOString();
-  await send('reportSubscription', { body: { premium_until: until || null } }, token);
+  async function report(): Promise<number | null> {
+    // A device whose clock is behind would otherwise be told to buy what it has.
+    const until = premiumUntil && Math.max(premiumUntil, onServerClock(premiumUntil));
+    await send('reportSubscription', { body: { premium_until: until ? new Date(until).toISOString() : null } }, token);
+    return until;
+  }
+  const until = await report();
+  // If that was a launch's first call, only its answer has shown the server's clock.
+  if (until && until <= onServerClock(Date.now())) await report();
   lastReported = state;
 }
 
