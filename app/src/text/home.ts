@@ -20,7 +20,15 @@ export const homeText = {
     missed: 'nothing logged',
     today: 'today',
   },
-  legend: { hard: '1–2 hard', normal: '3–4 normal', loose: '5–7 loose', gas: 'gas' },
+  legend: {
+    hard: '1–2 hard',
+    normal: '3–4 normal',
+    loose: '5–7 loose',
+    stools: 'stools',
+    none: 'no stool',
+    gas: 'gas',
+    blood: 'blood',
+  },
   today: {
     stools: (count: number) => (count ? `${common.stools(count)} today` : 'No stool logged today'),
     confirmedNone: 'No bowel movement today',

@@ -9,8 +9,7 @@ import { formatSpokenDay } from '@/text/format';
 import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
 import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
-
-const MOST_MARKS = 5;
+import { BloodDrop, GasDot, Strokes } from './Marks';
 
 export const TILE_GAP = 4;
 
@@ -72,15 +71,9 @@ export const DayTile = memo(function DayTile(props: Props) {
         <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
           {Number(day.slice(8))}
         </Text>
-        {stools > 0 && (
-          <View style={styles.marks}>
-            {Array.from({ length: Math.min(stools, MOST_MARKS) }, (_, index) => (
-              <View key={index} style={[styles.mark, { backgroundColor: ink }]} />
-            ))}
-          </View>
-        )}
-        {gas && <View style={[styles.gas, { backgroundColor: ink }]} />}
-        {blood && <View style={styles.blood} />}
+        {stools > 0 && <Strokes count={stools} ink={ink} style={styles.strokes} />}
+        {gas && <GasDot ink={ink} style={styles.gas} />}
+        {blood && <BloodDrop style={styles.blood} />}
       </Tap>
       {/* Over the button and not in it: voice control knows a button by the words that it holds, here the date. */}
       {(type || none) && (
@@ -105,21 +98,7 @@ const useStyles = themed((colors) => ({
   date: { position: 'absolute', top: 4, left: 6, fontSize: 12, lineHeight: 15, fontWeight: '600' },
   corner: { position: 'absolute', right: 7, bottom: 2, pointerEvents: 'none' },
   type: { fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
-  marks: { position: 'absolute', left: 6, bottom: 8, flexDirection: 'row', gap: 2 },
-  mark: { width: 2, height: 8, borderRadius: 1 },
-  gas: { position: 'absolute', top: 8, right: 8, width: 6, height: 6, borderRadius: 3 },
-  // A drop: a disc with one square corner, turned to point up.
-  blood: {
-    position: 'absolute',
-    top: 19,
-    left: 6,
-    width: 11,
-    height: 11,
-    borderRadius: 6,
-    borderTopLeftRadius: 0,
-    borderWidth: 1.5,
-    borderColor: colors.card,
-    backgroundColor: colors.danger,
-    transform: [{ rotate: '45deg' }],
-  },
+  strokes: { position: 'absolute', left: 6, bottom: 8 },
+  gas: { position: 'absolute', top: 8, right: 8 },
+  blood: { position: 'absolute', top: 19, left: 6 },
 }));
