@@ -30,10 +30,10 @@ export function detailsIn(records: readonly DiaryRecord[]): Detail[] {
   return [...used];
 }
 
-/** Looks back from the latest record, so it ends at once for someone who uses the field. */
+/** With the index named, SQLite refuses the query rather than read every record. */
 const everGiven = (detail: Detail, type: RecordType, field: string) =>
-  `SELECT '${detail}' WHERE (SELECT 1 FROM records WHERE type = '${type}' AND body IS NOT NULL
-     AND body ->> '${field}' IS NOT NULL ORDER BY at DESC LIMIT 1)`;
+  `SELECT '${detail}' WHERE (SELECT 1 FROM records INDEXED BY records_with_${field}
+     WHERE type = '${type}' AND body ->> '${field}' IS NOT NULL LIMIT 1)`;
 
 const EVER_USED = [
   `SELECT DISTINCT details FROM records WHERE details <> ''`,
@@ -41,7 +41,7 @@ const EVER_USED = [
   everGiven('painScore', 'checkIn', 'pain'),
 ].join(' UNION ALL ');
 
-/** `detailsIn` for the whole stored diary. All but two details come from an index. */
+/** `detailsIn` for the whole stored diary, from indexes alone. */
 export async function detailsEverUsed({ database }: Reader): Promise<Detail[]> {
   const rows = await database.all<{ details: string }>(EVER_USED, []);
   return [...new Set(rows.flatMap(({ details }) => details.trim().split(' ') as Detail[]))];

@@ -40,6 +40,8 @@ const MIGRATIONS = [
        || iif(body ->> 'nausea' >= 0, 'nausea ', '') || iif(body ->> 'period', 'period ', '')
    END) VIRTUAL;
    CREATE INDEX records_by_details ON records (details) WHERE details <> '';`,
+  `CREATE INDEX records_with_stress ON records (type) WHERE type = 'event' AND body ->> 'stress' IS NOT NULL;
+   CREATE INDEX records_with_pain ON records (type) WHERE type = 'checkIn' AND body ->> 'pain' IS NOT NULL;`,
 ];
 
 export class NewerDatabaseError extends Error {
