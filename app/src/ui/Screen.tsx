@@ -95,7 +95,13 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   behind: { display: 'none' },
-  header: { minHeight: 60, paddingLeft: space.l, paddingRight: space.s, paddingVertical: space.s },
+  header: {
+    minHeight: 60,
+    alignContent: 'center',
+    paddingLeft: space.l,
+    paddingRight: space.s,
+    paddingVertical: space.s,
+  },
   afterBack: { paddingLeft: space.xs },
   title: { flexGrow: 1, flexShrink: 1 },
   smallTitle: { flex: 1, fontSize: 22, lineHeight: 28 },
