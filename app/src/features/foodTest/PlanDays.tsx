@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { useToday } from '@/state/clock';
 import { useSlice } from '@/state/query';
 import { foodTest } from '@/text/foodTest';
-import { formatSpokenDay, formatWeekday } from '@/text/format';
+import { formatSpokenDay } from '@/text/format';
 import { Section } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Inline } from '@/ui/Stack';
@@ -18,6 +18,7 @@ import { Loaded } from '@/ui/States';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed, TOUCH } from '@/ui/theme';
+import { WeekdayNames } from '@/ui/WeekdayNames';
 import { followedOn } from './DayAnswer';
 import { DaySheet } from './DaySheet';
 
@@ -74,20 +75,7 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
         {(slice) => (
           <>
             <View style={styles.grid}>
-              {[0, 1, 2, 3, 4, 5, 6].map((column) => (
-                <Text
-                  key={column}
-                  aria-hidden
-                  variant="caption"
-                  color="muted"
-                  center
-                  numberOfLines={1}
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.weekday}
-                >
-                  {formatWeekday((weekdayOf(test.startDay) + column) % 7, 'short')}
-                </Text>
-              ))}
+              <WeekdayNames first={weekdayOf(test.startDay)} style={styles.weekday} />
               {days.map((day) => tile(slice, day))}
             </View>
             {chosen && <DaySheet test={test} day={chosen} slice={slice} onClose={() => setChosen(undefined)} />}

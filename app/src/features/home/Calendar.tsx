@@ -9,11 +9,10 @@ import { locale } from '@/platform/locale';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
-import { formatWeekday } from '@/text/format';
 import { Stack } from '@/ui/Stack';
 import { ReadFailed } from '@/ui/States';
-import { Text } from '@/ui/Text';
 import { TOUCH } from '@/ui/theme';
+import { WeekdayNames } from '@/ui/WeekdayNames';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 import { Legend } from './Legend';
 
@@ -47,33 +46,15 @@ export function Calendar({ month: wanted, onChange }: { month: Month; onChange: 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <Stack gap="xs" collapsable={false} style={styles.month}>
-        <Weekdays first={firstWeekday} />
+        <View aria-hidden style={styles.week}>
+          <WeekdayNames first={firstWeekday} style={styles.cell} />
+        </View>
         <Weeks month={data?.month ?? wanted} facts={data?.facts} firstWeekday={firstWeekday} onOpen={open} />
         <Legend />
       </Stack>
     </GestureDetector>
   );
 }
-
-const Weekdays = memo(function Weekdays({ first }: { first: number }) {
-  return (
-    <View aria-hidden style={styles.week}>
-      {Array.from({ length: 7 }, (_, column) => (
-        <Text
-          key={column}
-          variant="caption"
-          color="muted"
-          center
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={styles.cell}
-        >
-          {formatWeekday((first + column) % 7, 'short')}
-        </Text>
-      ))}
-    </View>
-  );
-});
 
 interface WeeksProps {
   month: Month;
