@@ -14,6 +14,7 @@ const TRANSFORMED = [
   'p-limit',
   'yocto-queue',
   'make-plural',
+  'saxen',
 ];
 
 const project = (platform) => ({

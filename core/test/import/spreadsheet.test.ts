@@ -3,7 +3,7 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { Refusal } from '../../src/import/problems';
 import { clockText } from '../../src/time/moment';
 import { file, read } from './support';
-import { workbook } from './workbook';
+import { sheetOf, workbook } from './workbook';
 
 const RIGHT = ['2026-03-02T08:30 4', '2026-03-14T20:05 6'];
 
@@ -32,7 +32,7 @@ describe('the same two stools, as people keep them', () => {
     ['serial numbers', 'Date,Bristol\n46083.354166667,4\n46095.836805556,6'],
     [
       'columns that only look like times and types',
-      'Date,Time,Duration,Stool count,Stress,Stool type\n2026-03-02,8:30,0:05,1,2,4\n2026-03-14,20:05,0:10,2,3,6',
+      'Date,Time,Duration,Stool count,Stress,Stool type\n2026-03-02,8:30,0:05,1,2,4\n2026-03-14,20:05,0:10,1,3,6',
     ],
     [
       'a space after each comma',
@@ -202,15 +202,10 @@ describe('refusals name the cause', () => {
   new DataView(understated.buffer).setUint32(Buffer.from(bomb).lastIndexOf('PK\x01\x02') + 24, 1000, true);
 
   test.each([
-    [
-      'far outside its table',
-      file(
-        zipSync({
-          'xl/workbook.xml': strToU8('<a/>'),
-          'xl/worksheets/sheet1.xml': strToU8('<c r="XFD1048576"><v>1</v></c>'),
-        }),
-      ),
-    ],
+    ['far outside its table', file(sheetOf('<row><c r="XFD1"><v>1</v></c></row>'.repeat(1000)))],
+    ['damaged', file(sheetOf('<row><c><v>1</v></row>'))],
+    ['damaged', file(sheetOf('<row><c t="s"><v>7</v></c></row>'))],
+    ['damaged', file(sheetOf(' '.repeat(2 ** 21)))],
     ['never closed', file('"a\n'.repeat(500))],
     ['is empty', file('\n\n')],
     ['is a Gut Diary backup', file('gut-diary-backup 1 ab cd\n\0\0\0\0')],

@@ -19,17 +19,30 @@ function separatorOf(text: string): string {
   return ['\t', ';', ',', '|'].reduce((best, next) => (count(next) > count(best) ? next : best));
 }
 
+/** As `text.replace`, a window at a time. */
+function* replaced(text: string, pattern: RegExp, replacement: (match: RegExpExecArray) => string): Job<string> {
+  let [result, end, pausedAt] = ['', 0, 0];
+  for (const match of text.matchAll(pattern)) {
+    result += text.slice(end, match.index) + replacement(match);
+    end = match.index + match[0].length;
+    if (end - pausedAt < WINDOW) continue;
+    pausedAt = end;
+    yield 0;
+  }
+  return result + text.slice(end);
+}
+
 /** Some apps put a space after each comma, which would keep a quotation mark from opening its cell. */
 const closeUpQuotes = (text: string, separator: string) =>
-  text.includes(`${separator} "`) ? text.replace(new RegExp(`(^|[${separator}]) *(${QUOTED})`, 'gm'), '$1$2') : text;
+  replaced(text, new RegExp(`(^|[${separator}]) *(${QUOTED})`, 'gm'), ([, before, cell]) => `${before}${cell}`);
 
 const lineEndAfter = (text: string, index: number) => text.indexOf('\n', index) + 1 || text.length;
 
 export function* readCsv(name: string, source: string): Job<Row[]> {
-  const unified = source.replace(/\r\n?/g, '\n');
+  const unified = source.includes('\r') ? yield* replaced(source, /\r\n?/g, () => '\n') : source;
   yield 0;
   const delimiter = separatorOf(unified);
-  const text = closeUpQuotes(unified, delimiter);
+  const text = unified.includes(`${delimiter} "`) ? yield* closeUpQuotes(unified, delimiter) : unified;
   const rows: Row[] = [];
   let [start, line, broken] = [0, 1, 0];
 

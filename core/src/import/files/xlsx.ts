@@ -1,84 +1,123 @@
-import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
-import { Zip, ZipPassThrough } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
-import { runJob, stage, type Job, type Pause } from '../../job';
+import { partsOf, stage, type Job } from '../../job';
 import { DAY_MS } from '../../time/moment';
 import { refusals } from '../messages';
 import { Refusal } from '../problems';
-import type { Row, Table } from '../table';
-import { joined } from './zip';
+import { HEADER_SEARCH_ROWS, type Row, type Table } from '../table';
+import { readWorkbook, textRuns, unescapeCell, type Workbook } from './workbook';
+import { readXml, type Attributes } from './xml';
 
-const STEP_BYTES = 2 ** 17;
 const STEP_ROWS = 250;
-const MAX_CELLS = 60_000_000;
+
+/** Counting the empty ones before each row's last. */
+const MAX_CELLS = 10_000_000;
 
 /** A cell that holds only a time is dated at the start of the workbook's calendar, in 1899 or 1904. */
 const FIRST_REAL_YEAR = 1905;
 
-/** The reader unpacks large entries in a Worker, which phones lack, so it is handed an archive with no compression. */
-function* uncompressed(parts: Map<string, Uint8Array>): Job<Uint8Array> {
-  const chunks: Uint8Array[] = [];
-  const archive = new Zip((_, chunk) => chunks.push(chunk));
-  for (const [name, bytes] of parts) {
-    const entry = new ZipPassThrough(name);
-    archive.add(entry);
-    for (let at = 0; at <= bytes.length; at += STEP_BYTES) {
-      entry.push(bytes.subarray(at, at + STEP_BYTES), at + STEP_BYTES > bytes.length);
-      yield 0;
-    }
+/** A text, or a date as milliseconds on a clock with no zone. */
+type Value = string | number;
+
+interface SheetRow {
+  line: number;
+  values: Value[];
+}
+
+function valueOf({ t: type = 'n', s: style = '0' }: Attributes, raw: string, book: Workbook): Value {
+  if (!raw || type === 'e') return '';
+  if (type === 'b') return String(raw === '1');
+  if (type === 'd' && raw.includes('T')) return Date.parse(raw.replace(/Z?$/, 'Z'));
+  if (type === 'n') {
+    const number = Number(raw);
+    return book.isDateStyle[Number(style)] ? Math.floor((number - book.serialOf1970) * DAY_MS) : String(number);
   }
-  archive.end();
-  return joined(chunks);
+  const text = type === 's' ? book.strings[Number(raw)] : raw;
+  if (text === undefined) throw new RangeError('A shared text is missing');
+  return text.trim();
 }
 
-/** The reader fills in every cell up to the furthest one, so one stray value can take all the memory there is. */
-function isVast(sheet: Uint8Array): boolean {
-  const xml = isomorphicDecode(sheet);
-  const isFilled = (columns: string) => new RegExp(`<c r="${columns}\\d+"[^>/]*>`).test(xml);
-  const lastCell = xml.lastIndexOf('<c r="', xml.lastIndexOf('</c>'));
-  const rows = Number(/\d+/.exec(xml.slice(lastCell, lastCell + 20))?.[0]);
-  return rows * (isFilled('[A-Z]{3}') ? 16_384 : isFilled('[B-Z][A-Z]') ? 702 : 52) > MAX_CELLS;
+/** "C7" is in column 2. */
+function columnOf(address: string): number {
+  let number = 0;
+  for (let at = 0; address.charCodeAt(at) >= 65; at++) number = number * 26 + address.charCodeAt(at) - 64;
+  return number - 1;
 }
 
-/** To the second, since a workbook keeps times as fractions of a day. */
-const toSecond = (date: Date) => new Date(Math.round(date.getTime() / 1000) * 1000);
+function* readSheet(file: string, xml: Uint8Array, book: Workbook): Job<SheetRow[]> {
+  const [rows, runs] = [[] as SheetRow[], textRuns()];
+  let row: SheetRow = { line: 0, values: [] };
+  let cell: Attributes = {};
+  let [column, cells] = [-1, 0];
 
-function textOf(cell: unknown, hasClock: boolean): string {
-  if (!(cell instanceof Date)) return String(cell ?? '').trim();
-  if (Number.isNaN(cell.getTime())) return '';
-  const date = toSecond(cell);
+  function place(value: Value): void {
+    if (value === '') return;
+    if ((cells += column + 1 - row.values.length) > MAX_CELLS) throw new Refusal(refusals.vast(file));
+    if (!row.values.length) rows.push(row);
+    while (row.values.length < column) row.values.push('');
+    row.values[column] = value;
+  }
+
+  yield* readXml(xml, {
+    // Rows and cells may leave out their address where they follow the one before.
+    open(name, attributes) {
+      if (name === 'c') {
+        cell = attributes();
+        column = cell.r ? columnOf(cell.r) : column + 1;
+      } else if (name === 'row') {
+        row = { line: Number(attributes().r ?? row.line + 1), values: [] };
+        column = -1;
+      }
+    },
+    close(name, text) {
+      if (name === 'v') place(valueOf(cell, unescapeCell(text), book));
+      else if (name === 'is') place(runs.take().trim());
+      else runs.close(name, text);
+    },
+  });
+  return rows;
+}
+
+function textOf(value: Value, hasClock: boolean): string {
+  if (typeof value === 'string') return value;
+  // To the second, since a workbook keeps times as fractions of a day.
+  const date = new Date(Math.round(value / 1000) * 1000);
+  if (Number.isNaN(date.getTime())) return '';
   const [day = '', clock = ''] = date.toISOString().split(/[T.]/);
   if (date.getUTCFullYear() < FIRST_REAL_YEAR) return clock;
   return hasClock || clock !== '00:00:00' ? `${day} ${clock}` : day;
 }
 
-function* rowsOf(data: unknown[][]): Job<Row[]> {
+function* spelled(sheet: SheetRow[]): Job<Row[]> {
   // Midnight is a time only in a column where most dates have one.
   const clocks: number[] = [];
-  for (const cells of data.slice(0, STEP_ROWS))
-    cells.forEach((cell, column) => {
-      if (cell instanceof Date) clocks[column] = (clocks[column] ?? 0) + (cell.getTime() % DAY_MS ? 1 : -1);
+  for (const { values } of sheet.slice(0, STEP_ROWS))
+    values.forEach((value, column) => {
+      if (typeof value === 'number') clocks[column] = (clocks[column] ?? 0) + (value % DAY_MS ? 1 : -1);
     });
   const rows: Row[] = [];
-  for (const [index, values] of data.entries()) {
-    const cells = values.map((cell, column) => textOf(cell, (clocks[column] ?? 0) > 0));
-    if (cells.some(Boolean)) rows.push({ line: index + 1, cells });
-    if (index % STEP_ROWS === 0) yield index / data.length;
+  let width = 0;
+  for (const [part, progress] of partsOf(sheet, STEP_ROWS)) {
+    yield progress;
+    for (const { line, values } of part) {
+      const cells = values.map((value, column) => textOf(value, (clocks[column] ?? 0) > 0));
+      if (cells.some(Boolean)) rows.push({ line, cells });
+      width = Math.max(width, cells.length);
+    }
   }
+  // As in a CSV file saved from it, a column with no name is still a column.
+  for (const { cells } of rows.slice(0, HEADER_SEARCH_ROWS)) while (cells.length < width) cells.push('');
   return rows;
 }
 
 /** Each sheet of an unpacked workbook, with its cells as a CSV file would spell them. */
-export async function readXlsx(name: string, parts: Map<string, Uint8Array>, pause: Pause): Promise<Table[]> {
-  if ([...parts].some(([path, xml]) => path.startsWith('xl/worksheets/') && isVast(xml)))
-    throw new Refusal(refusals.vast(name));
-  const sheets = await readWorkbook((await runJob(uncompressed(parts), pause)).buffer as ArrayBuffer);
+export function* readXlsx(file: string, parts: Map<string, Uint8Array>): Job<Table[]> {
+  const book = yield* stage(0, 0, readWorkbook(parts));
   const tables: Table[] = [];
-  for (const { sheet, data } of sheets)
-    tables.push({
-      name: sheets.length > 1 ? `${name} (${sheet})` : name,
-      rows: await runJob(stage(0.8, 1, rowsOf(data)), pause),
-      packed: true,
-    });
+  for (const [index, { name, xml }] of book.sheets.entries()) {
+    const at = (share: number) => (index + share) / book.sheets.length;
+    const sheet = yield* stage(at(0), at(0.8), readSheet(file, xml, book));
+    const rows = yield* stage(at(0.8), at(1), spelled(sheet));
+    tables.push({ name: book.sheets.length > 1 ? `${file} (${name})` : file, rows, packed: true });
+  }
+  if (!tables.length) throw new Refusal(refusals.empty(file));
   return tables;
 }

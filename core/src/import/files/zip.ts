@@ -2,7 +2,7 @@ import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 import type { Job } from '../../job';
 
 /** Small, since each step can unpack to a thousand times its size. */
-const STEP_BYTES = 8192;
+const STEP_BYTES = 2048;
 
 /** The names in an archive, with the sizes that it claims for them. Nothing is unpacked. */
 export function listZip(bytes: Uint8Array): Map<string, number> {
@@ -11,7 +11,7 @@ export function listZip(bytes: Uint8Array): Map<string, number> {
   return sizes;
 }
 
-export function joined(chunks: Uint8Array[]): Uint8Array {
+function joined(chunks: Uint8Array[]): Uint8Array {
   const whole = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
   chunks.reduce((at, chunk) => (whole.set(chunk, at), at + chunk.length), 0);
   return whole;
