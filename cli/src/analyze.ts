@@ -10,11 +10,12 @@ import { UsageError } from './usageError';
 const USAGE = 'Usage: gut-diary analyze [--time-column N] [--bristol-column N] [--date-order dmy|mdy] PATH...';
 
 function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDiary) {
-  const slice = span && sliceOf(records, span);
+  const slice = counts.span && sliceOf(records, counts.span);
   const logs = slice ? dayLogs(slice) : [];
   const logged = logs.filter(isLogged);
   const stools = logs.flatMap((log) => log.stools);
-  const lastDay = logged.at(-1)?.day ?? null;
+  const days = logged.map(({ day }) => day).filter((day) => span && day >= span.from && day <= span.to);
+  const lastDay = days.at(-1) ?? null;
   const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)))) : null;
   return {
     bowel: counts.bowel,
@@ -25,7 +26,7 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
     checkIns: counts.checkIns,
     loggedDays: logged.length,
     noStoolDays: logs.filter(isConfirmedEmpty).length,
-    firstDay: logged[0]?.day ?? null,
+    firstDay: days[0] ?? null,
     lastDay,
     bristol: BRISTOL_TYPES.map((type) => stools.filter((stool) => observedBristol(stool) === type).length),
     urgent: stools.filter(({ urgency }) => urgency).length,

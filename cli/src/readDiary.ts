@@ -8,9 +8,10 @@ import { Refusal } from '@gut-diary/core/import/problems';
 import { NO_COLUMN, Unanswered, type Answers, type Question } from '@gut-diary/core/import/questions';
 import { readTables } from '@gut-diary/core/import/read';
 import type { Reading } from '@gut-diary/core/import/reading';
-import { spanOf, tally, type Tally } from '@gut-diary/core/import/tally';
+import { strayDays } from '@gut-diary/core/import/strayDays';
+import { tally, type Tally } from '@gut-diary/core/import/tally';
 import { finish } from '@gut-diary/core/job';
-import type { DayRange } from '@gut-diary/core/time/day';
+import { dayFromNumber, dayNumber, dayNumberOf, type DayRange } from '@gut-diary/core/time/day';
 import { UsageError } from './usageError';
 
 /** For `parseArgs`: the flags that answer what the app would ask. */
@@ -25,7 +26,7 @@ export type ReadFlags = Partial<Record<keyof typeof READ_OPTIONS, string>>;
 export interface ReadDiary extends Pick<Reading, 'sources' | 'skipped' | 'notices'> {
   records: DiaryRecord[];
   counts: Tally;
-  /** Null for a diary with no entries. */
+  /** Without the days whose year looks mistyped, which `counts.span` takes in. Null for a diary with no entries. */
   span: DayRange | null;
 }
 
@@ -63,6 +64,18 @@ function filesAt(path: string): string[] {
   return names.sort().map((name) => join(path, name));
 }
 
+function mainSpan(records: readonly DiaryRecord[], dayStartHour: number): DayRange | null {
+  const days = new Set(
+    records.flatMap((record) =>
+      'at' in record ? dayNumberOf(record, dayStartHour) : record.type === 'checkIn' ? dayNumber(record.day) : [],
+    ),
+  );
+  for (const day of strayDays(days)) days.delete(day);
+  const sorted = [...days].sort((a, b) => a - b).map(dayFromNumber);
+  const [from, to] = [sorted[0], sorted.at(-1)];
+  return from && to ? { from, to } : null;
+}
+
 /** A file, or all the files of a folder, through the app's own import into an empty diary. */
 export async function readDiary(path: string, flags: ReadFlags = {}): Promise<ReadDiary> {
   const answers = answersOf(flags);
@@ -77,8 +90,9 @@ export async function readDiary(path: string, flags: ReadFlags = {}): Promise<Re
     const { entries, definitions } = finish(planImport(reading, finish(matchFoods(reading.meals, empty)), empty));
     const records = [...definitions, ...entries.flat()];
     const { sources, skipped, notices } = reading;
-    const span = spanOf(records, profileOf(records).settings.dayStartHour);
-    return { records, span, counts: tally(entries), sources, skipped, notices };
+    const { dayStartHour } = profileOf(records).settings;
+    const counts = finish(tally(entries, dayStartHour));
+    return { records, span: mainSpan(records, dayStartHour), counts, sources, skipped, notices };
   } catch (error) {
     if (error instanceof Unanswered) throw new UsageError(ask(error.question));
     throw error instanceof Refusal ? new UsageError(error.message) : error;

@@ -44,6 +44,13 @@ test('a food that keeps coming before loose stools heads the trigger list', asyn
   expect(triggers[0]).toMatchObject({ food: 'lactose', score: 1, eventsWith: 10, eventsWithout: 20 });
 });
 
+test('a mistyped year is named, and does not move the days that are analysed', async () => {
+  const days = ['2026-03-01', '2062-03-02', '2026-03-03', '2026-03-04', '2006-03-05'];
+  const [figures] = await run(written(['Time,Type', ...days.map((day) => `${day} 08:00,4`)].join('\n')));
+  expect(figures).toMatchObject({ bowel: 5, loggedDays: 5, firstDay: '2026-03-01', lastDay: '2026-03-04' });
+  expect(figures.notices.join()).toContain('2062-03-02 (diary.csv, line 3)');
+});
+
 test('where the app would ask, it names the flag that answers', async () => {
   const path = written('Typed,Happened,A,B\n04/03/2026 09:00,03/04/2026 08:30,1,4');
   const flags = [];

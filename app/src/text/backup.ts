@@ -20,6 +20,7 @@ export const backup = {
   },
   restore: 'Restore from a backup',
   opening: 'Opening the backup',
+  restoring: 'Restoring the backup',
   needsCode: 'This backup opens with the recovery code of the diary that it was made from.',
   faults: {
     notABackup: 'This file is not a Gut Diary backup. A CSV file goes in through Import.',

@@ -52,7 +52,7 @@ export const importText = {
       doses: 'Medicine doses',
       checkIns: 'Day check-ins',
       other: 'Chips, medicines and the rest',
-    } satisfies Record<Exclude<keyof Tally, 'total'>, string>,
+    } satisfies Record<Exclude<keyof Tally, 'total' | 'span'>, string>,
     present: 'Already in your diary',
     repeats: 'Repeated in these files',
     restore: (count: number) => `Bring back ${counted(count, '# deleted entry', '# deleted entries')}`,

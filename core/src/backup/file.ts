@@ -1,6 +1,7 @@
 import { bytesToHex, concatBytes } from '@noble/ciphers/utils.js';
 import { strFromU8, strToU8 } from 'fflate';
 import { runJob, stage, type Job, type Pause } from '../job';
+import { column } from '../store/database';
 import type { Diary } from '../store/diary';
 import type { Version } from '../store/version';
 import { inBatches, openBatch, sealBatch } from '../sync/batch';
@@ -22,22 +23,21 @@ const labelOf = (header: string, place: number, isLast: boolean) => `${header}${
 /** Every record and tombstone: a line of header, the sealed batches each after its length, and a sealed end. */
 export async function makeBackup(diary: Diary, key: Key, randomBytes: RandomBytes, pause: Pause): Promise<Uint8Array> {
   const header = `${MAGIC} ${FORMAT} ${key.id} ${bytesToHex(randomBytes(16))}\n`;
-  const rows = await diary.read(({ database }) => database.all<{ id: string }>('SELECT id FROM records', []));
+  const ids = await diary.read(({ database }) => column(database, 'SELECT id AS value FROM records ORDER BY at'));
   const parts: Uint8Array[] = [];
   let done = 0;
 
   async function add(versions: Version[], isLast = false): Promise<void> {
     const label = labelOf(header, parts.length, isLast);
-    const from = done / (rows.length || 1);
+    const from = done / (ids.length || 1);
     done += versions.length;
-    const job = stage(from, done / (rows.length || 1), sealBatch(key, label, versions, randomBytes));
+    const job = stage(from, done / (ids.length || 1), sealBatch(key, label, versions, randomBytes));
     const sealed = await runJob(job, pause);
     const length = new Uint8Array(LENGTH_BYTES);
     new DataView(length.buffer).setUint32(0, sealed.length);
     parts.push(concatBytes(length, sealed));
   }
 
-  const ids = rows.map(({ id }) => id);
   await inBatches(diary, ids, add);
   await add([], true);
   return concatBytes(strToU8(header), ...parts);

@@ -1,7 +1,7 @@
-import { partsOf } from '../job';
+import { partsOf, type Pause } from '../job';
 import type { Diary } from '../store/diary';
-import type { Reader } from '../store/reader';
 import { nextStamp, supersedes, type Version } from '../store/version';
+import { pack } from '../store/writer';
 import { REMINDED_KEY } from './reminder';
 
 const ROWS_A_READ = 250;
@@ -28,40 +28,60 @@ function effectOf(version: Version, stored: Version | undefined): keyof RestoreP
   return version.body ? 'updated' : 'removed';
 }
 
+/** Hands over the backup in parts, each with what the diary holds under its ids. */
 async function compare(
-  reader: Reader,
+  diary: Diary,
   versions: readonly Version[],
-  visit: (version: Version, stored: Version | undefined) => void,
+  pause: Pause,
+  visit: (part: Version[], stored: Map<string, Version>) => void,
 ): Promise<void> {
-  for (const [part] of partsOf(versions, ROWS_A_READ)) {
-    const stored = await reader.versions(part.map(({ id }) => id));
-    for (const version of part) visit(version, stored.get(version.id));
+  for (const [part, progress] of partsOf(versions, ROWS_A_READ)) {
+    visit(part, await diary.read((reader) => reader.versions(part.map(({ id }) => id))));
+    await pause(progress);
   }
 }
 
-export async function previewRestore(diary: Diary, versions: readonly Version[]): Promise<RestorePreview> {
+export async function previewRestore(
+  diary: Diary,
+  versions: readonly Version[],
+  pause: Pause,
+): Promise<RestorePreview> {
   const preview = { added: 0, updated: 0, kept: 0, removed: 0, deleted: 0 };
-  await diary.read((reader) =>
-    compare(reader, versions, (version, stored) => {
-      const effect = effectOf(version, stored);
+  await compare(diary, versions, pause, (part, stored) => {
+    for (const version of part) {
+      const effect = effectOf(version, stored.get(version.id));
       if (effect && version.type !== 'setting') preview[effect]++;
-    }),
-  );
+    }
+  });
   return preview;
 }
 
-/** Merges a backup in one transaction. Entries brought back get new stamps, which outrank their tombstones everywhere. */
-export const restore = (
+/**
+ * Merges a backup in one transaction, having worked out its rows beforehand. Entries brought back get new stamps,
+ * which outrank their tombstones everywhere.
+ */
+export async function restore(
   diary: Diary,
   versions: readonly Version[],
   { bringBackDeleted, now }: { bringBackDeleted: boolean; now: number },
-): Promise<void> =>
-  diary.write(async (writer) => {
-    const revived: Version[] = [];
-    if (bringBackDeleted)
-      await compare(writer, versions, (version, stored) => {
-        if (effectOf(version, stored) === 'deleted') revived.push({ ...version, updatedAt: nextStamp(now, stored) });
-      });
-    await writer.merge([...versions, ...revived], { unsent: true });
+  pause: Pause = () => undefined,
+): Promise<void> {
+  const packs: string[] = [];
+  const conflicts: Version[] = [];
+  await compare(diary, versions, pause, (part, stored) => {
+    const missing: Version[] = [];
+    for (const version of part) {
+      const own = stored.get(version.id);
+      if (own?.body) {
+        if (own.body !== version.body || own.updatedAt < version.updatedAt) conflicts.push(version);
+      } else if (!own || supersedes(version, own)) missing.push(version);
+      else if (bringBackDeleted && version.body) missing.push({ ...version, updatedAt: nextStamp(now, own) });
+    }
+    packs.push(pack(missing));
+  });
+  await diary.write(async (writer) => {
+    await writer.putPacked(packs);
+    await writer.merge(conflicts, { unsent: true });
     await writer.setLocal(REMINDED_KEY, now);
   });
+}

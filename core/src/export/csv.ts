@@ -12,7 +12,7 @@ import { wallClock, type Moment } from '../time/moment';
 import { COLUMNS, FIELDS, guardText, KINDS, NO_FOODS } from './columns';
 
 const STEP_RECORDS = 100;
-const PAGE_ROWS = 1000;
+const PAGE_ROWS = 500;
 
 /** Excel needs it to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -92,18 +92,18 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
   return concatBytes(...parts);
 }
 
-/** As stored, with the history of merged chips still their own. Types that only a newer version knows are left. */
+/** As stored but for stamps, with merged chips' history still their own. Types that only a newer version knows are left. */
 export async function allRecords({ database }: Reader): Promise<DiaryRecord[]> {
   const records: DiaryRecord[] = [];
   for (let after = 0; ;) {
-    const page = await database.all<{ position: number; body: string }>(
-      `SELECT rowid AS position, body FROM records
-       WHERE rowid > ? AND body IS NOT NULL AND +type IN (SELECT value FROM json_each(?)) ORDER BY rowid LIMIT ?`,
+    const [page] = await database.all<{ last: number | null; bodies: string }>(
+      `SELECT max(position) AS last, group_concat(body) AS bodies FROM (
+         SELECT rowid AS position, iif(type = 'checkIn', json_remove(body, '$.answeredAt'), body) AS body FROM records
+         WHERE rowid > ? AND body IS NOT NULL AND +type IN (SELECT value FROM json_each(?)) ORDER BY rowid LIMIT ?)`,
       [after, JSON.stringify(['event', ...Object.keys(KINDS)]), PAGE_ROWS],
     );
-    const last = page.at(-1);
-    if (!last) return records;
-    records.push(...page.map(({ body }) => JSON.parse(body) as DiaryRecord));
-    after = last.position;
+    if (!page?.last) return records;
+    records.push(...(JSON.parse(`[${page.bodies}]`) as DiaryRecord[]));
+    after = page.last;
   }
 }

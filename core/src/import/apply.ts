@@ -1,11 +1,15 @@
 import { REMINDED_KEY } from '../backup/reminder';
-import type { DiaryRecord } from '../diary/records';
-import { between, partsOf, type Pause } from '../job';
-import type { Writer } from '../store/writer';
-import { BATCH_ENTRIES, compare } from './compare';
+import type { CheckIn } from '../diary/checkIn';
+import { validate, type DiaryRecord } from '../diary/records';
+import { runJob, type Pause } from '../job';
+import type { Diary } from '../store/diary';
+import { importStamp, type Version } from '../store/version';
+import { pack, revise } from '../store/writer';
+import { compare } from './compare';
 import type { Plan } from './foods';
 import { remember, type PastImport } from './history';
-import { spanOf, tally } from './tally';
+import type { Entry } from './reading';
+import { tally } from './tally';
 
 export interface ImportRequest extends Pick<PastImport, 'id' | 'at' | 'sources' | 'files'> {
   /** Whether entries that the user once deleted come back. */
@@ -18,42 +22,49 @@ function namedBy(record: DiaryRecord): (string | null)[] {
   return 'chipId' in record ? [record.chipId] : record.type === 'dose' ? [record.medicineId] : [];
 }
 
-/** Adds what the diary lacks. It runs inside one write, so a failure or a cancellation changes nothing. */
-export async function applyImport(
-  writer: Writer,
-  plan: Plan,
-  request: ImportRequest,
-  pause: Pause,
-): Promise<PastImport> {
+/**
+ * Adds what the diary lacks. All is checked and packed first, while saves still get through, and then stored in one
+ * transaction, so a failure or a cancellation changes nothing.
+ */
+export async function applyImport(diary: Diary, plan: Plan, request: ImportRequest, pause: Pause): Promise<PastImport> {
   const { restoreDeleted, ...about } = request;
-  // Compared again: a sync may have changed the diary since the preview.
-  const { fresh, deleted, extended } = await compare(writer, plan.entries, between(0, 0.2, pause));
-  const entries = restoreDeleted ? [...fresh, ...deleted] : fresh;
-
+  const [entries, extended, packs] = [[] as Entry[], [] as CheckIn[], [] as string[]];
   const named = new Set<string | null>();
-  const add = (records: DiaryRecord[]) =>
-    writer.put(
-      records.map((record) => ({ ...record, importId: about.id })),
-      { imported: true },
-    );
-  for (const [part, progress] of partsOf(entries, BATCH_ENTRIES)) {
-    const records = part.flat();
-    for (const id of records.flatMap(namedBy)) named.add(id);
-    await add(records);
-    await pause(0.2 + 0.8 * progress);
-  }
-  const needed = plan.definitions.filter(({ id }) => named.has(id));
-  const stored = await writer.versions(needed.map(({ id }) => id));
-  await add(needed.filter(({ id }) => !stored.get(id)?.body));
 
-  const { dayStartHour } = (await writer.profile()).settings;
-  const span = spanOf(
-    entries.map((entry) => entry[0]),
-    dayStartHour,
+  function add(records: DiaryRecord[], stored: Map<string, Version>): void {
+    const versions = records.flatMap((record) => {
+      const previous = stored.get(record.id);
+      return revise(previous, validate({ ...record, importId: about.id }), importStamp(about.at, previous)) ?? [];
+    });
+    packs.push(pack(versions));
+  }
+
+  // Compared again: a sync may have changed the diary since the preview.
+  await compare(diary, plan.entries, pause, (batch, stored) => {
+    const wanted = restoreDeleted ? [...batch.fresh, ...batch.deleted] : batch.fresh;
+    const records = wanted.flat();
+    for (const id of records.flatMap(namedBy)) named.add(id);
+    add(records, stored);
+    entries.push(...wanted);
+    extended.push(...batch.extended);
+  });
+  const needed = plan.definitions.filter(({ id }) => named.has(id)).map((definition): Entry => [definition]);
+  await compare(
+    diary,
+    needed,
+    () => pause(1),
+    ({ fresh, deleted }, stored) => add([...fresh, ...deleted].flat(), stored),
   );
-  const done: PastImport = { ...about, count: tally(entries).total, span, extended };
-  if (entries.length) await remember(writer, done);
-  // Imported stamps do not tell the backup reminder when the diary began.
-  if (entries.length && (await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, about.at);
+
+  const { dayStartHour } = (await diary.read((reader) => reader.profile())).settings;
+  const { total, span } = await runJob(tally(entries, dayStartHour), () => pause(1));
+  const done: PastImport = { ...about, count: total, span, extended };
+  if (!entries.length) return done;
+  await diary.write(async (writer) => {
+    await writer.putPacked(packs);
+    await remember(writer, done);
+    // Imported stamps do not tell the backup reminder when the diary began.
+    if ((await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, about.at);
+  });
   return done;
 }

@@ -3,7 +3,7 @@ import { UNTIMED_NOTE, type GutEvent } from '../diary/event';
 import { InvalidRecordError, validate } from '../diary/records';
 import type { Profile } from '../diary/slice';
 import type { Job } from '../job';
-import { dayOf, type Day } from '../time/day';
+import { dayFromNumber, dayNumberOf, dayOf, type Day } from '../time/day';
 import type { When } from './cells/when';
 import { Definitions } from './definitions';
 import { derivedId } from './ids';
@@ -12,9 +12,11 @@ import { notices, reasons, type Source } from './messages';
 import { Unplaceable } from './problems';
 import type { Question } from './questions';
 import type { Entry, Meal, Reading, Skipped } from './reading';
+import { strayDays } from './strayDays';
 import { plain, type Row, type Table } from './table';
 
-const STEP_ROWS = 50;
+const STEP_ROWS = 25;
+const STRAYS_NAMED = 5;
 
 export type EventFields = Partial<GutEvent> & Pick<GutEvent, 'kind'>;
 
@@ -30,6 +32,7 @@ export class Collector {
   private readonly stresses = new Map<Day, { level: number; rows: Omit<Skipped, 'reason'>[] }>();
   private readonly skipped: Skipped[] = [];
   private readonly timesSeen = new Map<string, number>();
+  private readonly firstRowOfDay = new Map<number, Omit<Skipped, 'reason'>>();
   private repeats = 0;
   private place = { file: '', line: 0 };
 
@@ -62,6 +65,13 @@ export class Collector {
     this.skipped.push({ ...this.place, reason });
   }
 
+  /** Remembers where each day is first met, to point at one whose year looks mistyped. */
+  dated(when: When): When {
+    const day = dayNumberOf(when, 0);
+    if (!this.firstRowOfDay.has(day)) this.firstRowOfDay.set(day, this.place);
+    return when;
+  }
+
   /** Counts repeats within one table, so that two real entries at one minute both stay. */
   idFor(content: string): string {
     const repeat = this.timesSeen.get(content) ?? 0;
@@ -80,6 +90,7 @@ export class Collector {
   }
 
   event(when: When, fields: EventFields, id = this.eventId(when, fields)): void {
+    this.dated(when);
     const note = [fields.note, when.approximate && UNTIMED_NOTE].filter(Boolean).join('\n');
     this.add([validate({ ...fields, type: 'event', id, at: when.at, offset: when.offset, source: 'import', note })]);
     if (when.approximate) this.notices.add(notices.approximateEvents);
@@ -87,21 +98,23 @@ export class Collector {
 
   meal(when: When, foods: string[], { id = '', recalled = false } = {}): void {
     if (!foods.length) throw new Unplaceable(reasons.noFood);
+    this.dated(when);
     id ||= this.idFor(`meal|${when.minute}|${plain(foods.join('|'))}`);
     if (this.meals.has(id)) this.repeats++;
     else this.meals.set(id, { id, when, foods, recalled });
     if (when.approximate || recalled) this.notices.add(notices.approximateMeals);
   }
 
-  dose({ at, offset, minute }: When, name: string, amount: string, id?: string): void {
+  dose(when: When, name: string, amount: string, id?: string): void {
     if (!name) throw new Unplaceable(reasons.noMedicine);
+    const { at, offset, minute } = this.dated(when);
     id ??= this.idFor(`dose|${minute}|${plain(name)}`);
     this.add([validate({ type: 'dose', id, at, offset, amount, medicineId: this.definitions.medicineId(name) })]);
   }
 
   /** A day keeps the worst of each level. */
   checkIn(when: When, fields: Partial<CheckIn>): void {
-    const day = this.dayOf(when);
+    const day = this.dayOf(this.dated(when));
     const found = validate({ ...fields, type: 'checkIn', id: checkInId(day), day });
     const earlier = this.checkIns.get(day);
     this.checkIns.set(day, earlier ? mergeCheckIns(earlier, found, Math.max) : found);
@@ -119,7 +132,17 @@ export class Collector {
     return dayOf(when, when.approximate ? 0 : this.profile.settings.dayStartHour);
   }
 
+  private noteStrayDays(): void {
+    const strays = strayDays(this.firstRowOfDay.keys());
+    const named = strays
+      .slice(0, STRAYS_NAMED)
+      .map((day) => ({ ...this.place, ...this.firstRowOfDay.get(day), day: dayFromNumber(day) }));
+    if (named.length) this.notices.add(notices.strayDays(named, strays.length - named.length));
+  }
+
   *finish(): Job<Reading> {
+    this.noteStrayDays();
+    yield 1;
     const unused = new Map(this.stresses);
     let done = 0;
     for (const [record] of this.stresses.size ? this.entries.values() : []) {
@@ -127,7 +150,7 @@ export class Collector {
       const day = dayOf(record, this.profile.settings.dayStartHour);
       record.stress ??= this.stresses.get(day)?.level ?? null;
       unused.delete(day);
-      if (++done % 1000 === 0) yield 1;
+      if (++done % 250 === 0) yield 1;
     }
     const alone = [...unused.values()].flatMap(({ rows }) =>
       rows.map((row) => ({ ...row, reason: reasons.stressAlone })),

@@ -1,3 +1,4 @@
+import type { Job } from '../job';
 import { dayFromNumber } from '../time/day';
 import { DAY_MS } from '../time/moment';
 import { dateOrderOf, parseDate } from './cells/date';
@@ -14,12 +15,12 @@ export interface Context {
 export const layoutOf = ({ header }: { header?: Row | null }): string => header?.cells.map(keyOf).join() ?? '';
 
 /** Asks only when the dates themselves cannot tell. */
-export function settleDateOrder(
+export function* settleDateOrder(
   table: Table & { header?: Row | null },
   dateOf: (row: Row) => string,
   { collect, answersFor }: Context,
-): DateOrder {
-  const order = dateOrderOf(table.rows.map(dateOf));
+): Job<DateOrder> {
+  const order = yield* dateOrderOf(table.rows, dateOf);
   if (typeof order === 'string') return order;
   const layout = layoutOf(table);
   const dayIf = (tried: DateOrder) => dayFromNumber((parseDate(order.unclear, tried)?.midnight ?? 0) / DAY_MS);

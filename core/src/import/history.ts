@@ -1,5 +1,6 @@
 import type { CheckIn } from '../diary/checkIn';
 import { BUILT_IN_CHIPS } from '../diary/chip';
+import { column } from '../store/database';
 import type { Writer } from '../store/writer';
 import type { DayRange } from '../time/day';
 import type { Source } from './messages';
@@ -26,20 +27,23 @@ export async function remember(writer: Writer, done: PastImport): Promise<void> 
 
 /** Removes all that an import added, but for the chips and medicines that other entries have come to use. */
 export async function undoImport(writer: Writer, importId: string): Promise<void> {
-  const rows = await writer.database.all<{ id: string }>(
+  const ids = await column(
+    writer.database,
     `WITH others AS (SELECT body FROM records WHERE body IS NOT NULL AND body ->> 'importId' IS NOT ?1),
           used AS (SELECT coalesce(body ->> 'chipId', body ->> 'medicineId', body ->> 'mergedInto') AS id FROM others
                    UNION SELECT value FROM others, json_each(body, '$.ticked'))
-     SELECT id FROM records
+     SELECT id AS value FROM records
      WHERE body ->> 'importId' = ?1
        AND (id IN (SELECT value FROM json_each(?2)) OR id NOT IN (SELECT id FROM used WHERE id IS NOT NULL))`,
     [importId, JSON.stringify(BUILT_IN_CHIPS.map(({ id }) => id))],
   );
-  const removed = new Set((await writer.remove(rows.map(({ id }) => id))).map(({ id }) => id));
 
   const imports = await pastImports(writer);
   const undone = imports.find(({ id }) => id === importId);
-  await writer.put(undone?.extended.filter(({ id }) => removed.has(id)) ?? []);
+  const removed = new Set(ids);
+  const putBack = undone?.extended.filter(({ id }) => removed.delete(id)) ?? [];
+  await writer.erase([...removed]);
+  await writer.put(putBack);
   const kept = imports
     .filter((other) => other !== undone)
     // A later import may hold one of this one's check-ins as the state to go back to.

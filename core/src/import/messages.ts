@@ -53,6 +53,7 @@ export const reasons = {
   noType: 'The stool has no Bristol type',
   onlyRatings: 'It has no Bristol type, so only its ratings of the day are kept',
   badType: (text: string) => `${quoted(text)} is not a Bristol type from 1 to 7`,
+  badCount: (text: string) => `${quoted(text)} is not a number of stools, so the row counts as one at most`,
   badValue: (column: string, text: string) => `${quoted(text)} is not a value that ${column} can have`,
   invalid: (problem: string) => `A value is out of range (${problem})`,
   noRating: (symptom: string) => `${quoted(symptom)} has no rating that can be read`,
@@ -75,6 +76,11 @@ export const notices = {
     'Stools and gas with no clock time are placed in the middle of their day, or part of the day, and kept as approximate.',
   carriedDates: 'Rows with a time but no date take the date of the row above.',
   scale: (column: string, low: number, high: number) => `${quoted(column)} is read as a scale from ${low} to ${high}.`,
+  countPerDay: (column: string) =>
+    `${quoted(column)} is read as the day’s number of stools. Those with no row of their own are added with their type marked as assumed: they count as stools, but in no Bristol figure.`,
+  countPerRow: (column: string) => `${quoted(column)} is read as the number of stools of that row’s type.`,
+  strayDays: (rows: { file: string; line: number; day: string }[], more: number) =>
+    `Check the year of ${rows.map(({ file, line, day }) => `${day} (${file}, line ${line})`).join(', ')}${more ? ` and ${more} more` : ''}, far from the other dates. Dates are kept as written.`,
   unusedColumns: (names: string[]) => `These columns are not imported: ${names.map(quoted).join(', ')}.`,
   unusedSheet: (cause: string) => `Left out: ${cause}`,
 };

@@ -14,7 +14,7 @@ import { Refusal } from './problems';
 import type { Reading } from './reading';
 import type { Table } from './table';
 
-function recognise(table: Table, context: Context): [Source, Job<void>] {
+function* recognise(table: Table, context: Context): Job<[Source, Job<void>]> {
   if (!table.rows.length) throw new Refusal(refusals.empty(table.name));
   const own = asOwn(table);
   if (own) return ['own', readOwn(own, context)];
@@ -24,7 +24,7 @@ function recognise(table: Table, context: Context): [Source, Job<void>] {
   if (bearable) return ['bearable', readBearable(bearable, context)];
   const mySymptoms = asMySymptoms(table);
   if (mySymptoms) return ['mySymptoms', readMySymptoms(mySymptoms, context)];
-  return ['spreadsheet', readSpreadsheet(findLayout(table, context), context)];
+  return ['spreadsheet', readSpreadsheet(yield* findLayout(table, context), context)];
 }
 
 /**
@@ -44,7 +44,7 @@ export function* readTables(
 
   for (const table of tables.filter((table) => !asCaraCare(table))) {
     try {
-      jobs.push(recognise(table, context));
+      jobs.push(yield* recognise(table, context));
     } catch (error) {
       if (!(error instanceof Refusal && table.packed)) throw error;
       passedOver.push(error);

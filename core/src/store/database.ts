@@ -8,6 +8,12 @@ export interface Database {
   all<Row>(sql: string, params: SqlValue[]): Promise<Row[]>;
 }
 
+/** The column `value` of a query. A long list crosses from SQLite's thread far more cheaply as one text than as rows. */
+export async function column(database: Database, sql: string, params: SqlValue[] = []): Promise<string[]> {
+  const [row] = await database.all<{ list: string }>(`SELECT json_group_array(value) AS list FROM (${sql})`, params);
+  return JSON.parse(row?.list ?? '[]') as string[];
+}
+
 export async function inTransaction<T>(database: Database, work: () => Promise<T>): Promise<T> {
   await database.exec('BEGIN IMMEDIATE');
   try {

@@ -43,3 +43,11 @@ export async function openDiary(database: Database, now: () => number): Promise<
     },
   };
 }
+
+/** For long work: each query takes a turn of its own, so that saves get in between. It sees them, too. */
+export const stepwiseReader = (diary: Diary): Reader =>
+  createReader({
+    exec: (sql) => diary.read(({ database }) => database.exec(sql)),
+    run: (sql, params) => diary.read(({ database }) => database.run(sql, params)),
+    all: (sql, params) => diary.read(({ database }) => database.all(sql, params)),
+  });

@@ -22,4 +22,8 @@ export const nextStamp = (now: number, previous: Version | undefined): number =>
  * For what a file brings. Another device may have had the same entry for long and edited or deleted it, so the stamp
  * must lose to every real one. Seconds read as January 1970, and still keep imports in order.
  */
-export const importStamp = (now: number): number => Math.floor(now / 1000);
+export function importStamp(now: number, previous: Version | undefined): number {
+  if (!previous) return Math.floor(now / 1000);
+  // Bringing an entry back is the user's choice, and outranks its deletion everywhere. Filling gaps outranks no edit.
+  return nextStamp(previous.body ? 0 : now, previous);
+}

@@ -7,7 +7,7 @@ import { seal, SEAL_BYTES, unseal, type Key, type RandomBytes } from './key';
 import { fromLine, toLine } from './line';
 
 /** Sealing a batch is one step that the screen waits for. Even text that does not compress fits a CloudKit record. */
-const BATCH_CHARACTERS = 300_000;
+const BATCH_CHARACTERS = 240_000;
 
 /** Sealed sizes are multiples of this, so that size does not tell a stool from gas or a meal. */
 const PADDING = 1024;
@@ -15,7 +15,7 @@ const LENGTH_BYTES = 4;
 
 // Each is a few milliseconds of work on a phone.
 const ROWS_A_READ = 250;
-const LINES_A_STEP = 25;
+const LINES_A_STEP = 100;
 const BYTES_A_STEP = 1024;
 
 export function* sealBatch(
@@ -28,6 +28,8 @@ export function* sealBatch(
   const deflate = new Deflate({ level: 1 }, (part) => parts.push(part));
   for (const [part, progress] of partsOf(versions, LINES_A_STEP)) {
     deflate.push(strToU8(part.map(toLine).join('')));
+    // Or it would save up 100 KB and compress them in one step.
+    deflate.flush();
     yield progress;
   }
   deflate.push(new Uint8Array(), true);

@@ -1,26 +1,18 @@
 // What this device knows of the cloud: its files, and the records that each holds.
-import { partsOf } from '../job';
-import type { Database, SqlValue } from '../store/database';
+import { column, type Database } from '../store/database';
 import type { Version } from '../store/version';
 import type { CloudFile } from './cloud';
 import { readFileName, type FileName } from './fileName';
 
 export interface KnownFile extends CloudFile, FileName {
-  /** Null until it has been merged. */
+  /** Null until all of it has been merged. */
   size: number | null;
 }
 
 const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 const FILES_IN_LIST = `IN (SELECT number FROM cloud_files WHERE ref ${IN_LIST})`;
 
-/** Keeps each statement's text short enough to build without holding up the screen. */
-const ROWS_A_STATEMENT = 250;
-
 export const refsOf = (files: readonly CloudFile[]): string[] => files.map(({ ref }) => ref);
-
-async function column(database: Database, sql: string, params: SqlValue[] = []): Promise<string[]> {
-  return (await database.all<{ value: string }>(sql, params)).map(({ value }) => value);
-}
 
 export async function knownFiles(database: Database): Promise<KnownFile[]> {
   const rows = await database.all<CloudFile & { size: number | null }>('SELECT ref, name, size FROM cloud_files', []);
@@ -48,11 +40,11 @@ export async function removeFiles(database: Database, refs: readonly string[]): 
   await database.run(`DELETE FROM cloud_files WHERE ref ${IN_LIST}`, [list]);
 }
 
-/** Notes that the cloud holds these versions. A record that was edited meanwhile stays unsent. */
+/** Notes that a file holds these versions, with its size once they are its last. A record edited meanwhile stays unsent. */
 export async function noteContents(
   database: Database,
   { ref, name }: CloudFile,
-  size: number,
+  size: number | null,
   versions: readonly Version[],
 ): Promise<void> {
   const [{ number } = { number: null }] = await database.all<{ number: number }>(
@@ -60,24 +52,25 @@ export async function noteContents(
      ON CONFLICT (ref) DO UPDATE SET size = excluded.size RETURNING number`,
     [ref, name, size],
   );
-  for (const [part] of partsOf(versions, ROWS_A_STATEMENT)) {
-    const rows = JSON.stringify(part.map(({ id, updatedAt, body }) => [id, updatedAt, body]));
-    await database.run(
-      'INSERT OR IGNORE INTO cloud_contents SELECT value ->> 0, ?, value ->> 2 IS NOT NULL FROM json_each(?)',
-      [number, rows],
-    );
-    await database.run(
-      `UPDATE records SET unsent = 0, sentIn = ? WHERE rowid IN (
-         SELECT records.rowid FROM json_each(?) CROSS JOIN records
-         WHERE records.id = value ->> 0 AND updatedAt = value ->> 1 AND body IS value ->> 2)`,
-      [number, rows],
-    );
-  }
+  const rows = JSON.stringify(versions.map(({ id, updatedAt, body }) => [id, updatedAt, body]));
+  await database.run(
+    'INSERT OR IGNORE INTO cloud_contents SELECT value ->> 0, ?, value ->> 2 IS NOT NULL FROM json_each(?)',
+    [number, rows],
+  );
+  await database.run(
+    `UPDATE records SET unsent = 0, sentIn = ? WHERE rowid IN (
+       SELECT records.rowid FROM json_each(?) CROSS JOIN records
+       WHERE records.id = value ->> 0 AND updatedAt = value ->> 1 AND body IS value ->> 2)`,
+    [number, rows],
+  );
 }
 
 /** In time order, so that a later deletion rewrites few files. */
 export const unsentIds = (database: Database): Promise<string[]> =>
   column(database, 'SELECT id AS value FROM records WHERE unsent ORDER BY at');
+
+export const unsentCount = async (database: Database): Promise<number> =>
+  (await database.all<{ count: number }>('SELECT count(*) AS count FROM records WHERE unsent', []))[0]?.count ?? 0;
 
 export const idsIn = (database: Database, refs: readonly string[]): Promise<string[]> =>
   column(database, `SELECT DISTINCT id AS value FROM cloud_contents WHERE file ${FILES_IN_LIST}`, [
@@ -92,9 +85,10 @@ export const filesUnder = (database: Database, size: number): Promise<string[]> 
     [size],
   );
 
+/** Not one that is half merged: rewriting that would drop the other half. */
 export const filesWithDeletedContent = (database: Database): Promise<string[]> =>
   column(
     database,
     `SELECT DISTINCT ref AS value FROM records CROSS JOIN cloud_contents USING (id) JOIN cloud_files ON number = file
-     WHERE body IS NULL AND live`,
+     WHERE body IS NULL AND live AND size IS NOT NULL`,
   );

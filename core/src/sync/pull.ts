@@ -1,20 +1,26 @@
 import { FORMAT } from './fileName';
 import { enterGeneration } from './generation';
-import { noteContents } from './ledger';
+import { unsentCount, type KnownFile } from './ledger';
+import { RECORDS_A_FILE } from './progress';
 import type { Session } from './session';
 
 /** A file that vanishes between listing and reading was compacted, and its successor needs a new listing. */
 const MOST_LISTINGS = 3;
 
-/** Merges each new file in a transaction of its own. Gives the number of files that it refused. */
+/** Merges each new file. Gives the number of files that it refused. */
 export async function pull(session: Session, listingsLeft = MOST_LISTINGS): Promise<number> {
   await session.list();
   let damaged = 0;
   let vanished = false;
 
-  for (const file of await session.files()) {
+  const isNew = ({ size, format, generation }: KnownFile) =>
+    size === null && format === FORMAT && generation >= (session.state().generation ?? 0);
+  const files = (await session.files()).filter(isNew);
+  if (files.length) session.expect(files.length * RECORDS_A_FILE + (await session.query(unsentCount)));
+
+  for (const file of files) {
     const { generation, unconfirmed } = session.state();
-    if (file.size !== null || file.format !== FORMAT || file.generation < (generation ?? 0)) continue;
+    if (!isNew(file)) continue;
     const batch = await session.download(file);
     if (batch === 'gone') {
       vanished = true;
@@ -27,11 +33,7 @@ export async function pull(session: Session, listingsLeft = MOST_LISTINGS): Prom
       // The name is authenticated, so a file that opens proves its generation.
       if (file.generation !== generation) await session.commit((writer) => enterGeneration(writer, generation, file));
       if (session.state().undecided.length) return damaged;
-      await session.commit(async (writer) => {
-        await writer.merge(batch.versions, { unsent: false });
-        await noteContents(writer.database, file, batch.size, batch.versions);
-        if (unconfirmed.includes(file.name)) return { unconfirmed: unconfirmed.filter((name) => name !== file.name) };
-      });
+      await session.note(file, batch.size, batch.versions, { merge: true });
     }
   }
   return vanished && listingsLeft > 1 ? pull(session, listingsLeft - 1) : damaged;

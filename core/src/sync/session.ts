@@ -1,4 +1,4 @@
-import { runJob, type Pause } from '../job';
+import { partsOf, runJob, type Pause } from '../job';
 import type { Database } from '../store/database';
 import type { Diary } from '../store/diary';
 import type { Version } from '../store/version';
@@ -8,6 +8,7 @@ import { SyncError, type Cloud, type CloudFile } from './cloud';
 import { newFileName } from './fileName';
 import type { Key, RandomBytes } from './key';
 import { addFiles, knownFiles, noteContents, refsOf, removeFiles } from './ledger';
+import { createProgress, RECORDS_A_FILE } from './progress';
 import { readSyncState, SYNC_KEY, type SyncState } from './state';
 
 /** All that a sync works with. */
@@ -26,11 +27,15 @@ export class OvertakenError extends Error {}
 /** An upload that never lands is never seen again, so only the latest names are worth keeping. */
 const UNCONFIRMED_KEPT = 20;
 
+/** The most that a save waits for. */
+const ROWS_A_TRANSACTION = 200;
+
 export type Session = ReturnType<typeof createSession>;
 
 /** The steps of one sync. None holds the diary while it waits for the cloud. */
 export function createSession({ diary, cloud, key, randomBytes, pause }: Link, initial: SyncState) {
   let state = initial;
+  const progress = createProgress(pause);
 
   const query = <T>(work: (database: Database) => Promise<T>) => diary.read(({ database }) => work(database));
 
@@ -51,8 +56,21 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
   async function download({ ref, name }: CloudFile) {
     const bytes = await cloud.read(ref);
     if (!bytes) return 'gone';
-    const versions = await runJob(openBatch(key, name, bytes), pause);
+    const versions = await runJob(openBatch(key, name, bytes), progress.next(RECORDS_A_FILE));
     return versions ? { versions, size: bytes.length } : 'damaged';
+  }
+
+  /** Notes what a file holds, in parts that are safe to repeat. The file counts as merged only with the last. */
+  async function note(file: CloudFile, size: number, versions: readonly Version[], { merge = false } = {}) {
+    const parts = versions.length ? [...partsOf(versions, ROWS_A_TRANSACTION)].map(([part]) => part) : [[]];
+    for (const part of parts)
+      await commit(async (writer) => {
+        const isLast = part === parts.at(-1);
+        if (merge) await writer.merge(part, { unsent: false });
+        await noteContents(writer.database, file, isLast ? size : null, part);
+        if (isLast && state.unconfirmed.includes(file.name))
+          return { unconfirmed: state.unconfirmed.filter((name) => name !== file.name) };
+      });
   }
 
   const forget = (refs: readonly string[]) => commit(({ database }) => removeFiles(database, refs));
@@ -63,7 +81,9 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
     query,
     commit,
     update,
+    expect: progress.expect,
     download,
+    note,
     forget,
 
     /** The known files under this key, latest generation first. */
@@ -85,15 +105,11 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
     /** With `readBack`, it counts only once the cloud has returned it whole. */
     async upload(generation: number, versions: readonly Version[], { readBack = false } = {}): Promise<void> {
       const name = newFileName(key.id, generation, randomBytes);
-      const bytes = await runJob(sealBatch(key, name, versions, randomBytes), pause);
-      const { unconfirmed } = state;
-      await update({ unconfirmed: [...unconfirmed, name].slice(-UNCONFIRMED_KEPT) });
+      const bytes = await runJob(sealBatch(key, name, versions, randomBytes), progress.next(versions.length));
+      await update({ unconfirmed: [...state.unconfirmed, name].slice(-UNCONFIRMED_KEPT) });
       const file = { name, ref: await cloud.save(name, bytes) };
       if (readBack && typeof (await download(file)) === 'string') throw new SyncError('unreachable');
-      await commit(async ({ database }) => {
-        await noteContents(database, file, bytes.length, versions);
-        return { unconfirmed };
-      });
+      await note(file, bytes.length, versions);
     },
 
     async discard(refs: readonly string[]): Promise<void> {

@@ -36,7 +36,9 @@ async function exchange(session: Session, { diary, key, now }: Link): Promise<vo
   const files = await session.files();
 
   await session.discard(refsOf(files.filter((file) => file.generation < generation)));
-  await inBatches(diary, await session.query(unsentIds), (versions) => session.upload(generation, versions));
+  const unsent = await session.query(unsentIds);
+  session.expect(unsent.length);
+  await inBatches(diary, unsent, (versions) => session.upload(generation, versions));
   await session.discard(session.state().leftBehind);
   await compact(session, generation);
 

@@ -42,7 +42,7 @@ test('a restore keeps newer edits, and brings deleted entries back only when ask
   await syncInOrder(phone, tablet);
   const before = await phone.versions();
 
-  expect(await previewRestore(phone.diary, versions)).toEqual({
+  expect(await previewRestore(phone.diary, versions, () => undefined)).toEqual({
     added: 0,
     updated: 0,
     kept: 1,
@@ -55,6 +55,15 @@ test('a restore keeps newer edits, and brings deleted entries back only when ask
   await syncInOrder(phone, tablet);
   expect(await tablet.ids()).toEqual(['deleted', 'edited', 'newer']);
   expect((await tablet.diary.read((reader) => reader.record('event', 'edited'))).bristol).toBe(6);
+});
+
+test('a save gets through while a restore is prepared, and stays', async () => {
+  const versions = open(await backUp((await testDiary([entry('a'), entry('b')])).diary));
+  const { diary, clock } = await testDiary();
+  clock.now += DAY_MS;
+  const save = () => diary.write((writer) => writer.put([entry('a', { bristol: 7 })]));
+  await restore(diary, versions, { bringBackDeleted: false, now: clock.now }, save);
+  expect((await versionsOf(diary)).map(({ body }) => JSON.parse(body).bristol)).toEqual([7, 4]);
 });
 
 test('a file that is not whole, not ours or not for this key gives nothing, and says why', async () => {

@@ -2,6 +2,7 @@ import { format } from 'date-fns';
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
 import { dateOrderOf, parseDate } from '../../src/import/cells/date';
+import { finish } from '../../src/job';
 import { readWhen } from '../../src/import/cells/when';
 import { clockText } from '../../src/time/moment';
 
@@ -80,7 +81,7 @@ test('the order that a column is said to prove never misreads one of its dates',
       fc.constantFrom('d/M/yyyy', 'M/d/yyyy'),
       (days, spelling) => {
         const cells = days.map((day) => format(day, spelling));
-        const order = dateOrderOf(cells);
+        const order = finish(dateOrderOf(cells, String));
         if (typeof order !== 'string') expect(days.every((day) => day.getDate() <= 12)).toBe(true);
         else
           expect(cells.map((cell) => parseDate(cell, order).midnight)).toEqual(

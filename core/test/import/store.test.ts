@@ -106,6 +106,25 @@ test('a full disk in mid-import changes nothing', async () => {
   expect(await diary.read((reader) => reader.local(IMPORTS_KEY))).toBeNull();
 });
 
+test('cancelling at any point changes nothing', async () => {
+  const { diary } = await testDiary();
+  for (const last of [0, 0.5, 1]) {
+    const pause = (progress) => (progress >= last ? Promise.reject(new Error('cancelled')) : undefined);
+    await expect(importInto(diary, LONG, { pause })).rejects.toThrow('cancelled');
+  }
+  expect(await stored(diary)).toEqual([]);
+});
+
+test('a save gets through while an import is prepared, and the import does not overwrite it', async () => {
+  const { diary, clock } = await testDiary([checkIn('2026-03-02', { nausea: 1 })]);
+  const mine = [checkIn('2026-03-02', { nausea: 2 }), checkIn('2026-03-01', { pain: 9 })];
+  clock.now += 1000;
+  const pause = () => diary.write((writer) => writer.put(mine));
+  const days = 'time,kind,worst_pain\n2026-03-01,day,2\n2026-03-02,day,3\n2026-03-03,day,4';
+  await importInto(diary, days, { pause, at: clock.now });
+  expect(await stored(diary)).toMatchObject([...mine, { day: '2026-03-03', pain: 4 }]);
+});
+
 test('undoing an import keeps the check-ins and settings that the user has given since', async () => {
   const { diary } = await testDiary([checkIn('2026-03-02', { nausea: 1 })]);
   const days = 'time,kind,worst_pain,id,more\n2026-03-01,day,2,,\n2026-03-02,day,3,,';

@@ -47,5 +47,5 @@ export async function read(input, { answers = {}, profile = profileOf([]), revie
 export async function importInto(diary, input, { at = 0, restoreDeleted = false, pause = noPause, ...options } = {}) {
   const { plan, sources } = await read(input, { ...options, profile: await diary.read((reader) => reader.profile()) });
   const request = { id: newId(), at, sources, files: ['diary.csv'], restoreDeleted };
-  return diary.write((writer) => applyImport(writer, plan, request, pause));
+  return applyImport(diary, plan, request, pause);
 }

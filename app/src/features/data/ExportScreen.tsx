@@ -1,5 +1,6 @@
 import { allRecords, exportCsv } from '@gut-diary/core/export/csv';
 import { runJob } from '@gut-diary/core/job';
+import { stepwiseReader } from '@gut-diary/core/store/diary';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { shareFile } from '@/platform/files';
@@ -29,7 +30,7 @@ export function ExportScreen() {
     setFailed(false);
     setProgress(0);
     try {
-      const bytes = await runJob(exportCsv(await diary.read(allRecords)), pauseForScreen(setProgress));
+      const bytes = await runJob(exportCsv(await allRecords(stepwiseReader(diary))), pauseForScreen(setProgress));
       await shareFile({ name, mimeType: 'text/csv', bytes });
     } catch {
       setFailed(true);

@@ -6,6 +6,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
+import { useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
 import { common } from '@/text/common';
 import { importText as text, spanText } from '@/text/data';
@@ -67,7 +68,9 @@ function Start({ flow }: { flow: Import }) {
 function Done({ result, onUndone }: { result: PastImport; onUndone: () => void }) {
   const [isUndoing, setIsUndoing] = useState(false);
   const { span, count } = result;
-  const showCalendar = () => router.dismissTo({ pathname: '/', params: span ? { month: monthOf(span.to) } : {} });
+  const today = useToday();
+  const params = span ? { month: monthOf(span.to < today ? span.to : today) } : {};
+  const showCalendar = () => router.dismissTo({ pathname: '/', params });
   const footer = (
     <>
       <Button large label={text.done.see} onPress={showCalendar} />

@@ -1,7 +1,5 @@
 import { sourceNames } from '@gut-diary/core/import/messages';
-import { spanOf, tally } from '@gut-diary/core/import/tally';
-import { useMemo, useState } from 'react';
-import { useProfile } from '@/state/diary';
+import { useState } from 'react';
 import { importText, spanText } from '@/text/data';
 import { formatNumber } from '@/text/format';
 import { Button } from '@/ui/Button';
@@ -20,22 +18,11 @@ const text = importText.preview;
 const KINDS = Object.keys(text.kinds) as (keyof typeof text.kinds)[];
 
 export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview }) {
-  const { reading, comparison } = preview;
-  const { dayStartHour } = useProfile().settings;
+  const { reading, counts } = preview;
+  const [present, deleted] = [counts.present.total, counts.deleted.total];
   // A file that is nothing but deleted entries was chosen to get them back.
-  const [restore, setRestore] = useState(!comparison.fresh.length && !comparison.present.length);
-  const { toAdd, span, present, deleted } = useMemo(() => {
-    const entries = restore ? [...comparison.fresh, ...comparison.deleted] : comparison.fresh;
-    return {
-      toAdd: tally(entries),
-      span: spanOf(
-        entries.map((entry) => entry[0]),
-        dayStartHour,
-      ),
-      present: tally(comparison.present).total,
-      deleted: tally(comparison.deleted).total,
-    };
-  }, [comparison, restore, dayStartHour]);
+  const [restore, setRestore] = useState(!counts.fresh.total && !present);
+  const toAdd = restore ? counts.restored : counts.fresh;
 
   const footer = (
     <>
@@ -45,7 +32,7 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
       <Button kind={toAdd.total ? 'quiet' : 'primary'} label={text.another} onPress={() => void flow.choose()} />
     </>
   );
-  const about = [reading.sources.map((source) => sourceNames[source]).join(', '), span && spanText(span)];
+  const about = [reading.sources.map((source) => sourceNames[source]).join(', '), toAdd.span && spanText(toAdd.span)];
   return (
     <Screen title={importText.title} footer={footer}>
       {flow.problem ? <Notice tone="danger" title={importText.refused} text={flow.problem} /> : null}

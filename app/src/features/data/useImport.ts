@@ -1,5 +1,5 @@
 import { applyImport } from '@gut-diary/core/import/apply';
-import { compare, type Comparison } from '@gut-diary/core/import/compare';
+import { forecast, type Forecast } from '@gut-diary/core/import/compare';
 import { openFiles } from '@gut-diary/core/import/files/open';
 import { matchFoods, planImport, type FoodMatch } from '@gut-diary/core/import/foods';
 import type { PastImport } from '@gut-diary/core/import/history';
@@ -26,7 +26,7 @@ interface Chosen {
 export interface Preview extends Chosen {
   reading: Reading;
   foods: FoodMatch[];
-  comparison: Comparison;
+  counts: Forecast;
 }
 
 type Step =
@@ -65,8 +65,8 @@ export function useImport() {
       const reading = await runJob(job, between(0.2, 0.6, pause));
       const foods = await runJob(matchFoods(reading.meals, profile), between(0.6, 0.7, pause));
       const { entries } = await runJob(planImport(reading, foods, profile), between(0.7, 0.8, pause));
-      const comparison = await diary.read((reader) => compare(reader, entries, between(0.8, 1, pause)));
-      return { ...chosen, name: 'preview', reading, foods, comparison };
+      const counts = await forecast(diary, entries, between(0.8, 1, pause));
+      return { ...chosen, name: 'preview', reading, foods, counts };
     } catch (error) {
       if (error instanceof Unanswered) return { ...chosen, name: 'question', question: error.question };
       throw error;
@@ -108,7 +108,7 @@ export function useImport() {
       run(text.adding, text.failed, async (pause) => {
         const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
         const request = { id: newId(), at: Date.now(), sources: reading.sources, files, restoreDeleted };
-        const result = await diary.write((writer) => applyImport(writer, plan, request, between(0.1, 1, pause)));
+        const result = await applyImport(diary, plan, request, between(0.1, 0.9, pause));
         return { name: 'done', result };
       }),
   };

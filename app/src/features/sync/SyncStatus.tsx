@@ -16,6 +16,7 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { Intro } from './Intro';
 import { ShowCodeRow } from './RecoveryCode';
@@ -32,7 +33,7 @@ const thenSync = (change: Promise<void>) => change.then(syncSoon, () => showErro
 export function SyncStatus({ state, setup, children }: Props & { children: ReactNode }) {
   const own = useOwnDiary();
   const now = useNow();
-  const { syncing } = useSyncing();
+  const syncing = useSyncing((run) => run.syncing);
   const [asking, setAsking] = useState(false);
   const deleting = state.mode === 'deleting';
   const { action, ...question } = deleting ? text.deleting.giveUp : text.turnOff;
@@ -49,7 +50,9 @@ export function SyncStatus({ state, setup, children }: Props & { children: React
           icon={state.problem ? CloudAlert : CloudCheck}
           title={text.status.on(state.provider)}
           text={syncing ? text.status.running : syncStatus.lastSynced(state.syncedAt, now)}
-        />
+        >
+          <Progress />
+        </Intro>
       )}
       {children ?? <Problem state={state} setup={setup} />}
       {!deleting && <Findings state={state} setup={setup} />}
@@ -67,6 +70,11 @@ export function SyncStatus({ state, setup, children }: Props & { children: React
       )}
     </Screen>
   );
+}
+
+function Progress() {
+  const { progress } = useSyncing();
+  return progress === null ? null : <ProgressBar label={text.status.running} value={progress} />;
 }
 
 function Problem({ state: { problem, provider, mode }, setup }: Props) {

@@ -14,7 +14,11 @@ import { pauseForScreen } from '@/state/pause';
 import { readConnection, type Place } from '@/state/syncSecrets';
 import { currentKey, keyOf } from './keys';
 
-export const useSyncing = create(() => ({ syncing: false }));
+/** A bar for the usual sync of one entry would only flicker. */
+const LONG_SYNC_MS = 750;
+
+/** `progress` is null except during a long sync. */
+export const useSyncing = create(() => ({ syncing: false, progress: null as number | null }));
 
 let schedule: Schedule | undefined;
 
@@ -33,11 +37,13 @@ async function runOnce(diary: Diary): Promise<void> {
   // A later build can be without iCloud.
   if (!connection || !key || ![systemCloud?.provider, 'webdav'].includes(connection.provider))
     return diary.write((writer) => changeSyncState(writer, { problem: 'keyMissing' }));
+  const longFrom = performance.now() + LONG_SYNC_MS;
+  const pause = pauseForScreen((progress) => performance.now() > longFrom && useSyncing.setState({ progress }));
   useSyncing.setState({ syncing: true });
   try {
-    await sync({ diary, cloud: openCloud(connection), key, randomBytes, now: Date.now, pause: pauseForScreen() });
+    await sync({ diary, cloud: openCloud(connection), key, randomBytes, now: Date.now, pause });
   } finally {
-    useSyncing.setState({ syncing: false });
+    useSyncing.setState({ syncing: false, progress: null });
   }
   // After Delete all the code must not be shared again.
   if ((await currentKey())?.id === key.id) await shareCode(key.id, key.code).catch(() => undefined);

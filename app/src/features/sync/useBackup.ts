@@ -1,7 +1,7 @@
 import { BACKUP_LIMIT_MB, makeBackup, openBackup, readHeader } from '@gut-diary/core/backup/file';
 import { BACKED_UP_KEY } from '@gut-diary/core/backup/reminder';
 import { previewRestore, restore, type RestorePreview } from '@gut-diary/core/backup/restore';
-import { runJob } from '@gut-diary/core/job';
+import { between, runJob } from '@gut-diary/core/job';
 import type { Version } from '@gut-diary/core/store/version';
 import type { Key } from '@gut-diary/core/sync/key';
 import { dayOf } from '@gut-diary/core/time/day';
@@ -51,9 +51,10 @@ export function useBackup() {
   }
 
   async function open(bytes: Uint8Array, key: Key): Promise<Step> {
-    const versions = await runJob(openBackup(bytes, key), showing(text.opening));
+    const pause = showing(text.opening);
+    const versions = await runJob(openBackup(bytes, key), between(0, 0.8, pause));
     if (typeof versions === 'string') return { name: 'failed', fault: versions };
-    return { name: 'preview', versions, preview: await previewRestore(own, versions) };
+    return { name: 'preview', versions, preview: await previewRestore(own, versions, between(0.8, 1, pause)) };
   }
 
   return {
@@ -95,7 +96,8 @@ export function useBackup() {
 
     restore: ({ versions, preview }: Opened, bringBackDeleted: boolean) =>
       attempt(async () => {
-        await restore(own, versions, { bringBackDeleted, now: Date.now() });
+        setStep({ name: 'working', label: text.restoring, progress: 0 });
+        await restore(own, versions, { bringBackDeleted, now: Date.now() }, between(0, 0.8, showing(text.restoring)));
         return { name: 'restored', count: preview.added + preview.updated + (bringBackDeleted ? preview.deleted : 0) };
       }),
   };

@@ -1,3 +1,4 @@
+import { partsOf, type Job } from '../../job';
 import { DAY_MS } from '../../time/moment';
 import type { DateOrder } from '../questions';
 import { plain } from '../table';
@@ -67,29 +68,31 @@ export function parseDate(cell: string, order: DateOrder): WrittenDate | null {
 
 export const parseEitherOrder = (cell: string): WrittenDate | null => parseDate(cell, 'dmy') ?? parseDate(cell, 'mdy');
 
-/** In 26-03-01, 26-03-02 and 26-03-14 it is the day that changes: nobody logs only the 26th, year after year. */
-function isYearFirst(dates: readonly RegExpExecArray[]): boolean {
-  const [firsts, lasts] = [new Set(dates.map((date) => date[1])), new Set(dates.map((date) => date[4]))];
-  return lasts.size > Math.max(2, firsts.size) && dates.every((date) => Number(date[1]) > 12 && Number(date[4]) <= 31);
-}
+const STEP_CELLS = 500;
 
 /** The order that a column's dates prove, or else one date that could be read both ways. */
-export function dateOrderOf(cells: readonly string[]): DateOrder | { unclear: string } {
+export function* dateOrderOf<T>(rows: readonly T[], cellOf: (row: T) => string): Job<DateOrder | { unclear: string }> {
   const proofs = { dmy: 0, mdy: 0 };
+  const [seen, firsts, lasts] = [new Set<string>(), new Set<number>(), new Set<number>()];
   let unclear: string | undefined;
   let isDotted = true;
-  const dates: RegExpExecArray[] = [];
-  for (const cell of new Set(cells)) {
-    const match = YEAR_LAST.exec(tidy(cell));
-    if (!match) continue;
-    dates.push(match);
-    const [first, second] = [Number(match[1]), Number(match[3])];
-    if (first > 12 && first <= 31 && second <= 12) proofs.dmy++;
-    else if (second > 12 && second <= 31 && first <= 12) proofs.mdy++;
-    else if (first !== second && first <= 12) unclear ??= cell;
-    isDotted &&= match[2] === '.';
+  for (const [part] of partsOf(rows, STEP_CELLS)) {
+    yield 0;
+    for (const cell of part.map(cellOf)) {
+      const match = !seen.has(cell) && YEAR_LAST.exec(tidy(cell));
+      if (!match) continue;
+      seen.add(cell);
+      const [first, second] = [Number(match[1]), Number(match[3])];
+      firsts.add(first);
+      lasts.add(Number(match[4]));
+      if (first > 12 && first <= 31 && second <= 12) proofs.dmy++;
+      else if (second > 12 && second <= 31 && first <= 12) proofs.mdy++;
+      else if (first !== second && first <= 12) unclear ??= cell;
+      isDotted &&= match[2] === '.';
+    }
   }
-  if (isYearFirst(dates)) return 'ymd';
+  // In 26-03-01, 26-03-02 and 26-03-14 it is the day that changes: nobody logs only the 26th, year after year.
+  if (lasts.size > Math.max(2, firsts.size) && Math.min(...firsts) > 12 && Math.max(...lasts) <= 31) return 'ymd';
   // A few dates the other way round are slips, and are listed. More mean that the file mixes both orders.
   if (proofs.dmy > 10 * proofs.mdy) return 'dmy';
   if (proofs.mdy > 10 * proofs.dmy) return 'mdy';

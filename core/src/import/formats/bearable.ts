@@ -44,7 +44,7 @@ function readFactors(collect: Collector, when: When, category: string, detail: s
 export function* readBearable(table: NamedTable, context: Context): Job<void> {
   const { collect } = context;
   const { cell } = table;
-  const order = settleDateOrder(table, (row) => cell(row, 'date'), context);
+  const order = yield* settleDateOrder(table, (row) => cell(row, 'date'), context);
 
   yield* collect.eachRow(table, (row) => {
     const [category = '', rating = '', detail = '', note = ''] = ['category', 'rating/amount', 'detail', 'notes'].map(

@@ -68,7 +68,7 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
 
   for (const table of points) {
     const { cell } = table;
-    const order = settleDateOrder(table, (row) => cell(row, TIME), context);
+    const order = yield* settleDateOrder(table, (row) => cell(row, TIME), context);
     const rows = collect.eachRow(table, (row) => {
       const when = instantOf(cell(row, TIME), order);
       const id = cell(row, ID) ? derivedId(`caraCare|${cell(row, ID)}`) : undefined;

@@ -1,3 +1,4 @@
+import type { Job } from '../../job';
 import { parseEitherOrder } from '../cells/date';
 import { isBlank, parseBristol } from '../cells/values';
 import { unnamedColumn } from '../messages';
@@ -22,8 +23,16 @@ export interface Column extends ColumnOption {
 export const isNamed = (column: Column, pattern: RegExp): boolean =>
   pattern.test(plain(column.name).replace(/_/g, ' '));
 
-export const mostly = ({ sample }: Column, test: (cell: string) => unknown) =>
-  sample.length > 0 && sample.filter(test).length * 2 >= sample.length;
+export function mostly({ sample }: Column, test: (cell: string) => unknown): boolean {
+  // Most columns repeat a few values, and are settled by half of their sample.
+  const known = new Map<string, boolean>();
+  let [passed, failed] = [0, 0];
+  for (const cell of sample) {
+    if (!known.has(cell)) known.set(cell, Boolean(test(cell)));
+    if (known.get(cell) ? ++passed * 2 >= sample.length : ++failed * 2 > sample.length) break;
+  }
+  return passed > 0 && passed * 2 >= sample.length;
+}
 
 const isDated = ({ cells }: Row) => cells.some((cell) => parseEitherOrder(cell));
 
@@ -43,9 +52,11 @@ export function splitHeader({ rows }: Table): { header: Row | null; rows: Row[] 
   return { header: rows[start] ?? null, rows: rows.slice(start + 1) };
 }
 
-export function columnsOf(header: Row | null, rows: Row[]): Column[] {
+export function* columnsOf(header: Row | null, rows: Row[]): Job<Column[]> {
   const width = Math.max(header?.cells.length ?? 0, ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.length));
-  return Array.from({ length: Math.min(width, MAX_COLUMNS) }, (_, index) => {
+  const columns: Column[] = [];
+  for (let index = 0; index < Math.min(width, MAX_COLUMNS); index++) {
+    yield 0;
     const sample: string[] = [];
     for (let at = 0; at < rows.length && sample.length < SAMPLE_ROWS; at++) {
       const cell = rows[at]?.cells[index];
@@ -53,13 +64,8 @@ export function columnsOf(header: Row | null, rows: Row[]): Column[] {
     }
     const name = header?.cells[index] ?? '';
     const number = index + 1;
-    return {
-      index,
-      number,
-      name: name || unnamedColumn(number),
-      role: roleWith(name, sample),
-      sample,
-      examples: sample.slice(0, 3),
-    };
-  });
+    const role = roleWith(name, sample);
+    columns.push({ index, number, name: name || unnamedColumn(number), role, sample, examples: sample.slice(0, 3) });
+  }
+  return columns;
 }

@@ -1,3 +1,4 @@
+import type { Job } from '../../job';
 import { parseClock, partOfDay } from '../cells/clock';
 import { parseEitherOrder } from '../cells/date';
 import { meansNoStool, parseBristol } from '../cells/values';
@@ -7,6 +8,8 @@ import { Refusal } from '../problems';
 import { NO_COLUMN, Unanswered, type Question } from '../questions';
 import type { Row, Table } from '../table';
 import { BRISTOL_NAME, columnsOf, isNamed, mostly, splitHeader, STOOL_NAME, TIME_NAME, type Column } from './columns';
+import { withWholeDates } from './dateParts';
+import { countColumn } from './stoolCounts';
 
 const NOT_A_TIME_OF_DAY =
   /duration|dauer|how long|spent|taken|length|sleep|slept|wake|woke|\bbed|since|per day|weight|\bkg|\btemp|steps|calor/;
@@ -21,6 +24,8 @@ export interface Layout extends Table {
   /** Holds AM or PM for the clock column. */
   half: Column | null;
   bristol: Column | null;
+  /** Says how many stools there were. */
+  count: Column | null;
   others: Column[];
 }
 
@@ -62,17 +67,23 @@ function typeColumns(columns: Column[]): { possible: Column[]; likely: Column[] 
 const nearest = (among: Column[], { index }: Column) =>
   [...among].sort((a, b) => Math.abs(a.index - index) - Math.abs(b.index - index))[0] ?? null;
 
-export function findLayout(source: Table, { collect, answersFor }: Context): Layout {
+export function* findLayout(source: Table, { collect, answersFor }: Context): Job<Layout> {
   const table = { ...source, ...splitHeader(source) };
   const { name: file } = table;
   if (!table.rows.length) throw new Refusal(refusals.noRows(file));
-  const columns = columnsOf(table.header, table.rows);
+  let columns = yield* columnsOf(table.header, table.rows);
+  let { stamps, days, clocks } = timeColumns(columns);
+  const joined = stamps.length || days.length ? null : yield* withWholeDates(table.rows, columns);
+  if (joined) {
+    columns = yield* columnsOf(table.header, (table.rows = joined));
+    ({ stamps, days, clocks } = timeColumns(columns));
+  }
   const layout = layoutOf(table);
   const answers = answersFor(layout);
   const answered: Question[] = [];
 
-  const { stamps, days, clocks } = timeColumns(columns);
   if (!stamps.length && !days.length) throw new Refusal(refusals.noDates(file));
+  yield 0;
   const { possible, likely } = typeColumns(
     columns.filter((column) => ![...stamps, ...days, ...clocks].includes(column)),
   );
@@ -104,6 +115,7 @@ export function findLayout(source: Table, { collect, answersFor }: Context): Lay
   const bristol = hasTypes ? choose('bristolColumn', possible, likely) : null;
 
   collect.answered.push(...answered);
-  const others = columns.filter((column) => ![date, clock, half, bristol].includes(column) && column.sample.length);
-  return { ...table, date, clock, half, bristol, others };
+  const rest = columns.filter((column) => ![date, clock, half, bristol].includes(column) && column.sample.length);
+  const count = bristol && countColumn(rest);
+  return { ...table, date, clock, half, bristol, count, others: rest.filter((column) => column !== count) };
 }

@@ -60,7 +60,7 @@ function shareOf({ intensity }: Item): number | null {
 }
 
 export function* readMySymptoms(table: Table, { collect, answersFor }: Context): Job<void> {
-  const proven = dateOrderOf(table.rows.map(({ cells }) => cells[0] ?? ''));
+  const proven = yield* dateOrderOf(table.rows, ({ cells }) => cells[0] ?? '');
   const order = typeof proven === 'string' ? proven : (answersFor('').dateOrder ?? 'mdy');
 
   yield* collect.eachRow(table, ({ cells: [date = '', time = '', category = '', ...rest] }) => {

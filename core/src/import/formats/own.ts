@@ -3,7 +3,7 @@ import type { CheckIn } from '../../diary/checkIn';
 import type { Consumption } from '../../diary/consumption';
 import { validate, type DiaryRecord, type Draft, type RecordType } from '../../diary/records';
 import { FIELDS, KINDS, NO_FOODS, unguardText } from '../../export/columns';
-import { stage, type Job } from '../../job';
+import { partsOf, stage, type Job } from '../../job';
 import { dayOf } from '../../time/day';
 import { exactly, readWhen, type When } from '../cells/when';
 import type { EventFields } from '../collector';
@@ -16,6 +16,8 @@ import { withSelectedFoods, type LoggedEvent } from './selectedFoods';
 import { splitList } from './symptoms';
 
 type Fields = Record<string, unknown>;
+
+const STEP_ROWS = 2000;
 
 const TYPES = new Map<string, RecordType>([
   ['bowel', 'event'],
@@ -41,7 +43,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   const { collect } = context;
   const { definitions } = collect;
   const { cell } = table;
-  const order = settleDateOrder(table, (row) => cell(row, 'time'), context);
+  const order = yield* settleDateOrder(table, (row) => cell(row, 'time'), context);
   const present = new Map(
     Object.entries(FIELDS).map(([type, fields]) => [type, fields.filter(([, column]) => table.has(column))]),
   );
@@ -105,7 +107,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
     if (!type) return collect.skip(cell(row, 'kind') ? reasons.noPlace(cell(row, 'kind')) : reasons.noKind);
     const fields = fieldsOf(row, type);
     const ownId = ownIdOf(row);
-    const when = () => readWhen(cell(row, 'time'), order);
+    const when = () => collect.dated(readWhen(cell(row, 'time'), order));
     const add = (record: DiaryRecord): void => collect.add([record] satisfies Entry);
     const name = unguardText(cell(row, 'name'));
 
@@ -134,8 +136,12 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   }
 
   // The file's chips first, since other rows name them.
-  const isChip = (row: Row) => cell(row, 'kind').toLowerCase() === KINDS.chip;
-  const rows = [...table.rows.filter(isChip), ...table.rows.filter((row) => !isChip(row))];
+  const [chipRows, otherRows] = [[] as Row[], [] as Row[]];
+  for (const [part] of partsOf(table.rows, STEP_ROWS)) {
+    for (const row of part) (cell(row, 'kind').toLowerCase() === KINDS.chip ? chipRows : otherRows).push(row);
+    yield 0;
+  }
+  const rows = chipRows.concat(otherRows);
   yield* stage(0, 0.8, collect.eachRow({ ...table, rows }, readRow));
   yield* stage(
     0.8,

@@ -16,7 +16,7 @@ export const asPoopTracker = (table: Table): NamedTable | null => {
 export function* readPoopTracker(table: NamedTable, context: Context): Job<void> {
   const { collect } = context;
   const { cell } = table;
-  const order = settleDateOrder(table, (row) => cell(row, 'date'), context);
+  const order = yield* settleDateOrder(table, (row) => cell(row, 'date'), context);
   if (table.has('quantity')) collect.notices.add(notices.unusedColumns(['quantity']));
 
   yield* collect.eachRow(table, (row) => {

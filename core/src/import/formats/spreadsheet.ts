@@ -8,12 +8,13 @@ import { notes, notices, reasons } from '../messages';
 import type { Row } from '../table';
 import type { Layout } from './layout';
 import { scaleOf } from './roles';
-import { cellOf, contentOf, kindOf } from './sheetRow';
+import { cellOf, contentOf, kindOf, type UsedColumn } from './sheetRow';
+import { stoolCounts } from './stoolCounts';
 import { rate, symptomNamed } from './symptoms';
 
 export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   const { collect } = context;
-  const order = settleDateOrder(sheet, (row) => cellOf(row, sheet.date), context);
+  const order = yield* settleDateOrder(sheet, (row) => cellOf(row, sheet.date), context);
   const stamps = sheet.clock ? [] : sheet.date.sample.flatMap((cell) => parseEitherOrder(cell)?.clock ?? []);
   // Where every time is midnight, the column holds only dates.
   const hasTimes = sheet.clock !== null || stamps.some(({ sinceMidnight }) => sinceMidnight);
@@ -21,13 +22,16 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   if (isUtc) collect.notices.add(notices.deviceZone);
   const unused = sheet.others.filter(({ role }) => !role).map(({ name }) => name);
   if (unused.length) collect.notices.add(notices.unusedColumns(unused));
-  const columns = sheet.others.flatMap((column) => {
-    const { role, name } = column;
-    const cells = role?.is === 'rating' ? sheet.rows.map((row) => cellOf(row, column)) : [];
-    const scale = role?.is === 'rating' ? scaleOf(name, [...new Set(cells)], role.symptom) : null;
+  const columns: UsedColumn[] = [];
+  for (const column of sheet.others) {
+    const { role, name, index } = column;
+    const cells = new Set(role?.is === 'rating' ? sheet.rows.map((row) => row.cells[index] ?? '') : []);
+    const scale = role?.is === 'rating' ? scaleOf(name, [...cells], role.symptom) : null;
     if (scale && !scale.stated) collect.notices.add(notices.scale(name, scale.low, scale.high));
-    return role ? { ...column, role, scale } : [];
-  });
+    if (role) columns.push({ ...column, role, scale });
+    yield 0;
+  }
+  const counts = sheet.count && stoolCounts(sheet.count, collect);
 
   let dateAbove: WrittenDate | null = null;
   function dateOf(row: Row): WrittenDate {
@@ -58,7 +62,8 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const typeCell = cellOf(row, sheet.bristol);
     const isGasRow = kindOf(row, columns) === 'gas';
     const saysGas = isGasRow || symptomNamed(typeCell) === 'gas';
-    const type = saysGas ? '' : typeCell;
+    const count = counts?.read(cellOf(row, sheet.count)) ?? null;
+    const type = saysGas ? '' : typeCell || (count === 0 ? '0' : '');
     const isStool = type !== '' && !meansNoStool(type);
     const { details, meals, medicines, period, ratings, remarks, ...content } = contentOf(row, columns, isStool);
     const gas = content.gas ?? (saysGas ? ({ kind: 'gas' } as const) : null);
@@ -68,10 +73,11 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     if (!type && !gas && !meals.length && !medicines.length) {
       if (!period && !ratings.length) return collect.skip(sheet.bristol ? reasons.noType : reasons.noFood);
       // It may be a stool whose type was forgotten.
-      if (sheet.bristol && hasTimes) collect.skip(reasons.onlyRatings);
-    }
+      if (sheet.bristol && (hasTimes || count)) collect.skip(reasons.onlyRatings);
+    } else if (!type && count && !saysGas) collect.skip(reasons.noType);
     // The events first: if one cannot be read, the row is listed and leaves nothing behind.
     if (isStool) collect.event(timed(), { ...details, kind: 'bowel', bristol: readBristol(type), note });
+    if (isStool) counts?.note(date.midnight, { when, bristol: readBristol(type), count });
     if (gas) collect.event(timed(), { ...gas, note: type ? '' : note });
     if (!isStool && (type || (note && !gas))) collect.checkIn(when, { noStool: type !== '', note });
     if (period) collect.checkIn(when, { period });
@@ -82,4 +88,5 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
       collect.meal(eaten, foods, { recalled: isStool && clock !== null && !mealtime });
     }
   });
+  if (counts) yield* counts.addMissing();
 }

@@ -147,7 +147,10 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
         device,
         backup.map(({ id }) => id),
         (writer) =>
-          restore({ write: (work) => work(writer) }, backup, { bringBackDeleted: true, now: device.clock.now }),
+          restore({ read: (work) => work(writer), write: (work) => work(writer) }, backup, {
+            bringBackDeleted: true,
+            now: device.clock.now,
+          }),
       ),
     /** Enough small files for all three to compact them at once. */
     async burst(device) {

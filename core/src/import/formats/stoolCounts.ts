@@ -1,0 +1,81 @@
+// Sheets with a column such as "BMs", where one row stands for several stools.
+import type { Job } from '../../job';
+import { meansNoStool, parseNumber } from '../cells/values';
+import type { When } from '../cells/when';
+import type { Collector } from '../collector';
+import { notices, reasons } from '../messages';
+import { plain } from '../table';
+import { isNamed, mostly, type Column } from './columns';
+
+const MOST_A_DAY = 50;
+const STEP_DAYS = 20;
+
+const STOOL = String.raw`(stool|poop?|bm|(bowel )?movement|(toilet |bathroom )?(visit|trip))`;
+const HOW_MANY = String.raw`(count|frequency|freq\.?|total|times|x|how many( times)?|anzahl|häufigkeit)`;
+
+/** "BMs", "Stool count" or "No. of stools", but not "Stool #", which numbers the rows. */
+const COUNT_NAME = new RegExp(
+  String.raw`^((daily |total )?(((number|no\.?|num\.?|#|${HOW_MANY})( of)? )?${STOOL}'?s|(${STOOL} )?${HOW_MANY}|${STOOL}s ${HOW_MANY})|(number|no\.?|#) of (bm|times)|stuhlgänge)( ?(per|a|/) ?day| today)? ?(\(.*\))?[?:]?$`,
+);
+
+function parseCount(cell: string): number | null {
+  const count = meansNoStool(cell) ? 0 : parseNumber(plain(cell).replace(/^x ?| ?(x|times?)$/, ''));
+  return count !== null && Number.isInteger(count) && count >= 0 && count <= MOST_A_DAY ? count : null;
+}
+
+export function countColumn(columns: Column[]): Column | null {
+  const isRunningTotal = ({ sample }: Column) =>
+    sample.length > 4 && sample.every((cell, row) => Math.abs(Number(cell) - Number(sample[0])) === row);
+  const counts = (column: Column) => mostly(column, (cell) => parseCount(cell) !== null) && !isRunningTotal(column);
+  return columns.find((column) => !column.role && isNamed(column, COUNT_NAME) && counts(column)) ?? null;
+}
+
+interface CountedRow {
+  when: When;
+  bristol: number;
+  count: number | null;
+}
+
+/** Gathers the stools of a sheet by their dates, and then adds those that are only counted. */
+export function stoolCounts(column: Column, collect: Collector) {
+  const days = new Map<number, CountedRow[]>();
+  const countsOf = (rows: CountedRow[]) => rows.flatMap(({ count }) => count ?? []);
+
+  /** Neither the day's total on each row, nor the numbers of its stools. */
+  function countsEachRow(rows: CountedRow[]): boolean {
+    const counts = countsOf(rows);
+    const highest = Math.max(...counts);
+    return counts.length > 1 && highest !== rows.length && (highest < rows.length || Math.min(...counts) < highest);
+  }
+
+  function add({ when, bristol }: CountedRow, more: number, assumed: boolean): void {
+    for (let added = 0; added < more; added++)
+      collect.event({ ...when, approximate: true }, { kind: 'bowel', bristol, assumed });
+  }
+
+  return {
+    /** Null for an empty cell. */
+    read(cell: string): number | null {
+      const count = cell ? parseCount(cell) : null;
+      if (cell && count === null) collect.skip(reasons.badCount(cell));
+      return count;
+    },
+
+    note(midnight: number, row: CountedRow): void {
+      const rows = days.get(midnight) ?? [];
+      rows.push(row);
+      days.set(midnight, rows);
+    },
+
+    *addMissing(): Job<void> {
+      const shared = [...days.values()].filter((rows) => rows.length > 1);
+      const isPerRow = shared.filter(countsEachRow).length * 2 > shared.length;
+      collect.notices.add((isPerRow ? notices.countPerRow : notices.countPerDay)(column.name));
+      for (const [index, rows] of [...days.values()].entries()) {
+        if (index % STEP_DAYS === 0) yield 1;
+        if (isPerRow) for (const row of rows) add(row, (row.count ?? 1) - 1, false);
+        else if (rows[0]) add(rows[0], Math.max(...countsOf(rows)) - rows.length, true);
+      }
+    },
+  };
+}
