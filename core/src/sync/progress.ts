@@ -11,6 +11,8 @@ export function createProgress(pause: Pause) {
       recordsLeft = records;
     },
 
+    pause: () => pause(reached),
+
     /** The stretch for the next file. */
     next(records: number): Pause {
       const from = reached;

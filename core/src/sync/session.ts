@@ -63,7 +63,8 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
   /** Notes what a file holds, in parts that are safe to repeat. The file counts as merged only with the last. */
   async function note(file: CloudFile, size: number, versions: readonly Version[], { merge = false } = {}) {
     const parts = versions.length ? [...partsOf(versions, ROWS_A_TRANSACTION)].map(([part]) => part) : [[]];
-    for (const part of parts)
+    for (const part of parts) {
+      await progress.pause();
       await commit(async (writer) => {
         const isLast = part === parts.at(-1);
         if (merge) await writer.merge(part, { unsent: false });
@@ -71,6 +72,7 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
         if (isLast && state.unconfirmed.includes(file.name))
           return { unconfirmed: state.unconfirmed.filter((name) => name !== file.name) };
       });
+    }
   }
 
   const forget = (refs: readonly string[]) => commit(({ database }) => removeFiles(database, refs));

@@ -10,12 +10,9 @@ import { randomBytes } from '@/platform/random';
 import { shareCode } from '@/platform/sharedCodes';
 import { systemCloud } from '@/platform/systemCloud';
 import { onForeground } from '@/state/clock';
-import { pauseForScreen } from '@/state/pause';
 import { readConnection, type Place } from '@/state/syncSecrets';
 import { currentKey, keyOf } from './keys';
-
-/** A bar for the usual sync of one entry would only flicker. */
-const LONG_SYNC_MS = 750;
+import { paceSync } from './pace';
 
 /** `progress` is null except during a long sync. */
 export const useSyncing = create(() => ({ syncing: false, progress: null as number | null }));
@@ -37,8 +34,7 @@ async function runOnce(diary: Diary): Promise<void> {
   // A later build can be without iCloud.
   if (!connection || !key || ![systemCloud?.provider, 'webdav'].includes(connection.provider))
     return diary.write((writer) => changeSyncState(writer, { problem: 'keyMissing' }));
-  const longFrom = performance.now() + LONG_SYNC_MS;
-  const pause = pauseForScreen((progress) => performance.now() > longFrom && useSyncing.setState({ progress }));
+  const pause = paceSync((progress) => useSyncing.setState({ progress }));
   useSyncing.setState({ syncing: true });
   try {
     await sync({ diary, cloud: openCloud(connection), key, randomBytes, now: Date.now, pause });
