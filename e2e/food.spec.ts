@@ -67,6 +67,19 @@ test('a food is looked up, repeated as a combination, and stopped without touchi
 
   await button(page, /^6 January/).click();
   await expect(button(page, /^Edit Type 5.*After (lactose, coffee|coffee, lactose)/)).toBeVisible();
+
+  await test.step('next day, one tap repeats it all, but for the coffee that was just tapped', async () => {
+    await openApp(page, { now: '2027-01-07T12:00:00Z', path: '/day/2027-01-07' });
+    await button(page, 'Food').click();
+    const same = button(page, /^Same as yesterday, 0?8:00 lactose \+ coffee · 10:00 lactose \+ coffee$/);
+    await expect(same).toBeVisible();
+    await button(sheet(page), /^Coffee,/).click();
+    await same.dblclick();
+    await expect(button(page, /^Recorded.* 0?8:00 lactose \+ coffee · 10:00 lactose$/)).toBeVisible();
+    await closeSheet(page);
+    await expect(button(page, /^Edit Lactose/)).toHaveText([/~0?8:00/, /~10:00/]);
+    await expect(button(page, /^Edit Coffee/)).toHaveText([/~0?8:00/, /12:00/]);
+  });
 });
 
 test('the week and the day start where Settings says', async ({ page }) => {

@@ -10,6 +10,11 @@ export const foodText = {
   hint: 'Tap to record, or hold to edit',
   usual: 'Recent combinations',
   together,
+  same: {
+    title: (isToday: boolean) => (isToday ? 'Same as yesterday' : 'Same as the day before'),
+    meal: (time: string, labels: readonly string[]) => `${time}\u00a0${labels.join(' + ')}`,
+    nothingLeft: 'Those foods are recorded already',
+  },
   medicines: 'Medicines',
   examples: {
     gluten: 'Bread, pasta, cereal',
@@ -27,7 +32,7 @@ export const foodText = {
   removed: (labels: readonly string[]) => `Removed: ${labels.join(', ')}`,
   search: {
     label: 'Which chip is this?',
-    placeholder: 'Type a food, such as latte or hummus',
+    placeholder: 'Such as latte or hummus',
     record: (labels: readonly string[]) => `Record ${labels.join(' + ')}`,
     none: 'That usually belongs to none of the built-in chips.',
     unknown: 'That is not a food that Gut Diary knows.',

@@ -1,10 +1,8 @@
 import { offeredChips } from '@gut-diary/core/diary/chip';
-import { usualCombinations } from '@gut-diary/core/diary/meals';
-import { lastDays, type Day } from '@gut-diary/core/time/day';
+import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
-import { useEffect, useRef, useState } from 'react';
-import { useToday } from '@/state/clock';
-import { useDiary, useProfile } from '@/state/diary';
+import { useRef, useState } from 'react';
+import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
 import { Button } from '@/ui/Button';
@@ -17,10 +15,8 @@ import { ChipSheet, type ChipRequest } from './ChipSheet';
 import { FoodSearch } from './FoodSearch';
 import { FoodTile } from './FoodTile';
 import { foodItem, medicineItem } from './items';
+import { Repeats } from './Repeats';
 import { useMeal, type Meal } from './useMeal';
-
-const RECENT_DAYS = 14;
-const COMBINATIONS_SHOWN = 3;
 
 export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) {
   const { chips } = useProfile();
@@ -45,7 +41,7 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
     <Sheet ref={sheet} title={foodText.title} footer={footer} onClose={onClose}>
       <WhenPicker value={meal.when} onChange={meal.setWhen} />
       <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
-      <Combinations meal={meal} />
+      <Repeats meal={meal} />
       <Labelled label={foodText.hint}>
         <ChipGroup label={foodText.title}>
           {offeredChips(chips).map((chip) => (
@@ -62,42 +58,6 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
       <Medicines meal={meal} />
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
-  );
-}
-
-function Combinations({ meal }: { meal: Meal }) {
-  const diary = useDiary();
-  const today = useToday();
-  const offered = offeredChips(useProfile().chips);
-  const [combinations, setCombinations] = useState<string[][]>([]);
-
-  // Read once: a list that changed with each tap would move the chips from under the thumb.
-  useEffect(() => {
-    diary
-      .read((reader) => reader.slice(lastDays(RECENT_DAYS, today)))
-      .then(({ consumptions, chips }) =>
-        setCombinations(usualCombinations(consumptions, new Set(offeredChips(chips).map(({ id }) => id)))),
-      )
-      .catch(() => setCombinations([]));
-  }, [diary, today]);
-
-  if (!combinations.length) return null;
-  return (
-    <Labelled label={foodText.usual}>
-      <ChipGroup label={foodText.usual}>
-        {combinations.slice(0, COMBINATIONS_SHOWN).map((chipIds) => {
-          const items = offered.filter(({ id }) => chipIds.includes(id)).map(foodItem);
-          return (
-            <Chip
-              key={chipIds.join()}
-              label={foodText.together(items.map(({ label }) => label))}
-              checked={meal.has(items)}
-              onPress={() => void meal.toggle(items)}
-            />
-          );
-        })}
-      </ChipGroup>
-    </Labelled>
   );
 }
 

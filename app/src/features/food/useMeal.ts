@@ -1,5 +1,5 @@
 import type { Draft } from '@gut-diary/core/diary/records';
-import type { Day } from '@gut-diary/core/time/day';
+import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { defaultWhen, hasLapsed, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
 import { useRef, useState } from 'react';
@@ -63,5 +63,11 @@ export function useMeal(day: Day | undefined) {
     );
   }
 
-  return { when: meal.when, setWhen: (when: When) => setMeal(start(when, Date.now())), has, toggle };
+  return {
+    when: meal.when,
+    day: dayOf(moment, dayStartHour),
+    setWhen: (when: When) => setMeal(start(when, Date.now())),
+    has,
+    toggle,
+  };
 }

@@ -1,0 +1,60 @@
+import { offeredChips } from '@gut-diary/core/diary/chip';
+import { usualCombinations } from '@gut-diary/core/diary/meals';
+import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { lastDays } from '@gut-diary/core/time/day';
+import { useEffect, useState } from 'react';
+import { useToday } from '@/state/clock';
+import { useDiary, useProfile } from '@/state/diary';
+import { foodText } from '@/text/food';
+import { Labelled } from '@/ui/Card';
+import { Chip, ChipGroup } from '@/ui/Chip';
+import { foodItem } from './items';
+import { SameAsYesterday } from './SameAsYesterday';
+import type { Meal } from './useMeal';
+
+const RECENT_DAYS = 14;
+const COMBINATIONS_SHOWN = 3;
+
+/** One-tap ways to record what was eaten on the days before the meal's. */
+export function Repeats({ meal }: { meal: Meal }) {
+  const diary = useDiary();
+  const today = useToday();
+  const day = meal.day < today ? meal.day : today;
+  const [recent, setRecent] = useState<DiarySlice>();
+
+  // Read once: a list that changed with each tap would move the chips from under the thumb.
+  useEffect(() => {
+    diary.read((reader) => reader.slice(lastDays(RECENT_DAYS, day))).then(setRecent, () => setRecent(undefined));
+  }, [diary, day]);
+
+  if (!recent) return null;
+  return (
+    <>
+      <SameAsYesterday key={recent.range.to} recent={recent} />
+      <Combinations recent={recent} meal={meal} />
+    </>
+  );
+}
+
+function Combinations({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
+  const offered = offeredChips(useProfile().chips);
+  const combinations = usualCombinations(recent.consumptions, new Set(offered.map(({ id }) => id)));
+  if (!combinations.length) return null;
+  return (
+    <Labelled label={foodText.usual}>
+      <ChipGroup label={foodText.usual}>
+        {combinations.slice(0, COMBINATIONS_SHOWN).map((chipIds) => {
+          const items = offered.filter(({ id }) => chipIds.includes(id)).map(foodItem);
+          return (
+            <Chip
+              key={chipIds.join()}
+              label={foodText.together(items.map(({ label }) => label))}
+              checked={meal.has(items)}
+              onPress={() => void meal.toggle(items)}
+            />
+          );
+        })}
+      </ChipGroup>
+    </Labelled>
+  );
+}
