@@ -52,7 +52,7 @@ export const privacyPolicy: LegalDocument = {
     {
       heading: 'Your choices',
       paragraphs: [
-        'Export CSV gives you your entries at any time, free. Leaving a group erases your posts and counts in it. Leave all groups also erases your member number, and needs no subscription.',
+        'Export CSV gives you your entries at any time, free. Leaving a group erases your posts and counts in it. Leave all groups also erases your member number, and needs no subscription. If someone has reported you, the report keeps your nickname and the reported post until we have reviewed it.',
         'Delete all erases the diary on this device and leaves all groups. While sync is on, it also erases the copy in your cloud and empties your other devices when they next sync. It cannot reach files that you saved or sent, or old versions that your cloud keeps, and it does not cancel a subscription. The dates of your trial and subscription, and whether the lock is on, stay on the device.',
         'You can ask us what the groups server holds about you, or to correct or erase it. You can also complain to your data protection authority.',
       ],
