@@ -83,8 +83,7 @@ const config: ExpoConfig = {
     './plugins/withEntitlements',
     './plugins/withBackupRules',
     './plugins/withQuickLog',
-    // In a browser each screen's code loads when it is first opened.
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     // Built with Xcode 27, an app without scenes stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',

@@ -1,1 +1,3 @@
-export { QuickScreen as default } from '@/features/shortcuts/QuickScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/shortcuts/QuickScreen'), 'QuickScreen');

@@ -1,5 +1,7 @@
 import { Premium } from '@/features/premium/Premium';
-import { ReportScreen } from '@/features/report/ReportScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+const ReportScreen = lazyScreen(() => import('@/features/report/ReportScreen'), 'ReportScreen');
 
 export default function Report() {
   return (

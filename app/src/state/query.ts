@@ -2,7 +2,7 @@ import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import type { Diary } from '@gut-diary/core/store/diary';
 import type { Reader } from '@gut-diary/core/store/reader';
 import type { DayRange } from '@gut-diary/core/time/day';
-import { useIsFocused } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import { startTransition, useCallback, useEffect, useState, type DependencyList } from 'react';
 import { useDiary } from './diary';
 
@@ -14,20 +14,22 @@ export interface Query<T> {
 }
 
 function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey?: string): Query<T> {
-  const isFocused = useIsFocused();
+  // Not `useIsFocused`, which would draw everything that reads the diary again at each move between screens.
+  const navigation = useNavigation();
   const [attempt, setAttempt] = useState(0);
   const [answer, setAnswer] = useState<{ diary: Diary; data?: T; failed: boolean }>();
 
   useEffect(() => {
-    if (!isFocused) return;
     let wanted = true;
     let queued = false;
+    let isStale = false;
     // As a transition, so that drawing an answer gives way to taps and toasts.
     const show = (next: { data?: T; failed: boolean }) =>
       wanted && startTransition(() => setAnswer({ diary, ...next }));
     function read() {
+      isStale = !navigation.isFocused();
       // A read that still waits for its turn will see this change too.
-      if (queued) return;
+      if (isStale || queued) return;
       queued = true;
       diary
         .read(async (reader) => {
@@ -43,11 +45,13 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
     const stop = diary.subscribe(
       ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records) && read(),
     );
+    const stopWaiting = navigation.addListener('focus', () => isStale && read());
     return () => {
       wanted = false;
       stop();
+      stopWaiting();
     };
-  }, [diary, load, localKey, isFocused, attempt]);
+  }, [diary, load, localKey, navigation, attempt]);
 
   const current = answer?.diary === diary ? answer : undefined;
   return { data: current?.data, failed: current?.failed ?? false, retry: () => setAttempt(attempt + 1) };

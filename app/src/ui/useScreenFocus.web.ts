@@ -11,14 +11,19 @@ export function useScreenFocus(isInFront: boolean) {
   useEffect(() => {
     const main = screen.current;
     if (!main || !isInFront) return;
-    const held = document.activeElement;
-    if (!held || held === document.body || !held.getClientRects().length) {
+    // Asking now would lay out the page in the task that has just drawn it.
+    const frame = requestAnimationFrame(() => {
+      const held = document.activeElement;
+      if (held && held !== document.body && held.getClientRects().length) return;
       main.tabIndex = -1;
       (last.current?.isConnected ? last.current : main).focus({ preventScroll: true });
-    }
+    });
     const remember = ({ target }: FocusEvent) => (last.current = target as HTMLElement);
     main.addEventListener('focusin', remember);
-    return () => main.removeEventListener('focusin', remember);
+    return () => {
+      cancelAnimationFrame(frame);
+      main.removeEventListener('focusin', remember);
+    };
   }, [isInFront]);
 
   return screen;

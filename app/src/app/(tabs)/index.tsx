@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
@@ -6,7 +7,8 @@ import { AssumedCard } from '@/features/shortcuts/AssumedCard';
 import { BackupReminder } from '@/features/sync/BackupReminder';
 import { WarningCards } from '@/features/warnings/WarningCards';
 
-export default function Home() {
+// The router draws every mounted route again at each move.
+export default memo(function Home() {
   return (
     <HomeScreen urgent={<WarningCards />}>
       <FoodTestCard />
@@ -16,4 +18,4 @@ export default function Home() {
       <BackupReminder />
     </HomeScreen>
   );
-}
+});

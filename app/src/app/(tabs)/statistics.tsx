@@ -1,1 +1,3 @@
-export { StatisticsScreen as default } from '@/features/statistics/StatisticsScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/statistics/StatisticsScreen'), 'StatisticsScreen');

@@ -1,1 +1,3 @@
-export { TestListScreen as default } from '@/features/foodTest/TestListScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/foodTest/screens'), 'TestListScreen');

@@ -1,6 +1,3 @@
-import { LegalScreen } from '@/features/legal/LegalScreen';
-import { privacyPolicy } from '@/text/privacyPolicy';
+import { lazyScreen } from '@/ui/lazyScreen';
 
-export default function PrivacyPolicy() {
-  return <LegalScreen {...privacyPolicy} />;
-}
+export default lazyScreen(() => import('@/features/legal/screens'), 'PrivacyPolicyScreen');

@@ -1,6 +1,3 @@
-import { LegalScreen } from '@/features/legal/LegalScreen';
-import { terms } from '@/text/terms';
+import { lazyScreen } from '@/ui/lazyScreen';
 
-export default function Terms() {
-  return <LegalScreen {...terms} />;
-}
+export default lazyScreen(() => import('@/features/legal/screens'), 'TermsScreen');

@@ -1,1 +1,3 @@
-export { BackupRoute as default } from '@/features/sync/routes';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/sync/lazy'), 'BackupScreen');

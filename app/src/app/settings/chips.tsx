@@ -1,1 +1,3 @@
-export { ChipsScreen as default } from '@/features/food/ChipsScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/food/ChipsScreen'), 'ChipsScreen');

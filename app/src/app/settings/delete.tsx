@@ -1,1 +1,3 @@
-export { DeleteAllScreen as default } from '@/features/deleteAll/DeleteAllScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/deleteAll/DeleteAllScreen'), 'DeleteAllScreen');

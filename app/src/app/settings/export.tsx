@@ -1,1 +1,3 @@
-export { ExportRoute as default } from '@/features/data/routes';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/data/screens'), 'ExportScreen');

@@ -1,1 +1,3 @@
-export { MedicinesScreen as default } from '@/features/medicines/MedicinesScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/medicines/MedicinesScreen'), 'MedicinesScreen');

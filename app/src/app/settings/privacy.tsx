@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/privacy/PrivacyScreen'), 'PrivacyScreen');

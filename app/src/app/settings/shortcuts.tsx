@@ -1,1 +1,3 @@
-export { ShortcutsScreen as default } from '@/features/shortcuts/ShortcutsScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/shortcuts/ShortcutsScreen'), 'ShortcutsScreen');

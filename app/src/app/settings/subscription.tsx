@@ -1,1 +1,3 @@
-export { SubscriptionScreen as default } from '@/features/premium/SubscriptionScreen';
+import { lazyScreen } from '@/ui/lazyScreen';
+
+export default lazyScreen(() => import('@/features/premium/SubscriptionScreen'), 'SubscriptionScreen');

@@ -1,11 +1,5 @@
-import { lazy, Suspense, type ComponentProps } from 'react';
-import { Loading } from '@/ui/States';
+import type { ComponentProps } from 'react';
+import { lazyScreen } from '@/ui/lazyScreen';
+import type { Paywall } from './Paywall';
 
-// Several screens show it, which in a browser would otherwise put it in the first download.
-const Paywall = lazy(async () => ({ default: (await import('./Paywall')).Paywall }));
-
-export const LazyPaywall = (props: ComponentProps<typeof Paywall>) => (
-  <Suspense fallback={<Loading />}>
-    <Paywall {...props} />
-  </Suspense>
-);
+export const LazyPaywall = lazyScreen<'Paywall', ComponentProps<typeof Paywall>>(() => import('./Paywall'), 'Paywall');

@@ -1,10 +1,11 @@
 import { Stack } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +17,10 @@ import { Text } from '@/ui/Text';
 import { radius, space, themed, useColors } from '@/ui/theme';
 
 const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, groups: Users, settings: Settings };
-const NAMES = Object.keys(ICONS) as (keyof typeof ICONS)[];
+const NAMES = Object.keys(ICONS) as Name[];
+
+type Name = keyof typeof ICONS;
+type TabsProps = Pick<BottomTabBarProps, 'navigation'>;
 
 export function RootStack() {
   useClockAfterWrites();
@@ -26,52 +30,53 @@ export function RootStack() {
   );
 }
 
-export function MainTabs() {
+export const MainTabs = memo(function MainTabs() {
   return (
     <Tabs
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: useColors().page } }}
-      tabBar={({ state, navigation }) => (
-        <TabBar current={state.routes[state.index]?.name} open={(name) => navigation.navigate(name)} />
-      )}
+      tabBar={({ state, navigation }) => <TabBar current={state.routes[state.index]?.name} navigation={navigation} />}
     >
       {NAMES.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
   );
-}
+});
 
-function TabBar({ current, open }: { current: string | undefined; open: (name: string) => void }) {
+function TabBar({ current, navigation }: TabsProps & { current: string | undefined }) {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: useSafeAreaInsets().bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {NAMES.map((name) => {
-          const selected = name === current;
-          const color = selected ? 'accent' : 'muted';
-          return (
-            <Tap
-              key={name}
-              // VoiceOver has no tab, and would read it as plain text.
-              role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
-              label={shell.tabs[name]}
-              aria-selected={selected}
-              onPress={() => open(name)}
-              style={styles.tab}
-            >
-              <View style={[styles.icon, selected && styles.selected]}>
-                <Icon shape={ICONS[name]} color={color} />
-              </View>
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                {shell.tabs[name]}
-              </Text>
-            </Tap>
-          );
-        })}
+        {NAMES.map((name) => (
+          <Tab key={name} name={name} selected={name === current} navigation={navigation} />
+        ))}
       </View>
     </View>
   );
 }
+
+const Tab = memo(function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected: boolean }) {
+  const styles = useStyles();
+  const color = selected ? 'accent' : 'muted';
+  return (
+    <Tap
+      // VoiceOver has no tab, and would read it as plain text.
+      role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
+      label={shell.tabs[name]}
+      aria-selected={selected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, selected && styles.selected]}>
+        <Icon shape={ICONS[name]} color={color} />
+      </View>
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {shell.tabs[name]}
+      </Text>
+    </Tap>
+  );
+});
 
 const useStyles = themed((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.card },
