@@ -12,5 +12,5 @@ export const shell = {
     body: 'The link may be out of date.',
     home: 'Go to the diary',
   },
-  sample: { banner: 'Sample diary. Nothing here is yours.', leave: 'Leave sample' },
+  sample: { banner: 'Sample diary. Nothing here is yours.', short: 'Sample diary', leave: 'Leave sample' },
 };

@@ -32,8 +32,9 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
   const [shown, setShown] = useState(5);
   const [{ icon, ink, wash }, award] = [LOOKS[figure], text.awards[figure]];
   const all = standings(entries, figure);
+  const isLarge = useLargeText();
   // Large text has no room on a podium, and everyone is listed instead.
-  const podium = useLargeText() ? [] : PODIUM_ORDER;
+  const podium = isLarge ? [] : PODIUM_ORDER;
   const rest = all.filter(({ member_id }, index) => index >= podium.length && (index < shown || member_id === me));
   const total = all.reduce((sum, { value }) => sum + value, 0);
   const nameOf = ({ member_id, nickname }: Standing) => (member_id === me ? groups.feed.you(nickname) : nickname);
@@ -73,9 +74,11 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
   return (
     <Card>
       <Inline gap="m">
-        <View style={[styles.emblem, { backgroundColor: colors[wash] }]}>
-          <Icon shape={icon} size={24} color={ink} />
-        </View>
+        {!isLarge && (
+          <View style={[styles.emblem, { backgroundColor: colors[wash] }]}>
+            <Icon shape={icon} size={24} color={ink} />
+          </View>
+        )}
         <Stack gap="none" grow>
           <Heading level={3}>{award.title}</Heading>
           <Text variant="small" color="muted">
@@ -89,8 +92,10 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
       {rest.map((standing) => (
         <Inline key={standing.member_id} {...spoken(standing)} gap="m">
           <Text color="muted">{standing.place}</Text>
-          <Text style={styles.name}>{nameOf(standing)}</Text>
-          <Text variant="strong">{amountOf(standing)}</Text>
+          <Inline wrap spread grow style={{ rowGap: 0 }}>
+            <Text style={styles.name}>{nameOf(standing)}</Text>
+            <Text variant="strong">{amountOf(standing)}</Text>
+          </Inline>
         </Inline>
       ))}
       {all.length > shown && (
@@ -118,5 +123,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.s,
     borderTopRightRadius: radius.s,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
 });

@@ -12,6 +12,7 @@ import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { radius, SERIF, space, themed } from '@/ui/theme';
 import { SummaryFigures } from './SummaryFigures';
 
@@ -30,15 +31,18 @@ interface Props {
 
 export const PostCard = memo(function PostCard({ post, isMine, onOptions }: Props) {
   const styles = useStyles();
+  const isLarge = useLargeText();
   const { nickname, body, summary, created_at } = post;
   return (
     <Card role="article" style={styles.card}>
       <Inline gap="m" style={styles.byline}>
-        <View aria-hidden style={[styles.initial, isMine && styles.mine]}>
-          <Text allowFontScaling={false} color={isMine ? 'accent' : 'muted'} style={styles.letter}>
-            {[...nickname][0]?.toUpperCase()}
-          </Text>
-        </View>
+        {!isLarge && (
+          <View aria-hidden style={[styles.initial, isMine && styles.mine]}>
+            <Text allowFontScaling={false} color={isMine ? 'accent' : 'muted'} style={styles.letter}>
+              {[...nickname][0]?.toUpperCase()}
+            </Text>
+          </View>
+        )}
         <Stack gap="none" grow>
           <Text variant="strong">{isMine ? groups.feed.you(nickname) : nickname}</Text>
           <Text variant="caption" color="muted">

@@ -51,10 +51,12 @@ export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string 
       style={{ gap: space.s, padding: space.l }}
     >
       <Inline>
-        <Text variant="heading" style={{ flex: 1 }}>
-          {name}
-        </Text>
-        <Rating evidence={food.evidence} />
+        <Inline wrap spread grow>
+          <Text variant="heading" style={{ flexShrink: 1 }}>
+            {name}
+          </Text>
+          <Rating evidence={food.evidence} />
+        </Inline>
         <Icon shape={ChevronRight} size={18} color="outline" />
       </Inline>
       <Text variant={standsOut(food) ? 'body' : 'small'}>{findingSentence(food)}</Text>

@@ -9,6 +9,7 @@ import { shell } from '@/text/shell';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space, useColors } from '@/ui/theme';
 
 const FORGOTTEN_MS = 30 * MINUTE_MS;
@@ -34,6 +35,7 @@ export function SampleBanner() {
 
 function Banner() {
   const colors = useColors();
+  const isLarge = useLargeText();
   const isInSettings = usePathname().startsWith('/settings');
   useEffect(leaveWhenForgotten, []);
   // However the sample is left: a sheet still open on an invented entry would save it into the real diary.
@@ -50,7 +52,7 @@ function Banner() {
   return (
     <Inline role="banner" style={{ paddingLeft: space.l, paddingRight: space.s, backgroundColor: colors.cautionWash }}>
       <Text variant="small" style={{ flex: 1 }}>
-        {shell.sample.banner}
+        {isLarge ? shell.sample.short : shell.sample.banner}
       </Text>
       <Button kind="quiet" label={shell.sample.leave} onPress={leave} />
     </Inline>

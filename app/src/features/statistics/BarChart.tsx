@@ -49,7 +49,7 @@ export function BarChart({ pair, groups, countsOf }: Props) {
               aria-label={text.inMonths(spokenLabel, pair, totals(place, text.cells.notLogged.figure.toLowerCase()))}
               style={styles.column}
             >
-              <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.3} style={styles.label}>
+              <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.1} style={styles.label}>
                 {label}
               </Text>
               {totals(place, '–').map((total, index) => (
