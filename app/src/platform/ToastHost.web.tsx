@@ -1,12 +1,15 @@
 import { Toaster } from 'burnt/web';
+import { createPortal } from 'react-dom';
 
-// Taps pass through, as they do on a phone: a toast must not block the header under it.
-export const ToastHost = () => (
-  <Toaster
-    position="top-center"
-    theme="system"
-    toastOptions={{
-      style: { pointerEvents: 'none', fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif', fontSize: 15 },
-    }}
-  />
-);
+// Outside the app's root, which lies under any sheet. Taps pass through, as they do on a phone.
+export const ToastHost = () =>
+  createPortal(
+    <Toaster
+      position="top-center"
+      theme="system"
+      toastOptions={{
+        style: { pointerEvents: 'none', fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif', fontSize: 15 },
+      }}
+    />,
+    document.body,
+  );
