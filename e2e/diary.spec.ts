@@ -90,7 +90,7 @@ test('acceptance 3: gluten is pre-selected after 23 h, and not after 25 h', asyn
 test('the log sheet fits the screen, names each problem, and a double tap saves once', async ({ page }) => {
   await openApp(page, { now: NOW });
   await button(page, 'Log').click();
-  const note = page.getByLabel('Note');
+  const note = sheet(page).getByLabel('Note');
   await expect(sheet(page).getByRole('heading')).toBeInViewport({ ratio: 1 });
   await expect
     .poll(async () => {
@@ -122,6 +122,16 @@ test('the log sheet fits the screen, names each problem, and a double tap saves 
   await button(page, 'Save').dblclick();
   await expect(sheet(page)).toBeHidden();
   await expect(day(page, '6 January, type 5, 1 stool')).toBeVisible();
+});
+
+test('the second tap of a pair on Gas neither saves nor closes the sheet', async ({ page }) => {
+  await openApp(page, { now: NOW });
+  await page.getByRole('button', { name: 'Save', includeHidden: true }).last().waitFor({ state: 'attached' });
+  await button(page, 'Gas').dblclick({ delay: 60 });
+  await page.getByRole('radio', { name: /strong/i }).click();
+  await saveSheet(page);
+  await day(page, '6 January').click();
+  await expect(button(page, /^Edit Gas/)).toHaveAccessibleName(/strong/i);
 });
 
 test('a past day takes its own entries, and a swipe deletes with Undo', async ({ page }) => {

@@ -32,6 +32,42 @@ test('two taps log gas', async () => {
   expect(await storedEvents()).toMatchObject([{ kind: 'gas', gasIntensity: 2, stress: null }]);
 });
 
+test('a sheet that waited out of sight is timed when it opens, and keeps nothing of the entry before', async () => {
+  await launch();
+  await press('Log');
+  await press(/^Type 6,/, 'radio');
+  await press('Pain', 'checkbox');
+  await press('Save');
+  await sheetClosed();
+
+  await comeBackAt('2027-01-06T15:00:00Z');
+  await act(() => jest.advanceTimersByTimeAsync(7.5 * 60_000));
+  const openedAt = Date.now();
+  await press('Log');
+  await press(/^Type 3,/, 'radio');
+  await press('Save');
+  await sheetClosed();
+  const [first, second] = await storedEvents();
+  expect([first, second]).toMatchObject([
+    { bristol: 6, pain: true },
+    { bristol: 3, pain: false },
+  ]);
+  expect(second.at - openedAt).toBeGreaterThanOrEqual(0);
+  expect(second.at - openedAt).toBeLessThan(1000);
+});
+
+test('a screen that was behind another shows what changed meanwhile', async () => {
+  await launch({ records: [stool('2027-01-05T09:00', 3)] });
+  await press(/^5 January, type 3/);
+  await press(/^Previous day/);
+  await press('Log');
+  await press(/^Type 7,/, 'radio');
+  await press('Save');
+  await sheetClosed();
+  await press('Back');
+  await screen.findByRole('button', { name: /^4 January, type 7/ });
+});
+
 test('a failed save says so and keeps the sheet as it was filled in', async () => {
   await launch();
   await press('Log');

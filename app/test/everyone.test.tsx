@@ -1,27 +1,56 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 import { stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed } from './support/app';
 
 const announcer = AccessibilityInfo.announceForAccessibilityWithOptions;
 const said = () => announcer.mock.calls.map(([words]) => words);
 
-/** Android gives its back button to the modal in front. */
-const pressBack = () => act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
-
 beforeEach(() => announcer.mockClear());
 
-test('the back button closes a sheet, and asks first where text was typed', async () => {
+test('the back button closes the log sheet, asks first where text was typed, and is then given back', async () => {
+  const handlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, handler) => {
+    handlers.push(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  const pressBack = () => act(() => expect(handlers.at(-1)()).toBe(true));
   await launch();
+  const others = [...handlers];
   await press('Gas');
+  await screen.findByLabelText('Note');
   await pressBack();
   await sheetClosed();
+  expect(handlers).toEqual(others);
 
   await press('Gas');
   fireEvent.changeText(await screen.findByLabelText('Note'), 'after lunch');
   await pressBack();
   await screen.findByRole('button', { name: 'Keep editing' });
   expect(said()).toEqual(['Close without saving what you typed?']);
+});
+
+test('the back button closes any other sheet', async () => {
+  await launch();
+  await press('Food');
+  await screen.findByLabelText('Close');
+  // Android gives the button to the modal in front.
+  await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());
+  await sheetClosed();
+});
+
+test('a screen reader and a keyboard reach the log sheet only while it is open, and then nothing else', async () => {
+  await launch();
+  await waitFor(() => expect(screen.queryAllByLabelText('Save', { hidden: true })).toHaveLength(2));
+  const isFocusable = (name) => screen.getAllByLabelText(name, { hidden: true }).map(({ props }) => props.focusable);
+  expect(screen.queryByLabelText('Save')).toBeNull();
+  if (Platform.OS === 'android') expect(isFocusable('Save')).toEqual([false, false]);
+
+  await press('Log');
+  await screen.findByRole('button', { name: 'Save' });
+  expect(screen.queryByLabelText('Previous month')).toBeNull();
+  if (Platform.OS === 'android')
+    expect([...isFocusable('Save'), ...isFocusable('Previous month')]).toEqual([true, false, false]);
 });
 
 test('VoiceOver’s escape gesture closes a sheet', async () => {

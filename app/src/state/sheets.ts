@@ -8,8 +8,17 @@ export type SheetRequest =
   | { name: 'food'; day?: Day }
   | { name: 'checkIn'; day: Day };
 
-export const useOpenSheet = create<{ sheet: SheetRequest | null }>(() => ({ sheet: null }));
+interface Sheets {
+  sheet: (SheetRequest & { openedAt: number }) | null;
+  /** The calendar is on screen, so there is time to make the log sheets before they are asked for. */
+  mayPrepare: boolean;
+}
 
-export const openSheet = (sheet: SheetRequest): void => useOpenSheet.setState({ sheet });
+export const useOpenSheet = create<Sheets>(() => ({ sheet: null, mayPrepare: false }));
+
+export const openSheet = (sheet: SheetRequest): void =>
+  useOpenSheet.setState({ sheet: { ...sheet, openedAt: Date.now() } });
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: null });
+
+export const prepareLogSheets = (): void => useOpenSheet.setState({ mayPrepare: true });

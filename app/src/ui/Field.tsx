@@ -2,6 +2,7 @@ import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-she
 import { use, useId } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Labelled } from './Card';
+import { OutOfReach } from './Inert';
 import { ErrorText, Text } from './Text';
 import { TextScaleLimit } from './textScale';
 import { radius, space, themed, TOUCH, useColors } from './theme';
@@ -22,6 +23,7 @@ export function Field({ label, hint, error, style, ...props }: Props) {
     <Labelled label={label}>
       <Input
         {...props}
+        {...(use(OutOfReach) && { editable: false })}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}

@@ -1,26 +1,36 @@
 import BottomSheet, {
   BottomSheetFooter,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   type BottomSheetFooterProps,
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Modal, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle } from 'react-native-reanimated';
+import {
+  createContext,
+  memo,
+  use,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button, IconButton } from './Button';
+import { SheetLayer, SLIDE_MS, Standby } from './SheetLayers';
 import { Inline, Stack } from './Stack';
 import { AlertText, Heading } from './Text';
 import { Pinned, SCALE, TextScaleLimit } from './textScale';
-import { FRAME_WIDTH, radius, space, themed } from './theme';
+import { radius, space, themed } from './theme';
 import { useRevealField } from './useRevealField';
 
-const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
 export interface SheetHandle {
   /** Slides the sheet away, and then calls `onClose`. */
@@ -40,19 +50,36 @@ interface Props {
 }
 
 // The library takes components, and would remount them if they were made anew for each draw.
-const Parts = createContext<{ footer?: ReactNode; dismiss?: () => void; setFooterHeight?: (height: number) => void }>(
-  {},
-);
+const Parts = createContext<{ footer?: ReactNode; setFooterHeight?: (height: number) => void }>({});
+
+const FOCUSABLE_BY_CODE = process.env.EXPO_OS === 'web' && { tabIndex: -1 };
 
 /** Makes a browser scroll a focused control out from under the footer. */
 const clearOf = (footerHeight: number) =>
   process.env.EXPO_OS === 'web' ? ({ scrollPaddingBottom: footerHeight } as ViewStyle) : undefined;
 
-export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props) {
+/** Drawn in slices, after the tap that asks for it. */
+export function Sheet(props: Props) {
+  const isWaiting = use(Standby)?.isOpen === false;
+  const [opensAtOnce] = useState(!isWaiting);
+  return useDeferredValue(true, false) && <Panel {...props} opensAtOnce={opensAtOnce} />;
+}
+
+const Panel = memo(function Panel({
+  title,
+  onClose,
+  footer,
+  unsaved,
+  opensAtOnce,
+  ref,
+  children,
+}: Props & { opensAtOnce: boolean }) {
   const styles = useStyles();
   const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
+  const heading = useRef<Text>(null);
+  const index = useSharedValue(-1);
   const [asking, setAsking] = useState(false);
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
@@ -66,9 +93,10 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
   const closed = () => isMounted.current && onClose();
 
   const close = () => {
+    Keyboard.dismiss();
     sheet.current?.forceClose();
     // Not left to the animation's end, which never comes if the sheet was still opening.
-    setTimeout(closed, SLIDE.duration);
+    setTimeout(closed, SLIDE_MS);
   };
   const dismiss = () => (unsaved ? setAsking(true) : close());
   useImperativeHandle(ref, () => ({ close }));
@@ -83,61 +111,55 @@ export function Sheet({ title, onClose, footer, unsaved, ref, children }: Props)
     </>
   );
 
-  // The modal holds the keyboard's focus, and turns Escape and Android's back button into `dismiss`.
   return (
-    <Modal
-      supportedOrientations={['portrait', 'landscape']}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={dismiss}
+    <SheetLayer
+      title={title}
+      heading={heading}
+      backdrop={<Backdrop index={index} onPress={dismiss} />}
+      onDismiss={dismiss}
     >
-      <GestureHandlerRootView onAccessibilityEscape={dismiss} style={styles.frame}>
-        {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
-        {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
-        <Parts value={{ footer: asking ? question : footer, dismiss, setFooterHeight }}>
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animationConfigs={SLIDE}
-            topInset={top}
-            // A point short of the top, a position that the library will not move to after the window is resized.
-            maxDynamicContentSize={useWindowDimensions().height - top - 1}
-            enablePanDownToClose={!unsaved}
-            // With a mouse, dragging inside a field selects text.
-            enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
-            enableOverDrag={false}
-            overDragResistanceFactor={0}
-            keyboardBlurBehavior="restore"
-            onClose={closed}
-            handleComponent={Handle}
-            backdropComponent={Backdrop}
-            backgroundComponent={Background}
-            footerComponent={Footer}
-          >
-            <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
-              <View ref={content} collapsable={false}>
-                <Inline spread style={styles.header}>
-                  <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
-                    {title}
-                  </Heading>
-                  <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
-                </Inline>
-                <View style={styles.content}>
-                  <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
-                </View>
+      <Parts value={{ footer: asking ? question : footer, setFooterHeight }}>
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={SLIDE}
+          animateOnMount={opensAtOnce}
+          animatedIndex={index}
+          topInset={top}
+          // A point short of the top, a position that the library will not move to after the window is resized.
+          maxDynamicContentSize={useWindowDimensions().height - top - 1}
+          enablePanDownToClose={!unsaved}
+          // With a mouse, dragging inside a field selects text.
+          enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
+          keyboardBlurBehavior="restore"
+          onClose={closed}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          footerComponent={Footer}
+        >
+          <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
+            <View ref={content} collapsable={false}>
+              <Inline spread style={styles.header}>
+                <Heading ref={heading} {...FOCUSABLE_BY_CODE} maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
+                  {title}
+                </Heading>
+                <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
+              </Inline>
+              <View style={styles.content}>
+                <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
               </View>
-              <View style={{ height: footerHeight }} />
-            </BottomSheetScrollView>
-          </BottomSheet>
-        </Parts>
-      </GestureHandlerRootView>
-    </Modal>
+            </View>
+            <View style={{ height: footerHeight }} />
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Parts>
+    </SheetLayer>
   );
-}
+});
 
 function Handle() {
   return <View style={useStyles().handle} />;
@@ -147,14 +169,14 @@ function Background({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
 
-function Backdrop({ animatedIndex }: BottomSheetBackdropProps) {
-  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }), [animatedIndex]);
+function Backdrop({ index, onPress }: { index: SharedValue<number>; onPress: () => void }) {
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, index.value + 1) }), [index]);
   // Not a Pressable, which could take the focus though it is hidden.
   return (
     <Animated.View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={use(Parts).dismiss}
+      onResponderRelease={onPress}
       style={[useStyles().backdrop, fade]}
     />
   );
@@ -177,17 +199,8 @@ function Footer(props: BottomSheetFooterProps) {
 }
 
 const useStyles = themed((colors) => ({
-  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
   fill: { flex: 1 },
-  // Wider than the frame, to dim a wide window too.
-  backdrop: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -2000,
-    right: -2000,
-    backgroundColor: 'rgba(15, 12, 8, 0.55)',
-  },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(15, 12, 8, 0.55)' },
   background: { borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l, backgroundColor: colors.card },
   handle: {
     alignSelf: 'center',

@@ -14,12 +14,15 @@ export function EmptyState({
   title,
   text,
   announced,
+  level,
   children,
 }: {
   icon: IconShape;
   title: string;
   text: string;
   announced?: boolean;
+  /** 1 where it stands in for the whole app. */
+  level?: 1 | 2;
   children?: ReactNode;
 }) {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function EmptyState({
       <View style={styles.emblem}>
         <Icon shape={icon} size={28} color="muted" />
       </View>
-      <Heading center announced={announced}>
+      <Heading center level={level} variant="heading" announced={announced}>
         {title}
       </Heading>
       <Text color="muted" center>
@@ -54,9 +57,15 @@ export function Loading() {
   );
 }
 
-export function ReadFailed({ retry }: { retry: () => unknown }) {
+export function ReadFailed({ retry, level }: { retry: () => unknown; level?: 1 | 2 }) {
   return (
-    <EmptyState announced icon={TriangleAlert} title={common.readFailed.title} text={common.readFailed.body}>
+    <EmptyState
+      announced
+      level={level}
+      icon={TriangleAlert}
+      title={common.readFailed.title}
+      text={common.readFailed.body}
+    >
       <Button label={common.tryAgain} onPress={retry} />
     </EmptyState>
   );

@@ -1,4 +1,4 @@
-import { use } from 'react';
+import { use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useAnnouncement } from './Live';
 import { TextScaleLimit } from './textScale';
@@ -29,6 +29,7 @@ interface Props extends TextProps {
   variant?: keyof typeof variants;
   color?: keyof Colors;
   center?: boolean;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...props }: Props) {

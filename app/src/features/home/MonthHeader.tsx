@@ -1,9 +1,10 @@
-import { addMonths, type Month } from '@gut-diary/core/time/month';
+import { addMonths } from '@gut-diary/core/time/month';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDiaryQuery } from '@/state/query';
 import { formatMonth } from '@/text/format';
 import { homeText } from '@/text/home';
 import { IconButton } from '@/ui/Button';
@@ -14,16 +15,10 @@ import { Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space, TOUCH } from '@/ui/theme';
-import { useDiaryQuery } from '@/state/query';
+import { useShownMonth } from './shownMonth';
 
-interface Props {
-  month: Month;
-  thisMonth: Month;
-  onChange: (month: Month) => void;
-}
-
-export function MonthHeader(props: Props) {
-  const { month, onChange } = props;
+export function MonthHeader() {
+  const { month, onChange } = useShownMonth();
   const [choosing, setChoosing] = useState(false);
   return (
     <Inline gap="none" style={styles.header}>
@@ -37,14 +32,14 @@ export function MonthHeader(props: Props) {
       </Live>
       <IconButton label={homeText.previousMonth} icon={ChevronLeft} onPress={() => onChange(addMonths(month, -1))} />
       <IconButton label={homeText.nextMonth} icon={ChevronRight} onPress={() => onChange(addMonths(month, 1))} />
-      {choosing && <JumpSheet {...props} onClose={() => setChoosing(false)} />}
+      {choosing && <JumpSheet onClose={() => setChoosing(false)} />}
     </Inline>
   );
 }
 
-function JumpSheet(props: Props & { onClose: () => void }) {
+function JumpSheet({ onClose }: { onClose: () => void }) {
   const span = useDiaryQuery((reader) => reader.span(), []).data;
-  return <MonthSheet {...props} firstMonth={span?.from.slice(0, 7)} />;
+  return <MonthSheet {...useShownMonth()} firstMonth={span?.from.slice(0, 7)} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { memo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
 import { common } from '@/text/common';
@@ -34,7 +34,12 @@ const INTENSITIES = [1, 2, 3].map((value) => ({
 /** More than a phone on its side has. */
 const ROOMY_HEIGHT = 480;
 
-export function EventSheet({ request, onClose }: { request: EventRequest; onClose: () => void }) {
+interface Props {
+  request: EventRequest;
+  onClose: () => void;
+}
+
+export const EventSheet = memo(function EventSheet({ request, onClose }: Props) {
   const form = useEventForm(request);
   const remove = useRemove();
   const styles = useStyles();
@@ -119,7 +124,7 @@ export function EventSheet({ request, onClose }: { request: EventRequest; onClos
       />
     </Sheet>
   );
-}
+});
 
 const useStyles = themed((colors) => ({
   answer: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },

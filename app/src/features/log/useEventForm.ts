@@ -16,29 +16,30 @@ import { logText } from '@/text/log';
 /** Details used within this many days stay unfolded. */
 const RECENT_DAYS = 3;
 
-export type EventRequest = Extract<SheetRequest, { name: 'event' }>;
+export type EventRequest = Extract<SheetRequest, { name: 'event' }> & { openedAt: number };
 export type EventForm = ReturnType<typeof useEventForm>;
 
 const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);
 
-/** The id is fixed when the sheet opens, so saving twice makes one entry. */
-const blankEvent = (kind: GutEvent['kind'], gasIntensity: number): GutEvent => ({
-  ...validate({ type: 'event', id: newId(), kind: 'gas', at: 0, offset: 0, createdAt: Date.now() }),
-  kind,
-  gasIntensity: kind === 'gas' ? gasIntensity : null,
-});
+/** The id is fixed for as long as the sheet is, so saving twice makes one entry. */
+const blankEvent = (): GutEvent =>
+  validate({ type: 'event', id: newId(), kind: 'gas', at: 0, offset: 0, createdAt: 0 });
 
-export function useEventForm({ kind, day, event: original }: EventRequest) {
+/** The form is made before it is asked for, so its state holds only what the user chooses. The rest follows the request. */
+export function useEventForm({ kind, day, event: original, openedAt }: EventRequest) {
   const { settings } = useProfile();
   const write = useSave();
   const now = useNow();
-  const [chosenAt, setChosenAt] = useState(() => Date.now());
-  const [start] = useState(() => original ?? blankEvent(kind, settings.lastGasIntensity));
-  const [when, setWhen] = useState<When>(() => original ?? defaultWhen(day, chosenAt, settings.dayStartHour));
+  const [blank] = useState(blankEvent);
+  const [chosenAgainAt, setChosenAt] = useState(0);
+  const chosenAt = Math.max(openedAt, chosenAgainAt);
+  const [when = original ?? defaultWhen(day, chosenAt, settings.dayStartHour), setWhen] = useState<When>();
   const [edits, setEdits] = useState<Partial<GutEvent>>({});
   const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
 
+  const gasIntensity = kind === 'gas' ? settings.lastGasIntensity : null;
+  const start = original ?? { ...blank, kind, gasIntensity, createdAt: openedAt };
   const moment = momentOf(when, chosenAt);
   // A sheet that was left half filled in keeps its time, and shows it. An untouched one moves on with the clock.
   if (hasLapsed(when, chosenAt, now)) {

@@ -5,6 +5,7 @@ import { hasDeviceLock } from '@/platform/deviceLock';
 import { TopLayer } from '@/platform/TopLayer';
 import { privacy } from '@/text/privacy';
 import { Button } from '@/ui/Button';
+import { Inert } from '@/ui/Inert';
 import { EmptyState, ReadFailed } from '@/ui/States';
 import { FRAME_WIDTH, space, themed } from '@/ui/theme';
 import { useLockPreference } from './preferences';
@@ -18,8 +19,14 @@ export const AppLock = ({ children }: Props) => (hasDeviceLock ? <PhoneLock>{chi
 
 /** Draws nothing of the diary until it is known whether the lock is on. */
 function PhoneLock({ children }: Props) {
+  const styles = useStyles();
   const { data, failed, retry } = useLockPreference();
-  if (failed) return <ReadFailed retry={retry} />;
+  if (failed)
+    return (
+      <View style={[styles.fill, styles.cover]}>
+        <ReadFailed level={1} retry={retry} />
+      </View>
+    );
   return data === undefined ? null : <Guarded enabled={data !== null}>{children}</Guarded>;
 }
 
@@ -32,14 +39,9 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
 
   return (
     <>
-      <View
-        collapsable={false}
-        aria-hidden={locked}
-        pointerEvents={locked ? 'none' : 'auto'}
-        style={[styles.fill, locked && styles.hidden]}
-      >
+      <Inert when={locked} style={[styles.fill, locked && styles.hidden]}>
         {opened && children}
-      </View>
+      </Inert>
       {locked && (
         <TopLayer>
           <View aria-modal style={[StyleSheet.absoluteFill, styles.cover]}>
@@ -56,7 +58,7 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
 }
 
 const useStyles = themed((colors) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, backgroundColor: colors.page },
   hidden: { opacity: 0 },
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
   message: { width: '100%', maxWidth: FRAME_WIDTH, padding: space.l },

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FRAME_WIDTH, themed } from '@/ui/theme';
 
@@ -9,16 +8,22 @@ export function Frame({ centred, children }: { centred?: boolean; children?: Rea
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={[styles.window, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-      <View role={centred ? 'main' : undefined} style={[styles.frame, centred && styles.centred]}>
-        {children}
+    <View style={[styles.window, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <View role={centred ? 'main' : undefined} style={styles.frame}>
+        {centred ? (
+          <ScrollView tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined} contentContainerStyle={styles.centred}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
       </View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH },
-  centred: { justifyContent: 'center' },
+  centred: { flexGrow: 1, justifyContent: 'center' },
 }));

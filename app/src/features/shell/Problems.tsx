@@ -12,7 +12,7 @@ import { Frame } from './Frame';
 export function Crashed({ retry }: ErrorBoundaryProps) {
   return (
     <Frame centred>
-      <EmptyState icon={TriangleAlert} title={shell.crashed.title} text={shell.crashed.body}>
+      <EmptyState level={1} icon={TriangleAlert} title={shell.crashed.title} text={shell.crashed.body}>
         <Button label={common.tryAgain} onPress={retry} />
       </EmptyState>
     </Frame>

@@ -3,19 +3,15 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ToastHost } from '@/platform/ToastHost';
 import { startClock } from '@/state/clock';
 import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
 import { shell } from '@/text/shell';
-import { Surround } from '@/ui/Screen';
 import { EmptyState, ReadFailed } from '@/ui/States';
-import { Pinned } from '@/ui/textScale';
 import { SERIF } from '@/ui/theme';
 import { Frame } from './Frame';
-import { SampleBanner } from './SampleBanner';
-import { UndoBar } from './UndoBar';
 
 /** Draws its children once the diary is open. Until then nothing can be written. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -30,33 +26,25 @@ export function Shell({ children }: { children: ReactNode }) {
 
   if (startup === 'opening' || !(fontLoaded || fontError)) return <Frame />;
   return (
-    <Frame centred={startup !== 'open'}>
+    <GestureHandlerRootView>
       <StatusBar />
-      {startup === 'open' ? <Open>{children}</Open> : <NotOpen reason={startup} />}
+      {startup === 'open' ? (
+        children
+      ) : (
+        <Frame centred>
+          <NotOpen reason={startup} />
+        </Frame>
+      )}
       <ToastHost />
-    </Frame>
-  );
-}
-
-function Open({ children }: { children: ReactNode }) {
-  const [bannerHeight, setBannerHeight] = useState(0);
-  const surround = useMemo(() => ({ bannerHeight, bar: <UndoBar /> }), [bannerHeight]);
-  return (
-    <Surround value={surround}>
-      <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
-        <Pinned>
-          <SampleBanner />
-        </Pinned>
-      </View>
-      {children}
-    </Surround>
+    </GestureHandlerRootView>
   );
 }
 
 function NotOpen({ reason }: { reason: Exclude<Startup, 'open' | 'opening'> }) {
-  if (reason === 'unreadable') return <ReadFailed retry={startDiary} />;
+  if (reason === 'unreadable') return <ReadFailed level={1} retry={startDiary} />;
   return (
     <EmptyState
+      level={1}
       icon={reason === 'tooNew' ? CircleArrowUp : AppWindow}
       title={shell[reason].title}
       text={shell[reason].body}

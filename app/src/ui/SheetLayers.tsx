@@ -1,0 +1,94 @@
+import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import { Inert } from './Inert';
+import { FRAME_WIDTH } from './theme';
+import { useDialog } from './useDialog';
+
+export const SLIDE_MS = 200;
+
+/** The second tap of a pair comes within this, where Save now is. */
+const SHIELD_MS = 300;
+
+const EASE_OUT = cubicBezier(0.33, 1, 0.68, 1);
+
+/** Given around a sheet that is drawn before it opens. Any other opens by being drawn. */
+export const Standby = createContext<{ isOpen: boolean } | null>(null);
+
+/** What holds a sheet above the screen, keeps the focus in it, and turns Escape and Back into `onDismiss`. */
+interface LayerProps {
+  title: string;
+  heading: RefObject<Text | null>;
+  backdrop: ReactNode;
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+export function SheetLayer(props: LayerProps) {
+  const standby = use(Standby);
+  return standby ? <StandbyLayer {...props} {...standby} /> : <ModalLayer {...props} />;
+}
+
+function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
+  return (
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={onDismiss} style={styles.fill}>
+        {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
+        {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
+        {backdrop}
+        <View style={styles.frame}>{children}</View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+/** For a sheet that is laid out before it opens, which a modal's content cannot be. It belongs at the window's root. */
+function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }: LayerProps & { isOpen: boolean }) {
+  useDialog(isOpen, heading, onDismiss);
+  const { height } = useWindowDimensions();
+  const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
+  return (
+    <Inert when={!isOpen} style={[styles.window, !isOpen && styles.hidden]}>
+      <View role="dialog" aria-modal={isOpen} aria-label={title} onAccessibilityEscape={onDismiss} style={styles.fill}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { ...motion, transitionProperty: 'opacity', opacity: Number(isOpen) }]}
+        >
+          {backdrop}
+        </Animated.View>
+        <Animated.View
+          style={[
+            styles.frame,
+            { ...motion, transitionProperty: 'transform', transform: [{ translateY: isOpen ? 0 : height }] },
+          ]}
+        >
+          {children}
+        </Animated.View>
+        {isOpen && <Shield />}
+      </View>
+    </Inert>
+  );
+}
+
+function Shield() {
+  const [isUp, setIsUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsUp(false), SHIELD_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  window: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  hidden: process.env.EXPO_OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0 },
+  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+});
