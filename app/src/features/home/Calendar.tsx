@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { locale } from '@/platform/locale';
 import { useProfile } from '@/state/diary';
+import { useWhenIdle } from '@/state/idle';
 import { prepareLogSheets } from '@/state/sheets';
 import { Stack } from '@/ui/Stack';
 import { TOUCH } from '@/ui/theme';
@@ -21,9 +22,10 @@ export function Calendar() {
   const { month: wanted, onChange } = useShownMonth();
   const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
   // Once the month is on screen, those beside it are read and drawn out of sight, so that a change has only to show one.
-  const [settled, setSettled] = useState<Month | null>(null);
-  const onShown = useCallback((shown: Month) => {
-    startTransition(() => setSettled(shown));
+  const [shown, setShown] = useState<Month | null>(null);
+  const settled = useWhenIdle(shown);
+  const onShown = useCallback((month: Month) => {
+    startTransition(() => setShown(month));
     prepareLogSheets();
   }, []);
   const months = [...new Set([wanted, ...(settled ? [-1, 0, 1].map((step) => addMonths(settled, step)) : [])])].sort();
