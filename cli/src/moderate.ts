@@ -20,8 +20,8 @@ const OUTCOMES: Record<Decision, string> = {
 const isDecision = (word: string): word is Decision => Object.hasOwn(OUTCOMES, word);
 
 /** Members' words are quoted, so that they cannot pass for a line of the list. */
-const describe = ({ id, created_at, reason, nickname, group_name, body }: Report) =>
-  `${id}. ${created_at}  ${reason}  ${JSON.stringify(nickname)} in ${JSON.stringify(group_name)}
+const describe = ({ id, created_at, reason, nickname, group_name, member_id, body }: Report) =>
+  `${id}. ${created_at}  ${reason}  ${JSON.stringify(nickname)}${member_id ? '' : ' (erased)'} in ${JSON.stringify(group_name)}
    ${body === null ? '(about the member, not a post)' : JSON.stringify(body)}`;
 
 async function list(db: Db): Promise<string> {

@@ -19,11 +19,18 @@ async function removeReportedPost(tx: Db, { post_id }: Report): Promise<void> {
   await tx.delete(reports).where(eq(reports.post_id, post_id));
 }
 
-async function ban(tx: Db, { member_id }: Report): Promise<void> {
-  // New codes, since the member could otherwise register again and come straight back.
-  for (const groupId of await departAll(tx, member_id)) await replaceInviteCode(tx, groupId);
-  await tx.update(members).set({ banned: true }).where(eq(members.id, member_id));
-  await tx.delete(reports).where(eq(reports.member_id, member_id));
+/** Returns the groups that the member was in, or was reported in. */
+async function expel(tx: Db, memberId: string): Promise<(string | null)[]> {
+  const joined = await departAll(tx, memberId);
+  await tx.update(members).set({ banned: true }).where(eq(members.id, memberId));
+  const closed = await tx.delete(reports).where(eq(reports.member_id, memberId)).returning();
+  return [...joined, ...closed.map(({ group_id }) => group_id)];
+}
+
+/** New codes, since even a member who has left or is erased could otherwise register again and come straight back. */
+async function ban(tx: Db, { member_id, group_id }: Report): Promise<void> {
+  for (const groupId of new Set(member_id ? await expel(tx, member_id) : [group_id]))
+    if (groupId) await replaceInviteCode(tx, groupId);
 }
 
 const DECISIONS = { dismiss: async () => undefined, remove: removeReportedPost, ban };

@@ -13,6 +13,7 @@ export const RATE_LIMITS = {
   socketsByAddress: { max: 600, windowMs: MINUTE_MS },
   wrongCodesByAddress: { max: 100, windowMs: HOUR_MS },
   wrongCodes: { max: 10, windowMs: 15 * MINUTE_MS },
+  renewals: { max: 60, windowMs: MINUTE_MS },
   posts: { max: 60, windowMs: MINUTE_MS },
   reports: { max: 20, windowMs: HOUR_MS },
   calls: { max: 600, windowMs: MINUTE_MS },

@@ -15,6 +15,7 @@ import type { Db } from './db/store';
 import { handlers } from './handlers';
 import type { Context, Services } from './handlers/handler';
 import { networkOf, spend, type LimitName } from './rateLimits';
+import { wrongSecretLimit } from './wrongSecrets';
 
 const OWN_LIMITS: Partial<Record<EndpointName, LimitName>> = { addPost: 'posts', report: 'reports' };
 
@@ -37,7 +38,7 @@ function schemaOf(name: EndpointName, endpoint: Endpoint) {
 async function identify(name: EndpointName, request: FastifyRequest, db: Db, now: Date): Promise<Caller> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
   const me = await callerWith(db, token, now);
-  // Nothing stands in the way of being erased.
+  // Neither a ban nor the member's own limit stands in the way of being erased.
   if (name === 'eraseMe') return me;
   if (me.banned) throw new Refusal('banned');
   await spend(db, OWN_LIMITS[name] ?? 'calls', me.id, now);
@@ -74,9 +75,12 @@ async function answer(name: EndpointName, services: Services, request: FastifyRe
 }
 
 export function addRoutes(server: FastifyInstance, services: Services): void {
+  const limit = wrongSecretLimit(services.now);
   for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
     const { method, path } = routeOf(ENDPOINTS[name]);
+    const takesSecret = ENDPOINTS[name].access !== 'anyone' || name === 'renewToken';
     server.route({
+      ...(takesSecret && limit),
       method,
       url: path,
       schema: schemaOf(name, ENDPOINTS[name]),

@@ -18,6 +18,7 @@ const environment = z.object({
   TRUST_PROXY: list.pipe(z.array(proxy)).default([]),
   CORS_ORIGINS: list.pipe(z.array(z.url())).default([]),
   MAX_SOCKETS: z.coerce.number().int().positive().default(10_000),
+  MAX_SOCKETS_AN_ADDRESS: z.coerce.number().int().positive().default(500),
 });
 
 const NEEDED_IN_PRODUCTION = {
@@ -42,5 +43,6 @@ export function settingsFrom(env: Record<string, string | undefined>) {
     trustedProxies: data.TRUST_PROXY,
     corsOrigins: data.CORS_ORIGINS,
     maxSockets: data.MAX_SOCKETS,
+    maxSocketsAnAddress: data.MAX_SOCKETS_AN_ADDRESS,
   };
 }

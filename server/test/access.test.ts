@@ -4,7 +4,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { forgetEndedWindows, RATE_LIMITS, spend } from '../src/rateLimits';
-import { clientOf, groupWith, openSocket, send, subscriber } from './support/client';
+import { WRONG_SECRETS_A_MINUTE } from '../src/wrongSecrets';
+import { clientOf, eventually, groupWith, openSocket, send, subscriber } from './support/client';
 import { startServer } from './support/server';
 
 let server, origin;
@@ -253,6 +254,38 @@ describe('limits', () => {
     server.settings.maxSockets = 1;
     await expect(owner.listen(id)).rejects.toThrow('503');
     server.settings.maxSockets = 100;
+  });
+
+  test('an address holds only so many sockets open, however slowly it opens them', async () => {
+    const { id, owner, members } = await groupWith(origin, 'Fern');
+    const listen = ({ token }, address) => openSocket(origin, { type: 'listen', token, group_id: id }, from(address));
+    server.settings.maxSocketsAnAddress = 1;
+    const first = await listen(owner, '192.0.2.3');
+    server.advance(HOUR_MS);
+    expect(await (await listen(members[0], '192.0.2.3')).closed).toBe(4429);
+    expect((await listen(members[0], '192.0.2.4')).frames).toEqual([{ type: 'ready' }]);
+    first.socket.close();
+    await eventually(async () => expect((await listen(owner, '192.0.2.3')).frames).toEqual([{ type: 'ready' }]));
+    server.settings.maxSocketsAnAddress = 100;
+  });
+
+  test('wrong tokens and renewal secrets stop their address for a minute, and no other', async () => {
+    const [member, stranger, address] = [await subscriber(origin), clientOf(origin, { token: 'old' }), '192.0.2.5'];
+    const renew = () => stranger.call('renewToken', { body: { renewal_secret: 'old' } }, from(address));
+    for (let tries = 1; tries < WRONG_SECRETS_A_MINUTE; tries++) await stranger.call('listGroups', {}, from(address));
+    expect([(await renew()).status, (await renew()).status]).toEqual([401, 429]);
+    expect((await stranger.call('listGroups', {}, from(address))).headers.get('retry-after')).toBe('60');
+    expect((await member.call('health', {}, from(address))).status).toBe(200);
+    expect((await member.call('listGroups', {}, from('192.0.2.6'))).status).toBe(200);
+    server.advance(MINUTE_MS);
+    expect((await member.call('listGroups', {}, from(address))).status).toBe(200);
+  });
+
+  test('a member can renew a token only so often', async () => {
+    const { call, renewal_secret } = await subscriber(origin);
+    const renew = async () => (await call('renewToken', { body: { renewal_secret } })).status;
+    await leaveOne('renewals', renewal_secret);
+    expect([await renew(), await renew()]).toEqual([200, 429]);
   });
 
   test('counts are forgotten once their window has ended', async () => {

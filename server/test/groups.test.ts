@@ -59,6 +59,16 @@ describe('joining', () => {
     expect((await call('register', {}, { 'x-forwarded-for': '192.0.2.1' })).status).toBe(429);
   });
 
+  test('the same id makes no second group, at once or later, and opens none to someone else', async () => {
+    const [owner, other] = [await subscriber(origin), await subscriber(origin)];
+    const body = { id: randomUUID(), name: 'Morning club', nickname: 'Fern' };
+    const answers = await Promise.all([1, 2, 3].map(() => owner.call('createGroup', { body })));
+    expect(answers.map(({ status }) => status).sort()).toEqual([200, 200, 201]);
+    expect((await owner.ok('listGroups')).groups).toEqual([await owner.ok('createGroup', { body })]);
+    expect((await other.call('createGroup', { body })).body.error).toBe('id_taken');
+    expect((await other.ok('listGroups')).groups).toEqual([]);
+  });
+
   test('a member can be in only so many groups', async () => {
     const keen = await subscriber(origin);
     const create = () => keen.call('createGroup', { body: { name: 'One more', nickname: 'Fern' } });
@@ -184,7 +194,7 @@ describe('leaving', () => {
     expect(await server.dump()).not.toContain(id);
   });
 
-  test('erasing needs no subscription, and leaves no trace of the member', async () => {
+  test('erasing needs no subscription, and leaves no trace of the member once reports of them are closed', async () => {
     const { id, owner, members } = await groupWith(origin, 'Vanisher');
     const { member_id } = members[0];
     const post = await members[0].post(id, 'Soon gone');
@@ -193,6 +203,10 @@ describe('leaving', () => {
     await owner.ok('block', { id, member_id });
     await members[0].ok('reportSubscription', { body: { premium_until: null } });
     await members[0].ok('eraseMe');
+    expect(await server.dump()).not.toContain(member_id);
+    const reports = await openReports(server.db);
+    expect(reports).toMatchObject([{ member_id: null, nickname: 'Vanisher', body: 'Soon gone' }]);
+    await decide(server.db, reports[0], 'remove');
     expect(await server.dump()).not.toMatch(new RegExp(`${member_id}|Vanisher|Soon gone`));
     expect((await members[0].call('listGroups')).status).toBe(401);
   });
@@ -240,6 +254,15 @@ describe('safety', () => {
       'banned',
     );
     await seller.ok('eraseMe');
+  });
+
+  test.each(['leaveGroup', 'eraseMe'])('after %s, a ban still stops the member from coming back', async (wayOut) => {
+    const { id, invite_code, owner, members } = await groupWith(origin, 'Seller');
+    await owner.ok('report', { id, body: { member_id: members[0].member_id, reason: 'spam' } });
+    await members[0].ok(wayOut, { id });
+    await decide(server.db, (await openReports(server.db))[0], 'ban');
+    const back = await (await subscriber(origin)).call('joinGroup', { body: { invite_code, nickname: 'Seller' } });
+    expect([back.body.error, await openReports(server.db)]).toEqual(['unknown_code', []]);
   });
 });
 

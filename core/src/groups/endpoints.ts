@@ -41,7 +41,7 @@ export const ENDPOINTS = {
     summary: 'My groups' },
   createGroup: { route: 'POST /groups', access: 'token', premium: true, creates: true,
     body: send.newGroup, response: get.group,
-    summary: 'Create a group, and own it' },
+    summary: 'Create a group, and own it; the same id again answers 200 with the first group' },
   joinGroup: { route: 'POST /memberships', access: 'token', premium: true, creates: true,
     body: send.newMembership, response: get.group,
     summary: 'Join a group by its code' },

@@ -26,7 +26,7 @@ export const refusalMessages = {
   not_found: 'That is no longer there.',
   unknown_code: 'No group has this code. It may have been replaced: ask the owner for the current one.',
   nickname_taken: 'Someone in the group has that nickname. Choose another.',
-  id_taken: 'Another post has this id.',
+  id_taken: 'Another post or group has this id.',
   group_full: `This group has ${MEMBERS_PER_GROUP} members, and is full.`,
   too_many_groups: `You can be in ${GROUPS_PER_MEMBER} groups at most. Leave one first.`,
   not_in_ranking: 'Take part in the ranking first.',

@@ -119,13 +119,15 @@ export const blocks = pgTable(
   (table) => [primaryKey({ columns: [table.member_id, table.blocked_id] }), index().on(table.blocked_id)],
 );
 
-/** Open reports only. Each holds a copy of the words, so that removing a post does not hide it from the operator. */
+/** Open reports only. Each holds a copy of the words, so that erasing the post or its author does not hide it. */
 export const reports = pgTable(
   'reports',
   {
     id: order().primaryKey(),
     reporter_id: uuid().references(() => members.id, { onDelete: 'set null' }),
-    member_id: memberId(),
+    member_id: uuid().references(() => members.id, { onDelete: 'set null' }),
+    /** Null in a report that was made before groups were noted. */
+    group_id: uuid(),
     post_id: uuid(),
     reason: text().$type<ReportReason>().notNull(),
     group_name: text().notNull(),

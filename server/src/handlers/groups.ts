@@ -77,15 +77,19 @@ export const groupHandlers = {
 
   readGroup: ({ db, membership }) => groupOf(db, membership),
 
-  createGroup: ({ db, me, body, now }) =>
+  createGroup: ({ db, me, body, now, repeated }) =>
     asMember(db, me.id, async (tx) => {
       if (isAbusive(body.name)) throw new Refusal('abusive_text');
-      const place = { group_id: randomUUID(), member_id: me.id };
+      const place = { group_id: body.id ?? randomUUID(), member_id: me.id };
       const invite_code = await unusedInviteCode(tx);
-      await tx
+      const [made] = await tx
         .insert(groups)
-        .values({ id: place.group_id, name: body.name, invite_code, created_at: now.toISOString() });
-      await admit(tx, place, body.nickname, 'owner', now);
+        .values({ id: place.group_id, name: body.name, invite_code, created_at: now.toISOString() })
+        .onConflictDoNothing({ target: groups.id })
+        .returning();
+      if (made) await admit(tx, place, body.nickname, 'owner', now);
+      else if ((await findMembership(tx, place.group_id, me.id))?.role === 'owner') repeated();
+      else throw new Refusal('id_taken');
       return groupOf(tx, place);
     }),
 

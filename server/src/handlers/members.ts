@@ -27,6 +27,7 @@ export const memberHandlers = {
 
   // The renewal secret stays the same, so that an answer lost on the way locks nobody out.
   async renewToken({ db, body, now }) {
+    await spend(db, 'renewals', body.renewal_secret, now);
     const token = newSecret();
     const [member] = await db
       .update(members)

@@ -28,7 +28,7 @@ export const safetyHandlers = {
       : [];
     const [group] = await db.select().from(groups).where(eq(groups.id, path.id));
     if (!group || (body.post_id && !post)) throw new Refusal('not_found');
-    const evidence = { group_name: group.name, nickname, body: post?.body };
+    const evidence = { group_id: group.id, group_name: group.name, nickname, body: post?.body };
     await db
       .insert(reports)
       .values({ ...body, ...evidence, reporter_id: me.id, created_at: now.toISOString() })

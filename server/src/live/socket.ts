@@ -55,6 +55,14 @@ export async function liveFeed(server: FastifyInstance, services: Services): Pro
   const options = { maxPayload: MAX_FRAME_BYTES, closeTimeout: 2000 };
   await server.register(websocket, { options, errorHandler: (_error, socket) => socket.terminate() });
 
+  const openByNetwork = new Map<string, number>();
+  function countOpen(network: string, change: 1 | -1): number {
+    const open = (openByNetwork.get(network) ?? 0) + change;
+    if (open) openByNetwork.set(network, open);
+    else openByNetwork.delete(network);
+    return open;
+  }
+
   server.get(
     LIVE_PATH,
     {
@@ -65,6 +73,11 @@ export async function liveFeed(server: FastifyInstance, services: Services): Pro
       },
     },
     (socket, request) => {
+      const network = networkOf(request.ip);
+      socket.once('close', () => countOpen(network, -1));
+      if (countOpen(network, 1) > services.settings.maxSocketsAnAddress)
+        return refuse(socket, new Refusal('too_often'));
+
       const deadline = setTimeout(() => socket.close(CONNECT_AGAIN), SIGN_IN_MS);
       socket.once('close', () => clearTimeout(deadline));
       socket.once('message', (data) => {
