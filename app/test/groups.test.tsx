@@ -11,12 +11,13 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove() {}
 // The browser tests use the real server. This stand-in shows that the screens also run with the phones' modules.
 const [ME, GROUP] = ['1', '2'].map((digit) => `00000000-0000-4000-8000-00000000000${digit}`);
 const created_at = '2027-01-01T00:00:00Z';
-let calls, sockets, group, refusing, slowAnswer;
+let groupIds, calls, sockets, group, refusing, slowAnswer;
 
 const ANSWERS = {
   'POST /members': () => ({ member_id: ME, token: 'first', renewal_secret: 'secret' }),
   'POST /tokens': () => ({ member_id: ME, token: 'renewed' }),
-  'POST /groups': ({ name, nickname }) => {
+  'POST /groups': ({ id, name, nickname }) => {
+    groupIds.push(id);
     const mine = { member_id: ME, nickname, role: 'owner', in_ranking: false };
     return (group = { id: GROUP, name, invite_code: 'K7M2PQ9X', created_at, member_count: 1, ...mine });
   },
@@ -27,7 +28,7 @@ const ANSWERS = {
 };
 
 beforeEach(async () => {
-  [calls, sockets, refusing, slowAnswer] = [[], [], null, null];
+  [groupIds, calls, sockets, refusing, slowAnswer] = [[], [], [], null, null];
   await AsyncStorage.clear();
   globalThis.fetch = async (url, { method, body }) => {
     const route = `${method} ${url.replace('https://groups.example/v1', '').replace(GROUP, 'ID')}`;
@@ -68,6 +69,20 @@ test('a new group shares its code through the system sheet, and shows what its s
     sockets[0].onmessage({ data: JSON.stringify({ type: 'post', post: { ...post, body: 'Hello', created_at } }) }),
   );
   await screen.findByText('Hello');
+});
+
+test('creating a group again after a lost answer sends the same id', async () => {
+  const answer = globalThis.fetch;
+  globalThis.fetch = async (url, init) => {
+    const response = await answer(url, init);
+    if (calls.at(-1) === 'POST /groups' && groupIds.length === 1) throw new TypeError('Network request failed');
+    return response;
+  };
+  await createGroup();
+  await waitFor(() => expect(groupIds).toHaveLength(1));
+  await press('Create group');
+  await screen.findByText('K7M2PQ9X');
+  expect(groupIds).toEqual([expect.any(String), groupIds[0]]);
 });
 
 test('a burst of changes by others costs one reading of the feed', async () => {

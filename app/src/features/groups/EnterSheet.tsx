@@ -3,6 +3,7 @@ import { isRefusal } from '@gut-diary/core/groups/refusal';
 import * as rules from '@gut-diary/core/groups/requests';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
+import { newId } from '@/platform/random';
 import { useOwnDiary, useProfile } from '@/state/diary';
 import { takeGroup } from '@/state/groups/cache';
 import { call, withMembership } from '@/state/groups/client';
@@ -18,7 +19,7 @@ const WAYS_IN = {
   create: {
     rule: rules.groupName,
     input: { autoCapitalize: 'sentences' },
-    enter: (name: string, nickname: string) => call('createGroup', { body: { name, nickname } }),
+    enter: (name: string, nickname: string, id: string) => call('createGroup', { body: { id, name, nickname } }),
   },
   join: {
     rule: rules.inviteCode,
@@ -42,6 +43,8 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
   const [own, save, { settings }] = [useOwnDiary(), useSave(), useProfile()];
   const sheet = useRef<SheetHandle>(null);
   const entered = useRef<string>(null);
+  // Tries under one name share an id, so that an answer lost on the way makes no second group.
+  const tried = useRef<{ name: string; id: string }>(null);
   const [group, setGroup] = useState('');
   const [nickname, setNickname] = useState(settings.nickname);
   const [errors, setErrors] = useState<Partial<Record<Place, string>>>({});
@@ -51,8 +54,10 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
     const [named, called] = [rule.safeParse(group), rules.nickname.safeParse(nickname)];
     setErrors({ group: named.error?.issues[0]?.message, nickname: called.error?.issues[0]?.message });
     if (!named.success || !called.success) return;
+    if (tried.current?.name !== named.data) tried.current = { name: named.data, id: newId() };
+    const { id } = tried.current;
     try {
-      const joined = await withMembership(own, () => enter(named.data, called.data));
+      const joined = await withMembership(own, () => enter(named.data, called.data, id));
       await takeGroup(joined);
       entered.current = joined.id;
     } catch (error) {
