@@ -87,7 +87,7 @@ test('food test: of two open tests one is kept, and it can be stopped for strong
   await importRecords(page, [lactoseTest(), lactoseTest({ id: 'other', chipId: 'fried', food: 'fried' })]);
   await openApp(page);
   await button(page, 'Choose one').click();
-  await button(page, /^Lactose, Under way/).click();
+  await button(page, /^Lactose, .*Under way/).click();
   await button(page, 'Keep this one, stop the rest').click();
   await expect(card(page)).toContainText('Have lactose with breakfast and lunch');
 
@@ -131,7 +131,7 @@ test('food test: the sample diary has a verdict, on the list and on the row in I
   await page.getByRole('tab', { name: 'Insights' }).click();
   await expect(page.getByText('Food test: affects you')).toBeVisible();
   await openSetting(page, 'Food tests');
-  await button(page, /^Lactose, Affects you/).click();
+  await button(page, /^Lactose, .*Affects you/).click();
   await expect(heading(page, 'Lactose affected you in this test.')).toBeVisible();
   await button(page, 'Leave sample').click();
   await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();

@@ -83,10 +83,16 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
         )}
       </Loaded>
       <Inline aria-hidden wrap>
-        <View style={[styles.key, styles.withFood]} />
-        <Text variant="small">{text.withFood(test.food)}</Text>
-        <View style={[styles.key, styles.without, { marginLeft: space.s }]} />
-        <Text variant="small">{text.without}</Text>
+        <Inline style={{ flexShrink: 1, marginRight: space.s }}>
+          <View style={[styles.key, styles.withFood]} />
+          <Text variant="small" style={{ flexShrink: 1 }}>
+            {text.withFood(test.food)}
+          </Text>
+        </Inline>
+        <Inline>
+          <View style={[styles.key, styles.without]} />
+          <Text variant="small">{text.without}</Text>
+        </Inline>
       </Inline>
     </Section>
   );
@@ -95,12 +101,13 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
 const COLUMN = '14.28%';
 
 const useStyles = themed((colors) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3 },
+  // On the narrowest phones it takes from the margins, so that a day is still wide enough for a thumb.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', alignSelf: 'center', width: '102%', minWidth: 7 * TOUCH + 1 },
   weekday: { width: COLUMN },
   cell: { width: COLUMN, padding: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.m },
   today: { borderColor: colors.text },
   tile: { minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.s },
   withFood: { backgroundColor: colors.accent },
-  without: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.card },
+  without: { boxShadow: `inset 0 0 0 1px ${colors.outline}`, backgroundColor: colors.card },
   key: { width: 14, height: 14, borderRadius: 4 },
 }));
