@@ -79,7 +79,7 @@ export const foodTest = {
           ? ` It is slow to wear off, so each is followed by ${common.days(restDays)} of rest without it.`
           : ''),
       'On days with it, have one ordinary portion at breakfast and one at lunch. On the others, have none.',
-      'Otherwise eat as usual. Log these portions like any food, and tap Done or Not done each day.',
+      'Otherwise eat as usual, and tap Done or Not done each day. Done counts both portions for your trigger list, unless you log them yourself.',
     ],
     outcome: 'Which symptom should it watch?',
     outcomeNote:

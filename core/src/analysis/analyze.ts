@@ -21,6 +21,7 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
   const summary = { range, loggedDays, leftOutDays: checkIns.filter(({ leftOut }) => leftOut).length };
   if (loggedDays < DAYS_NEEDED) return { ...summary, triggers: [], unrated: [], stress: null };
 
+  yield 0.05;
   const split = splitByFood(study.entries);
   const logged = new Set(study.days.flatMap(({ consumptions }) => consumptions.map(({ chipId }) => chipId)));
   const eaten = chips.filter(({ id }) => logged.has(id) || split(id).withIt.of);
@@ -28,7 +29,9 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
   const suspects = eaten.filter(
     ({ id }) => split(id).withIt.of >= ENTRIES_NEEDED || (study.byChip.get(id)?.length ?? 0) >= 3,
   );
+  yield 0.05;
   const findings = yield* stage(0.05, 0.95, weighFoods(study, suspects));
+  yield 0.95;
   const linkOf = linksIn(study, findings.outcomes);
 
   const triggers: RatedFood[] = [];

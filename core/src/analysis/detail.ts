@@ -16,6 +16,8 @@ import { studyOf, UNTIMED_HOURS } from './study';
 export interface Occasion extends Moment {
   day: Day;
   recalled: boolean;
+  /** Its time is a guess. */
+  approximate: boolean;
   events: GutEvent[];
 }
 
@@ -41,10 +43,11 @@ export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null
   const events = observed(study.entries).map(({ event }) => event);
   const used = new Set(study.days.flatMap(({ day, used }) => (used ? [day] : [])));
   const occasions = asMeals(all)
-    .map(({ at, offset, recalled }) => ({
+    .map(({ at, offset, recalled, approximate }) => ({
       at,
       offset,
       recalled,
+      approximate,
       day: dayOf({ at, offset }, dayStartHour),
       events: events
         .slice(countUpTo(events, at - (UNTIMED_HOURS / 2) * HOUR_MS - 1), countUpTo(events, at + hours * HOUR_MS - 1))

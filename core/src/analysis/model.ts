@@ -7,7 +7,7 @@ import { chancesUnlogged, timedIntakes } from './intakes';
 import { outcomesOf, type Outcome } from './outcomes';
 import type { Study } from './study';
 import { suspectsOf } from './suspects';
-import { weigh } from './weigh';
+import { weigh, type Signal } from './weigh';
 
 /** What the model makes of one food. */
 export interface Finding {
@@ -27,15 +27,18 @@ export interface Findings {
 /** The whole model, step by step. docs/analysis.md tells the same story in words. */
 export function* weighFoods(study: Study, chips: Chip[]): Job<Findings> {
   const outcomes = yield* stage(0, 0.05, outcomesOf(study));
+  yield 0.05;
   const unlogged = chancesUnlogged(study);
   const meals = timedIntakes(study, study.slice.consumptions, unlogged);
+  yield 0.05;
   const baselines = yield* stage(0.05, 0.3, baselinesOf(study, outcomes, meals));
   const suspects = yield* stage(0.3, 0.7, suspectsOf(study, chips, baselines, unlogged));
   const blame = yield* stage(0.7, 1, shareBlame(suspects, baselines));
+  const stressLogFactor = yield* stage(1, 1, weighStress(baselines, blame));
   return {
     outcomes,
     foods: new Map(chips.map(({ id }, i) => [id, findingFrom(blame.places.map((claims) => claims[i] as Claim))])),
-    stressLogFactor: weighStress(baselines, blame),
+    stressLogFactor,
   };
 }
 
@@ -48,14 +51,16 @@ const findingFrom = (claims: Claim[]): Finding => ({
 const STRESS_STRENGTHS = [0.1, 0.2, 0.35];
 
 /** Stress is a covariate, so its signal is read from its fitted effect, with the pull towards zero undone. */
-function weighStress(baselines: Baseline[], { effects, hypotheses }: Blame): number {
+function* weighStress(baselines: Baseline[], { effects, hypotheses }: Blame): Job<number> {
   const ofFoods = sumOf(baselines, effects);
-  const signals = baselines.map(({ adjustment, target }, i) => {
+  const signal: Signal = { lean: [], information: [] };
+  for (const [i, { adjustment, target }] of baselines.entries()) {
+    yield i / baselines.length;
     const { coefficients } = adjustment.fit(target.map((value, row) => value - (ofFoods[i]?.[row] ?? 0)));
     const precision = 1 / adjustment.coefficientVariance(STRESS_PLACE);
     const assumed = 1 / (adjustment.plausible[STRESS_PLACE] ?? 1) ** 2;
-    return { lean: (coefficients[STRESS_PLACE] ?? 0) * precision, information: precision - assumed };
-  });
-  const signal = { lean: signals.map(({ lean }) => lean), information: signals.map(({ information }) => information) };
+    signal.lean.push((coefficients[STRESS_PLACE] ?? 0) * precision);
+    signal.information.push(precision - assumed);
+  }
   return weigh(signal, hypotheses, STRESS_STRENGTHS).logFactor;
 }

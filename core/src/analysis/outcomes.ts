@@ -1,3 +1,4 @@
+import { observedBristol, observedGasIntensity } from '../diary/bristol';
 import type { CheckIn } from '../diary/checkIn';
 import { countsForRates } from '../diary/days';
 import { isUntimed, type GutEvent } from '../diary/event';
@@ -44,8 +45,9 @@ const FEWEST = 5;
 
 /** The outcomes that this diary has, and that vary in it. */
 export function* outcomesOf(study: Study): Job<Outcome[]> {
-  const stools = eventTimeline(study, 'bowel');
-  const gas = eventTimeline(study, 'gas');
+  const stools = eventTimeline(study, observedBristol);
+  const gas = eventTimeline(study, observedGasIntensity);
+  yield 0;
   const slots = slotTimeline(study);
   const events = (name: OutcomeName, timeline: Timeline, grade: (event: GutEvent) => number | boolean | null) =>
     graded(name, timeline, ({ entry }) => Number(entry && grade(entry.event)));
@@ -68,8 +70,9 @@ export function* outcomesOf(study: Study): Job<Outcome[]> {
   return outcomes;
 }
 
-function eventTimeline({ entries }: Study, kind: GutEvent['kind']): Timeline {
-  const observed = entries.filter(({ event }) => event.kind === kind && !event.assumed);
+/** The events whose grade somebody saw: a shortcut assumes one, and an import may bring gas with none. */
+function eventTimeline({ entries }: Study, observedGrade: (event: GutEvent) => number | null): Timeline {
+  const observed = entries.filter(({ event }) => observedGrade(event) !== null);
   const pointOf = (entry: Entry): Point => ({
     time: hoursAt(entry.event),
     clockHour: hourOfDay(entry.event),

@@ -3,6 +3,7 @@ import { dayLogs, emptyDayLog, isLogged, type DayLog } from '../diary/days';
 import { isUntimed, type GutEvent } from '../diary/event';
 import { countUpTo, foodsOf } from '../diary/foods';
 import type { DiarySlice } from '../diary/slice';
+import { withTestPortions } from '../foodTest/portions';
 import { stage, type Job } from '../job';
 import { dayNumber, daysIn } from '../time/day';
 import { HOUR_MS } from '../time/moment';
@@ -39,19 +40,20 @@ export interface Study {
   byChip: Map<string, Consumption[]>;
 }
 
-export function* studyOf(slice: DiarySlice): Job<Study> {
+export function* studyOf(stored: DiarySlice): Job<Study> {
+  const slice = withTestPortions(stored);
+  yield 0;
   const logs = dayLogs(slice).filter(isLogged);
   yield 0.1;
   const days = everyDay(logs, slice.settings.dayStartHour);
   const byChip = new Map<string, Consumption[]>();
   for (const consumption of slice.consumptions) {
     const { chipId } = consumption;
-    if (chipId)
-      byChip
-        .set(chipId, byChip.get(chipId) ?? [])
-        .get(chipId)
-        ?.push(consumption);
+    if (!chipId) continue;
+    if (!byChip.has(chipId)) byChip.set(chipId, []);
+    byChip.get(chipId)?.push(consumption);
   }
+  yield 0.2;
   const entries = yield* stage(0.2, 1, entriesOf(days, slice.consumptions));
   return { slice, days, byChip, entries, untimedEntries: entries.filter(({ event }) => isUntimed(event)).length };
 }

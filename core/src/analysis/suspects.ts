@@ -1,5 +1,5 @@
 import type { Chip } from '../diary/chip';
-import type { Job } from '../job';
+import { stage, type Job } from '../job';
 import { sparse, type Sparse } from '../stats/vectors';
 import type { Baseline } from './baseline';
 import { delayChances, DELAYS, loadOn } from './delays';
@@ -36,10 +36,12 @@ const NOTHING: Sparse = { places: [], values: [] };
 export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], unlogged: number[]): Job<Suspect[]> {
   const suspects: Suspect[] = [];
   for (const chip of chips) {
+    const progress = suspects.length / chips.length;
+    yield progress;
     const timed = isTimed(study, chip.id);
     const intakes = timed
       ? timedIntakes(study, study.byChip.get(chip.id) ?? [], unlogged)
-      : intakesFromTicks(study, chip);
+      : yield* stage(progress, progress, intakesFromTicks(study, chip));
     const exposures: Exposure[] = [];
     for (const [index, chance] of delayChances(chip).entries()) {
       yield (suspects.length + index / DELAYS.length) / chips.length;

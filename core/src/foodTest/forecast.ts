@@ -36,6 +36,7 @@ export function* sensitivityOf(history: DiarySlice, delayHours: number): Job<Sen
   const plan = drawPlan(delayHours, dayCount({ from, to: history.range.to }), from, seededRandom(1).unit);
   yield 0;
   const readings = readingsOf(usableLogs(narrow(history, plannedRange(plan))), from, dayStartHour);
+  yield 0;
   const contrasts = yield* contrastsOf(plan, readings, dayStartHour);
   return contrasts.map(({ pattern, information }) => ({ pattern, perPeriod: information / plan.order.length }));
 }

@@ -1,4 +1,5 @@
 import type { FoodTest, Outcome } from '../diary/foodTest';
+import { capitalised } from '../text/capitalised';
 import { plural } from '../text/plural';
 import { plannedDays } from './plan';
 import type { Doubt, Verdict } from './verdict';
@@ -36,13 +37,12 @@ function changeWords({ pattern, sign }: Extract<Verdict, { answer: 'affects' }>)
 }
 
 const days = (count: number) => plural(count, { one: '# day', other: '# days' });
-const capital = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export const verdictLabel = ({ answer }: Verdict): string => LABELS[answer];
 
 export function verdictSentence({ food }: FoodTest, { answer }: Verdict): string {
-  if (answer === 'affects') return `${capital(food)} affected you in this test.`;
-  if (answer === 'noEffect') return `${capital(food)} had no effect large enough to matter.`;
+  if (answer === 'affects') return `${capitalised(food)} affected you in this test.`;
+  if (answer === 'noEffect') return `${capitalised(food)} had no effect large enough to matter.`;
   return `It is still unclear whether you react to ${food}.`;
 }
 
@@ -56,6 +56,7 @@ export function verdictReason(verdict: Verdict): string {
 }
 
 export function verdictForDoctor(test: FoodTest, verdict: Verdict): string {
+  if (verdict.answer === 'unclear' && verdict.doubt === 'newerMethod') return DOUBTS.newerMethod;
   const { attendance, fluke } = verdict;
   const finding =
     verdict.answer === 'affects'

@@ -28,6 +28,10 @@ export function rangeOf(test: FoodTest): DayRange {
 /** Counts from 0. */
 export const dayIndex = (plan: Plan, day: Day): number => dayNumber(day) - dayNumber(plan.startDay);
 
+/** Breakfast and lunch, so that most of a reaction falls in the waking hours of the same day. */
+export const portionHours = (dayStartHour: number): number[] =>
+  [0, 5].map((later) => Math.max(8, dayStartHour + 2) + later);
+
 /** Null outside the plan. */
 export function instructionOn(plan: Plan, day: Day): Instruction | null {
   const index = dayIndex(plan, day);

@@ -1,5 +1,5 @@
 import type { Outcome } from '../diary/foodTest';
-import { cycleDays, type Shape } from './plan';
+import { cycleDays, portionHours, type Shape } from './plan';
 import type { Sign } from './readings';
 
 export type Pattern = Exclude<Outcome, 'any'>;
@@ -28,9 +28,6 @@ export function weightOf(pattern: Pattern, outcome: Outcome): number {
   const weight = outcome === 'any' ? usual : (1 - NAMED_WEIGHT) * usual + (pattern === outcome ? NAMED_WEIGHT : 0);
   return weight / PEAK_SHARES.length;
 }
-
-/** Breakfast and lunch, so that most of a reaction falls in the waking hours of the same day. */
-const portionHours = (dayStartHour: number) => [0, 5].map((later) => Math.max(8, dayStartHour + 2) + later);
 
 /** A second portion adds less than the first. */
 const STRONGEST = 1.5;

@@ -1,5 +1,6 @@
 import { observedBristol } from '../diary/bristol';
 import { countsForRates, type DayLog } from '../diary/days';
+import { meanOf, ratio } from '../figures/finding';
 import { cycleDays, dayIndex, type Plan } from './plan';
 
 /** Plain figures for the periods on one side, as assigned. Null where there is nothing to count. */
@@ -13,8 +14,6 @@ export interface Side {
 
 export const periodOf = (plan: Plan, { day }: DayLog): number => Math.floor(dayIndex(plan, day) / cycleDays(plan));
 
-const ratio = (count: number, of: number) => (of ? count / of : null);
-
 export function sideOf(plan: Plan, logs: readonly DayLog[], letter: 'F' | 'N'): Side {
   const days = logs.filter((log) => plan.order[periodOf(plan, log)] === letter && countsForRates(log));
   const stools = days.flatMap((log) => log.stools);
@@ -22,10 +21,7 @@ export function sideOf(plan: Plan, logs: readonly DayLog[], letter: 'F' | 'N'): 
   return {
     days: days.length,
     stoolsADay: ratio(stools.length, days.length),
-    averageType: ratio(
-      types.reduce((total, type) => total + type, 0),
-      types.length,
-    ),
+    averageType: meanOf(types),
     painShare: ratio(stools.filter(({ pain, assumed }) => pain && !assumed).length, types.length),
     gasADay: ratio(days.flatMap((log) => log.gas).length, days.length),
   };

@@ -9,6 +9,7 @@ import { bestFit, chanceOfFluke, oddsOfReaction, withinBlocks } from './evidence
 import { plannedDays, rangeOf } from './plan';
 import { weightOf, type Pattern } from './reactions';
 import { readingsOf, usableLogs, type Sign } from './readings';
+import { barrierToContinuing } from './safety';
 import { periodOf, sideOf, type Side } from './sides';
 
 const METHOD = 1;
@@ -57,11 +58,9 @@ export function* judge(test: FoodTest, covering: DiarySlice): Job<Verdict> {
   const attendance = attendanceOf(test, slice);
   const sides = sidesOf(test);
   yield 0;
-  const contrasts = yield* stage(
-    0,
-    0.4,
-    contrastsOf(test, readingsOf(logs, test.startDay, dayStartHour), dayStartHour),
-  );
+  const readings = readingsOf(logs, test.startDay, dayStartHour);
+  yield 0;
+  const contrasts = yield* stage(0, 0.4, contrastsOf(test, readings, dayStartHour));
   const fluke = yield* stage(0.4, 1, chanceOfFluke(contrasts, test.outcome, sides));
   const best = bestFit(contrasts, test.outcome, sides);
 
@@ -75,7 +74,7 @@ export function* judge(test: FoodTest, covering: DiarySlice): Job<Verdict> {
     if (isSizeable && fluke <= (cutShort ? FLUKE_LIMIT_IF_STOPPED : FLUKE_LIMIT))
       return { answer: 'affects', pattern: best.pattern, sign: best.leadingSign };
     // Coeliac disease does its harm with or without symptoms.
-    if (test.hasGluten && diagnoses.includes('coeliac')) return unclear('coeliac');
+    if (barrierToContinuing(test, diagnoses) === 'coeliac') return unclear('coeliac');
     if (cutShort || test.stopReason === 'symptoms') return unclear('stopped');
     if (attendance.logged < LEAST_SHARE * attendance.days) return unclear('fewEntries');
     if (kept < LEAST_SHARE) return unclear('slips');

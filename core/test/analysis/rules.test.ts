@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 import { evidenceOf } from '../../src/analysis/evidence';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { analyze, foodDetail } from '../../src/analysis/analyze';
 import { fingerprintOf } from '../../src/analysis/fingerprint';
 import { leftOutRuns, setLeftOut } from '../../src/analysis/leftOut';
 import { unratedSentence } from '../../src/analysis/messages';
+import { foodTestDay } from '../../src/diary/foodTest';
+import { validate } from '../../src/diary/records';
 import { setting } from '../../src/diary/settings';
 import { finish } from '../../src/job';
-import { checkIn, food, gas, stool, testDiary } from '../support/diary';
+import { clockText } from '../../src/time/moment';
+import { allDone, lactoseTest, stoolsOf, upsetBy } from '../foodTest/fixtures';
+import { checkIn, food, gas, moment, stool, testDiary } from '../support/diary';
 import { analysisOf, day, diaryOf, rowFor, sliceFor } from './diaries';
 
 /** The food on 20 days, with `loose` loose stools after it; then 6 days of normal stools without it. */
@@ -50,6 +54,43 @@ test('a type that a shortcut assumed enters no score', () => {
   expect(rowFor([...foodThenNone('lactose'), ...assumed], 'lactose')).toMatchObject({ score: 1, eventsWith: 6 });
 });
 
+test('gas with no intensity, as imports bring it, is not taken for the mildest', () => {
+  // One episode a day at 11:00, whose intensity was given only on the days with milk.
+  const records = diaryOf(90, (at, random) =>
+    random.chance(0.4) ? [food(at('08:00'), 'lactose'), gas(at('11:00'), 1)] : gas(at('11:00'), null),
+  );
+  expect(rowFor(records, 'lactose').evidence).toBeOneOf(['unclear', 'unlikely']);
+});
+
+describe('the portions of a food test', () => {
+  const planned = lactoseTest({ startDay: day(0) });
+  const records = [planned, ...stoolsOf(planned, upsetBy({ bristol: 6 }))];
+  const timesOf = (more) =>
+    finish(foodDetail(sliceFor([...records, ...more]), 'lactose', null)).occasions.map(clockText);
+
+  test('count as eaten on the days marked done, so that the list agrees with the test', () => {
+    expect(rowFor([...records, ...allDone(planned)], 'lactose')).toMatchObject({ evidence: 'likely', eventsWith: 42 });
+  });
+
+  test('are not assumed on a day without the food, not done, or on which the user logged it', () => {
+    const [eat, avoid, slipped, logged] = [0, 1, 3, 5].map(day);
+    const answers = [eat, avoid, slipped, logged].map((each) => foodTestDay(planned.id, each, each !== slipped));
+    expect(timesOf([...answers, food(`${logged}T19:00`, 'lactose')])).toEqual([
+      `${logged}T19:00`,
+      `${eat}T13:00`,
+      `${eat}T08:00`,
+    ]);
+  });
+
+  test('follow a merged chip, and the clock where the user was', () => {
+    const milk = validate({ type: 'chip', id: 'milk', label: 'milk', mergedInto: 'lactose' });
+    const abroad = [milk, { ...planned, chipId: 'milk' }, foodTestDay(planned.id, day(0), true)];
+    const slice = sliceFor([...abroad, stool(`${day(0)}T09:00+09:00`, 4)]);
+    const { occasions } = finish(foodDetail(slice, 'lactose', null));
+    expect(occasions.at(-1)).toMatchObject({ ...moment(`${day(0)}T08:00+09:00`), events: [{ bristol: 4 }] });
+  });
+});
+
 test('with coeliac disease gluten is never rated, and its exposures are listed with what followed', () => {
   const records = [...foodThenNone('gluten'), setting('diagnoses', ['coeliac'])];
   expect(analysisOf(records)).toMatchObject({ triggers: [], unrated: [{ chipId: 'gluten', reason: 'coeliac' }] });
@@ -73,7 +114,7 @@ test('days left out count for nothing, keep their check-ins, and can be put back
   expect((await slice()).checkIns[1].pain).toBe(7);
 });
 
-test('the fingerprint changes with an edit, a deletion and a diagnosis, and not with a local value', async () => {
+test('the fingerprint changes with an edit, a deletion, a diagnosis and a test day, and not with a local value', async () => {
   const [first, second] = [stool(`${day(0)}T08:00`, 4), stool(`${day(1)}T08:00`, 4)];
   const { diary } = await testDiary([first, second]);
   const seen = new Set();
@@ -86,6 +127,7 @@ test('the fingerprint changes with an edit, a deletion and a diagnosis, and not 
   expect(await after((writer) => writer.put([{ ...first, bristol: 6 }]))).toBe(2);
   expect(await after((writer) => writer.remove([second.id]))).toBe(3);
   expect(await after((writer) => writer.put([setting('diagnoses', ['coeliac'])]))).toBe(4);
+  expect(await after((writer) => writer.put([foodTestDay('test', day(2), true)]))).toBe(5);
 });
 
 test('any diary gives a result of finite numbers, with progress that only moves forward', () => {

@@ -49,6 +49,16 @@ test('gluten is never cleared for someone with coeliac disease', () => {
   expect(verdictOf(records, lactoseTest({ hasGluten: true }))).toMatchObject({ answer: 'unclear', doubt: 'coeliac' });
 });
 
+test('a gluten test from a file that does not say it has gluten clears nothing with coeliac disease either', () => {
+  const records = [...calm, ...allDone(planned), setting('diagnoses', ['coeliac'])];
+  expect(verdictOf(records, lactoseTest({ chipId: 'gluten' }))).toMatchObject({ answer: 'unclear', doubt: 'coeliac' });
+});
+
+test('the doctor is given no result for a test that this version cannot read', () => {
+  const newer = lactoseTest({ method: 2 });
+  expect(verdictForDoctor(newer, verdictOf(loose, newer))).not.toMatch(/Inconclusive|p [<=]/);
+});
+
 test('slips never move a day to the other side', () => {
   const slips = allDone(planned).map((answer, index) => ({ ...answer, followed: index % 3 > 0 }));
   const [{ fluke, withFood }, slipped] = [verdictOf([...loose, ...allDone(planned)]), verdictOf([...loose, ...slips])];
