@@ -101,6 +101,10 @@ test('with a decoder that knows only UTF-8, the PDF reaches the share sheet and 
   const [{ file, mimeType, bytes }] = mockPhone.shared;
   expect(mimeType).toBe('application/pdf');
   expect(String.fromCharCode(...bytes.slice(0, 5))).toBe('%PDF-');
+  // The sheet may have been cancelled, which a phone does not tell.
+  await screen.findByRole('button', { name: 'Mark as sent' });
+  expect(screen.queryByRole('radio', { name: 'Since my last report' })).toBeNull();
+  await press('Mark as sent');
   await screen.findByRole('radio', { name: 'Since my last report' });
   await act(() => jest.advanceTimersByTimeAsync(5 * 60_000));
   expect(file.exists).toBe(false);

@@ -36,6 +36,12 @@ export const reportText = {
   export: 'Export PDF',
   making: 'Making your report',
   made: (pages: number) => `Your report has ${counted(pages, '# page', '# pages')}.`,
+  sent: {
+    question: 'Once you have sent or saved it, mark it, and your next report can start where this one ends.',
+    skipsDays: 'It leaves out some days since your last report. If you mark it as sent, the next will skip them too.',
+    mark: 'Mark as sent',
+    marked: 'Marked as sent',
+  },
   missingCharacters: 'Some characters, such as emoji or Chinese, cannot be drawn. Each is marked in the report.',
   failed: 'The report could not be made or shared. Check that there is free storage, then try again.',
   fileName: ({ from, to }: DayRange, isSample: boolean) => `${isSample ? 'sample-' : ''}gut-diary-${from}-to-${to}.pdf`,

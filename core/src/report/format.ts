@@ -43,5 +43,3 @@ export function signed(score: number): string {
   const digits = Math.abs(score).toFixed(2);
   return Number(digits) === 0 ? digits : `${score < 0 ? '−' : '+'}${digits}`;
 }
-
-export const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);

@@ -37,14 +37,18 @@ function* draw(flow: Flow, report: Report): Job<void> {
   const { sections } = report.options;
   const hasSummary = sections.includes('summary');
   drawTitle(flow, report);
+  yield 0;
   if (hasSummary) yield* stage(0, 0.1, drawSummary(flow, report));
+  yield 0.1;
   drawQuestions(flow, report);
   const isMethodEarly = hasSummary && methodFits(flow, report);
   if (isMethodEarly) drawMethod(flow, report);
   // Page one stands alone, since it may be the only one that is read or scanned.
   if (hasSummary && flow.pages.length === 1) flow.endPage();
-  if (sections.includes('calendar')) yield* stage(0.1, 0.2, drawCalendar(flow, report));
-  drawTriggers(flow, report);
+  yield 0.1;
+  if (sections.includes('calendar')) yield* stage(0.1, 0.15, drawCalendar(flow, report));
+  yield* stage(0.15, 0.2, drawTriggers(flow, report));
+  yield 0.2;
   drawFoodTests(flow, report);
   yield 0.2;
   if (hasSummary && !isMethodEarly) drawMethod(flow, report);

@@ -126,6 +126,7 @@ export const words = {
     noFoods: 'No food was logged often enough to be rated.',
     noSign: 'No sign of a link.',
     noLink: 'No clear link.',
+    smallShift: 'The model finds a link that no single count shows.',
     weakHint: (link: string) => `Only a weak hint of ${link}.`,
     unrated: {
       fewWith: 'Too few entries after the food to rate',
@@ -151,6 +152,7 @@ export const words = {
     withoutNotes: 'The patient chose to leave out their notes',
     columns: ['Day', 'Time', 'Entry', 'Details'],
     stool: (type: number) => `Stool, type ${type}`,
+    untimed: 'No time',
     assumedStool: 'Stool',
     assumed: 'type not seen',
     gas: 'Gas',

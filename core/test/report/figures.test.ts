@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { UNTIMED_NOTE } from '../../src/diary/event';
 import { validate } from '../../src/diary/records';
 import { setting } from '../../src/diary/settings';
 import { storedSource } from '../../src/report/gather';
@@ -89,6 +90,12 @@ test('entries are listed on the day and at the time of the clock where they were
   expect(text).not.toMatch(/blood alone/i);
 });
 
+test('an entry with no clock time is given none, even when notes are kept back', async () => {
+  const { text } = await print([stool('2026-03-05T12:00', 4, { note: UNTIMED_NOTE })], { sections: ['entries'] });
+  expect(text).toContain('No time Stool, type 4');
+  expect(text).not.toContain('12:00');
+});
+
 test('no diagnosis or subtype is suggested', async () => {
   const records = DIARY.filter(({ type }) => type !== 'setting');
   expect((await print(records)).text).not.toMatch(/IBS|Crohn|colitis|constipat|diarrh|subtype|remission|all clear/i);
@@ -143,6 +150,25 @@ test('the trigger table is worked out on the report’s own days', async () => {
   expect((await print(records, { range: TEN_DAYS })).text).toContain(
     'rated from 14 logged days, and this period has 10',
   );
+});
+
+test('a food that stands out is never said to have no clear link, even if no count shows the link', async () => {
+  const records = Array.from({ length: 30 }, (_, index) => {
+    const hadMilk = [0, 3, 4].includes(index % 6);
+    // Firmer after milk, yet never abnormal.
+    const stools = ['10:00', '12:00', '14:00'].map((time) => stool(march(index, time), hadMilk ? 3 : 4));
+    return hadMilk ? [food(march(index, '08:00'), 'lactose'), ...stools] : stools;
+  }).flat();
+  const { text } = await print(records, { sections: ['triggers'] });
+  expect(text).toMatch(/Lactose (Likely|Possible)/);
+  expect(text).not.toContain('No clear link');
+});
+
+test('days left out are named when too few remain to rate foods', async () => {
+  const records = Array.from({ length: 15 }, (_, index) => stool(march(index, '08:00'), 4));
+  const ill = ['2026-03-01', '2026-03-02'].map((day) => checkIn(day, { leftOut: 'illness' }));
+  const { text } = await print([...records, ...ill], { sections: ['triggers'] });
+  expect(text).toContain('this period has 13. The patient left 2 days out');
 });
 
 test('a finished food test is judged on its own days, even before the period', async () => {

@@ -1,3 +1,4 @@
+import { getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
 import { DIAGNOSES, setting } from '../../src/diary/settings';
 import { validate } from '../../src/diary/records';
@@ -6,6 +7,7 @@ import { makeReport } from '../../src/report/makeReport';
 import { paperFor, sinceLastReport } from '../../src/report/options';
 import { daysIn, lastDays } from '../../src/time/day';
 import { checkIn, stool } from '../support/diary';
+import { readPdf } from '../support/pdf';
 import { fonts, make, MARCH, OPTIONS, print } from './support';
 
 const noted = (note) => [stool('2026-03-05T09:00', 4, { note })];
@@ -153,6 +155,19 @@ test.each([
   [{ questions: '?'.repeat(1001) }, 'at most 1000 characters'],
 ])('a report that cannot be made says why: %#', async (options, reason) => {
   expect(await make(noted(''), options)).toEqual({ ok: false, message: expect.stringContaining(reason) });
+});
+
+test('the file names its language and title, and its outline leads to the page of each section', async () => {
+  const made = await make(noted('Fine'), { questions: 'Why?' });
+  const document = await getDocumentProxy(new Uint8Array(made.bytes));
+  expect((await document.getMetadata()).info).toMatchObject({ Title: 'Bowel diary report', Language: 'en-GB' });
+  expect(await document.getViewerPreferences()).toMatchObject({ DisplayDocTitle: true });
+  const { pages } = await readPdf(made.bytes);
+  const outline = await document.getOutline();
+  expect(outline.map(({ title }) => title)).toEqual(
+    expect.arrayContaining(['Stool form', 'The patient’s questions', 'Calendar', 'Possible food triggers', 'Entries']),
+  );
+  for (const { title, dest } of outline) expect(pages[await document.getPageIndex(dest[0])].text).toContain(title);
 });
 
 test('progress only moves forward', async () => {

@@ -1,3 +1,4 @@
+import type { ReportOptions } from '@gut-diary/core/report/options';
 import Share from 'lucide-react-native/icons/share';
 import { common } from '@/text/common';
 import { reportText as text } from '@/text/report';
@@ -6,15 +7,11 @@ import { Notice } from '@/ui/Notice';
 import { Inline } from '@/ui/Stack';
 import { ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import type { ExportState } from './useExport';
+import { useExport, type ExportState } from './useExport';
+import { useLastReport } from './useLastReport';
 
-interface Props {
-  state: ExportState;
-  onExport: () => Promise<void>;
-  onCancel: () => void;
-}
-
-export function ExportFooter({ state, onExport, onCancel }: Props) {
+export function ExportFooter({ options }: { options: ReportOptions }) {
+  const { state, start, cancel } = useExport(options);
   if (state.name === 'making')
     return (
       <>
@@ -22,7 +19,7 @@ export function ExportFooter({ state, onExport, onCancel }: Props) {
           <Text variant="strong" style={{ flexShrink: 1 }}>
             {text.making}
           </Text>
-          <Button kind="quiet" label={common.cancel} onPress={onCancel} />
+          <Button kind="quiet" label={common.cancel} onPress={cancel} />
         </Inline>
         <ProgressBar label={text.making} value={state.progress} />
       </>
@@ -30,14 +27,28 @@ export function ExportFooter({ state, onExport, onCancel }: Props) {
   return (
     <>
       {state.name === 'failed' && <Notice tone="danger" text={state.message} />}
-      {state.name === 'made' && (
-        <Notice
-          announced
-          tone={state.hasMissingCharacters ? 'caution' : 'good'}
-          text={`${text.made(state.pages)}${state.hasMissingCharacters ? ` ${text.missingCharacters}` : ''}`}
-        />
-      )}
-      <Button large icon={Share} label={text.export} onPress={onExport} />
+      {state.name === 'made' && <MadeNotice {...state} options={options} />}
+      <Button large icon={Share} label={text.export} onPress={start} />
     </>
+  );
+}
+
+function MadeNotice({
+  options,
+  pages,
+  hasMissingCharacters,
+}: Extract<ExportState, { name: 'made' }> & { options: ReportOptions }) {
+  const { isNewer, skipsDays, moveTo } = useLastReport();
+  const sentences = [
+    text.made(pages),
+    hasMissingCharacters && text.missingCharacters,
+    isNewer(options) && (skipsDays(options) ? text.sent.skipsDays : text.sent.question),
+  ];
+  return (
+    <Notice announced tone={hasMissingCharacters ? 'caution' : 'good'} text={sentences.filter(Boolean).join(' ')}>
+      {isNewer(options) && (
+        <Button kind="secondary" label={text.sent.mark} onPress={() => moveTo(options, text.sent.marked)} />
+      )}
+    </Notice>
   );
 }

@@ -26,7 +26,6 @@ import { Text } from '@/ui/Text';
 import { Coverage } from './Coverage';
 import { ExportFooter } from './ExportFooter';
 import { PeriodPicker } from './PeriodPicker';
-import { useExport } from './useExport';
 
 /** Kept on this device as it is typed, so that questions can be collected between appointments. */
 export const DRAFT_KEY = 'report.draft.v1';
@@ -42,7 +41,6 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   const isSample = useIsSample();
   const { diagnoses, usualStoolsADay } = useProfile().settings;
   const save = useSave();
-  const { state, start, reset } = useExport();
   const [chosenRange, setRange] = useState<DayRange>();
   const [draft, setDraft] = useState<Draft>(stored ?? { name: '', questions: '', leftOut: [] });
 
@@ -63,23 +61,18 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   const problem = problemWith(options);
 
   function change(fields: Partial<Draft>): void {
-    reset();
     setDraft({ ...draft, ...fields });
     void save((writer) => writer.setLocal(DRAFT_KEY, { ...draft, ...fields }));
   }
 
+  // Any change stops a report in the making, and clears what was said of the last one.
+  const footer = <ExportFooter key={JSON.stringify(options)} options={options} />;
+
   return (
-    <Screen title={text.title} footer={<ExportFooter state={state} onExport={() => start(options)} onCancel={reset} />}>
+    <Screen title={text.title} footer={footer}>
       <Text color="muted">{text.intro}</Text>
       <Section title={text.period}>
-        <PeriodPicker
-          range={range}
-          today={today}
-          onChange={(chosen) => {
-            reset();
-            setRange(chosen);
-          }}
-        />
+        <PeriodPicker range={range} today={today} onChange={setRange} />
         {problem === 'reversed' || problem === 'tooLong' ? (
           <Notice tone="danger" text={PROBLEMS[problem]} />
         ) : (

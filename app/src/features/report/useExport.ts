@@ -1,11 +1,10 @@
-import { setting } from '@gut-diary/core/diary/settings';
 import type { ReportOptions } from '@gut-diary/core/report/options';
 import { useEffect, useRef, useState } from 'react';
 import { shareFile } from '@/platform/files';
-import { useDiary, useProfile } from '@/state/diary';
+import { useDiary } from '@/state/diary';
 import { CancelledError, pauseForScreen } from '@/state/pause';
-import { useSave } from '@/state/save';
 import { reportText as text } from '@/text/report';
+import { useLastReport } from './useLastReport';
 
 export type ExportState =
   | { name: 'idle' }
@@ -14,16 +13,15 @@ export type ExportState =
   | { name: 'made'; pages: number; hasMissingCharacters: boolean };
 
 /** Makes the PDF and hands it over. Leaving the screen cancels it. */
-export function useExport() {
+export function useExport(options: ReportOptions) {
   const diary = useDiary();
-  const save = useSave();
-  const { lastReportDay } = useProfile().settings;
+  const lastReport = useLastReport();
   const [state, setState] = useState<ExportState>({ name: 'idle' });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), [diary]);
 
-  async function start(options: ReportOptions): Promise<void> {
-    const { range, today, isSample = false } = options;
+  async function start(): Promise<void> {
+    const { range, isSample = false } = options;
     const { signal } = (running.current = new AbortController());
     const show = (next: ExportState) => signal.aborted || setState(next);
     show({ name: 'making', progress: 0 });
@@ -33,22 +31,19 @@ export function useExport() {
       const made = await writeReport(diary, options, pause);
       if (signal.aborted) return;
       if (!made.ok) return setState({ name: 'failed', message: made.message });
-      setState({ name: 'made', pages: made.pages, hasMissingCharacters: made.hasMissingCharacters });
       await shareFile({ name: text.fileName(range, isSample), mimeType: 'application/pdf', bytes: made.bytes });
+      // A download is in the user's hands. A phone does not say whether its share sheet was cancelled, so the user does.
+      if (process.env.EXPO_OS === 'web' && !lastReport.skipsDays(options)) await lastReport.moveTo(options);
+      show({ name: 'made', pages: made.pages, hasMissingCharacters: made.hasMissingCharacters });
     } catch (error) {
       if (!(error instanceof CancelledError)) show({ name: 'failed', message: text.failed });
-      return;
     }
-    // A report on older days does not move "since my last report" back.
-    const lastDay = range.to < today ? range.to : today;
-    if (lastDay > (lastReportDay ?? '')) await save((writer) => writer.put([setting('lastReportDay', lastDay)]));
   }
 
-  /** Stops a report in the making, or clears what was said of the last one. */
-  function reset(): void {
+  function cancel(): void {
     running.current?.abort();
     setState({ name: 'idle' });
   }
 
-  return { state, start, reset };
+  return { state, start, cancel };
 }

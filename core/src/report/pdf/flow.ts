@@ -53,7 +53,7 @@ export class Flow {
   heading(title: string, { aside = '', follows = 40 } = {}): void {
     if (this.y > MARGIN.top) this.y += ABOVE_HEADING;
     this.need(HEADING + follows);
-    this.page.text(title, this.left, this.y + 11, TYPE.heading);
+    this.page.heading(title, this.left, this.y);
     if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small));
     this.y += HEADING;
   }

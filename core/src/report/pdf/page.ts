@@ -1,4 +1,4 @@
-import type { TextStyle } from './style';
+import { TYPE, type TextStyle } from './style';
 import type { Typesetter } from './typesetter';
 
 export interface Box {
@@ -33,6 +33,8 @@ function rgb(hex: string): string {
 /** A page's drawing operators, in points from the top left. Text goes in as glyph numbers, so it is never an operator. */
 export class Page {
   readonly operators: string[] = [];
+  /** For the file's outline. `top` counts from the foot of the page. */
+  readonly headings: { title: string; top: number }[] = [];
   hasMissing = false;
 
   constructor(
@@ -50,6 +52,12 @@ export class Page {
     this.operators.push(`BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(start, y)} Td <${run.hex}> Tj ET`);
     this.hasMissing ||= run.hasMissing;
     return width;
+  }
+
+  /** `y` is its top. */
+  heading(title: string, x: number, y: number): void {
+    this.text(title, x, y + 11, TYPE.heading);
+    this.headings.push({ title, top: round(this.height - y) });
   }
 
   line(x1: number, y1: number, x2: number, y2: number, paint: Paint): void {

@@ -1,11 +1,12 @@
 import type { Job } from '../../job';
-import { capitalised, weekdayDate } from '../format';
+import { capitalised } from '../../text/capitalised';
+import { weekdayDate } from '../format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
 import { startTable } from '../pdf/table';
-import { entryLines, timeOf } from './entryLines';
+import { entryLines } from './entryLines';
 import { drawBloodMark, drawTypeMark } from './marks';
 
 const text = words.entries;
@@ -21,9 +22,9 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
 
   for (const [dayIndex, log] of logs.entries()) {
     let isFirst = true;
-    for (const { moment, label, bristol, isStool, isAlarm, details, note } of entryLines(log, slice)) {
+    for (const { time, label, bristol, isStool, isAlarm, details, note } of entryLines(log, slice)) {
       const shownNote = withNotes && note?.trim() ? text.note(note.trim()) : '';
-      if (!moment && !details && !shownNote) continue;
+      if (!time && !details && !shownNote) continue;
       const style = isStool ? TYPE.body : TYPE.quiet;
       const decorate = (top: number, opensPage: boolean) => {
         if (isFirst || opensPage) flow.page.text(weekdayDate(log.day), flow.left, top + 8.8, TYPE.strong);
@@ -33,7 +34,7 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
       table.row(
         [
           [],
-          [[moment ? timeOf(moment) : '', style]],
+          [[time, style]],
           [[label, style]],
           [
             [capitalised(details), isAlarm ? ALARM : style],

@@ -2,7 +2,7 @@ import { observedBristol } from '../../diary/bristol';
 import type { CheckIn } from '../../diary/checkIn';
 import type { Consumption } from '../../diary/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import { DETAIL_FLAGS, type GutEvent } from '../../diary/event';
+import { DETAIL_FLAGS, isUntimed, type GutEvent } from '../../diary/event';
 import type { Dose } from '../../diary/medicine';
 import type { Profile } from '../../diary/slice';
 import { clockText, type Moment } from '../../time/moment';
@@ -12,8 +12,8 @@ const text = words.entries;
 
 /** One row of the list of entries. */
 export interface EntryLine {
-  /** Null for a row about the whole day. */
-  moment: Moment | null;
+  /** Empty for a row about the whole day. */
+  time: string;
   label: string;
   bristol?: number | null;
   isStool?: boolean;
@@ -22,12 +22,17 @@ export interface EntryLine {
   note?: string;
 }
 
+type TimedLine = EntryLine & { at: number };
+
+const when = (moment: Moment) => ({ at: moment.at, time: clockText(moment).slice(11) });
+
 const listed = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(', ');
 
-function eventLine(event: GutEvent): EntryLine {
+function eventLine(event: GutEvent): TimedLine {
   const [bristol, isStool] = [observedBristol(event), event.kind === 'bowel'];
   return {
-    moment: event,
+    ...when(event),
+    ...(isUntimed(event) && { time: text.untimed }),
     label: !isStool ? text.gas : bristol ? text.stool(bristol) : text.assumedStool,
     bristol,
     isStool,
@@ -44,7 +49,7 @@ function eventLine(event: GutEvent): EntryLine {
   };
 }
 
-function mealLines(consumptions: Consumption[], { chips }: Profile): EntryLine[] {
+function mealLines(consumptions: Consumption[], { chips }: Profile): TimedLine[] {
   const meals = new Map<number, Consumption[]>();
   for (const food of consumptions) meals.set(food.at, [...(meals.get(food.at) ?? []), food]);
   const nameOf = (food: Consumption) => food.words || chips.find(({ id }) => id === food.chipId)?.label;
@@ -53,20 +58,20 @@ function mealLines(consumptions: Consumption[], { chips }: Profile): EntryLine[]
       ? text.recalled
       : foods.some((food) => food.approximate) && text.approximate;
     const names = listed([...new Set(foods.map(nameOf))]);
-    return { moment: foods[0] ?? null, label: text.food, details: doubt ? `${names} (${doubt})` : names };
+    return { ...when(foods[0] as Consumption), label: text.food, details: doubt ? `${names} (${doubt})` : names };
   });
 }
 
-function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
+function doseLine(dose: Dose, { medicines }: Profile): TimedLine {
   const medicine = medicines.find(({ id }) => id === dose.medicineId);
-  return { moment: dose, label: text.medicine, details: `${medicine?.name ?? ''} ${dose.amount}` };
+  return { ...when(dose), label: text.medicine, details: `${medicine?.name ?? ''} ${dose.amount}` };
 }
 
 function checkInLine(checkIn: CheckIn, log: DayLog): EntryLine {
   const graded = (scale: 'bloating' | 'nausea', level = checkIn[scale]) =>
     level !== null && `${text.severity[level]} ${text[scale]}`;
   return {
-    moment: null,
+    time: '',
     label: text.checkIn,
     details: listed([
       isConfirmedEmpty(log) && text.noStool,
@@ -80,23 +85,24 @@ function checkInLine(checkIn: CheckIn, log: DayLog): EntryLine {
   };
 }
 
-export const timeOf = (moment: Moment): string => clockText(moment).slice(11);
-
 /** Many episodes of gas a day would bury the stools, so those with nothing more to say share a row. */
 function gasLine(episodes: GutEvent[]): EntryLine {
-  const details = episodes.map((event) => `${timeOf(event)}\u00A0${eventLine(event).details}`.trim()).join('; ');
-  return { moment: null, label: text.episodes(episodes.length), details };
+  const details = episodes
+    .map(eventLine)
+    .map(({ time, details }) => `${time}\u00A0${details}`.trim())
+    .join('; ');
+  return { time: '', label: text.episodes(episodes.length), details };
 }
 
 /** In time order, with the rows about the whole day last. */
 export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
   const plainGas = log.gas.filter(({ note, pain, urgency }) => !note && !pain && !urgency);
   const folded = new Set(plainGas.length > 1 ? plainGas : []);
-  const timed = [
+  const timed: EntryLine[] = [
     ...mealLines(log.consumptions, profile),
     ...log.doses.map((dose) => doseLine(dose, profile)),
     ...[...log.stools, ...log.gas.filter((event) => !folded.has(event))].map(eventLine),
-  ].sort((a, b) => (a.moment?.at ?? 0) - (b.moment?.at ?? 0));
+  ].sort((a, b) => a.at - b.at);
   if (folded.size) timed.push(gasLine(plainGas));
   if (log.checkIn) timed.push(checkInLine(log.checkIn, log));
   return timed;

@@ -71,7 +71,7 @@ export function drawSigns(page: Page, { x, y, width }: Omit<Box, 'height'>, { su
   const dayOf = isLong ? (day: Day) => date(day).replace(/\d\d(\d\d)$/, '$1') : shortDay;
   const earlier = signsOf(before);
 
-  page.text(text.title, x, y + 11, TYPE.heading);
+  page.heading(text.title, x, y);
   let top = y + 28;
   page.text(words.thisPeriod, valueX, top - 4, TYPE.label);
   page.text(text.last, lastX, top - 4, flushRight(TYPE.label));

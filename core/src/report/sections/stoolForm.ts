@@ -17,7 +17,7 @@ type Area = Omit<Box, 'height'>;
 
 /** The Bristol chart and the shares under it. Returns where it ends. */
 export function drawStoolForm(page: Page, area: Area, report: Report): number {
-  page.text(text.title, area.x, area.y + 11, TYPE.heading);
+  page.heading(text.title, area.x, area.y);
   let right = area.x + area.width;
   if (report.before.bristol.observed) {
     right -= page.text(words.before, right, area.y + 11, flushRight(TYPE.small)) + 6;

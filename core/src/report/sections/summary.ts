@@ -1,4 +1,4 @@
-import type { Job } from '../../job';
+import { stage, type Job } from '../../job';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
@@ -25,7 +25,7 @@ export function* drawSummary(flow: Flow, report: Report): Job<void> {
   const comparison = words.figures.comparison(before.range, before.days.inRange);
   flow.paragraph(`${comparison} ${words.figures.neverRecorded}`, TYPE.small, -2);
   yield 0.75;
-  drawTimeline(flow, report, questionsHeight(flow, report));
+  yield* stage(0.75, 1, drawTimeline(flow, report, questionsHeight(flow, report)));
 }
 
 function methodOf({ summary: { stools }, slice }: Report): string {

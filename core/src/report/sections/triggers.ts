@@ -6,7 +6,9 @@ import {
   stressComparisonSentence,
 } from '../../analysis/messages';
 import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../analysis/result';
-import { capitalised, date, signed, whole } from '../format';
+import type { Job } from '../../job';
+import { capitalised } from '../../text/capitalised';
+import { date, signed, whole } from '../format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
@@ -31,27 +33,28 @@ function finding(food: RatedFood): Cell {
   const { evidence, link, doubt } = food;
   const doubts: Cell = doubt ? [[doubtSentence(doubt), TYPE.small]] : [];
   if (evidence === 'unlikely') return [[text.noSign, TYPE.quiet]];
-  if (!link) return [[text.noLink, TYPE.quiet], ...doubts];
+  if (!link) return [standsOut(food) ? [text.smallShift, TYPE.body] : [text.noLink, TYPE.quiet], ...doubts];
   if (!standsOut(food)) return [[text.weakHint(linkWords(link)), TYPE.quiet], ...doubts];
   return [[`${capitalised(linkWords(link))}.`, TYPE.body], [comparisonSentence(link), TYPE.small], ...doubts];
 }
 
-export function drawTriggers(flow: Flow, { analysis }: Report): void {
+export function* drawTriggers(flow: Flow, { analysis }: Report): Job<void> {
   if (!analysis) return;
   const { loggedDays, triggers } = analysis;
   flow.heading(text.title, { aside: text.aside(loggedDays), follows: 80 });
-  if (loggedDays < DAYS_NEEDED) return flow.paragraph(text.tooFewDays(loggedDays, DAYS_NEEDED));
-  if (triggers.length) drawTable(flow, triggers);
+  if (loggedDays < DAYS_NEEDED) flow.paragraph(text.tooFewDays(loggedDays, DAYS_NEEDED));
+  else if (triggers.length) yield* drawTable(flow, triggers);
   else flow.paragraph(text.noFoods);
   for (const sentence of remarks(analysis)) flow.paragraph(sentence, TYPE.body, 1);
   flow.y += 2;
   if (triggers.length) flow.paragraph(text.method, TYPE.small, 0);
 }
 
-function drawTable(flow: Flow, foods: RatedFood[]): void {
+function* drawTable(flow: Flow, foods: RatedFood[]): Job<void> {
   const columns = text.columns.map((title, index) => ({ title, ...LAYOUT[index] }));
   const table = startTable(flow, columns, 2.5);
-  for (const food of foods) {
+  for (const [index, food] of foods.entries()) {
+    yield index / foods.length;
     const style = standsOut(food) ? TYPE.strong : TYPE.body;
     table.row([
       [[capitalised(food.food), style]],
