@@ -53,3 +53,7 @@ export const sinceLastReport = (lastReportDay: Day, today: Day): DayRange => ({
   from: lastReportDay < today ? lastReportDay : today,
   to: today,
 });
+
+/** Whether some of the time after the last report would be in neither it nor a report of this range. */
+export const skipsDays = (lastReportDay: Day | null, range: DayRange): boolean =>
+  lastReportDay !== null && range.from > lastReportDay;

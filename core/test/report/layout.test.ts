@@ -4,7 +4,7 @@ import { DIAGNOSES, setting } from '../../src/diary/settings';
 import { validate } from '../../src/diary/records';
 import { recordsSource } from '../../src/report/gather';
 import { makeReport } from '../../src/report/makeReport';
-import { paperFor, sinceLastReport } from '../../src/report/options';
+import { paperFor, sinceLastReport, skipsDays } from '../../src/report/options';
 import { daysIn, lastDays } from '../../src/time/day';
 import { checkIn, stool } from '../support/diary';
 import { readPdf } from '../support/pdf';
@@ -179,4 +179,9 @@ test('progress only moves forward', async () => {
 
 test('"since my last report" leaves out no part of a day', () => {
   expect(sinceLastReport('2026-03-05', '2026-04-01')).toEqual({ from: '2026-03-05', to: '2026-04-01' });
+});
+
+test('a report skips days when it starts after the last one’s last day, whose evening was still to come', () => {
+  const ends = [null, '2026-03-10', '2026-03-01', '2026-02-28'];
+  expect(ends.map((day) => skipsDays(day, MARCH))).toEqual([false, false, false, true]);
 });

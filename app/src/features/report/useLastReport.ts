@@ -1,5 +1,5 @@
 import { setting } from '@gut-diary/core/diary/settings';
-import type { ReportOptions } from '@gut-diary/core/report/options';
+import { skipsDays, type ReportOptions } from '@gut-diary/core/report/options';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
 
@@ -13,8 +13,7 @@ export function useLastReport() {
   const isNewer = (report: ReportOptions) => lastDayOf(report) > (lastReportDay ?? '');
   return {
     isNewer,
-    /** Days between the last report and this one would be in neither, nor in the next. */
-    skipsDays: ({ range }: ReportOptions) => lastReportDay !== null && range.from > lastReportDay,
+    skipsDays: ({ range }: ReportOptions) => skipsDays(lastReportDay, range),
     moveTo: async (report: ReportOptions, toast?: string) =>
       isNewer(report) && save((writer) => writer.put([setting('lastReportDay', lastDayOf(report))]), toast),
   };
