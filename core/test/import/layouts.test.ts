@@ -30,6 +30,7 @@ describe('a column that counts stools', () => {
     ['repeats the day’s total', sheet('Total BMs', 2, 2, 2, 2)],
     ['gives the total once', sheet('BMs', 2, '', '', 2)],
     ['numbers the rows', sheet('Stool #', 5, 6, 7, 8)],
+    ['adds up something else', sheet('Total', 5, 9, 7, 8)],
     ['counts something else', sheet('Step count', 5, 9, 7, 8)],
   ])('adds none where it %s', async (_, text) => expect(await byDay(text)).toEqual(['1 2', '3 4']));
 
@@ -62,6 +63,11 @@ describe('a date in several columns', () => {
     ['beside a whole date', 'Time,Year,Month,Day,Type\n2026-03-02 08:05,2026,3,2,4\n2026-03-14 20:00,2026,3,14,6'],
   ])('%s', async (_, text) => {
     expect(await read(text)).toMatchObject({ stools: ['2026-03-02T08:05 4', '2026-03-14T20:00 6'], skipped: [] });
+  });
+
+  test('a month or a year is not carried into the next one', async () => {
+    const diary = await read('Year,Month,Day,Type\n2026,11,30,4\n,,1,4\n2026,12,31,4\n,1,1,4\n,1,2,4\n2027,1,3,4');
+    expect([diary.stools.length, diary.skippedLines]).toEqual([3, [3, 5, 6]]);
   });
 
   test('one that is no date is listed', async () => {

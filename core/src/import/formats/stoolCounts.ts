@@ -5,18 +5,19 @@ import type { When } from '../cells/when';
 import type { Collector } from '../collector';
 import { notices, reasons } from '../messages';
 import { plain } from '../table';
-import { isNamed, mostly, type Column } from './columns';
+import { mostly, type Column } from './columns';
 
 const MOST_A_DAY = 50;
 const STEP_DAYS = 20;
 
-const STOOL = String.raw`(stool|poop?|bm|(bowel )?movement|(toilet |bathroom )?(visit|trip))`;
-const HOW_MANY = String.raw`(count|frequency|freq\.?|total|times|x|how many( times)?|anzahl|häufigkeit)`;
+const STOOL = '(stool|poop?|bm|(bowel )?movement|(toilet |bathroom )?(visit|trip))';
+const HOW_MANY = '(count|frequency|freq|times|how many( times)?|anzahl|häufigkeit)';
 
 /** "BMs", "Stool count" or "No. of stools", but not "Stool #", which numbers the rows. */
-const COUNT_NAME = new RegExp(
-  String.raw`^((daily |total )?(((number|no\.?|num\.?|#|${HOW_MANY})( of)? )?${STOOL}'?s|(${STOOL} )?${HOW_MANY}|${STOOL}s ${HOW_MANY})|(number|no\.?|#) of (bm|times)|stuhlgänge)( ?(per|a|/) ?day| today)? ?(\(.*\))?[?:]?$`,
-);
+const COUNT_NAMES = [
+  `((number|no|num|#|how many|count|frequency)( of)? )?(${STOOL}'?s|bm|times|stuhlgänge)`,
+  `(${STOOL}s? )?${HOW_MANY}`,
+].map((name) => new RegExp(`^(daily |total )?${name}( ?(per|a|/) ?day| today)?$`));
 
 function parseCount(cell: string): number | null {
   const count = meansNoStool(cell) ? 0 : parseNumber(plain(cell).replace(/^x ?| ?(x|times?)$/, ''));
@@ -27,7 +28,13 @@ export function countColumn(columns: Column[]): Column | null {
   const isRunningTotal = ({ sample }: Column) =>
     sample.length > 4 && sample.every((cell, row) => Math.abs(Number(cell) - Number(sample[0])) === row);
   const counts = (column: Column) => mostly(column, (cell) => parseCount(cell) !== null) && !isRunningTotal(column);
-  return columns.find((column) => !column.role && isNamed(column, COUNT_NAME) && counts(column)) ?? null;
+  const isCount = ({ name }: Column) => {
+    const words = plain(name)
+      .replace(/_/g, ' ')
+      .replace(/[.?:]| ?\(.*\)/g, '');
+    return COUNT_NAMES.some((pattern) => pattern.test(words));
+  };
+  return columns.find((column) => !column.role && isCount(column) && counts(column)) ?? null;
 }
 
 interface CountedRow {
