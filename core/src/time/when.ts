@@ -30,6 +30,13 @@ export function defaultWhen(day: Day | undefined, now: number, dayStartHour: num
   return momentAtClock(date + clockText(moment).slice(10));
 }
 
-/** Gives a moment another clock reading. One made in another time zone stays in that zone. */
-export const withClock = (moment: Moment, text: string): Moment =>
-  momentAtClock(text, localMoment(moment.at).offset === moment.offset ? undefined : moment.offset);
+const isLocal = ({ at, offset }: Moment): boolean => localMoment(at).offset === offset;
+
+/**
+ * Gives a moment another clock reading. One made in another time zone stays in that zone, and one in the hour that is
+ * repeated when the clocks go back stays in its own.
+ */
+export function withClock(moment: Moment, text: string): Moment {
+  const atSameOffset = momentAtClock(text, moment.offset);
+  return isLocal(atSameOffset) || !isLocal(moment) ? atSameOffset : momentAtClock(text);
+}

@@ -29,6 +29,7 @@ test('when the clocks go back, both 01:06s are kept apart on the same day', () =
   expect(both.map(clockText)).toEqual(['2026-10-25T01:06', '2026-10-25T01:06']);
   expect(both.map((one) => dayOf(one, 0))).toEqual(['2026-10-25', '2026-10-25']);
   expect(momentOf({ minutesAgo: 60 }, both[1].at)).toEqual(both[0]);
+  expect(both.map((one) => withClock(one, '2026-10-25T01:04').at)).toEqual(both.map(({ at }) => at - 120_000));
 });
 
 test('when the clocks go forward, the skipped hour is accepted and stays on its day', () => {
