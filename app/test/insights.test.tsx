@@ -1,5 +1,5 @@
-import { setting } from '@gut-diary/core/diary/settings';
 import { startTrial } from '@gut-diary/core/premium/trial';
+import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { ANALYSIS_KEY } from '@/state/analysis';
 import { food, stool } from '../../core/test/support/diary';
@@ -14,6 +14,17 @@ test('the trial is not promised results while no food can be rated', async () =>
   await launch({ path: '/insights', records: december.filter(({ type }) => type === 'event') });
   await screen.findByText(/Your free trial can wait/);
   expect(screen.queryByText('Your first results are ready')).toBeNull();
+});
+
+test('a food had every day is named as unjudged, and the symptoms are not put down to something else', async () => {
+  const records = [...Array(20).keys()].flatMap((index) => {
+    const day = `2026-12-${index + 10}`;
+    return [food(`${day}T08:00`, 'lactose', 8), stool(`${day}T11:00`, 6), stool(`${day}T21:00`, 4)];
+  });
+  await launch({ path: '/insights', records });
+  await press('Start 7-day trial');
+  await screen.findByText('Lactose cannot be judged yet: there are too few days without it.');
+  expect(screen.queryByText(/causes other than food/)).toBeNull();
 });
 
 test('Home names a likely trigger from a recent result, and not once that is four weeks old', async () => {
@@ -35,9 +46,9 @@ test('gluten is rated on trial with coeliac advice, and no longer once coeliac d
   await press('Start 7-day trial');
   await screen.findByRole('button', { name: /^Gluten, Likely.*coeliac test.*10 entries with, 10 without/ });
 
-  const diary = await storedDiary();
-  await act(() => diary.write((writer) => writer.put([setting('diagnoses', ['coeliac'])])));
-  await press('Recompute');
+  await act(() => router.navigate('/settings/about'));
+  await press(/^Coeliac/, 'checkbox');
+  await press('Back');
   await press(/^Gluten, Never rated with coeliac disease/);
   expect(await screen.findAllByRole('button', { name: /Type 6, 6 h later/ })).toHaveLength(10);
   expect(screen.queryByRole('button', { name: 'Test this food' })).toBeNull();

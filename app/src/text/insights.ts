@@ -50,6 +50,8 @@ export const insights = {
     likely: (foods: string[]) => `${names(foods)} ${foods.length > 1 ? 'stand' : 'stands'} out.`,
     possible: (foods: string[]) => `${names(foods)} may be worth watching.`,
     none: 'No food stands out.',
+    dailyNote: (foods: string[]) =>
+      `${names(foods)} cannot be judged yet: there are too few days without ${foods.length > 1 ? 'them' : 'it'}.`,
     noneNote: 'That is a normal answer: symptoms often have causes other than food.',
     nothingRated: 'No food can be rated yet.',
     nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without. Log foods with the Food button when you have them.`,
@@ -68,7 +70,7 @@ export const insights = {
     toList: 'Go to Insights',
     seldomActive: (hours: number) =>
       `Only a stool or gas within ${common.hours(hours)} of this food counts, and yours mostly come later. To count them from now on, give it more hours in Settings, Food chips.`,
-    next: 'What would teach most',
+    next: 'What to try next',
     coeliacTest: 'Before cutting out gluten',
     course: 'Hours after eating',
     courseNote: (measure: string) => `How many ${measure}. The thin lines show how far chance could move each bar.`,

@@ -70,6 +70,9 @@ function headlineOf({ triggers }: Analysis): [headline: string, note?: string] {
   const rated = (wanted: Evidence) => triggers.filter(({ evidence }) => evidence === wanted).map(({ food }) => food);
   if (rated('likely').length) return [text.likely(rated('likely'))];
   if (rated('possible').length) return [text.possible(rated('possible'))];
+  // Something had every day may well be the cause, and saying that food is often innocent would hide it.
+  const daily = triggers.filter(({ evidence, doubt }) => evidence === 'unclear' && doubt?.kind === 'eatenDaily');
+  if (daily.length) return [text.none, text.dailyNote(daily.map(({ food }) => food))];
   return triggers.length ? [text.none, text.noneNote] : [text.nothingRated, text.nothingRatedNote];
 }
 
