@@ -13,7 +13,14 @@ export const sqlite = {
     const database = name === ':memory:' ? openDatabase() : device.database;
     const call = (method) => (sql, params) =>
       device.failSql?.test(sql) ? Promise.reject(new Error('disk I/O error')) : database[method](sql, params);
-    return { execAsync: call('exec'), runAsync: call('run'), getAllAsync: call('all') };
+    const prepareAsync = async (sql) => ({
+      async executeAsync(params) {
+        const rows = await call('all')(sql, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => undefined,
+    });
+    return { execAsync: call('exec'), prepareAsync };
   },
 };
 
