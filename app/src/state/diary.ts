@@ -1,6 +1,7 @@
 import type { Profile } from '@gut-diary/core/diary/slice';
 import { openDiary, type Diary } from '@gut-diary/core/store/diary';
 import { NewerDatabaseError } from '@gut-diary/core/store/migrations';
+import { useDeferredValue } from 'react';
 import { create } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
@@ -70,7 +71,12 @@ export async function openSample(): Promise<void> {
 
 export const leaveSample = (): Promise<void> => show(opened().own, opened().own);
 
-export const useStartup = (): Startup => useStore(({ startup }) => startup);
+export function useStartup(): Startup {
+  const startup = useStore((state) => state.startup);
+  // The first screen is then drawn in slices.
+  const isDue = useDeferredValue(startup === 'open');
+  return startup === 'open' && !isDue ? 'opening' : startup;
+}
 
 /** The diary on screen: the user's own, or the sample. */
 export const useDiary = (): Diary => useStore(({ open }) => opened(open).shown);

@@ -80,6 +80,11 @@ export function FeedScreen({ group }: { group: Group }) {
         ListEmptyComponent={isDraftShown ? null : <Stack>{empty}</Stack>}
         ListFooterComponent={readOlder && <Button kind="quiet" label={text.older} onPress={readOlder} />}
         onEndReached={problem ? undefined : () => void readOlder?.()}
+        // A batch is drawn in one go, so a small one keeps scrolling smooth.
+        initialNumToRender={6}
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
+        windowSize={7}
         keyboardShouldPersistTaps="handled"
         tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
         contentContainerStyle={styles.posts}
