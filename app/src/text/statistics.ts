@@ -101,7 +101,8 @@ export const statisticsText = {
         missing: 'No stools logged',
       }),
     figure: ({ stools, days }: MonthSummary) => `${formatNumber(stools.count)} in ${common.days(days.forRates)}`,
-    caption: 'Over the days with a stool, gas or a confirmed none.',
+    caption:
+      'Over the days with a stool, gas or a confirmed none. If you had no stool on another day, say so in its check-in.',
     usual: (perDay: number) => `Your usual when well is ${aboutMeText.usualRate(perDay)}.`,
   },
   gas: {

@@ -119,7 +119,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
         onChangeText={(note) => change({ note })}
         error={form.noteTooLong ? logText.longNote(event.note.length) : null}
         multiline
-        numberOfLines={event.note.length > 40 || event.note.includes('\n') ? 3 : 1}
+        numberOfLines={event.note.length > 30 || event.note.includes('\n') ? 3 : 1}
         style={{ minHeight: 44 }}
       />
     </Sheet>
