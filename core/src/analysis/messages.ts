@@ -70,8 +70,16 @@ function delayWords({ delay }: Link): string {
 export const linkWords = (link: Link): string =>
   `${listed(link.symptoms.map((symptom) => SYMPTOMS[symptom]))} ${delayWords(link)}`;
 
+/** "No clear link" would sound like an answer, where the diary has nothing to compare the food with. */
+export const cannotBeJudged = ({ evidence, link, doubt }: RatedFood): boolean =>
+  evidence === 'unclear' && !link && doubt?.kind === 'eatenDaily';
+
+export const CANNOT_BE_JUDGED = 'Cannot be judged yet.';
+
 /** What the food seems to do and when, to stand under its name. */
-export function findingSentence({ evidence, link }: RatedFood): string {
+export function findingSentence(food: RatedFood): string {
+  const { evidence, link } = food;
+  if (cannotBeJudged(food)) return CANNOT_BE_JUDGED;
   if (evidence === 'unlikely') return 'No sign that it brings on symptoms, in the amounts that you usually have.';
   if (evidence === 'unclear')
     return link ? `No clear link. There is only a weak hint of ${linkWords(link)}.` : 'No clear link so far.';

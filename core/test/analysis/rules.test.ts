@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { analyze, foodDetail } from '../../src/analysis/analyze';
 import { fingerprintOf } from '../../src/analysis/fingerprint';
 import { leftOutRuns, setLeftOut } from '../../src/analysis/leftOut';
-import { unratedSentence } from '../../src/analysis/messages';
+import { findingSentence, unratedSentence } from '../../src/analysis/messages';
 import { foodTestDay } from '../../src/diary/foodTest';
 import { validate } from '../../src/diary/records';
 import { setting } from '../../src/diary/settings';
@@ -47,6 +47,11 @@ test('a food short of five entries is unrated, and says how many more it needs',
 test('a food active at every entry is unrated', () => {
   const records = diaryOf(20, (at) => [food(at('07:00'), 'coffee'), stool(at('08:00'), 6)]);
   expect(rowFor(records, 'coffee')).toMatchObject({ reason: 'fewWithout', eventsWithout: 0 });
+});
+
+test('a food eaten every morning before a loose stool is not said to have no link', () => {
+  const records = diaryOf(40, (at) => [food(at('08:00'), 'lactose'), stool(at('11:00'), 6), stool(at('20:00'), 4)]);
+  expect(findingSentence(rowFor(records, 'lactose'))).toBe('Cannot be judged yet.');
 });
 
 test('a type that a shortcut assumed enters no score', () => {

@@ -1,4 +1,6 @@
 import {
+  CANNOT_BE_JUDGED,
+  cannotBeJudged,
   comparisonSentence,
   doubtSentence,
   EVIDENCE_WORDS,
@@ -33,6 +35,7 @@ function finding(food: RatedFood): Cell {
   const { evidence, link, doubt } = food;
   const doubts: Cell = doubt ? [[doubtSentence(doubt), TYPE.small]] : [];
   if (evidence === 'unlikely') return [[text.noSign, TYPE.quiet]];
+  if (cannotBeJudged(food)) return [[CANNOT_BE_JUDGED, TYPE.quiet], ...doubts];
   if (!link) return [standsOut(food) ? [text.smallShift, TYPE.body] : [text.noLink, TYPE.quiet], ...doubts];
   if (!standsOut(food)) return [[text.weakHint(linkWords(link)), TYPE.quiet], ...doubts];
   return [[`${capitalised(linkWords(link))}.`, TYPE.body], [comparisonSentence(link), TYPE.small], ...doubts];
