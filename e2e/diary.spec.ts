@@ -134,6 +134,16 @@ test('the second tap of a pair on Gas neither saves nor closes the sheet', async
   await expect(button(page, /^Edit Gas/)).toHaveAccessibleName(/strong/i);
 });
 
+test('a tap above a sheet closes it', async ({ page }) => {
+  await openApp(page, { now: NOW });
+  for (const name of ['Gas', 'Food']) {
+    await button(page, name).click();
+    await button(sheet(page), 'Close').hover();
+    await page.mouse.click(195, 4);
+    await expect(sheet(page)).toBeHidden();
+  }
+});
+
 test('a past day takes its own entries, and a swipe deletes with Undo', async ({ page }) => {
   await openApp(page, { now: NOW });
   await day(page, '3 January').click();

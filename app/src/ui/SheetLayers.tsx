@@ -44,7 +44,9 @@ function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
         {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
         {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
         {backdrop}
-        <View style={styles.frame}>{children}</View>
+        <View pointerEvents="box-none" style={styles.frame}>
+          {children}
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -64,6 +66,7 @@ function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }:
           {backdrop}
         </Animated.View>
         <Animated.View
+          pointerEvents="box-none"
           style={[
             styles.frame,
             { ...motion, transitionProperty: 'transform', transform: [{ translateY: isOpen ? 0 : height }] },
@@ -90,5 +93,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   window: { position: 'absolute', inset: 0, overflow: 'hidden' },
   hidden: process.env.EXPO_OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0 },
-  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
+  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
 });
