@@ -5,6 +5,7 @@ import { Icon, type IconShape } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useLargeText } from './textScale';
 import { radius, space, themed } from './theme';
 import { useBusy } from './useBusy';
 
@@ -35,35 +36,49 @@ interface RowProps {
 }
 
 function RowText({ title, detail, icon, value, danger }: RowProps) {
+  const styles = useStyles();
+  const isLarge = useLargeText();
+  const words = (
+    <View style={!value ? styles.fill : detail && !isLarge ? styles.beside : styles.shrink}>
+      <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+      {detail ? (
+        <Text variant="small" color="muted">
+          {detail}
+        </Text>
+      ) : null}
+    </View>
+  );
   return (
     <>
-      {icon && <Icon shape={icon} color={danger ? 'danger' : 'muted'} />}
-      <Stack gap="none" grow>
-        <Inline wrap spread style={{ rowGap: 0 }}>
-          <Text color={danger ? 'danger' : 'text'} style={{ flexShrink: 1 }}>
-            {title}
+      {icon && !isLarge && <Icon shape={icon} color={danger ? 'danger' : 'muted'} />}
+      {value ? (
+        <Inline wrap spread grow style={styles.pair}>
+          {words}
+          <Text color="muted" style={styles.shrink}>
+            {value}
           </Text>
-          {value ? (
-            <Text color="muted" style={{ flexShrink: 1 }}>
-              {value}
-            </Text>
-          ) : null}
         </Inline>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </Stack>
+      ) : (
+        words
+      )}
     </>
   );
 }
 
-const spoken = ({ title, value, detail }: RowProps) => [title, value, detail].filter(Boolean).join(', ');
+const spoken = ({ title, value, detail }: RowProps) => [title, detail, value].filter(Boolean).join(', ');
 
 export function Row(props: RowProps) {
   const styles = useStyles();
   const [press] = useBusy(() => props.onPress?.());
+  if (useLargeText() && !props.onPress && props.children)
+    return (
+      <Stack gap="xs" style={styles.stacked}>
+        <Inline>
+          <RowText {...props} />
+        </Inline>
+        <View style={styles.controls}>{props.children}</View>
+      </Stack>
+    );
   return props.onPress ? (
     <Tap label={spoken(props)} onPress={press} style={styles.row}>
       <RowText {...props} />
@@ -117,6 +132,13 @@ const useStyles = themed((colors) => ({
     paddingHorizontal: space.l,
     paddingVertical: 10,
   },
+  stacked: { paddingHorizontal: space.l, paddingVertical: 10 },
+  controls: { alignItems: 'flex-end' },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  // A long detail wraps beside the value; only a long value moves under it.
+  beside: { flexGrow: 1, flexBasis: '50%' },
+  pair: { rowGap: 0 },
   track: { width: 48, padding: 3, borderRadius: radius.round, backgroundColor: colors.outline },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.accent },
   thumb: { width: 22, height: 22, borderRadius: radius.round, backgroundColor: colors.card },

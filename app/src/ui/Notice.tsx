@@ -43,7 +43,11 @@ export function Notice({ tone = 'info', icon, title, text, announced, children }
       <Stack gap="xs" grow>
         {title ? <Text variant="strong">{title}</Text> : null}
         <Text variant="small">{text}</Text>
-        {children}
+        {children ? (
+          <Stack gap="s" style={{ marginTop: space.xs }}>
+            {children}
+          </Stack>
+        ) : null}
       </Stack>
     </Inline>
   );
