@@ -121,7 +121,7 @@ test('a crash in mid-import changes nothing', async ({ page }) => {
         const post = Worker.prototype.postMessage;
         let inserts = 0;
         Worker.prototype.postMessage = function (message, ...rest) {
-          if (message?.data?.source?.includes('INSERT INTO records') && ++inserts === 6) resolve(inserts);
+          if (message?.data?.source?.includes('INSERT INTO records') && ++inserts === 11) resolve(inserts);
           else post.call(this, message, ...rest);
         };
       }),

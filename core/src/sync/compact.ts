@@ -1,8 +1,7 @@
 import { inBatches } from './batch';
-import { filesUnder, filesWithDeletedContent, idsIn } from './ledger';
+import { filesWithDeletedContent, idsIn, smallFiles } from './ledger';
 import type { Session } from './session';
 
-const SMALL_BYTES = 12 * 1024;
 const MOST_SMALL_FILES = 32;
 
 /**
@@ -11,7 +10,7 @@ const MOST_SMALL_FILES = 32;
  * So two devices that compact at once only leave a copy too many.
  */
 export async function compact(session: Session, generation: number): Promise<void> {
-  const small = await session.query((database) => filesUnder(database, SMALL_BYTES));
+  const small = await session.query(smallFiles);
   const stale = await session.query(filesWithDeletedContent);
   const refs = [...new Set(small.length > MOST_SMALL_FILES ? [...stale, ...small] : stale)];
   if (!refs.length) return;

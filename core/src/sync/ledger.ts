@@ -77,12 +77,15 @@ export const idsIn = (database: Database, refs: readonly string[]): Promise<stri
     JSON.stringify(refs),
   ]);
 
-/** Markers hold nothing and are not among them: one must outlast every compaction. */
-export const filesUnder = (database: Database, size: number): Promise<string[]> =>
+/**
+ * Under 12 KB and 200 records, since a full file may compress as far, and joining those would never end. Markers hold
+ * nothing and are not among them: one must outlast every compaction.
+ */
+export const smallFiles = (database: Database): Promise<string[]> =>
   column(
     database,
-    'SELECT ref AS value FROM cloud_files WHERE size < ? AND EXISTS (SELECT 1 FROM cloud_contents WHERE file = number)',
-    [size],
+    `SELECT ref AS value FROM cloud_files
+     WHERE size < 12 * 1024 AND (SELECT count(*) FROM cloud_contents WHERE file = number) BETWEEN 1 AND 199`,
   );
 
 /** Not one that is half merged: rewriting that would drop the other half. */

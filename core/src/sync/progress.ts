@@ -1,7 +1,7 @@
 import { between, type Pause } from '../job';
 
 /** What a file is taken to hold before it has been opened. */
-export const RECORDS_A_FILE = 800;
+export const RECORDS_A_FILE = 500;
 
 /** Shares one sync's progress out among its files, by their records. It never goes back when more work turns up. */
 export function createProgress(pause: Pause) {
