@@ -1,5 +1,6 @@
 import type { Band } from '@gut-diary/core/diary/bristol';
 import type { BloodGrade, DetailFlag } from '@gut-diary/core/diary/event';
+import { capitalised } from '@gut-diary/core/text/capitalised';
 
 const BRISTOL = [
   'hard pellets',
@@ -38,5 +39,5 @@ export const entryText = {
     accident: 'Accident',
   } satisfies Record<DetailFlag, string>,
   /** Built-in chips are stored in lower case, as they read inside a sentence. */
-  chip: (label: string) => label.charAt(0).toUpperCase() + label.slice(1),
+  chip: capitalised,
 };

@@ -85,6 +85,7 @@ export const insights = {
     occasions: 'Each time, and what followed',
     occasionsNote: (hours: number) => `Entries in the ${common.hours(hours)} after each time. Tap one to open its day.`,
     recalled: 'ticked with an entry',
+    about: (time: string) => `about ${time}`,
     nothingFollowed: 'Nothing logged',
     more: 'Show earlier times',
     followed: ({ bristol, gasIntensity, pain, urgency }: GutEvent, afterMs: number) =>

@@ -4,6 +4,7 @@ import type { Gap } from '@gut-diary/core/figures/gap';
 import type { MedicineUse } from '@gut-diary/core/figures/medicines';
 import { STATUS_WORDS } from '@gut-diary/core/figures/messages';
 import type { MonthSummary } from '@gut-diary/core/figures/months';
+import { capitalised } from '@gut-diary/core/text/capitalised';
 import type { Month } from '@gut-diary/core/time/month';
 import { aboutMeText } from './aboutMe';
 import { common, counted } from './common';
@@ -37,9 +38,8 @@ function compared(
 /** Rounded as it is shown, so that the noun agrees with it. A rare thing must not read as 0. */
 const rounded = (rate: number) => (rate && rate < 0.1 ? 0.1 : Math.round(rate * 10) / 10);
 const formatRate = (rate: number) => `${rate && rate < 0.05 ? 'under ' : ''}${formatNumber(rounded(rate))}`;
-const capital = (words: string) => words.charAt(0).toUpperCase() + words.slice(1);
 const aDay = (rate: number, one: string, other: string) =>
-  capital(`${formatRate(rate)} ${rounded(rate) === 1 ? one : other} a day`);
+  capitalised(`${formatRate(rate)} ${rounded(rate) === 1 ? one : other} a day`);
 
 /** One month's entry in a table. */
 export interface Cell {

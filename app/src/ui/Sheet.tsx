@@ -1,13 +1,6 @@
-import BottomSheet, {
-  BottomSheetFooter,
-  BottomSheetScrollView,
-  type BottomSheetBackgroundProps,
-  type BottomSheetFooterProps,
-  type BottomSheetScrollViewMethods,
-} from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import {
-  createContext,
   memo,
   use,
   useDeferredValue,
@@ -18,16 +11,17 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Keyboard, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { Keyboard, StyleSheet, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button, IconButton } from './Button';
 import { SheetLayer, SLIDE_MS, Standby } from './SheetLayers';
-import { Inline, Stack } from './Stack';
+import { Backdrop, Background, Footer, Handle, Parts } from './SheetParts';
+import { Inline } from './Stack';
 import { AlertText, Heading } from './Text';
-import { Pinned, SCALE, TextScaleLimit } from './textScale';
-import { radius, space, themed } from './theme';
+import { SCALE, TextScaleLimit } from './textScale';
+import { space } from './theme';
 import { useRevealField } from './useRevealField';
 
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
@@ -48,9 +42,6 @@ interface Props {
   ref?: Ref<SheetHandle>;
   children: ReactNode;
 }
-
-// The library takes components, and would remount them if they were made anew for each draw.
-const Parts = createContext<{ footer?: ReactNode; setFooterHeight?: (height: number) => void }>({});
 
 const FOCUSABLE_BY_CODE = process.env.EXPO_OS === 'web' && { tabIndex: -1 };
 
@@ -74,7 +65,6 @@ const Panel = memo(function Panel({
   ref,
   children,
 }: Props & { opensAtOnce: boolean }) {
-  const styles = useStyles();
   const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
@@ -161,56 +151,8 @@ const Panel = memo(function Panel({
   );
 });
 
-function Handle() {
-  return <View style={useStyles().handle} />;
-}
-
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Backdrop({ index, onPress }: { index: SharedValue<number>; onPress: () => void }) {
-  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, index.value + 1) }), [index]);
-  // Not a Pressable, which could take the focus though it is hidden.
-  return (
-    <Animated.View
-      aria-hidden
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
-      style={[useStyles().backdrop, fade]}
-    />
-  );
-}
-
-function Footer(props: BottomSheetFooterProps) {
-  const styles = useStyles();
-  const { footer, setFooterHeight } = use(Parts);
-  return (
-    <BottomSheetFooter {...props}>
-      <Stack
-        gap="s"
-        onLayout={({ nativeEvent }) => setFooterHeight?.(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
-      >
-        <Pinned>{footer}</Pinned>
-      </Stack>
-    </BottomSheetFooter>
-  );
-}
-
-const useStyles = themed((colors) => ({
+const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(15, 12, 8, 0.55)' },
-  background: { borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l, backgroundColor: colors.card },
-  handle: {
-    alignSelf: 'center',
-    width: 36,
-    height: 4,
-    marginTop: space.s,
-    borderRadius: radius.round,
-    backgroundColor: colors.rule,
-  },
   header: { paddingLeft: space.l, paddingRight: space.xs },
   content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.s },
-  footer: { paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.card },
-}));
+});

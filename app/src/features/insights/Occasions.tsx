@@ -40,8 +40,9 @@ export function Occasions({ detail: { occasions, hours } }: { detail: FoodDetail
 
 function OccasionRow({ occasion }: { occasion: Occasion }) {
   const styles = useStyles();
-  const { at, day, recalled, events } = occasion;
-  const title = [formatDate(day), formatTime(occasion), recalled && text.recalled].filter(Boolean).join(', ');
+  const { at, day, recalled, approximate, events } = occasion;
+  const time = approximate ? text.about(formatTime(occasion)) : formatTime(occasion);
+  const title = [formatDate(day), time, recalled && text.recalled].filter(Boolean).join(', ');
   const lines = events.map((event) => text.followed(event, isUntimed(event) ? 0 : event.at - at));
   return (
     <Tap

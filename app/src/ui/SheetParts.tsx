@@ -1,0 +1,62 @@
+import { BottomSheetFooter, type BottomSheetBackgroundProps, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Stack } from './Stack';
+import { Pinned } from './textScale';
+import { radius, space, themed } from './theme';
+
+// The library takes components, and would remount them if they were made anew for each draw.
+export const Parts = createContext<{ footer?: ReactNode; setFooterHeight?: (height: number) => void }>({});
+
+export function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
+export function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+export function Backdrop({ index, onPress }: { index: SharedValue<number>; onPress: () => void }) {
+  const fade = useAnimatedStyle(() => ({ opacity: Math.min(1, index.value + 1) }), [index]);
+  // Not a Pressable, which could take the focus though it is hidden.
+  return (
+    <Animated.View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[useStyles().backdrop, fade]}
+    />
+  );
+}
+
+export function Footer(props: BottomSheetFooterProps) {
+  const styles = useStyles();
+  const { footer, setFooterHeight } = use(Parts);
+  return (
+    <BottomSheetFooter {...props}>
+      <Stack
+        gap="s"
+        onLayout={({ nativeEvent }) => setFooterHeight?.(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
+      >
+        <Pinned>{footer}</Pinned>
+      </Stack>
+    </BottomSheetFooter>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: 'rgba(15, 12, 8, 0.55)' },
+  background: { borderTopLeftRadius: radius.l, borderTopRightRadius: radius.l, backgroundColor: colors.card },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: space.s,
+    borderRadius: radius.round,
+    backgroundColor: colors.rule,
+  },
+  footer: { paddingHorizontal: space.l, paddingTop: space.s, backgroundColor: colors.card },
+}));
