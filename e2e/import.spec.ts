@@ -119,9 +119,10 @@ test('a crash in mid-import changes nothing', async ({ page }) => {
     () =>
       new Promise((resolve) => {
         const post = Worker.prototype.postMessage;
-        let inserts = 0;
+        let hasRows = false;
         Worker.prototype.postMessage = function (message, ...rest) {
-          if (message?.data?.source?.includes('INSERT INTO records') && ++inserts === 11) resolve(inserts);
+          hasRows ||= JSON.stringify(message).includes('x'.repeat(4000));
+          if (hasRows && message?.data?.source === 'COMMIT') resolve(true);
           else post.call(this, message, ...rest);
         };
       }),
