@@ -7,6 +7,8 @@ export const GROUP_NAME = 'Thursday evening colitis circle';
 
 export async function groups({ page, context, request }, check) {
   const { stop, press, back, close, peek, setting } = guide(page, check);
+  // The embedded database is made at its first use.
+  await request.get('/v1/health', { timeout: 170_000 });
   await openGroups(page);
   await stop('No groups', heading(page, 'People who understand'));
   await peek('Create', 'Creating a group');
