@@ -7,6 +7,8 @@ const announcer = AccessibilityInfo.announceForAccessibilityWithOptions;
 const said = () => announcer.mock.calls.map(([words]) => words);
 
 beforeEach(() => announcer.mockClear());
+// Idle work takes turns, and one left waiting on this test's clock would hold up the next test's for ever.
+afterEach(() => act(() => jest.advanceTimersByTimeAsync(100)));
 
 test('the back button closes the log sheet, asks first where text was typed, and is then given back', async () => {
   const handlers = [];
