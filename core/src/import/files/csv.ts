@@ -33,8 +33,18 @@ function* replaced(text: string, pattern: RegExp, replacement: (match: RegExpExe
 }
 
 /** Some apps put a space after each comma, which would keep a quotation mark from opening its cell. */
-const closeUpQuotes = (text: string, separator: string) =>
-  replaced(text, new RegExp(`(^|[${separator}]) *(${QUOTED})`, 'gm'), ([, before, cell]) => `${before}${cell}`);
+function* closeUpQuotes(text: string, separator: string): Job<string> {
+  for (let start = 0; start < text.length; start += WINDOW) {
+    if (text.slice(start, start + WINDOW + 2).includes(`${separator} "`))
+      return yield* replaced(
+        text,
+        new RegExp(`(^|[${separator}]) *(${QUOTED})`, 'gm'),
+        ([, before, cell]) => `${before}${cell}`,
+      );
+    yield 0;
+  }
+  return text;
+}
 
 const lineEndAfter = (text: string, index: number) => text.indexOf('\n', index) + 1 || text.length;
 
@@ -42,7 +52,8 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
   const unified = source.includes('\r') ? yield* replaced(source, /\r\n?/g, () => '\n') : source;
   yield 0;
   const delimiter = separatorOf(unified);
-  const text = unified.includes(`${delimiter} "`) ? yield* closeUpQuotes(unified, delimiter) : unified;
+  yield 0;
+  const text = yield* closeUpQuotes(unified, delimiter);
   const rows: Row[] = [];
   let [start, line, broken] = [0, 1, 0];
 
