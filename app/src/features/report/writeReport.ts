@@ -7,6 +7,7 @@ import type { Made } from '@gut-diary/core/report/makeReport';
 import type { ReportOptions } from '@gut-diary/core/report/options';
 import type { Diary } from '@gut-diary/core/store/diary';
 import { assetBytes } from '@/platform/assetBytes';
+import { LIBRARY_PARTS } from './libraryParts';
 
 /* eslint-disable @typescript-eslint/no-require-imports -- `import` runs them all at once, and `import()` would split the chunk. */
 async function loadInSteps(pause: Pause) {
@@ -15,10 +16,10 @@ async function loadInSteps(pause: Pause) {
   await pause(0);
   require('@gut-diary/core/report/pdf/compress');
   await pause(0);
-  require('@gut-diary/core/report/pdf/file');
-  await pause(0);
-  require('@gut-diary/core/report/pdf/typeface');
-  await pause(0);
+  for (const load of LIBRARY_PARTS) {
+    load();
+    await pause(0);
+  }
   return {
     ...(require('@gut-diary/core/report/gather') as typeof import('@gut-diary/core/report/gather')),
     ...(require('@gut-diary/core/report/makeReport') as typeof import('@gut-diary/core/report/makeReport')),
