@@ -1,3 +1,4 @@
+import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { openFiles } from '../../src/import/files/open';
 import { file, noPause, read } from './support';
@@ -53,4 +54,30 @@ test.each([
   const [table] = await openFiles([file(write(rows))], (share) => void progress.add(share));
   expect(table.rows.map(({ cells }) => cells)).toEqual(rows);
   expect(progress.size).toBeGreaterThan(10);
+});
+
+test('a workbook opens that links to shared texts it lacks, or has texts and styles it does not link to', async () => {
+  const row = '<row><c s="1"><v>46083.5</v></c><c t="s"><v>0</v></c></row>';
+  const links =
+    '<Relationships><Relationship Id="r1" Type="/worksheet" Target="worksheets/sheet1.xml"/></Relationships>';
+  const parts = { 'xl/_rels/workbook.xml.rels': links, 'xl/sharedStrings.xml': '<sst><si><t>tea</t></si></sst>' };
+  expect(await cellsOf(sheetOf(row, parts))).toEqual([['2026-03-02 12:00:00', 'tea']]);
+
+  const lacking = (bytes) => zipSync(unzipSync(bytes, { filter: ({ name }) => name !== 'xl/sharedStrings.xml' }));
+  expect(await cellsOf(lacking(workbook({ Log: [['tea', 4]] })))).toEqual([['tea', '4']]);
+  await expect(cellsOf(lacking(sheetOf(row)))).rejects.toThrow('damaged');
+});
+
+test('a date with a zone and a truth value in words are kept', async () => {
+  const row = '<row><c t="d"><v>2026-03-02T08:00:00+01:00</v></c><c t="b"><v>true</v></c></row>';
+  expect(await cellsOf(sheetOf(row))).toEqual([['2026-03-02T08:00:00+01:00', 'true']]);
+});
+
+test('a tag is read whole wherever a piece of the file ends, even with ">" in an attribute', async () => {
+  const format = '<numFmt formatCode="[>=1]d/m/yyyy;[>0]h:mm" numFmtId="164"/>';
+  const row = '<row><c s="0"><v>46083.5</v></c></row>';
+  for (let cut = 1; cut < format.length; cut++) {
+    const styles = `${'<styleSheet>'.padEnd(2 ** 13 - cut)}${format}<cellXfs><xf numFmtId="164"/></cellXfs></styleSheet>`;
+    expect(await cellsOf(sheetOf(row, { 'xl/styles.xml': styles }))).toEqual([['2026-03-02 12:00:00']]);
+  }
 });

@@ -59,10 +59,11 @@ function* readStyles(xml: Uint8Array): Job<boolean[]> {
   return isDateStyle;
 }
 
-/** Takes the unpacked files by their paths, and throws where one is missing. */
+/** Takes the unpacked files by their paths, and throws where one that it needs is missing. */
 export function* readWorkbook(parts: Map<string, Uint8Array>): Job<Workbook> {
+  const find = (target: string) => parts.get(target.startsWith('/') ? target.slice(1) : `xl/${target}`);
   function part(target: string): Uint8Array {
-    const bytes = parts.get(target.startsWith('/') ? target.slice(1) : `xl/${target}`);
+    const bytes = find(target);
     if (!bytes) throw new RangeError('A part of the workbook is missing');
     return bytes;
   }
@@ -81,8 +82,11 @@ export function* readWorkbook(parts: Map<string, Uint8Array>): Job<Workbook> {
       if (target) book.sheets.push({ name: unescapeCell(unescapeXml(name)), xml: part(target) });
     },
   });
-  const [strings, styles] = [linkTo('sharedStrings'), linkTo('styles')];
-  if (strings) book.strings = yield* readStrings(part(strings));
-  if (styles) book.isDateStyle = yield* readStyles(part(styles));
+  // Either may be written without a link. Lost texts show when a cell asks for one, but lost styles would not.
+  const strings = find(linkTo('sharedStrings') ?? 'sharedStrings.xml');
+  const stylesLink = linkTo('styles');
+  const styles = stylesLink ? part(stylesLink) : find('styles.xml');
+  if (strings) book.strings = yield* readStrings(strings);
+  if (styles) book.isDateStyle = yield* readStyles(styles);
   return book;
 }

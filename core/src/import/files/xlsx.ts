@@ -24,8 +24,8 @@ interface SheetRow {
 
 function valueOf({ t: type = 'n', s: style = '0' }: Attributes, raw: string, book: Workbook): Value {
   if (!raw || type === 'e') return '';
-  if (type === 'b') return String(raw === '1');
-  if (type === 'd' && raw.includes('T')) return Date.parse(raw.replace(/Z?$/, 'Z'));
+  if (type === 'b') return String(raw === '1' || raw === 'true');
+  if (type === 'd' && /T[\d:.]+Z?$/.test(raw)) return Date.parse(raw.replace(/Z?$/, 'Z'));
   if (type === 'n') {
     const number = Number(raw);
     return book.isDateStyle[Number(style)] ? Math.floor((number - book.serialOf1970) * DAY_MS) : String(number);

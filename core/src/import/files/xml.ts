@@ -7,7 +7,7 @@ import { piecesOf } from './text';
 
 const STEP_BYTES = 2 ** 13;
 
-/** Far above the 32,767 characters of a full cell. The parser searches an unfinished text again at each step. */
+/** Far above the 32,767 characters of a full cell. An unfinished text is searched again at each step. */
 const MAX_BYTES_BETWEEN_TAGS = 2 ** 20;
 
 export type Attributes = Partial<Record<string, string>>;
@@ -32,7 +32,7 @@ export function unescapeXml(raw: string): string {
 /** Throws where the document is not well formed. */
 export function* readXml(bytes: Uint8Array, { open, close }: XmlHandlers): Job<void> {
   const [parser, decoder] = [new Parser(), new TextDecoder()];
-  let [text, sinceTag] = ['', 0];
+  let [text, unfinished, sinceTag] = ['', '', 0];
   parser.on('openTag', (name, attributes) => {
     text = '';
     sinceTag = 0;
@@ -43,7 +43,11 @@ export function* readXml(bytes: Uint8Array, { open, close }: XmlHandlers): Job<v
   parser.on('closeTag', (name) => close?.(localName(name), text));
   for (const [piece, progress] of piecesOf(bytes, STEP_BYTES)) {
     if ((sinceTag += piece.length) > MAX_BYTES_BETWEEN_TAGS) throw new RangeError('A text never ends');
-    parser.write(decoder.decode(piece, { stream: true }));
+    // The parser would end a tag that is cut off at any ">" in its attributes.
+    const xml = unfinished + decoder.decode(piece, { stream: true });
+    const end = progress < 1 ? Math.max(0, xml.lastIndexOf('<')) : xml.length;
+    parser.write(xml.slice(0, end));
+    unfinished = xml.slice(end);
     yield progress;
   }
   parser.end();
