@@ -34,8 +34,17 @@ describe('a column that counts stools', () => {
     ['counts something else', sheet('Step count', 5, 9, 7, 8)],
   ])('adds none where it %s', async (_, text) => expect(await byDay(text)).toEqual(['1 2', '3 4']));
 
-  test('adds none where it is a running total', async () => {
-    expect(await byDay(sheet('Count', 7, 8, 9, 10, 11, 12))).toEqual(['1 2', '3 4', '5 6']);
+  test.each([
+    ['', [7, 8, 9, 10, 11, 12]],
+    [' with a row deleted', [7, 8, 10, 11, 12, 13]],
+    [' with a slip, latest first', [14, 13, 13, 12, 11, 10]],
+  ])('adds none where it is a running total%s', async (_, totals) => {
+    expect(await byDay(sheet('Count', ...totals))).toEqual(['1 2', '3 4', '5 6']);
+  });
+
+  test('is no running total where the stools only grow fewer', async () => {
+    const rows = [4, 3, 3, 2, 2, 1].map((count, row) => `2026-03-0${row + 1},${count},4`);
+    expect((await read(`Date,BMs,Type\n${rows.join('\n')}`)).stools).toHaveLength(15);
   });
 
   test('counts each row where a day has a row for each type', async () => {

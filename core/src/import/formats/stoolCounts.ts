@@ -24,9 +24,14 @@ function parseCount(cell: string): number | null {
   return count !== null && Number.isInteger(count) && count >= 0 && count <= MOST_A_DAY ? count : null;
 }
 
+/** It goes up, or down, by one on most rows: some may have been deleted or mistyped, and it may start again. */
+function isRunningTotal({ sample }: Column): boolean {
+  const steps = sample.slice(1).map((cell, above) => Number(cell) - Number(sample[above]));
+  const shareOf = (size: number) => steps.filter((step) => step === size).length / steps.length;
+  return steps.length > 3 && Math.max(shareOf(1), shareOf(-1)) > 0.75;
+}
+
 export function countColumn(columns: Column[]): Column | null {
-  const isRunningTotal = ({ sample }: Column) =>
-    sample.length > 4 && sample.every((cell, row) => Math.abs(Number(cell) - Number(sample[0])) === row);
   const counts = (column: Column) => mostly(column, (cell) => parseCount(cell) !== null) && !isRunningTotal(column);
   const isCount = ({ name }: Column) => {
     const words = plain(name)
