@@ -2,6 +2,7 @@ import { partsOf, type Pause } from '../job';
 import type { Diary } from '../store/diary';
 import { nextStamp, supersedes, type Version } from '../store/version';
 import { pack } from '../store/writer';
+import { writePrepared } from '../sync/wipe';
 import { REMINDED_KEY } from './reminder';
 
 const ROWS_A_READ = 250;
@@ -68,7 +69,7 @@ export async function restore(
 ): Promise<void> {
   const packs: string[] = [];
   const conflicts: Version[] = [];
-  await compare(diary, versions, pause, (part, stored) => {
+  function sortOut(part: Version[], stored: Map<string, Version>): void {
     const missing: Version[] = [];
     for (const version of part) {
       const own = stored.get(version.id);
@@ -78,8 +79,9 @@ export async function restore(
       else if (bringBackDeleted && version.body) missing.push({ ...version, updatedAt: nextStamp(now, own) });
     }
     packs.push(pack(missing));
-  });
-  await diary.write(async (writer) => {
+  }
+  const prepare = () => compare(diary, versions, pause, sortOut);
+  await writePrepared(diary, prepare, async (writer) => {
     await writer.putPacked(packs);
     await writer.merge(conflicts, { unsent: true });
     await writer.setLocal(REMINDED_KEY, now);

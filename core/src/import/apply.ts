@@ -5,6 +5,7 @@ import { runJob, type Pause } from '../job';
 import type { Diary } from '../store/diary';
 import { importStamp, type Version } from '../store/version';
 import { pack, revise } from '../store/writer';
+import { writePrepared } from '../sync/wipe';
 import { compare } from './compare';
 import type { Plan } from './foods';
 import { remember, type PastImport } from './history';
@@ -22,11 +23,7 @@ function namedBy(record: DiaryRecord): (string | null)[] {
   return 'chipId' in record ? [record.chipId] : record.type === 'dose' ? [record.medicineId] : [];
 }
 
-/**
- * Adds what the diary lacks. All is checked and packed first, while saves still get through, and then stored in one
- * transaction, so a failure or a cancellation changes nothing.
- */
-export async function applyImport(diary: Diary, plan: Plan, request: ImportRequest, pause: Pause): Promise<PastImport> {
+async function prepare(diary: Diary, plan: Plan, request: ImportRequest, pause: Pause) {
   const { restoreDeleted, ...about } = request;
   const [entries, extended, packs] = [[] as Entry[], [] as CheckIn[], [] as string[]];
   const named = new Set<string | null>();
@@ -59,12 +56,23 @@ export async function applyImport(diary: Diary, plan: Plan, request: ImportReque
   const { dayStartHour } = (await diary.read((reader) => reader.profile())).settings;
   const { total, span } = await runJob(tally(entries, dayStartHour), () => pause(1));
   const done: PastImport = { ...about, count: total, span, extended };
-  if (!entries.length) return done;
-  await diary.write(async (writer) => {
-    await writer.putPacked(packs);
-    await remember(writer, done);
-    // Imported stamps do not tell the backup reminder when the diary began.
-    if ((await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, about.at);
-  });
-  return done;
+  return { done, packs: entries.length ? packs : null };
 }
+
+/**
+ * Adds what the diary lacks. All is checked and packed first, while saves still get through, and then stored in one
+ * transaction, so a failure or a cancellation changes nothing.
+ */
+export const applyImport = (diary: Diary, plan: Plan, request: ImportRequest, pause: Pause): Promise<PastImport> =>
+  writePrepared(
+    diary,
+    () => prepare(diary, plan, request, pause),
+    async (writer, { done, packs }) => {
+      if (!packs) return done;
+      await writer.putPacked(packs);
+      await remember(writer, done);
+      // Imported stamps do not tell the backup reminder when the diary began.
+      if ((await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, done.at);
+      return done;
+    },
+  );

@@ -23,6 +23,28 @@ export const deleteAll = (diary: Diary): Promise<void> =>
     else await changeSyncState(writer, { mode: 'deleting', undecided: [], problem: null });
   });
 
+/**
+ * For long work that reads the diary before its one write. The write fails if Delete all, here or on another device,
+ * came in between: some of what was deleted would come back.
+ */
+export async function writePrepared<Prepared, Result>(
+  diary: Diary,
+  prepare: () => Promise<Prepared>,
+  store: (writer: Writer, prepared: Prepared) => Promise<Result>,
+): Promise<Result> {
+  let isWiped = false;
+  const stop = diary.subscribe(({ records, localKeys }) => (isWiped ||= records && localKeys.includes(WIPE_KEY)));
+  try {
+    const prepared = await prepare();
+    return await diary.write(async (writer) => {
+      if (isWiped) throw new Error('The diary was deleted meanwhile');
+      return store(writer, prepared);
+    });
+  } finally {
+    stop();
+  }
+}
+
 /** Completes a wipe, if one is unfinished. `clearOutside` removes what the app keeps beside the database. */
 export async function finishWipe(diary: Diary, clearOutside: (origin: WipeOrigin) => Promise<void>): Promise<void> {
   const origin = await diary.read((reader) => reader.local<WipeOrigin>(WIPE_KEY));

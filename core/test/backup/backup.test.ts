@@ -7,6 +7,7 @@ import { finish } from '../../src/job';
 import { sampleDiary } from '../../src/sample/sampleDiary';
 import { newKey } from '../../src/sync/key';
 import { changeSyncState } from '../../src/sync/state';
+import { deleteAll } from '../../src/sync/wipe';
 import { DAY_MS } from '../../src/time/moment';
 import { stool, testDiary } from '../support/diary';
 import { deviceOn, KEY, syncInOrder, versionsOf } from '../sync/support/device';
@@ -29,6 +30,14 @@ test('a backup brings every record to a new phone, and shows none of it', async 
 
 test('an empty diary makes a backup that opens', async () => {
   expect(open(await backUp((await testDiary()).diary))).toEqual([]);
+});
+
+test('a restore that Delete all overtakes fails, and does not bring only a part', async () => {
+  const { diary } = await testDiary([entry('held')]);
+  const versions = open(await backUp((await testDiary([entry('held'), entry('missing')])).diary));
+  const restoring = restore(diary, versions, { bringBackDeleted: false, now: 0 }, () => deleteAll(diary));
+  await expect(restoring).rejects.toThrow('deleted');
+  expect(await versionsOf(diary)).toEqual([]);
 });
 
 test('a restore keeps newer edits, and brings deleted entries back only when asked, on every device', async () => {

@@ -5,6 +5,7 @@ import { setting } from '../../src/diary/settings';
 import { allRecords } from '../../src/export/csv';
 import { IMPORTS_KEY, undoImport } from '../../src/import/history';
 import { derivedId } from '../../src/import/ids';
+import { deleteAll } from '../../src/sync/wipe';
 import { DAY_MS } from '../../src/time/moment';
 import { checkIn, food, stool, testDiary } from '../support/diary';
 import { importInto, read, sample } from './support';
@@ -123,6 +124,13 @@ test('a save gets through while an import is prepared, and the import does not o
   const days = 'time,kind,worst_pain\n2026-03-01,day,2\n2026-03-02,day,3\n2026-03-03,day,4';
   await importInto(diary, days, { pause, at: clock.now });
   expect(await stored(diary)).toMatchObject([...mine, { day: '2026-03-03', pain: 4 }]);
+});
+
+test('an import that Delete all overtakes brings back nothing of the deleted diary', async () => {
+  const { diary } = await testDiary([checkIn('2026-03-02', { note: 'private' })]);
+  const pause = () => deleteAll(diary);
+  await expect(importInto(diary, 'time,kind,worst_pain\n2026-03-02,day,3', { pause })).rejects.toThrow('deleted');
+  expect(await stored(diary)).toEqual([]);
 });
 
 test('undoing an import keeps the check-ins and settings that the user has given since', async () => {
