@@ -40,7 +40,7 @@ function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <GestureHandlerRootView onAccessibilityEscape={onDismiss} style={styles.fill}>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onDismiss} style={styles.fill}>
         {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
         {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
         {backdrop}
@@ -59,7 +59,14 @@ function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }:
   const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
   return (
     <Inert when={!isOpen} style={[styles.window, !isOpen && styles.hidden]}>
-      <View role="dialog" aria-modal={isOpen} aria-label={title} onAccessibilityEscape={onDismiss} style={styles.fill}>
+      <View
+        collapsable={false}
+        role="dialog"
+        aria-modal={isOpen}
+        aria-label={title}
+        onAccessibilityEscape={onDismiss}
+        style={styles.fill}
+      >
         <Animated.View
           style={[StyleSheet.absoluteFill, { ...motion, transitionProperty: 'opacity', opacity: Number(isOpen) }]}
         >

@@ -7,7 +7,7 @@ import { seal, SEAL_BYTES, unseal, type Key, type RandomBytes } from './key';
 import { fromLine, toLine } from './line';
 
 /** Sealing a batch is one step that the screen waits for. Even text that does not compress fits a CloudKit record. */
-const BATCH_CHARACTERS = 160_000;
+const BATCH_CHARACTERS = 200_000;
 
 /** Sealed sizes are multiples of this, so that size does not tell a stool from gas or a meal. */
 const PADDING = 1024;
