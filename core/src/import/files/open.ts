@@ -1,9 +1,10 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
 import { between, runJob, stage, type Pause } from '../../job';
 import { refusals } from '../messages';
 import { checkSize, Refusal } from '../problems';
 import type { Table } from '../table';
 import { readCsv } from './csv';
-import { decode } from './text';
 import { readXlsx } from './xlsx';
 import { listZip, unzip } from './zip';
 
@@ -29,11 +30,14 @@ const WRONG_KINDS: [RegExp, string][] = [
 ];
 
 async function openText(name: string, bytes: Uint8Array, packed: boolean, pause: Pause): Promise<Table> {
-  const text = await runJob(stage(0, 0.2, decode(bytes)), pause);
+  const encoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  await pause(0);
+  const text = legacyHookDecode(bytes, encoding);
+  await pause(0);
   if (text.startsWith('gut-diary-backup ')) throw new Refusal(refusals.backup(name));
   const [, kind] = WRONG_KINDS.find(([start]) => start.test(text.slice(0, 1000))) ?? [];
   if (kind) throw new Refusal(refusals.wrongKind(name, kind));
-  return { name, packed, rows: await runJob(stage(0.2, 1, readCsv(name, text)), pause) };
+  return { name, packed, rows: await runJob(readCsv(name, text), pause) };
 }
 
 /** The libraries' errors mean nothing to a user. One thrown by `pause` is not about the file. */

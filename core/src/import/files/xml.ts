@@ -3,7 +3,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { decode, Parser } from 'saxen';
 import type { Job } from '../../job';
-import { piecesOf } from './text';
 
 const STEP_BYTES = 2 ** 13;
 
@@ -41,7 +40,9 @@ export function* readXml(bytes: Uint8Array, { open, close }: XmlHandlers): Job<v
   parser.on('text', (raw) => (text += unescapeXml(raw)));
   parser.on('cdata', (raw) => (text += raw));
   parser.on('closeTag', (name) => close?.(localName(name), text));
-  for (const [piece, progress] of piecesOf(bytes, STEP_BYTES)) {
+  for (let start = 0; start < bytes.length; start += STEP_BYTES) {
+    const piece = bytes.subarray(start, start + STEP_BYTES);
+    const progress = (start + piece.length) / bytes.length;
     if ((sinceTag += piece.length) > MAX_BYTES_BETWEEN_TAGS) throw new RangeError('A text never ends');
     // The parser would end a tag that is cut off at any ">" in its attributes.
     const xml = unfinished + decoder.decode(piece, { stream: true });
