@@ -1,4 +1,5 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius } from './theme';
@@ -48,7 +49,7 @@ const DRAWINGS = [
 ];
 
 /** A type's own drawing on its colour. It is decoration: the caller says the type in words. */
-export function BristolPicture({ type, size }: { type: number; size: number }) {
+export const BristolPicture = memo(function BristolPicture({ type, size }: { type: number; size: number }) {
   const { fill, text } = bristolColor(type);
   const { shape, lines } = DRAWINGS[type - 1] ?? {};
   return (
@@ -64,4 +65,4 @@ export function BristolPicture({ type, size }: { type: number; size: number }) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { Inert } from './Inert';
@@ -58,7 +58,7 @@ function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }:
   const { height } = useWindowDimensions();
   const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
   return (
-    <Inert when={!isOpen} style={[styles.window, !isOpen && styles.hidden]}>
+    <Inert when={!isOpen} hides style={styles.window}>
       <View
         collapsable={false}
         role="dialog"
@@ -99,6 +99,5 @@ function Shield() {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   window: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  hidden: process.env.EXPO_OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : { opacity: 0 },
   frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
 });

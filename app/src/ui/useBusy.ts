@@ -1,16 +1,23 @@
 import { useRef, useState } from 'react';
 
+/** Work that ends sooner than this is better not shown: drawing it would only delay its result. */
+const NOTICED_MS = 150;
+
 /** Wraps a press handler so that a second press is ignored until the first one's promise has settled. */
 export function useBusy(action: () => unknown): [press: () => void, busy: boolean] {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const mark = (value: boolean) => setBusy((running.current = value));
   const press = () => {
     if (running.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
-    mark(true);
-    void result.finally(() => mark(false));
+    running.current = true;
+    const timer = setTimeout(() => setBusy(true), NOTICED_MS);
+    void result.finally(() => {
+      running.current = false;
+      clearTimeout(timer);
+      setBusy(false);
+    });
   };
   return [press, busy];
 }

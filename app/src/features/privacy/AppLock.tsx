@@ -39,7 +39,7 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
 
   return (
     <>
-      <Inert when={locked} style={[styles.fill, locked && styles.hidden]}>
+      <Inert when={locked} hides style={styles.fill}>
         {opened && children}
       </Inert>
       {locked && (
@@ -59,7 +59,6 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
 
 const useStyles = themed((colors) => ({
   fill: { flex: 1, backgroundColor: colors.page },
-  hidden: { opacity: 0 },
   cover: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.page },
   message: { width: '100%', maxWidth: FRAME_WIDTH, padding: space.l },
 }));
