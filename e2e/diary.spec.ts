@@ -136,7 +136,7 @@ test('the second tap of a pair on Gas neither saves nor closes the sheet', async
 
 test('a tap above a sheet closes it', async ({ page }) => {
   await openApp(page, { now: NOW });
-  for (const name of ['Gas', 'Food']) {
+  for (const name of ['Gas', /^January 2027/]) {
     await button(page, name).click();
     await button(sheet(page), 'Close').hover();
     await page.mouse.click(195, 4);

@@ -129,6 +129,26 @@ test('a food sheet left open since noon records the evening’s coffee then, and
   await waitFor(async () => expect((await stored()).consumptions.map(hourOf)).toEqual([12, 18]));
 });
 
+test('a food picker that waited out of sight records the time of opening, on the day that asked for it', async () => {
+  await launch({ records: [stool('2027-01-05T09:00', 3)] });
+  await comeBackAt('2027-01-06T18:00:00Z');
+  await press('Food');
+  await press(/^Coffee/);
+  await screen.findByRole('button', { name: /^Coffee, Recorded/ });
+  await press('Done');
+  await sheetClosed();
+  await press(/^5 January/);
+  await screen.findByText('Tuesday 5 January');
+  await press('Food');
+  await press(/^Sugar/);
+  await waitFor(async () =>
+    expect((await stored()).consumptions.map(({ at }) => new Date(at).toISOString().slice(0, 15))).toEqual([
+      '2027-01-05T18:0',
+      '2027-01-06T18:0',
+    ]),
+  );
+});
+
 test('a log sheet left open untouched means the present by "Now", and a half-filled one keeps its time', async () => {
   await launch();
   await press('Log');

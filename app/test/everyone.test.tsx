@@ -7,8 +7,6 @@ const announcer = AccessibilityInfo.announceForAccessibilityWithOptions;
 const said = () => announcer.mock.calls.map(([words]) => words);
 
 beforeEach(() => announcer.mockClear());
-// Idle work takes turns, and one left waiting on this test's clock would hold up the next test's for ever.
-afterEach(() => act(() => jest.advanceTimersByTimeAsync(100)));
 
 test('the back button closes the log sheet, asks first where text was typed, and is then given back', async () => {
   const handlers = [];
@@ -34,7 +32,7 @@ test('the back button closes the log sheet, asks first where text was typed, and
 
 test('the back button closes any other sheet', async () => {
   await launch();
-  await press('Food');
+  await press(/^January 2027/);
   await screen.findByLabelText('Close');
   // Android gives the button to the modal in front.
   await act(() => screen.UNSAFE_getByType(Modal).props.onRequestClose());

@@ -2,18 +2,23 @@ import { memo } from 'react';
 import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
 import { FoodSheet } from '@/features/food/FoodSheet';
 import { GroupsService } from '@/features/groups/GroupsService';
-import { LogSheets } from '@/features/log/LogSheets';
+import { EventSheet } from '@/features/log/EventSheet';
 import { PremiumService } from '@/features/premium/PremiumService';
 import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
 import { RootStack } from '@/features/shell/Navigation';
 import { Shell } from '@/features/shell/Shell';
 import { Stage } from '@/features/shell/Stage';
+import { WaitingSheet } from '@/features/shell/WaitingSheet';
 import { InboxService } from '@/features/shortcuts/InboxService';
 import { SyncService } from '@/features/sync/SyncService';
 import { closeSheet, useOpenSheet } from '@/state/sheets';
 
 export { Crashed as ErrorBoundary } from '@/features/shell/Problems';
+
+const BOWEL = { name: 'event', kind: 'bowel' } as const;
+const GAS = { name: 'event', kind: 'gas' } as const;
+const FOOD = { name: 'food' } as const;
 
 // The router draws every mounted route again at each move.
 export default memo(function Root() {
@@ -28,20 +33,17 @@ export default memo(function Root() {
         <Stage>
           <RootStack />
         </Stage>
-        <LogSheets />
-        <Sheets />
+        <WaitingSheet usual={BOWEL} sheet={EventSheet} />
+        <WaitingSheet usual={GAS} sheet={EventSheet} />
+        <WaitingSheet usual={FOOD} sheet={FoodSheet} />
+        <CheckIn />
       </AppLock>
     </Shell>
   );
 });
 
 /** Apart from the root, so that opening a sheet draws nothing else again. */
-function Sheets() {
-  const sheet = useOpenSheet((state) => state.sheet);
-  return (
-    <>
-      {sheet?.name === 'food' && <FoodSheet day={sheet.day} onClose={closeSheet} />}
-      {sheet?.name === 'checkIn' && <CheckInSheet day={sheet.day} onClose={closeSheet} />}
-    </>
-  );
+function CheckIn() {
+  const day = useOpenSheet(({ sheet }) => sheet?.name === 'checkIn' && sheet.day);
+  return day && <CheckInSheet day={day} onClose={closeSheet} />;
 }

@@ -8,9 +8,11 @@ export type SheetRequest =
   | { name: 'food'; day?: Day }
   | { name: 'checkIn'; day: Day };
 
+export type Opened<Request extends SheetRequest> = Request & { openedAt: number };
+
 interface Sheets {
-  sheet: (SheetRequest & { openedAt: number }) | null;
-  /** The calendar is on screen, so there is time to make the log sheets before they are asked for. */
+  sheet: Opened<SheetRequest> | null;
+  /** The calendar is on screen, so there is time to make the sheets of its three buttons before they are asked for. */
   mayPrepare: boolean;
 }
 
@@ -21,4 +23,4 @@ export const openSheet = (sheet: SheetRequest): void =>
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: null });
 
-export const prepareLogSheets = (): void => useOpenSheet.setState({ mayPrepare: true });
+export const prepareSheets = (): void => useOpenSheet.setState({ mayPrepare: true });

@@ -2,7 +2,6 @@ import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods }
 import X from 'lucide-react-native/icons/x';
 import {
   memo,
-  use,
   useDeferredValue,
   useEffect,
   useImperativeHandle,
@@ -16,7 +15,7 @@ import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button, IconButton } from './Button';
-import { SheetLayer, SLIDE_MS, Standby } from './SheetLayers';
+import { SheetLayer, SLIDE_MS, useIsSheetOpen } from './SheetLayers';
 import { Backdrop, Background, Footer, Handle, Parts } from './SheetParts';
 import { Inline } from './Stack';
 import { AlertText, Heading } from './Text';
@@ -51,8 +50,7 @@ const clearOf = (footerHeight: number) =>
 
 /** Drawn in slices, after the tap that asks for it. */
 export function Sheet(props: Props) {
-  const isWaiting = use(Standby)?.isOpen === false;
-  const [opensAtOnce] = useState(!isWaiting);
+  const [opensAtOnce] = useState(useIsSheetOpen());
   return useDeferredValue(true, false) && <Panel {...props} opensAtOnce={opensAtOnce} />;
 }
 

@@ -1,5 +1,5 @@
 import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { Modal, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
+import { Modal, StyleSheet, View, type Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { Inert } from './Inert';
@@ -11,10 +11,18 @@ export const SLIDE_MS = 200;
 /** The second tap of a pair comes within this, where Save now is. */
 const SHIELD_MS = 300;
 
+/** Less than a phone's height, or the first frames would pass with nothing yet in view. */
+const TRAVEL = 480;
+
 const EASE_OUT = cubicBezier(0.33, 1, 0.68, 1);
 
 /** Given around a sheet that is drawn before it opens. Any other opens by being drawn. */
 export const Standby = createContext<{ isOpen: boolean } | null>(null);
+
+/** A sheet that opens from within a waiting one is a modal like any other. */
+const IsNested = createContext(false);
+
+export const useIsSheetOpen = (): boolean => use(Standby)?.isOpen !== false;
 
 /** What holds a sheet above the screen, keeps the focus in it, and turns Escape and Back into `onDismiss`. */
 interface LayerProps {
@@ -27,7 +35,7 @@ interface LayerProps {
 
 export function SheetLayer(props: LayerProps) {
   const standby = use(Standby);
-  return standby ? <StandbyLayer {...props} {...standby} /> : <ModalLayer {...props} />;
+  return standby && !use(IsNested) ? <StandbyLayer {...props} {...standby} /> : <ModalLayer {...props} />;
 }
 
 function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
@@ -55,7 +63,6 @@ function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
 /** For a sheet that is laid out before it opens, which a modal's content cannot be. It belongs at the window's root. */
 function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }: LayerProps & { isOpen: boolean }) {
   useDialog(isOpen, heading, onDismiss);
-  const { height } = useWindowDimensions();
   const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
   return (
     <Inert when={!isOpen} hides style={styles.window}>
@@ -76,10 +83,10 @@ function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }:
           pointerEvents="box-none"
           style={[
             styles.frame,
-            { ...motion, transitionProperty: 'transform', transform: [{ translateY: isOpen ? 0 : height }] },
+            { ...motion, transitionProperty: 'transform', transform: [{ translateY: isOpen ? 0 : TRAVEL }] },
           ]}
         >
-          {children}
+          <IsNested value>{children}</IsNested>
         </Animated.View>
         {isOpen && <Shield />}
       </View>

@@ -1,9 +1,12 @@
 import { openDiary } from '@gut-diary/core/store/diary';
-import { configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { closeSheet } from '@/state/sheets';
 import { device } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Idle work takes turns, and one left waiting on this test's clock would hold up the next test's for ever.
+afterEach(() => act(() => jest.advanceTimersByTimeAsync(100)));
 
 export const NOW = '2027-01-06T12:00:00Z';
 

@@ -1,7 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/chip';
 import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
@@ -18,9 +18,14 @@ import { foodItem, medicineItem } from './items';
 import { Repeats } from './Repeats';
 import { useMeal, type Meal } from './useMeal';
 
-export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) {
+interface Props {
+  request: { day?: Day; openedAt: number };
+  onClose: () => void;
+}
+
+export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
   const { chips } = useProfile();
-  const meal = useMeal(day);
+  const meal = useMeal(request.day, request.openedAt);
   const sheet = useRef<SheetHandle>(null);
   const [editing, setEditing] = useState<ChipRequest | null>(null);
 
@@ -59,7 +64,7 @@ export function FoodSheet({ day, onClose }: { day?: Day; onClose: () => void }) 
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
   );
-}
+});
 
 function Medicines({ meal }: { meal: Meal }) {
   const asNeeded = useProfile().medicines.filter(({ archived, startDay }) => !archived && !startDay);

@@ -2,12 +2,14 @@ import { offeredChips } from '@gut-diary/core/diary/chip';
 import { usualCombinations } from '@gut-diary/core/diary/meals';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { lastDays } from '@gut-diary/core/time/day';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useToday } from '@/state/clock';
-import { useDiary, useProfile } from '@/state/diary';
+import { useProfile } from '@/state/diary';
+import { useSlice } from '@/state/query';
 import { foodText } from '@/text/food';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
+import { useIsSheetOpen } from '@/ui/SheetLayers';
 import { foodItem } from './items';
 import { SameAsYesterday } from './SameAsYesterday';
 import type { Meal } from './useMeal';
@@ -17,16 +19,15 @@ const COMBINATIONS_SHOWN = 3;
 
 /** One-tap ways to record what was eaten on the days before the meal's. */
 export function Repeats({ meal }: { meal: Meal }) {
-  const diary = useDiary();
   const today = useToday();
   const day = meal.day < today ? meal.day : today;
-  const [recent, setRecent] = useState<DiarySlice>();
+  const { data: latest } = useSlice(lastDays(RECENT_DAYS, day));
 
-  // Read once: a list that changed with each tap would move the chips from under the thumb.
-  useEffect(() => {
-    diary.read((reader) => reader.slice(lastDays(RECENT_DAYS, day))).then(setRecent, () => setRecent(undefined));
-  }, [diary, day]);
+  // Held while the sheet is open: a list that changed with each tap would move the chips from under the thumb.
+  const [held, setHeld] = useState<DiarySlice>();
+  if (useIsSheetOpen() && latest?.range.to === day && held?.range.to !== day) setHeld(latest);
 
+  const recent = held ?? latest;
   if (!recent) return null;
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Draft } from '@gut-diary/core/diary/records';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
-import { defaultWhen, hasLapsed, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
+import { defaultWhen, hasLapsed, isTooLate, momentOf, NOW, type When } from '@gut-diary/core/time/when';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useNow } from '@/state/clock';
@@ -21,12 +21,16 @@ export type Meal = ReturnType<typeof useMeal>;
 const start = (when: When, chosenAt: number) => ({ id: newId(), when, chosenAt, itemIds: [] as string[] });
 
 /** What is tapped at one chosen time is one meal. Choosing another time, or coming back later, starts the next. */
-export function useMeal(day: Day | undefined) {
+export function useMeal(day: Day | undefined, openedAt: number) {
   const { dayStartHour } = useProfile().settings;
   const save = useSave();
   const now = useNow();
-  const [meal, setMeal] = useState(() => start(defaultWhen(day, Date.now(), dayStartHour), Date.now()));
-  if (hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
+  // The sheet is made before it is asked for, so the first meal's time follows the request until something is tapped.
+  const [blank] = useState(() => start(NOW, 0));
+  const [begun, setMeal] = useState<typeof blank>();
+  const when = defaultWhen(day, openedAt, dayStartHour);
+  const meal = begun ?? { ...blank, when, chosenAt: hasLapsed(when, openedAt, now) ? now : openedAt };
+  if (begun && hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
   const moment = momentOf(meal.when, meal.chosenAt);
   const lastTap = useRef({ key: '', at: 0 });
 
@@ -53,7 +57,7 @@ export function useMeal(day: Day | undefined) {
           foodText.saved(labels),
         );
     if (!done) return;
-    setMeal((current) =>
+    setMeal((current = meal) =>
       current.id !== meal.id
         ? current
         : {
@@ -66,7 +70,7 @@ export function useMeal(day: Day | undefined) {
   return {
     when: meal.when,
     day: dayOf(moment, dayStartHour),
-    setWhen: (when: When) => setMeal(start(when, Date.now())),
+    setWhen: (chosen: When) => setMeal(start(chosen, Date.now())),
     has,
     toggle,
   };

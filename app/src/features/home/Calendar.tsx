@@ -7,7 +7,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { locale } from '@/platform/locale';
 import { useProfile } from '@/state/diary';
 import { useWhenIdle } from '@/state/idle';
-import { prepareLogSheets } from '@/state/sheets';
+import { prepareSheets } from '@/state/sheets';
 import { Stack } from '@/ui/Stack';
 import { TOUCH } from '@/ui/theme';
 import { WeekdayNames } from '@/ui/WeekdayNames';
@@ -26,7 +26,7 @@ export function Calendar() {
   const settled = useWhenIdle(shown);
   const onShown = useCallback((month: Month) => {
     startTransition(() => setShown(month));
-    prepareLogSheets();
+    prepareSheets();
   }, []);
   const months = [...new Set([wanted, ...(settled ? [-1, 0, 1].map((step) => addMonths(settled, step)) : [])])].sort();
 

@@ -10,13 +10,13 @@ import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useSlice } from '@/state/query';
 import { useSave } from '@/state/save';
-import type { SheetRequest } from '@/state/sheets';
+import type { Opened, SheetRequest } from '@/state/sheets';
 import { logText } from '@/text/log';
 
 /** Details used within this many days stay unfolded. */
 const RECENT_DAYS = 3;
 
-export type EventRequest = Extract<SheetRequest, { name: 'event' }> & { openedAt: number };
+export type EventRequest = Opened<Extract<SheetRequest, { name: 'event' }>>;
 export type EventForm = ReturnType<typeof useEventForm>;
 
 const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);

@@ -8,12 +8,12 @@ import { Frame } from './Frame';
 import { SampleBanner } from './SampleBanner';
 import { UndoBar } from './UndoBar';
 
-/** Where the screens go: under the sample's banner, and under the log sheets. */
+/** Where the screens go: under the sample's banner, and under the waiting sheets, which are not modals. */
 export function Stage({ children }: { children: ReactNode }) {
   const [bannerHeight, setBannerHeight] = useState(0);
   const surround = useMemo(() => ({ bannerHeight, bar: <UndoBar /> }), [bannerHeight]);
   return (
-    <UnderLogSheet>
+    <UnderSheets>
       <Frame>
         <View onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}>
           <Pinned>
@@ -22,12 +22,12 @@ export function Stage({ children }: { children: ReactNode }) {
         </View>
         <Surround value={surround}>{children}</Surround>
       </Frame>
-    </UnderLogSheet>
+    </UnderSheets>
   );
 }
 
-function UnderLogSheet({ children }: { children: ReactNode }) {
-  const isCovered = useOpenSheet(({ sheet }) => sheet?.name === 'event');
+function UnderSheets({ children }: { children: ReactNode }) {
+  const isCovered = useOpenSheet(({ sheet }) => sheet?.name === 'event' || sheet?.name === 'food');
   // The sheet's backdrop stops taps at once, so this can wait until the sheet is on its way.
   const isDue = useDeferredValue(isCovered);
   return (
