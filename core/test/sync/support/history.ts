@@ -147,7 +147,7 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
         device,
         backup.map(({ id }) => id),
         (writer) =>
-          restore({ read: (work) => work(writer), write: (work) => work(writer) }, backup, {
+          restore({ ...device.diary, read: (work) => work(writer), write: (work) => work(writer) }, backup, {
             bringBackDeleted: true,
             now: device.clock.now,
           }),
