@@ -99,7 +99,7 @@ export async function logEvent(
   hoursBefore: HoursBefore = {},
   seen?: GutEvent,
 ): Promise<void> {
-  const original = await writer.record('event', edited.id);
+  const original = seen ? await writer.record('event', edited.id) : null;
   const event = seen ? withChanges(original, seen, edited) : edited;
   await recallFoods(writer, event, original?.ticked ?? [], hoursBefore);
   await writer.put([event, ...(!original || original.assumed ? lastUsed(event) : [])]);
