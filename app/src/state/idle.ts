@@ -13,7 +13,6 @@ const idle = () => new Promise((resume) => (globalThis.requestIdleCallback ?? se
 export function useWhenIdle<T>(value: T | null): T | null {
   const [followed, setFollowed] = useState<T | null>(null);
   useEffect(() => {
-    if (value === null) return;
     let wanted = true;
     void inTurn(async () => {
       await idle();

@@ -1,6 +1,6 @@
 import type { Day } from '@gut-diary/core/time/day';
 import { addMonths, type Month } from '@gut-diary/core/time/month';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { startTransition, useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -23,7 +23,8 @@ export function Calendar() {
   const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
   // Once the month is on screen, those beside it are read and drawn out of sight, so that a change has only to show one.
   const [shown, setShown] = useState<Month | null>(null);
-  const settled = useWhenIdle(shown);
+  // Not behind another screen, or coming back would lay out three months.
+  const settled = useWhenIdle(useIsFocused() ? shown : null);
   const onShown = useCallback((month: Month) => {
     startTransition(() => setShown(month));
     prepareSheets();
@@ -50,16 +51,18 @@ export function Calendar() {
         <View aria-hidden style={styles.week}>
           <WeekdayNames first={firstWeekday} style={styles.cell} />
         </View>
-        {months.map((month) => (
-          <MonthGrid
-            key={month}
-            month={month}
-            isShown={month === wanted}
-            firstWeekday={firstWeekday}
-            onOpen={open}
-            onShown={onShown}
-          />
-        ))}
+        <View>
+          {months.map((month) => (
+            <MonthGrid
+              key={month}
+              month={month}
+              isShown={month === wanted}
+              firstWeekday={firstWeekday}
+              onOpen={open}
+              onShown={onShown}
+            />
+          ))}
+        </View>
         <Legend />
       </Stack>
     </GestureDetector>

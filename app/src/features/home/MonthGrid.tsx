@@ -1,10 +1,11 @@
 import { dayLogs } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
 import { monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
-import { memo, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useEffect } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useToday } from '@/state/clock';
 import { useDiaryQuery } from '@/state/query';
+import { Inert } from '@/ui/Inert';
 import { ReadFailed } from '@/ui/States';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 
@@ -27,14 +28,18 @@ export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: 
     async (reader) => new Map(dayLogs(await reader.slice(monthRange(month))).map((log) => [log.day, tileFacts(log)])),
     [month],
   );
+  // This touches every tile, so it comes after the frame that shows the change.
+  const isReachable = useDeferredValue(isShown);
   const isOnScreen = isShown && data !== undefined;
   useEffect(() => {
     if (isOnScreen) onShown(month);
   }, [isOnScreen, month, onShown]);
 
   return (
-    <View style={!isShown && styles.hidden}>
-      {failed ? <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
+    <View aria-hidden={!isShown} style={[styles.month, !isShown && styles.aside]}>
+      <Inert when={!isReachable}>
+        {failed ? <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
+      </Inert>
     </View>
   );
 });
@@ -62,7 +67,9 @@ const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }:
 });
 
 const styles = StyleSheet.create({
-  hidden: { display: 'none' },
+  // A browser then paints it while it is still hidden.
+  month: process.env.EXPO_OS === 'web' ? ({ willChange: 'opacity' } as ViewStyle) : {},
+  aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
   weeks: { gap: TILE_GAP },
   week: { flexDirection: 'row', gap: TILE_GAP },
   day: { flex: 1, height: 50 },
