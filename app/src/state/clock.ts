@@ -3,6 +3,7 @@ import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { afterChange } from './changes';
 import { useDiary, useProfile } from './diary';
 import { useUnhurried } from './unhurried';
 
@@ -34,7 +35,7 @@ export function startClock(): () => void {
 /** An entry made a second ago must not look as if it lay in the future. */
 export function useClockAfterWrites(): void {
   const diary = useDiary();
-  useEffect(() => diary.subscribe(({ records }) => records && refreshClock()), [diary]);
+  useEffect(() => afterChange(diary, ({ records }) => records, refreshClock), [diary]);
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */

@@ -4,6 +4,7 @@ import type { Reader } from '@gut-diary/core/store/reader';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useNavigation } from 'expo-router';
 import { startTransition, useCallback, useEffect, useState, type DependencyList } from 'react';
+import { afterChange } from './changes';
 import { useDiary } from './diary';
 
 export interface Query<T> {
@@ -42,8 +43,10 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
         );
     }
     read();
-    const stop = diary.subscribe(
-      ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records) && read(),
+    const stop = afterChange(
+      diary,
+      ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records),
+      read,
     );
     const stopWaiting = navigation.addListener('focus', () => isStale && read());
     return () => {

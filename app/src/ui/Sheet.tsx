@@ -66,6 +66,7 @@ const Panel = memo(function Panel({
   const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
+  const slideOut = useRef<() => void>(null);
   const heading = useRef<Text>(null);
   const index = useSharedValue(-1);
   const [asking, setAsking] = useState(false);
@@ -82,7 +83,7 @@ const Panel = memo(function Panel({
 
   const close = () => {
     Keyboard.dismiss();
-    sheet.current?.forceClose();
+    (slideOut.current ?? sheet.current?.forceClose)?.();
     // Not left to the animation's end, which never comes if the sheet was still opening.
     setTimeout(closed, SLIDE_MS);
   };
@@ -103,6 +104,7 @@ const Panel = memo(function Panel({
     <SheetLayer
       title={title}
       heading={heading}
+      slideOut={slideOut}
       backdrop={<Backdrop index={index} onPress={dismiss} />}
       onDismiss={dismiss}
     >

@@ -1,5 +1,14 @@
-import { createContext, use, useEffect, useState, type ReactNode, type RefObject } from 'react';
-import { Modal, StyleSheet, View, type Text } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useImperativeHandle,
+  useState,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { Inert } from './Inert';
@@ -29,6 +38,8 @@ interface LayerProps {
   title: string;
   heading: RefObject<Text | null>;
   backdrop: ReactNode;
+  /** Set by a layer that slides the sheet away itself. */
+  slideOut: Ref<() => void>;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -61,8 +72,20 @@ function ModalLayer({ title, backdrop, onDismiss, children }: LayerProps) {
 }
 
 /** For a sheet that is laid out before it opens, which a modal's content cannot be. It belongs at the window's root. */
-function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }: LayerProps & { isOpen: boolean }) {
+function StandbyLayer({
+  isOpen,
+  slideOut,
+  heading,
+  title,
+  backdrop,
+  onDismiss,
+  children,
+}: LayerProps & { isOpen: boolean }) {
   useDialog(isOpen, heading, onDismiss);
+  const [isLeaving, setIsLeaving] = useState(false);
+  useImperativeHandle(slideOut, () => () => setIsLeaving(true), []);
+  const { height } = useWindowDimensions();
+  const translateY = isLeaving ? height : isOpen ? 0 : TRAVEL;
   const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
   return (
     <Inert when={!isOpen} hides style={styles.window}>
@@ -75,16 +98,13 @@ function StandbyLayer({ isOpen, heading, title, backdrop, onDismiss, children }:
         style={styles.fill}
       >
         <Animated.View
-          style={[StyleSheet.absoluteFill, { ...motion, transitionProperty: 'opacity', opacity: Number(isOpen) }]}
+          style={[StyleSheet.absoluteFill, { ...motion, transitionProperty: 'opacity', opacity: translateY ? 0 : 1 }]}
         >
           {backdrop}
         </Animated.View>
         <Animated.View
           pointerEvents="box-none"
-          style={[
-            styles.frame,
-            { ...motion, transitionProperty: 'transform', transform: [{ translateY: isOpen ? 0 : TRAVEL }] },
-          ]}
+          style={[styles.frame, { ...motion, transitionProperty: 'transform', transform: [{ translateY }] }]}
         >
           <IsNested value>{children}</IsNested>
         </Animated.View>
