@@ -35,7 +35,7 @@ export function startClock(): () => void {
 /** An entry made a second ago must not look as if it lay in the future. */
 export function useClockAfterWrites(): void {
   const diary = useDiary();
-  useEffect(() => afterChange(diary, ({ records }) => records, refreshClock), [diary]);
+  useEffect(() => afterChange(diary, refreshClock), [diary]);
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */

@@ -43,11 +43,9 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
         );
     }
     read();
-    const stop = afterChange(
-      diary,
-      ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records),
-      read,
-    );
+    const stop = localKey
+      ? diary.subscribe(({ localKeys }) => localKeys.includes(localKey) && read())
+      : afterChange(diary, read);
     const stopWaiting = navigation.addListener('focus', () => isStale && read());
     return () => {
       wanted = false;
