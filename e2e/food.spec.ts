@@ -18,13 +18,21 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
   await page.getByRole('textbox', { name: 'Name' }).fill('COFFEE');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('Another chip has that name.');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Eggs');
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
 
   // The sheet grows for the new chip, and a scroll during the press would make it a tap.
-  await button(page, /^Eggs/).click({ trial: true });
-  await button(page, /^Eggs/).click({ delay: 900 });
+  const [eggs, done] = [button(page, /^Eggs/), button(page, 'Done')];
+  await expect
+    .poll(async () => {
+      const [tile, footer] = await Promise.all([eggs.boundingBox(), done.boundingBox()]);
+      return footer.y - tile.y - tile.height;
+    })
+    .toBeGreaterThan(12);
+  await eggs.click({ delay: 900 });
   await button(topSheet(page), 'Decrease digestion hours').click();
   await button(page, 'Save').click();
   await button(page, 'Eggs, Active for 11 hours').click();

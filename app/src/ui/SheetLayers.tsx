@@ -92,7 +92,7 @@ function StandbyLayer({
       <View
         collapsable={false}
         role="dialog"
-        aria-modal={isOpen}
+        aria-modal={isOpen || undefined}
         aria-label={title}
         onAccessibilityEscape={onDismiss}
         style={styles.fill}

@@ -9,15 +9,16 @@ export function useDialog(isOpen: boolean, title: RefObject<HTMLElement | null>,
   useEffect(() => {
     if (!isOpen) return;
     const opener = document.activeElement as HTMLElement | null;
+    // Another sheet may have opened from within this one.
+    const inFront = () => [...document.querySelectorAll('[aria-modal=true]')].at(-1);
     const timer = setTimeout(() => {
-      const isTaken = title.current?.closest('[role=dialog]')?.contains(document.activeElement);
-      if (!isTaken) title.current?.focus({ preventScroll: true });
+      if (!inFront()?.contains(document.activeElement)) title.current?.focus({ preventScroll: true });
     }, ON_ITS_WAY_MS);
-    const onKey = ({ key }: KeyboardEvent) => key === 'Escape' && dismiss();
-    document.addEventListener('keyup', onKey);
+    const onKey = ({ key }: KeyboardEvent) => key === 'Escape' && inFront()?.contains(title.current) && dismiss();
+    document.addEventListener('keyup', onKey, true);
     return () => {
       clearTimeout(timer);
-      document.removeEventListener('keyup', onKey);
+      document.removeEventListener('keyup', onKey, true);
       requestAnimationFrame(() => opener?.focus({ preventScroll: true }));
     };
   }, [isOpen, title]);
