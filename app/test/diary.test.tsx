@@ -149,6 +149,16 @@ test('a food picker that waited out of sight records the time of opening, on the
   );
 });
 
+test('a log sheet opened from today’s page and left open past midnight still means the present', async () => {
+  await launch({ path: '/day/2027-01-06', now: '2027-01-06T23:55:00Z' });
+  await press('Gas');
+  await screen.findByRole('button', { name: 'Save' });
+  await comeBackAt('2027-01-07T06:00:00Z');
+  await press('Save');
+  await sheetClosed();
+  expect((await storedEvents()).map(({ at }) => new Date(at).toISOString().slice(0, 13))).toEqual(['2027-01-07T06']);
+});
+
 test('a log sheet left open untouched means the present by "Now", and a half-filled one keeps its time', async () => {
   await launch();
   await press('Log');

@@ -33,7 +33,7 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
   const [blank] = useState(blankEvent);
   const [chosenAgainAt, setChosenAt] = useState(0);
   const chosenAt = Math.max(openedAt, chosenAgainAt);
-  const [when = original ?? defaultWhen(day, chosenAt, settings.dayStartHour), setWhen] = useState<When>();
+  const [when = original ?? defaultWhen(day, openedAt, settings.dayStartHour), setWhen] = useState<When>();
   const [edits, setEdits] = useState<Partial<GutEvent>>({});
   const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
