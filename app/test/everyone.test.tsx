@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, Modal, Platform } from 'react-native';
 import { stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed } from './support/app';
+import { device } from './support/device';
 
 const announcer = AccessibilityInfo.announceForAccessibilityWithOptions;
 const said = () => announcer.mock.calls.map(([words]) => words);
@@ -72,6 +73,18 @@ test('a new month, an error and a save are each said once', async () => {
   await sheetClosed();
   const toast = Platform.OS === 'ios' ? ['Saved: type 4'] : [];
   expect(said()).toEqual(['December 2026', 'January 2027', 'Choose a type to save this.', ...toast]);
+});
+
+test('a failed read is said once, and not again for each hidden month', async () => {
+  await launch();
+  await screen.findByLabelText(/^15 December/, { hidden: true });
+  await press('Gas');
+  await screen.findByRole('button', { name: 'Save' });
+  device.failSql = /^SELECT group_concat/;
+  await press('Save');
+  await sheetClosed();
+  await screen.findByText('Your diary could not be read');
+  expect(said().filter((words) => words === 'Your diary could not be read')).toHaveLength(1);
 });
 
 test.each([

@@ -38,7 +38,7 @@ export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: 
   return (
     <View aria-hidden={!isShown} style={[styles.month, !isShown && styles.aside]}>
       <Inert when={!isReachable}>
-        {failed ? <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
+        {failed ? isShown && <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
       </Inert>
     </View>
   );
