@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // The browser's SQLite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// A module then runs when it is first used, not all of them at launch in one piece.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // These imports become empty modules, since each would be run on loading and hold up the screen.
 // A rule holds for a whole folder, as Metro remembers its answers by folder.
 const UNUSED = [
