@@ -1,7 +1,6 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { common } from '@/text/common';
 import { dayText } from '@/text/day';
 import { IconButton } from '@/ui/Button';
@@ -9,6 +8,7 @@ import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space, themed } from '@/ui/theme';
+import { SwipeRow } from './SwipeRow';
 
 export const PICTURE_SIZE = 40;
 
@@ -26,67 +26,57 @@ interface Props {
 /** A tap edits and the bin deletes; a swipe offers both. */
 export function EntryRow({ time, picture, title, lines, note, prominent, onEdit, onDelete }: Props) {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const [swiped, setSwiped] = useState(false);
   const shownLines = lines.filter(Boolean);
   const name = `${title}, ${time}`;
 
-  const action = (label: string, kind: 'edit' | 'delete', onPress: () => unknown) => (
-    <Tap
-      label={label}
-      tabIndex={swiped ? 0 : -1}
-      onPress={() => {
-        swipeable.current?.close();
-        onPress();
-      }}
-      style={[styles.action, styles[kind]]}
-    >
-      <Text variant="label" color="onAccent">
-        {label}
-      </Text>
-    </Tap>
-  );
+  const actions = (close: () => void) =>
+    (['edit', 'delete'] as const).map((kind) => (
+      <Tap
+        key={kind}
+        label={common[kind]}
+        onPress={() => {
+          close();
+          (kind === 'edit' ? onEdit : onDelete)();
+        }}
+        style={[styles.action, styles[kind]]}
+      >
+        <Text variant="label" color="onAccent">
+          {common[kind]}
+        </Text>
+      </Tap>
+    ));
 
   return (
-    <Swipeable
-      ref={swipeable}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setSwiped(true)}
-      onSwipeableClose={() => setSwiped(false)}
-      renderRightActions={() => (
-        <View aria-hidden={!swiped} style={styles.actions}>
-          {action(common.edit, 'edit', onEdit)}
-          {action(common.delete, 'delete', onDelete)}
+    <SwipeRow actions={actions}>
+      {(isSwiped) => (
+        <View style={styles.row}>
+          <Tap
+            label={[dayText.editSpoken(name), ...shownLines, note].filter(Boolean).join('. ')}
+            onPress={() => !isSwiped && onEdit()}
+            style={styles.entry}
+          >
+            <View style={styles.picture}>{picture}</View>
+            <Stack gap="none" grow>
+              <Text variant={prominent ? 'strong' : 'body'}>{title}</Text>
+              <Text variant="small" color="muted">
+                {[time, ...shownLines].join(' · ')}
+              </Text>
+              {note ? (
+                <Text variant="small" style={styles.note}>
+                  {note}
+                </Text>
+              ) : null}
+            </Stack>
+          </Tap>
+          <IconButton
+            label={dayText.deleteSpoken(name)}
+            icon={Trash}
+            color="outline"
+            onPress={() => !isSwiped && onDelete()}
+          />
         </View>
       )}
-    >
-      <View style={styles.row}>
-        <Tap
-          label={[dayText.editSpoken(name), ...shownLines, note].filter(Boolean).join('. ')}
-          onPress={() => !swiped && onEdit()}
-          style={styles.entry}
-        >
-          <View style={styles.picture}>{picture}</View>
-          <Stack gap="none" grow>
-            <Text variant={prominent ? 'strong' : 'body'}>{title}</Text>
-            <Text variant="small" color="muted">
-              {[time, ...shownLines].join(' · ')}
-            </Text>
-            {note ? (
-              <Text variant="small" style={styles.note}>
-                {note}
-              </Text>
-            ) : null}
-          </Stack>
-        </Tap>
-        <IconButton
-          label={dayText.deleteSpoken(name)}
-          icon={Trash}
-          color="outline"
-          onPress={() => !swiped && onDelete()}
-        />
-      </View>
-    </Swipeable>
+    </SwipeRow>
   );
 }
 
@@ -102,8 +92,7 @@ const useStyles = themed((colors) => ({
   },
   picture: { width: PICTURE_SIZE, alignItems: 'center' },
   note: { marginTop: space.xs, fontStyle: 'italic' },
-  actions: { flexDirection: 'row' },
-  action: { minWidth: 72, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.s },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   edit: { backgroundColor: colors.accent },
   delete: { backgroundColor: colors.danger },
 }));
