@@ -1,4 +1,4 @@
-import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { announce, QUIET, ROOT, run } from './shell.mjs';
@@ -6,10 +6,6 @@ import { whenStale } from './stale.mjs';
 
 export const APP = join(ROOT, 'app');
 const OUTPUT = join(ROOT, 'dist/web');
-
-/** The charts' drawing engine is served by us, never fetched from a third party. */
-export const copyCanvasKit = () =>
-  cpSync(join(ROOT, 'node_modules/canvaskit-wasm/bin/full/canvaskit.wasm'), join(APP, 'public/canvaskit.wasm'));
 
 async function writeServiceWorker() {
   const { generateSW } = await import('workbox-build');
@@ -35,7 +31,6 @@ function compress() {
 }
 
 export function buildWeb() {
-  copyCanvasKit();
   const inputs = [
     'package-lock.json',
     'core/src',

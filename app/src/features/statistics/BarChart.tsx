@@ -4,8 +4,8 @@ import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space, useColors, useScheme } from '@/ui/theme';
-import { otherMonthColor } from './bars';
-import { LazyBars } from './LazyBars';
+import { Bars } from './Bars';
+import { otherMonthColor } from './barShape';
 
 interface Props {
   pair: MonthPair;
@@ -22,10 +22,10 @@ export function BarChart({ pair, groups, countsOf }: Props) {
   const height = (month: number, place: number) => (series[month]?.counts[place] ?? 0) / (series[month]?.per || 1);
   const totals = (place: number, missing: string) =>
     series.map((month) => (month ? formatNumber(month.counts[place] ?? 0) : missing));
-  const bars = groups.map(({ color = colors.accent }, place) => ({
+  const bars = groups.map(({ color }, place) => ({
     value: height(0, place),
     other: height(1, place),
-    color,
+    color: color ?? colors.accent,
   }));
   const sameName = formatShortMonth(pair[0].month) === formatShortMonth(pair[1].month);
 
@@ -39,7 +39,9 @@ export function BarChart({ pair, groups, countsOf }: Props) {
         ))}
       </View>
       <Stack gap="xs" grow>
-        <LazyBars groups={bars} otherColor={otherMonthColor(colors)} edgeColor={edgeColor} />
+        <View aria-hidden pointerEvents="none" style={[styles.bars, { borderBottomColor: colors.outline }]}>
+          <Bars groups={bars} otherColor={otherMonthColor(colors)} edgeColor={edgeColor} />
+        </View>
         <Inline gap="none" style={styles.chart}>
           {groups.map(({ label, spokenLabel }, place) => (
             <View
@@ -73,6 +75,7 @@ const Figure = ({ isOther, children }: { isOther: boolean; children: string }) =
 
 const styles = StyleSheet.create({
   chart: { alignItems: 'flex-end' },
+  bars: { height: 116, borderBottomWidth: 1 },
   column: { flex: 1 },
   label: { marginBottom: space.xs },
 });

@@ -3,7 +3,7 @@ import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, useColors } from '@/ui/theme';
-import { otherMonthColor } from './bars';
+import { otherMonthColor } from './barShape';
 
 interface Props {
   pair: MonthPair;

@@ -1,25 +1,23 @@
 import { Path } from '@shopify/react-native-skia';
 import { CartesianChart, useBarPath, type ChartBounds, type PointsArray } from 'victory-native';
-import type { BarsProps } from './bars';
+import { BAR, topOf, type BarsProps } from './barShape';
 
-const CORNERS = { topLeft: 3, topRight: 3 };
-const WIDEST_BAR = 28;
+const CORNERS = { topLeft: BAR.corner, topRight: BAR.corner };
 
-/** The only module that imports Skia and victory-native: `loadBars` brings it in. Labels are text outside the canvas. */
+/** The only module that imports Skia and victory-native. Labels are text outside the canvas. */
 export default function SkiaBars({ groups, otherColor, edgeColor }: BarsProps) {
-  const highest = Math.max(...groups.flatMap(({ value, other }) => [value, other])) || 1;
   return (
     <CartesianChart
       data={groups.map(({ value, other }, place) => ({ place, value, other }))}
       xKey="place"
       yKeys={['value', 'other']}
-      domain={{ x: [-0.5, groups.length - 0.5], y: [0, highest * 1.02] }}
+      domain={{ x: [-0.5, groups.length - 0.5], y: [0, topOf(groups)] }}
       yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
     >
       {({ points, chartBounds }) => {
-        const width = Math.min(WIDEST_BAR, ((chartBounds.right - chartBounds.left) / groups.length) * 0.34);
+        const width = Math.min(BAR.widest, ((chartBounds.right - chartBounds.left) / groups.length) * BAR.shareOfGroup);
         const beside = (series: PointsArray, side: number) =>
-          series.map((point) => ({ ...point, x: point.x + side * (width / 2 + 1) }));
+          series.map((point) => ({ ...point, x: point.x + (side * (width + BAR.gap)) / 2 }));
         const shared = { bounds: chartBounds, width };
         const values = beside(points.value, -1);
         return (

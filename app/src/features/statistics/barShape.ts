@@ -16,3 +16,10 @@ export interface BarsProps {
   /** Keeps the darkest bars apart from a dark card. */
   edgeColor: string;
 }
+
+/** In points, but for `shareOfGroup`. */
+export const BAR = { shareOfGroup: 0.34, widest: 28, gap: 2, corner: 3 };
+
+/** The value at the top of the chart. */
+export const topOf = (groups: BarGroup[]): number =>
+  1.02 * (Math.max(...groups.flatMap(({ value, other }) => [value, other])) || 1);
