@@ -36,14 +36,14 @@ export default defineConfig(
   },
   {
     files: ['app/src/**/*.{ts,tsx}'],
-    plugins: { 'react-hooks': reactHooks },
+    // These include React Compiler's rules: it would keep a stale answer of an impure component.
+    extends: [reactHooks.configs.flat.recommended],
     rules: {
       'no-restricted-properties': [
         'error',
         ...missingOnHermes,
         { object: 'router', property: 'push', message: 'A double tap would open the screen twice. Use navigate.' },
       ],
-      'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useDiaryQuery' }],
     },
   },

@@ -45,6 +45,7 @@ const config: ExpoConfig = {
   scheme: 'gutdiary',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   extra: { eas: { projectId: EAS_PROJECT_ID } },
   web: { bundler: 'metro', output: 'single' },
   ios: {

@@ -25,7 +25,10 @@ const project = (platform) => ({
   transform: {
     '\\.m?[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'metro', platform }, plugins: ['@babel/plugin-transform-dynamic-import'] },
+      {
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],

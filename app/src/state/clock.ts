@@ -2,14 +2,14 @@ import { dayOf, type Day } from '@gut-diary/core/time/day';
 import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { afterChange } from './changes';
 import { useDiary, useProfile } from './diary';
 import { useUnhurried } from './unhurried';
 
-const useClock = create(() => ({ now: Date.now() }));
+const clock = createStore(() => ({ now: Date.now() }));
 
-const refreshClock = (): void => useClock.setState({ now: Date.now() });
+const refreshClock = (): void => clock.setState({ now: Date.now() });
 
 /** Calls back each time the app comes to the front. Returns the way to stop. */
 export function onForeground(listener: () => void): () => void {
@@ -39,9 +39,9 @@ export function useClockAfterWrites(): void {
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */
-export const useNow = (): number => useUnhurried(useClock).now;
+export const useNow = (): number => useUnhurried(clock).now;
 
 export function useToday(): Day {
   const { dayStartHour } = useProfile().settings;
-  return useClock(({ now }) => dayOf(localMoment(now), dayStartHour));
+  return useStore(clock, ({ now }) => dayOf(localMoment(now), dayStartHour));
 }

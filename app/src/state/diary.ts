@@ -2,7 +2,7 @@ import type { Profile } from '@gut-diary/core/diary/slice';
 import { openDiary, type Diary } from '@gut-diary/core/store/diary';
 import { NewerDatabaseError } from '@gut-diary/core/store/migrations';
 import { useDeferredValue } from 'react';
-import { create } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
 import { claimStorage, keepStorage } from '@/platform/storage';
@@ -16,7 +16,7 @@ interface Open {
   profile: Profile;
 }
 
-const useStore = create<{ startup: Startup; open: Open | null }>(() => ({ startup: 'opening', open: null }));
+const store = createStore<{ startup: Startup; open: Open | null }>(() => ({ startup: 'opening', open: null }));
 
 let stopFollowing: (() => void) | undefined;
 
@@ -26,34 +26,34 @@ async function show(own: Diary, shown: Diary): Promise<void> {
   const profile = await readProfile(shown);
   stopFollowing?.();
   stopFollowing = shown.subscribe(({ records }) => records && void refreshProfile(shown).catch(() => undefined));
-  useStore.setState({ startup: 'open', open: { own, shown, profile } });
+  store.setState({ startup: 'open', open: { own, shown, profile } });
 }
 
 async function refreshProfile(diary: Diary): Promise<void> {
   const profile = await readProfile(diary);
-  const { open } = useStore.getState();
+  const { open } = store.getState();
   // Most changes leave it as it was, and every screen would draw again.
   if (open?.shown === diary && JSON.stringify(profile) !== JSON.stringify(open.profile))
-    useStore.setState({ open: { ...open, profile } });
+    store.setState({ open: { ...open, profile } });
 }
 
-export const forgetDiary = (): void => useStore.setState({ startup: 'opening', open: null });
+export const forgetDiary = (): void => store.setState({ startup: 'opening', open: null });
 
 export async function startDiary(): Promise<void> {
   forgetDiary();
   try {
-    await claimStorage(() => useStore.setState({ startup: 'inAnotherTab' }));
+    await claimStorage(() => store.setState({ startup: 'inAnotherTab' }));
     const own = await openDiary(await openStoredDatabase(), () => Date.now());
     await show(own, own);
   } catch (error) {
-    useStore.setState({ startup: error instanceof NewerDatabaseError ? 'tooNew' : 'unreadable' });
+    store.setState({ startup: error instanceof NewerDatabaseError ? 'tooNew' : 'unreadable' });
     return;
   }
   keepStorage();
   clearTemporaryFiles();
 }
 
-function opened(open = useStore.getState().open): Open {
+function opened(open = store.getState().open): Open {
   if (!open) throw new Error('Screens are drawn only once the diary is open');
   return open;
 }
@@ -72,24 +72,23 @@ export async function openSample(): Promise<void> {
 export const leaveSample = (): Promise<void> => show(opened().own, opened().own);
 
 export function useStartup(): Startup {
-  const startup = useStore((state) => state.startup);
+  const startup = useStore(store, (state) => state.startup);
   // The first screen is then drawn in slices.
   const isDue = useDeferredValue(startup === 'open');
   return startup === 'open' && !isDue ? 'opening' : startup;
 }
 
 /** The diary on screen: the user's own, or the sample. */
-export const useDiary = (): Diary => useStore(({ open }) => opened(open).shown);
+export const useDiary = (): Diary => useStore(store, ({ open }) => opened(open).shown);
 
 /** The user's own diary even while the sample is shown: for sync, shortcuts, the trial and device settings. */
-export const useOwnDiary = (): Diary => useStore(({ open }) => opened(open).own);
+export const useOwnDiary = (): Diary => useStore(store, ({ open }) => opened(open).own);
 
-export const useIsSample = (): boolean => useStore(({ open }) => open?.shown !== open?.own);
+export const useIsSample = (): boolean => useStore(store, ({ open }) => open?.shown !== open?.own);
 
 /** Settings, chips, medicines and food tests of the diary on screen. */
 export function useProfile(): Profile {
-  const shown = useDiary();
-  const { open } = useUnhurried(useStore);
+  const followed = useUnhurried(store).open;
   // It may lag a moment behind an edit, but never belongs to the other diary.
-  return (open?.shown === shown ? open : opened()).profile;
+  return useStore(store, ({ open }) => opened(followed?.shown === open?.shown ? followed : open).profile);
 }

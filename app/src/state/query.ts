@@ -60,7 +60,7 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
 
 /** Reads from the diary on screen, and again after each change of records while the screen is in front. */
 export function useDiaryQuery<T>(load: (reader: Reader) => Promise<T>, inputs: DependencyList): Query<T> {
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule checks the callers' lists instead
+  // eslint-disable-next-line react-hooks/exhaustive-deps, react-hooks/use-memo -- the rule checks the callers' lists instead
   return useRead(useDiary(), useCallback(load, inputs));
 }
 

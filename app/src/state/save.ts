@@ -1,13 +1,11 @@
 import type { DiaryRecord } from '@gut-diary/core/diary/records';
 import type { Writer } from '@gut-diary/core/store/writer';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/platform/toast';
 import { common } from '@/text/common';
 import { useDiary, useIsSample } from './diary';
-
-/** A second tap sooner than this is a slip of the thumb. */
-export const DOUBLE_TAP_MS = 600;
+import { useIsDoubleTap } from './doubleTap';
 
 type Work = (writer: Writer) => Promise<unknown>;
 
@@ -39,11 +37,10 @@ export const withdrawUndo = (): void => useUndoOffer.setState({ offer: null });
 /** Deletes records and offers Undo. */
 export function useRemove(): (ids: readonly string[], message: string) => Promise<boolean> {
   const save = useSave();
-  const lastTap = useRef(-Infinity);
+  const isDoubleTap = useIsDoubleTap();
   return async (ids, message) => {
     // The second tap of a pair would hit the row that has moved up, and its Undo would replace this one's.
-    if (performance.now() - lastTap.current < DOUBLE_TAP_MS) return false;
-    lastTap.current = performance.now();
+    if (isDoubleTap()) return false;
     let removed: DiaryRecord[] = [];
     const done = await save(async (writer) => (removed = await writer.remove(ids)));
     if (done) useUndoOffer.setState({ offer: { message, undo: () => save((writer) => writer.put(removed)) } });

@@ -1,11 +1,12 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
 import { useAnnouncement } from './Live';
+import { afterTap, goBack } from './navigation';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 import { Pinned } from './textScale';
@@ -31,26 +32,19 @@ interface Props {
 /** What the shell adds to every screen: the height of a banner above it, and a bar to show above its footer. */
 export const Surround = createContext<{ bannerHeight: number; bar: ReactNode }>({ bannerHeight: 0, bar: null });
 
-/** A link can open a screen with nothing behind it. */
-export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'));
-
 export function Screen({ title, tab, header, action, footer, fixed, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { bannerHeight, bar } = use(Surround);
-  const isInFront = useIsFocused();
+  const { bannerHeight } = use(Surround);
   const { scroll, content } = useRevealField<ScrollView>();
-  const main = useScreenFocus(isInFront);
   useAnnouncement(title, { changesOnly: true });
-  // A browser keeps a tab that was left under the one in front, where the keyboard would still reach it.
-  const isBehind = !isInFront && tab && process.env.EXPO_OS === 'web';
   return (
-    <View ref={main} role="main" aria-label={title} style={[styles.screen, isBehind && styles.behind]}>
+    <Main title={title}>
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top + bannerHeight} style={styles.fill}>
         <Pinned>
           {header ?? (
             <Inline gap="none" wrap={tab} style={[styles.header, !tab && styles.afterBack]}>
-              {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
+              {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={() => afterTap(goBack)} />}
               <Heading level={1} numberOfLines={2} style={tab ? styles.title : styles.smallTitle}>
                 {title}
               </Heading>
@@ -73,7 +67,7 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
           </ScrollView>
         )}
         <Pinned>
-          {isInFront && bar}
+          <Bar />
           {footer ? (
             // It scrolls only as a last resort: on its side, or with a keyboard, a phone may have no room for it.
             <ScrollView
@@ -88,13 +82,32 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
         </Pinned>
         {!tab && <View style={{ height: insets.bottom }} />}
       </KeyboardAvoidingView>
+    </Main>
+  );
+}
+
+function Main({ title, children }: Pick<Props, 'title' | 'children'>) {
+  const styles = useStyles();
+  const isInFront = useIsFocused();
+  const main = useScreenFocus(isInFront);
+  return (
+    <View style={[styles.screen, !isInFront && styles.behind]}>
+      <View ref={main} role="main" aria-label={title} style={styles.fill}>
+        {children}
+      </View>
     </View>
   );
 }
 
+function Bar() {
+  const { bar } = use(Surround);
+  return useIsFocused() && bar;
+}
+
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  behind: { display: 'none' },
+  // In a browser the keyboard would still reach it. Hidden this way, it keeps its layout.
+  behind: process.env.EXPO_OS === 'web' ? ({ contentVisibility: 'hidden' } as ViewStyle) : {},
   header: {
     minHeight: 60,
     alignContent: 'center',

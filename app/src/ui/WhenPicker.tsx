@@ -13,7 +13,13 @@ const OPTIONS = [
   { value: 'other', label: whenText.other, spokenLabel: whenText.otherSpoken },
 ] as const;
 
-export function WhenPicker({ value, onChange }: { value: When; onChange: (when: When) => void }) {
+interface Props<Value> {
+  value: Value;
+  now: number;
+  onChange: (value: Value) => void;
+}
+
+export function WhenPicker({ value, now, onChange }: Props<When>) {
   const isRelative = 'minutesAgo' in value;
   return (
     <Stack gap="s">
@@ -24,14 +30,14 @@ export function WhenPicker({ value, onChange }: { value: When; onChange: (when: 
         onChange={(choice) => onChange(choice === 'other' ? momentOf(value, Date.now()) : { minutesAgo: choice })}
         fill
       />
-      {!isRelative && <MomentFields value={value} onChange={onChange} />}
+      {!isRelative && <MomentFields value={value} now={now} onChange={onChange} />}
     </Stack>
   );
 }
 
-export function MomentFields({ value, onChange }: { value: Moment; onChange: (moment: Moment) => void }) {
+export function MomentFields({ value, now, onChange }: Props<Moment>) {
   const [date = '', time = ''] = clockText(value).split('T');
-  const today = clockText(localMoment(Date.now())).slice(0, 10);
+  const today = clockText(localMoment(now)).slice(0, 10);
   return (
     <Stack gap="xs">
       <Columns>
@@ -49,7 +55,7 @@ export function MomentFields({ value, onChange }: { value: Moment; onChange: (mo
           onChange={(next) => onChange(withClock(value, `${date}T${next}`))}
         />
       </Columns>
-      {isTooLate(value, Date.now()) && <ErrorText>{whenText.future}</ErrorText>}
+      {isTooLate(value, now) && <ErrorText>{whenText.future}</ErrorText>}
     </Stack>
   );
 }

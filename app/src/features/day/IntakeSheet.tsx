@@ -5,6 +5,7 @@ import type { Dose } from '@gut-diary/core/diary/medicine';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { isTooLate } from '@gut-diary/core/time/when';
 import { useRef, useState } from 'react';
+import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useRemove, useSave } from '@/state/save';
 import { common } from '@/text/common';
@@ -35,12 +36,13 @@ export function IntakeSheet({
   onClose: () => void;
 }) {
   const { chips } = useProfile();
+  const now = useNow();
   const save = useSave();
   const remove = useRemove();
   const sheet = useRef<SheetHandle>(null);
   const [intake, setIntake] = useState(original);
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
-  const isFuture = intake.at !== original.at && isTooLate(intake, Date.now());
+  const isFuture = intake.at !== original.at && isTooLate(intake, now);
 
   const footer = (
     <Inline>
@@ -62,7 +64,7 @@ export function IntakeSheet({
 
   return (
     <Sheet ref={sheet} title={title} footer={footer} onClose={onClose}>
-      <MomentFields value={intake} onChange={(moment) => setIntake(retimed(intake, moment))} />
+      <MomentFields value={intake} now={now} onChange={(moment) => setIntake(retimed(intake, moment))} />
       {intake.type === 'dose' ? (
         <Field
           label={dayText.amount}

@@ -15,7 +15,8 @@ import { Section } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
-import { goBack, Screen } from '@/ui/Screen';
+import { goBack } from '@/ui/navigation';
+import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 
 export function DeleteAllScreen() {

@@ -15,8 +15,9 @@ import type { Meal } from './useMeal';
 /** The built-in chips that the words belong to: null for an unknown food, undefined until looked up. */
 function useChipsFor(words: string): readonly string[] | null | undefined {
   const [answer, setAnswer] = useState<readonly string[] | null>();
+  if (!words && answer !== undefined) setAnswer(undefined);
   useEffect(() => {
-    if (!words) return setAnswer(undefined);
+    if (!words) return;
     import('@gut-diary/core/vocabulary/chipsFor')
       .then(({ chipsFor }) => setAnswer(chipsFor(words)))
       .catch(() => setAnswer(null));

@@ -44,7 +44,7 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
 
   return (
     <Sheet ref={sheet} title={foodText.title} footer={footer} onClose={onClose}>
-      <WhenPicker value={meal.when} onChange={meal.setWhen} />
+      <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
       <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
       <Repeats meal={meal} />
       <Labelled label={foodText.hint}>

@@ -3,12 +3,13 @@ import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { lastDays } from '@gut-diary/core/time/day';
 import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { newId } from '@/platform/random';
 import { showToast } from '@/platform/toast';
 import { useNow, useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
-import { DOUBLE_TAP_MS, useSave } from '@/state/save';
+import { useIsDoubleTap } from '@/state/doubleTap';
+import { useSave } from '@/state/save';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
 import { formatTime } from '@/text/format';
@@ -29,7 +30,7 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
   const title = text.title(day === useToday());
   const offered = sameAsDayBefore(recent, useNow(), () => 'preview');
   const [added, setAdded] = useState<Intake[]>([]);
-  const lastTap = useRef(-Infinity);
+  const isDoubleTap = useIsDoubleTap();
   const labelsOf = (chipIds: ReadonlySet<string>) =>
     recent.chips.filter(({ id }) => chipIds.has(id)).map(({ label }) => label);
   const names = (foods: Intake[]) => labelsOf(new Set(foods.map(({ chipId }) => chipId)));
@@ -51,11 +52,7 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
   }
 
   const isAdded = added.length > 0;
-  const [press] = useBusy(() => {
-    if (performance.now() - lastTap.current < DOUBLE_TAP_MS) return;
-    lastTap.current = performance.now();
-    return isAdded ? takeBack() : record();
-  });
+  const [press] = useBusy(() => isDoubleTap() || (isAdded ? takeBack() : record()));
 
   if (!offered.length) return null;
   const name = isAdded ? foodText.justAdded : title;

@@ -2,11 +2,12 @@ import type { Draft } from '@gut-diary/core/diary/records';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { defaultWhen, hasLapsed, isTooLate, momentOf, NOW, type When } from '@gut-diary/core/time/when';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { newId } from '@/platform/random';
 import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { DOUBLE_TAP_MS, useSave } from '@/state/save';
+import { useIsDoubleTap } from '@/state/doubleTap';
+import { useSave } from '@/state/save';
 import { foodText } from '@/text/food';
 
 /** A food or a medicine that one tap records. */
@@ -32,7 +33,8 @@ export function useMeal(day: Day | undefined, openedAt: number) {
   const meal = begun ?? { ...blank, when, chosenAt: hasLapsed(when, openedAt, now) ? now : openedAt };
   if (begun && hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
   const moment = momentOf(meal.when, meal.chosenAt);
-  const lastTap = useRef({ key: '', at: 0 });
+  const present = Math.max(now, meal.chosenAt);
+  const isDoubleTap = useIsDoubleTap();
 
   const has = (items: readonly Item[]) => items.every(({ id }) => meal.itemIds.includes(id));
   const recordId = (item: Item) => `${meal.id}:${item.id}`.slice(0, 100);
@@ -40,13 +42,7 @@ export function useMeal(day: Day | undefined, openedAt: number) {
   /** Records the items, or takes them back if this meal has them all. */
   async function toggle(items: readonly Item[]): Promise<void> {
     const ids = items.map(({ id }) => id);
-    const tap = { key: meal.id + ids.join(), at: performance.now() };
-    if (
-      isTooLate(moment, Date.now()) ||
-      (tap.key === lastTap.current.key && tap.at - lastTap.current.at < DOUBLE_TAP_MS)
-    )
-      return;
-    lastTap.current = tap;
+    if (isTooLate(moment, present) || isDoubleTap(meal.id + ids.join())) return;
 
     const labels = items.map(({ label }) => label);
     const undoing = has(items);
@@ -69,6 +65,7 @@ export function useMeal(day: Day | undefined, openedAt: number) {
 
   return {
     when: meal.when,
+    now: present,
     day: dayOf(moment, dayStartHour),
     setWhen: (chosen: When) => setMeal(start(chosen, Date.now())),
     has,

@@ -33,6 +33,12 @@ const text = foodTest.plan;
 
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[value] }));
 
+function useSensitivity(delayHours: number) {
+  const history = useSlice(forecastRange(useToday()));
+  const work = useCallback((slice: DiarySlice) => sensitivityOf(slice, delayHours), [delayHours]);
+  return useWorkedOut(history, work);
+}
+
 export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
@@ -41,10 +47,7 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0] ?? 56);
   const [outcome, setOutcome] = useState<Outcome>('any');
-  const sensitivity = useWorkedOut(
-    useSlice(forecastRange(today)),
-    useCallback((history: DiarySlice) => sensitivityOf(history, delayHours), [delayHours]),
-  );
+  const sensitivity = useSensitivity(delayHours);
 
   const shape = shapeFor(delayHours);
   const daysOf = (nominal: Length) => periodsIn(nominal, shape) * cycleDays(shape);

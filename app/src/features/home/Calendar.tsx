@@ -1,13 +1,13 @@
 import type { Day } from '@gut-diary/core/time/day';
 import { addMonths, type Month } from '@gut-diary/core/time/month';
-import { router, useIsFocused } from 'expo-router';
-import { startTransition, useCallback, useRef, useState } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { locale } from '@/platform/locale';
 import { useProfile } from '@/state/diary';
 import { useWhenIdle } from '@/state/idle';
 import { prepareSheets } from '@/state/sheets';
+import { goTo } from '@/ui/navigation';
 import { Stack } from '@/ui/Stack';
 import { TOUCH } from '@/ui/theme';
 import { WeekdayNames } from '@/ui/WeekdayNames';
@@ -18,32 +18,32 @@ import { useShownMonth } from './shownMonth';
 
 const SWIPE_POINTS = 50;
 
+// A swipe made with a mouse ends in a click on the tile where it began.
+let isSwiping = false;
+
+const open = (day: Day) => isSwiping || goTo(`/day/${day}`);
+
+const swipeGesture = (onSwipe: (step: number) => void) =>
+  Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-15, 15])
+    .failOffsetY([-20, 20])
+    .onStart(() => (isSwiping = true))
+    .onFinalize(() => setTimeout(() => (isSwiping = false), 50))
+    .onEnd(({ translationX }) => Math.abs(translationX) > SWIPE_POINTS && onSwipe(translationX < 0 ? 1 : -1));
+
 export function Calendar() {
   const { month: wanted, onChange } = useShownMonth();
   const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
   // Once the month is on screen, those beside it are read and drawn out of sight, so that a change has only to show one.
   const [shown, setShown] = useState<Month | null>(null);
-  // Not behind another screen, or coming back would lay out three months.
-  const settled = useWhenIdle(useIsFocused() ? shown : null);
-  const onShown = useCallback((month: Month) => {
+  const settled = useWhenIdle(shown);
+  function onShown(month: Month) {
     startTransition(() => setShown(month));
     prepareSheets();
-  }, []);
+  }
   const months = [...new Set([wanted, ...(settled ? [-1, 0, 1].map((step) => addMonths(settled, step)) : [])])].sort();
-
-  // A swipe made with a mouse ends in a click on the tile where it began.
-  const swiping = useRef(false);
-  const open = useCallback((day: Day) => swiping.current || router.navigate(`/day/${day}`), []);
-  const swipe = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetX([-15, 15])
-    .failOffsetY([-20, 20])
-    .onStart(() => (swiping.current = true))
-    .onFinalize(() => setTimeout(() => (swiping.current = false), 50))
-    .onEnd(
-      ({ translationX }) =>
-        Math.abs(translationX) > SWIPE_POINTS && onChange(addMonths(wanted, translationX < 0 ? 1 : -1)),
-    );
+  const swipe = swipeGesture((step) => onChange(addMonths(wanted, step)));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

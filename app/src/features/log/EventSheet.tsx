@@ -99,7 +99,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
     >
       {request.event?.assumed && <Notice text={logText.assumed} />}
       {!hasRoom && answer}
-      <WhenPicker value={form.when} onChange={form.setWhen} />
+      <WhenPicker value={form.when} now={form.now} onChange={form.setWhen} />
       <FoodTicks form={form} />
       <Labelled label={entryText.stress}>
         <Choice

@@ -29,11 +29,12 @@ const blankEvent = (): GutEvent =>
 export function useEventForm({ kind, day, event: original, openedAt }: EventRequest) {
   const { settings } = useProfile();
   const write = useSave();
-  const now = useNow();
   const [blank] = useState(blankEvent);
   const [chosenAgainAt, setChosenAt] = useState(0);
   const chosenAt = Math.max(openedAt, chosenAgainAt);
-  const [when = original ?? defaultWhen(day, openedAt, settings.dayStartHour), setWhen] = useState<When>();
+  const now = Math.max(useNow(), chosenAt);
+  const [chosenWhen, setWhen] = useState<When>();
+  const when = chosenWhen ?? original ?? defaultWhen(day, openedAt, settings.dayStartHour);
   const [edits, setEdits] = useState<Partial<GutEvent>>({});
   const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
@@ -54,12 +55,13 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
   const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: false };
   const active = activeChips(consumptions, event.at);
   const change = (fields: Partial<GutEvent>) => setEdits((earlier) => ({ ...earlier, ...fields }));
-  const problems = problemsWith(event, Date.now(), original);
+  const problems = problemsWith(event, now, original);
 
   return {
     event,
     change,
     when,
+    now,
     setWhen(chosen: When) {
       setWhen(chosen);
       setChosenAt(Date.now());
@@ -76,7 +78,7 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
 
     /** True once it is stored. */
     async save(): Promise<boolean> {
-      if (problems.length) {
+      if (problemsWith(event, Date.now(), original).length) {
         setTriedToSave(true);
         return false;
       }

@@ -1,7 +1,7 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { usePremiumUntil } from '@/state/entitlement';
-import { goBack } from '@/ui/Screen';
+import { goBack } from '@/ui/navigation';
 import { LazyPaywall } from './LazyPaywall';
 
 /** The paywall as a page of its own, which leads back to where the user was once they have Premium. */

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClockAfterWrites } from '@/state/clock';
 import { shell } from '@/text/shell';
 import { Icon } from '@/ui/Icon';
+import { afterTap } from '@/ui/navigation';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed, useColors } from '@/ui/theme';
@@ -22,11 +23,21 @@ const NAMES = Object.keys(ICONS) as Name[];
 type Name = keyof typeof ICONS;
 type TabsProps = Pick<BottomTabBarProps, 'navigation'>;
 
+// A browser would otherwise drop the layout of the screen behind, and make it again on going back. `Screen` hides it.
+const presentation = process.env.EXPO_OS === 'web' ? 'transparentModal' : 'card';
+
 export function RootStack() {
   useClockAfterWrites();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: useColors().page } }} />
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation,
+        presentation,
+        contentStyle: { backgroundColor: useColors().page },
+      }}
+    />
   );
 }
 
@@ -65,7 +76,7 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabsProps & { name
       role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
       label={shell.tabs[name]}
       aria-selected={selected}
-      onPress={() => navigation.navigate(name)}
+      onPress={() => afterTap(() => navigation.navigate(name))}
       style={styles.tab}
     >
       <View style={[styles.icon, selected && styles.selected]}>
