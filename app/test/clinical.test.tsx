@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { templateInsights } from '@/text/dailyInsight';
-import { checkIn, stool } from '../../core/test/support/diary';
+import { checkIn, gas, stool } from '../../core/test/support/diary';
 import { launch, storedDiary } from './support/app';
 import { device } from './support/device';
 
@@ -10,14 +10,40 @@ const press = async (label) => fireEvent.press(await screen.findByLabelText(labe
 const HIDDEN = { includeHiddenElements: true };
 
 test('Statistics draws a part month per logged day, beside its totals in text', async () => {
-  const december = ['01', '02', '03', '04'].map((date, index) => stool(`2026-12-${date}T08:00`, index ? 4 : 6));
-  await launch({ path: '/statistics', records: [...december, stool('2027-01-02T08:00', 4)] });
+  const december = [28, 29, 30, 31].map((date, index) => stool(`2026-12-${date}T08:00`, index ? 4 : 6));
+  await launch({ path: '/statistics', records: [...december, stool('2027-01-01T08:00', 4)], now: '2027-01-02T07:00Z' });
 
   await screen.findByLabelText('Type 4: 1 in January, 3 in December');
   screen.getByText('100% of days were in the normal range in January, up from 75% in December.');
   screen.getByText('1 stool a day in January, as in December.');
   const bars = await screen.findAllByTestId('bars', HIDDEN);
   expect(bars.flatMap(({ props }) => props.values)).toEqual([0.75, 0.25, 1]);
+});
+
+describe('Statistics for someone who logged only a stool every fourth day of December', () => {
+  const december = ['01', '05', '09', 13, 17, 21, 25, 29].map((date) => stool(`2026-12-${date}T08:00`, 3));
+
+  test('gives the count and its days, and no rate', async () => {
+    const records = [...december, gas('2026-12-03T08:00', 2)];
+    await launch({ path: '/statistics', records, now: '2026-12-31T12:00Z' });
+
+    await screen.findByText('8 stools logged in December, on 8 of 31 days.');
+    screen.getByText('1 episode of gas logged in December, on 1 of 31 days.');
+    screen.getByText('100% of days with a stool type were in the normal range in December.');
+    screen.getByLabelText(/^Days with no stool: 0 of 9 \(22 days not known\) in December/);
+    expect(screen.queryByText(/(stools?|gas) a day in/)).toBeNull();
+  });
+
+  test('shows no fall once they confirm the days between', async () => {
+    const nones = [1, 3, 4].map((date) => checkIn(`2027-01-0${date}`, { noStool: true }));
+    const records = [...december, ...nones, stool('2027-01-02T08:00', 3)];
+    await launch({ path: '/statistics', records, now: '2027-01-04T22:00Z' });
+
+    await screen.findByText('0.3 stools a day in January.');
+    screen.getByText('8 on 8 of 31 days');
+    const bars = await screen.findAllByTestId('bars', HIDDEN);
+    expect(bars.flatMap(({ props }) => props.values)).toEqual([1, 1]);
+  });
 });
 
 test('confirming empty days reveals a long gap with pain, whose card can be put away and brought back', async () => {

@@ -1,3 +1,4 @@
+import { areMostKnown } from '@gut-diary/core/diary/days';
 import type { BloodGrade } from '@gut-diary/core/diary/event';
 import type { Finding, ScaleFinding } from '@gut-diary/core/figures/finding';
 import type { Gap } from '@gut-diary/core/figures/gap';
@@ -41,6 +42,26 @@ const formatRate = (rate: number) => `${rate && rate < 0.05 ? 'under ' : ''}${fo
 const aDay = (rate: number, one: string, other: string) =>
   capitalised(`${formatRate(rate)} ${rounded(rate) === 1 ? one : other} a day`);
 
+const outOf = (count: number, whole: number) => `${formatNumber(count)} of ${formatNumber(whole)}`;
+const ofDays = (count: number, days: number) => `${formatNumber(count)} of ${common.days(days)}`;
+
+/** A patchy month gives what was logged, and its rate is neither stated nor compared with. */
+function frequency(pair: MonthPair, kind: 'stools' | 'gas', one: string, other: string): string {
+  const [month] = pair;
+  const { count, days } = month[kind];
+  if (month.isPatchy && count)
+    return `${counted(count, `# ${one}`, `# ${other}`)} logged in ${month.name}, on ${ofDays(days, month.days.inRange)}.`;
+  return compared(pair, (each) => (each.isPatchy ? null : each[kind].perDay), {
+    format: formatRate,
+    state: (rate) => aDay(rate, one, other),
+    missing: `No ${kind} logged`,
+  });
+}
+
+/** "Days" alone would take in the many that had no stool. */
+const typedDays = ({ isPatchy, bristol, days }: MonthSummary) =>
+  !isPatchy && areMostKnown(bristol.normalDays.outOf, days.forRates) ? 'days' : 'days with a stool type';
+
 /** One month's entry in a table. */
 export interface Cell {
   figure: string;
@@ -51,9 +72,6 @@ export interface Cell {
 
 const cell = (finding: Finding, seen: () => Cell): Cell =>
   finding.status === 'seen' ? seen() : { figure: STATUS_WORDS[finding.status], isMissing: finding.status !== 'none' };
-
-const outOf = (count: number, whole: number) => `${formatNumber(count)} of ${formatNumber(whole)}`;
-const ofDays = (count: number, days: number) => `${formatNumber(count)} of ${common.days(days)}`;
 
 export const statisticsText = {
   title: 'Statistics',
@@ -80,6 +98,7 @@ export const statisticsText = {
     sentence: ([{ bristol, name }]: MonthPair) =>
       bristol.commonest ? `Type ${bristol.commonest} was the most common.` : `No stool types logged in ${name}.`,
     caption: 'Bars show each Bristol type per logged day. The numbers are totals.',
+    patchyCaption: 'Bars show each Bristol type’s share of the stools. The numbers are totals.',
     assumed: (count: number) =>
       `${counted(count, '# quick log is', '# quick logs are')} left out until you confirm the type.`,
   },
@@ -87,32 +106,31 @@ export const statisticsText = {
     sentence: (pair: MonthPair) =>
       compared(pair, ({ bristol }) => bristol.normalDays.share, {
         format: formatPercent,
-        state: (share) => `${formatPercent(share)} of days were in the normal range`,
+        state: (share) => `${formatPercent(share)} of ${typedDays(pair[0])} were in the normal range`,
         missing: 'No days with a stool type',
       }),
     figure: ({ bristol: { normalDays } }: MonthSummary) => ofDays(normalDays.count, normalDays.outOf),
     caption: 'Days whose main type was 3 or 4, out of the days with a stool.',
   },
   stools: {
-    sentence: (pair: MonthPair) =>
-      compared(pair, ({ stools }) => stools.perDay, {
-        format: formatRate,
-        state: (rate) => aDay(rate, 'stool', 'stools'),
-        missing: 'No stools logged',
-      }),
+    sentence: (pair: MonthPair) => frequency(pair, 'stools', 'stool', 'stools'),
     figure: ({ stools, days }: MonthSummary) => `${formatNumber(stools.count)} in ${common.days(days.forRates)}`,
     caption:
       'Over the days with a stool, gas or a confirmed none. If you had no stool on another day, say so in its check-in.',
+    patchyFigure: ({ stools, days }: MonthSummary) =>
+      `${formatNumber(stools.count)} on ${ofDays(stools.days, days.inRange)}`,
+    patchyCaption(pair: MonthPair): string {
+      const rates = pair.flatMap(({ name, isPatchy, stools }) =>
+        isPatchy ? `${formatRate(stools.perDay ?? 0)} a day in ${name}` : [],
+      );
+      return `Bars show the days with a logged stool. Many days are not known, and the rest give ${rates.join(' and ')}. If you had no stool on a day, say so in its check-in.`;
+    },
     usual: (perDay: number) => `Your usual when well is ${aboutMeText.usualRate(perDay)}.`,
   },
   gas: {
-    sentence: (pair: MonthPair) =>
-      compared(pair, ({ gas }) => gas.perDay, {
-        format: formatRate,
-        state: (rate) => aDay(rate, 'episode of gas', 'episodes of gas'),
-        missing: 'No gas logged',
-      }),
+    sentence: (pair: MonthPair) => frequency(pair, 'gas', 'episode of gas', 'episodes of gas'),
     caption: 'Bars show each strength per logged day. The numbers are totals.',
+    patchyCaption: 'Bars show each strength’s share of the episodes. The numbers are totals.',
     total: (pair: MonthPair) =>
       `In all: ${pair.flatMap(({ gas, name }) => (gas.perDay === null ? [] : `${formatNumber(gas.count)} in ${name}`)).join(', ')}.`,
   },
@@ -150,7 +168,10 @@ export const statisticsText = {
       figure: hours < 72 ? `${formatNumber(Math.round(hours))} h` : common.days(Math.floor(hours / 24)),
       detail: atLeast ? 'or longer' : undefined,
     }),
-    emptyDays: ({ days }: MonthSummary): Cell => ({ figure: outOf(days.confirmedEmpty, days.forRates) }),
+    emptyDays: ({ days, isPatchy }: MonthSummary): Cell => ({
+      figure: outOf(days.confirmedEmpty, days.forRates),
+      detail: isPatchy ? `${common.days(days.inRange - days.forRates)} not known` : undefined,
+    }),
     stools: (finding: Finding) =>
       cell(finding, () => ({
         figure: outOf(finding.count, finding.outOf),

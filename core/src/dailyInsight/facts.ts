@@ -1,6 +1,6 @@
 import type { RatedFood } from '../analysis/result';
 import { bandOf, dominantType } from '../diary/bristol';
-import { dayLogs, isLogged, type DayLog } from '../diary/days';
+import { areMostKnown, dayLogs, isLogged, type DayLog } from '../diary/days';
 import { narrow, type DiarySlice } from '../diary/slice';
 import { runEndingOn } from '../figures/runs';
 import { summarise, type Summary } from '../figures/summary';
@@ -26,8 +26,8 @@ const LEAST_SAMPLE = 4;
 
 const MEASURES = {
   normalShare: ({ bristol }: Summary) => (bristol.observed >= LEAST_SAMPLE ? bristol.bands.normal.share : null),
-  stoolsADay: ({ stools }: Summary) => stools.perDay,
-  gasADay: ({ gas }: Summary) => gas.perDay,
+  stoolsADay: ({ stools, days }: Summary) => (areMostKnown(days.forRates, days.inRange) ? stools.perDay : null),
+  gasADay: ({ gas, days }: Summary) => (areMostKnown(days.forRates, days.inRange) ? gas.perDay : null),
 };
 
 /** A day with blood or a black stool is never part of good news. */

@@ -47,6 +47,12 @@ export const isConfirmedEmpty = (log: DayLog): boolean => log.stools.length === 
 export const countsForRates = (log: DayLog): boolean =>
   log.stools.length > 0 || log.gas.length > 0 || isConfirmedEmpty(log);
 
+/**
+ * Whether a rate over the known days can speak for them all: one day, or one in five, may be missing.
+ * Someone who logs only their rare stools has one on every known day.
+ */
+export const areMostKnown = (knownDays: number, days: number): boolean => days - knownDays <= Math.max(1, days / 5);
+
 /** A logged day has any event, food or check-in. */
 export const isLogged = (log: DayLog): boolean =>
   countsForRates(log) || log.consumptions.length > 0 || (log.checkIn !== null && saysSomething(log.checkIn));

@@ -4,7 +4,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
 
 export interface Gap {
   hours: number;
-  /** It runs into unlogged days or the edge of the range, so it may have been longer. */
+  /** It runs into unlogged days or the edge of the range, or unlogged days may hide a longer one. */
   atLeast: boolean;
 }
 
@@ -23,10 +23,10 @@ function unbrokenRuns(logs: readonly DayLog[]): DayLog[][] {
 
 /** The longest known time without a stool. It never spans an unlogged day, on which there may have been one. */
 export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap | null {
-  let longest: Gap | null = null;
+  let longest: Gap = { hours: 0, atLeast: false };
   const consider = (from: number, to: number, atLeast: boolean) => {
     const hours = (to - from) / HOUR_MS;
-    if (hours > (longest?.hours ?? 0)) longest = { hours, atLeast };
+    if (hours > longest.hours) longest = { hours, atLeast };
   };
   const startOf = ({ day }: DayLog, offset = 0) =>
     dayNumber(day) * DAY_MS + dayStartHour * HOUR_MS - offset * MINUTE_MS;
@@ -42,5 +42,9 @@ export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap |
     consider(start, first?.at ?? end, true);
     consider(last?.at ?? start, end, true);
   }
-  return longest;
+  if (!longest.hours) return null;
+
+  const times = logs.flatMap(({ stools }) => stools.map(({ at }) => at));
+  const mayHideLonger = times.some((at, index) => (at - (times[index - 1] ?? at)) / HOUR_MS > longest.hours);
+  return mayHideLonger ? { ...longest, atLeast: true } : longest;
 }

@@ -33,6 +33,8 @@ export interface Summary {
     /** Those with an assumed type too. */
     count: number;
     assumed: number;
+    /** On how many days. */
+    days: number;
     perDay: number | null;
     daily: { fewest: number; median: number; most: number } | null;
     longestGap: Gap | null;
@@ -101,6 +103,7 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
     stools: {
       count: stools.length,
       assumed: sumOf(stools, ({ assumed }) => Number(assumed)),
+      days: rated.filter((log) => log.stools.length).length,
       perDay: ratio(stools.length, rated.length),
       daily: spread(rated.map((log) => log.stools.length)),
       longestGap: longestGap(rated, slice.settings.dayStartHour),

@@ -31,14 +31,19 @@ test('a streak that began before the days read says so', () => {
   expect([orMore(26), orMore(40)]).toEqual([false, true]);
 });
 
-test('weeks are compared per logged day, and only with four such days in each', () => {
-  const week = [4, 4, 3, 6, null, null, null];
-  expect(
-    comparisonFacts(slice([...back([...week, 6, 6, 6, 6, 4]), gas(ago(1), 1), stool(ago(0), 7)]), TODAY),
-  ).toMatchObject([
-    { of: 'normalShare', recent: 0.75, before: 0.2 },
+test('weeks are compared per logged day', () => {
+  const weeks = back([4, 4, 3, 6, 6, 6, null, 6, 6, 6, 6, 6, 6, 6]);
+  expect(comparisonFacts(slice([...weeks, gas(ago(1), 1), stool(ago(0), 7)]), TODAY)).toMatchObject([
+    { of: 'normalShare', recent: 0.5, before: 0 },
     { of: 'stoolsADay', recent: 1, before: 1 },
-    { of: 'gasADay', recent: 0.25, before: 0 },
+    { of: 'gasADay', recent: 1 / 6, before: 0 },
+  ]);
+});
+
+test('four stools a week are not called one a day, and three are not compared at all', () => {
+  const week = [4, 4, 3, 6, null, null, null];
+  expect(comparisonFacts(slice([...back([...week, 6, 6, 6, 6, 4]), gas(ago(1), 1)]), TODAY)).toMatchObject([
+    { of: 'normalShare', recent: 0.75, before: 0.2 },
   ]);
   expect(comparisonFacts(slice(back([...week, 6, 6, 6])), TODAY)).toEqual([]);
 });

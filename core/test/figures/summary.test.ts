@@ -85,8 +85,10 @@ describe('the longest gap', () => {
     expect(gap(first, none('2026-03-03'), none('2026-03-04'), later)).toEqual({ hours: 74, atLeast: false });
   });
 
-  test('never spans an unlogged day', () => {
-    expect(gap(first, later, stool('2026-03-06T09:00', 4))).toEqual({ hours: 23, atLeast: false });
+  test('never spans an unlogged day, and is a lower bound where such days could hide a longer one', () => {
+    expect(gap(first, later, stool('2026-03-06T09:00', 4))).toEqual({ hours: 23, atLeast: true });
+    const known = [first, none('2026-03-03'), none('2026-03-04'), later];
+    expect(gap(...known, stool('2026-03-07T09:00', 4))).toEqual({ hours: 74, atLeast: false });
   });
 
   test('is a lower bound where it is open at an end', () => {

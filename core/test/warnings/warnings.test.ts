@@ -237,6 +237,15 @@ describe('a lasting change', () => {
     expect(changeOf(before(4), since(4, 5))).toBeUndefined();
   });
 
+  test('is not starting to confirm the days between stools that were always rare', () => {
+    const onlyStools = (every) => habit(-77, -22, (back) => (back % every ? null : [2]));
+    const withNones = (every) => habit(-21, -1, (back) => (back % every ? [] : [2]));
+    expect(changeOf(onlyStools(3), withNones(3))).toBeUndefined();
+    expect(changeOf(onlyStools(3), withNones(7))).toBe('lessOften');
+    const newDiary = habit(-35, -22, () => [2]);
+    expect(changeOf(newDiary, withNones(3))).toBe('lessOften');
+  });
+
   test('has to be larger for someone whose stools vary a lot', () => {
     expect(changeOf(before(4, 4), since(5, 5))).toBe('looser');
     expect(changeOf(before(2, 6), since(5, 5))).toBeUndefined();

@@ -33,21 +33,52 @@ function Statistic(props: { sentence: string; notes: (string | false)[]; childre
   );
 }
 
-export function Charts({ pair }: { pair: MonthPair }) {
+function Frequency({ pair, isPatchy }: { pair: MonthPair; isPatchy: boolean }) {
   const colors = useColors();
   const { usualStoolsADay } = useProfile().settings;
+  const caption = isPatchy ? text.stools.patchyCaption(pair) : text.stools.caption;
+  return (
+    <Statistic
+      sentence={text.stools.sentence(pair)}
+      notes={[caption, usualStoolsADay !== null && text.stools.usual(usualStoolsADay)]}
+    >
+      {isPatchy ? (
+        <Meters
+          pair={pair}
+          valueOf={({ stools, days }) => (days.forRates ? stools.days / days.inRange : null)}
+          figureOf={text.stools.patchyFigure}
+          full={1}
+          color={colors.accent}
+        />
+      ) : (
+        <Meters
+          pair={pair}
+          valueOf={({ stools }) => stools.perDay}
+          figureOf={text.stools.figure}
+          full={1.15 * Math.max(1, ...pair.map(({ stools }) => stools.perDay ?? 0))}
+          color={colors.accent}
+        />
+      )}
+    </Statistic>
+  );
+}
+
+export function Charts({ pair }: { pair: MonthPair }) {
+  const isPatchy = pair.some((month) => month.isPatchy);
   const assumed = pair[0].stools.assumed + pair[1].stools.assumed;
   return (
     <>
       <Statistic
         sentence={text.types.sentence(pair)}
-        notes={[text.types.caption, assumed > 0 && text.types.assumed(assumed)]}
+        notes={[isPatchy ? text.types.patchyCaption : text.types.caption, assumed > 0 && text.types.assumed(assumed)]}
       >
         <BarChart
           pair={pair}
           groups={TYPES}
           countsOf={({ bristol, days }) =>
-            days.forRates ? { counts: bristol.types.map(({ count }) => count), per: days.forRates } : null
+            days.forRates
+              ? { counts: bristol.types.map(({ count }) => count), per: isPatchy ? bristol.observed : days.forRates }
+              : null
           }
         />
       </Statistic>
@@ -60,24 +91,18 @@ export function Charts({ pair }: { pair: MonthPair }) {
           color={bristolColor(3).fill}
         />
       </Statistic>
-      <Statistic
-        sentence={text.stools.sentence(pair)}
-        notes={[text.stools.caption, usualStoolsADay !== null && text.stools.usual(usualStoolsADay)]}
-      >
-        <Meters
-          pair={pair}
-          valueOf={({ stools }) => stools.perDay}
-          figureOf={text.stools.figure}
-          full={1.15 * Math.max(1, ...pair.map(({ stools }) => stools.perDay ?? 0))}
-          color={colors.accent}
-        />
-      </Statistic>
+      <Frequency pair={pair} isPatchy={isPatchy} />
       {pair.some(({ gas }) => gas.count) && (
-        <Statistic sentence={text.gas.sentence(pair)} notes={[text.gas.caption, text.gas.total(pair)]}>
+        <Statistic
+          sentence={text.gas.sentence(pair)}
+          notes={[isPatchy ? text.gas.patchyCaption : text.gas.caption, text.gas.total(pair)]}
+        >
           <BarChart
             pair={pair}
             groups={GAS}
-            countsOf={({ gas, days }) => (days.forRates ? { counts: gas.byIntensity, per: days.forRates } : null)}
+            countsOf={({ gas, days }) =>
+              days.forRates ? { counts: gas.byIntensity, per: isPatchy ? gas.count : days.forRates } : null
+            }
           />
         </Statistic>
       )}
