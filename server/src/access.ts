@@ -1,5 +1,6 @@
 import { Refusal } from '@gut-diary/core/groups/refusal';
 import { and, eq, sql, type Placeholder } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
 import { prepared } from './db/prepared';
 import { groups, members, memberships } from './db/schema';
 import type { Db } from './db/store';
@@ -7,6 +8,9 @@ import { hashOf } from './secrets';
 
 export type Caller = typeof members.$inferSelect;
 export type Membership = typeof memberships.$inferSelect;
+
+export const tokenOf = ({ headers }: FastifyRequest): string =>
+  /^Bearer (\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
 const selectCaller = prepared((db) =>
   db

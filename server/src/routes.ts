@@ -10,7 +10,7 @@ import { nothing } from '@gut-diary/core/groups/requests';
 import { done, refusal } from '@gut-diary/core/groups/responses';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { callerWith, lockGroup, requireMembership, type Caller } from './access';
+import { callerWith, lockGroup, requireMembership, tokenOf, type Caller } from './access';
 import type { Db } from './db/store';
 import { handlers } from './handlers';
 import type { Context, Services } from './handlers/handler';
@@ -36,8 +36,7 @@ function schemaOf(name: EndpointName, endpoint: Endpoint) {
 }
 
 async function identify(name: EndpointName, request: FastifyRequest, db: Db, now: Date): Promise<Caller> {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
-  const me = await callerWith(db, token, now);
+  const me = await callerWith(db, tokenOf(request), now);
   // Neither a ban nor the member's own limit stands in the way of being erased.
   if (name === 'eraseMe') return me;
   if (me.banned) throw new Refusal('banned');
@@ -75,12 +74,12 @@ async function answer(name: EndpointName, services: Services, request: FastifyRe
 }
 
 export function addRoutes(server: FastifyInstance, services: Services): void {
-  const limit = wrongSecretLimit(services.now);
+  const limitWrong = wrongSecretLimit(services);
   for (const name of Object.keys(ENDPOINTS) as EndpointName[]) {
     const { method, path } = routeOf(ENDPOINTS[name]);
-    const takesSecret = ENDPOINTS[name].access !== 'anyone' || name === 'renewToken';
     server.route({
-      ...(takesSecret && limit),
+      ...(ENDPOINTS[name].access !== 'anyone' && limitWrong('token')),
+      ...(name === 'renewToken' && limitWrong('renewal')),
       method,
       url: path,
       schema: schemaOf(name, ENDPOINTS[name]),
