@@ -1,5 +1,5 @@
 import type { Consumption } from '@gut-diary/core/diary/consumption';
-import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/event';
+import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
 import { entryText } from './entry';
 
 export const dayText = {
@@ -20,14 +20,17 @@ export const dayText = {
   amount: 'Amount',
   about: (time: string) => `~${time}`,
 
-  eventTitle: ({ bristol, gasIntensity }: GutEvent) =>
-    bristol
+  eventTitle(event: GutEvent): string {
+    if (isOnlyCounted(event)) return 'Stool, type not recorded';
+    const { bristol, gasIntensity } = event;
+    return bristol
       ? `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}`
-      : [entryText.gas, gasIntensity && entryText.gasIntensity(gasIntensity).toLowerCase()].filter(Boolean).join(', '),
+      : [entryText.gas, gasIntensity && entryText.gasIntensity(gasIntensity).toLowerCase()].filter(Boolean).join(', ');
+  },
 
   eventFacts: (event: GutEvent) =>
     [
-      event.assumed && 'Assumed, not yet confirmed',
+      event.assumed && (isOnlyCounted(event) ? 'From an imported count' : 'Assumed, not yet confirmed'),
       event.blood &&
         (event.blood === 'alone'
           ? entryText.bloodGrade.alone

@@ -101,6 +101,7 @@ export const statisticsText = {
     patchyCaption: 'Bars show each Bristol type’s share of the stools. The numbers are totals.',
     assumed: (count: number) =>
       `${counted(count, '# quick log is', '# quick logs are')} left out until you confirm the type.`,
+    onlyCounted: (count: number) => `${counted(count, '# imported stool has', '# imported stools have')} no type.`,
   },
   normalDays: {
     sentence: (pair: MonthPair) =>

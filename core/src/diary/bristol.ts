@@ -1,4 +1,4 @@
-import type { GutEvent } from './event';
+import { isOnlyCounted, type GutEvent } from './event';
 
 export const BRISTOL_TYPES = [1, 2, 3, 4, 5, 6, 7] as const;
 
@@ -10,6 +10,9 @@ export const bandOf = (bristol: number): Band => (bristol <= 2 ? 'hard' : bristo
 /** Null for gas, and for a type that a shortcut assumed: nobody observed it. */
 export const observedBristol = (event: GutEvent): number | null => (event.assumed ? null : event.bristol);
 
+/** The type that screens show, which may be a shortcut's guess. */
+export const shownBristol = (event: GutEvent): number | null => (isOnlyCounted(event) ? null : event.bristol);
+
 export const observedGasIntensity = (event: GutEvent): number | null => (event.assumed ? null : event.gasIntensity);
 
 /** The most frequent type among events in time order; a tie goes to the latest. */
@@ -17,7 +20,8 @@ export function dominantType(events: readonly GutEvent[]): number | null {
   const counts: number[] = [];
   let dominant: number | null = null;
   let most = 0;
-  for (const { bristol } of events) {
+  for (const event of events) {
+    const bristol = shownBristol(event);
     if (bristol === null) continue;
     const count = (counts[bristol] = (counts[bristol] ?? 0) + 1);
     if (count >= most) [dominant, most] = [bristol, count];

@@ -14,7 +14,7 @@ export const eventSchema = record('event', {
   ...moment,
   bristol: level(1, 7),
   gasIntensity: level(1, 3),
-  /** A shortcut supplied the type or intensity, and the user has not confirmed it. */
+  /** A shortcut or an import supplied the type or intensity, and the user has not confirmed it. */
   assumed: flag,
   stress: level(0, 4),
   urgency: flag,
@@ -39,6 +39,10 @@ export const eventSchema = record('event', {
 });
 
 export type GutEvent = z.output<typeof eventSchema>;
+
+/** A stool that a spreadsheet counted without giving its type. What it holds as one means nothing. */
+export const isOnlyCounted = ({ kind, assumed, source }: GutEvent): boolean =>
+  assumed && source === 'import' && kind === 'bowel';
 
 /** An import adds this to the note of an event that had no clock time. The user who corrects the time takes it out. */
 export const UNTIMED_NOTE = 'Time not recorded';

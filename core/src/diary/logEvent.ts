@@ -102,5 +102,5 @@ export async function logEvent(
   const original = seen ? await writer.record('event', edited.id) : null;
   const event = seen ? withChanges(original, seen, edited) : edited;
   await recallFoods(writer, event, original?.ticked ?? [], hoursBefore);
-  await writer.put([event, ...(!original || original.assumed ? lastUsed(event) : [])]);
+  await writer.put([event, ...(!original || (original.assumed && !event.assumed) ? lastUsed(event) : [])]);
 }

@@ -1,6 +1,6 @@
 import { observedGasIntensity } from '../diary/bristol';
 import { countsForRates, dayLogs, isConfirmedEmpty, isLogged, type DayLog } from '../diary/days';
-import { BLOOD_GRADES, type BloodGrade } from '../diary/event';
+import { BLOOD_GRADES, isOnlyCounted, type BloodGrade } from '../diary/event';
 import type { DiarySlice } from '../diary/slice';
 import { dayCount, type DayRange } from '../time/day';
 import { bristolFigures, type BristolFigures } from './bristolFigures';
@@ -33,7 +33,9 @@ export interface Summary {
     /** Those with an assumed type too. */
     count: number;
     assumed: number;
-    /** On how many days. */
+    /** Those among the assumed that a spreadsheet only counted. */
+    onlyCounted: number;
+    /** Days with any. */
     days: number;
     perDay: number | null;
     daily: { fewest: number; median: number; most: number } | null;
@@ -103,6 +105,7 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
     stools: {
       count: stools.length,
       assumed: sumOf(stools, ({ assumed }) => Number(assumed)),
+      onlyCounted: stools.filter(isOnlyCounted).length,
       days: rated.filter((log) => log.stools.length).length,
       perDay: ratio(stools.length, rated.length),
       daily: spread(rated.map((log) => log.stools.length)),

@@ -9,7 +9,7 @@ const ASK_FOR_DAYS = 7;
 export async function eventsToConfirm({ database }: Reader, now: number): Promise<GutEvent[]> {
   const rows = await database.all<{ body: string }>(
     `SELECT body FROM records WHERE type = 'event' AND body IS NOT NULL AND at >= ? AND body ->> 'assumed'
-     ORDER BY at DESC`,
+     AND body ->> 'source' <> 'import' ORDER BY at DESC`,
     [now - ASK_FOR_DAYS * DAY_MS],
   );
   return rows.map(({ body }) => JSON.parse(body) as GutEvent);

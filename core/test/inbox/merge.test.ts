@@ -7,6 +7,7 @@ import { eventsToConfirm } from '../../src/inbox/assumed';
 import { inboxText, parseEntry } from '../../src/inbox/entry';
 import { mergeInbox } from '../../src/inbox/merge';
 import { deleteAll } from '../../src/sync/wipe';
+import { importInto } from '../import/support';
 import { food, moment, stool, testDiary } from '../support/diary';
 
 const FIXTURE = readFileSync(new URL('entry.txt', import.meta.url), 'utf8').trim();
@@ -160,6 +161,12 @@ test('Home asks about assumed entries of the last week and from a fast clock, ne
   const taps = [tap('old', '2026-02-20T07:00'), tap('recent', '2026-03-02T07:00'), tap('fast', '2026-03-09T07:00')];
   await mergeInbox(inboxOf(...taps), diary, NOW);
   expect(await diary.read((reader) => eventsToConfirm(reader, NOW))).toMatchObject([{ id: 'fast' }, { id: 'recent' }]);
+});
+
+test('Home does not ask about stools that a spreadsheet only counted', async () => {
+  const { diary } = await testDiary();
+  expect((await importInto(diary, 'Date,BMs,Type\n2026-03-02,3,6')).count).toBe(3);
+  expect(await diary.read((reader) => eventsToConfirm(reader, NOW))).toEqual([]);
 });
 
 test('a merge that Delete all overtakes puts nothing into the emptied diary', async () => {

@@ -65,12 +65,17 @@ function Frequency({ pair, isPatchy }: { pair: MonthPair; isPatchy: boolean }) {
 
 export function Charts({ pair }: { pair: MonthPair }) {
   const isPatchy = pair.some((month) => month.isPatchy);
-  const assumed = pair[0].stools.assumed + pair[1].stools.assumed;
+  const onlyCounted = pair[0].stools.onlyCounted + pair[1].stools.onlyCounted;
+  const quickLogs = pair[0].stools.assumed + pair[1].stools.assumed - onlyCounted;
   return (
     <>
       <Statistic
         sentence={text.types.sentence(pair)}
-        notes={[isPatchy ? text.types.patchyCaption : text.types.caption, assumed > 0 && text.types.assumed(assumed)]}
+        notes={[
+          isPatchy ? text.types.patchyCaption : text.types.caption,
+          quickLogs > 0 && text.types.assumed(quickLogs),
+          onlyCounted > 0 && text.types.onlyCounted(onlyCounted),
+        ]}
       >
         <BarChart
           pair={pair}
