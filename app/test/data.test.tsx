@@ -1,8 +1,9 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { allRecords } from '../../core/src/export/csv';
 import { workbook } from '../../core/test/import/workbook';
 import { stool } from '../../core/test/support/diary';
-import { launch, press, storedDiary } from './support/app';
+import { launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';
 
 const mockFiles = { picked: [], shared: [] };
@@ -39,6 +40,37 @@ test('a large workbook is read with no Worker', async () => {
   await launch({ path: '/settings/import' });
   await choose('log.xlsx', workbook({ Log: [['Time', 'Bristol', 'Notes'], ...rows] }));
   await screen.findByText('150 entries to add');
+});
+
+describe('a stool that a spreadsheet only counted', () => {
+  const counted = (day, bristol = 4) => stool(`${day}T12:00`, bristol, { assumed: true, source: 'import' });
+  const pressLabel = async (label) => fireEvent.press(await screen.findByLabelText(label));
+
+  test('gives its day no type, and is no quick log', async () => {
+    const mixedDay = [stool('2027-01-04T08:00', 6), counted('2027-01-04', 2), counted('2027-01-04', 2)];
+    await launch({ records: [...mixedDay, counted('2027-01-05')] });
+    await screen.findByLabelText('5 January, 1 stool');
+    screen.getByLabelText('4 January, type 6, 3 stools');
+
+    act(() => router.navigate('/statistics'));
+    await screen.findByText(/3 imported stools have no type/);
+    expect(screen.queryByText(/quick log/i, { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('has no type until one is chosen', async () => {
+    await launch({ path: '/day/2027-01-05', records: [counted('2027-01-05')] });
+    await pressLabel(/^Edit .*Stool, type not recorded/);
+    expect(await screen.findByLabelText(/^Type 4,/)).not.toBeChecked();
+    fireEvent.changeText(screen.getByLabelText('Note'), 'Slow');
+    await pressLabel('Save');
+    await sheetClosed();
+    expect(await stored()).toMatchObject([{ note: 'Slow', assumed: true }]);
+
+    await pressLabel(/^Edit .*Stool, type not recorded/);
+    await pressLabel(/^Type 4,/);
+    await pressLabel('Save');
+    await screen.findByLabelText(/^Edit .*Type 4/);
+  });
 });
 
 test('the export goes to the share sheet', async () => {

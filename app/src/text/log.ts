@@ -1,3 +1,4 @@
+import { isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
 import { NOTE_LIMIT } from '@gut-diary/core/diary/logEvent';
 import { counted } from './common';
 import { entryText } from './entry';
@@ -11,7 +12,10 @@ export const logText = {
   typeHint: 'Choose a type, from 1 (hardest) to 7 (liquid)',
   typeName: (bristol: number) => `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}`,
   noType: 'Choose a type to save this.',
-  assumed: 'A shortcut assumed this. Save confirms it.',
+  assumed: (event: GutEvent) =>
+    isOnlyCounted(event)
+      ? 'This was imported without a type. Choose one if you know it.'
+      : 'A shortcut assumed this. Save confirms it.',
   intensity: 'Intensity',
   intensityName: (intensity: number) => `Intensity ${intensity}, ${entryText.gasIntensity(intensity).toLowerCase()}`,
   stressName: (level: number) => `Stress ${level}, ${entryText.stressLevel(level).toLowerCase()}`,
@@ -27,6 +31,7 @@ export const logText = {
   notePlaceholder: 'Optional',
   longNote: (length: number) =>
     `A note can have ${formatNumber(NOTE_LIMIT)} characters. This one has ${formatNumber(length)}.`,
-  saved: { bowel: (bristol: number) => `Saved: ${entryText.type(bristol).toLowerCase()}`, gas: 'Saved: gas' },
+  saved: (event: GutEvent) =>
+    `Saved: ${isOnlyCounted(event) ? 'stool' : event.bristol ? entryText.type(event.bristol).toLowerCase() : 'gas'}`,
   deleted: 'Entry deleted',
 };

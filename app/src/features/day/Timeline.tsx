@@ -1,9 +1,10 @@
 import type { Consumption } from '@gut-diary/core/diary/consumption';
 import type { DayLog } from '@gut-diary/core/diary/days';
-import { isUntimed } from '@gut-diary/core/diary/event';
+import { isOnlyCounted, isUntimed } from '@gut-diary/core/diary/event';
 import { foodsOf } from '@gut-diary/core/diary/foods';
 import type { Dose } from '@gut-diary/core/diary/medicine';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Pill from 'lucide-react-native/icons/pill';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wind from 'lucide-react-native/icons/wind';
@@ -44,7 +45,9 @@ export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
     return {
       record: event,
       title: dayText.eventTitle(event),
-      picture: event.bristol ? (
+      picture: isOnlyCounted(event) ? (
+        <Icon shape={CircleDashed} size={24} />
+      ) : event.bristol ? (
         <BristolPicture type={event.bristol} size={PICTURE_SIZE} />
       ) : (
         <Icon shape={Wind} size={24} />

@@ -27,8 +27,8 @@ type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day; onO
 
 function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }: Props): string {
   const { tile } = homeText;
-  const state = type
-    ? [tile.type(type), common.stools(stools)]
+  const state = stools
+    ? [type && tile.type(type), common.stools(stools)]
     : none
       ? [tile.none]
       : logged

@@ -1,3 +1,4 @@
+import { shownBristol } from '@gut-diary/core/diary/bristol';
 import { memo, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
@@ -51,7 +52,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
   const answer =
     event.kind === 'bowel' ? (
       <TypePicker
-        value={event.bristol}
+        value={shownBristol(event)}
         missing={hasRoom && form.lacksType}
         onChange={(bristol) => change({ bristol })}
       />
@@ -97,7 +98,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
       unsaved={form.hasTypedText}
       onClose={onClose}
     >
-      {request.event?.assumed && <Notice text={logText.assumed} />}
+      {request.event?.assumed && <Notice text={logText.assumed(request.event)} />}
       {!hasRoom && answer}
       <WhenPicker value={form.when} now={form.now} onChange={form.setWhen} />
       <FoodTicks form={form} />

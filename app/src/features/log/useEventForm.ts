@@ -1,4 +1,4 @@
-import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/event';
+import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
 import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '@gut-diary/core/diary/logEvent';
 import { validate } from '@gut-diary/core/diary/records';
@@ -52,7 +52,7 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
     useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data ?? {};
 
   const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
-  const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: false };
+  const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: isOnlyCounted(start) && !edits.bristol };
   const active = activeChips(consumptions, event.at);
   const change = (fields: Partial<GutEvent>) => setEdits((earlier) => ({ ...earlier, ...fields }));
   const problems = problemsWith(event, now, original);
@@ -82,10 +82,7 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
         setTriedToSave(true);
         return false;
       }
-      return write(
-        (writer) => logEvent(writer, event, hoursBefore, original),
-        event.bristol ? logText.saved.bowel(event.bristol) : logText.saved.gas,
-      );
+      return write((writer) => logEvent(writer, event, hoursBefore, original), logText.saved(event));
     },
   };
 }
