@@ -21,7 +21,7 @@ export const importText = {
     restore: { title: 'Moving from another device?', detail: 'Restore a Gut Diary backup' },
     accepted: 'What can be read',
     sources: [
-      ['Your own spreadsheet', 'CSV, TSV or xlsx, with a date and a Bristol type'],
+      ['Your own spreadsheet', 'CSV, TSV or xlsx, with dates, and Bristol types or stools a day'],
       ['mySymptoms, Bearable, Poop Tracker', 'The app’s CSV export'],
       ['Cara Care', 'Its three files, chosen together'],
       ['Gut Diary', 'A file from Export CSV'],
@@ -39,6 +39,7 @@ export const importText = {
     bristolColumn: 'Which column holds the Bristol type?',
     dateOrder: (example: string) => `Which day is ${example}?`,
     none: 'None of these',
+    noColumn: 'No column',
     orders: { dmy: 'Day first', mdy: 'Month first' },
     settled: { timeColumn: 'Time', bristolColumn: 'Bristol type', dateOrder: 'Dates' },
     howRead: 'How it is read',

@@ -5,6 +5,7 @@ import type { Profile } from '../diary/slice';
 import type { Job } from '../job';
 import { dayFromNumber, dayNumberOf, dayOf, type Day } from '../time/day';
 import type { When } from './cells/when';
+import { makeUpTotals, type DayTotal } from './dayTotals';
 import { Definitions } from './definitions';
 import { derivedId } from './ids';
 import { mergeCheckIns } from './mergeCheckIns';
@@ -26,6 +27,7 @@ export class Collector {
   readonly sources = new Set<Source>();
   readonly notices = new Set<string>();
   readonly answered: Question[] = [];
+  readonly dayTotals: DayTotal[] = [];
   private readonly entries = new Map<string, Entry>();
   private readonly meals = new Map<string, Meal>();
   private readonly checkIns = new Map<Day, CheckIn>();
@@ -141,6 +143,7 @@ export class Collector {
   }
 
   *finish(): Job<Reading> {
+    if (this.dayTotals.length) yield* makeUpTotals(this.dayTotals, [...this.entries.values()], this.event.bind(this));
     this.noteStrayDays();
     yield 1;
     const unused = new Map(this.stresses);

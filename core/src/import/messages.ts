@@ -36,7 +36,8 @@ export const refusals = {
   empty: (file: string) => `${file} is empty.`,
   noRows: (file: string) => `${file} has no rows under its column names.`,
   noDates: (file: string) => `${file} has no column of dates with a day, month and year, such as 31/01/2026.`,
-  noTypes: (file: string) => `${file} has no column of Bristol types (1 to 7) and no column of foods.`,
+  noTypes: (file: string) =>
+    `${file} has no column of Bristol types (1 to 7), of foods or of stools a day. If it has one, name it “Bristol type”, “Foods” or “Stool count”.`,
   noSuchColumn: (file: string, number: number) => `${file} has no column ${number}.`,
   notTimes: (file: string, number: number) => `Column ${number} of ${file} holds no dates or times.`,
   caraCarePoints: 'Choose Cara Care’s three files together. tracking_data_points, which has the times, is missing.',
@@ -53,6 +54,7 @@ export const reasons = {
   noType: 'The stool has no Bristol type',
   onlyRatings: 'It has no Bristol type, so only its ratings of the day are kept',
   badType: (text: string) => `${quoted(text)} is not a Bristol type from 1 to 7`,
+  noCount: 'It has no number of stools',
   badCount: (text: string) => `${quoted(text)} is not a number of stools, so the row counts as one at most`,
   badValue: (column: string, text: string) => `${quoted(text)} is not a value that ${column} can have`,
   invalid: (problem: string) => `A value is out of range (${problem})`,
@@ -77,8 +79,10 @@ export const notices = {
   carriedDates: 'Rows with a time but no date take the date of the row above.',
   scale: (column: string, low: number, high: number) => `${quoted(column)} is read as a scale from ${low} to ${high}.`,
   countPerDay: (column: string) =>
-    `${quoted(column)} is read as the day’s number of stools. Those with no row of their own are added with their type marked as assumed: they count as stools, but in no Bristol figure.`,
+    `${quoted(column)} is read as the day’s number of stools. Those with no type of their own count as stools, but in no Bristol figure.`,
   countPerRow: (column: string) => `${quoted(column)} is read as the number of stools of that row’s type.`,
+  countsAddUp: (column: string) =>
+    `${quoted(column)} is read as a number of stools, and a day’s rows are added up. With no type, they are in no Bristol figure.`,
   strayDays: (rows: { file: string; line: number; day: string }[], more: number) =>
     `Check the year of ${rows.map(({ file, line, day }) => `${day} (${file}, line ${line})`).join(', ')}${more ? ` and ${more} more` : ''}, far from the other dates. Dates are kept as written.`,
   unusedColumns: (names: string[]) => `These columns are not imported: ${names.map(quoted).join(', ')}.`,

@@ -71,7 +71,9 @@ function Answered({ flow, preview }: { flow: Import; preview: Preview }) {
           <Row
             key={key}
             title={importText.question.settled[question.topic]}
-            detail={optionsOf(question).find(({ value }) => value === question.answer)?.title}
+            detail={
+              optionsOf(question).find(({ value }) => value === question.answer)?.title ?? importText.question.noColumn
+            }
             onPress={() => flow.reconsider(preview, question)}
           />
         ))}

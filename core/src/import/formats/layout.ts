@@ -9,7 +9,7 @@ import { NO_COLUMN, Unanswered, type Question } from '../questions';
 import type { Row, Table } from '../table';
 import { BRISTOL_NAME, columnsOf, isNamed, mostly, splitHeader, STOOL_NAME, TIME_NAME, type Column } from './columns';
 import { withWholeDates } from './dateParts';
-import { countColumn } from './stoolCounts';
+import { countColumn, namesStools } from './stoolCounts';
 
 const NOT_A_TIME_OF_DAY =
   /duration|dauer|how long|spent|taken|length|sleep|slept|wake|woke|\bbed|since|per day|weight|\bkg|\btemp|steps|calor/;
@@ -63,6 +63,18 @@ function typeColumns(columns: Column[]): { possible: Column[]; likely: Column[] 
   return { likely, possible: columns.filter((column) => unclaimed.includes(column) || likely.includes(column)) };
 }
 
+/** The column that gives the stools a day, should the sheet have no types. */
+function loneCountColumn(columns: Column[], dates: Column[]): Column | null {
+  if (dates.every((column) => isNamed(column, /^(week|month|woche|monat)\b(?!.*day)/))) return null;
+  const mayCountPortions = columns.some(({ role }) => role?.is === 'food' || role?.is === 'medicine');
+  return countColumn(mayCountPortions ? columns.filter(namesStools) : columns);
+}
+
+/** Under "BM" in a sheet with a row a day, these may as well be counts as types. */
+const hasOnlyLowNumbers = ({ sample }: Column) => sample.every((cell) => /^[0-3]$/.test(cell));
+
+const optionsOf = (columns: Column[]) => columns.map(({ number, name, examples }) => ({ number, name, examples }));
+
 /** On a tie, the one to the left. */
 const nearest = (among: Column[], { index }: Column) =>
   [...among].sort((a, b) => Math.abs(a.index - index) - Math.abs(b.index - index))[0] ?? null;
@@ -84,18 +96,20 @@ export function* findLayout(source: Table, { collect, answersFor }: Context): Jo
 
   if (!stamps.length && !days.length) throw new Refusal(refusals.noDates(file));
   yield 0;
-  const { possible, likely } = typeColumns(
-    columns.filter((column) => ![...stamps, ...days, ...clocks].includes(column)),
-  );
-  const hasTypes = answers.bristolColumn === NO_COLUMN ? likely.length : answers.bristolColumn || possible.length;
-  if (!hasTypes && !columns.some(({ role }) => role?.is === 'food' || role?.is === 'tick'))
+  const timeless = columns.filter((column) => ![...stamps, ...days, ...clocks].includes(column));
+  const loneCount = loneCountColumn(timeless, [...stamps, ...days]);
+  const dailyCount = stamps.length || clocks.length ? null : loneCount;
+  const { possible, likely: named } = typeColumns(timeless);
+  const likely = named.filter((column) => column !== dailyCount || !hasOnlyLowNumbers(column));
+  const mayHaveTypes = named.length || possible.some((column) => column !== dailyCount || !namesStools(column));
+  const hasTypes = answers.bristolColumn === NO_COLUMN ? likely.length : answers.bristolColumn || mayHaveTypes;
+  if (!hasTypes && !loneCount && !columns.some(({ role }) => role?.is === 'food' || role?.is === 'tick'))
     throw new Refusal(refusals.noTypes(file));
 
   /** The user's answer, else the one likely column, else a question. */
   function choose(topic: 'timeColumn' | 'bristolColumn', offered: Column[], first: Column[]): Column {
     const answer = answers[topic] || (first.length === 1 ? first[0]?.number : undefined);
-    const options = offered.map(({ number, name, examples }) => ({ number, name, examples }));
-    const question: Question = { topic, file, layout, options, mayBeNone: !first.length, answer };
+    const question: Question = { topic, file, layout, options: optionsOf(offered), mayBeNone: !first.length, answer };
     if (answer === undefined) throw new Unanswered(question);
     const chosen = columns[answer - 1];
     if (!chosen) throw new Refusal(refusals.noSuchColumn(file, answer));
@@ -113,9 +127,19 @@ export function* findLayout(source: Table, { collect, answersFor }: Context): Jo
     columns.find((column) => clock && column !== clock && mostly(column, (cell) => /^[ap]\.?m\.?$/i.test(cell))) ??
     null;
   const bristol = hasTypes ? choose('bristolColumn', possible, likely) : null;
+  // So that the preview can put right a column of types that was taken for counts.
+  if (!bristol && possible.length)
+    answered.push({
+      topic: 'bristolColumn',
+      file,
+      layout,
+      options: optionsOf(possible),
+      mayBeNone: true,
+      answer: NO_COLUMN,
+    });
 
   collect.answered.push(...answered);
   const rest = columns.filter((column) => ![date, clock, half, bristol].includes(column) && column.sample.length);
-  const count = bristol && countColumn(rest);
+  const count = bristol ? countColumn(rest) : loneCount;
   return { ...table, date, clock, half, bristol, count, others: rest.filter((column) => column !== count) };
 }

@@ -54,13 +54,21 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     return readClock(`${text} ${half}`.trim());
   }
 
+  function skipEmpty(row: Row): void {
+    if (sheet.bristol) collect.skip(reasons.noType);
+    else if (!sheet.count) collect.skip(reasons.noFood);
+    // A count that cannot be read is listed already.
+    else if (!cellOf(row, sheet.count)) collect.skip(reasons.noCount);
+  }
+
   yield* collect.eachRow(sheet, (row) => {
     const date = dateOf(row);
     const clock = clockOf(row, date);
     const when = isUtc && clock ? inDeviceZone(whenAt(date, clock)) : whenAt(date, clock ?? NOON);
     const timed = () => (hasTimes && !clock ? exactly(when) : when);
     const typeCell = cellOf(row, sheet.bristol);
-    const isGasRow = kindOf(row, columns) === 'gas';
+    const kind = kindOf(row, columns) ?? 'stool';
+    const isGasRow = kind === 'gas';
     const saysGas = isGasRow || symptomNamed(typeCell) === 'gas';
     const count = counts?.read(cellOf(row, sheet.count)) ?? null;
     const type = saysGas ? '' : typeCell || (count === 0 ? '0' : '');
@@ -70,8 +78,10 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     if (isGasRow && typeCell && sheet.bristol) remarks.push(notes.labelled(sheet.bristol.name, typeCell));
     const note = remarks.join('\n');
 
-    if (!type && !gas && !meals.length && !medicines.length) {
-      if (!period && !ratings.length) return collect.skip(sheet.bristol ? reasons.noType : reasons.noFood);
+    if (count !== null && !typeCell && kind === 'stool')
+      counts?.noteUntyped(date.midnight, { when: collect.dated(when), count, details });
+    else if (!type && !gas && !meals.length && !medicines.length) {
+      if (!period && !ratings.length) return skipEmpty(row);
       // It may be a stool whose type was forgotten.
       if (sheet.bristol && (hasTimes || count)) collect.skip(reasons.onlyRatings);
     } else if (!type && count && !saysGas) collect.skip(reasons.noType);
