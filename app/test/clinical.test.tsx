@@ -29,7 +29,7 @@ describe('Statistics for someone who logged only a stool every fourth day of Dec
 
     await screen.findByText('8 stools logged in December, on 8 of 31 days.');
     screen.getByText('1 episode of gas logged in December, on 1 of 31 days.');
-    screen.getByText('100% of days with a stool type were in the normal range in December.');
+    screen.getByText('100% of days with a stool were in the normal range in December.');
     screen.getByLabelText(/^Days with no stool: 0 of 9 \(22 days not known\) in December/);
     expect(screen.queryByText(/(stools?|gas) a day in/)).toBeNull();
   });
@@ -40,7 +40,7 @@ describe('Statistics for someone who logged only a stool every fourth day of Dec
     await launch({ path: '/statistics', records, now: '2027-01-04T22:00Z' });
 
     await screen.findByText('0.3 stools a day in January.');
-    screen.getByText('8 on 8 of 31 days');
+    screen.getByText('8 stools on 8 of 31 days');
     const bars = await screen.findAllByTestId('bars', HIDDEN);
     expect(bars.flatMap(({ props }) => props.values)).toEqual([1, 1]);
   });

@@ -60,7 +60,7 @@ function frequency(pair: MonthPair, kind: 'stools' | 'gas', one: string, other: 
 
 /** "Days" alone would take in the many that had no stool. */
 const typedDays = ({ isPatchy, bristol, days }: MonthSummary) =>
-  !isPatchy && areMostKnown(bristol.normalDays.outOf, days.forRates) ? 'days' : 'days with a stool type';
+  !isPatchy && areMostKnown(bristol.normalDays.outOf, days.forRates) ? 'days' : 'days with a stool';
 
 /** One month's entry in a table. */
 export interface Cell {
@@ -119,12 +119,12 @@ export const statisticsText = {
     caption:
       'Over the days with a stool, gas or a confirmed none. If you had no stool on another day, say so in its check-in.',
     patchyFigure: ({ stools, days }: MonthSummary) =>
-      `${formatNumber(stools.count)} on ${ofDays(stools.days, days.inRange)}`,
+      `${common.stools(stools.count)} on ${ofDays(stools.days, days.inRange)}`,
     patchyCaption(pair: MonthPair): string {
       const rates = pair.flatMap(({ name, isPatchy, stools }) =>
         isPatchy ? `${formatRate(stools.perDay ?? 0)} a day in ${name}` : [],
       );
-      return `Bars show the days with a logged stool. Many days are not known, and the rest give ${rates.join(' and ')}. If you had no stool on a day, say so in its check-in.`;
+      return `Bars show the days with a logged stool. Many days are not known. Leaving them out gives ${rates.join(' and ')}, which may be too high. If you had no stool on a day, say so in its check-in.`;
     },
     usual: (perDay: number) => `Your usual when well is ${aboutMeText.usualRate(perDay)}.`,
   },
