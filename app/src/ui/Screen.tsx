@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
@@ -86,15 +86,13 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
   );
 }
 
+// These two alone follow the focus, so that a move draws nothing else of the screen again.
 function Main({ title, children }: Pick<Props, 'title' | 'children'>) {
   const styles = useStyles();
-  const isInFront = useIsFocused();
-  const main = useScreenFocus(isInFront);
+  const main = useScreenFocus(useIsFocused());
   return (
-    <View style={[styles.screen, !isInFront && styles.behind]}>
-      <View ref={main} role="main" aria-label={title} style={styles.fill}>
-        {children}
-      </View>
+    <View ref={main} role="main" aria-label={title} style={styles.screen}>
+      {children}
     </View>
   );
 }
@@ -106,8 +104,6 @@ function Bar() {
 
 const useStyles = themed((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  // In a browser the keyboard would still reach it. Hidden this way, it keeps its layout.
-  behind: process.env.EXPO_OS === 'web' ? ({ contentVisibility: 'hidden' } as ViewStyle) : {},
   header: {
     minHeight: 60,
     alignContent: 'center',

@@ -16,6 +16,7 @@ import { afterTap } from '@/ui/navigation';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed, useColors } from '@/ui/theme';
+import { presentation, screenLayout } from './scenes';
 
 const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, groups: Users, settings: Settings };
 const NAMES = Object.keys(ICONS) as Name[];
@@ -23,14 +24,12 @@ const NAMES = Object.keys(ICONS) as Name[];
 type Name = keyof typeof ICONS;
 type TabsProps = Pick<BottomTabBarProps, 'navigation'>;
 
-// A browser would otherwise drop the layout of the screen behind, and make it again on going back. `Screen` hides it.
-const presentation = process.env.EXPO_OS === 'web' ? 'transparentModal' : 'card';
-
 export function RootStack() {
   useClockAfterWrites();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         animation,
@@ -44,6 +43,7 @@ export function RootStack() {
 export const MainTabs = memo(function MainTabs() {
   return (
     <Tabs
+      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: useColors().page } }}
       tabBar={({ state, navigation }) => <TabBar current={state.routes[state.index]?.name} navigation={navigation} />}
     >
