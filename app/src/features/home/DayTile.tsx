@@ -45,7 +45,14 @@ export const DayTile = memo(function DayTile(props: Props) {
   const { day, today, type, stools = 0, gas, blood, none, logged } = props;
   const styles = useStyles();
   const colors = useColors();
-  const isAhead = day > today && !logged;
+  // Not a disabled `Tap`, which is slower to draw, and up to two months of these are drawn.
+  if (day > today && !logged)
+    return (
+      <View accessible role="button" aria-disabled aria-label={spokenLabel(props)} style={styles.tile}>
+        <DayNumber day={day} ink={`${colors.muted}73`} />
+      </View>
+    );
+
   const scale = type ? bristolColor(type) : null;
   const ink = scale?.text ?? (logged || day === today ? colors.text : colors.muted);
   const ground = scale
@@ -54,23 +61,18 @@ export const DayTile = memo(function DayTile(props: Props) {
       ? styles.none
       : logged
         ? styles.logged
-        : isAhead
-          ? null
-          : styles.missed;
+        : styles.missed;
 
   return (
     <>
       <Tap
         label={spokenLabel(props)}
-        disabled={isAhead}
         hitSlop={TILE_GAP / 2}
         onPress={() => props.onOpen(day)}
         style={[styles.tile, ground]}
       >
         {day === today && <View style={styles.today} />}
-        <Text maxFontSizeMultiplier={1.3} style={[styles.date, { color: ink }]}>
-          {Number(day.slice(8))}
-        </Text>
+        <DayNumber day={day} ink={ink} />
         {stools > 0 && <Strokes count={stools} ink={ink} style={styles.strokes} />}
         {gas && <GasDot ink={ink} style={styles.gas} />}
         {blood && <BloodDrop style={styles.blood} />}
@@ -86,6 +88,14 @@ export const DayTile = memo(function DayTile(props: Props) {
     </>
   );
 });
+
+function DayNumber({ day, ink }: { day: Day; ink: string }) {
+  return (
+    <Text maxFontSizeMultiplier={1.3} style={[useStyles().date, { color: ink }]}>
+      {Number(day.slice(8))}
+    </Text>
+  );
+}
 
 const useStyles = themed((colors) => ({
   tile: { flex: 1, borderRadius: radius.s + 2 },
