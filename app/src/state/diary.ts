@@ -90,5 +90,8 @@ export const useIsSample = (): boolean => useStore(store, ({ open }) => open?.sh
 export function useProfile(): Profile {
   const followed = useUnhurried(store).open;
   // It may lag a moment behind an edit, but never belongs to the other diary.
-  return useStore(store, ({ open }) => opened(followed?.shown === open?.shown ? followed : open).profile);
+  return useStore(store, ({ open }) => {
+    const isSameDiary = followed?.shown === open?.shown;
+    return opened(isSameDiary ? followed : open).profile;
+  });
 }

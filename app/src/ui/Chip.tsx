@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { tick } from '@/platform/haptics';
 import { Inline } from './Stack';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 
-interface ChipProps extends Omit<TapProps, 'children'> {
+interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint' | 'onPress' | 'style'> {
   spokenLabel?: string;
   /** Given for a checkbox or radio, left out for a button. */
   checked?: boolean;
@@ -13,18 +14,20 @@ interface ChipProps extends Omit<TapProps, 'children'> {
   detail?: string;
 }
 
-export function Chip({ label, detail, spokenLabel, checked, role, onPress, style, ...props }: ChipProps) {
+export function Chip({ label, detail, spokenLabel, checked, role, accessibilityHint, onPress, style }: ChipProps) {
   const colors = useColors();
+  // So that a tap draws only the chips that it changes, though each gets a new handler.
+  const press = useLatestCallback(() => {
+    tick();
+    onPress();
+  });
   return (
     <Tap
-      {...props}
       label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
       role={role ?? (checked === undefined ? 'button' : 'checkbox')}
       aria-checked={checked}
-      onPress={() => {
-        tick();
-        onPress();
-      }}
+      accessibilityHint={accessibilityHint}
+      onPress={press}
       style={[styles.chip, { backgroundColor: checked ? colors.accent : colors.sunken }, style]}
     >
       <Text variant="label" color={checked ? 'onAccent' : 'text'} center style={styles.label}>

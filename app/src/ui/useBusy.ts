@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 /** Work that ends sooner than this is better not shown: drawing it would only delay its result. */
 const NOTICED_MS = 150;
@@ -7,7 +8,7 @@ const NOTICED_MS = 150;
 export function useBusy(action: () => unknown): [press: () => void, busy: boolean] {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const press = () => {
+  const press = useLatestCallback(() => {
     if (running.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
@@ -18,6 +19,6 @@ export function useBusy(action: () => unknown): [press: () => void, busy: boolea
       clearTimeout(timer);
       setBusy(false);
     });
-  };
+  });
   return [press, busy];
 }

@@ -1,7 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/chip';
 import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useRef, useState } from 'react';
+import { memo, useDeferredValue, useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
@@ -9,6 +9,7 @@ import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
+import { useIsSheetOpen } from '@/ui/SheetLayers';
 import { Inline } from '@/ui/Stack';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { ChipSheet, type ChipRequest } from './ChipSheet';
@@ -24,7 +25,6 @@ interface Props {
 }
 
 export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
-  const { chips } = useProfile();
   const meal = useMeal(request.day, request.openedAt);
   const sheet = useRef<SheetHandle>(null);
   const [editing, setEditing] = useState<ChipRequest | null>(null);
@@ -47,24 +47,35 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
       <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
       <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
       <Repeats meal={meal} />
-      <Labelled label={foodText.hint}>
-        <ChipGroup label={foodText.title}>
-          {offeredChips(chips).map((chip) => (
-            <FoodTile
-              key={chip.id}
-              chip={chip}
-              added={meal.has([foodItem(chip)])}
-              onPress={() => void meal.toggle([foodItem(chip)])}
-              onEdit={() => setEditing({ chip })}
-            />
-          ))}
-        </ChipGroup>
-      </Labelled>
+      <Foods meal={meal} onEdit={setEditing} />
       <Medicines meal={meal} />
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
   );
 });
+
+/** Enough to fill the screen. The rest are drawn while the sheet slides in. */
+const FIRST_FOODS = 16;
+
+function Foods({ meal, onEdit }: { meal: Meal; onEdit: (request: ChipRequest) => void }) {
+  const offered = offeredChips(useProfile().chips);
+  const isWhole = useDeferredValue(useIsSheetOpen(), false);
+  return (
+    <Labelled label={foodText.hint}>
+      <ChipGroup label={foodText.title}>
+        {(isWhole ? offered : offered.slice(0, FIRST_FOODS)).map((chip) => (
+          <FoodTile
+            key={chip.id}
+            chip={chip}
+            added={meal.has([foodItem(chip)])}
+            onPress={() => void meal.toggle([foodItem(chip)])}
+            onEdit={() => onEdit({ chip })}
+          />
+        ))}
+      </ChipGroup>
+    </Labelled>
+  );
+}
 
 function Medicines({ meal }: { meal: Meal }) {
   const asNeeded = useProfile().medicines.filter(({ archived, startDay }) => !archived && !startDay);

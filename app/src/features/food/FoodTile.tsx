@@ -1,4 +1,5 @@
 import { isBuiltIn, type Chip } from '@gut-diary/core/diary/chip';
+import useLatestCallback from 'use-latest-callback';
 import { entryText } from '@/text/entry';
 import { foodText } from '@/text/food';
 import { Tap } from '@/ui/Tap';
@@ -16,14 +17,16 @@ interface Props {
 export function FoodTile({ chip, added, onPress, onEdit }: Props) {
   const styles = useStyles();
   const isLarge = useLargeText();
+  const press = useLatestCallback(onPress);
+  const edit = useLatestCallback(onEdit);
   const name = entryText.chip(chip.label);
   const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
   const detail = added ? foodText.justAdded : about;
   return (
     <Tap
       label={`${name}, ${detail}`}
-      onPress={onPress}
-      onLongPress={onEdit}
+      onPress={press}
+      onLongPress={edit}
       style={[styles.tile, isLarge && styles.wide, added && styles.added]}
     >
       <Text variant="strong" color={added ? 'onAccent' : 'text'} selectable={false}>
