@@ -8,13 +8,15 @@ import { Text } from './Text';
 import { useLargeText } from './textScale';
 import { radius, space, themed } from './theme';
 import { useBusy } from './useBusy';
+import { useGradually } from './useGradually';
 
 /** Rows on one ruled card. */
 export function List({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const rows = useGradually(Children.toArray(children));
   return (
     <View style={styles.list}>
-      {Children.toArray(children).map((child, index) => (
+      {rows.map((child, index) => (
         <View key={isValidElement(child) ? child.key : index} style={index > 0 && styles.ruled}>
           {child}
         </View>

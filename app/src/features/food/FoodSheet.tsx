@@ -1,7 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/chip';
 import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useDeferredValue, useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
@@ -11,6 +11,7 @@ import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { useIsSheetOpen } from '@/ui/SheetLayers';
 import { Inline } from '@/ui/Stack';
+import { useGradually } from '@/ui/useGradually';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { ChipSheet, type ChipRequest } from './ChipSheet';
 import { FoodSearch } from './FoodSearch';
@@ -54,16 +55,12 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
   );
 });
 
-/** Enough to fill the screen. The rest are drawn while the sheet slides in. */
-const FIRST_FOODS = 16;
-
 function Foods({ meal, onEdit }: { meal: Meal; onEdit: (request: ChipRequest) => void }) {
-  const offered = offeredChips(useProfile().chips);
-  const isWhole = useDeferredValue(useIsSheetOpen(), false);
+  const offered = useGradually(offeredChips(useProfile().chips), useIsSheetOpen());
   return (
     <Labelled label={foodText.hint}>
       <ChipGroup label={foodText.title}>
-        {(isWhole ? offered : offered.slice(0, FIRST_FOODS)).map((chip) => (
+        {offered.map((chip) => (
           <FoodTile
             key={chip.id}
             chip={chip}
