@@ -1,15 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useDeferredValue, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,19 +41,11 @@ const clearOf = (footerHeight: number) =>
 
 /** Drawn in slices, after the tap that asks for it. */
 export function Sheet(props: Props) {
-  const [opensAtOnce] = useState(useIsSheetOpen());
-  return useDeferredValue(true, false) && <Panel {...props} opensAtOnce={opensAtOnce} />;
+  return useDeferredValue(true, false) && <Panel {...props} />;
 }
 
-const Panel = memo(function Panel({
-  title,
-  onClose,
-  footer,
-  unsaved,
-  opensAtOnce,
-  ref,
-  children,
-}: Props & { opensAtOnce: boolean }) {
+function Panel({ title, onClose, footer, unsaved, ref, children }: Props) {
+  const [opensAtOnce] = useState(useIsSheetOpen());
   const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
@@ -149,7 +132,7 @@ const Panel = memo(function Panel({
       </Parts>
     </SheetLayer>
   );
-});
+}
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

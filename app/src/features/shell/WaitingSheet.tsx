@@ -11,7 +11,7 @@ interface Props<Request extends SheetRequest> {
 }
 
 const kindOf = (request: SheetRequest) => (request.name === 'event' ? request.kind : request.name);
-const editedIn = (request: SheetRequest | null) => (request?.name === 'event' ? request.event : undefined);
+const editedIn = (request: SheetRequest) => (request.name === 'event' ? request.event : undefined);
 
 /** Keeps a blank sheet drawn and out of sight, so that its button has only to slide it in. */
 export function WaitingSheet<Request extends SheetRequest>({ usual, sheet: Sheet }: Props<Request>) {
@@ -19,23 +19,23 @@ export function WaitingSheet<Request extends SheetRequest>({ usual, sheet: Sheet
     sheet && kindOf(sheet) === kindOf(usual) ? (sheet as Opened<Request>) : null,
   );
   const mayPrepare = useOpenSheet((sheets) => sheets.mayPrepare);
+  const day = useWhenIdle(useOpenSheet((sheets) => sheets.expectedDay)) ?? undefined;
   const now = useNow();
-  const blank = useMemo(() => ({ ...usual, openedAt: now }), [usual, now]);
-  const request = asked ?? blank;
+  const blank = useMemo(() => ({ ...usual, day, openedAt: now }), [usual, day, now]);
 
   // A sheet is used once, so that nothing of one entry is left for the next.
   const [last, setLast] = useState({ asked, round: 0 });
-  if (last.asked !== asked) setLast({ asked, round: last.round + (last.asked || editedIn(asked) ? 1 : 0) });
+  if (last.asked !== asked) setLast({ asked, round: last.round + (last.asked ? 1 : 0) });
   const isPrepared = useWhenIdle(mayPrepare ? last.round : null) === last.round;
 
-  // Where only the time of opening is new, the sheet slides in first and is drawn again after.
-  const drawn = useDeferredValue(request);
-  const looksTheSame = drawn.day === request.day && editedIn(drawn) === editedIn(request);
+  // Where only the time of opening is new, the sheet slides in first. Another day or an entry is drawn first.
+  const drawn = useDeferredValue(asked ?? blank);
+  const isOpen = asked !== null && drawn.day === asked.day && editedIn(drawn) === editedIn(asked);
 
   return (
     (asked || isPrepared) && (
-      <Standby value={{ isOpen: asked !== null }}>
-        <Sheet key={last.round} request={looksTheSame ? drawn : request} onClose={closeSheet} />
+      <Standby value={{ isOpen }}>
+        <Sheet key={last.round} request={drawn} onClose={closeSheet} />
       </Standby>
     )
   );
