@@ -11,6 +11,8 @@ const TRANSFORMED = [
   'burnt',
   'lucide-react-native',
   'victory-native',
+  'd3-',
+  'internmap',
   'p-limit',
   'yocto-queue',
   'make-plural',
