@@ -46,6 +46,23 @@ describe('Statistics for someone who logged only a stool every fourth day of Dec
   });
 });
 
+describe('Statistics for stools that a spreadsheet only counted', () => {
+  const counted = (date) => stool(`${date}T12:00`, 4, { assumed: true, source: 'import' });
+  const open = (...december) =>
+    launch({ path: '/statistics', records: [...december, stool('2027-01-01T08:00', 6)], now: '2027-01-01T20:00Z' });
+
+  test('calls a month’s types not logged, and not 0', async () => {
+    await open(counted('2026-12-31'));
+    await screen.findByLabelText('Type 6: 1 in January, not logged in December');
+  });
+
+  test('does not let their days shorten a month’s bars', async () => {
+    await open(counted('2026-12-30'), stool('2026-12-31T08:00', 6));
+    const bars = await screen.findAllByTestId('bars', HIDDEN);
+    expect(bars.flatMap(({ props }) => props.values)).toEqual([1, 1]);
+  });
+});
+
 test('confirming empty days reveals a long gap with pain, whose card can be put away and brought back', async () => {
   await launch({ records: [stool('2027-01-02T08:00', 2), checkIn('2027-01-05', { pain: 5 })] });
 

@@ -98,7 +98,7 @@ export const statisticsText = {
     sentence: ([{ bristol, name }]: MonthPair) =>
       bristol.commonest ? `Type ${bristol.commonest} was the most common.` : `No stool types logged in ${name}.`,
     caption: 'Bars show each Bristol type per logged day. The numbers are totals.',
-    patchyCaption: 'Bars show each Bristol type’s share of the stools. The numbers are totals.',
+    sharesCaption: 'Bars show each Bristol type’s share of the stools. The numbers are totals.',
     assumed: (count: number) =>
       `${counted(count, '# quick log is', '# quick logs are')} left out until you confirm the type.`,
     onlyCounted: (count: number) => `${counted(count, '# imported stool has', '# imported stools have')} no type.`,

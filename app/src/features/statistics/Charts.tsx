@@ -67,12 +67,14 @@ export function Charts({ pair }: { pair: MonthPair }) {
   const isPatchy = pair.some((month) => month.isPatchy);
   const onlyCounted = pair[0].stools.onlyCounted + pair[1].stools.onlyCounted;
   const quickLogs = pair[0].stools.assumed + pair[1].stools.assumed - onlyCounted;
+  // Days whose stools were only counted would lower every type's rate.
+  const typesAsShares = isPatchy || onlyCounted > 0;
   return (
     <>
       <Statistic
         sentence={text.types.sentence(pair)}
         notes={[
-          isPatchy ? text.types.patchyCaption : text.types.caption,
+          typesAsShares ? text.types.sharesCaption : text.types.caption,
           quickLogs > 0 && text.types.assumed(quickLogs),
           onlyCounted > 0 && text.types.onlyCounted(onlyCounted),
         ]}
@@ -80,9 +82,12 @@ export function Charts({ pair }: { pair: MonthPair }) {
         <BarChart
           pair={pair}
           groups={TYPES}
-          countsOf={({ bristol, days }) =>
-            days.forRates
-              ? { counts: bristol.types.map(({ count }) => count), per: isPatchy ? bristol.observed : days.forRates }
+          countsOf={({ bristol, days, stools }) =>
+            (stools.count ? bristol.observed : days.forRates)
+              ? {
+                  counts: bristol.types.map(({ count }) => count),
+                  per: typesAsShares ? bristol.observed : days.forRates,
+                }
               : null
           }
         />
