@@ -24,6 +24,11 @@ function when(at: number): string {
 const sampleSizes = ({ eventsWith, eventsWithout }: Pick<RatedFood, 'eventsWith' | 'eventsWithout'>) =>
   `${common.entries(eventsWith)} with, ${formatNumber(eventsWithout)} without`;
 
+function eventName({ kind, bristol, gasIntensity }: GutEvent): string {
+  if (kind === 'bowel') return bristol ? entryText.type(bristol) : 'Stool, type not known';
+  return gasIntensity ? `${entryText.gasIntensity(gasIntensity)} gas` : entryText.gas;
+}
+
 export const insights = {
   title: 'Insights',
   recompute: 'Recompute',
@@ -54,7 +59,7 @@ export const insights = {
       `${names(foods)} cannot be judged yet: there are too few days without ${foods.length > 1 ? 'them' : 'it'}.`,
     noneNote: 'That is a normal answer: symptoms often have causes other than food.',
     nothingRated: 'No food can be rated yet.',
-    nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without. Log foods with the Food button when you have them.`,
+    nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without, and a stool needs its type. Log foods with the Food button when you have them.`,
   },
   basis: (days: number, at: number) => `From ${counted(days, '# logged day', '# logged days')}. Updated ${when(at)}.`,
   sampleSizes,
@@ -88,14 +93,9 @@ export const insights = {
     about: (time: string) => `about ${time}`,
     nothingFollowed: 'Nothing logged',
     more: 'Show earlier times',
-    followed: ({ bristol, gasIntensity, pain, urgency }: GutEvent, afterMs: number) =>
-      [
-        bristol ? entryText.type(bristol) : `${entryText.gasIntensity(gasIntensity ?? 0)} gas`.trim(),
-        pain && 'pain',
-        urgency && 'urgent',
-      ]
-        .filter(Boolean)
-        .join(', ') + (afterMs ? `, ${common.duration(afterMs)} later` : ''),
+    followed: (event: GutEvent, afterMs: number) =>
+      [eventName(event), event.pain && 'pain', event.urgency && 'urgent'].filter(Boolean).join(', ') +
+      (afterMs ? `, ${common.duration(afterMs)} later` : ''),
   },
 
   leftOut: {

@@ -9,7 +9,6 @@ import { asMeals, loggedWhenEaten, showsDelay } from './intakes';
 import { follows, observationsOf } from './measures';
 import { outcomesOf } from './outcomes';
 import type { Link, Measure } from './result';
-import { observed } from './score';
 import { studyOf, UNTIMED_HOURS } from './study';
 
 /** One time that a food was eaten, and the entries that followed. */
@@ -18,6 +17,7 @@ export interface Occasion extends Moment {
   recalled: boolean;
   /** Its time is a guess. */
   approximate: boolean;
+  /** A type or intensity that nobody observed is null. */
   events: GutEvent[];
 }
 
@@ -40,7 +40,9 @@ export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null
 
   const digestionHours = slice.chips.find(({ id }) => id === chipId)?.digestionHours ?? 0;
   const hours = Math.max(digestionHours, link?.delay?.toHours ?? 0);
-  const events = observed(study.entries).map(({ event }) => event);
+  const events = study.entries.map(({ event }) =>
+    event.assumed ? { ...event, bristol: null, gasIntensity: null } : event,
+  );
   const used = new Set(study.days.flatMap(({ day, used }) => (used ? [day] : [])));
   const occasions = asMeals(all)
     .map(({ at, offset, recalled, approximate }) => ({

@@ -4,7 +4,7 @@ import { HOUR_MS, type Moment } from '../time/moment';
 import { isTooLate } from '../time/when';
 import { consume } from './consumption';
 import { withChanges } from './edit';
-import type { GutEvent } from './event';
+import { isOnlyCounted, type GutEvent } from './event';
 import { activeChips, foodsOf } from './foods';
 import { setting, type Setting } from './settings';
 
@@ -102,5 +102,6 @@ export async function logEvent(
   const original = seen ? await writer.record('event', edited.id) : null;
   const event = seen ? withChanges(original, seen, edited) : edited;
   await recallFoods(writer, event, original?.ticked ?? [], hoursBefore);
-  await writer.put([event, ...(!original || (original.assumed && !event.assumed) ? lastUsed(event) : [])]);
+  const isQuickLog = original?.assumed && !isOnlyCounted(original);
+  await writer.put([event, ...(!original || isQuickLog ? lastUsed(event) : [])]);
 }

@@ -3,6 +3,7 @@ import { strToU8 } from 'fflate';
 import Papa from 'papaparse';
 import { isBuiltIn } from '../diary/chip';
 import type { Consumption } from '../diary/consumption';
+import { isOnlyCounted } from '../diary/event';
 import { foodsOf } from '../diary/foods';
 import type { DiaryRecord } from '../diary/records';
 import { profileOf } from '../diary/slice';
@@ -56,6 +57,8 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   const names = (ids: (string | null)[]) => guardText(ids.map((id) => nameOf.get(id) ?? id).join('|'));
   if (record.type === 'event') {
     if (record.source === 'app') delete more.source;
+    // In its column the stand-in would be taken for a real type. Versions 0.1 and 0.2 need it, and find it in `more`.
+    if (isOnlyCounted(record)) [cells.bristol, more.bristol] = ['', record.bristol];
     if (record.ticked.length || record.unticked.length) cells.foods = names(foodsOf(record, consumptions)) || NO_FOODS;
     else for (const field of ['ticked', 'unticked']) delete more[field];
   } else if (record.type === 'consumption') {

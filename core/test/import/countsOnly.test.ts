@@ -1,6 +1,9 @@
+import { strFromU8 } from 'fflate';
 import { expect, test } from 'vitest';
+import { foodDetail } from '../../src/analysis/analyze';
 import { dominantType } from '../../src/diary/bristol';
 import { dayLogs } from '../../src/diary/days';
+import { logEvent } from '../../src/diary/logEvent';
 import { sliceOf } from '../../src/diary/slice';
 import { exportCsv } from '../../src/export/csv';
 import { summarise } from '../../src/figures/summary';
@@ -34,6 +37,29 @@ test('the stools are stored as earlier versions know assumed ones, and survive a
   const { records } = await read(daily('BMs', 1));
   expect(records).toMatchObject([{ kind: 'bowel', bristol: 4, assumed: true, source: 'import' }]);
   expect((await read(file(finish(exportCsv(records))))).records).toEqual(records);
+});
+
+test('an export leaves their type empty, and takes one that is then typed in', async () => {
+  const exported = strFromU8(finish(exportCsv((await read(daily('BMs', 2))).records)));
+  expect(exported.match(/,bowel,\d?,/g)).toEqual([',bowel,,', ',bowel,,']);
+  expect((await read(exported.replace(',bowel,,', ',bowel,6,'))).of('event')).toMatchObject([
+    { bristol: 6, assumed: false },
+    { assumed: true },
+  ]);
+});
+
+test('choosing a type for one does not change what the next quick log assumes', async () => {
+  const [counted] = (await read(daily('BMs', 1))).records;
+  const { diary } = await testDiary([counted]);
+  await diary.write((writer) => logEvent(writer, { ...counted, bristol: 7, assumed: false }, {}, counted));
+  expect(await diary.read((reader) => reader.record('event', counted.id))).toMatchObject({ bristol: 7 });
+  expect((await diary.read((reader) => reader.profile())).settings.lastBristol).toBe(4);
+});
+
+test('a food’s page lists them, with no type, among what followed it', async () => {
+  const slice = march(await read('Date,BMs,Foods\n2026-03-01,2,milk'));
+  const [{ events }] = finish(foodDetail(slice, 'lactose', null)).occasions;
+  expect(events).toMatchObject(Array(2).fill({ kind: 'bowel', bristol: null }));
 });
 
 test('the day’s details go to one stool, and its notes and ratings to its check-in', async () => {

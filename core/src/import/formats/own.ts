@@ -60,7 +60,10 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
         throw new Unplaceable(field === 'bristol' ? reasons.badType(text) : reasons.badValue(column, text));
       if (value !== undefined) fields[field] = value;
     }
-    return Object.assign(fields, parseMore(cell(row, 'more')));
+    const more = parseMore(cell(row, 'more'));
+    // A type that was typed in takes the place of a counted stool's stand-in.
+    if (fields.bristol && more.bristol) Object.assign(more, { bristol: fields.bristol, assumed: false });
+    return Object.assign(fields, more);
   }
 
   /** A row that was copied in a spreadsheet and given another time is a new entry, whatever its id says. */
