@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { button, logStool, newDevice, openApp, openTab, saveSheet, sheet, watchRequests } from './support/app';
+import { dragFinger, dragMouse } from './support/drag';
 
 const NOW = '2027-01-06T09:00:00Z';
 const day = (page, name) => button(page, new RegExp(`^${name}`));
@@ -168,6 +169,42 @@ test('a past day takes its own entries, and a swipe deletes with Undo', async ({
   await expect(day(page, '6 January, nothing logged')).toBeVisible();
 });
 
+for (const [pointer, drag] of Object.entries({ finger: dragFinger, mouse: dragMouse }))
+  test(`with a ${pointer}, a row slides open and shut, and no swipe edits or deletes`, async ({ page }) => {
+    // The row's animation needs a clock that runs.
+    await openApp(page, { path: '/day/2026-01-03' });
+    await logStool(page, 2);
+    const [row, edit] = [button(page, /^Edit Type 2/), button(page, 'Edit')];
+    const shut = await row.boundingBox();
+    const bin = await button(page, /^Delete Type 2/).boundingBox();
+    const y = shut.y + shut.height / 2;
+    async function restsAt(shift) {
+      await expect.poll(async () => (await row.boundingBox()).x).toBe(shut.x + shift);
+      await expect(edit).toHaveCount(shift ? 1 : 0);
+      await expect(sheet(page)).toBeHidden();
+    }
+    async function swipe(x, by, shift) {
+      await drag(page, { x, y }, by);
+      await restsAt(shift);
+    }
+
+    await swipe(bin.x + bin.width - 4, -30, 0);
+    await swipe(100, 120, 0);
+    await swipe(280, -120, -152);
+    await swipe(60, 120, 0);
+    await swipe(bin.x + 20, -250, -152);
+    await (pointer === 'mouse' ? page.mouse.click(100, y) : page.touchscreen.tap(100, y));
+    await restsAt(0);
+
+    await swipe(280, -120, -152);
+    await edit.click();
+    await page.getByRole('radio', { name: /^Type 5,/ }).click();
+    await saveSheet(page);
+    await expect(edit).toHaveCount(0);
+    await button(page, /^Delete Type 5/).click();
+    await expect(button(page, 'Undo')).toBeVisible();
+  });
+
 test('months change by swipe, by arrow and by a jump', async ({ page }) => {
   await openApp(page, { now: NOW });
   const tile = await day(page, '4 January').boundingBox();
@@ -228,6 +265,6 @@ test('a sheet opened just after another closed stays open', async ({ page }) => 
 test('the whole screen follows a change to dark mode', async ({ page }) => {
   await openApp(page, { now: NOW });
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
+  await expect(page.getByRole('main').locator('..')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
   await expect(page.getByText('January 2027')).toHaveCSS('color', 'rgb(242, 235, 221)');
 });

@@ -22,4 +22,6 @@ export async function importCsv(page, text) {
   await confirmImport(page);
   await button(page, 'Back').click();
   await openTab(page, 'Diary');
+  // This move goes back through the browser's history, which would abort a page load begun meanwhile.
+  await expect(page).toHaveURL('/');
 }
