@@ -162,3 +162,16 @@ test('by keyboard alone an entry is logged, deleted and brought back', async ({ 
     await expect(day).toBeFocused();
   });
 });
+
+test('the keyboard goes round a screen without reaching the tabs behind it', async ({ page }) => {
+  await openApp(page, { now: '2027-01-06T12:00Z' });
+  await button(page, /^5 January/).click();
+  await button(page.getByRole('main', { name: /5 January/ }), 'Log').focus();
+
+  const reached = [];
+  while (reached.at(-1) !== 'Back' && reached.length < 60) {
+    await page.keyboard.press('Tab');
+    reached.push(await page.evaluate(() => document.activeElement.ariaLabel));
+  }
+  expect(reached.filter(Boolean)).toEqual(['Back']);
+});

@@ -27,6 +27,14 @@ test('a food had every day is named as unjudged, and the symptoms are not put do
   expect(screen.queryByText(/causes other than food/)).toBeNull();
 });
 
+test('a food followed by stools with no type lists them, and does not say that they came too late', async () => {
+  const records = december.map((record) => (record.bristol ? { ...record, assumed: true, source: 'import' } : record));
+  await launch({ path: '/insights/food?chip=gluten', records });
+  await press('Start 7-day trial');
+  expect(await screen.findAllByText('Stool, type not known, 6 h later')).toHaveLength(10);
+  expect(screen.queryAllByText(/yours mostly come later/).length).toBe(0);
+});
+
 test('Home names a likely trigger from a recent result, and not once that is four weeks old', async () => {
   const triggers = [{ chipId: 'lactose', evidence: 'likely', link: null }];
   const diary = await storedDiary();
