@@ -46,6 +46,8 @@ async function check(page, stop) {
   await expectSoundLayout(page, `${stop}, tablet`);
   expect.soft(await violations(page, ['color-contrast']), `${stop}, ${otherTheme}`).toEqual([]);
   await page.setViewportSize(SMALL_PHONE.viewport);
+  // A sheet that is still finding its height would move from under the next click.
+  await settle(page);
 }
 
 for (const [leg, walk] of Object.entries(TOUR))
