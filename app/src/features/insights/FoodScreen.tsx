@@ -1,3 +1,4 @@
+import type { Occasion } from '@gut-diary/core/analysis/detail';
 import {
   COELIAC_TEST_ADVICE,
   DISCLAIMER,
@@ -60,6 +61,9 @@ const Missing = () => (
   </EmptyState>
 );
 
+const isSeldomFollowed = (occasions: Occasion[]) =>
+  occasions.length >= ENTRIES_NEEDED && occasions.flatMap(({ events }) => events).length < ENTRIES_NEEDED;
+
 function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | UnratedFood }) {
   const detail = useFoodDetail(analysis, food.chipId);
   const testNote = useFoodTestNotes().get(food.chipId);
@@ -68,7 +72,7 @@ function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | Unrate
   return (
     <>
       {isRated ? <Finding food={food} isTested={testNote !== undefined} /> : <NoFinding food={food} />}
-      {!isRated && food.reason === 'fewWith' && detail.data && detail.data.occasions.length >= ENTRIES_NEEDED && (
+      {!isRated && food.reason === 'fewWith' && detail.data && isSeldomFollowed(detail.data.occasions) && (
         <Notice icon={Lightbulb} text={text.seldomActive(detail.data.hours)} />
       )}
       {testNote ? <Notice icon={FlaskConical} text={testNote} /> : null}
