@@ -3,7 +3,6 @@ import { idsOf } from '@gut-diary/core/foodTest/actions';
 import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/foodTest/messages';
 import { barrierToContinuing } from '@gut-diary/core/foodTest/safety';
 import type { Verdict } from '@gut-diary/core/foodTest/verdict';
-import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useDiary, useProfile } from '@/state/diary';
 import { useVerdicts } from '@/state/foodTests';
@@ -12,7 +11,7 @@ import { foodTest } from '@/text/foodTest';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
-import { goBack } from '@/ui/navigation';
+import { goBack, goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Loaded } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
@@ -74,7 +73,7 @@ function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
         <Button
           kind="secondary"
           label={text.again}
-          onPress={() => router.navigate(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
+          onPress={() => goTo(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
         />
       )}
     </>

@@ -1,5 +1,4 @@
 import type { Group, Post } from '@gut-diary/core/groups/responses';
-import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
@@ -10,6 +9,7 @@ import { useOutbox } from '@/state/groups/outbox';
 import { useFeed } from '@/state/groups/queries';
 import { groups } from '@/text/groups';
 import { Button, IconButton } from '@/ui/Button';
+import { goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { EmptyState } from '@/ui/States';
@@ -40,8 +40,8 @@ export function FeedScreen({ group }: { group: Group }) {
 
   const links = (
     <>
-      <IconButton label={text.ranking} icon={Trophy} onPress={() => router.navigate(`/groups/${group.id}/ranking`)} />
-      <IconButton label={text.about} icon={Users} onPress={() => router.navigate(`/groups/${group.id}/about`)} />
+      <IconButton label={text.ranking} icon={Trophy} onPress={() => goTo(`/groups/${group.id}/ranking`)} />
+      <IconButton label={text.about} icon={Users} onPress={() => goTo(`/groups/${group.id}/about`)} />
     </>
   );
   // The socket can bring the post before its sending is answered.

@@ -1,7 +1,6 @@
 import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/days';
 import { addDays } from '@gut-diary/core/time/day';
 import { DAY_MS } from '@gut-diary/core/time/moment';
-import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
@@ -12,6 +11,7 @@ import { homeText } from '@/text/home';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
+import { goTo } from '@/ui/navigation';
 import { Inline, Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Heading, Text } from '@/ui/Text';
@@ -46,7 +46,7 @@ export const Today = memo(function Today() {
     <Stack gap="s">
       <Tap
         label={[count, ...details].join(', ')}
-        onPress={() => router.navigate(`/day/${today}`)}
+        onPress={() => goTo(`/day/${today}`)}
         style={{ minHeight: TOUCH, flexDirection: 'row', alignItems: 'center' }}
       >
         <Stack gap="none" grow>
@@ -77,7 +77,7 @@ function Welcome() {
       </Inline>
       <Inline wrap>
         <Button kind="secondary" label={text.sample} onPress={openSample} style={{ flexGrow: 1 }} />
-        <Button kind="secondary" label={text.import} onPress={() => router.navigate('/settings/import')} />
+        <Button kind="secondary" label={text.import} onPress={() => goTo('/settings/import')} />
       </Inline>
     </Card>
   );
