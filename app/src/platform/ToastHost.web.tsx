@@ -1,7 +1,10 @@
 import { Toaster } from 'burnt/web';
 import { createPortal } from 'react-dom';
 
-// Outside the app's root, which lies under any sheet. Taps pass through, as they do on a phone.
+// Outside the app's root, which lies under any sheet. Not the body itself, where React would hear every event twice.
+const host = document.body.appendChild(document.createElement('div'));
+
+// Taps pass through, as they do on a phone.
 export const ToastHost = () =>
   createPortal(
     <Toaster
@@ -11,5 +14,5 @@ export const ToastHost = () =>
         style: { pointerEvents: 'none', fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif', fontSize: 15 },
       }}
     />,
-    document.body,
+    host,
   );

@@ -9,7 +9,7 @@ import { formatSpokenDay } from '@/text/format';
 import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
 import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
-import { BloodDrop, GasDot, Strokes } from './Marks';
+import { BloodDrop, FLAT, GasDot, Strokes } from './Marks';
 
 export const TILE_GAP = 4;
 
@@ -73,7 +73,7 @@ export const DayTile = memo(function DayTile(props: Props) {
       >
         {day === today && <View style={styles.today} />}
         <DayNumber day={day} ink={ink} />
-        {stools > 0 && <Strokes count={stools} ink={ink} style={styles.strokes} />}
+        {stools > 0 && <Strokes count={stools} ink={ink} />}
         {gas && <GasDot ink={ink} style={styles.gas} />}
         {blood && <BloodDrop style={styles.blood} />}
       </Tap>
@@ -98,7 +98,7 @@ function DayNumber({ day, ink }: { day: Day; ink: string }) {
 }
 
 const useStyles = themed((colors) => ({
-  tile: { flex: 1, borderRadius: radius.s + 2 },
+  tile: { flex: 1, justifyContent: 'space-between', paddingTop: 4, paddingLeft: 6, paddingBottom: 8, borderRadius: radius.s + 2 },
   // On a dark page, the edge is what tells type 1 from a missed day for colour-blind eyes.
   filled: colors === schemes.dark ? { boxShadow: 'inset 0 0 0 1px rgba(255, 255, 255, 0.3)' } : {},
   missed: { backgroundColor: colors.sunken },
@@ -112,10 +112,9 @@ const useStyles = themed((colors) => ({
     borderWidth: 2,
     borderColor: colors.accent,
   },
-  date: { position: 'absolute', top: 4, left: 6, fontSize: 12, lineHeight: 15, fontWeight: '600' },
+  date: { ...FLAT, fontSize: 12, lineHeight: 15, fontWeight: '600' },
   corner: { position: 'absolute', right: 7, bottom: 2, pointerEvents: 'none' },
-  type: { fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
-  strokes: { position: 'absolute', left: 6, bottom: 8 },
+  type: { ...FLAT, fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
   gas: { position: 'absolute', top: 8, right: 8 },
   blood: { position: 'absolute', top: 19, left: 6 },
 }));

@@ -3,6 +3,9 @@ import { useColors } from '@/ui/theme';
 
 const MOST_STROKES = 5;
 
+/** A browser otherwise paints every view as a layer of its own, and a calendar has hundreds to sort at each frame. */
+export const FLAT: object = process.env.EXPO_OS === 'web' ? { position: 'static', zIndex: 'auto' } : {};
+
 interface Props {
   ink: string;
   style?: ViewStyle;
@@ -25,8 +28,8 @@ export function BloodDrop({ style }: Pick<Props, 'style'>) {
 }
 
 const styles = StyleSheet.create({
-  strokes: { flexDirection: 'row', gap: 2 },
-  stroke: { width: 2, height: 8, borderRadius: 1 },
+  strokes: { ...FLAT, flexDirection: 'row', gap: 2 },
+  stroke: { ...FLAT, width: 2, height: 8, borderRadius: 1 },
   dot: { width: 6, height: 6, borderRadius: 3 },
   // A disc with one square corner, turned to point up.
   drop: {
