@@ -14,8 +14,8 @@ export interface Diary {
 
 /** Rejects when the database cannot be read, so that a failure is never taken for an empty diary. */
 export async function openDiary(database: Database, now: () => number): Promise<Diary> {
-  // Deleted content is overwritten, not left in free pages.
-  await database.exec('PRAGMA secure_delete = ON');
+  // Deleted content is overwritten, not left in free pages. Emptying the journal is quicker than deleting it.
+  await database.exec('PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE');
   await migrate(database);
 
   const inTurn = pLimit(1);
