@@ -30,8 +30,6 @@ jest.mock('@expo-google-fonts/noto-sans/400Regular', () => ({
 jest.mock('@expo-google-fonts/noto-sans/600SemiBold', () => ({
   NotoSans_600SemiBold: 'noto-sans/600SemiBold/NotoSans_600SemiBold',
 }));
-// Jest takes the libraries' own builds, which are not in parts.
-jest.mock('@/features/report/libraryParts', () => ({ LIBRARY_PARTS: [] }));
 jest.mock('@/platform/assetBytes', () => ({
   async assetBytes(asset) {
     const path = typeof asset === 'string' ? asset : 'source-serif-4/600SemiBold/SourceSerif4_600SemiBold';

@@ -40,7 +40,6 @@ export function buildWeb() {
     'app/app.config.ts',
     'app/babel.config.js',
     'app/metro.config.js',
-    'app/metro.noMarks.js',
   ];
   const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
   return whenStale({ stamp: 'dist/.web-built', inputs, settings }, async () => {

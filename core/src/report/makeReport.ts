@@ -1,8 +1,8 @@
-import { runJob, stage, type Job, type Pause } from '../job';
+import { between, runJob, stage, type Job, type Pause } from '../job';
 import { gather, type Report, type Source } from './gather';
 import { words } from './messages';
 import { PROBLEMS, problemWith, type ReportOptions } from './options';
-import { startDocument } from './pdf/document';
+import { finishDocument, startDocument } from './pdf/document';
 import type { Flow } from './pdf/flow';
 import type { FontFiles } from './pdf/style';
 import { drawCalendar } from './sections/calendar';
@@ -26,11 +26,11 @@ export async function makeReport(
   const report = await gather(source, options, (progress) => pause(0.4 * progress));
   if (!report) return { ok: false, message: words.empty(options.range) };
 
-  const { flow, bind, save } = await startDocument(words.title, options.paper, fonts, () => pause(0.42));
-  await runJob(stage(0.45, 0.7, draw(flow, report)), pause);
-  await runJob(stage(0.7, 0.97, bind()), pause);
+  const { file, flow } = await startDocument(words.title, options.paper, fonts, between(0.4, 0.45, pause));
+  await runJob(stage(0.45, 0.65, draw(flow, report)), pause);
+  const bytes = await finishDocument(file, flow, between(0.65, 1, pause));
   const hasMissingCharacters = flow.pages.some((page) => page.hasMissing);
-  return { ok: true, bytes: await save(() => pause(0.98)), pages: flow.pages.length, hasMissingCharacters };
+  return { ok: true, bytes, pages: flow.pages.length, hasMissingCharacters };
 }
 
 function* draw(flow: Flow, report: Report): Job<void> {

@@ -1,24 +1,45 @@
+import fontkit from '@cantoo/fontkit';
+import { PDFDocument } from '@cantoo/pdf-lib';
+import { runJob, stage, type Pause } from '../../job';
 import type { Paper } from '../options';
-import { bind, bytesOf, emptyFile } from './file';
+import { bind } from './bind';
 import { Flow } from './flow';
 import type { Face, FontFiles } from './style';
-import { embedTypeface, type Wait } from './typeface';
+import { embedTypeface } from './typeface';
 import { createTypesetter } from './typesetter';
 
-/** An empty PDF: draw on `flow`, run `bind`, then `save`. */
-export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: Wait) {
-  const file = emptyFile();
-  const embed = (face: Face) => embedTypeface(file, fonts[face], pause);
-  const faces = { regular: await embed('regular'), bold: await embed('bold'), serif: await embed('serif') };
-  const refs = Object.fromEntries(Object.entries(faces).map(([face, { ref }]) => [face, ref]));
-  const flow = new Flow(createTypesetter(faces), paper);
+/** pdf-lib lets the screen draw after writing this many. */
+const OBJECTS_A_STEP = 200;
 
-  return {
-    flow,
-    bind: () => bind(file, { title, size: flow.size, fonts: refs, pages: flow.pages }),
-    async save(pause: Wait): Promise<Uint8Array> {
-      for (const face of Object.values(faces)) await face.finish(pause);
-      return bytesOf(file);
-    },
-  };
+/** An empty PDF: draw on `flow`, then call `finishDocument`. */
+export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: Pause) {
+  // In the app a library loads at its first use, so each gets a step of its own.
+  await pause(0);
+  // With pdf-lib's own metadata, the bytes would depend on the clock.
+  const file = await PDFDocument.create({ updateMetadata: false });
+  file.setTitle(title, { showInWindowTitleBar: true });
+  file.setCreator('Gut Diary');
+  file.setLanguage('en-GB');
+  await pause(0.5);
+  file.registerFontkit(fontkit);
+
+  async function embed(face: Face) {
+    await pause(1);
+    return embedTypeface(file, fonts[face]);
+  }
+  const faces = { regular: await embed('regular'), bold: await embed('bold'), serif: await embed('serif') };
+  return { file, flow: new Flow(createTypesetter(faces), paper) };
+}
+
+export async function finishDocument(file: PDFDocument, flow: Flow, pause: Pause): Promise<Uint8Array> {
+  await runJob(stage(0, 0.9, bind(file, flow)), pause);
+  // `save` would cut down all three fonts in one step.
+  for (const { embedded } of Object.values(flow.type.faces)) {
+    await pause(0.9);
+    await embedded.embed();
+  }
+  await pause(0.9);
+  const bytes = await file.save({ useObjectStreams: false, objectsPerTick: OBJECTS_A_STEP });
+  await pause(1);
+  return bytes;
 }

@@ -1,5 +1,5 @@
 import { create, type Font } from '@cantoo/fontkit';
-import { CustomFontSubsetEmbedder, type PDFContext, type PDFRef } from '@cantoo/pdf-lib';
+import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 
 /** Stands for each character that cannot be drawn. The page then says so in its footer. */
 export const MISSING = '\uFFFD';
@@ -10,8 +10,11 @@ const NEEDS_SHAPING = /[\u0900-\u097F]|[\uA8E0-\uA8FF]/;
 /** Soft hyphens, joiners, direction marks and emoji variants: they have no shape of their own. */
 const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
 
-/** Awaited between slow steps. */
-export type Wait = () => Promise<void> | void;
+/**
+ * These would place a letter against its neighbours, or split it into several glyphs. Letters are set one at a time,
+ * and reading the table of kerning alone would hold up a phone's screen.
+ */
+const FEATURES = { kern: false, mark: false, mkmk: false, ccmp: false, liga: false };
 
 export interface Run {
   /** Glyph numbers, as a content stream takes them. */
@@ -22,26 +25,14 @@ export interface Run {
 }
 
 export interface Typeface {
-  ref: PDFRef;
+  embedded: PDFFont;
   shape(text: string): Run;
-  /** Writes the glyphs that were used into the document. */
-  finish(pause: Wait): Promise<void>;
 }
 
 /** One glyph a character, each looked up once: without a JIT, full shaping takes too long for a year of entries. */
-export async function embedTypeface(file: PDFContext, bytes: Uint8Array, pause: Wait): Promise<Typeface> {
-  await pause();
+export async function embedTypeface(file: PDFDocument, bytes: Uint8Array): Promise<Typeface> {
   const font = create(bytes) as Font;
-  await pause();
-  const subset = font.createSubset();
-  Object.defineProperties(font, {
-    createSubset: { value: () => subset },
-    layout: { value: (text: string) => ({ glyphs: font.glyphsForString(text) }) },
-    // The real table would read the name of every glyph, only to say that the font is upright.
-    post: { value: { italicAngle: 0 } },
-  });
-  const embedded = await CustomFontSubsetEmbedder.for({ create: () => font } as never, bytes);
-  const ref = file.nextRef();
+  const embedded = await file.embedFont(bytes, { subset: true, features: FEATURES });
   const glyphs = new Map<string, Run>();
 
   function glyphOf(character: string): Run {
@@ -57,24 +48,8 @@ export async function embedTypeface(file: PDFContext, bytes: Uint8Array, pause: 
     return glyph;
   }
 
-  // fontkit reads a table when it is first needed: that of the characters here, and that of the outlines next.
-  await pause();
-  font.hasGlyphForCodePoint(0);
-  await pause();
-  glyphOf(' ');
-  await pause();
-
   return {
-    ref,
-    async finish(pause) {
-      // Cutting the font down and compressing it are too slow for one step.
-      await pause();
-      const encoded = subset.encode();
-      subset.encode = () => encoded;
-      await pause();
-      await embedded.embedIntoContext(file, ref);
-      await pause();
-    },
+    embedded,
     shape(text) {
       const run = { hex: '', width: 0, hasMissing: false };
       for (const character of text) {
