@@ -24,6 +24,8 @@ export const monthTitle = (month: Month): string => `${monthName(month)} ${yearO
 
 export const dates = ({ from, to }: DayRange): string => (from === to ? date(from) : `${date(from)} to ${date(to)}`);
 
+export const listed = (parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(', ');
+
 export const whole = (count: number): string => String(count).replace(/\B(?=(\d{3})+$)/g, ',');
 
 export const counted = (count: number, one: string, other = `${one}s`): string =>

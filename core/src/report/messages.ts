@@ -185,6 +185,17 @@ export const words = {
     note: (note: string) => `“${note}”`,
   },
 
+  /** Said by a screen reader in place of a chart. */
+  alt: {
+    form: 'Bar chart of Bristol types',
+    type: (type: number) => `type ${type}`,
+    earlier: (share: string) => `before ${share}`,
+    timeline: (title: string, range: DayRange) => `Bar chart of ${title.toLowerCase()}, ${dates(range)}`,
+    highest: (rate: string, when: DayRange) => `Highest: ${rate}, for ${dates(when)}`,
+    bars: (values: string) => `The bars in order: ${values}`,
+    lane: (label: string, count: number, span: DayRange) => `${label} on ${days(count)}, ${dates(span)}`,
+  },
+
   method: {
     title: 'About the figures',
     rates:

@@ -3,21 +3,34 @@ import { stage, type Job } from '../../job';
 import { compress } from './compress';
 import type { Flow } from './flow';
 import type { Page } from './page';
+import { addStructure } from './structure';
 
-/** Puts the drawn pages into the file, with their outline. */
-export function* bind(file: PDFDocument, { pages, size, type }: Flow): Job<void> {
+/** Puts the drawn pages into the file, with the outline and the tags that a screen reader needs. */
+export function* bind(file: PDFDocument, flow: Flow): Job<void> {
   const { context, catalog } = file;
-  const bookmarks: Bookmark[] = [];
-  for (const [index, { operators, headings }] of pages.entries()) {
-    const streams = yield* stage(index / pages.length, (index + 1) / pages.length, compress(operators));
+  const pages = yield* stage(0, 0.85, addPages(file, flow));
+  const bookmarks = pages.flatMap((page, index) =>
+    (flow.pages[index] as Page).headings.map((heading) => ({ ...heading, page })),
+  );
+  catalog.set(PDFName.of('Outlines'), outlineOf(context, bookmarks));
+  catalog.set(PDFName.of('StructTreeRoot'), yield* stage(0.85, 1, addStructure(context, flow.tags, pages)));
+  catalog.set(PDFName.of('MarkInfo'), context.obj({ Marked: true }));
+}
+
+function* addPages(file: PDFDocument, { pages, size, type }: Flow): Job<PDFRef[]> {
+  const { context } = file;
+  const refs: PDFRef[] = [];
+  for (const [index, page] of pages.entries()) {
+    const streams = yield* stage(index / pages.length, (index + 1) / pages.length, compress(page.content()));
     const { node, ref } = file.addPage([size.width, size.height]);
     for (const [face, { embedded }] of Object.entries(type.faces))
       node.setFontDictionary(PDFName.of(face), embedded.ref);
     for (const bytes of streams)
       node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
-    bookmarks.push(...headings.map((heading) => ({ ...heading, page: ref })));
+    node.set(PDFName.of('StructParents'), context.obj(index));
+    refs.push(ref);
   }
-  catalog.set(PDFName.of('Outlines'), outlineOf(context, bookmarks));
+  return refs;
 }
 
 type Bookmark = Page['headings'][number] & { page: PDFRef };

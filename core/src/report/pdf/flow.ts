@@ -1,6 +1,7 @@
 import type { Paper } from '../options';
 import { Page } from './page';
 import { flushRight, INK, lineHeight, TYPE, type TextStyle } from './style';
+import { Tag } from './tag';
 import type { Typesetter } from './typesetter';
 
 const SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
@@ -18,6 +19,7 @@ export class Flow {
   readonly width: number;
   readonly bottom: number;
   readonly pages: Page[] = [];
+  readonly tags = new Tag('Document');
   page: Page;
   y = MARGIN.firstTop;
 
@@ -29,7 +31,7 @@ export class Flow {
     this.right = this.size.width - MARGIN.side;
     this.width = this.right - this.left;
     this.bottom = this.size.height - MARGIN.bottom;
-    this.pages.push((this.page = new Page(type, this.size.height)));
+    this.pages.push((this.page = new Page(type, this.size.height, 0)));
   }
 
   /** Whatever comes next starts a new page. */
@@ -40,7 +42,7 @@ export class Flow {
   /** Starts a new page unless this much room is left. Tells whether it did. */
   need(height: number): boolean {
     if (this.y + height <= this.bottom) return false;
-    this.pages.push((this.page = new Page(this.type, this.size.height)));
+    this.pages.push((this.page = new Page(this.type, this.size.height, this.pages.length)));
     this.y = MARGIN.top;
     return true;
   }
@@ -53,8 +55,8 @@ export class Flow {
   heading(title: string, { aside = '', follows = 40 } = {}): void {
     if (this.y > MARGIN.top) this.y += ABOVE_HEADING;
     this.need(HEADING + follows);
-    this.page.heading(title, this.left, this.y);
-    if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small));
+    this.page.heading(title, this.left, this.y, this.tags);
+    if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small), this.tags.add('P'));
     this.y += HEADING;
   }
 
@@ -63,9 +65,10 @@ export class Flow {
   }
 
   paragraph(text: string, style: TextStyle = TYPE.body, after = 3): void {
+    let tag: Tag | undefined;
     for (const line of this.type.wrap(text, style, this.width)) {
       this.need(lineHeight(style));
-      this.page.text(line, this.left, this.y + style.size, style);
+      this.page.text(line, this.left, this.y + style.size, style, (tag ??= this.tags.add('P')));
       this.y += lineHeight(style);
     }
     this.y += after;

@@ -1,4 +1,5 @@
 import { TYPE, type TextStyle } from './style';
+import type { Tag } from './tag';
 import type { Typesetter } from './typesetter';
 
 export interface Box {
@@ -30,34 +31,57 @@ function rgb(hex: string): string {
   return channels;
 }
 
-/** A page's drawing operators, in points from the top left. Text goes in as glyph numbers, so it is never an operator. */
+/**
+ * A page's drawing operators, in points from the top left. Text goes in as glyph numbers, so it is never an operator.
+ * What is drawn without a tag is an artifact, which screen readers skip.
+ */
 export class Page {
-  readonly operators: string[] = [];
+  private readonly operators: string[] = [];
   /** For the file's outline. `top` counts from the foot of the page. */
   readonly headings: { title: string; top: number }[] = [];
   hasMissing = false;
+  private markCount = 0;
+  private lastTag?: Tag;
+  private openFigure?: Tag;
 
   constructor(
     private readonly type: Typesetter,
     private readonly height: number,
+    private readonly index: number,
   ) {}
+
+  content = (): string[] => [...this.operators, 'EMC'];
 
   private point = (x: number, y: number) => `${round(x)} ${round(this.height - y)}`;
 
   /** `y` is the baseline. Returns the width. */
-  text(text: string, x: number, y: number, { face, size, color, align }: TextStyle): number {
-    const run = this.type.faces[face].shape(text);
+  text(text: string, x: number, y: number, { face, size, color, align }: TextStyle, tag?: Tag): number {
+    const { shape } = this.type.faces[face];
+    const run = shape(text);
     const width = run.width * size;
     const start = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
-    this.operators.push(`BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(start, y)} Td <${run.hex}> Tj ET`);
+    // Without a space, a line's last word would be spoken as one with the next line's first.
+    const glyphs = tag ? run.hex + shape(' ').hex : run.hex;
+    this.add(`BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(start, y)} Td <${glyphs}> Tj ET`, tag);
     this.hasMissing ||= run.hasMissing;
     return width;
   }
 
   /** `y` is its top. */
-  heading(title: string, x: number, y: number): void {
-    this.text(title, x, y + 11, TYPE.heading);
+  heading(title: string, x: number, y: number, parent: Tag): void {
+    this.text(title, x, y + 11, TYPE.heading, parent.add('H2'));
     this.headings.push({ title, top: round(this.height - y) });
+  }
+
+  /** All that is drawn until `endFigure` is one picture, for which a screen reader says `alt`. */
+  startFigure(parent: Tag, alt: string, { x, y, width, height }: Box): void {
+    const bounds = [x, this.height - y - height, x + width, this.height - y].map(round);
+    this.openFigure = parent.add('Figure');
+    this.openFigure.figure = { alt, bounds };
+  }
+
+  endFigure(): void {
+    this.openFigure = undefined;
   }
 
   line(x1: number, y1: number, x2: number, y2: number, paint: Paint): void {
@@ -82,7 +106,7 @@ export class Page {
     let stripes = '';
     for (let sum = Math.floor((x + y) / step) * step; sum < x + y + width + height + step; sum += step)
       stripes += `${this.point(sum - y + 1, y - 1)} m ${this.point(sum - y - height - 1, y + height + 1)} l `;
-    this.operators.push(`q ${this.outline(box, 0)} W n ${rgb(stroke)} RG 0.7 w ${stripes}S Q`);
+    this.add(`q ${this.outline(box, 0)} W n ${rgb(stroke)} RG 0.7 w ${stripes}S Q`);
   }
 
   private outline({ x, y, width, height }: Box, radius: number): string {
@@ -101,6 +125,21 @@ export class Page {
   private paint(path: string, { fill, stroke, thickness = 0.5, dashed }: Paint): void {
     const filling = fill ? `${rgb(fill)} rg ` : '';
     const stroking = stroke ? `${rgb(stroke)} RG ${thickness} w ${dashed ? '[2 2] 0 d ' : ''}` : '';
-    this.operators.push(`q ${filling}${stroking}${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'} Q`);
+    this.add(`q ${filling}${stroking}${path} ${fill && stroke ? 'B' : fill ? 'f' : 'S'} Q`);
+  }
+
+  private add(operator: string, tag = this.openFigure): void {
+    const { operators } = this;
+    if (!operators.length) operators.push(this.startMark(tag));
+    else if (tag !== this.lastTag) operators.push('EMC', this.startMark(tag));
+    operators.push(operator);
+    this.lastTag = tag;
+  }
+
+  private startMark(tag?: Tag): string {
+    if (!tag) return '/Artifact BMC';
+    const id = this.markCount++;
+    tag.children.push({ page: this.index, id });
+    return `/${tag.role} <</MCID ${id}>> BDC`;
   }
 }

@@ -1,5 +1,6 @@
 import type { Flow } from './flow';
 import { INK, lineHeight, TYPE, type TextStyle } from './style';
+import type { Tag } from './tag';
 
 export interface Column {
   title: string;
@@ -12,19 +13,22 @@ export interface Column {
 export type Cell = [text: string, style: TextStyle][];
 
 interface RowOptions {
-  /** A rule above the row. */
-  ruled?: boolean;
-  /** Draws more on the row's first line, given its top and whether it opens a page. */
-  decorate?: (top: number, opensPage: boolean) => void;
+  /** The row shares its first cell with the row above. That cell is printed again only at the top of a page. */
+  continues?: boolean;
+  /** Draws more on the row's first line, given its top. */
+  decorate?: (top: number) => void;
 }
 
 const LINE = lineHeight(TYPE.body);
 const GUTTER = 9;
 
+/** Some readers drop a cell with nothing drawn in it, and then give the next one the wrong column. */
+const BLANK = { line: '', style: TYPE.body };
+
 /** A row taller than this may run over the end of a page. */
 const UNBROKEN_LINES = 6;
 
-/** A table across the page. Its head is repeated on every page that it reaches. */
+/** A table across the page. Its head is repeated on every page that it reaches, and each row's first cell heads the row. */
 export function startTable(flow: Flow, columns: Column[], padding: number) {
   const rest = flow.width - columns.reduce((sum, { width = 0 }) => sum + width, 0);
   let edge = flow.left;
@@ -33,16 +37,27 @@ export function startTable(flow: Flow, columns: Column[], padding: number) {
     edge += width;
     return { title, room, align, x: edge - width + (align ? room : 0) };
   });
+  const table = flow.tags.add('Table');
+  let rowHeader: ReturnType<Tag['addHeader']> | undefined;
   let isUnderHead = false;
 
-  function head(): void {
-    for (const { title, x, align } of places) flow.page.text(title, x, flow.y + 8, { ...TYPE.label, align });
+  /** A repeat has no tag, since a screen reader meets the table as one. */
+  function head(tag?: Tag): void {
+    for (const { title, x, align } of places)
+      flow.page.text(title, x, flow.y + 8, { ...TYPE.label, align }, tag?.addHeader('Column'));
     flow.y += 12;
     flow.rule(INK.text);
     isUnderHead = true;
   }
 
-  function row(cells: Cell[], { ruled = true, decorate }: RowOptions = {}): void {
+  function cellTags(continues: boolean): (Tag | undefined)[] {
+    const tag = table.add('TR');
+    if (!continues) rowHeader = tag.addHeader('Row');
+    else if (rowHeader) rowHeader.heads.rows++;
+    return [continues ? undefined : rowHeader, ...places.slice(1).map(() => tag.add('TD'))];
+  }
+
+  function row(cells: Cell[], { continues = false, decorate }: RowOptions = {}): void {
     const wrapped = places.map(({ room }, index) =>
       (cells[index] ?? []).flatMap(([text, style]) =>
         text ? flow.type.wrap(text, style, room).map((line) => ({ line, style })) : [],
@@ -50,17 +65,20 @@ export function startTable(flow: Flow, columns: Column[], padding: number) {
     );
     const lineCount = Math.max(1, ...wrapped.map((lines) => lines.length));
     if (flow.need(Math.min(lineCount, UNBROKEN_LINES) * LINE + 2 * padding + 2)) head();
-    if (ruled && !isUnderHead) {
+    if (!continues && !isUnderHead) {
       flow.y += 1;
       flow.rule();
     }
-    flow.y += padding + (ruled || isUnderHead ? 1 : 0);
-    decorate?.(flow.y, isUnderHead);
+    flow.y += padding + (!continues || isUnderHead ? 1 : 0);
+    if (continues && !isUnderHead) wrapped[0] = [];
+    const tags = cellTags(continues);
+    decorate?.(flow.y);
     for (let index = 0; index < lineCount; index++) {
       if (flow.need(LINE)) head();
       places.forEach(({ x, align }, column) => {
-        const piece = wrapped[column]?.[index];
-        if (piece) flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style);
+        const piece = wrapped[column]?.[index] ?? (index === 0 && tags[column] && BLANK);
+        if (piece)
+          flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style, tags[column]);
       });
       flow.y += LINE;
     }
@@ -68,6 +86,6 @@ export function startTable(flow: Flow, columns: Column[], padding: number) {
     isUnderHead = false;
   }
 
-  head();
+  head(table.add('TR'));
   return { row, lefts: places.map(({ x }) => x) };
 }

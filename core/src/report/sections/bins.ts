@@ -13,6 +13,8 @@ export interface Bin {
   rates: Record<'hard' | 'normal' | 'loose' | 'assumed', number> | null;
 }
 
+export const totalOf = ({ rates }: Bin): number => (rates ? sumOf(Object.values(rates), Number) : 0);
+
 export function binDaysFor(range: DayRange): 1 | 7 | 28 {
   const count = dayCount(range);
   return count <= 93 ? 1 : count <= 731 ? 7 : 28;

@@ -1,7 +1,7 @@
-import { dominantType } from '../../diary/bristol';
 import { bristolColor } from '../../diary/bristolColors';
-import { isConfirmedEmpty, type DayLog } from '../../diary/days';
+import type { DayLog } from '../../diary/days';
 import type { Job } from '../../job';
+import type { Day } from '../../time/day';
 import { addMonths, monthOf, weeksOf, type Month } from '../../time/month';
 import { monthTitle, WEEKDAYS } from '../format';
 import type { Report } from '../gather';
@@ -9,7 +9,9 @@ import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
-import { drawBloodMark, hadBlood } from './marks';
+import { monthAlt } from './altTexts';
+import { drawBloodMark } from './marks';
+import { tileOf } from './tile';
 
 const text = words.calendar;
 const GUTTER = 16;
@@ -26,6 +28,7 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
   const months: Month[] = [];
   for (let month = monthOf(range.from); month <= monthOf(range.to); month = addMonths(month, 1)) months.push(month);
   const byDay = new Map(logs.map((log) => [log.day, log]));
+  const isInRange = (day: Day) => day >= range.from && day <= range.to;
   const firstWeekday = settings.firstWeekday ?? options.firstWeekday ?? 1;
   const across = months.length <= 2 || months.length === 4 ? 2 : 3;
   const monthWidth = (flow.width - GUTTER * (across - 1)) / across;
@@ -40,6 +43,8 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
     for (const [index, { month, weeks }] of grids.entries()) {
       const { page, y } = flow;
       const left = flow.left + index * (monthWidth + GUTTER);
+      const days = weeks.flat().flatMap((day) => (day && isInRange(day) ? day : []));
+      page.startFigure(flow.tags, monthAlt(month, days, byDay), { x: left, y, width: monthWidth, height });
       page.text(monthTitle(month), left, y + 9, TYPE.strong);
       for (let place = 0; place < 7; place++) {
         const x = left + place * column + (column - GAP) / 2;
@@ -49,9 +54,10 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
         if (!day) return;
         const [x, top] = [left + (cell % 7) * column, y + MONTH_HEAD + Math.floor(cell / 7) * row];
         const box = { x, y: top, width: column - GAP, height: row - GAP };
-        const ink = day < range.from || day > range.to ? INK.faint : drawTile(page, box, byDay.get(day));
+        const ink = isInRange(day) ? drawTile(page, box, byDay.get(day)) : INK.faint;
         page.text(String(Number(day.slice(8))), x + 2.4, top + 7, { ...TYPE.tiny, size: row / 4.4, color: ink });
       });
+      page.endFigure();
       yield (start + index) / months.length;
     }
     flow.y += height + 6;
@@ -61,9 +67,7 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
 
 /** Returns the colour in which text can be read on it. */
 function drawTile(page: Page, box: Box, log: DayLog | undefined): string {
-  const stools = log?.stools ?? [];
-  const type = dominantType(stools.filter(({ assumed }) => !assumed));
-  const kind = stools.length ? 'assumed' : log && isConfirmedEmpty(log) ? 'none' : 'unlogged';
+  const { type, kind, count, hasGas, hasBlood } = tileOf(log);
   const color = type ? bristolColor(type).text : INK.muted;
   const [right, bottom] = [box.x + box.width, box.y + box.height];
   page.box(box, type ? { fill: bristolColor(type).fill } : TILES[kind], 3);
@@ -71,15 +75,10 @@ function drawTile(page: Page, box: Box, log: DayLog | undefined): string {
   const digit = type ? String(type) : { assumed: '?', none: '–', unlogged: '' }[kind];
   const size = box.height * 0.44;
   if (digit) page.text(digit, box.x + box.width / 2, box.y + box.height * 0.69, centred({ face: 'bold', size, color }));
-  if (stools.length > 1)
-    page.text(
-      text.count(stools.length),
-      right - 1.6,
-      bottom - 2.2,
-      flushRight({ ...TYPE.tiny, size: size * 0.54, color }),
-    );
-  if (log?.gas.length) page.dot(box.x + 4, bottom - 4, 1.4, { fill: color });
-  if (log && hadBlood(log)) drawBloodMark(page, right - 4.8, box.y + 5, 2.8, color);
+  if (count > 1)
+    page.text(text.count(count), right - 1.6, bottom - 2.2, flushRight({ ...TYPE.tiny, size: size * 0.54, color }));
+  if (hasGas) page.dot(box.x + 4, bottom - 4, 1.4, { fill: color });
+  if (hasBlood) drawBloodMark(page, right - 4.8, box.y + 5, 2.8, color);
   return color;
 }
 

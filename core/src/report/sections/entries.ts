@@ -21,19 +21,19 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
   const [, , labelX = 0, detailsX = 0] = table.lefts;
 
   for (const [dayIndex, log] of logs.entries()) {
+    const day = weekdayDate(log.day);
     let isFirst = true;
     for (const { time, label, bristol, isStool, isAlarm, details, note } of entryLines(log, slice)) {
       const shownNote = withNotes && note?.trim() ? text.note(note.trim()) : '';
       if (!time && !details && !shownNote) continue;
       const style = isStool ? TYPE.body : TYPE.quiet;
-      const decorate = (top: number, opensPage: boolean) => {
-        if (isFirst || opensPage) flow.page.text(weekdayDate(log.day), flow.left, top + 8.8, TYPE.strong);
+      const decorate = (top: number) => {
         if (bristol) drawTypeMark(flow.page, bristol, labelX - 10, top + 5.8, 10);
         if (isAlarm) drawBloodMark(flow.page, detailsX - 7, top + 6, 3);
       };
       table.row(
         [
-          [],
+          [[day, TYPE.strong]],
           [[time, style]],
           [[label, style]],
           [
@@ -41,7 +41,7 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
             [shownNote, NOTE],
           ],
         ],
-        { ruled: isFirst, decorate },
+        { continues: !isFirst, decorate },
       );
       isFirst = false;
       yield dayIndex / logs.length;

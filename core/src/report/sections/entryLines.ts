@@ -6,6 +6,7 @@ import { DETAIL_FLAGS, isUntimed, type GutEvent } from '../../diary/event';
 import type { Dose } from '../../diary/medicine';
 import type { Profile } from '../../diary/slice';
 import { clockText, type Moment } from '../../time/moment';
+import { listed } from '../format';
 import { words } from '../messages';
 
 const text = words.entries;
@@ -25,8 +26,6 @@ export interface EntryLine {
 type TimedLine = EntryLine & { at: number };
 
 const when = (moment: Moment) => ({ at: moment.at, time: clockText(moment).slice(11) });
-
-const listed = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(', ');
 
 function eventLine(event: GutEvent): TimedLine {
   const [bristol, isStool] = [observedBristol(event), event.kind === 'bowel'];

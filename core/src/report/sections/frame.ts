@@ -11,10 +11,10 @@ import { MISSING } from '../pdf/typeface';
 const SAMPLE = { ...TYPE.label, color: INK.blood };
 
 export function drawTitle(flow: Flow, { options, slice: { settings } }: Report): void {
-  const { page, left, right } = flow;
-  page.text(words.title, left, flow.y + 18, TYPE.title);
-  page.text(words.source, right, flow.y + 8, flushRight(TYPE.small));
-  page.text(words.made(date(options.today)), right, flow.y + 18, flushRight(TYPE.small));
+  const { page, left, right, tags } = flow;
+  page.text(words.title, left, flow.y + 18, TYPE.title, tags.add('H1'));
+  page.text(words.source, right, flow.y + 8, flushRight(TYPE.small), tags.add('P'));
+  page.text(words.made(date(options.today)), right, flow.y + 18, flushRight(TYPE.small), tags.add('P'));
   flow.y += 26;
   if (options.isSample) flow.paragraph(words.sample, { ...TYPE.name, color: INK.blood }, 0);
   flow.paragraph(options.name ?? '', TYPE.name, 0);
@@ -40,7 +40,9 @@ export function drawQuestions(flow: Flow, { options: { questions = '' } }: Repor
 
 /** Every page names its patient and period, as pages get parted in a file. Drawn last, when their number is known. */
 export function* drawMargins(flow: Flow, { options }: Report): Job<void> {
-  const { left, right, pages, type } = flow;
+  const { left, right, pages, type, tags } = flow;
+  // Margins are artifacts, but what only the footer says is read once, at the end.
+  const firstWithMissing = pages.find(({ hasMissing }) => hasMissing);
   const foot = flow.size.height - 28;
   const owner = type.fit([words.title, options.name?.trim()].filter(Boolean).join(' · '), TYPE.small, 360);
   for (const [index, page] of pages.entries()) {
@@ -54,8 +56,16 @@ export function* drawMargins(flow: Flow, { options }: Report): Job<void> {
       left,
       foot,
       options.isSample ? SAMPLE : TYPE.small,
+      index === pages.length - 1 ? tags.add('P') : undefined,
     );
-    if (page.hasMissing) page.text(words.missing(MISSING), left + used + 8, foot, TYPE.small);
+    if (page.hasMissing)
+      page.text(
+        words.missing(MISSING),
+        left + used + 8,
+        foot,
+        TYPE.small,
+        page === firstWithMissing ? tags.add('P') : undefined,
+      );
     page.text(words.page(index + 1, pages.length), right, foot, flushRight(TYPE.small));
     yield index / pages.length;
   }

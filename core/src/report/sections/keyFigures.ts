@@ -65,7 +65,7 @@ const WIDTHS = [0.23, 0.235, 0.245, 0.29];
 const INSET = 11;
 
 export function drawKeyFigures(flow: Flow, { summary, before }: Report): void {
-  const { page, type } = flow;
+  const { page, type, tags } = flow;
   const top = flow.y + 9;
   const earlier = figuresOf(before);
   let edge = flow.left;
@@ -78,13 +78,21 @@ export function drawKeyFigures(flow: Flow, { summary, before }: Report): void {
 
   columns.forEach(({ label, value, isBlank, isAlarm, lines, x }, index) => {
     if (index) page.line(x - INSET, top, x - INSET, lastLine + 2, { stroke: INK.rule });
-    page.text(label, x, top + 7, TYPE.label);
+    const headline = tags.add('P');
+    page.text(label, x, top + 7, TYPE.label, headline);
     const style = isBlank ? { size: 14, color: INK.muted } : { color: isAlarm ? INK.blood : INK.text };
-    const width = page.text(value, x, top + 28, { ...TYPE.figure, ...style });
+    const width = page.text(value, x, top + 28, { ...TYPE.figure, ...style }, headline);
     if (isAlarm) drawBloodMark(page, x + width + 10, top + 24, 5);
-    lines.forEach((line, row) => page.text(line, x, top + 41 + row * lineHeight(TYPE.small), TYPE.small));
+    const details = lines.length ? tags.add('P') : undefined;
+    lines.forEach((line, row) => page.text(line, x, top + 41 + row * lineHeight(TYPE.small), TYPE.small, details));
     const previous = before.days.logged ? earlier[index]?.value : STATUS_WORDS.notLogged;
-    page.text(text.before(previous?.toLowerCase() ?? ''), x, lastLine, { ...TYPE.small, color: INK.text });
+    page.text(
+      text.before(previous?.toLowerCase() ?? ''),
+      x,
+      lastLine,
+      { ...TYPE.small, color: INK.text },
+      tags.add('P'),
+    );
   });
   flow.y = lastLine + 10;
   flow.rule();

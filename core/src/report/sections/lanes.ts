@@ -7,6 +7,7 @@ import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
+import { laneAlt } from './altTexts';
 import type { Bin } from './bins';
 import { drawBloodMark, hadBlood } from './marks';
 
@@ -30,18 +31,21 @@ export const lanesHeight = ({ logs, summary }: Report): number =>
     Math.min(summary.medicines.length, MOST_MEDICINES));
 
 /** The rows under the timeline: when there was blood, pain or a night stool, and when each medicine was taken. */
-export function drawLanes(flow: Flow, { summary }: Report, { bins, xOf }: Scale): void {
+export function drawLanes(flow: Flow, { summary, logs }: Report, { bins, xOf }: Scale): void {
   const centresOf = (happened: (log: DayLog) => boolean) =>
-    bins.filter(({ logs }) => logs.some(happened)).map(({ start, end }) => xOf((start + end) / 2));
+    bins.filter((bin) => bin.logs.some(happened)).map(({ start, end }) => xOf((start + end) / 2));
   const radius = Math.min(2.2, ((flow.right - xOf(0)) / bins.length) * 0.4);
 
-  function lane(label: string): number {
+  /** `draw` is given the height of the lane's line. */
+  function lane(label: string, alt: string | null, draw: (y: number) => void): void {
     flow.need(LANE);
     const middle = flow.y + LANE / 2;
+    if (alt) flow.page.startFigure(flow.tags, alt, { x: flow.left, y: flow.y, width: flow.width, height: LANE });
     flow.page.text(flow.type.fit(label, TYPE.small, xOf(0) - flow.left - 4), flow.left, middle + 2.6, TYPE.small);
     flow.page.line(xOf(0), middle, flow.right, middle, { stroke: INK.rule, thickness: 0.3 });
+    draw(middle);
+    flow.page.endFigure();
     flow.y += LANE;
-    return middle;
   }
 
   const signs: [string, (log: DayLog) => boolean, (x: number, y: number) => void][] = [
@@ -51,20 +55,20 @@ export function drawLanes(flow: Flow, { summary }: Report, { bins, xOf }: Scale)
   ];
   for (const [label, happened, mark] of signs) {
     const centres = centresOf(happened);
-    if (!centres.length) continue;
-    const y = lane(label);
-    for (const x of centres) mark(x, y);
+    if (centres.length) lane(label, laneAlt(label, logs.filter(happened)), (y) => centres.forEach((x) => mark(x, y)));
   }
 
   const first = dayNumber(summary.range.from);
   for (const { medicine, course } of [...summary.medicines].sort((a, b) => b.days - a.days).slice(0, MOST_MEDICINES)) {
-    const y = lane(medicine.name);
-    if (course) {
-      const [x, end] = [xOf(dayNumber(course.from) - first), xOf(dayNumber(course.to) + 1 - first)];
-      flow.page.box({ x, y: y - 1.5, width: Math.max(1, end - x), height: 3 }, { fill: INK.accent });
-    }
-    for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => medicineId === medicine.id)))
-      flow.page.box({ x: x - 1, y: y - 3, width: 2, height: 6 }, { fill: INK.accent });
+    // Not spoken, as the sentences underneath say the same.
+    lane(medicine.name, null, (y) => {
+      if (course) {
+        const [x, end] = [xOf(dayNumber(course.from) - first), xOf(dayNumber(course.to) + 1 - first)];
+        flow.page.box({ x, y: y - 1.5, width: Math.max(1, end - x), height: 3 }, { fill: INK.accent });
+      }
+      for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => medicineId === medicine.id)))
+        flow.page.box({ x: x - 1, y: y - 3, width: 2, height: 6 }, { fill: INK.accent });
+    });
   }
 }
 

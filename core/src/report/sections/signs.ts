@@ -6,7 +6,8 @@ import type { Day } from '../../time/day';
 import { date, decimal, percent, shortDay, whole } from '../format';
 import type { Report } from '../gather';
 import { days, stools, words } from '../messages';
-import type { Box, Page } from '../pdf/page';
+import type { Flow } from '../pdf/flow';
+import type { Box } from '../pdf/page';
 import { flushRight, INK, TYPE } from '../pdf/style';
 
 const text = words.signs;
@@ -63,7 +64,11 @@ function signsOf({ details, painDays, painScore, bloating, nausea, gas, stress, 
 }
 
 /** Returns where it ends. */
-export function drawSigns(page: Page, { x, y, width }: Omit<Box, 'height'>, { summary, before }: Report): number {
+export function drawSigns(
+  { page, tags }: Flow,
+  { x, y, width }: Omit<Box, 'height'>,
+  { summary, before }: Report,
+): number {
   const right = x + width;
   // Within a year, a day and month can mean only one date.
   const isLong = summary.days.inRange > 365;
@@ -71,21 +76,25 @@ export function drawSigns(page: Page, { x, y, width }: Omit<Box, 'height'>, { su
   const dayOf = isLong ? (day: Day) => date(day).replace(/\d\d(\d\d)$/, '$1') : shortDay;
   const earlier = signsOf(before);
 
-  page.heading(text.title, x, y);
+  page.heading(text.title, x, y, tags);
   let top = y + 28;
-  page.text(words.thisPeriod, valueX, top - 4, TYPE.label);
-  page.text(text.last, lastX, top - 4, flushRight(TYPE.label));
-  page.text(words.before, right, top - 4, flushRight(TYPE.label));
+  const table = tags.add('Table');
+  const head = table.add('TR');
+  page.text('', x, top - 4, TYPE.label, head.add('TD'));
+  page.text(words.thisPeriod, valueX, top - 4, TYPE.label, head.addHeader('Column'));
+  page.text(text.last, lastX, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
+  page.text(words.before, right, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
 
   signsOf(summary).forEach(({ label, value, isSeen, isAlarm, lastDay }, index) => {
     if (label === text.period && summary.period.status === 'notRecorded') return;
     const base = top + 9.3;
     const style = { ...(!isSeen ? TYPE.quiet : isAlarm ? TYPE.strong : TYPE.body), size: 8 };
     page.line(x, top, right, top, index ? { stroke: INK.rule, thickness: 0.3 } : { stroke: INK.text });
-    page.text(label, x, base, { ...style, color: INK.text });
-    page.text(value, valueX, base, style);
-    if (lastDay) page.text(dayOf(lastDay), lastX, base, flushRight(style));
-    page.text(earlier[index]?.brief ?? '', right, base, flushRight({ ...TYPE.quiet, size: 8 }));
+    const row = table.add('TR');
+    page.text(label, x, base, { ...style, color: INK.text }, row.addHeader('Row'));
+    page.text(value, valueX, base, style, row.add('TD'));
+    page.text(lastDay ? dayOf(lastDay) : '', lastX, base, flushRight(style), row.add('TD'));
+    page.text(earlier[index]?.brief ?? '', right, base, flushRight({ ...TYPE.quiet, size: 8 }), row.add('TD'));
     top += ROW;
   });
   return top;

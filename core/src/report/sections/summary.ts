@@ -18,10 +18,10 @@ export function* drawSummary(flow: Flow, report: Report): Job<void> {
   drawKeyFigures(flow, report);
   yield 0.25;
   const top = flow.y + 12;
-  const formEnd = drawStoolForm(flow.page, { x: flow.left, y: top, width: FORM_WIDTH }, report);
+  const formEnd = drawStoolForm(flow, { x: flow.left, y: top, width: FORM_WIDTH }, report);
   yield 0.5;
   const x = flow.left + FORM_WIDTH + GUTTER;
-  flow.y = Math.max(formEnd, drawSigns(flow.page, { x, y: top, width: flow.right - x }, report)) + 4;
+  flow.y = Math.max(formEnd, drawSigns(flow, { x, y: top, width: flow.right - x }, report)) + 4;
   const comparison = words.figures.comparison(before.range, before.days.inRange);
   flow.paragraph(`${comparison} ${words.figures.neverRecorded}`, TYPE.small, -2);
   yield 0.75;

@@ -1,5 +1,4 @@
 import { bristolColor } from '../../diary/bristolColors';
-import { sumOf } from '../../figures/finding';
 import type { Job } from '../../job';
 import { dayCount, daysIn, weekdayOf, type DayRange } from '../../time/day';
 import { shortDay, shortMonth, yearOf } from '../format';
@@ -8,7 +7,8 @@ import { BAND_WORDS, words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
-import { binDaysFor, binsOf } from './bins';
+import { timelineAlt } from './altTexts';
+import { binDaysFor, binsOf, totalOf } from './bins';
 import { drawLanes, lanesHeight, medicineSentences, type Scale } from './lanes';
 
 const text = words.timeline;
@@ -45,12 +45,14 @@ export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job
   const left = flow.left + (lanesHeight(report) ? LABEL_WIDTH : AXIS_WIDTH);
   const scale: Scale = { bins, xOf: (day) => left + ((flow.right - left) * day) / dayCount(range) };
   const usual = settings.usualStoolsADay;
-  const most = Math.max(2, usual ?? 0, ...bins.map(({ rates }) => (rates ? sumOf(Object.values(rates), Number) : 0)));
+  const most = Math.max(2, usual ?? 0, ...bins.map(totalOf));
   const step = Math.ceil(most / 5 - 1e-9);
   const ceiling = Math.ceil(most / step - 1e-9) * step;
   const floor = flow.y + 5 + height;
   const yOf = (count: number) => floor - (count / ceiling) * height;
 
+  const box = { x: flow.left, y: flow.y - 14, width: flow.width, height: height + 33 };
+  page.startFigure(flow.tags, timelineAlt(bins, range), box);
   yield 0.4;
   drawLegend(
     flow,
@@ -87,6 +89,7 @@ export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job
     page.line(x, floor, x, floor + 2.5, { stroke: INK.text });
     page.text(label, Math.min(x, flow.right - half), floor + 10, centred(TYPE.tiny));
   }
+  page.endFigure();
   flow.y = floor + 14;
   yield 0.8;
   drawLanes(flow, report, scale);
