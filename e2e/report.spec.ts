@@ -6,6 +6,7 @@ import { importCsv } from './support/import';
 import { buyPremium, endPremium, paywall } from './support/premium';
 
 const NOW = '2026-03-30T22:00:00+01:00';
+const PRINT_WORKER = /\/printWorker-\w+\.js$/;
 
 /** March 1 to 30 without the 15th: two stools a day, the first loose on the 12 days with milk. One more in February. */
 function march() {
@@ -122,4 +123,53 @@ test('the sample diary opens the report, which says that it is a sample, and unl
   await expect(page.getByRole('heading', { name: 'Free' })).toBeVisible();
   await expect(page.getByText('Seven days, once there are results')).toBeVisible();
   await page.context().close();
+});
+
+async function openSampleReport(page) {
+  await openApp(page, { path: '/report', now: NOW });
+  await button(page, 'Try it in the sample diary').click();
+  await expect(button(page, 'Export PDF')).toBeVisible();
+}
+
+const printWorkers = (page) => page.workers().filter((worker) => PRINT_WORKER.test(worker.url()));
+
+test.describe('with the service worker', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('a first report can be made offline', async ({ page, context }) => {
+    await openApp(page, { now: NOW });
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await context.setOffline(true);
+    await openSampleReport(page);
+    expect((await exportPdf(page)).text).toContain('Bowel diary report');
+  });
+});
+
+test('the PDF code is fetched only on export, and a failure to fetch it is shown and can be retried', async ({
+  page,
+}) => {
+  let fetches = 0;
+  await page.context().route(PRINT_WORKER, (route) => (fetches++ ? route.continue() : route.abort()));
+  await openSampleReport(page);
+  expect(fetches).toBe(0);
+  await button(page, 'Export PDF').click();
+  await expect(page.getByText('The report could not be made or shared')).toBeVisible();
+  expect((await exportPdf(page)).text).toContain('Bowel diary report');
+  await expect.poll(() => printWorkers(page)).toHaveLength(0);
+});
+
+test('after Cancel, no worker is left and nothing is downloaded', async ({ page }) => {
+  const downloads = [];
+  page.on('download', (download) => downloads.push(download.suggestedFilename()));
+  await page.context().route(PRINT_WORKER, async (route) => {
+    await button(page, 'Cancel').click();
+    await route.continue();
+  });
+  await openSampleReport(page);
+  const started = page.waitForEvent('worker', (worker) => PRINT_WORKER.test(worker.url()));
+  await button(page, 'Export PDF').click();
+  await started;
+  await expect.poll(() => printWorkers(page)).toHaveLength(0);
+  await expect(button(page, 'Export PDF')).toBeVisible();
+  expect(downloads).toEqual([]);
 });

@@ -1,14 +1,16 @@
 // The PDF libraries and fonts are loaded through this file alone, when a report is made.
-import '@/platform/fullTextDecoder';
 import { NotoSans_400Regular } from '@expo-google-fonts/noto-sans/400Regular';
 import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
 import type { Pause } from '@gut-diary/core/job';
 import { storedSource } from '@gut-diary/core/report/gather';
-import { makeReport, type Made } from '@gut-diary/core/report/makeReport';
 import type { ReportOptions } from '@gut-diary/core/report/options';
+import { reportMaker, type Made } from '@gut-diary/core/report/reportMaker';
 import type { Diary } from '@gut-diary/core/store/diary';
 import { assetBytes } from '@/platform/assetBytes';
+import { printReport } from './printReport';
+
+const makeReport = reportMaker(printReport);
 
 export async function writeReport(diary: Diary, options: ReportOptions, pause: Pause): Promise<Made> {
   const [regular, bold, serif] = await Promise.all([

@@ -1,2 +1,0 @@
-// A browser's own decoder knows every encoding.
-export {};
