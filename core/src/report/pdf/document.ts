@@ -13,18 +13,17 @@ const OBJECTS_A_STEP = 200;
 
 /** An empty PDF: draw on `flow`, then call `finishDocument`. */
 export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: Pause) {
-  // In the app a library loads at its first use, so each gets a step of its own.
+  // fontkit may just have loaded, which is a long step.
   await pause(0);
   // With pdf-lib's own metadata, the bytes would depend on the clock.
   const file = await PDFDocument.create({ updateMetadata: false });
   file.setTitle(title, { showInWindowTitleBar: true });
   file.setCreator('Gut Diary');
   file.setLanguage('en-GB');
-  await pause(0.5);
   file.registerFontkit(fontkit);
 
   async function embed(face: Face) {
-    await pause(1);
+    await pause(0.5);
     return embedTypeface(file, fonts[face]);
   }
   const faces = { regular: await embed('regular'), bold: await embed('bold'), serif: await embed('serif') };
@@ -39,6 +38,7 @@ export async function finishDocument(file: PDFDocument, flow: Flow, pause: Pause
     await embedded.embed();
   }
   await pause(0.9);
+  // Object streams would halve the size, but pdf-lib lists a year's tags for them in one step of seconds.
   const bytes = await file.save({ useObjectStreams: false, objectsPerTick: OBJECTS_A_STEP });
   await pause(1);
   return bytes;
