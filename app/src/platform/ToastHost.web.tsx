@@ -8,6 +8,7 @@ const host = document.body.appendChild(document.createElement('div'));
 export const ToastHost = () =>
   createPortal(
     <Toaster
+      dir="ltr"
       position="top-center"
       theme="system"
       toastOptions={{

@@ -2,7 +2,7 @@ import type { Draft } from '@gut-diary/core/diary/records';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { defaultWhen, hasLapsed, isTooLate, momentOf, NOW, type When } from '@gut-diary/core/time/when';
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
@@ -53,14 +53,12 @@ export function useMeal(day: Day | undefined, openedAt: number) {
           foodText.saved(labels),
         );
     if (!done) return;
-    setMeal((current = meal) =>
-      current.id !== meal.id
-        ? current
-        : {
-            ...current,
-            itemIds: undoing ? current.itemIds.filter((id) => !ids.includes(id)) : [...current.itemIds, ...ids],
-          },
-    );
+    const tapped = (current: typeof meal) => ({
+      ...current,
+      itemIds: undoing ? current.itemIds.filter((id) => !ids.includes(id)) : [...current.itemIds, ...ids],
+    });
+    // The toast goes first.
+    startTransition(() => setMeal((current = meal) => (current.id === meal.id ? tapped(current) : current)));
   }
 
   return {

@@ -98,7 +98,14 @@ function DayNumber({ day, ink }: { day: Day; ink: string }) {
 }
 
 const useStyles = themed((colors) => ({
-  tile: { flex: 1, justifyContent: 'space-between', paddingTop: 4, paddingLeft: 6, paddingBottom: 8, borderRadius: radius.s + 2 },
+  tile: {
+    flex: 1,
+    justifyContent: 'space-between',
+    paddingTop: 4,
+    paddingLeft: 6,
+    paddingBottom: 8,
+    borderRadius: radius.s + 2,
+  },
   // On a dark page, the edge is what tells type 1 from a missed day for colour-blind eyes.
   filled: colors === schemes.dark ? { boxShadow: 'inset 0 0 0 1px rgba(255, 255, 255, 0.3)' } : {},
   missed: { backgroundColor: colors.sunken },

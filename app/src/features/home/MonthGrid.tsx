@@ -2,11 +2,12 @@ import { dayLogs } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
 import { monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
 import { memo, useDeferredValue, useEffect } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { useToday } from '@/state/clock';
 import { useDiaryQuery } from '@/state/query';
 import { Inert } from '@/ui/Inert';
 import { ReadFailed } from '@/ui/States';
+import { themed } from '@/ui/theme';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 
 interface GridProps {
@@ -23,6 +24,7 @@ interface Props extends GridProps {
 
 export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: Props) {
   const { month } = grid;
+  const styles = useStyles();
   const today = useToday();
   const { data, failed, retry } = useDiaryQuery(
     async (reader) => new Map(dayLogs(await reader.slice(monthRange(month))).map((log) => [log.day, tileFacts(log)])),
@@ -50,6 +52,7 @@ interface WeeksProps extends GridProps {
 }
 
 const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }: WeeksProps) {
+  const styles = useStyles();
   return (
     <View style={styles.weeks}>
       {weeksOf(month, firstWeekday).map((week, row) => (
@@ -66,11 +69,12 @@ const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }:
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
   // A browser then paints it while it is still hidden.
   month: process.env.EXPO_OS === 'web' ? ({ willChange: 'opacity' } as ViewStyle) : {},
   aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
-  weeks: { gap: TILE_GAP },
+  // Without a ground of its own, a browser keeps each tile of a hidden month in a layer.
+  weeks: { gap: TILE_GAP, margin: -TILE_GAP, padding: TILE_GAP, backgroundColor: colors.page },
   week: { flexDirection: 'row', gap: TILE_GAP },
   day: { flex: 1, height: 50 },
-});
+}));
