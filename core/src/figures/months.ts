@@ -1,8 +1,8 @@
-import { areMostKnown } from '../diary/days';
 import type { Reader } from '../store/reader';
-import { addDays, dayCount, type Day, type DayRange } from '../time/day';
+import { addDays, type Day, type DayRange } from '../time/day';
 import { addMonths, monthOf, monthRange, type Month } from '../time/month';
 import { detailsEverUsed } from './details';
+import { daysInDoubt } from './patchy';
 import { summarise, type Summary } from './summary';
 
 export interface MonthSummary extends Summary {
@@ -35,12 +35,6 @@ function usualMonth(span: DayRange, today: Day): Month {
   return latest < addMonths(current, -1) ? latest : current;
 }
 
-/** The days before the diary began are not missing from it. */
-function isPatchy({ range, days }: Summary, span: DayRange): boolean {
-  const from = span.from > range.from ? span.from : range.from;
-  return days.forRates > 0 && !areMostKnown(days.forRates, dayCount({ from, to: range.to }));
-}
-
 /** Reads the two months and nothing between them. Null for an empty diary. */
 export async function compareMonths(
   reader: Reader,
@@ -52,7 +46,7 @@ export async function compareMonths(
   const everUsed = await detailsEverUsed(reader);
   const read = async (month: Month) => {
     const summary = summarise(await reader.slice(monthSoFar(month, today)), everUsed);
-    return { ...summary, month, isPatchy: isPatchy(summary, span) };
+    return { ...summary, month, isPatchy: daysInDoubt(summary, span.from) > 0 };
   };
   const month = chosen.month ?? usualMonth(span, today);
   const against = chosen.against && chosen.against !== month ? chosen.against : addMonths(month, -1);

@@ -40,6 +40,7 @@ export const words = {
     outOf: (count: string, total: string) => `${count} of ${total}`,
     emptyDays: (count: number) => `${days(count)} confirmed with no stool`,
     total: (count: number, over: number) => `${stools(count)} in ${days(over)}`,
+    inDoubt: (count: number) => `may be too high: ${days(count)} not known`,
     spread: (median: number, fewest: number, most: number) => `median ${median}, range ${fewest} to ${most}`,
     hours: (hours: string, atLeast: boolean) => `${hours} h${atLeast ? ' or more' : ''}`,
     unknown: 'Not known',
@@ -202,7 +203,6 @@ export const words = {
       'Stools a day counts only days with a stool, gas or a confirmed “no stool”: a day without entries is unknown, not zero. Pain is out of the days with a stool, gas or a pain score. Bloating, nausea and worst pain are out of the days on which they were answered.',
     form: 'Types follow the Bristol Stool Form Scale (Lewis and Heaton, 1997), as judged by the patient. “On abnormal days” counts all stools on days with a type 1–2 or 6–7.',
     dayStart: (hour: number) => `The patient’s day starts at ${hour}:00, so earlier entries count for the day before.`,
-    assumed: (count: number) =>
-      `Logged by a shortcut with no type seen: ${stools(count)}, counted in frequency and left out of stool form.`,
+    assumed: (count: number) => `With no type seen: ${stools(count)}, counted in frequency and left out of stool form.`,
   },
 };

@@ -70,6 +70,18 @@ test('a day that starts later than midnight is explained', async () => {
   expect(text).toContain('day starts at 4:00');
 });
 
+test('stools that a spreadsheet counted are not put down to a shortcut', async () => {
+  const { text } = await print([stool('2026-03-05T12:00', 4, { assumed: true, source: 'import' })]);
+  expect(text).toContain('1 stool, counted in frequency');
+  expect(text).not.toMatch(/shortcut|type 4/);
+});
+
+test('one stool on each of a few known days is a rate in doubt, and two are not', async () => {
+  const at = (time) => ['01', '05', '09', 13, 17, 21, 25, 29].map((date) => stool(`2026-03-${date}T${time}`, 1));
+  expect((await print(at('08:00'))).text).toMatch(/Stools a day 1\.0 .* may be too high: 22 days not known/);
+  expect((await print([...at('08:00'), ...at('18:00')])).text).not.toContain('may be too high');
+});
+
 test('a type that a shortcut assumed is never printed as seen', async () => {
   const { text } = await print([stool('2026-03-05T09:00', 7, { assumed: true })]);
   expect(text).toContain('No stool with an observed type');

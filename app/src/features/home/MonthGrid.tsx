@@ -1,9 +1,11 @@
 import { dayLogs } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
 import { monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
+import { useIsFocused } from 'expo-router';
 import { memo, useDeferredValue, useEffect } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useToday } from '@/state/clock';
+import { useWhenIdle } from '@/state/idle';
 import { useDiaryQuery } from '@/state/query';
 import { Inert } from '@/ui/Inert';
 import { ReadFailed } from '@/ui/States';
@@ -32,13 +34,15 @@ export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: 
   );
   // This touches every tile, so it comes after the frame that shows the change.
   const isReachable = useDeferredValue(isShown);
+  // In a frame of its own, not in the one that lays it out or comes back to Home.
+  const isPainted = useWhenIdle(useIsFocused() && data !== undefined);
   const isOnScreen = isShown && data !== undefined;
   useEffect(() => {
     if (isOnScreen) onShown(month);
   }, [isOnScreen, month, onShown]);
 
   return (
-    <View aria-hidden={!isShown} style={[styles.month, !isShown && styles.aside]}>
+    <View aria-hidden={!isShown} style={[isPainted && styles.painted, !isShown && styles.aside]}>
       <Inert when={!isReachable}>
         {failed ? isShown && <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
       </Inert>
@@ -71,7 +75,7 @@ const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }:
 
 const useStyles = themed((colors) => ({
   // A browser then paints it while it is still hidden.
-  month: process.env.EXPO_OS === 'web' ? ({ willChange: 'opacity' } as ViewStyle) : {},
+  painted: process.env.EXPO_OS === 'web' ? ({ willChange: 'opacity' } as ViewStyle) : {},
   aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
   // Without a ground of its own, a browser keeps each tile of a hidden month in a layer.
   weeks: { gap: TILE_GAP, margin: -TILE_GAP, padding: TILE_GAP, backgroundColor: colors.page },

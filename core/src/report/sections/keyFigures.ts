@@ -1,5 +1,7 @@
+import { isLogged } from '../../diary/days';
 import { BLOOD_GRADES } from '../../diary/event';
 import { STATUS_WORDS } from '../../figures/messages';
+import { daysInDoubt } from '../../figures/patchy';
 import type { Summary } from '../../figures/summary';
 import { date, decimal, percent, whole } from '../format';
 import type { Report } from '../gather';
@@ -19,7 +21,7 @@ interface Figure {
   details: string[];
 }
 
-function figuresOf({ days, stools, details: { blood }, bloodGrades }: Summary): Figure[] {
+function figuresOf({ days, stools, details: { blood }, bloodGrades }: Summary, inDoubt = 0): Figure[] {
   const { daily, perDay, longestGap: gap } = stools;
   const grades = BLOOD_GRADES.flatMap((grade) =>
     bloodGrades[grade] ? `${BLOOD_WORDS[grade]}\u00A0${bloodGrades[grade]}` : [],
@@ -35,7 +37,11 @@ function figuresOf({ days, stools, details: { blood }, bloodGrades }: Summary): 
       value: perDay === null ? STATUS_WORDS.notLogged : decimal(perDay),
       isBlank: perDay === null,
       details: daily
-        ? [text.total(stools.count, days.forRates), text.spread(daily.median, daily.fewest, daily.most)]
+        ? [
+            text.total(stools.count, days.forRates),
+            text.spread(daily.median, daily.fewest, daily.most),
+            ...(inDoubt ? [text.inDoubt(inDoubt)] : []),
+          ]
         : [],
     },
     {
@@ -64,12 +70,13 @@ function figuresOf({ days, stools, details: { blood }, bloodGrades }: Summary): 
 const WIDTHS = [0.23, 0.235, 0.245, 0.29];
 const INSET = 11;
 
-export function drawKeyFigures(flow: Flow, { summary, before }: Report): void {
+export function drawKeyFigures(flow: Flow, { summary, before, logs }: Report): void {
   const { page, type, tags } = flow;
   const top = flow.y + 9;
   const earlier = figuresOf(before);
+  const began = before.days.logged ? undefined : logs.find(isLogged)?.day;
   let edge = flow.left;
-  const columns = figuresOf(summary).map((figure, index) => {
+  const columns = figuresOf(summary, daysInDoubt(summary, began)).map((figure, index) => {
     const x = edge + (index ? INSET : 0);
     edge += (WIDTHS[index] ?? 0) * flow.width;
     return { ...figure, x, lines: type.wrap(figure.details.join('\n'), TYPE.small, edge - x - 5) };
