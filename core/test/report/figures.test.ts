@@ -42,7 +42,7 @@ test('page one gives the figures of the period and of the one before', async () 
     '1 Mar 2026 to 10 Mar 2026, 10 days',
     'Diagnosis (patient-reported): Crohn’s disease. Usual stools a day when well (patient-reported): 1.5.',
     'Days logged 8 of 10 2 days confirmed with no stool Before: 2 of 10',
-    'Stools a day 1.3 9 stools in 7 days median 1, range 0 to 3 Before: 1.0',
+    'Stools a day 1.3 9 stools in 7 days median 1, range 0 to 3 may be too high: 3 days not known Before: 1.0',
     'Longest gap 55 h',
     'Blood 3 stools 33% of stools, last on 5 Mar 2026 streaks 2, obvious 1 Before: none',
     'Bristol type, 8 stools 0% 0 1 13% 1 2 13% 1 3 25% 2 4 13% 1 5 25% 2 6 13% 1 7',
