@@ -1,3 +1,4 @@
+import { validate } from '@gut-diary/core/diary/records';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { food, stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed, storedDiary } from './support/app';
@@ -54,6 +55,43 @@ test('a sheet that waited out of sight is timed when it opens, and keeps nothing
   ]);
   expect(second.at - openedAt).toBeGreaterThanOrEqual(0);
   expect(second.at - openedAt).toBeLessThan(1000);
+});
+
+test('after an edit on a past day, Log on the calendar makes a new entry for today', async () => {
+  const entry = stool('2027-01-05T09:00', 3, { pain: true, note: 'kept' });
+  await launch({ records: [entry] });
+  await press(/^5 January, type 3/);
+  await press(/^Edit Type 3/);
+  await press(/^Type 2,/, 'radio');
+  await press('Save');
+  await sheetClosed();
+  await press('Back');
+  await screen.findByRole('button', { name: /^5 January, type 2/ });
+
+  await press('Log');
+  await press(/^Type 6,/, 'radio');
+  await press('Save');
+  await screen.findByRole('button', { name: /^6 January, type 6/ });
+  expect(await storedEvents()).toMatchObject([
+    { ...entry, bristol: 2 },
+    { bristol: 6, pain: false, note: '' },
+  ]);
+});
+
+test('the last of sixty foods can be recorded', async () => {
+  const chips = Array.from({ length: 52 }, (_, index) =>
+    validate({ type: 'chip', id: `food-${index}`, label: `Food ${index}`, sortOrder: 100 + index }),
+  );
+  await launch({ records: chips });
+  await press('Food');
+  await press(/^Food 51/);
+  await waitFor(async () => expect((await stored()).consumptions).toMatchObject([{ chipId: 'food-51' }]));
+});
+
+test('a bad day lists every one of its thirty entries', async () => {
+  const records = Array.from({ length: 30 }, (_, index) => stool(`2027-01-05T09:${10 + index}`, 7));
+  await launch({ path: '/day/2027-01-05', records });
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Delete Type 7/ })).toHaveLength(30));
 });
 
 test('a screen that was behind another shows what changed meanwhile', async () => {
