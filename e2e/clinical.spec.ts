@@ -1,5 +1,15 @@
 import { expect, test } from '@playwright/test';
-import { button, logStool, openApp, openSetting, openTab, saveSheet, sheet, watchRequests } from './support/app';
+import {
+  button,
+  goBack,
+  logStool,
+  openApp,
+  openSetting,
+  openTab,
+  saveSheet,
+  sheet,
+  watchRequests,
+} from './support/app';
 import { importCsv } from './support/import';
 
 const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
@@ -105,7 +115,7 @@ test('empty days, a check-in, medicines and About me all reach Statistics', asyn
   await saveSheet(page);
   await expect(page.getByText('Pain 4 of 10 · Moderate bloating · Left out of the analysis (travel)')).toBeVisible();
   await expect(page.getByRole('alert').filter({ hasText: 'no bowel movement for 3 days' })).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
 
   await openSetting(page, 'Medicines');
   await button(page, 'Add a medicine').click();
@@ -124,12 +134,12 @@ test('empty days, a check-in, medicines and About me all reach Statistics', asyn
   await button(sheet(page), 'Delete').click();
   await expect(page.getByText('No medicines yet')).toBeVisible();
   await button(page, 'Undo').click();
-  await button(page, 'Back').click();
+  await goBack(page);
 
   await openSetting(page, 'About me');
   await page.getByRole('checkbox', { name: 'Ulcerative colitis' }).click();
   await radio(page, '2 stools a day').click();
-  await button(page, 'Back').click();
+  await goBack(page);
 
   await openTab(page, 'Statistics');
   await expect(figure(page, /^Days with no stool: 2 of 3 in January/)).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, logStool, newDevice, openApp, openTab, saveSheet, sheet, watchRequests } from './support/app';
+import { button, goBack, logStool, newDevice, openApp, openTab, saveSheet, sheet, watchRequests } from './support/app';
 import { dragFinger, dragMouse } from './support/drag';
 
 const NOW = '2027-01-06T09:00:00Z';
@@ -58,7 +58,7 @@ test('acceptance 2: editing to type 6 turns the day amber and updates the statis
   await button(page, /^Edit Type 4/).click();
   await page.getByRole('radio', { name: /^Type 6,/ }).click();
   await saveSheet(page);
-  await button(page, 'Back').click();
+  await goBack(page);
 
   await expect.poll(() => colourOf(day(page, '6 January, type 6'))).toBe('amber');
   await openTab(page, 'Statistics');
@@ -150,7 +150,7 @@ test('a past day takes its own entries, and a swipe deletes with Undo', async ({
   await day(page, '3 January').click();
   await logStool(page, 2);
   await button(page, 'Food').click();
-  await page.getByLabel('Time', { exact: true }).fill('07:30');
+  await sheet(page).getByLabel('Time', { exact: true }).fill('07:30');
   await button(sheet(page), /^Coffee,/).click();
   await button(page, 'Done').click();
   await expect(button(page, /^Edit (Coffee|Type)/)).toHaveText([/Coffee/, /Type 2.*After coffee/]);
@@ -164,7 +164,7 @@ test('a past day takes its own entries, and a swipe deletes with Undo', async ({
   await button(page, 'Delete').click();
   await expect(button(page, /^Edit Type 2/)).toBeHidden();
   await button(page, 'Undo').click();
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(day(page, '3 January, type 2')).toBeVisible();
   await expect(day(page, '6 January, nothing logged')).toBeVisible();
 });
@@ -265,6 +265,6 @@ test('a sheet opened just after another closed stays open', async ({ page }) => 
 test('the whole screen follows a change to dark mode', async ({ page }) => {
   await openApp(page, { now: NOW });
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(page.getByRole('main').locator('..')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
+  await expect(page.getByRole('main').locator('../..')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
   await expect(page.getByText('January 2027')).toHaveCSS('color', 'rgb(242, 235, 221)');
 });

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, logStool, openApp, openSample, openSetting, openTab, sheet } from './support/app';
+import { button, goBack, logStool, openApp, openSample, openSetting, openTab, sheet } from './support/app';
 
 const NOW = '2027-01-06T09:00:00Z';
 const topSheet = (page) => page.locator('[aria-modal]').last();
@@ -118,7 +118,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
   await logStool(page, 7);
   await openSetting(page, 'Export CSV');
   await expect(page.getByRole('heading', { name: 'This is the sample diary' })).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
   await openTab(page, 'Diary');
   await button(page, 'Leave sample').click();
   await expect(button(page, /January, type/)).toHaveCount(1);
@@ -148,7 +148,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
 
   await test.step('a double tap opens a day once', async () => {
     await button(page, /January, type/).evaluate((tile: HTMLElement) => [tile.click(), tile.click()]);
-    await button(page, 'Back').click();
+    await goBack(page);
     await expect(page.getByRole('tab', { name: 'Diary' })).toBeVisible();
   });
 });

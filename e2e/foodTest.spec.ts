@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { exportCsv } from '../core/src/export/csv';
 import { finish } from '../core/src/job';
 import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../core/test/foodTest/fixtures';
-import { button, openApp, openSample, openSetting, sheet } from './support/app';
+import { button, goBack, openApp, openSample, openSetting, sheet } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium } from './support/premium';
 
@@ -77,7 +77,7 @@ test('food test: too little to go on is called unclear, never cleared', async ({
     .click();
   await button(sheet(page), 'Close').click();
   await expect(page.getByText(/1 day left out/)).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(button(page, 'Log')).toBeVisible();
   await expect(card(page)).toBeHidden();
 });

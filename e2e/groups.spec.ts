@@ -1,5 +1,15 @@
 import { expect, test } from '@playwright/test';
-import { button, newDevice, openApp, openSample, openSetting, openTab, sheet, watchRequests } from './support/app';
+import {
+  button,
+  goBack,
+  newDevice,
+  openApp,
+  openSample,
+  openSetting,
+  openTab,
+  sheet,
+  watchRequests,
+} from './support/app';
 import {
   actOn,
   askToJoin,
@@ -22,7 +32,6 @@ test.afterEach(({ browser, context }) =>
   Promise.all(browser.contexts().map((other) => other !== context && other.close())),
 );
 
-const back = (page) => button(page, 'Back').click();
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
 /** In June 2026: thirty stools and four episodes of gas, with details that must stay private. */
@@ -52,9 +61,9 @@ test('acceptance 8: a post on one device shows on the other without a refresh, a
     await joinGroup(b, (await createGroup(a, name, 'Fern')).toLowerCase(), 'Moss');
     for (const device of [a, b]) {
       await joinRanking(device);
-      await back(device);
+      await goBack(device);
     }
-    if (name === 'Night owls') await Promise.all([back(a), back(b)]);
+    if (name === 'Night owls') await Promise.all([goBack(a), goBack(b)]);
   }
 
   await post(a, 'First', { first: true });
@@ -65,7 +74,7 @@ test('acceptance 8: a post on one device shows on the other without a refresh, a
   await expect(posted(b, 'Two good weeks!')).toContainText('Fern');
 
   await b.unrouteAll({ behavior: 'ignoreErrors' });
-  await back(b);
+  await goBack(b);
   await button(b, /^Night owls/).click();
   await expect(shown(b, 'No posts yet')).toBeVisible();
 });
@@ -247,7 +256,7 @@ test('an old token is renewed unseen, a refused post goes back to the composer, 
   await actOn(page, 'anal fissure', 'Delete post');
   await expect(shown(page, 'No posts yet')).toBeVisible();
 
-  await back(page);
+  await goBack(page);
   await openSetting(page, 'Delete all');
   await page.getByLabel('Type DELETE to confirm').fill('delete');
   await button(page, 'Delete everything').click();

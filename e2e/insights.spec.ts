@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { simulate, toCsv } from '../bench/triggers/simulate';
-import { button, openApp } from './support/app';
+import { button, goBack, openApp } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium, paywall } from './support/premium';
 
@@ -66,7 +66,7 @@ test('a simulated trigger leads the list, its evidence can be read, and days can
   await expect(page.getByRole('img', { name: /4 to 8 hours: \d+ of \d+.*Your usual level/ })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Each time, and what followed' })).toBeVisible();
   await expect(button(page, 'Test this food')).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
 
   await button(page, /^Days left out/).click();
   await page.getByLabel('First day').fill('2026-02-01');
@@ -75,6 +75,6 @@ test('a simulated trigger leads the list, its evidence can be read, and days can
   await page.getByLabel('Last day').fill('2026-02-05');
   await button(page, 'Leave out these days').click();
   await expect(button(page, /^Put back/)).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(page.getByText(/From 85 logged days/)).toBeVisible();
 });

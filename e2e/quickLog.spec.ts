@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
-import { button, logStool, openApp, openSample, openSetting, saveSheet } from './support/app';
+import { button, goBack, logStool, openApp, openSample, openSetting, saveSheet } from './support/app';
 
 const GAS = readFileSync('core/test/inbox/entry.txt', 'utf8');
 const now = '2026-03-02T12:00Z';
@@ -40,7 +40,7 @@ test('an installed app’s shortcut logs the last-used type, and only after a ta
   await logStool(page, 6);
   await openApp(page, { now, path: shortcuts[0].url });
   await expect(page.getByText('Type 6, mushy and ragged')).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(today(page)).not.toHaveAccessibleName(/type/);
 
   await page.goto(shortcuts[0].url);

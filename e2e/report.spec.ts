@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { readPdf } from '../core/test/support/pdf';
-import { button, logStool, newDevice, openApp, openSetting, openTab, watchRequests } from './support/app';
+import { button, goBack, logStool, newDevice, openApp, openSetting, openTab, watchRequests } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium, endPremium, paywall } from './support/premium';
 
@@ -43,7 +43,7 @@ test('acceptance 6: a free user who taps Export meets the paywall, and can still
   await button(page, 'Restore').click();
   await expect(page.getByRole('alert').filter({ hasText: 'No subscription was found' })).toBeVisible();
 
-  await button(page, 'Back').click();
+  await goBack(page);
   await openTab(page, 'Diary');
   await logStool(page, 4);
   await expect(button(page, /^30 March, type 4/)).toBeVisible();

@@ -1,6 +1,6 @@
 import { readFileSync, statSync, writeFileSync } from 'node:fs';
 import { test as base, expect } from '@playwright/test';
-import { button, logStool, newDevice, openApp, openSetting, openTab, saveSheet, sheet } from './support/app';
+import { button, goBack, logStool, newDevice, openApp, openSetting, openTab, saveSheet, sheet } from './support/app';
 import { signIn, startWebDav } from './support/webdav';
 
 const test = base.extend({
@@ -25,7 +25,7 @@ const synced = (page) =>
   expect(page.getByRole('main', { name: 'Sync' }).getByText(/^Last synced today at/)).toBeVisible();
 
 async function goHome(page) {
-  await button(page, 'Back').click();
+  await goBack(page);
   await openTab(page, 'Diary');
 }
 
@@ -180,7 +180,7 @@ test('sync: Delete all begun offline finishes later, and the other device asks a
   await button(second, 'Decide').click();
   await button(second, 'Keep and sync').click();
   await expect.poll(webdav.files).toHaveLength(2);
-  await button(second, 'Back').click();
+  await goBack(second);
   await expect(today(second, 'type 7, 1 stool')).toBeVisible();
 });
 
@@ -199,7 +199,7 @@ test('backup: one file and its code bring the diary to a new phone, merged with 
   const code = await keepCode(page);
   const buffer = readFileSync(await (await download).path());
   await expect(page.getByText('Last backup made on 7 Feb 2027.')).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
   await expect(button(page, 'Back up')).toBeHidden();
 
   const file = { name: 'copy.gutdiary', mimeType: 'application/octet-stream', buffer };

@@ -16,7 +16,16 @@ export async function newDevice(browser, baseURL, options = {}) {
 /** A text name must match whole. */
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export async function openTab(page, name) {
+  await page.getByRole('tab', { name }).click();
+  await page.getByRole('tab', { name, selected: true }).waitFor();
+}
+
+export async function goBack(page) {
+  const left = page.url();
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(left);
+}
 
 export async function openSetting(page, name) {
   await openTab(page, 'Settings');

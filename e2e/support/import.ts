@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, openSetting, openTab } from './app';
+import { button, goBack, openSetting, openTab } from './app';
 
 /** On the Import screen. Takes paths, or `{ name, mimeType, buffer }`. */
 export async function chooseFiles(page, files) {
@@ -20,7 +20,7 @@ export async function importCsv(page, text) {
   await openSetting(page, 'Import');
   await chooseFiles(page, csvFile(text));
   await confirmImport(page);
-  await button(page, 'Back').click();
+  await goBack(page);
   await openTab(page, 'Diary');
   // This move goes back through the browser's history, which would abort a page load begun meanwhile.
   await expect(page).toHaveURL('/');

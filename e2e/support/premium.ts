@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button } from './app';
+import { button, goBack } from './app';
 
 export const paywall = (page) => page.getByRole('main', { name: 'Gut Diary Premium' });
 
@@ -15,5 +15,5 @@ export async function endPremium(page) {
   await page.goto('/settings/subscription');
   await button(page, 'End test purchase').click();
   await expect(page.getByRole('heading', { name: 'Premium has ended' })).toBeVisible();
-  await button(page, 'Back').click();
+  await goBack(page);
 }

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { button, openSetting, sheet } from '../app';
+import { button, goBack, openSetting, sheet } from '../app';
 
 export const NOW = '2027-01-20T12:00Z';
 
@@ -16,7 +16,7 @@ export function guide(page, check) {
   }
   const press = (words, scope = page) =>
     button(scope, typeof words === 'string' ? new RegExp(`^${words}`) : words).click();
-  const back = () => button(page, 'Back').click();
+  const back = () => goBack(page);
   async function close() {
     await page.keyboard.press('Escape');
     await expect(sheet(page)).toBeHidden();
