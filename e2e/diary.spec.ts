@@ -265,6 +265,6 @@ test('a sheet opened just after another closed stays open', async ({ page }) => 
 test('the whole screen follows a change to dark mode', async ({ page }) => {
   await openApp(page, { now: NOW });
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(page.getByRole('main').locator('../..')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
+  await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(25, 23, 20)');
   await expect(page.getByText('January 2027')).toHaveCSS('color', 'rgb(242, 235, 221)');
 });

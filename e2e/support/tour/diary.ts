@@ -127,7 +127,7 @@ export async function trouble({ page, context }, check) {
 
   // A part of the app that cannot be loaded.
   await page.route('**/*.js', (route) => route.abort());
-  await openTab(page, 'Insights');
+  await page.getByRole('tab', { name: 'Insights' }).click();
   await stop('A crash', heading(page, 'Something went wrong'));
 
   await page.unrouteAll();
