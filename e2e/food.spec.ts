@@ -148,6 +148,7 @@ test('the sample diary fills the month and leaves the real one as it was', async
 
   await test.step('a double tap opens a day once', async () => {
     await button(page, /January, type/).evaluate((tile: HTMLElement) => [tile.click(), tile.click()]);
+    await expect(page).toHaveURL('/day/2027-01-26');
     await goBack(page);
     await expect(page.getByRole('tab', { name: 'Diary' })).toBeVisible();
   });
