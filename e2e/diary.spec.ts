@@ -148,6 +148,7 @@ test('a tap above a sheet closes it', async ({ page }) => {
 test('a past day takes its own entries, and a swipe deletes with Undo', async ({ page }) => {
   await openApp(page, { now: NOW });
   await day(page, '3 January').click();
+  await page.getByRole('main', { name: 'Sunday 3 January' }).waitFor();
   await logStool(page, 2);
   await button(page, 'Food').click();
   await sheet(page).getByLabel('Time', { exact: true }).fill('07:30');
