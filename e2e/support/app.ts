@@ -22,8 +22,11 @@ export async function openTab(page, name) {
 }
 
 export async function goBack(page) {
+  const back = button(page, 'Back');
+  // The move to this screen may still be on its way.
+  await back.waitFor();
   const left = page.url();
-  await button(page, 'Back').click();
+  await back.click();
   await expect(page).not.toHaveURL(left);
 }
 
