@@ -1,6 +1,8 @@
+import type { Day } from '@gut-diary/core/time/day';
 import { DAY_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { common, counted } from './common';
 import { entryText } from './entry';
+import { formatDate } from './format';
 
 export const homeText = {
   title: 'Diary',
@@ -35,6 +37,7 @@ export const homeText = {
     gas: (count: number) => counted(count, '# episode of gas', '# episodes of gas'),
     lastStool: (ms: number) =>
       `${ms < DAY_MS ? 'Last stool' : 'Last logged stool'} ${ms < MINUTE_MS ? 'just now' : `${common.duration(ms)} ago`}`,
+    lastStoolOn: (day: Day) => `Last logged stool on ${formatDate(day)}`,
   },
   active: {
     label: 'Active foods',

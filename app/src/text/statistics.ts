@@ -165,6 +165,7 @@ export const statisticsText = {
 
   cells: {
     notLogged: { figure: STATUS_WORDS.notLogged, isMissing: true } satisfies Cell,
+    notKnown: { figure: 'Not known', isMissing: true } satisfies Cell,
     gap: ({ hours, atLeast }: Gap): Cell => ({
       figure: hours < 72 ? `${formatNumber(Math.round(hours))} h` : common.days(Math.floor(hours / 24)),
       detail: atLeast ? 'or longer' : undefined,

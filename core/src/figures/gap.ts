@@ -1,10 +1,11 @@
 import { countsForRates, isConfirmedEmpty, type DayLog } from '../diary/days';
+import { isUntimed } from '../diary/event';
 import { dayNumber } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
 
 export interface Gap {
   hours: number;
-  /** It runs into unlogged days or the edge of the range, or unlogged days may hide a longer one. */
+  /** It runs into unlogged days or the edge of the range, or unlogged days or unknown times may hide a longer one. */
   atLeast: boolean;
 }
 
@@ -30,21 +31,29 @@ export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap |
   };
   const startOf = ({ day }: DayLog, offset = 0) =>
     dayNumber(day) * DAY_MS + dayStartHour * HOUR_MS - offset * MINUTE_MS;
+  // A stool with no clock time could have been at any hour of its day.
+  const timesOf = (log: DayLog) => {
+    const offset = log.stools.find(isUntimed)?.offset;
+    if (offset === undefined) return log.stools.map(({ at, offset }) => ({ earliest: at, latest: at, offset }));
+    return [{ earliest: startOf(log, offset), latest: startOf(log, offset) + DAY_MS, offset }];
+  };
 
   for (const run of unbrokenRuns(logs)) {
-    const stools = run.flatMap((log) => log.stools);
-    stools.forEach(({ at }, index) => consider(stools[index - 1]?.at ?? at, at, false));
+    const stools = run.flatMap(timesOf);
+    stools.forEach(({ earliest }, index) => consider(stools[index - 1]?.latest ?? earliest, earliest, false));
 
     const empty = run.filter(isConfirmedEmpty);
     const [firstEmpty, lastEmpty, first, last] = [empty[0], empty.at(-1), stools[0], stools.at(-1)];
     if (!firstEmpty || !lastEmpty) continue;
     const [start, end] = [startOf(firstEmpty, first?.offset), startOf(lastEmpty, last?.offset) + DAY_MS];
-    consider(start, first?.at ?? end, true);
-    consider(last?.at ?? start, end, true);
+    consider(start, first?.earliest ?? end, true);
+    consider(last?.latest ?? start, end, true);
   }
   if (!longest.hours) return null;
 
-  const times = logs.flatMap(({ stools }) => stools.map(({ at }) => at));
-  const mayHideLonger = times.some((at, index) => (at - (times[index - 1] ?? at)) / HOUR_MS > longest.hours);
+  const times = logs.flatMap(timesOf);
+  const mayHideLonger = times.some(
+    ({ latest }, index) => (latest - (times[index - 1]?.earliest ?? latest)) / HOUR_MS > longest.hours,
+  );
   return mayHideLonger ? { ...longest, atLeast: true } : longest;
 }

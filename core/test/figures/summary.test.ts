@@ -97,6 +97,15 @@ describe('the longest gap', () => {
     expect(gap(none('2026-03-03'), none('2026-03-04'))).toEqual({ hours: 48, atLeast: true });
   });
 
+  test('claims no more than the days show where a stool has no clock time', () => {
+    const untimed = (day) => stool(`${day}T12:00`, 4, { note: 'Time not recorded' });
+    expect(gap(untimed('2026-03-02'), untimed('2026-03-03'))).toBeNull();
+    expect(gap(untimed('2026-03-02'), none('2026-03-03'), untimed('2026-03-04'))).toEqual({ hours: 24, atLeast: true });
+    expect(gap(first, untimed('2026-03-03'))).toEqual({ hours: 16, atLeast: true });
+    const known = [first, none('2026-03-03'), none('2026-03-04'), later];
+    expect(gap(...known, untimed('2026-03-06'))).toEqual({ hours: 74, atLeast: false });
+  });
+
   test('runs on elapsed time, and on the user’s own day', () => {
     expect(gap(stool('2026-03-28T08:00+00:00', 4), stool('2026-03-29T08:00+01:00', 4)).hours).toBe(23);
     expect(gap(setting('dayStartHour', 4), stool('2026-03-02T08:00-05:00', 4), none('2026-03-03')).hours).toBe(44);

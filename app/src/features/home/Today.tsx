@@ -1,11 +1,12 @@
 import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/days';
-import { addDays } from '@gut-diary/core/time/day';
+import { isUntimed } from '@gut-diary/core/diary/event';
+import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { DAY_MS } from '@gut-diary/core/time/moment';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
 import { useNow, useToday } from '@/state/clock';
-import { openSample } from '@/state/diary';
+import { openSample, useProfile } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
 import { homeText } from '@/text/home';
 import { Button } from '@/ui/Button';
@@ -21,6 +22,7 @@ import { ActiveFoods } from './ActiveFoods';
 export const Today = memo(function Today() {
   const now = useNow();
   const today = useToday();
+  const { dayStartHour } = useProfile().settings;
   const { data } = useDiaryQuery(
     async (reader) => {
       // After a flight west, food eaten "tomorrow" can still be active.
@@ -39,7 +41,8 @@ export const Today = memo(function Today() {
   const text = homeText.today;
   const count = isConfirmedEmpty(log) ? text.confirmedNone : text.stools(log.stools.length);
   const details = [
-    lastStool && text.lastStool(now - lastStool.at),
+    lastStool &&
+      (isUntimed(lastStool) ? text.lastStoolOn(dayOf(lastStool, dayStartHour)) : text.lastStool(now - lastStool.at)),
     log.gas.length > 0 && text.gas(log.gas.length),
   ].filter(Boolean);
   return (

@@ -66,7 +66,9 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
   const neverUsed = details.filter(({ isRecorded }) => !isRecorded).map(({ label }) => label);
 
   const rows = [
-    row(symptoms.longestGap, ({ stools }) => (stools.longestGap ? cells.gap(stools.longestGap) : cells.notLogged)),
+    row(symptoms.longestGap, ({ stools }) =>
+      stools.longestGap ? cells.gap(stools.longestGap) : stools.count ? cells.notKnown : cells.notLogged,
+    ),
     row(symptoms.emptyDays, (month) => (month.days.forRates ? cells.emptyDays(month) : cells.notLogged)),
     ...details.filter(({ isRecorded }) => isRecorded),
   ];
