@@ -14,9 +14,13 @@ import { Inline } from '@/ui/Stack';
 import { space } from '@/ui/theme';
 
 export function BackupReminder() {
+  // A new day can make it due.
+  return <ReminderForToday key={useToday()} />;
+}
+
+function ReminderForToday() {
   const own = useOwnDiary();
   const isSample = useIsSample();
-  const today = useToday();
   const [due, setDue] = useState<Reminder>(null);
 
   const putOff = () =>
@@ -31,8 +35,7 @@ export function BackupReminder() {
           .catch(() => undefined);
       check();
       return own.subscribe(check);
-      // eslint-disable-next-line react-hooks/exhaustive-deps -- a new day can make it due
-    }, [own, today]),
+    }, [own]),
   );
 
   if (isSample || !due) return null;
