@@ -24,7 +24,7 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
   await button(page, 'Save').click();
   await expect(button(page, 'Save')).toBeHidden();
 
-  // The sheet grows for the new chip, and a scroll during the press would make it a tap.
+  // The sheet grows for the new chip, and would move it from under the press.
   const [eggs, done] = [button(page, /^Eggs/), button(page, 'Done')];
   await expect
     .poll(async () => {
@@ -32,7 +32,12 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
       return footer.y - tile.y - tile.height;
     })
     .toBeGreaterThan(12);
-  await eggs.click({ delay: 900 });
+  await eggs.hover();
+  await page.mouse.down();
+  // A long press outlasts a slight scroll.
+  await page.mouse.wheel(0, -4);
+  await button(topSheet(page), 'Decrease digestion hours').waitFor();
+  await page.mouse.up();
   await button(topSheet(page), 'Decrease digestion hours').click();
   await button(page, 'Save').click();
   await button(page, 'Eggs, Active for 11 hours').click();

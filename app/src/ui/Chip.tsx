@@ -2,7 +2,8 @@ import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { tick } from '@/platform/haptics';
 import { Inline } from './Stack';
-import { Tap, type TapProps } from './Tap';
+import { Tap } from './Tap';
+import type { TapProps } from './tapProps';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 

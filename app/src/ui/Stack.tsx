@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLargeText } from './textScale';
-import { space } from './theme';
+import { FLAT, space } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
@@ -12,6 +12,7 @@ interface Props extends ViewProps {
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
+  flat: FLAT,
   grow: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
@@ -20,7 +21,7 @@ const styles = StyleSheet.create({
 
 /** Children one under another. */
 export function Stack({ gap = 'm', grow, style, ...props }: Props) {
-  return <View {...props} style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
+  return <View {...props} style={[styles.flat, gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */

@@ -2,7 +2,7 @@ import { use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useAnnouncement } from './Live';
 import { TextScaleLimit } from './textScale';
-import { SERIF, themed, type Colors } from './theme';
+import { FLAT, SERIF, themed, type Colors } from './theme';
 
 const variants = StyleSheet.create({
   /** A screen's name. */
@@ -19,7 +19,7 @@ const variants = StyleSheet.create({
 
 /** Styles made ahead are converted once; an inline one is converted at every draw. */
 const useInks = themed((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { ...FLAT, color }])),
 );
 
 /** Text that is large already grows less, as the systems' own titles do. */

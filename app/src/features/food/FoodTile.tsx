@@ -29,10 +29,10 @@ export function FoodTile({ chip, added, onPress, onEdit }: Props) {
       onLongPress={edit}
       style={[styles.tile, isLarge && styles.wide, added && styles.added]}
     >
-      <Text variant="strong" color={added ? 'onAccent' : 'text'} selectable={false}>
+      <Text variant="strong" color={added ? 'onAccent' : 'text'}>
         {name}
       </Text>
-      <Text variant="caption" color={added ? 'onAccent' : 'muted'} selectable={false}>
+      <Text variant="caption" color={added ? 'onAccent' : 'muted'}>
         {detail}
       </Text>
     </Tap>

@@ -8,8 +8,8 @@ import { common } from '@/text/common';
 import { formatSpokenDay } from '@/text/format';
 import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
-import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
-import { BloodDrop, FLAT, GasDot, Strokes } from './Marks';
+import { FLAT, radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
+import { BloodDrop, GasDot, Strokes } from './Marks';
 
 export const TILE_GAP = 4;
 

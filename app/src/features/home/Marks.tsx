@@ -1,10 +1,7 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useColors } from '@/ui/theme';
+import { FLAT, useColors } from '@/ui/theme';
 
 const MOST_STROKES = 5;
-
-/** A browser otherwise paints every view as a layer of its own, and a calendar has hundreds to sort at each frame. */
-export const FLAT: object = process.env.EXPO_OS === 'web' ? { position: 'static', zIndex: 'auto' } : {};
 
 interface Props {
   ink: string;

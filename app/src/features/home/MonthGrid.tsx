@@ -9,7 +9,7 @@ import { useWhenIdle } from '@/state/idle';
 import { useDiaryQuery } from '@/state/query';
 import { Inert } from '@/ui/Inert';
 import { ReadFailed } from '@/ui/States';
-import { themed } from '@/ui/theme';
+import { FLAT, themed } from '@/ui/theme';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 
 interface GridProps {
@@ -35,7 +35,7 @@ export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: 
   // This touches every tile, so it comes after the frame that shows the change.
   const isReachable = useDeferredValue(isShown);
   // In a frame of its own, not in the one that lays it out or comes back to Home.
-  const isPainted = useWhenIdle(useIsFocused() && data !== undefined);
+  const isPainted = useWhenIdle((useIsFocused() && data !== undefined) || null);
   const isOnScreen = isShown && data !== undefined;
   useEffect(() => {
     if (isOnScreen) onShown(month);
@@ -79,6 +79,6 @@ const useStyles = themed((colors) => ({
   aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
   // Without a ground of its own, a browser keeps each tile of a hidden month in a layer.
   weeks: { gap: TILE_GAP, margin: -TILE_GAP, padding: TILE_GAP, backgroundColor: colors.page },
-  week: { flexDirection: 'row', gap: TILE_GAP },
+  week: { ...FLAT, flexDirection: 'row', gap: TILE_GAP },
   day: { flex: 1, height: 50 },
 }));
