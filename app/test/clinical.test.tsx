@@ -95,6 +95,22 @@ test('a check-in that cannot be saved keeps its answers for another try', async 
   expect(stored).toMatchObject({ pain: 6, bloating: null, note: 'Cramps all evening' });
 });
 
+test('the check-in that waits is for the day on screen, and keeps nothing of another', async () => {
+  await launch({ path: '/day/2027-01-05', records: [checkIn('2027-01-05', { pain: 5, note: 'Cramps' })] });
+  await waitFor(() => expect(screen.queryAllByLabelText('Save', HIDDEN)).toHaveLength(3));
+  await press(/^Previous day/);
+  await press(/^Check in/);
+  await press('Pain 2 of 10');
+  await press('Save');
+  await waitFor(() => expect(device.toasts.at(-1)).toBe('Check-in saved'));
+
+  const stored = await (await storedDiary()).read((reader) => reader.slice({ from: '2027-01-04', to: '2027-01-05' }));
+  expect(stored.checkIns).toMatchObject([
+    { day: '2027-01-04', pain: 2, note: '' },
+    { day: '2027-01-05', pain: 5, note: 'Cramps' },
+  ]);
+});
+
 test('an insight says its own figures, and never calls figures that read the same a change', () => {
   const link = { symptoms: ['looser'], delay: { fromHours: 2, toHours: 8 } };
   const facts = [

@@ -12,7 +12,8 @@ import { Stage } from '@/features/shell/Stage';
 import { WaitingSheet } from '@/features/shell/WaitingSheet';
 import { InboxService } from '@/features/shortcuts/InboxService';
 import { SyncService } from '@/features/sync/SyncService';
-import { closeSheet, useOpenSheet } from '@/state/sheets';
+import { useWhenIdle } from '@/state/idle';
+import { useOpenSheet } from '@/state/sheets';
 
 export { Crashed as ErrorBoundary } from '@/features/shell/Problems';
 
@@ -42,8 +43,9 @@ export default memo(function Root() {
   );
 });
 
-/** Apart from the root, so that opening a sheet draws nothing else again. */
+/** It waits only while a day is on screen. */
 function CheckIn() {
-  const day = useOpenSheet(({ sheet }) => sheet?.name === 'checkIn' && sheet.day);
-  return day && <CheckInSheet day={day} onClose={closeSheet} />;
+  const expected = useWhenIdle(useOpenSheet(({ expectedDay }) => expectedDay));
+  const day = useOpenSheet(({ sheet }) => (sheet?.name === 'checkIn' ? sheet.day : expected));
+  return day && <WaitingSheet key={day} usual={{ name: 'checkIn', day }} sheet={CheckInSheet} />;
 }

@@ -13,12 +13,14 @@ const idle = () => new Promise((resume) => (globalThis.requestIdleCallback ?? se
 export function useWhenIdle<T>(value: T | null): T | null {
   const [followed, setFollowed] = useState<T | null>(null);
   useEffect(() => {
+    // A turn can take 50 ms however little it does, so none is spent on nothing.
+    if (value === followed) return;
     let wanted = true;
     void inTurn(async () => {
-      await idle();
+      if (wanted) await idle();
       if (wanted) startTransition(() => setFollowed(value));
     });
     return () => void (wanted = false);
-  }, [value]);
+  }, [value, followed]);
   return followed;
 }

@@ -1,20 +1,29 @@
-import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useEffect, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View, type Text, type ViewStyle } from 'react-native';
+import BottomSheet from '@gorhom/bottom-sheet';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, useWindowDimensions, type Text } from 'react-native';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
-import { Button, IconButton } from './Button';
+import { Button } from './Button';
+import { SheetBody } from './SheetBody';
 import { SheetLayer, SLIDE_MS, useIsSheetOpen } from './SheetLayers';
 import { Backdrop, Background, Footer, Handle, Parts } from './SheetParts';
 import { Inline } from './Stack';
-import { AlertText, Heading } from './Text';
-import { SCALE, TextScaleLimit } from './textScale';
+import { AlertText } from './Text';
 import { space } from './theme';
-import { useRevealField } from './useRevealField';
 
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+
+const JUMP = { duration: 0 };
 
 export interface SheetHandle {
   /** Slides the sheet away, and then calls `onClose`. */
@@ -29,32 +38,31 @@ interface Props {
   footer?: ReactNode;
   /** There is typed text, so closing asks first. */
   unsaved?: boolean;
+  /** False while what decides its height is still being read. */
+  isRead?: boolean;
   ref?: Ref<SheetHandle>;
   children: ReactNode;
 }
 
-const FOCUSABLE_BY_CODE = process.env.EXPO_OS === 'web' && { tabIndex: -1 };
-
-/** Makes a browser scroll a focused control out from under the footer. */
-const clearOf = (footerHeight: number) =>
-  process.env.EXPO_OS === 'web' ? ({ scrollPaddingBottom: footerHeight } as ViewStyle) : undefined;
-
 /** Drawn in slices, after the tap that asks for it. */
 export function Sheet(props: Props) {
-  return useDeferredValue(true, false) && <Panel {...props} />;
+  const isSeen = useDeferredValue(useIsSheetOpen());
+  return useDeferredValue(true, false) && <Panel {...props} isSeen={isSeen} />;
 }
 
-function Panel({ title, onClose, footer, unsaved, ref, children }: Props) {
-  const [opensAtOnce] = useState(useIsSheetOpen());
+function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, children }: Props & { isSeen: boolean }) {
+  const [opensAtOnce] = useState(isSeen);
   const top = useSafeAreaInsets().top + space.s;
   const sheet = useRef<BottomSheet>(null);
-  const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
   const slideOut = useRef<() => void>(null);
   const heading = useRef<Text>(null);
   const index = useSharedValue(-1);
   const [asking, setAsking] = useState(false);
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
+  const onFooterHeight = (height: number) => startTransition(() => setFooterHeight(height));
+  // The library takes most of a second over a change of height, even out of sight, so a waiting sheet is measured once.
+  const hasContent = isSeen || (isRead && footerHeight > 0);
 
   // A sheet that has gone must not close the one opened after it.
   const isMounted = useRef(true);
@@ -77,8 +85,8 @@ function Panel({ title, onClose, footer, unsaved, ref, children }: Props) {
     <>
       <AlertText center>{common.discard.question}</AlertText>
       <Inline>
-        <Button kind="danger" label={common.discard.confirm} onPress={close} style={styles.fill} />
-        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={styles.fill} />
+        <Button kind="danger" label={common.discard.confirm} onPress={close} style={{ flex: 1 }} />
+        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={{ flex: 1 }} />
       </Inline>
     </>
   );
@@ -91,13 +99,13 @@ function Panel({ title, onClose, footer, unsaved, ref, children }: Props) {
       backdrop={<Backdrop index={index} onPress={dismiss} />}
       onDismiss={dismiss}
     >
-      <Parts value={{ footer: asking ? question : footer, setFooterHeight }}>
+      <Parts value={{ footer: asking ? question : footer, onFooterHeight }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animationConfigs={SLIDE}
+          animationConfigs={isSeen ? SLIDE : JUMP}
           animateOnMount={opensAtOnce}
           animatedIndex={index}
           topInset={top}
@@ -114,28 +122,13 @@ function Panel({ title, onClose, footer, unsaved, ref, children }: Props) {
           backgroundComponent={Background}
           footerComponent={Footer}
         >
-          <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
-            <View ref={content} collapsable={false}>
-              <Inline spread style={styles.header}>
-                <Heading ref={heading} {...FOCUSABLE_BY_CODE} maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
-                  {title}
-                </Heading>
-                <IconButton label={common.close} icon={X} color="muted" onPress={dismiss} />
-              </Inline>
-              <View style={styles.content}>
-                <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
-              </View>
-            </View>
-            <View style={{ height: footerHeight }} />
-          </BottomSheetScrollView>
+          {hasContent && (
+            <SheetBody title={title} heading={heading} footerHeight={footerHeight} onDismiss={dismiss}>
+              {children}
+            </SheetBody>
+          )}
         </BottomSheet>
       </Parts>
     </SheetLayer>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  header: { paddingLeft: space.l, paddingRight: space.xs },
-  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.s },
-});

@@ -1,6 +1,7 @@
 import {
   createContext,
   use,
+  useDeferredValue,
   useEffect,
   useImperativeHandle,
   useState,
@@ -24,6 +25,9 @@ const SHIELD_MS = 300;
 const TRAVEL = 480;
 
 const EASE_OUT = cubicBezier(0.33, 1, 0.68, 1);
+
+/** A browser then paints it while it is still out of sight. */
+const PAINTED: object = process.env.EXPO_OS === 'web' ? { willChange: 'opacity, transform' } : {};
 
 /** Given around a sheet that is drawn before it opens. Any other opens by being drawn. */
 export const Standby = createContext<{ isOpen: boolean } | null>(null);
@@ -81,50 +85,60 @@ function StandbyLayer({
   onDismiss,
   children,
 }: LayerProps & { isOpen: boolean }) {
-  useDialog(isOpen, heading, onDismiss);
+  // This touches every control, so it comes after the frame that starts the slide.
+  const isReachable = useDeferredValue(isOpen);
+  useDialog(isReachable, heading, onDismiss);
   const [isLeaving, setIsLeaving] = useState(false);
   useImperativeHandle(slideOut, () => () => setIsLeaving(true), []);
   const { height } = useWindowDimensions();
   const translateY = isLeaving ? height : isOpen ? 0 : TRAVEL;
   const motion = { transitionDuration: useReducedMotion() ? 0 : SLIDE_MS, transitionTimingFunction: EASE_OUT };
   return (
-    <Inert when={!isOpen} hides style={styles.window}>
-      <View
-        collapsable={false}
-        role="dialog"
-        aria-modal={isOpen || undefined}
-        aria-label={title}
-        onAccessibilityEscape={onDismiss}
-        style={styles.fill}
-      >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { ...motion, transitionProperty: 'opacity', opacity: translateY ? 0 : 1 }]}
+    <>
+      <Inert when={!isReachable} aria-hidden={!isOpen} style={[styles.window, PAINTED, !isOpen && styles.away]}>
+        <View
+          collapsable={false}
+          role="dialog"
+          aria-modal={isOpen || undefined}
+          aria-label={title}
+          onAccessibilityEscape={onDismiss}
+          style={styles.fill}
         >
-          {backdrop}
-        </Animated.View>
-        <Animated.View
-          pointerEvents="box-none"
-          style={[styles.frame, { ...motion, transitionProperty: 'transform', transform: [{ translateY }] }]}
-        >
-          <IsNested value>{children}</IsNested>
-        </Animated.View>
-        {isOpen && <Shield />}
-      </View>
-    </Inert>
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              PAINTED,
+              { ...motion, transitionProperty: 'opacity', opacity: translateY ? 0 : 1 },
+            ]}
+          >
+            {backdrop}
+          </Animated.View>
+          <Animated.View
+            pointerEvents="box-none"
+            style={[styles.frame, PAINTED, { ...motion, transitionProperty: 'transform', transform: [{ translateY }] }]}
+          >
+            <IsNested value>{children}</IsNested>
+          </Animated.View>
+        </View>
+      </Inert>
+      {isOpen && <Shield stays={!isReachable} />}
+    </>
   );
 }
 
-function Shield() {
+function Shield({ stays }: { stays: boolean }) {
   const [isUp, setIsUp] = useState(true);
   useEffect(() => {
     const timer = setTimeout(() => setIsUp(false), SHIELD_MS);
     return () => clearTimeout(timer);
   }, []);
-  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+  return (isUp || stays) && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   window: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  // Off the screen too, where a browser does not search it at each tap.
+  away: { opacity: 0, transform: [{ translateX: '-100%' }] },
   frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
 });

@@ -8,7 +8,7 @@ import { Pinned } from './textScale';
 import { radius, space, themed } from './theme';
 
 // The library takes components, and would remount them if they were made anew for each draw.
-export const Parts = createContext<{ footer?: ReactNode; setFooterHeight?: (height: number) => void }>({});
+export const Parts = createContext<{ footer?: ReactNode; onFooterHeight?: (height: number) => void }>({});
 
 export function Handle() {
   return <View style={useStyles().handle} />;
@@ -33,12 +33,12 @@ export function Backdrop({ index, onPress }: { index: SharedValue<number>; onPre
 
 export function Footer(props: BottomSheetFooterProps) {
   const styles = useStyles();
-  const { footer, setFooterHeight } = use(Parts);
+  const { footer, onFooterHeight } = use(Parts);
   return (
     <BottomSheetFooter {...props}>
       <Stack
         gap="s"
-        onLayout={({ nativeEvent }) => setFooterHeight?.(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => onFooterHeight?.(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
       >
         <Pinned>{footer}</Pinned>

@@ -1,7 +1,7 @@
 import { saveCheckIn } from '@gut-diary/core/checkIn/emptyDays';
 import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/checkIn';
 import type { Day } from '@gut-diary/core/time/day';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useSlice } from '@/state/query';
 import { useSave } from '@/state/save';
 import { checkInText as text } from '@/text/checkIn';
@@ -11,7 +11,12 @@ import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { ReadFailed } from '@/ui/States';
 import { CheckInFields } from './CheckInFields';
 
-export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }) {
+interface Props {
+  request: { day: Day };
+  onClose: () => void;
+}
+
+export const CheckInSheet = memo(function CheckInSheet({ request: { day }, onClose }: Props) {
   const save = useSave();
   const sheet = useRef<SheetHandle>(null);
   const { data: slice, failed, retry } = useSlice({ from: day, to: day });
@@ -23,7 +28,7 @@ export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }
         <ReadFailed retry={retry} />
       </Sheet>
     );
-  if (!slice) return null;
+  if (slice?.range.from !== day) return null;
 
   const stored = slice.checkIns[0] ?? blankCheckIn(day);
   const checkIn = { ...stored, ...changes };
@@ -49,4 +54,4 @@ export function CheckInSheet({ day, onClose }: { day: Day; onClose: () => void }
       />
     </Sheet>
   );
-}
+});

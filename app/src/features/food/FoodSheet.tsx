@@ -17,7 +17,7 @@ import { ChipSheet, type ChipRequest } from './ChipSheet';
 import { FoodSearch } from './FoodSearch';
 import { FoodTile } from './FoodTile';
 import { foodItem, medicineItem } from './items';
-import { Repeats } from './Repeats';
+import { Repeats, useRecentDays } from './Repeats';
 import { useMeal, type Meal } from './useMeal';
 
 interface Props {
@@ -27,6 +27,7 @@ interface Props {
 
 export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
   const meal = useMeal(request.day, request.openedAt);
+  const recent = useRecentDays(meal);
   const sheet = useRef<SheetHandle>(null);
   const [editing, setEditing] = useState<ChipRequest | null>(null);
 
@@ -44,10 +45,10 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
   );
 
   return (
-    <Sheet ref={sheet} title={foodText.title} footer={footer} onClose={onClose}>
+    <Sheet ref={sheet} title={foodText.title} footer={footer} isRead={recent.latest !== undefined} onClose={onClose}>
       <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
       <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
-      <Repeats meal={meal} />
+      <Repeats meal={meal} {...recent} />
       <Foods meal={meal} onEdit={setEditing} />
       <Medicines meal={meal} />
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}

@@ -17,12 +17,14 @@ import type { Meal } from './useMeal';
 const RECENT_DAYS = 14;
 const COMBINATIONS_SHOWN = 3;
 
-/** One-tap ways to record what was eaten on the days before the meal's. */
-export function Repeats({ meal }: { meal: Meal }) {
+export function useRecentDays(meal: Meal) {
   const today = useToday();
   const day = meal.day < today ? meal.day : today;
-  const { data: latest } = useSlice(lastDays(RECENT_DAYS, day));
+  return { day, latest: useSlice(lastDays(RECENT_DAYS, day)).data };
+}
 
+/** One-tap ways to record what was eaten on the days before the meal's. */
+export function Repeats({ meal, day, latest }: { meal: Meal } & ReturnType<typeof useRecentDays>) {
   // Held while the sheet is open: a list that changed with each tap would move the chips from under the thumb.
   const [held, setHeld] = useState<DiarySlice>();
   if (useIsSheetOpen() && latest?.range.to === day && held?.range.to !== day) setHeld(latest);

@@ -96,6 +96,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
       title={(request.event ? logText.editTitle : logText.title)[event.kind]}
       footer={footer}
       unsaved={form.hasTypedText}
+      isRead={form.isRead}
       onClose={onClose}
     >
       {request.event?.assumed && <Notice text={logText.assumed(request.event)} />}

@@ -48,8 +48,8 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
     else setChosenAt(now);
   }
   const eventDay = dayOf(moment, settings.dayStartHour);
-  const { events = [], consumptions = [] } =
-    useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data ?? {};
+  const recent = useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data;
+  const { events = [], consumptions = [] } = recent ?? {};
 
   const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
   const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: isOnlyCounted(start) && !edits.bristol };
@@ -58,6 +58,7 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
   const problems = problemsWith(event, now, original);
 
   return {
+    isRead: recent !== undefined,
     event,
     change,
     when,

@@ -1,5 +1,6 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useWhenIdle } from '@/state/idle';
 import { useOpenSheet } from '@/state/sheets';
 import { Inert } from '@/ui/Inert';
 import { Surround } from '@/ui/Screen';
@@ -27,9 +28,9 @@ export function Stage({ children }: { children: ReactNode }) {
 }
 
 function UnderSheets({ children }: { children: ReactNode }) {
-  const isCovered = useOpenSheet(({ sheet }) => sheet?.name === 'event' || sheet?.name === 'food');
+  const isCovered = useOpenSheet(({ sheet }) => sheet !== null);
   // The sheet's backdrop stops taps at once, so this can wait until the sheet is on its way.
-  const isDue = useDeferredValue(isCovered);
+  const isDue = useWhenIdle(isCovered || null) !== null;
   return (
     <Inert when={isCovered && isDue} style={{ flex: 1 }}>
       {children}

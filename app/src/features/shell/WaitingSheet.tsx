@@ -5,7 +5,7 @@ import { closeSheet, useOpenSheet, type Opened, type SheetRequest } from '@/stat
 import { Standby } from '@/ui/SheetLayers';
 
 interface Props<Request extends SheetRequest> {
-  /** What Home's button asks for. */
+  /** What its button asks for. Without a day, it is for the day on screen. */
   usual: Request;
   sheet: ComponentType<{ request: Opened<Request>; onClose: () => void }>;
 }
@@ -21,7 +21,7 @@ export function WaitingSheet<Request extends SheetRequest>({ usual, sheet: Sheet
   const mayPrepare = useOpenSheet((sheets) => sheets.mayPrepare);
   const day = useWhenIdle(useOpenSheet((sheets) => sheets.expectedDay)) ?? undefined;
   const now = useNow();
-  const blank = useMemo(() => ({ ...usual, day, openedAt: now }), [usual, day, now]);
+  const blank = useMemo(() => ({ day, ...usual, openedAt: now }), [usual, day, now]);
 
   // A sheet is used once, so that nothing of one entry is left for the next.
   const [last, setLast] = useState({ asked, round: 0 });
