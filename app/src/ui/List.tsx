@@ -6,7 +6,7 @@ import { Inline, Stack } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useLargeText } from './textScale';
-import { radius, space, themed } from './theme';
+import { FLAT, radius, space, themed } from './theme';
 import { useBusy } from './useBusy';
 import { useGradually } from './useGradually';
 
@@ -17,7 +17,7 @@ export function List({ children }: { children: ReactNode }) {
   return (
     <View style={styles.list}>
       {rows.map((child, index) => (
-        <View key={isValidElement(child) ? child.key : index} style={index > 0 && styles.ruled}>
+        <View key={isValidElement(child) ? child.key : index} style={[styles.flat, index > 0 && styles.ruled]}>
           {child}
         </View>
       ))}
@@ -125,6 +125,7 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
+  flat: FLAT,
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
   row: {
     minHeight: 52,
@@ -136,7 +137,7 @@ const useStyles = themed((colors) => ({
   },
   stacked: { paddingHorizontal: space.l, paddingVertical: 10 },
   controls: { alignItems: 'flex-end' },
-  fill: { flex: 1 },
+  fill: { ...FLAT, flex: 1 },
   shrink: { flexShrink: 1 },
   // A long detail wraps beside the value; only a long value moves under it.
   beside: { flexGrow: 1, flexBasis: '50%' },

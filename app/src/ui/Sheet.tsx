@@ -99,7 +99,7 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
       backdrop={<Backdrop index={index} onPress={dismiss} />}
       onDismiss={dismiss}
     >
-      <Parts value={{ footer: asking ? question : footer, onFooterHeight }}>
+      <Parts value={{ content: children, footer: asking ? question : footer, onFooterHeight }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
@@ -122,11 +122,7 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
           backgroundComponent={Background}
           footerComponent={Footer}
         >
-          {hasContent && (
-            <SheetBody title={title} heading={heading} footerHeight={footerHeight} onDismiss={dismiss}>
-              {children}
-            </SheetBody>
-          )}
+          {hasContent && <SheetBody title={title} heading={heading} footerHeight={footerHeight} onDismiss={dismiss} />}
         </BottomSheet>
       </Parts>
     </SheetLayer>

@@ -1,9 +1,10 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode, Ref } from 'react';
+import type { Ref } from 'react';
 import { StyleSheet, View, type Text, type ViewStyle } from 'react-native';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
+import { Content } from './SheetParts';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 import { SCALE, TextScaleLimit } from './textScale';
@@ -21,11 +22,10 @@ interface Props {
   heading: Ref<Text>;
   footerHeight: number;
   onDismiss: () => void;
-  children: ReactNode;
 }
 
 /** The part of a sheet that scrolls. */
-export function SheetBody({ title, heading, footerHeight, onDismiss, children }: Props) {
+export function SheetBody({ title, heading, footerHeight, onDismiss }: Props) {
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
   return (
     <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
@@ -37,7 +37,9 @@ export function SheetBody({ title, heading, footerHeight, onDismiss, children }:
           <IconButton label={common.close} icon={X} color="muted" onPress={onDismiss} />
         </Inline>
         <View style={styles.content}>
-          <TextScaleLimit value={SCALE.scrolling}>{children}</TextScaleLimit>
+          <TextScaleLimit value={SCALE.scrolling}>
+            <Content />
+          </TextScaleLimit>
         </View>
       </View>
       <View style={{ height: footerHeight }} />

@@ -7,8 +7,14 @@ import { Stack } from './Stack';
 import { Pinned } from './textScale';
 import { radius, space, themed } from './theme';
 
-// The library takes components, and would remount them if they were made anew for each draw.
-export const Parts = createContext<{ footer?: ReactNode; onFooterHeight?: (height: number) => void }>({});
+/** What changes in a sheet reaches it this way, so that the library, which is slow to draw, is not drawn again. */
+export const Parts = createContext<{
+  content?: ReactNode;
+  footer?: ReactNode;
+  onFooterHeight?: (height: number) => void;
+}>({});
+
+export const Content = () => use(Parts).content;
 
 export function Handle() {
   return <View style={useStyles().handle} />;

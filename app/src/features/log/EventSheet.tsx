@@ -102,7 +102,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
       {request.event?.assumed && <Notice text={logText.assumed(request.event)} />}
       {!hasRoom && answer}
       <WhenPicker value={form.when} now={form.now} onChange={form.setWhen} />
-      <FoodTicks form={form} />
+      <FoodTicks {...form.foods} />
       <Labelled label={entryText.stress}>
         <Choice
           label={entryText.stress}

@@ -1,5 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/chip';
-import { useState } from 'react';
+import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
+import { withFood } from '@gut-diary/core/diary/logEvent';
+import { memo, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { entryText } from '@/text/entry';
 import { logText } from '@/text/log';
@@ -13,31 +15,40 @@ const SHOWN_AT_FIRST = 10;
 
 const HOURS_BEFORE = [1, 3, 6, 12].map((value) => ({ value, label: logText.hoursBefore(value) }));
 
-export function FoodTicks({ form }: { form: EventForm }) {
+export const FoodTicks = memo(function FoodTicks({
+  tickedBefore,
+  consumptions,
+  hoursBefore,
+  setHoursBefore,
+  change,
+  ...event
+}: EventForm['foods']) {
   const { chips } = useProfile();
   const [showAll, setShowAll] = useState(false);
   // Asked for, since a row that appeared by itself would move the chips from under the thumb.
   const [askWhen, setAskWhen] = useState(false);
+  const active = activeChips(consumptions, event.at);
+  const selected = foodsOf(event, consumptions);
   const offered = offeredChips(chips);
   const atHand = showAll ? offered : offered.slice(0, SHOWN_AT_FIRST);
   const shown = chips.filter(
-    (chip) => atHand.includes(chip) || form.foods.includes(chip.id) || form.event.unticked.includes(chip.id),
+    (chip) => atHand.includes(chip) || selected.includes(chip.id) || event.unticked.includes(chip.id),
   );
   const hidden = offered.filter((chip) => !shown.includes(chip)).length;
-  const newFoods = chips.filter(({ id }) => form.newFoods.includes(id));
+  const newFoods = chips.filter(({ id }) => event.ticked.includes(id) && !active.has(id) && !tickedBefore.includes(id));
 
   return (
     <>
       <Labelled label={logText.foods}>
         <ChipGroup label={logText.foods}>
           {shown.map(({ id, label }) => {
-            const checked = form.foods.includes(id);
+            const checked = selected.includes(id);
             return (
               <Chip
                 key={id}
                 label={entryText.chip(label)}
                 checked={checked}
-                onPress={() => form.setFood(id, !checked)}
+                onPress={() => change(withFood(event, id, !checked, active.has(id)))}
               />
             );
           })}
@@ -53,13 +64,13 @@ export function FoodTicks({ form }: { form: EventForm }) {
             <Choice
               label={logText.eatenWhen(chip.label)}
               options={HOURS_BEFORE}
-              value={form.hoursBefore[chip.id] ?? null}
-              onChange={(hours) => form.setHoursBefore(chip.id, hours)}
-              onClear={() => form.setHoursBefore(chip.id, undefined)}
+              value={hoursBefore[chip.id] ?? null}
+              onChange={(hours) => setHoursBefore({ ...hoursBefore, [chip.id]: hours })}
+              onClear={() => setHoursBefore({ ...hoursBefore, [chip.id]: undefined })}
               fill
             />
           </Labelled>
         ))}
     </>
   );
-}
+});

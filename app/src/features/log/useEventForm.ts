@@ -1,6 +1,5 @@
 import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
-import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
-import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '@gut-diary/core/diary/logEvent';
+import { logEvent, problemsWith, stressEarlierThatDay } from '@gut-diary/core/diary/logEvent';
 import { validate } from '@gut-diary/core/diary/records';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { defaultWhen, hasLapsed, momentOf, type When } from '@gut-diary/core/time/when';
@@ -53,7 +52,6 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
 
   const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
   const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: isOnlyCounted(start) && !edits.bristol };
-  const active = activeChips(consumptions, event.at);
   const change = (fields: Partial<GutEvent>) => setEdits((earlier) => ({ ...earlier, ...fields }));
   const problems = problemsWith(event, now, original);
 
@@ -67,11 +65,17 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
       setWhen(chosen);
       setChosenAt(Date.now());
     },
-    foods: foodsOf(event, consumptions),
-    setFood: (chipId: string, selected: boolean) => change(withFood(event, chipId, selected, active.has(chipId))),
-    newFoods: event.ticked.filter((chipId) => !active.has(chipId) && !start.ticked.includes(chipId)),
-    hoursBefore,
-    setHoursBefore: (chipId: string, hours: number | undefined) => setHoursBefore({ ...hoursBefore, [chipId]: hours }),
+    /** Only what the foods depend on, so that other answers do not draw them again. */
+    foods: {
+      at: event.at,
+      ticked: event.ticked,
+      unticked: event.unticked,
+      tickedBefore: start.ticked,
+      consumptions,
+      hoursBefore,
+      setHoursBefore,
+      change,
+    },
     detailsInUse: [start, ...events].some(hasDetails),
     lacksType: triedToSave && problems.includes('noType'),
     noteTooLong: problems.includes('longNote'),
