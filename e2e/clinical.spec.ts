@@ -100,6 +100,21 @@ test('the figures keep none, not logged and not recorded apart', async ({ page }
   await expect(page.getByText(/^Not recorded: blood, black stool, woke me at night.*, gas, stress\./)).toBeVisible();
 });
 
+test('the focus returns from a check-in that was slow to open', async ({ page }) => {
+  await at(page, '2027-01-06T10:00Z');
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (...message) {
+      setTimeout(() => postMessage.apply(this, message), 150);
+    };
+  });
+  await button(page, /^6 January/).click();
+  await button(page, /^Check in/).press('Enter');
+  await expect(page.getByRole('heading', { name: /^Check in/ })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, /^Check in/)).toBeFocused();
+});
+
 test('empty days, a check-in, medicines and About me all reach Statistics', async ({ page }) => {
   await at(page, '2027-01-03T09:00Z');
   await logStool(page, 2);

@@ -162,6 +162,8 @@ test('a past day takes its own entries, and a swipe deletes with Undo', async ({
   await page.mouse.down();
   await page.mouse.move(row.x + 60, row.y + 20, { steps: 12 });
   await page.mouse.up();
+  const action = await button(page, 'Delete').boundingBox();
+  expect([action.y, action.height], 'it lies beside its own row alone').toEqual([row.y, row.height]);
   await button(page, 'Delete').click();
   await expect(button(page, /^Edit Type 2/)).toBeHidden();
   await button(page, 'Undo').click();

@@ -23,8 +23,6 @@ import { space } from './theme';
 
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
-const JUMP = { duration: 0 };
-
 export interface SheetHandle {
   /** Slides the sheet away, and then calls `onClose`. */
   close(): void;
@@ -105,7 +103,7 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
           accessible={false}
           accessibilityRole={null}
           accessibilityLabel={null}
-          animationConfigs={isSeen ? SLIDE : JUMP}
+          animationConfigs={SLIDE}
           animateOnMount={opensAtOnce}
           animatedIndex={index}
           topInset={top}

@@ -12,6 +12,7 @@ import {
 import { Modal, StyleSheet, useWindowDimensions, View, type Text } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
+import { create } from 'zustand';
 import { Inert } from './Inert';
 import { FRAME_WIDTH } from './theme';
 import { useDialog } from './useDialog';
@@ -31,6 +32,9 @@ const PAINTED: object = process.env.EXPO_OS === 'web' ? { willChange: 'opacity, 
 
 /** Given around a sheet that is drawn before it opens. Any other opens by being drawn. */
 export const Standby = createContext<{ isOpen: boolean } | null>(null);
+
+/** A sheet that is not a modal is open, so whoever holds the screens must take them out of reach. */
+export const useIsCovered = create(() => false);
 
 /** A sheet that opens from within a waiting one is a modal like any other. */
 const IsNested = createContext(false);
@@ -88,6 +92,11 @@ function StandbyLayer({
   // This touches every control, so it comes after the frame that starts the slide.
   const isReachable = useDeferredValue(isOpen);
   useDialog(isReachable, heading, onDismiss);
+  useEffect(() => {
+    if (!isReachable) return;
+    useIsCovered.setState(true, true);
+    return () => useIsCovered.setState(false, true);
+  }, [isReachable]);
   const [isLeaving, setIsLeaving] = useState(false);
   useImperativeHandle(slideOut, () => () => setIsLeaving(true), []);
   const { height } = useWindowDimensions();

@@ -44,7 +44,7 @@ export function SwipeRow({ actions, children }: Props) {
     );
 
   return (
-    <>
+    <View>
       {isSwiped && <View style={[styles.actions, { width }]}>{actions(close)}</View>}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX: shift }] }}>
@@ -54,7 +54,7 @@ export function SwipeRow({ actions, children }: Props) {
           )}
         </Animated.View>
       </GestureDetector>
-    </>
+    </View>
   );
 }
 

@@ -1,9 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useWhenIdle } from '@/state/idle';
-import { useOpenSheet } from '@/state/sheets';
 import { Inert } from '@/ui/Inert';
 import { Surround } from '@/ui/Screen';
+import { useIsCovered } from '@/ui/SheetLayers';
 import { Pinned } from '@/ui/textScale';
 import { Frame } from './Frame';
 import { SampleBanner } from './SampleBanner';
@@ -28,7 +28,7 @@ export function Stage({ children }: { children: ReactNode }) {
 }
 
 function UnderSheets({ children }: { children: ReactNode }) {
-  const isCovered = useOpenSheet(({ sheet }) => sheet !== null);
+  const isCovered = useIsCovered();
   // The sheet's backdrop stops taps at once, so this can wait until the sheet is on its way.
   const isDue = useWhenIdle(isCovered || null) !== null;
   return (
