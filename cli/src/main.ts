@@ -23,8 +23,8 @@ const isBadFlag = (error: unknown): error is Error =>
 const [name = '--help', ...args] = process.argv.slice(2);
 try {
   const command = COMMANDS[name];
-  if (command) await (await command()).default(args);
-  else if (name === '--help') console.log(USAGE);
+  if ([name, ...args].includes('--help')) console.log(USAGE);
+  else if (command) await (await command()).default(args);
   else throw new UsageError(`There is no command "${name}".\n\n${USAGE}`);
 } catch (error) {
   if (!(error instanceof UsageError) && !isBadFlag(error)) throw error;
