@@ -49,7 +49,7 @@ test('a screen reader and a keyboard reach the log sheet only while it is open, 
 
   await press('Log');
   await screen.findByRole('button', { name: 'Save' });
-  await waitFor(() => expect(screen.queryByLabelText('Previous month')).toBeNull());
+  expect(screen.queryByLabelText('Previous month')).toBeNull();
   if (Platform.OS === 'android')
     expect([...isFocusable('Save'), ...isFocusable('Previous month')]).toEqual([true, false, false]);
 });

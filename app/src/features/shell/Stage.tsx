@@ -1,6 +1,5 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useWhenIdle } from '@/state/idle';
 import { Inert } from '@/ui/Inert';
 import { Surround } from '@/ui/Screen';
 import { useIsCovered } from '@/ui/SheetLayers';
@@ -30,7 +29,7 @@ export function Stage({ children }: { children: ReactNode }) {
 function UnderSheets({ children }: { children: ReactNode }) {
   const isCovered = useIsCovered();
   // The sheet's backdrop stops taps at once, so this can wait until the sheet is on its way.
-  const isDue = useWhenIdle(isCovered || null) !== null;
+  const isDue = useDeferredValue(isCovered);
   return (
     <Inert when={isCovered && isDue} style={{ flex: 1 }}>
       {children}
