@@ -14,7 +14,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { cubicBezier, useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
 import { Inert } from './Inert';
-import { FRAME_WIDTH } from './theme';
+import { FRAME_WIDTH, PAINTED } from './theme';
 import { useDialog } from './useDialog';
 
 export const SLIDE_MS = 200;
@@ -26,9 +26,6 @@ const SHIELD_MS = 300;
 const TRAVEL = 480;
 
 const EASE_OUT = cubicBezier(0.33, 1, 0.68, 1);
-
-/** A browser then paints it while it is still out of sight. */
-const PAINTED: object = process.env.EXPO_OS === 'web' ? { willChange: 'opacity, transform' } : {};
 
 /** Given around a sheet that is drawn before it opens. Any other opens by being drawn. */
 export const Standby = createContext<{ isOpen: boolean } | null>(null);

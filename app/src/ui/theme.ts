@@ -87,6 +87,9 @@ export const FRAME_WIDTH = 520;
  */
 export const FLAT: object = process.env.EXPO_OS === 'web' ? { position: 'static', zIndex: 'auto' } : {};
 
+/** A browser then paints it while it is still out of sight. */
+export const PAINTED: object = process.env.EXPO_OS === 'web' ? { willChange: 'opacity, transform' } : {};
+
 export const SERIF = 'SourceSerif4_600SemiBold';
 
 const schemeNow = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');

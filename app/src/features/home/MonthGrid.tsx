@@ -3,13 +3,13 @@ import type { Day } from '@gut-diary/core/time/day';
 import { monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
 import { useIsFocused } from 'expo-router';
 import { memo, useDeferredValue, useEffect } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useToday } from '@/state/clock';
 import { useWhenIdle } from '@/state/idle';
 import { useDiaryQuery } from '@/state/query';
 import { Inert } from '@/ui/Inert';
 import { ReadFailed } from '@/ui/States';
-import { FLAT, themed } from '@/ui/theme';
+import { FLAT, PAINTED, themed } from '@/ui/theme';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 
 interface GridProps {
@@ -42,7 +42,7 @@ export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: 
   }, [isOnScreen, month, onShown]);
 
   return (
-    <View aria-hidden={!isShown} style={[isPainted && styles.painted, !isShown && styles.aside]}>
+    <View aria-hidden={!isShown} style={[isPainted && PAINTED, !isShown && styles.aside]}>
       <Inert when={!isReachable}>
         {failed ? isShown && <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
       </Inert>
@@ -74,8 +74,6 @@ const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }:
 });
 
 const useStyles = themed((colors) => ({
-  // A browser then paints it while it is still hidden.
-  painted: process.env.EXPO_OS === 'web' ? ({ willChange: 'opacity' } as ViewStyle) : {},
   aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
   // Without a ground of its own, a browser keeps each tile of a hidden month in a layer.
   weeks: { gap: TILE_GAP, margin: -TILE_GAP, padding: TILE_GAP, backgroundColor: colors.page },
