@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { button, goBack, logStool, openApp, openSample, openSetting, openTab, sheet } from './support/app';
+import { settle } from './support/layout';
 
 const NOW = '2027-01-06T09:00:00Z';
 const topSheet = (page) => page.locator('[aria-modal]').last();
@@ -8,6 +9,31 @@ async function closeSheet(page) {
   await button(page, 'Done').click();
   await expect(sheet(page)).toBeHidden();
 }
+
+test('a long press outlasts a slight scroll, and logs nothing', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await openApp(page, { now: NOW });
+  await button(page, 'Food').click();
+  const gluten = button(sheet(page), /^Gluten,/);
+  await gluten.waitFor();
+  await settle(page);
+  await gluten.hover();
+  const scroller = await gluten.evaluateHandle((tile) => tile.closest('[style*=scroll-padding]'));
+  const scrolled = () => scroller.evaluate(({ scrollTop }) => scrollTop);
+  // Hovering may have scrolled to the end, where the wheel would do nothing.
+  await scroller.evaluate((element) => element.scrollTo(0, 0));
+  await gluten.hover();
+  const before = await scrolled();
+  await page.mouse.down();
+  await page.mouse.wheel(0, 4);
+  await button(topSheet(page), 'Decrease digestion hours').waitFor();
+  expect(await scrolled()).toBe(before + 4);
+  await page.mouse.up();
+
+  await button(topSheet(page), 'Close').click();
+  await expect(sheet(page)).toHaveCount(1);
+  await expect(gluten).not.toHaveAccessibleName(/Recorded/);
+});
 
 test('a chip can be added, timed by a long press, renamed, moved and deleted without losing its history', async ({
   page,
@@ -32,12 +58,7 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
       return footer.y - tile.y - tile.height;
     })
     .toBeGreaterThan(12);
-  await eggs.hover();
-  await page.mouse.down();
-  // A long press outlasts a slight scroll.
-  await page.mouse.wheel(0, -4);
-  await button(topSheet(page), 'Decrease digestion hours').waitFor();
-  await page.mouse.up();
+  await eggs.click({ delay: 900 });
   await button(topSheet(page), 'Decrease digestion hours').click();
   await button(page, 'Save').click();
   await button(page, 'Eggs, Active for 11 hours').click();
