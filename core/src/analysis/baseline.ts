@@ -20,9 +20,7 @@ export function* baselinesOf(study: Study, outcomes: Outcome[], meals: Intake[])
   const baselines: Baseline[] = [];
   for (const [index, outcome] of outcomes.entries()) {
     const [from, to] = [index / outcomes.length, (index + 1) / outcomes.length];
-    yield from;
-    const design = designFor(outcome);
-    yield from;
+    const design = yield* stage(from, from, designFor(outcome));
     // Stool form and whole days follow a flare more closely than rates and single pains do.
     const usualDrift = outcome.name === 'form' || outcome.name.startsWith('daily') ? 0.6 : 0.3;
     const regression = yield* stage(from, to, regress({ design, scale: outcome.scale, usualDrift }));

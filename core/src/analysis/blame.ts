@@ -39,7 +39,7 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
   const places: Claim[][] = [];
   const effects: Effect[] = [];
   let unexplained = yield* stage(0, 0.1, unexplainedBy(baselines, []));
-  let hypotheses = hypothesesFor(baselines, unexplained);
+  let hypotheses = yield* stage(0.1, 0.1, hypothesesFor(baselines, unexplained));
 
   // First, each place goes outright to its strongest claim, to see whether anything is left for another.
   for (const [index, odds] of ODDS_OF_ANOTHER.entries()) {
@@ -51,7 +51,7 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
     effects.push(yield* stage(to, to, effectOf(baselines, [{ ...leader, share: 1 }])));
     unexplained = yield* stage(to, to, unexplainedBy(baselines, effects));
     // Until now these reactions looked like bouts.
-    hypotheses = hypothesesFor(baselines, unexplained);
+    hypotheses = yield* stage(to, to, hypothesesFor(baselines, unexplained));
   }
 
   // Then each is contested again, knowing of the others, and is shared by probability.

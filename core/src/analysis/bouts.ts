@@ -1,3 +1,4 @@
+import type { Job } from '../job';
 import { addAt, dot, zeros, type Vector } from '../stats/vectors';
 import type { Baseline } from './baseline';
 import { REACTIONS } from './reactions';
@@ -14,8 +15,12 @@ const CAUTION = 1.4;
  * So each reaction gets a factor by which its evidence is divided: how many times more its unexplained symptoms
  * vary between stretches of 8 hours than the model expects. It is never below 1.
  */
-export function hypothesesFor(baselines: Baseline[], unexplained: Vector[]): Hypothesis[] {
-  const stretches = baselines.map((baseline, outcome) => byStretch(baseline, unexplained[outcome] as Vector));
+export function* hypothesesFor(baselines: Baseline[], unexplained: Vector[]): Job<Hypothesis[]> {
+  const stretches: ReturnType<typeof byStretch>[] = [];
+  for (const [outcome, baseline] of baselines.entries()) {
+    stretches.push(byStretch(baseline, unexplained[outcome] as Vector));
+    yield outcome / baselines.length;
+  }
   const together = stretches.map((a) => stretches.map((b) => dot(a.sums, b.sums)));
   return REACTIONS.map((reaction) => {
     const shifts = baselines.map(({ outcome }) => reaction.shifts[outcome.name] ?? 0);

@@ -1,3 +1,4 @@
+import type { Job } from '../job';
 import type { Design } from '../stats/adjustment';
 import type { Sparse } from '../stats/vectors';
 import { weekdayOf } from '../time/day';
@@ -16,7 +17,7 @@ export const STRESS_PLACE = 0;
 const MOST_MEDICINES = 5;
 
 /** Returns the way to list, for an outcome, all that is allowed for before any food is blamed. */
-export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome) => Design {
+export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome) => Job<Design> {
   const daily = dailyCovariates(study);
   const doses = dosesByMedicine(study);
   const chipIds = study.slice.chips.map(({ id }) => id);
@@ -30,57 +31,56 @@ export function confoundersOf(study: Study, meals: Intake[]): (outcome: Outcome)
   const ticksVary = isVaried([...tickedOnly].map(listsWith), lists.length);
   const ticks = ({ entry }: Point) => (ticksVary && entry ? ticked(entry).length : 0);
 
-  return ({ name, timeline, isCount }) => {
+  function* covariatesOf({ name, timeline, isCount }: Outcome): Iterable<Covariate> {
     const { points } = timeline;
-    const covariates: Covariate[] = [
-      ...daily.map(([values, plausible]): Covariate => [points.map(({ day }) => values[day] ?? 0), plausible]),
-      ...timeOfDay(points, isCount),
-      // Any meal wakes the gut, whatever is in it.
-      [loadOn(timeline, mealsVary ? meals : [], 1), isCount ? 0.4 : 0.15],
-      // After a bad event people tick more foods, and are more likely to tick any.
-      [points.map((point) => Math.sign(ticks(point))), 0.6],
-      [points.map(ticks), 0.1],
-      ...doses.flatMap((taken) => [3, 13].map((delay): Covariate => [loadOn(timeline, taken, delay), 1])),
-    ];
+    for (const [values, plausible] of daily) yield [points.map(({ day }) => values[day] ?? 0), plausible];
+    yield* timeOfDay(points, isCount);
+    // Any meal wakes the gut, whatever is in it.
+    yield [loadOn(timeline, mealsVary ? meals : [], 1), isCount ? 0.4 : 0.15];
+    // After a bad event people tick more foods, and are more likely to tick any.
+    yield [points.map((point) => Math.sign(ticks(point))), 0.6];
+    yield [points.map(ticks), 0.1];
+    for (const taken of doses) for (const delay of [3, 13]) yield [loadOn(timeline, taken, delay), 1];
     // Loose stools are urgent anyway; only urgency beyond that is news.
-    if (name === 'urgency') covariates.push([points.map(({ entry }) => (entry?.event.bristol ?? 4) - 4), 1]);
+    if (name === 'urgency') yield [points.map(({ entry }) => (entry?.event.bristol ?? 4) - 4), 1];
+  }
 
-    const rows = points.map((): Sparse => ({ places: [], values: [] }));
-    const plausible: number[] = [];
-    for (const [place, [values, size]] of covariates.entries()) {
-      let isUsed = place === STRESS_PLACE;
-      for (let row = 0; row < rows.length; row++) {
-        const value = values[row];
-        if (!value) continue;
-        rows[row]?.places.push(plausible.length);
-        rows[row]?.values.push(value);
-        isUsed = true;
-      }
-      if (isUsed) plausible.push(size);
+  return (outcome) => designOf(outcome.timeline.points, covariatesOf(outcome), study.days.length);
+}
+
+/** Covariates that are zero throughout are dropped, but for stress, whose place is fixed. */
+function* designOf(points: Point[], covariates: Iterable<Covariate>, dayCount: number): Job<Design> {
+  const rows = points.map((): Sparse => ({ places: [], values: [] }));
+  const plausible: number[] = [];
+  for (const [values, size] of covariates) {
+    yield 0;
+    let isUsed = plausible.length === STRESS_PLACE;
+    for (let row = 0; row < rows.length; row++) {
+      const value = values[row];
+      if (!value) continue;
+      rows[row]?.places.push(plausible.length);
+      rows[row]?.values.push(value);
+      isUsed = true;
     }
-    return { rows, plausible, days: points.map(({ day }) => day), dayCount: study.days.length };
-  };
+    if (isUsed) plausible.push(size);
+  }
+  return { rows, plausible, days: points.map(({ day }) => day), dayCount };
 }
 
 /** Where nearly every meal has the same food, to allow for meals as such would be to excuse that food. */
 const isVaried = (timesByFood: number[], occasions: number) => Math.max(0, ...timesByFood) < 0.8 * occasions;
 
 /** Counts get a level for each slot. Grades get a common level, and a curve through every third hour. */
-function timeOfDay(points: Point[], isCount: boolean): Covariate[] {
-  if (isCount)
-    return [...new Set(points.map(({ clockHour }) => clockHour))].map((hour) => [
-      points.map(({ clockHour }) => Number(clockHour === hour)),
-      1,
-    ]);
+function* timeOfDay(points: Point[], isCount: boolean): Iterable<Covariate> {
+  if (isCount) {
+    for (const hour of new Set(points.map(({ clockHour }) => clockHour)))
+      yield [points.map(({ clockHour }) => Number(clockHour === hour)), 1];
+    return;
+  }
   const nearness = (clockHour: number, hour: number) =>
     Math.max(0, 1 - Math.abs(((clockHour - hour + 36) % 24) - 12) / 3);
-  return [
-    [points.map(() => 1), 2],
-    ...[0, 3, 6, 9, 12, 15, 18, 21].map((hour): Covariate => [
-      points.map(({ clockHour }) => nearness(clockHour, hour)),
-      0.35,
-    ]),
-  ];
+  yield [points.map(() => 1), 2];
+  for (let hour = 0; hour < 24; hour += 3) yield [points.map(({ clockHour }) => nearness(clockHour, hour)), 0.35];
 }
 
 function dailyCovariates({ days, slice }: Study): Covariate[] {

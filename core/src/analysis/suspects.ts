@@ -44,18 +44,20 @@ export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], 
       : yield* stage(progress, progress, intakesFromTicks(study, chip));
     const exposures: Exposure[] = [];
     for (const [index, chance] of delayChances(chip).entries()) {
-      yield (suspects.length + index / DELAYS.length) / chips.length;
       const delay = DELAYS[index] ?? 0;
       const made = new Map<Timeline, Sparse>();
-      const columns = baselines.map(({ outcome: { timeline } }) => {
+      const columnOn = (timeline: Timeline) =>
         // Ticks exist only where there are events, so they would always seem to bring events on.
-        if (!timed && timeline.width) return NOTHING;
-        const column = made.get(timeline) ?? sparse(loadOn(timeline, intakes, delay), FULL_LOAD);
-        made.set(timeline, column);
-        return column;
-      });
-      const information = baselines.map(({ adjustment }, i) => adjustment.information(columns[i] ?? NOTHING));
-      exposures.push({ delay, chance, columns, information });
+        !timed && timeline.width ? NOTHING : sparse(loadOn(timeline, intakes, delay), FULL_LOAD);
+      const exposure: Exposure = { delay, chance, columns: [], information: [] };
+      for (const { outcome, adjustment } of baselines) {
+        yield (suspects.length + index / DELAYS.length) / chips.length;
+        const column = made.get(outcome.timeline) ?? columnOn(outcome.timeline);
+        made.set(outcome.timeline, column);
+        exposure.columns.push(column);
+        exposure.information.push(adjustment.information(column));
+      }
+      exposures.push(exposure);
     }
     suspects.push({ trust: timed ? 1 : TRUST_IN_TICKS, exposures });
   }

@@ -1,3 +1,4 @@
+import type { Job } from '../job';
 import { cholesky } from './cholesky';
 import { factorDrift, type Drift } from './drift';
 import { add, addAt, addSparse, dot, dotSparse, sparse, zeros, type Sparse, type Vector } from './vectors';
@@ -13,7 +14,9 @@ export interface Design {
   dayCount: number;
 }
 
-export type Adjustment = ReturnType<typeof adjustFor>;
+export type Adjustment = ReturnType<typeof adjustFor> extends Job<infer Result> ? Result : never;
+
+const ROWS_A_STEP = 1000;
 
 export function sumByDay({ days, dayCount }: Design, values: Vector): Vector {
   const sums = zeros(dayCount);
@@ -25,25 +28,28 @@ export function sumByDay({ days, dayCount }: Design, values: Vector): Vector {
  * Weighted ridge regression on the covariates and a drifting daily level, factored once and used many times.
  * The daily levels are eliminated first, which leaves one small matrix for the covariates.
  */
-export function adjustFor(design: Design, weights: Vector, drift: Drift) {
+export function* adjustFor(design: Design, weights: Vector, drift: Drift) {
   const { rows, plausible, days, dayCount } = design;
   const products = plausible.map(() => zeros(plausible.length));
   const daily = plausible.map(() => zeros(dayCount));
-  rows.forEach((covariates, row) =>
+  for (const [row, covariates] of rows.entries()) {
+    if (row % ROWS_A_STEP === 0) yield row / rows.length;
     covariates.places.forEach((covariate, i) => {
       const weighted = (weights[row] ?? 0) * (covariates.values[i] ?? 0);
       addSparse(products[covariate] as Vector, covariates, weighted);
       addAt(daily[covariate] as Vector, days[row] ?? 0, weighted);
-    }),
-  );
+    });
+  }
+  yield 1;
   const dayPart = factorDrift(drift, sumByDay(design, weights));
   // For each covariate, the daily levels that would stand in for it.
   const standIns = daily.map((sums) => dayPart.backward(dayPart.forward(sums)));
-  products.forEach((product, i) => {
+  for (const [i, product] of products.entries()) {
+    yield 1;
     addAt(product, i, 1 / (plausible[i] ?? 1) ** 2);
     const sums = sparse(daily[i] as Vector);
     for (let j = 0; j <= i; j++) addAt(product, j, -dotSparse(sums, standIns[j] as Vector));
-  });
+  }
   const covariatePart = cholesky(products);
 
   /** Splits a column into independent parts that the days and the covariates can explain. */

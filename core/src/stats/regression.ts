@@ -1,4 +1,4 @@
-import type { Job } from '../job';
+import { stage, type Job } from '../job';
 import { adjustFor, sumByDay, type Adjustment, type Design } from './adjustment';
 import { chooseDrift } from './drift';
 import type { Scale } from './scales';
@@ -32,16 +32,17 @@ export function* regress({ design, scale, usualDrift }: Problem, rounds = 3): Jo
   for (let round = 1; ; round++) {
     const { pulls, weights } = scale(levels, drift.size ** 2 + varianceOf(steady));
     const target = levels.map((level, row) => level + (pulls[row] ?? 0) / (weights[row] ?? 1));
-    yield (round - 0.8) / rounds;
+    const [early, middle, late] = [(round - 0.8) / rounds, (round - 0.6) / rounds, (round - 0.2) / rounds];
+    yield early;
 
     if (round > 1) {
       const unexplained = weights.map((weight, row) => weight * ((target[row] ?? 0) - (steady[row] ?? 0)));
-      drift = chooseDrift(sumByDay(design, weights), sumByDay(design, unexplained), usualDrift);
-      yield (round - 0.6) / rounds;
+      const choice = chooseDrift(sumByDay(design, weights), sumByDay(design, unexplained), usualDrift);
+      drift = yield* stage(early, middle, choice);
     }
-    const adjustment = adjustFor({ ...design, plausible }, weights, drift);
+    const adjustment = yield* stage(middle, late, adjustFor({ ...design, plausible }, weights, drift));
     if (round >= rounds) return { adjustment, target };
-    yield (round - 0.2) / rounds;
+    yield late;
 
     const fit = adjustment.fit(target);
     steady = fit.steady;

@@ -91,7 +91,7 @@ describe('the quick ways agree with plain matrix algebra', () => {
       ),
     );
     const design = { rows: rows.map((row) => sparse(row)), plausible, days, dayCount: 7 };
-    const information = adjustFor(design, vector(weights), drift).information(sparse(column));
+    const information = finish(adjustFor(design, vector(weights), drift)).information(sparse(column));
     expect(information).toBeCloseTo(dot(column, solve(whole, column)), 9);
   });
 
@@ -114,5 +114,5 @@ test.each([
     level = drift.memory * level + drift.size * Math.sqrt(1 - drift.memory ** 2) * random.normal();
     return 4 * level + 2 * random.normal();
   });
-  expect(chooseDrift(zeros(2000).fill(4), sums, 0.3)).toEqual(drift);
+  expect(finish(chooseDrift(zeros(2000).fill(4), sums, 0.3))).toEqual(drift);
 });
