@@ -97,7 +97,7 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
       backdrop={<Backdrop index={index} onPress={dismiss} />}
       onDismiss={dismiss}
     >
-      <Parts value={{ content: children, footer: asking ? question : footer, onFooterHeight }}>
+      <Parts value={{ title, content: children, footer: asking ? question : footer, onFooterHeight }}>
         <BottomSheet
           ref={sheet}
           accessible={false}
@@ -120,7 +120,7 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
           backgroundComponent={Background}
           footerComponent={Footer}
         >
-          {hasContent && <SheetBody title={title} heading={heading} footerHeight={footerHeight} onDismiss={dismiss} />}
+          {hasContent && <SheetBody heading={heading} footerHeight={footerHeight} onDismiss={dismiss} />}
         </BottomSheet>
       </Parts>
     </SheetLayer>

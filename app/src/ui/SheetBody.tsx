@@ -4,7 +4,7 @@ import type { Ref } from 'react';
 import { StyleSheet, View, type Text, type ViewStyle } from 'react-native';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
-import { Content } from './SheetParts';
+import { Content, Title } from './SheetParts';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 import { SCALE, TextScaleLimit } from './textScale';
@@ -18,21 +18,20 @@ const clearOf = (footerHeight: number) =>
   process.env.EXPO_OS === 'web' ? ({ scrollPaddingBottom: footerHeight } as ViewStyle) : undefined;
 
 interface Props {
-  title: string;
   heading: Ref<Text>;
   footerHeight: number;
   onDismiss: () => void;
 }
 
 /** The part of a sheet that scrolls. */
-export function SheetBody({ title, heading, footerHeight, onDismiss }: Props) {
+export function SheetBody({ heading, footerHeight, onDismiss }: Props) {
   const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
   return (
     <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
       <View ref={content} collapsable={false}>
         <Inline spread style={styles.header}>
           <Heading ref={heading} {...FOCUSABLE_BY_CODE} maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
-            {title}
+            <Title />
           </Heading>
           <IconButton label={common.close} icon={X} color="muted" onPress={onDismiss} />
         </Inline>

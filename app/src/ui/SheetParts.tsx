@@ -9,10 +9,13 @@ import { radius, space, themed } from './theme';
 
 /** What changes in a sheet reaches it this way, so that the library, which is slow to draw, is not drawn again. */
 export const Parts = createContext<{
+  title?: string;
   content?: ReactNode;
   footer?: ReactNode;
   onFooterHeight?: (height: number) => void;
 }>({});
+
+export const Title = () => use(Parts).title;
 
 export const Content = () => use(Parts).content;
 
