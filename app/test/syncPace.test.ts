@@ -38,3 +38,20 @@ test.each([
   expect(run.isOver).toBe(true);
   expect(run.shown.at(-1)).toBeGreaterThan(0.8);
 });
+
+test('a sync that waited lets the sheet close before its next step', async () => {
+  openSheet({ name: 'food' });
+  const pause = paceSync(() => undefined);
+  let steps = 0;
+  void (async () => {
+    for (; steps < 100; steps++) await pause(0);
+  })();
+  await jest.advanceTimersByTimeAsync(1000);
+  const waitingAt = steps;
+  closeSheet();
+  // Everything that runs in the task of the closing, which no timer does.
+  for (let turn = 0; turn < 100; turn++) await Promise.resolve();
+  expect(steps).toBe(waitingAt);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(steps).toBe(100);
+});
