@@ -1,5 +1,4 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { strToU8 } from 'fflate';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
 import { isBuiltIn } from '../diary/chip';
 import type { Consumption } from '../diary/consumption';
@@ -12,7 +11,7 @@ import type { Reader } from '../store/reader';
 import { wallClock, type Moment } from '../time/moment';
 import { COLUMNS, FIELDS, guardText, KINDS, NO_FOODS } from './columns';
 
-const STEP_RECORDS = 100;
+const STEP_RECORDS = 40;
 const PAGE_ROWS = 500;
 
 /** Excel needs it to read the file as UTF-8. */
@@ -70,14 +69,17 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   return COLUMNS.map((column) => cells[column] ?? '');
 }
 
-const lines = (text: string) => strToU8(`${text}\r\n`);
+const lines = (text: string) => utf8ToBytes(`${text}\r\n`);
 
 /** Every record as a row, in time order. Chips, medicines, food tests and settings come last. */
 export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
+  yield 0;
   const { chips, medicines } = profileOf(records);
+  yield 0;
   const timed = records.map((record) => ({ record, at: momentOf(record)?.at ?? Number.MAX_SAFE_INTEGER }));
   yield 0;
   const sorted = timed.sort((a, b) => a.at - b.at).map(({ record }) => record);
+  yield 0;
   const names: Names = {
     consumptions: sorted.filter((record) => record.type === 'consumption'),
     nameOf: new Map([
@@ -92,6 +94,7 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
     parts.push(lines(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })));
   }
+  yield 1;
   return concatBytes(...parts);
 }
 

@@ -16,7 +16,7 @@ import type { Entry, Meal, Reading, Skipped } from './reading';
 import { strayDays } from './strayDays';
 import { plain, type Row, type Table } from './table';
 
-const STEP_ROWS = 25;
+const STEP_ROWS = 10;
 const STRAYS_NAMED = 5;
 
 export type EventFields = Partial<GutEvent> & Pick<GutEvent, 'kind'>;

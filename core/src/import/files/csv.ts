@@ -4,8 +4,11 @@ import { refusals } from '../messages';
 import { MAX_ROWS, Refusal } from '../problems';
 import type { Row } from '../table';
 
-/** Characters parsed between two pauses, and so the longest that a row can be. */
+/** Characters that the parser is given at a time, and so the longest that a row can be. */
 const WINDOW = 2 ** 16;
+
+/** Characters parsed between two pauses. */
+const STEP = 2 ** 13;
 
 /** Each costs a search through a whole window. */
 const MAX_BROKEN_ROWS = 200;
@@ -63,6 +66,8 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
     Papa.parse<string[]>(window, {
       delimiter,
       newline: '\n',
+      // That mode would split the whole window at each step.
+      fastMode: false,
       step({ data, errors, meta: { cursor } }, parser) {
         const firstLineEnd = lineEndAfter(window, done);
         if (errors.length && (cursor > firstLineEnd || errors.some(({ code }) => code === 'MissingQuotes'))) {
@@ -77,6 +82,7 @@ export function* readCsv(name: string, source: string): Job<Row[]> {
         const cells = data.map((cell) => cell.trim());
         if (cells.some(Boolean)) rows.push({ line, cells });
         for (; done < cursor; line++) done = lineEndAfter(window, done);
+        if (done >= STEP) parser.abort();
       },
     });
     if (broken > MAX_BROKEN_ROWS) throw new Refusal(refusals.openQuotes(name));
