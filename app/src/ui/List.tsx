@@ -10,10 +10,10 @@ import { FLAT, radius, space, themed } from './theme';
 import { useBusy } from './useBusy';
 import { useGradually } from './useGradually';
 
-/** Rows on one ruled card. */
-export function List({ children }: { children: ReactNode }) {
+/** Rows on one ruled card. Give `screenful` for rows that are taller than usual. */
+export function List({ screenful, children }: { screenful?: number; children: ReactNode }) {
   const styles = useStyles();
-  const rows = useGradually(Children.toArray(children));
+  const rows = useGradually(Children.toArray(children), { screenful });
   return (
     <View style={styles.list}>
       {rows.map((child, index) => (

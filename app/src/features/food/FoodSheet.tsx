@@ -57,7 +57,7 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
 });
 
 function Foods({ meal, onEdit }: { meal: Meal; onEdit: (request: ChipRequest) => void }) {
-  const offered = useGradually(offeredChips(useProfile().chips), useIsSheetOpen());
+  const offered = useGradually(offeredChips(useProfile().chips), { mayGrow: useIsSheetOpen() });
   return (
     <Labelled label={foodText.hint}>
       <ChipGroup label={foodText.title}>

@@ -82,7 +82,7 @@ function ShortList({ rows }: { rows: ReactNode[] }) {
   const [showAll, setShowAll] = useState(false);
   if (!rows.length) return null;
   return (
-    <List>
+    <List screenful={6}>
       {showAll ? rows : rows.slice(0, FIRST_ROWS)}
       {!showAll && rows.length > FIRST_ROWS && (
         <Button kind="quiet" label={insights.showAll(rows.length)} onPress={() => setShowAll(true)} />
