@@ -55,3 +55,17 @@ test('a sync that waited lets the sheet close before its next step', async () =>
   await jest.advanceTimersByTimeAsync(1000);
   expect(steps).toBe(100);
 });
+
+test('a sheet that opens during a pause stops the very next step', async () => {
+  const pause = paceSync(() => undefined);
+  for (let step = 0; step < 100; step++) await pause(0);
+  jest.advanceTimersByTime(20);
+  const nextStep = jest.fn();
+  void pause(0).then(nextStep);
+  openSheet({ name: 'food' });
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(nextStep).not.toHaveBeenCalled();
+  closeSheet();
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(nextStep).toHaveBeenCalled();
+});

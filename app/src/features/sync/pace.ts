@@ -25,12 +25,12 @@ export function paceSync(onProgress: (progress: number) => void): Pause {
   let waitedFor: unknown = null;
   const pause = pauseForScreen((progress) => steps > LONG_SYNC_STEPS && onProgress(progress));
   return async (progress) => {
+    await pause(progress);
     const { sheet } = useOpenSheet.getState();
-    if (++steps > LONG_SYNC_STEPS && sheet && sheet !== waitedFor) {
-      waitedFor = sheet;
-      await sheetClosed();
-    }
-    // After the wait, so that the next step does not share a task with the sheet's closing.
+    if (++steps <= LONG_SYNC_STEPS || !sheet || sheet === waitedFor) return;
+    waitedFor = sheet;
+    await sheetClosed();
+    // Or the next step would share a task with the sheet's closing.
     await pause(progress);
   };
 }
