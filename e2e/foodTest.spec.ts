@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { exportCsv } from '../core/src/export/csv';
+import { exportCsv } from '../core/src/files/export/csv';
 import { finish } from '../core/src/job';
-import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../core/test/foodTest/fixtures';
+import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../core/test/evidence/foodTests/fixtures';
 import { button, goBack, openApp, openSample, openSetting, sheet } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium } from './support/premium';

@@ -1,11 +1,11 @@
 import { expect, test } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { workbook } from '../core/test/import/workbook';
+import { workbook } from '../core/test/files/import/workbook';
 import { button, newDevice, openApp, openSetting, sheet, watchRequests } from './support/app';
 import { chooseFiles, confirmImport, csvFile, importCsv } from './support/import';
 
-const SAMPLES = 'core/test/import/samples';
+const SAMPLES = 'core/test/files/import/samples';
 const NOW = '2026-03-30T10:00:00Z';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });

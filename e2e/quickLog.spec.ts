@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { button, goBack, logStool, openApp, openSample, openSetting, saveSheet } from './support/app';
 
-const GAS = readFileSync('core/test/inbox/entry.txt', 'utf8');
+const GAS = readFileSync('core/test/diary/inbox/entry.txt', 'utf8');
 const now = '2026-03-02T12:00Z';
 
 const today = (page) => button(page, /^2 March,/);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { allRecords } from '../../core/src/export/csv';
-import { workbook } from '../../core/test/import/workbook';
+import { allRecords } from '../../core/src/files/export/csv';
+import { workbook } from '../../core/test/files/import/workbook';
 import { stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';

@@ -1,4 +1,4 @@
-import { validate } from '@gut-diary/core/diary/records';
+import { validate } from '@gut-diary/core/diary/records/types';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { food, stool } from '../../core/test/support/diary';
 import { launch, press, sheetClosed, storedDiary } from './support/app';

@@ -1,6 +1,6 @@
-import { setting } from '@gut-diary/core/diary/settings';
+import { setting } from '@gut-diary/core/diary/records/settings';
 import { screen, waitFor } from 'expo-router/testing-library';
-import { lactoseTest } from '../../core/test/foodTest/fixtures';
+import { lactoseTest } from '../../core/test/evidence/foodTests/fixtures';
 import { launch, press, storedDiary } from './support/app';
 
 const startDay = '2027-01-06';

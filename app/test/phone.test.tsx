@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { setting } from '@gut-diary/core/diary/settings';
+import { setting } from '@gut-diary/core/diary/records/settings';
 import { Directory, File, Paths } from 'expo-file-system';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
@@ -23,7 +23,7 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
 }));
 
-const GAS = readFileSync(`${__dirname}/../../core/test/inbox/entry.txt`, 'utf8');
+const GAS = readFileSync(`${__dirname}/../../core/test/diary/inbox/entry.txt`, 'utf8');
 const STOOL = GAS.replace('gas', 'bowel').replace('7c9e', 'aaaa');
 const now = '2026-03-02T12:00:00Z';
 

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/analysis/analyze';
+import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/evidence/triggers/analyze';
 import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
 import { dayLogs, isConfirmedEmpty, isLogged } from '@gut-diary/core/diary/days';
 import { narrow, sliceOf } from '@gut-diary/core/diary/slice';

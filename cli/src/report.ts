@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { day as daySchema } from '@gut-diary/core/diary/fields';
+import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import { counted, dates } from '@gut-diary/core/report/format';
 import { recordsSource } from '@gut-diary/core/report/gather';
 import { makeReport } from '@gut-diary/core/report/makeReport';

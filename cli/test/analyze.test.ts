@@ -5,7 +5,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import analyze from '../src/analyze';
 import { UsageError } from '../src/usageError';
 
-const sample = (name) => join(import.meta.dirname, '../../core/test/import/samples', name);
+const sample = (name) => join(import.meta.dirname, '../../core/test/files/import/samples', name);
 
 async function run(...args) {
   const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);

@@ -44,7 +44,7 @@ const WRITERS = {
 
 for (const [language, { path, literal, hole }] of Object.entries(WRITERS))
   test(`${language}'s template for an inbox file gives the fixture`, () => {
-    const fixture = read(ROOT, 'core/test/inbox/entry.txt').trim();
+    const fixture = read(ROOT, 'core/test/diary/inbox/entry.txt').trim();
     const template = parse(path)
       .descendantsOfType(literal)
       .find(({ text }) => text.startsWith('"{'));

@@ -1,6 +1,6 @@
 import type { EntitlementProvider } from '@gut-diary/core/premium/provider';
 import { storeProvider } from '@gut-diary/core/premium/storeProvider';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import Constants from 'expo-constants';
 import * as billing from 'expo-iap';
 import { getNetworkStateAsync } from 'expo-network';

@@ -1,4 +1,4 @@
-import type { Database, SqlValue } from '@gut-diary/core/store/database';
+import type { Database, SqlValue } from '@gut-diary/core/diary/store/database';
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import pLimit from 'p-limit';
 import { privateDatabaseFolder } from './privateFolder';

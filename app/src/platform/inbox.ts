@@ -1,4 +1,4 @@
-import type { Inbox } from '@gut-diary/core/inbox/inbox';
+import type { Inbox } from '@gut-diary/core/diary/inbox/inbox';
 import { Directory, File, Paths } from 'expo-file-system';
 
 /** On iOS the widgets run apart from the app, and share only its app group. Android's tiles are part of the app. */

@@ -1,4 +1,4 @@
-import type { Inbox } from '@gut-diary/core/inbox/inbox';
+import type { Inbox } from '@gut-diary/core/diary/inbox/inbox';
 
 // One key is one file: a browser writes each whole or not at all.
 const WAITING = 'inbox/';

@@ -1,5 +1,5 @@
 import type { EntitlementProvider } from '@gut-diary/core/premium/provider';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 
 /** A development build can ask for the real store, to try its sandbox. No setting turns a store build the other way. */
 export const seller: 'store' | 'test' = __DEV__ && process.env.EXPO_PUBLIC_REAL_STORE !== '1' ? 'test' : 'store';

@@ -1,4 +1,4 @@
-import type { Analysis, RatedFood } from '@gut-diary/core/analysis/result';
+import type { Analysis, RatedFood } from '@gut-diary/core/evidence/triggers/result';
 import { addDays } from '@gut-diary/core/time/day';
 import { useMemo } from 'react';
 import { useToday } from './clock';

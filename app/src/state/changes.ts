@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 
 /** Time for the toast that confirms a save to be drawn. */
 const TOAST_MS = 40;

@@ -1,6 +1,6 @@
 import type { Profile } from '@gut-diary/core/diary/slice';
-import { openDiary, type Diary } from '@gut-diary/core/store/diary';
-import { NewerDatabaseError } from '@gut-diary/core/store/migrations';
+import { openDiary, type Diary } from '@gut-diary/core/diary/store/diary';
+import { NewerDatabaseError } from '@gut-diary/core/diary/store/migrations';
 import { useDeferredValue } from 'react';
 import { createStore, useStore } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';

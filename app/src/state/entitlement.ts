@@ -1,7 +1,7 @@
 import { SUBSCRIPTION_KEYS, type EntitlementProvider } from '@gut-diary/core/premium/provider';
 import { premiumUntil, subscriptionAt, type Subscription } from '@gut-diary/core/premium/subscription';
 import { startTrial, TRIAL_KEY, trialAt, type Trial } from '@gut-diary/core/premium/trial';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { create } from 'zustand';
 import { loadProvider, seller } from '@/platform/seller';
 import { showErrorToast } from '@/platform/toast';

@@ -1,8 +1,8 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice, Profile } from '@gut-diary/core/diary/slice';
-import { verdictLabel } from '@gut-diary/core/foodTest/messages';
-import { endedTests, hasEnded, newestFirst, rangeOf } from '@gut-diary/core/foodTest/plan';
-import { judge, type Verdict } from '@gut-diary/core/foodTest/verdict';
+import { verdictLabel } from '@gut-diary/core/evidence/foodTests/messages';
+import { endedTests, hasEnded, newestFirst, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
+import { judge, type Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { runJob, type Job } from '@gut-diary/core/job';
 import { useEffect, useMemo, useState } from 'react';
 import { foodTestLinks } from '@/text/foodTestCard';

@@ -1,6 +1,6 @@
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import type { Diary } from '@gut-diary/core/store/diary';
-import type { Reader } from '@gut-diary/core/store/reader';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
+import type { Reader } from '@gut-diary/core/diary/store/reader';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useNavigation } from 'expo-router';
 import { startTransition, useCallback, useEffect, useState, type DependencyList } from 'react';

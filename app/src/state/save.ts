@@ -1,5 +1,5 @@
-import type { DiaryRecord } from '@gut-diary/core/diary/records';
-import type { Writer } from '@gut-diary/core/store/writer';
+import type { DiaryRecord } from '@gut-diary/core/diary/records/types';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/platform/toast';

@@ -1,4 +1,4 @@
-import type { GutEvent } from '@gut-diary/core/diary/event';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import type { Day } from '@gut-diary/core/time/day';
 import { create } from 'zustand';
 

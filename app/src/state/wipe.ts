@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { deleteAll, finishWipe, type WipeOrigin } from '@gut-diary/core/sync/wipe';
 import { clearTemporaryFiles } from '@/platform/files';
 import { clearInbox } from '@/platform/inbox';

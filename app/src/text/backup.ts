@@ -1,5 +1,5 @@
-import { BACKUP_LIMIT_MB, type BackupFault } from '@gut-diary/core/backup/file';
-import type { RestorePreview } from '@gut-diary/core/backup/restore';
+import { BACKUP_LIMIT_MB, type BackupFault } from '@gut-diary/core/files/backup/file';
+import type { RestorePreview } from '@gut-diary/core/files/backup/restore';
 import { counted } from './common';
 
 export const backup = {

@@ -1,4 +1,4 @@
-import type { CheckIn } from '@gut-diary/core/diary/checkIn';
+import type { CheckIn } from '@gut-diary/core/diary/records/checkIn';
 import { weekdayOf, type Day } from '@gut-diary/core/time/day';
 import { common } from './common';
 import { formatDay, formatNumber, formatWeekday } from './format';

@@ -1,6 +1,6 @@
-import { linkWords } from '@gut-diary/core/analysis/messages';
-import type { InsightTextProvider } from '@gut-diary/core/dailyInsight/dailyInsight';
-import type { ComparisonFact, StartFact, StreakFact, TriggerFact } from '@gut-diary/core/dailyInsight/facts';
+import { linkWords } from '@gut-diary/core/evidence/triggers/messages';
+import type { InsightTextProvider } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
+import type { ComparisonFact, StartFact, StreakFact, TriggerFact } from '@gut-diary/core/figures/dailyInsight/facts';
 import { common, counted } from './common';
 import { entryText } from './entry';
 import { formatNumber, formatPercent } from './format';

@@ -1,4 +1,4 @@
-import type { Tally } from '@gut-diary/core/import/tally';
+import type { Tally } from '@gut-diary/core/files/import/tally';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { common, counted } from './common';
 import { formatDate, formatNumber } from './format';

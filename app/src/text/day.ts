@@ -1,5 +1,5 @@
-import type { Consumption } from '@gut-diary/core/diary/consumption';
-import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
+import type { Consumption } from '@gut-diary/core/diary/records/consumption';
+import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
 import { entryText } from './entry';
 
 export const dayText = {

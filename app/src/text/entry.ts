@@ -1,5 +1,5 @@
 import type { Band } from '@gut-diary/core/diary/bristol';
-import type { BloodGrade, DetailFlag } from '@gut-diary/core/diary/event';
+import type { BloodGrade, DetailFlag } from '@gut-diary/core/diary/records/event';
 import { capitalised } from '@gut-diary/core/text/capitalised';
 
 const BRISTOL = [

@@ -1,5 +1,5 @@
-import { CHIP_LABEL_LIMIT, type BuiltInChipId } from '@gut-diary/core/diary/chip';
-import type { LabelProblem } from '@gut-diary/core/diary/chipEdits';
+import { CHIP_LABEL_LIMIT, type BuiltInChipId } from '@gut-diary/core/diary/records/chip';
+import type { LabelProblem } from '@gut-diary/core/diary/edits/chips';
 import { common } from './common';
 import { entryText } from './entry';
 

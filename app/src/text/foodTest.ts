@@ -1,7 +1,7 @@
-import type { Outcome } from '@gut-diary/core/diary/foodTest';
-import type { Attendance } from '@gut-diary/core/foodTest/attendance';
-import type { Shape } from '@gut-diary/core/foodTest/plan';
-import type { Barrier, Question } from '@gut-diary/core/foodTest/safety';
+import type { Outcome } from '@gut-diary/core/diary/records/foodTest';
+import type { Attendance } from '@gut-diary/core/evidence/foodTests/attendance';
+import type { Shape } from '@gut-diary/core/evidence/foodTests/plan';
+import type { Barrier, Question } from '@gut-diary/core/evidence/foodTests/safety';
 import { common, counted } from './common';
 
 /** Chances are too rough for percentages. */

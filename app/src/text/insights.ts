@@ -1,7 +1,7 @@
-import type { LeftOutReason } from '@gut-diary/core/analysis/leftOut';
-import { DAYS_NEEDED, ENTRIES_NEEDED, type RatedFood } from '@gut-diary/core/analysis/result';
-import type { GutEvent } from '@gut-diary/core/diary/event';
-import { shareOf, type Interval, type Tally } from '@gut-diary/core/stats/proportions';
+import type { LeftOutReason } from '@gut-diary/core/evidence/triggers/leftOut';
+import { DAYS_NEEDED, ENTRIES_NEEDED, type RatedFood } from '@gut-diary/core/evidence/triggers/result';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { shareOf, type Interval, type Tally } from '@gut-diary/core/evidence/stats/proportions';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { localMoment, wallClock } from '@gut-diary/core/time/moment';
 import { common, counted } from './common';

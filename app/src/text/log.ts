@@ -1,5 +1,5 @@
-import { isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
-import { NOTE_LIMIT } from '@gut-diary/core/diary/logEvent';
+import { isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
+import { NOTE_LIMIT } from '@gut-diary/core/diary/edits/logEvent';
 import { counted } from './common';
 import { entryText } from './entry';
 import { formatNumber } from './format';

@@ -1,5 +1,5 @@
-import type { Medicine } from '@gut-diary/core/diary/medicine';
-import type { MedicineProblem, Regimen } from '@gut-diary/core/medicines/rules';
+import type { Medicine } from '@gut-diary/core/diary/records/medicine';
+import type { MedicineProblem, Regimen } from '@gut-diary/core/diary/edits/medicines';
 import { formatDate } from './format';
 
 export const medicineText = {

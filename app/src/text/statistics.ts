@@ -1,5 +1,5 @@
 import { areMostKnown } from '@gut-diary/core/diary/days';
-import type { BloodGrade } from '@gut-diary/core/diary/event';
+import type { BloodGrade } from '@gut-diary/core/diary/records/event';
 import type { Finding, ScaleFinding } from '@gut-diary/core/figures/finding';
 import type { Gap } from '@gut-diary/core/figures/gap';
 import type { MedicineUse } from '@gut-diary/core/figures/medicines';

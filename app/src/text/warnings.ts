@@ -1,4 +1,4 @@
-import type { Change, Seen, Sign } from '@gut-diary/core/warnings/signs';
+import type { Change, Seen, Sign } from '@gut-diary/core/figures/warnings/signs';
 import { common } from './common';
 import { formatDay, formatNumber } from './format';
 

@@ -1,4 +1,4 @@
-import { openDiary } from '@gut-diary/core/store/diary';
+import { openDiary } from '@gut-diary/core/diary/store/diary';
 import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { closeSheet } from '@/state/sheets';
 import { device } from './device';

@@ -1,4 +1,4 @@
-import { isOnlyCounted, type GutEvent } from './event';
+import { isOnlyCounted, type GutEvent } from './records/event';
 
 export const BRISTOL_TYPES = [1, 2, 3, 4, 5, 6, 7] as const;
 

@@ -1,8 +1,8 @@
 import { dayFromNumber, dayNumber, dayNumberOf, type Day } from '../time/day';
-import { saysSomething, type CheckIn } from './checkIn';
-import type { Consumption } from './consumption';
-import type { GutEvent } from './event';
-import type { Dose } from './medicine';
+import { saysSomething, type CheckIn } from './records/checkIn';
+import type { Consumption } from './records/consumption';
+import type { GutEvent } from './records/event';
+import type { Dose } from './records/medicine';
 import type { DiarySlice } from './slice';
 
 /** Everything recorded on one day, in time order. */

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../time/moment';
-import { MAX_DIGESTION_HOURS } from './chip';
-import { activeUntil, type Consumption } from './consumption';
-import type { GutEvent } from './event';
+import { MAX_DIGESTION_HOURS } from './records/chip';
+import { activeUntil, type Consumption } from './records/consumption';
+import type { GutEvent } from './records/event';
 
 /** How many of the items, which are in time order, happened up to and including `at`. */
 export function countUpTo(items: readonly { at: number }[], at: number): number {

@@ -1,13 +1,13 @@
 import { dayNumber, dayNumberOf, type DayRange } from '../time/day';
 import type { Moment } from '../time/moment';
-import type { CheckIn } from './checkIn';
-import { mergeTargets, withBuiltIns, type Chip } from './chip';
-import type { Consumption } from './consumption';
-import type { GutEvent } from './event';
-import type { FoodTest, FoodTestDay } from './foodTest';
-import type { Dose, Medicine } from './medicine';
-import type { DiaryRecord, RecordOf, RecordType } from './records';
-import { settingsFrom, type Settings } from './settings';
+import type { CheckIn } from './records/checkIn';
+import { mergeTargets, withBuiltIns, type Chip } from './records/chip';
+import type { Consumption } from './records/consumption';
+import type { GutEvent } from './records/event';
+import type { FoodTest, FoodTestDay } from './records/foodTest';
+import type { Dose, Medicine } from './records/medicine';
+import type { DiaryRecord, RecordOf, RecordType } from './records/types';
+import { settingsFrom, type Settings } from './records/settings';
 
 /** The few records that belong to no day. */
 export interface Profile {

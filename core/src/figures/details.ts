@@ -1,6 +1,6 @@
-import { DETAIL_FLAGS, type GutEvent } from '../diary/event';
-import type { DiaryRecord, RecordType } from '../diary/records';
-import type { Reader } from '../store/reader';
+import { DETAIL_FLAGS, type GutEvent } from '../diary/records/event';
+import type { DiaryRecord, RecordType } from '../diary/records/types';
+import type { Reader } from '../diary/store/reader';
 
 export const STOOL_DETAILS = ['blood', ...DETAIL_FLAGS, 'urgency'] as const;
 export type StoolDetail = (typeof STOOL_DETAILS)[number];

@@ -1,5 +1,5 @@
 import { countsForRates, isConfirmedEmpty, type DayLog } from '../diary/days';
-import { isUntimed } from '../diary/event';
+import { isUntimed } from '../diary/records/event';
 import { dayNumber } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
 

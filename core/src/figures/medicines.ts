@@ -1,5 +1,5 @@
 import type { DayLog } from '../diary/days';
-import type { Medicine } from '../diary/medicine';
+import type { Medicine } from '../diary/records/medicine';
 import { dayCount, type DayRange } from '../time/day';
 
 export interface MedicineUse {

@@ -1,4 +1,4 @@
-import type { Diagnosis } from '../diary/settings';
+import type { Diagnosis } from '../diary/records/settings';
 import type { Status } from './finding';
 
 export const STATUS_WORDS = {

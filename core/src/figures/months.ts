@@ -1,4 +1,4 @@
-import type { Reader } from '../store/reader';
+import type { Reader } from '../diary/store/reader';
 import { addDays, type Day, type DayRange } from '../time/day';
 import { addMonths, monthOf, monthRange, type Month } from '../time/month';
 import { detailsEverUsed } from './details';

@@ -1,6 +1,6 @@
 import { observedGasIntensity } from '../diary/bristol';
 import { countsForRates, dayLogs, isConfirmedEmpty, isLogged, type DayLog } from '../diary/days';
-import { BLOOD_GRADES, isOnlyCounted, type BloodGrade } from '../diary/event';
+import { BLOOD_GRADES, isOnlyCounted, type BloodGrade } from '../diary/records/event';
 import type { DiarySlice } from '../diary/slice';
 import { dayCount, type DayRange } from '../time/day';
 import { bristolFigures, type BristolFigures } from './bristolFigures';

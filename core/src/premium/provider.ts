@@ -1,4 +1,4 @@
-import type { Diary } from '../store/diary';
+import type { Diary } from '../diary/store/diary';
 import type { Subscription } from './subscription';
 
 export type Outcome = 'subscribed' | 'pending' | 'cancelled' | 'nothingFound' | 'unreachable' | 'notAllowed' | 'failed';

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { Diary } from '../store/diary';
+import type { Diary } from '../diary/store/diary';
 import type { Billing, Purchase } from './billing';
 import { storedSubscription, type EntitlementProvider, type Outcome } from './provider';
 import { appleStanding, googleStanding, withoutSubscription } from './standing';

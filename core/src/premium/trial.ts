@@ -1,4 +1,4 @@
-import type { Writer } from '../store/writer';
+import type { Writer } from '../diary/store/writer';
 import { DAY_MS } from '../time/moment';
 
 const TRIAL_DAYS = 7;

@@ -1,13 +1,13 @@
-import type { Analysis } from '../analysis/result';
+import type { Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
-import type { DiaryRecord } from '../diary/records';
+import type { DiaryRecord } from '../diary/records/types';
 import { profileOf, sliceOf, type DiarySlice } from '../diary/slice';
 import { detailsEverUsed, detailsIn, type Detail } from '../figures/details';
 import { summarise, type Summary } from '../figures/summary';
-import { verdictForDoctor } from '../foodTest/messages';
-import { endedTests, rangeOf } from '../foodTest/plan';
+import { verdictForDoctor } from '../evidence/foodTests/messages';
+import { endedTests, rangeOf } from '../evidence/foodTests/plan';
 import { runJob, stage, type Pause } from '../job';
-import type { Diary } from '../store/diary';
+import type { Diary } from '../diary/store/diary';
 import { addDays, dayCount, lastDays, type Day, type DayRange } from '../time/day';
 import type { ReportOptions } from './options';
 
@@ -64,7 +64,7 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   if (!sections.includes('triggers')) return report;
 
   // Loaded on demand, as Insights loads it, which keeps the model out of the web app's first download.
-  const { analyze } = await import('../analysis/analyze');
+  const { analyze } = await import('../evidence/triggers/analyze');
   const analysis = await runJob(stage(0.2, 0.9, analyze(slice)), pause);
   return { ...report, analysis, tests: await testResults(source, slice, options.today, () => pause(0.95)) };
 }
@@ -73,7 +73,7 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
 async function testResults(source: Source, slice: DiarySlice, today: Day, pause: Pause): Promise<TestResult[]> {
   const results: TestResult[] = [];
   for (const test of endedTests(slice.foodTests, today).filter(({ startDay }) => startDay <= slice.range.to)) {
-    const { judge } = await import('../foodTest/verdict');
+    const { judge } = await import('../evidence/foodTests/verdict');
     const range = rangeOf(test);
     const verdict = await runJob(judge(test, await source.slice(range)), pause);
     results.push({ food: test.food, range, account: verdictForDoctor(test, verdict) });

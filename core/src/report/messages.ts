@@ -1,5 +1,5 @@
 import type { Band } from '../diary/bristol';
-import type { BloodGrade, DetailFlag } from '../diary/event';
+import type { BloodGrade, DetailFlag } from '../diary/records/event';
 import type { DayRange } from '../time/day';
 import { counted, dates } from './format';
 

@@ -1,7 +1,7 @@
-import { checkInId } from '../diary/checkIn';
-import { BUILT_IN_CHIPS, type BuiltInChipId } from '../diary/chip';
-import { consume } from '../diary/consumption';
-import type { Draft } from '../diary/records';
+import { checkInId } from '../diary/records/checkIn';
+import { BUILT_IN_CHIPS, type BuiltInChipId } from '../diary/records/chip';
+import { consume } from '../diary/records/consumption';
+import type { Draft } from '../diary/records/types';
 import type { Random } from '../random';
 import type { Day } from '../time/day';
 import { HOUR_MS, localMoment, MINUTE_MS, momentAtClock } from '../time/moment';

@@ -1,7 +1,7 @@
-import { checkInId } from '../diary/checkIn';
-import type { Draft } from '../diary/records';
-import { setting } from '../diary/settings';
-import { sampleFoodTest } from '../foodTest/sample';
+import { checkInId } from '../diary/records/checkIn';
+import type { Draft } from '../diary/records/types';
+import { setting } from '../diary/records/settings';
+import { sampleFoodTest } from '../evidence/foodTests/sample';
 import { seededRandom } from '../random';
 import { addDays, dayOf, daysIn, lastDays } from '../time/day';
 import { localMoment } from '../time/moment';

@@ -1,8 +1,8 @@
 import { concatBytes } from '@noble/ciphers/utils.js';
 import { DecodeUTF8, Deflate, Inflate, strToU8 } from 'fflate';
 import { partsOf, type Job } from '../job';
-import type { Diary } from '../store/diary';
-import type { Version } from '../store/version';
+import type { Diary } from '../diary/store/diary';
+import type { Version } from '../diary/store/version';
 import { seal, SEAL_BYTES, unseal, type Key, type RandomBytes } from './key';
 import { fromLine, toLine } from './line';
 

@@ -1,5 +1,5 @@
-import type { Diary } from '../store/diary';
-import type { Writer } from '../store/writer';
+import type { Diary } from '../diary/store/diary';
+import type { Writer } from '../diary/store/writer';
 import type { Cloud, Provider } from './cloud';
 import { keyIdsIn } from './fileName';
 import { knownFiles, refsOf } from './ledger';

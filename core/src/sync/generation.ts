@@ -1,7 +1,7 @@
 // What a device does when Delete all was tapped on another.
-import type { Diary } from '../store/diary';
-import type { Version } from '../store/version';
-import type { Writer } from '../store/writer';
+import type { Diary } from '../diary/store/diary';
+import type { Version } from '../diary/store/version';
+import type { Writer } from '../diary/store/writer';
 import { changeSyncState, readSyncState, type SyncState } from './state';
 import { wipeRecords } from './wipe';
 

@@ -1,6 +1,6 @@
 // What this device knows of the cloud: its files, and the records that each holds.
-import { column, type Database } from '../store/database';
-import type { Version } from '../store/version';
+import { column, type Database } from '../diary/store/database';
+import type { Version } from '../diary/store/version';
 import type { CloudFile } from './cloud';
 import { readFileName, type FileName } from './fileName';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { InvalidRecordError, isRecordType, validate, type Draft } from '../diary/records';
-import type { Version } from '../store/version';
+import { InvalidRecordError, isRecordType, validate, type Draft } from '../diary/records/types';
+import type { Version } from '../diary/store/version';
 
 /**
  * Marks the stored type of a record that breaks this version's rules, perhaps because a later version widened them.

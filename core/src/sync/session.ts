@@ -1,8 +1,8 @@
 import { partsOf, runJob, type Pause } from '../job';
-import type { Database } from '../store/database';
-import type { Diary } from '../store/diary';
-import type { Version } from '../store/version';
-import type { Writer } from '../store/writer';
+import type { Database } from '../diary/store/database';
+import type { Diary } from '../diary/store/diary';
+import type { Version } from '../diary/store/version';
+import type { Writer } from '../diary/store/writer';
 import { openBatch, sealBatch } from './batch';
 import { SyncError, type Cloud, type CloudFile } from './cloud';
 import { newFileName } from './fileName';

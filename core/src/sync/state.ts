@@ -1,5 +1,5 @@
-import type { Reader } from '../store/reader';
-import type { Writer } from '../store/writer';
+import type { Reader } from '../diary/store/reader';
+import type { Writer } from '../diary/store/writer';
 import type { Problem, Provider } from './cloud';
 
 /** Outlives a wipe, since Delete all has to finish in the cloud. */

@@ -1,5 +1,5 @@
 import pLimit, { type LimitFunction } from 'p-limit';
-import type { Diary } from '../store/diary';
+import type { Diary } from '../diary/store/diary';
 
 const queues = new WeakMap<Diary, LimitFunction>();
 

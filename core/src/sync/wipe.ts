@@ -1,5 +1,5 @@
-import type { Diary } from '../store/diary';
-import type { Writer } from '../store/writer';
+import type { Diary } from '../diary/store/diary';
+import type { Writer } from '../diary/store/writer';
 import { changeSyncState, forgetCloud, readSyncState } from './state';
 
 /** Set with a wipe and cleared once all that lies outside the database is gone too, so that a crash only delays it. */

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { BUILT_IN_CHIPS, offeredChips, withBuiltIns } from '../../src/diary/chip';
-import { labelProblem, moveChip, newChip } from '../../src/diary/chipEdits';
-import { validate } from '../../src/diary/records';
+import { BUILT_IN_CHIPS, offeredChips, withBuiltIns } from '../../src/diary/records/chip';
+import { labelProblem, moveChip, newChip } from '../../src/diary/edits/chips';
+import { validate } from '../../src/diary/records/types';
 import { sliceOf } from '../../src/diary/slice';
 import { food, stool } from '../support/diary';
 

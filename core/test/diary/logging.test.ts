@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { dominantType } from '../../src/diary/bristol';
 import { activeChips, foodsOf } from '../../src/diary/foods';
-import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '../../src/diary/logEvent';
-import { stopChip, usualCombinations } from '../../src/diary/meals';
+import { logEvent, problemsWith, stressEarlierThatDay, withFood } from '../../src/diary/edits/logEvent';
+import { stopChip, usualCombinations } from '../../src/diary/edits/intakes';
 import { food, gas, moment, stool, testDiary } from '../support/diary';
 
 const at = (time) => moment(time).at;

@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { BUILT_IN_CHIPS } from '../../src/diary/chip';
-import { sameAsDayBefore } from '../../src/diary/meals';
+import { BUILT_IN_CHIPS } from '../../src/diary/records/chip';
+import { sameAsDayBefore } from '../../src/diary/edits/intakes';
 import { profileOf, sliceOf } from '../../src/diary/slice';
 import { lastDays } from '../../src/time/day';
 import { clockText } from '../../src/time/moment';

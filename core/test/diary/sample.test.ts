@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { analysisRange, analyze } from '../../src/analysis/analyze';
-import { validate } from '../../src/diary/records';
+import { analysisRange, analyze } from '../../src/evidence/triggers/analyze';
+import { validate } from '../../src/diary/records/types';
 import { sliceOf } from '../../src/diary/slice';
-import { judge } from '../../src/foodTest/verdict';
+import { judge } from '../../src/evidence/foodTests/verdict';
 import { finish } from '../../src/job';
 import { sampleDiary } from '../../src/sample/sampleDiary';
 import { dayOf } from '../../src/time/day';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { validate } from '../../src/diary/records';
-import { setting } from '../../src/diary/settings';
+import { validate } from '../../src/diary/records/types';
+import { setting } from '../../src/diary/records/settings';
 import { sliceOf } from '../../src/diary/slice';
 import { detailsEverUsed, detailsIn, SCALES, STOOL_DETAILS } from '../../src/figures/details';
 import { compareMonths } from '../../src/figures/months';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { UNTIMED_NOTE } from '../../src/diary/event';
-import { validate } from '../../src/diary/records';
-import { setting } from '../../src/diary/settings';
+import { UNTIMED_NOTE } from '../../src/diary/records/event';
+import { validate } from '../../src/diary/records/types';
+import { setting } from '../../src/diary/records/settings';
 import { storedSource } from '../../src/report/gather';
 import { makeReport } from '../../src/report/makeReport';
 import { checkIn, food, gas, moment, stool, testDiary } from '../support/diary';

@@ -1,7 +1,7 @@
 import { getDocumentProxy } from 'unpdf';
 import { expect, test } from 'vitest';
-import { DIAGNOSES, setting } from '../../src/diary/settings';
-import { validate } from '../../src/diary/records';
+import { DIAGNOSES, setting } from '../../src/diary/records/settings';
+import { validate } from '../../src/diary/records/types';
 import { recordsSource } from '../../src/report/gather';
 import { makeReport } from '../../src/report/makeReport';
 import { paperFor, sinceLastReport, skipsDays } from '../../src/report/options';

@@ -1,5 +1,5 @@
-import { validate } from '../../src/diary/records';
-import { openDiary } from '../../src/store/diary';
+import { validate } from '../../src/diary/records/types';
+import { openDiary } from '../../src/diary/store/diary';
 import { openDatabase } from './database';
 
 /** "2026-03-02T08:10+01:00" as a moment. Without an offset it is UTC. */

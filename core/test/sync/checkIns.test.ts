@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { blankCheckIn } from '../../src/diary/checkIn';
-import { nextStamp, supersedes } from '../../src/store/version';
+import { blankCheckIn } from '../../src/diary/records/checkIn';
+import { nextStamp, supersedes } from '../../src/diary/store/version';
 import { testDiary } from '../support/diary';
 import { deviceOn, syncInOrder, versionsOf } from './support/device';
 import { memoryCloud } from './support/memoryCloud';

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { BUILT_IN_CHIPS } from '../../src/diary/chip';
-import { setting } from '../../src/diary/settings';
+import { BUILT_IN_CHIPS } from '../../src/diary/records/chip';
+import { setting } from '../../src/diary/records/settings';
 import { finish } from '../../src/job';
 import { sealBatch } from '../../src/sync/batch';
 import { disconnect, ignoreOtherDiaries } from '../../src/sync/connect';
 import { keyIdsIn, newFileName } from '../../src/sync/fileName';
 import { newKey } from '../../src/sync/key';
-import { importInto } from '../import/support';
+import { importInto } from '../files/import/support';
 import { checkIn, food, gas, stool } from '../support/diary';
 import { contentsOf, deviceOn, KEY, syncInOrder } from './support/device';
 import { memoryCloud } from './support/memoryCloud';

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { workbook } from '../../../core/test/import/workbook';
+import { workbook } from '../../../core/test/files/import/workbook';
 import { button, logStool, openApp, openSetting } from '../app';
 import { chooseFiles, confirmImport, csvFile } from '../import';
 import { signIn, startWebDav } from '../webdav';
@@ -20,7 +20,7 @@ export async function importing({ page }, check) {
   await stop('Asking for the date order', button(page, /^Month first/));
   await press('Month first');
   await stop('Import preview with answers', button(page, 'Dates, Month first'));
-  await chooseFiles(page, 'core/test/import/samples/mysymptoms.csv');
+  await chooseFiles(page, 'core/test/files/import/samples/mysymptoms.csv');
   await stop('Import preview with foods', button(page, /^Onion/));
   await peek('Onion', 'Imported food');
   await confirmImport(page);

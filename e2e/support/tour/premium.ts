@@ -1,6 +1,6 @@
-import { exportCsv } from '../../../core/src/export/csv';
+import { exportCsv } from '../../../core/src/files/export/csv';
 import { finish } from '../../../core/src/job';
-import { lactoseTest, ordinary, stoolsOf } from '../../../core/test/foodTest/fixtures';
+import { lactoseTest, ordinary, stoolsOf } from '../../../core/test/evidence/foodTests/fixtures';
 import { button, openApp, openSample, openSetting, openTab } from '../app';
 import { chooseFiles, confirmImport, csvFile } from '../import';
 import { buyPremium } from '../premium';

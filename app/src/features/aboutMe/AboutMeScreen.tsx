@@ -1,4 +1,4 @@
-import { DIAGNOSES, setting, type Diagnosis } from '@gut-diary/core/diary/settings';
+import { DIAGNOSES, setting, type Diagnosis } from '@gut-diary/core/diary/records/settings';
 import { DIAGNOSIS_NAMES } from '@gut-diary/core/figures/messages';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/state/diary';

@@ -1,5 +1,5 @@
-import type { CheckIn } from '@gut-diary/core/diary/checkIn';
-import { NOTE_LIMIT } from '@gut-diary/core/diary/logEvent';
+import type { CheckIn } from '@gut-diary/core/diary/records/checkIn';
+import { NOTE_LIMIT } from '@gut-diary/core/diary/edits/logEvent';
 import { checkInText as text } from '@/text/checkIn';
 import { formatNumber } from '@/text/format';
 import { Labelled } from '@/ui/Card';

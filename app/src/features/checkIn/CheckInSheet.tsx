@@ -1,5 +1,5 @@
-import { saveCheckIn } from '@gut-diary/core/checkIn/emptyDays';
-import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/checkIn';
+import { saveCheckIn } from '@gut-diary/core/diary/edits/emptyDays';
+import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
 import type { Day } from '@gut-diary/core/time/day';
 import { memo, useRef, useState } from 'react';
 import { useSlice } from '@/state/query';

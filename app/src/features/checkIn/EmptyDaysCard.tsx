@@ -1,4 +1,4 @@
-import { daysToConfirm, DECLINED_KEY, emptyDaysRange, markEmpty } from '@gut-diary/core/checkIn/emptyDays';
+import { daysToConfirm, DECLINED_KEY, emptyDaysRange, markEmpty } from '@gut-diary/core/diary/edits/emptyDays';
 import type { Day } from '@gut-diary/core/time/day';
 import X from 'lucide-react-native/icons/x';
 import { useToday } from '@/state/clock';

@@ -1,4 +1,4 @@
-import { dailyInsight, insightRange } from '@gut-diary/core/dailyInsight/dailyInsight';
+import { dailyInsight, insightRange } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';

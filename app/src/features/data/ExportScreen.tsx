@@ -1,6 +1,6 @@
-import { allRecords, exportCsv } from '@gut-diary/core/export/csv';
+import { allRecords, exportCsv } from '@gut-diary/core/files/export/csv';
 import { runJob } from '@gut-diary/core/job';
-import { stepwiseReader } from '@gut-diary/core/store/diary';
+import { stepwiseReader } from '@gut-diary/core/diary/store/diary';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { shareFile } from '@/platform/files';

@@ -1,5 +1,5 @@
-import { offeredChips } from '@gut-diary/core/diary/chip';
-import type { FoodMatch } from '@gut-diary/core/import/foods';
+import { offeredChips } from '@gut-diary/core/diary/records/chip';
+import type { FoodMatch } from '@gut-diary/core/files/import/foods';
 import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';

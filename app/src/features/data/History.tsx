@@ -1,5 +1,5 @@
-import { IMPORTS_KEY, undoImport, type PastImport } from '@gut-diary/core/import/history';
-import type { Writer } from '@gut-diary/core/store/writer';
+import { IMPORTS_KEY, undoImport, type PastImport } from '@gut-diary/core/files/import/history';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { useState } from 'react';

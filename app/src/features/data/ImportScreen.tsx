@@ -1,5 +1,5 @@
-import type { PastImport } from '@gut-diary/core/import/history';
-import { MAX_MEGABYTES } from '@gut-diary/core/import/problems';
+import type { PastImport } from '@gut-diary/core/files/import/history';
+import { MAX_MEGABYTES } from '@gut-diary/core/files/import/problems';
 import { monthOf } from '@gut-diary/core/time/month';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';

@@ -1,4 +1,4 @@
-import { sourceNames } from '@gut-diary/core/import/messages';
+import { sourceNames } from '@gut-diary/core/files/import/messages';
 import { useState } from 'react';
 import { importText, spanText } from '@/text/data';
 import { formatNumber } from '@/text/format';

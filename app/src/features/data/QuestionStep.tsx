@@ -1,4 +1,4 @@
-import { NO_COLUMN, type Question } from '@gut-diary/core/import/questions';
+import { NO_COLUMN, type Question } from '@gut-diary/core/files/import/questions';
 import { common } from '@/text/common';
 import { importText } from '@/text/data';
 import { formatDate } from '@/text/format';

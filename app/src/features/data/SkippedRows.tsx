@@ -1,4 +1,4 @@
-import type { Skipped } from '@gut-diary/core/import/reading';
+import type { Skipped } from '@gut-diary/core/files/import/reading';
 import { useMemo, useState } from 'react';
 import { importText } from '@/text/data';
 import { Section } from '@/ui/Card';

@@ -1,5 +1,5 @@
 import { dayLogs, emptyDayLog } from '@gut-diary/core/diary/days';
-import { day as daySchema } from '@gut-diary/core/diary/fields';
+import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { addDays, type Day } from '@gut-diary/core/time/day';
 import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';

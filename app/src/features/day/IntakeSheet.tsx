@@ -1,7 +1,7 @@
-import { offeredChips, type Chip } from '@gut-diary/core/diary/chip';
-import type { Consumption } from '@gut-diary/core/diary/consumption';
-import { amend } from '@gut-diary/core/diary/edit';
-import type { Dose } from '@gut-diary/core/diary/medicine';
+import { offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
+import type { Consumption } from '@gut-diary/core/diary/records/consumption';
+import { amend } from '@gut-diary/core/diary/edits/amend';
+import type { Dose } from '@gut-diary/core/diary/records/medicine';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { isTooLate } from '@gut-diary/core/time/when';
 import { useRef, useState } from 'react';

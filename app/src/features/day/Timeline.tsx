@@ -1,8 +1,8 @@
-import type { Consumption } from '@gut-diary/core/diary/consumption';
+import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { DayLog } from '@gut-diary/core/diary/days';
-import { isOnlyCounted, isUntimed } from '@gut-diary/core/diary/event';
+import { isOnlyCounted, isUntimed } from '@gut-diary/core/diary/records/event';
 import { foodsOf } from '@gut-diary/core/diary/foods';
-import type { Dose } from '@gut-diary/core/diary/medicine';
+import type { Dose } from '@gut-diary/core/diary/records/medicine';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Pill from 'lucide-react-native/icons/pill';

@@ -4,9 +4,9 @@ import {
   MAX_DIGESTION_HOURS,
   offeredChips,
   type Chip,
-} from '@gut-diary/core/diary/chip';
-import { labelProblem, newChip } from '@gut-diary/core/diary/chipEdits';
-import { amend } from '@gut-diary/core/diary/edit';
+} from '@gut-diary/core/diary/records/chip';
+import { labelProblem, newChip } from '@gut-diary/core/diary/edits/chips';
+import { amend } from '@gut-diary/core/diary/edits/amend';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Merge from 'lucide-react-native/icons/merge';

@@ -1,5 +1,5 @@
-import { offeredChips, type Chip } from '@gut-diary/core/diary/chip';
-import { moveChip } from '@gut-diary/core/diary/chipEdits';
+import { offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
+import { moveChip } from '@gut-diary/core/diary/edits/chips';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Pencil from 'lucide-react-native/icons/pencil';

@@ -1,4 +1,4 @@
-import { chipNamed, isBuiltIn, offeredChips } from '@gut-diary/core/diary/chip';
+import { chipNamed, isBuiltIn, offeredChips } from '@gut-diary/core/diary/records/chip';
 import { useEffect, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { foodText } from '@/text/food';
@@ -18,7 +18,7 @@ function useChipsFor(words: string): readonly string[] | null | undefined {
   if (!words && answer !== undefined) setAnswer(undefined);
   useEffect(() => {
     if (!words) return;
-    import('@gut-diary/core/vocabulary/chipsFor')
+    import('@gut-diary/core/food/chipsFor')
       .then(({ chipsFor }) => setAnswer(chipsFor(words)))
       .catch(() => setAnswer(null));
   }, [words]);

@@ -1,4 +1,4 @@
-import { offeredChips } from '@gut-diary/core/diary/chip';
+import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef, useState } from 'react';

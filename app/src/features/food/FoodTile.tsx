@@ -1,4 +1,4 @@
-import { isBuiltIn, type Chip } from '@gut-diary/core/diary/chip';
+import { isBuiltIn, type Chip } from '@gut-diary/core/diary/records/chip';
 import useLatestCallback from 'use-latest-callback';
 import { entryText } from '@/text/entry';
 import { foodText } from '@/text/food';

@@ -1,5 +1,5 @@
-import { offeredChips } from '@gut-diary/core/diary/chip';
-import { usualCombinations } from '@gut-diary/core/diary/meals';
+import { offeredChips } from '@gut-diary/core/diary/records/chip';
+import { usualCombinations } from '@gut-diary/core/diary/edits/intakes';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { lastDays } from '@gut-diary/core/time/day';
 import { useState } from 'react';

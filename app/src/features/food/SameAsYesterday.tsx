@@ -1,4 +1,4 @@
-import { mealsOf, sameAsDayBefore, type Intake } from '@gut-diary/core/diary/meals';
+import { mealsOf, sameAsDayBefore, type Intake } from '@gut-diary/core/diary/edits/intakes';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { lastDays } from '@gut-diary/core/time/day';
 import Check from 'lucide-react-native/icons/check';

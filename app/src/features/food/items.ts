@@ -1,6 +1,6 @@
-import type { Chip } from '@gut-diary/core/diary/chip';
-import { consume } from '@gut-diary/core/diary/consumption';
-import type { Medicine } from '@gut-diary/core/diary/medicine';
+import type { Chip } from '@gut-diary/core/diary/records/chip';
+import { consume } from '@gut-diary/core/diary/records/consumption';
+import type { Medicine } from '@gut-diary/core/diary/records/medicine';
 import type { Item } from './useMeal';
 
 export const foodItem = (chip: Chip): Item => ({

@@ -1,4 +1,4 @@
-import type { Draft } from '@gut-diary/core/diary/records';
+import type { Draft } from '@gut-diary/core/diary/records/types';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
 import { defaultWhen, hasLapsed, isTooLate, momentOf, NOW, type When } from '@gut-diary/core/time/when';

@@ -1,4 +1,4 @@
-import { foodTestDay, type FoodTest, type FoodTestDay } from '@gut-diary/core/diary/foodTest';
+import { foodTestDay, type FoodTest, type FoodTestDay } from '@gut-diary/core/diary/records/foodTest';
 import type { Day } from '@gut-diary/core/time/day';
 import { useSave } from '@/state/save';
 import { foodTestCard as text } from '@/text/foodTestCard';

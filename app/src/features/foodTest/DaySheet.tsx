@@ -1,7 +1,7 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { markIll } from '@gut-diary/core/foodTest/actions';
-import { instructionOn } from '@gut-diary/core/foodTest/plan';
+import { markIll } from '@gut-diary/core/evidence/foodTests/actions';
+import { instructionOn } from '@gut-diary/core/evidence/foodTests/plan';
 import type { Day } from '@gut-diary/core/time/day';
 import { useSave } from '@/state/save';
 import { foodTest } from '@/text/foodTest';

@@ -1,5 +1,5 @@
-import { offeredChips, type Chip as Food } from '@gut-diary/core/diary/chip';
-import { openTests } from '@gut-diary/core/foodTest/plan';
+import { offeredChips, type Chip as Food } from '@gut-diary/core/diary/records/chip';
+import { openTests } from '@gut-diary/core/evidence/foodTests/plan';
 import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';

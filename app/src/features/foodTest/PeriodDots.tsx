@@ -1,4 +1,4 @@
-import type { Verdict } from '@gut-diary/core/foodTest/verdict';
+import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { View } from 'react-native';
 import { foodTest } from '@/text/foodTest';
 import { Inline, Stack } from '@/ui/Stack';

@@ -1,6 +1,6 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { instructionOn, rangeOf } from '@gut-diary/core/foodTest/plan';
+import { instructionOn, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
 import { daysIn, weekdayOf, type Day } from '@gut-diary/core/time/day';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';

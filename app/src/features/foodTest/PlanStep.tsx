@@ -1,16 +1,23 @@
-import type { Chip } from '@gut-diary/core/diary/chip';
-import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/foodTest';
+import type { Chip } from '@gut-diary/core/diary/records/chip';
+import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { startTest } from '@gut-diary/core/foodTest/actions';
-import { delayOf, drawPlan, lengthsFor, periodsIn, shapeFor, type Length } from '@gut-diary/core/foodTest/design';
+import { startTest } from '@gut-diary/core/evidence/foodTests/actions';
+import {
+  delayOf,
+  drawPlan,
+  lengthsFor,
+  periodsIn,
+  shapeFor,
+  type Length,
+} from '@gut-diary/core/evidence/foodTests/design';
 import {
   chancesOf,
   DAYS_TO_FORECAST,
   forecastRange,
   sensitivityOf,
   type Chances,
-} from '@gut-diary/core/foodTest/forecast';
-import { cycleDays } from '@gut-diary/core/foodTest/plan';
+} from '@gut-diary/core/evidence/foodTests/forecast';
+import { cycleDays } from '@gut-diary/core/evidence/foodTests/plan';
 import { addDays } from '@gut-diary/core/time/day';
 import { useCallback, useState } from 'react';
 import { useToday } from '@/state/clock';

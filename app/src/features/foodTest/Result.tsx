@@ -1,8 +1,8 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
-import { idsOf } from '@gut-diary/core/foodTest/actions';
-import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/foodTest/messages';
-import { barrierToContinuing } from '@gut-diary/core/foodTest/safety';
-import type { Verdict } from '@gut-diary/core/foodTest/verdict';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
+import { idsOf } from '@gut-diary/core/evidence/foodTests/actions';
+import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/evidence/foodTests/messages';
+import { barrierToContinuing } from '@gut-diary/core/evidence/foodTests/safety';
+import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { useEffect, useMemo } from 'react';
 import { useDiary, useProfile } from '@/state/diary';
 import { useVerdicts } from '@/state/foodTests';

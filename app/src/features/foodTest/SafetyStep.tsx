@@ -1,4 +1,4 @@
-import type { Chip } from '@gut-diary/core/diary/chip';
+import type { Chip } from '@gut-diary/core/diary/records/chip';
 import {
   barriersTo,
   contentsOf,
@@ -6,7 +6,7 @@ import {
   questionsFor,
   type Answers,
   type Barrier,
-} from '@gut-diary/core/foodTest/safety';
+} from '@gut-diary/core/evidence/foodTests/safety';
 import { useEffect, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { foodTest } from '@/text/foodTest';
@@ -33,7 +33,7 @@ const YES_OR_NO = [
 function useRecognised(label: string): readonly string[] | undefined {
   const [recognised, setRecognised] = useState<readonly string[]>();
   useEffect(() => {
-    import('@gut-diary/core/vocabulary/chipsFor').then(
+    import('@gut-diary/core/food/chipsFor').then(
       ({ chipsFor }) => setRecognised(chipsFor(label) ?? []),
       () => setRecognised([]),
     );

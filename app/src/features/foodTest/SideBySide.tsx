@@ -1,5 +1,5 @@
-import type { Side } from '@gut-diary/core/foodTest/sides';
-import type { Verdict } from '@gut-diary/core/foodTest/verdict';
+import type { Side } from '@gut-diary/core/evidence/foodTests/sides';
+import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { StyleSheet } from 'react-native';
 import { foodTest } from '@/text/foodTest';
 import { formatNumber, formatPercent } from '@/text/format';

@@ -1,6 +1,6 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
-import { verdictLabel } from '@gut-diary/core/foodTest/messages';
-import { newestFirst, openTests, rangeOf, stageOf } from '@gut-diary/core/foodTest/plan';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
+import { verdictLabel } from '@gut-diary/core/evidence/foodTests/messages';
+import { newestFirst, openTests, rangeOf, stageOf } from '@gut-diary/core/evidence/foodTests/plan';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';

@@ -1,4 +1,4 @@
-import { hasEnded } from '@gut-diary/core/foodTest/plan';
+import { hasEnded } from '@gut-diary/core/evidence/foodTests/plan';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useToday } from '@/state/clock';

@@ -1,5 +1,5 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
-import { dayIndex, instructionOn, plannedDays } from '@gut-diary/core/foodTest/plan';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
+import { dayIndex, instructionOn, plannedDays } from '@gut-diary/core/evidence/foodTests/plan';
 import { addDays } from '@gut-diary/core/time/day';
 import type { ReactNode } from 'react';
 import { useToday } from '@/state/clock';

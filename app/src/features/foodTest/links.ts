@@ -1,4 +1,4 @@
-import type { FoodTest } from '@gut-diary/core/diary/foodTest';
+import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 
 export const LIST_PATH = '/food-test';
 export const NEW_PATH = '/food-test/new';

@@ -1,4 +1,4 @@
-import { setting } from '@gut-diary/core/diary/settings';
+import { setting } from '@gut-diary/core/diary/records/settings';
 import { isRefusal } from '@gut-diary/core/groups/refusal';
 import * as rules from '@gut-diary/core/groups/requests';
 import { router } from 'expo-router';

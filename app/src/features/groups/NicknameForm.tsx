@@ -1,4 +1,4 @@
-import { setting } from '@gut-diary/core/diary/settings';
+import { setting } from '@gut-diary/core/diary/records/settings';
 import { nickname as rule } from '@gut-diary/core/groups/requests';
 import type { Group } from '@gut-diary/core/groups/responses';
 import { useState } from 'react';

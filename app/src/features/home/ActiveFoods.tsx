@@ -1,8 +1,8 @@
-import type { Chip as FoodChip } from '@gut-diary/core/diary/chip';
-import { consume, type Consumption } from '@gut-diary/core/diary/consumption';
+import type { Chip as FoodChip } from '@gut-diary/core/diary/records/chip';
+import { consume, type Consumption } from '@gut-diary/core/diary/records/consumption';
 import { activeChips } from '@gut-diary/core/diary/foods';
-import { stopChip } from '@gut-diary/core/diary/meals';
-import type { Writer } from '@gut-diary/core/store/writer';
+import { stopChip } from '@gut-diary/core/diary/edits/intakes';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';

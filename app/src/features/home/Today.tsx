@@ -1,5 +1,5 @@
 import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/days';
-import { isUntimed } from '@gut-diary/core/diary/event';
+import { isUntimed } from '@gut-diary/core/diary/records/event';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { DAY_MS } from '@gut-diary/core/time/moment';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -1,4 +1,4 @@
-import { shareOf, type Tally } from '@gut-diary/core/stats/proportions';
+import { shareOf, type Tally } from '@gut-diary/core/evidence/stats/proportions';
 import { View } from 'react-native';
 import { insights } from '@/text/insights';
 import { Inline, Stack } from '@/ui/Stack';

@@ -1,5 +1,5 @@
-import type { FoodDetail } from '@gut-diary/core/analysis/detail';
-import { shareOf, wilson } from '@gut-diary/core/stats/proportions';
+import type { FoodDetail } from '@gut-diary/core/evidence/triggers/detail';
+import { shareOf, wilson } from '@gut-diary/core/evidence/stats/proportions';
 import { View } from 'react-native';
 import { insights } from '@/text/insights';
 import { Inline, Stack } from '@/ui/Stack';

@@ -5,8 +5,8 @@ import {
   EVIDENCE_WORDS,
   findingSentence,
   nextStepSentence,
-} from '@gut-diary/core/analysis/messages';
-import type { Link, RatedFood } from '@gut-diary/core/analysis/result';
+} from '@gut-diary/core/evidence/triggers/messages';
+import type { Link, RatedFood } from '@gut-diary/core/evidence/triggers/result';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { entryText } from '@/text/entry';
 import { insights } from '@/text/insights';

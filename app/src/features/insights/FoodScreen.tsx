@@ -1,4 +1,4 @@
-import type { Occasion } from '@gut-diary/core/analysis/detail';
+import type { Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import {
   COELIAC_TEST_ADVICE,
   DISCLAIMER,
@@ -7,8 +7,13 @@ import {
   MEASURE_WORDS,
   nextStepSentence,
   unratedSentence,
-} from '@gut-diary/core/analysis/messages';
-import { ENTRIES_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '@gut-diary/core/analysis/result';
+} from '@gut-diary/core/evidence/triggers/messages';
+import {
+  ENTRIES_NEEDED,
+  type Analysis,
+  type RatedFood,
+  type UnratedFood,
+} from '@gut-diary/core/evidence/triggers/result';
 import { router, useLocalSearchParams } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';

@@ -1,4 +1,4 @@
-import { DAYS_NEEDED } from '@gut-diary/core/analysis/result';
+import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Sprout from 'lucide-react-native/icons/sprout';

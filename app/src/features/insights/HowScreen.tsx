@@ -1,5 +1,5 @@
-import { EVIDENCE_ORDER } from '@gut-diary/core/analysis/evidence';
-import { COELIAC_TEST_ADVICE, DISCLAIMER } from '@gut-diary/core/analysis/messages';
+import { EVIDENCE_ORDER } from '@gut-diary/core/evidence/triggers/evidence';
+import { COELIAC_TEST_ADVICE, DISCLAIMER } from '@gut-diary/core/evidence/triggers/messages';
 import { useProfile } from '@/state/diary';
 import { insights } from '@/text/insights';
 import { Section } from '@/ui/Card';

@@ -1,4 +1,4 @@
-import { DAYS_NEEDED } from '@gut-diary/core/analysis/result';
+import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';

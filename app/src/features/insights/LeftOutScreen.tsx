@@ -1,5 +1,5 @@
-import { leftOutRuns, setLeftOut, type LeftOutReason } from '@gut-diary/core/analysis/leftOut';
-import { analysisRange } from '@gut-diary/core/analysis/result';
+import { leftOutRuns, setLeftOut, type LeftOutReason } from '@gut-diary/core/evidence/triggers/leftOut';
+import { analysisRange } from '@gut-diary/core/evidence/triggers/result';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useState } from 'react';
 import { useToday } from '@/state/clock';

@@ -1,6 +1,6 @@
-import type { FoodDetail, Occasion } from '@gut-diary/core/analysis/detail';
+import type { FoodDetail, Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { isUntimed } from '@gut-diary/core/diary/event';
+import { isUntimed } from '@gut-diary/core/diary/records/event';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatDate, formatTime } from '@/text/format';

@@ -1,5 +1,5 @@
-import { EVIDENCE_WORDS } from '@gut-diary/core/analysis/messages';
-import type { Evidence } from '@gut-diary/core/analysis/result';
+import { EVIDENCE_WORDS } from '@gut-diary/core/evidence/triggers/messages';
+import type { Evidence } from '@gut-diary/core/evidence/triggers/result';
 import { Badge } from '@/ui/Notice';
 
 /** No green for "unlikely": the app never says all clear. */

@@ -3,8 +3,8 @@ import {
   stressComparisonSentence,
   stressSentence,
   unratedSentence,
-} from '@gut-diary/core/analysis/messages';
-import type { Analysis, Evidence, StressFactor } from '@gut-diary/core/analysis/result';
+} from '@gut-diary/core/evidence/triggers/messages';
+import type { Analysis, Evidence, StressFactor } from '@gut-diary/core/evidence/triggers/result';
 import { DAY_MS } from '@gut-diary/core/time/moment';
 import { memo, useState, type ReactNode } from 'react';
 import type { StoredAnalysis } from '@/state/analysis';

@@ -1,7 +1,7 @@
-import { fingerprintOf } from '@gut-diary/core/analysis/fingerprint';
-import { analysisRange } from '@gut-diary/core/analysis/result';
+import { fingerprintOf } from '@gut-diary/core/evidence/triggers/fingerprint';
+import { analysisRange } from '@gut-diary/core/evidence/triggers/result';
 import { runJob, type Pause } from '@gut-diary/core/job';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
@@ -11,7 +11,7 @@ import { useDiary, useProfile } from '@/state/diary';
 import { pauseForScreen } from '@/state/pause';
 import { useDiaryQuery } from '@/state/query';
 
-export const loadModel = () => import('@gut-diary/core/analysis/analyze');
+export const loadModel = () => import('@gut-diary/core/evidence/triggers/analyze');
 
 async function refresh(diary: Diary, range: DayRange, force: boolean, pause: Pause): Promise<void> {
   const input = await diary.read(async (reader) => {

@@ -1,5 +1,5 @@
-import type { FoodDetail } from '@gut-diary/core/analysis/detail';
-import type { Analysis } from '@gut-diary/core/analysis/result';
+import type { FoodDetail } from '@gut-diary/core/evidence/triggers/detail';
+import type { Analysis } from '@gut-diary/core/evidence/triggers/result';
 import { runJob } from '@gut-diary/core/job';
 import { useEffect, useState } from 'react';
 import { pauseForScreen } from '@/state/pause';

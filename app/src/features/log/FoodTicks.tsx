@@ -1,6 +1,6 @@
-import { offeredChips } from '@gut-diary/core/diary/chip';
+import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
-import { withFood } from '@gut-diary/core/diary/logEvent';
+import { withFood } from '@gut-diary/core/diary/edits/logEvent';
 import { memo, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { entryText } from '@/text/entry';

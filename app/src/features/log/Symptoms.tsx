@@ -1,4 +1,4 @@
-import { BLOOD_GRADES, DETAIL_FLAGS, type DetailFlag } from '@gut-diary/core/diary/event';
+import { BLOOD_GRADES, DETAIL_FLAGS, type DetailFlag } from '@gut-diary/core/diary/records/event';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { entryText } from '@/text/entry';

@@ -1,6 +1,6 @@
-import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/event';
-import { logEvent, problemsWith, stressEarlierThatDay } from '@gut-diary/core/diary/logEvent';
-import { validate } from '@gut-diary/core/diary/records';
+import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
+import { logEvent, problemsWith, stressEarlierThatDay } from '@gut-diary/core/diary/edits/logEvent';
+import { validate } from '@gut-diary/core/diary/records/types';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { defaultWhen, hasLapsed, momentOf, type When } from '@gut-diary/core/time/when';
 import { useState } from 'react';

@@ -1,6 +1,6 @@
-import { amend } from '@gut-diary/core/diary/edit';
-import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/medicine';
-import { deleted, DOSE_LIMIT, medicineProblem } from '@gut-diary/core/medicines/rules';
+import { amend } from '@gut-diary/core/diary/edits/amend';
+import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/records/medicine';
+import { deleted, DOSE_LIMIT, medicineProblem } from '@gut-diary/core/diary/edits/medicines';
 import { useRef, useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';

@@ -1,5 +1,5 @@
-import type { Medicine } from '@gut-diary/core/diary/medicine';
-import { regimenOf } from '@gut-diary/core/medicines/rules';
+import type { Medicine } from '@gut-diary/core/diary/records/medicine';
+import { regimenOf } from '@gut-diary/core/diary/edits/medicines';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';

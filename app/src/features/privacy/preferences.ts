@@ -1,4 +1,4 @@
-import { KEPT_PREFIX } from '@gut-diary/core/store/writer';
+import { KEPT_PREFIX } from '@gut-diary/core/diary/store/writer';
 import { showErrorToast } from '@/platform/toast';
 import { useOwnDiary } from '@/state/diary';
 import { useLocal } from '@/state/query';

@@ -1,4 +1,4 @@
-import { setting } from '@gut-diary/core/diary/settings';
+import { setting } from '@gut-diary/core/diary/records/settings';
 import { skipsDays, type ReportOptions } from '@gut-diary/core/report/options';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';

@@ -6,7 +6,7 @@ import type { Pause } from '@gut-diary/core/job';
 import { storedSource } from '@gut-diary/core/report/gather';
 import type { ReportOptions } from '@gut-diary/core/report/options';
 import { reportMaker, type Made } from '@gut-diary/core/report/reportMaker';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { assetBytes } from '@/platform/assetBytes';
 import { printReport } from './printReport';
 

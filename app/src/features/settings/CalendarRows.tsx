@@ -1,4 +1,4 @@
-import { setting, type Setting } from '@gut-diary/core/diary/settings';
+import { setting, type Setting } from '@gut-diary/core/diary/records/settings';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Moon from 'lucide-react-native/icons/moon';
 import { useRef, useState, type ReactNode } from 'react';

@@ -1,5 +1,5 @@
-import type { GutEvent } from '@gut-diary/core/diary/event';
-import { eventsToConfirm } from '@gut-diary/core/inbox/assumed';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { eventsToConfirm } from '@gut-diary/core/diary/inbox/assumed';
 import { dayOf } from '@gut-diary/core/time/day';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';

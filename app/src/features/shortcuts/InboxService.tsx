@@ -1,4 +1,4 @@
-import { mergeInbox } from '@gut-diary/core/inbox/merge';
+import { mergeInbox } from '@gut-diary/core/diary/inbox/merge';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { inbox } from '@/platform/inbox';

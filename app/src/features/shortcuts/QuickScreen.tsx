@@ -1,5 +1,5 @@
-import { inboxText } from '@gut-diary/core/inbox/entry';
-import { mergeInbox } from '@gut-diary/core/inbox/merge';
+import { inboxText } from '@gut-diary/core/diary/inbox/entry';
+import { mergeInbox } from '@gut-diary/core/diary/inbox/merge';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { router, useLocalSearchParams } from 'expo-router';
 import Wind from 'lucide-react-native/icons/wind';

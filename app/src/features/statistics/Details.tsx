@@ -1,4 +1,4 @@
-import { BLOOD_GRADES } from '@gut-diary/core/diary/event';
+import { BLOOD_GRADES } from '@gut-diary/core/diary/records/event';
 import { STOOL_DETAILS, type StoolDetail } from '@gut-diary/core/figures/details';
 import type { Finding } from '@gut-diary/core/figures/finding';
 import { DIAGNOSIS_NAMES } from '@gut-diary/core/figures/messages';

@@ -1,4 +1,4 @@
-import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/backup/reminder';
+import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/files/backup/reminder';
 import { useFocusEffect } from 'expo-router';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { useCallback, useState } from 'react';

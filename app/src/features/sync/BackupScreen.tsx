@@ -1,4 +1,4 @@
-import { BACKED_UP_KEY } from '@gut-diary/core/backup/reminder';
+import { BACKED_UP_KEY } from '@gut-diary/core/files/backup/reminder';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';

@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { readSyncState, SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
 import { WIPE_KEY } from '@gut-diary/core/sync/wipe';
 import { useEffect, useState } from 'react';

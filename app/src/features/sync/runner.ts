@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { SyncError, type Cloud } from '@gut-diary/core/sync/cloud';
 import { webDavCloud } from '@gut-diary/core/sync/clouds/webdav';
 import { createSchedule, type Schedule } from '@gut-diary/core/sync/schedule';

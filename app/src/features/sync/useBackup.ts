@@ -1,8 +1,8 @@
-import { BACKUP_LIMIT_MB, makeBackup, openBackup, readHeader } from '@gut-diary/core/backup/file';
-import { BACKED_UP_KEY } from '@gut-diary/core/backup/reminder';
-import { previewRestore, restore, type RestorePreview } from '@gut-diary/core/backup/restore';
+import { BACKUP_LIMIT_MB, makeBackup, openBackup, readHeader } from '@gut-diary/core/files/backup/file';
+import { BACKED_UP_KEY } from '@gut-diary/core/files/backup/reminder';
+import { previewRestore, restore, type RestorePreview } from '@gut-diary/core/files/backup/restore';
 import { between, runJob } from '@gut-diary/core/job';
-import type { Version } from '@gut-diary/core/store/version';
+import type { Version } from '@gut-diary/core/diary/store/version';
 import type { Key } from '@gut-diary/core/sync/key';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';

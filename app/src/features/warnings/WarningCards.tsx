@@ -1,4 +1,4 @@
-import type { Writer } from '@gut-diary/core/store/writer';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
 import { localMoment } from '@gut-diary/core/time/moment';
 import {
   DISMISSALS_KEY,
@@ -6,7 +6,7 @@ import {
   warningsFor,
   type Dismissals,
   type Warning,
-} from '@gut-diary/core/warnings/warnings';
+} from '@gut-diary/core/figures/warnings/warnings';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useMemo } from 'react';
 import { useNow, useToday } from '@/state/clock';

@@ -1,4 +1,4 @@
-import { SIGNS } from '@gut-diary/core/warnings/signs';
+import { SIGNS } from '@gut-diary/core/figures/warnings/signs';
 import { warningText as text } from '@/text/warnings';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';

@@ -7,7 +7,7 @@ import {
 } from '@gut-diary/core/groups/endpoints';
 import { isRefusal, Refusal } from '@gut-diary/core/groups/refusal';
 import type { Credentials } from '@gut-diary/core/groups/responses';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import pLimit from 'p-limit';
 import { departures, markInUse, membership } from './device';
 import { onServerClock, send } from './transport';

@@ -2,7 +2,7 @@ import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { summarise } from '@gut-diary/core/figures/summary';
 import { isRefusal } from '@gut-diary/core/groups/refusal';
 import type { MonthSummary } from '@gut-diary/core/groups/requests';
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { addMonths, monthOf, monthRange, type Month } from '@gut-diary/core/time/month';

@@ -1,7 +1,7 @@
 // What groups keep on this device. It is on the first screen's path, so it holds no network code.
 import type { Credentials } from '@gut-diary/core/groups/responses';
-import type { Diary } from '@gut-diary/core/store/diary';
-import { KEPT_PREFIX } from '@gut-diary/core/store/writer';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
+import { KEPT_PREFIX } from '@gut-diary/core/diary/store/writer';
 import { readSecret, writeSecret } from '@/platform/secrets';
 
 /** Set while there is a member on the server, or one still to erase there. */

@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { onForeground } from '../clock';

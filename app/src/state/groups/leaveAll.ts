@@ -1,4 +1,4 @@
-import type { Diary } from '@gut-diary/core/store/diary';
+import type { Diary } from '@gut-diary/core/diary/store/diary';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { announceLeaveAll, departures, markInUse, membership, SAVED_PREFIX } from './device';
 

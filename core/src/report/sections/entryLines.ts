@@ -1,9 +1,9 @@
 import { observedBristol } from '../../diary/bristol';
-import type { CheckIn } from '../../diary/checkIn';
-import type { Consumption } from '../../diary/consumption';
+import type { CheckIn } from '../../diary/records/checkIn';
+import type { Consumption } from '../../diary/records/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import { DETAIL_FLAGS, isUntimed, type GutEvent } from '../../diary/event';
-import type { Dose } from '../../diary/medicine';
+import { DETAIL_FLAGS, isUntimed, type GutEvent } from '../../diary/records/event';
+import type { Dose } from '../../diary/records/medicine';
 import type { Profile } from '../../diary/slice';
 import { clockText, type Moment } from '../../time/moment';
 import { listed } from '../format';

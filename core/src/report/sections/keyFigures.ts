@@ -1,5 +1,5 @@
 import { isLogged } from '../../diary/days';
-import { BLOOD_GRADES } from '../../diary/event';
+import { BLOOD_GRADES } from '../../diary/records/event';
 import { STATUS_WORDS } from '../../figures/messages';
 import { daysInDoubt } from '../../figures/patchy';
 import type { Summary } from '../../figures/summary';

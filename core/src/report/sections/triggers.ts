@@ -6,8 +6,8 @@ import {
   EVIDENCE_WORDS,
   linkWords,
   stressComparisonSentence,
-} from '../../analysis/messages';
-import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../analysis/result';
+} from '../../evidence/triggers/messages';
+import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../evidence/triggers/result';
 import type { Job } from '../../job';
 import { capitalised } from '../../text/capitalised';
 import { date, signed, whole } from '../format';

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import sqlite from 'node-sqlite3-wasm';
-import { restore } from '../../../src/backup/restore';
+import { restore } from '../../../src/files/backup/restore';
 import { seededRandom } from '../../../src/random';
 import { SyncError } from '../../../src/sync/cloud';
 import { decide } from '../../../src/sync/generation';

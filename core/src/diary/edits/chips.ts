@@ -1,0 +1,31 @@
+import { CHIP_LABEL_LIMIT, chipNamed, chipSchema, offeredChips, type Chip } from '../records/chip';
+
+export type LabelProblem = 'empty' | 'tooLong' | 'taken';
+
+export function labelProblem(chips: readonly Chip[], label: string, ownId?: string): LabelProblem | null {
+  if (!label.trim()) return 'empty';
+  if (label.trim().length > CHIP_LABEL_LIMIT) return 'tooLong';
+  // A renamed chip may not take a deleted one's name either: two histories would read as one.
+  const others = (ownId ? chips.filter((chip) => !chip.mergedInto) : offeredChips(chips)).filter(
+    ({ id }) => id !== ownId,
+  );
+  return chipNamed(others, label) ? 'taken' : null;
+}
+
+/** A chip at the end of the list. Under the name of a deleted one, that one returns with its history. */
+export function newChip(chips: readonly Chip[], id: string, label: string, digestionHours: number): Chip {
+  const deleted = chipNamed(
+    chips.filter((chip) => chip.archived && !chip.mergedInto),
+    label,
+  );
+  const sortOrder = Math.max(0, ...chips.map((chip) => chip.sortOrder)) + 1;
+  return chipSchema.parse({ type: 'chip', id: deleted?.id ?? id, label, digestionHours, sortOrder });
+}
+
+/** The chips whose place changes when one moves up (-1) or down (1) among those on offer. */
+export function moveChip(chips: readonly Chip[], chipId: string, step: -1 | 1): Chip[] {
+  const order = offeredChips(chips);
+  const from = order.findIndex(({ id }) => id === chipId);
+  order.splice(Math.max(0, from + step), 0, ...order.splice(from, 1));
+  return order.flatMap((chip, sortOrder) => (chip.sortOrder === sortOrder ? [] : { ...chip, sortOrder }));
+}

@@ -1,0 +1,36 @@
+import { blankCheckIn, checkInId } from '../../diary/records/checkIn';
+import { foodTestDay, type FoodTest, type StopReason } from '../../diary/records/foodTest';
+import type { Writer } from '../../diary/store/writer';
+import { daysIn, type Day } from '../../time/day';
+import { openTests, plannedRange } from './plan';
+
+/** False when another test is open, which a sync may have brought in since the screen was drawn. */
+export async function startTest(writer: Writer, test: FoodTest, today: Day): Promise<boolean> {
+  if (openTests((await writer.profile()).foodTests, today).length) return false;
+  await writer.put([test]);
+  return true;
+}
+
+/** A test that has not begun leaves nothing behind. */
+export async function stopTest(writer: Writer, test: FoodTest, today: Day, stopReason: StopReason): Promise<void> {
+  if (today < test.startDay) await writer.remove([test.id]);
+  else await writer.put([{ ...test, stoppedDay: today, stopReason }]);
+}
+
+/** Settles the clash of two devices that each started a test. */
+export async function keepOnly(writer: Writer, kept: FoodTest, today: Day): Promise<void> {
+  for (const test of openTests((await writer.profile()).foodTests, today))
+    if (test.id !== kept.id) await stopTest(writer, test, today, 'other');
+}
+
+/** Uses the day's check-in, so that the trigger analysis leaves the day out too. */
+export async function markIll(writer: Writer, day: Day, ill: boolean): Promise<void> {
+  const checkIn = (await writer.record('checkIn', checkInId(day))) ?? blankCheckIn(day);
+  await writer.put([{ ...checkIn, leftOut: ill ? 'illness' : null }]);
+}
+
+/** The ids of a test and of every answer that it can have. */
+export const idsOf = (test: FoodTest): string[] => [
+  test.id,
+  ...daysIn(plannedRange(test)).map((day) => foodTestDay(test.id, day, true).id),
+];

@@ -1,0 +1,108 @@
+import type { Job } from '../../job';
+import { cholesky } from './cholesky';
+import { factorDrift, type Drift } from './drift';
+import { add, addAt, addSparse, dot, dotSparse, sparse, zeros, type Sparse, type Vector } from './vectors';
+
+/** What is to be allowed for, observation by observation. */
+export interface Design {
+  /** Each observation's covariates. */
+  rows: Sparse[];
+  /** For each covariate, how large its effect may plausibly be, as a standard deviation. */
+  plausible: number[];
+  /** Each observation's day, from 0. */
+  days: number[];
+  dayCount: number;
+}
+
+export type Adjustment = ReturnType<typeof adjustFor> extends Job<infer Result> ? Result : never;
+
+const ROWS_A_STEP = 1000;
+
+export function sumByDay({ days, dayCount }: Design, values: Vector): Vector {
+  const sums = zeros(dayCount);
+  for (let row = 0; row < values.length; row++) addAt(sums, days[row] ?? 0, values[row] ?? 0);
+  return sums;
+}
+
+/**
+ * Weighted ridge regression on the covariates and a drifting daily level, factored once and used many times.
+ * The daily levels are eliminated first, which leaves one small matrix for the covariates.
+ */
+export function* adjustFor(design: Design, weights: Vector, drift: Drift) {
+  const { rows, plausible, days, dayCount } = design;
+  const products = plausible.map(() => zeros(plausible.length));
+  const daily = plausible.map(() => zeros(dayCount));
+  for (const [row, covariates] of rows.entries()) {
+    if (row % ROWS_A_STEP === 0) yield row / rows.length;
+    covariates.places.forEach((covariate, i) => {
+      const weighted = (weights[row] ?? 0) * (covariates.values[i] ?? 0);
+      addSparse(products[covariate] as Vector, covariates, weighted);
+      addAt(daily[covariate] as Vector, days[row] ?? 0, weighted);
+    });
+  }
+  yield 1;
+  const dayPart = factorDrift(drift, sumByDay(design, weights));
+  // For each covariate, the daily levels that would stand in for it.
+  const standIns = daily.map((sums) => dayPart.backward(dayPart.forward(sums)));
+  for (const [i, product] of products.entries()) {
+    yield 1;
+    addAt(product, i, 1 / (plausible[i] ?? 1) ** 2);
+    const sums = sparse(daily[i] as Vector);
+    for (let j = 0; j <= i; j++) addAt(product, j, -dotSparse(sums, standIns[j] as Vector));
+  }
+  const covariatePart = cholesky(products);
+
+  /** Splits a column into independent parts that the days and the covariates can explain. */
+  function explain(places: number[], values: ArrayLike<number>) {
+    const [daySums, covariateSums] = [zeros(dayCount), zeros(plausible.length)];
+    let total = 0;
+    for (let i = 0, end = places.length; i < end; i++) {
+      const row = places[i] ?? 0;
+      const value = values[i] ?? 0;
+      const weighted = (weights[row] ?? 0) * value;
+      const day = days[row] ?? 0;
+      total += weighted * value;
+      daySums[day] = (daySums[day] ?? 0) + weighted;
+      // `addSparse`, written out: this is the innermost loop of the whole analysis.
+      const { places: covariates, values: amounts } = rows[row] as Sparse;
+      for (let k = covariates.length; k--;) {
+        const covariate = covariates[k] as number;
+        covariateSums[covariate] = (covariateSums[covariate] as number) + weighted * (amounts[k] as number);
+      }
+    }
+    const touched = sparse(daySums);
+    standIns.forEach((standIn, i) => addAt(covariateSums, i, -dotSparse(touched, standIn)));
+    return { total, byDays: dayPart.forward(daySums), byCovariates: covariatePart.forward(covariateSums) };
+  }
+
+  const everyRow = rows.map((_, row) => row);
+
+  return {
+    weights,
+    plausible,
+    dayVariances: dayPart.variances,
+
+    /** How much the data could say about this column's effect, once all else is allowed for: 1 / its variance. */
+    information(column: Sparse): number {
+      const { total, byDays, byCovariates } = explain(column.places, column.values);
+      return Math.max(0, total - dot(byDays, byDays) - dot(byCovariates, byCovariates));
+    },
+
+    /** The regression of `target`: its coefficients, and what the covariates and the days give for each row. */
+    fit(target: Vector) {
+      const { byDays, byCovariates } = explain(everyRow, target);
+      const coefficients = covariatePart.backward(byCovariates);
+      const dayLevels = dayPart.backward(byDays);
+      standIns.forEach((standIn, i) => add(dayLevels, standIn, -(coefficients[i] ?? 0)));
+      const [steady, fitted] = [zeros(rows.length), zeros(rows.length)];
+      for (let row = 0; row < rows.length; row++)
+        fitted[row] = (steady[row] = dotSparse(rows[row] as Sparse, coefficients)) + (dayLevels[days[row] ?? 0] ?? 0);
+      return { coefficients, steady, fitted };
+    },
+
+    coefficientVariance(covariate: number): number {
+      const solved = covariatePart.forward(zeros(plausible.length).fill(1, covariate, covariate + 1));
+      return dot(solved, solved);
+    },
+  };
+}

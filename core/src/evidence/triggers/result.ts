@@ -1,0 +1,83 @@
+import type { Interval, Tally } from '../stats/proportions';
+import { lastDays, type Day, type DayRange } from '../../time/day';
+
+/** Nothing is rated before this many logged days. */
+export const DAYS_NEEDED = 14;
+
+/** A food is rated once it has this many entries with it, and as many without. */
+export const ENTRIES_NEEDED = 5;
+
+/** The analysis looks at the last 12 months. */
+export const analysisRange = (lastDay: Day): DayRange => lastDays(365, lastDay);
+
+export type Evidence = 'likely' | 'possible' | 'unclear' | 'unlikely';
+
+export type Symptom = 'looser' | 'harder' | 'moreStools' | 'urgency' | 'gas' | 'bloating' | 'pain';
+
+/** What a food seems to do. */
+export interface Link {
+  /** The clearest first. */
+  symptoms: Symptom[];
+  /** Null when the food was only ever ticked on the log sheet, so that nobody knows when it was eaten. */
+  delay: { fromHours: number; toHours: number } | null;
+  /** What the two tallies count. */
+  counted: Measure;
+  /** Those within the delay after the food, and all others. */
+  withIt: Tally;
+  without: Tally;
+}
+
+/** A symptom as something that can be counted: see measures.ts. */
+export type Measure = Symptom | 'veryLoose' | 'abnormal';
+
+/** Why the diary cannot say more about a food. */
+export type Doubt =
+  | { kind: 'eatenTogether'; other: string }
+  | { kind: 'eatenDaily' }
+  | { kind: 'onlyRecalled' }
+  | { kind: 'fewTimes'; times: number };
+
+interface Food {
+  chipId: string;
+  /** The chip's label. */
+  food: string;
+  eventsWith: number;
+  eventsWithout: number;
+}
+
+export interface RatedFood extends Food {
+  evidence: Evidence;
+  /** The model's probability that the food is a trigger. It orders the list. */
+  chance: number;
+  /** The share of abnormal entries with the food active, minus the share without: from -1 to 1. */
+  score: number;
+  scoreRange: Interval;
+  /** Null where nothing points to one. */
+  link: Link | null;
+  doubt: Doubt | null;
+}
+
+export interface UnratedFood extends Food {
+  /** Too few entries with it, too few without it, or gluten in coeliac disease. */
+  reason: 'fewWith' | 'fewWithout' | 'coeliac';
+}
+
+export interface StressFactor {
+  evidence: Evidence;
+  /** Abnormal entries among those with higher and lower stress. */
+  higher: Tally;
+  lower: Tally;
+}
+
+/** Plain data, so that it can be stored as JSON. */
+export interface Analysis {
+  range: DayRange;
+  /** Not counting those left out. Under `DAYS_NEEDED` the lists are empty. */
+  loggedDays: number;
+  leftOutDays: number;
+  /** The strongest evidence first. */
+  triggers: RatedFood[];
+  unrated: UnratedFood[];
+  /** Null while stress has been given too seldom, or always at one level. */
+  stress: StressFactor | null;
+}

@@ -1,0 +1,29 @@
+import type { Day } from '../../time/day';
+
+/** The most urgent first. */
+export const SIGNS = ['manyBloody', 'black', 'bloodyDiarrhoea', 'gapWithPain', 'blood', 'lastingChange'] as const;
+export type Sign = (typeof SIGNS)[number];
+
+export type Change = 'looser' | 'harder' | 'moreOften' | 'lessOften';
+
+/** What the diary showed, for the card to say. */
+export type Seen =
+  | { sign: 'manyBloody'; day: Day; count: number }
+  | { sign: 'black'; day: Day }
+  | { sign: 'bloodyDiarrhoea'; day: Day; bloodAlone: boolean }
+  | { sign: 'gapWithPain'; days: number }
+  | { sign: 'blood'; day: Day }
+  | { sign: 'lastingChange'; change: Change };
+
+/** One time that a sign was met. */
+export interface Occurrence {
+  seen: Seen;
+  /** The entry or day that met it. */
+  id: string;
+  at: number;
+  /** Higher is worse. A worse one warns even while its sign is quiet. */
+  grade: number;
+}
+
+export const isImported = (record: { importId?: string; source?: string }): boolean =>
+  record.importId !== undefined || record.source === 'import';

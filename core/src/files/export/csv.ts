@@ -1,0 +1,115 @@
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import Papa from 'papaparse';
+import { isBuiltIn } from '../../diary/records/chip';
+import type { Consumption } from '../../diary/records/consumption';
+import { isOnlyCounted } from '../../diary/records/event';
+import { foodsOf } from '../../diary/foods';
+import type { DiaryRecord } from '../../diary/records/types';
+import { profileOf } from '../../diary/slice';
+import { partsOf, type Job } from '../../job';
+import type { Reader } from '../../diary/store/reader';
+import { wallClock, type Moment } from '../../time/moment';
+import { COLUMNS, FIELDS, guardText, KINDS, NO_FOODS } from '../import/formats/ownColumns';
+
+const STEP_RECORDS = 40;
+const PAGE_ROWS = 500;
+
+/** Excel needs it to read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+const twoDigits = (number: number) => String(Math.floor(number)).padStart(2, '0');
+
+function isoText(moment: Moment): string {
+  const clock = wallClock(moment)
+    .toISOString()
+    .replace(/(\.000)?Z$/, '');
+  const east = Math.abs(moment.offset);
+  return `${clock}${moment.offset < 0 ? '-' : '+'}${twoDigits(east / 60)}:${twoDigits(east % 60)}`;
+}
+
+/** A day is written as its noon, because a spreadsheet would rewrite a bare date in its own order. */
+function momentOf(record: DiaryRecord): Moment | null {
+  if ('at' in record) return record;
+  return 'day' in record ? { at: Date.parse(`${record.day}T12:00Z`), offset: 0 } : null;
+}
+
+interface Names {
+  consumptions: Consumption[];
+  nameOf: Map<string | null, string>;
+}
+
+function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
+  const { type, id, importId, kind, at, offset, day, ...more } = record as Record<string, unknown>;
+  const moment = momentOf(record);
+  const cells: Record<string, string | undefined> = {
+    time: moment ? isoText(moment) : '',
+    kind: record.type === 'event' ? record.kind : KINDS[record.type],
+    id: guardText(record.id),
+  };
+
+  for (const [field, column, spelling] of FIELDS[record.type] ?? []) {
+    const cell = (cells[column] = spelling.write(more[field]));
+    // Reading trims a cell and unifies its line ends, so text that would change stays in `more` as well.
+    if (!/\s$|\r/.test(cell)) delete more[field];
+  }
+
+  const names = (ids: (string | null)[]) => guardText(ids.map((id) => nameOf.get(id) ?? id).join('|'));
+  if (record.type === 'event') {
+    if (record.source === 'app') delete more.source;
+    // In its column the stand-in would be taken for a real type. Versions 0.1 and 0.2 need it, and find it in `more`.
+    if (isOnlyCounted(record)) [cells.bristol, more.bristol] = ['', record.bristol];
+    if (record.ticked.length || record.unticked.length) cells.foods = names(foodsOf(record, consumptions)) || NO_FOODS;
+    else for (const field of ['ticked', 'unticked']) delete more[field];
+  } else if (record.type === 'consumption') {
+    cells.foods = names([record.chipId]);
+    if (record.chipId && isBuiltIn(record.chipId) && cells.foods.toLowerCase() === record.chipId) delete more.chipId;
+  } else if (record.type === 'dose') cells.name = names([record.medicineId]);
+
+  if (Object.keys(more).length) cells.more = JSON.stringify(more);
+  return COLUMNS.map((column) => cells[column] ?? '');
+}
+
+const lines = (text: string) => utf8ToBytes(`${text}\r\n`);
+
+/** Every record as a row, in time order. Chips, medicines, food tests and settings come last. */
+export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
+  yield 0;
+  const { chips, medicines } = profileOf(records);
+  yield 0;
+  const timed = records.map((record) => ({ record, at: momentOf(record)?.at ?? Number.MAX_SAFE_INTEGER }));
+  yield 0;
+  const sorted = timed.sort((a, b) => a.at - b.at).map(({ record }) => record);
+  yield 0;
+  const names: Names = {
+    consumptions: sorted.filter((record) => record.type === 'consumption'),
+    nameOf: new Map([
+      ...chips.map(({ id, label }) => [id, label] as const),
+      ...medicines.map(({ id, name }) => [id, name] as const),
+    ]),
+  };
+  const parts = [lines(BYTE_ORDER_MARK + COLUMNS.join())];
+  for (const [part, progress] of partsOf(sorted, STEP_RECORDS)) {
+    yield progress;
+    const rows = part.map((record) => rowOf(record, names));
+    // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
+    parts.push(lines(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })));
+  }
+  yield 1;
+  return concatBytes(...parts);
+}
+
+/** As stored but for stamps, with merged chips' history still their own. Types that only a newer version knows are left. */
+export async function allRecords({ database }: Reader): Promise<DiaryRecord[]> {
+  const records: DiaryRecord[] = [];
+  for (let after = 0; ;) {
+    const [page] = await database.all<{ last: number | null; bodies: string }>(
+      `SELECT max(position) AS last, group_concat(body) AS bodies FROM (
+         SELECT rowid AS position, iif(type = 'checkIn', json_remove(body, '$.answeredAt'), body) AS body FROM records
+         WHERE rowid > ? AND body IS NOT NULL AND +type IN (SELECT value FROM json_each(?)) ORDER BY rowid LIMIT ?)`,
+      [after, JSON.stringify(['event', ...Object.keys(KINDS)]), PAGE_ROWS],
+    );
+    if (!page?.last) return records;
+    records.push(...(JSON.parse(`[${page.bodies}]`) as DiaryRecord[]));
+    after = page.last;
+  }
+}

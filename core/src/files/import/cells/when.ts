@@ -1,0 +1,56 @@
+import { localMoment, MINUTE_MS, type Moment } from '../../../time/moment';
+import { reasons } from '../messages';
+import { Unplaceable } from '../problems';
+import type { DateOrder } from '../questions';
+import { NOON, parseClock, partOfDay, type Clock } from './clock';
+import { parseDate, type WrittenDate } from './date';
+
+export interface When extends Moment {
+  approximate: boolean;
+  /** The minute as the file gives it, so that it is the same on a device in any time zone. */
+  minute: number;
+}
+
+/** A time with no offset is read on this device's clock as it stood on that date. */
+export function whenAt({ midnight }: WrittenDate, { sinceMidnight, offset, approximate = false }: Clock): When {
+  const reading = midnight + sinceMidnight;
+  const east = offset ?? localOffsetAt(new Date(reading));
+  const minute = Math.floor(reading / MINUTE_MS) - (offset ?? 0);
+  return { at: reading - east * MINUTE_MS, offset: east, approximate, minute };
+}
+
+/** Derived from the reading, so that one in the hour that a clock change skips still shows as it was written. */
+function localOffsetAt(reading: Date): number {
+  const [year, month, day] = [reading.getUTCFullYear(), reading.getUTCMonth(), reading.getUTCDate()];
+  const [hours, minutes] = [reading.getUTCHours(), reading.getUTCMinutes()];
+  const local = new Date(year, month, day, hours, minutes).getTime();
+  return Math.round((Date.UTC(year, month, day, hours, minutes) - local) / MINUTE_MS);
+}
+
+/** For a file that gives all its times in UTC, and so does not say what the clock showed. */
+export const inDeviceZone = (when: When): When => ({ ...when, ...localMoment(when.at) });
+
+export function readDate(cell: string, order: DateOrder): WrittenDate {
+  const date = parseDate(cell, order);
+  if (!date) throw new Unplaceable(cell ? reasons.badDate(cell) : reasons.noDate);
+  return date;
+}
+
+/** Null for an empty cell. */
+export function readClock(cell: string): Clock | null {
+  const clock = cell ? (parseClock(cell) ?? partOfDay(cell)) : null;
+  if (cell && !clock) throw new Unplaceable(reasons.badTime(cell));
+  return clock;
+}
+
+/** With no time in either cell, it is about noon. */
+export function readWhen(dateCell: string, order: DateOrder, clockCell = ''): When {
+  const date = readDate(dateCell, order);
+  return whenAt(date, readClock(clockCell) ?? date.clock ?? NOON);
+}
+
+/** For entries of a file that gives times: one without is listed, not placed by a guess. */
+export function exactly(when: When): When {
+  if (when.approximate) throw new Unplaceable(reasons.noTime);
+  return when;
+}

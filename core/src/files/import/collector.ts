@@ -1,0 +1,172 @@
+import { checkInId, type CheckIn } from '../../diary/records/checkIn';
+import { UNTIMED_NOTE, type GutEvent } from '../../diary/records/event';
+import { InvalidRecordError, validate } from '../../diary/records/types';
+import type { Profile } from '../../diary/slice';
+import type { Job } from '../../job';
+import { dayFromNumber, dayNumberOf, dayOf, type Day } from '../../time/day';
+import type { When } from './cells/when';
+import { makeUpTotals, type DayTotal } from './dayTotals';
+import { Definitions } from './definitions';
+import { derivedId } from './ids';
+import { mergeCheckIns } from './mergeCheckIns';
+import { notices, reasons, type Source } from './messages';
+import { Unplaceable } from './problems';
+import type { Question } from './questions';
+import type { Entry, Meal, Reading, Skipped } from './reading';
+import { strayDays } from './strayDays';
+import { plain, type Row, type Table } from './table';
+
+const STEP_ROWS = 10;
+const STRAYS_NAMED = 5;
+
+export type EventFields = Partial<GutEvent> & Pick<GutEvent, 'kind'>;
+
+/** Gathers what the readers of each format find, and gives each entry the id by which it is known again. */
+export class Collector {
+  readonly definitions: Definitions;
+  readonly sources = new Set<Source>();
+  readonly notices = new Set<string>();
+  readonly answered: Question[] = [];
+  readonly dayTotals: DayTotal[] = [];
+  private readonly entries = new Map<string, Entry>();
+  private readonly meals = new Map<string, Meal>();
+  private readonly checkIns = new Map<Day, CheckIn>();
+  private readonly stresses = new Map<Day, { level: number; rows: Omit<Skipped, 'reason'>[] }>();
+  private readonly skipped: Skipped[] = [];
+  private readonly timesSeen = new Map<string, number>();
+  private readonly firstRowOfDay = new Map<number, Omit<Skipped, 'reason'>>();
+  private repeats = 0;
+  private place = { file: '', line: 0 };
+
+  constructor(private readonly profile: Profile) {
+    this.definitions = new Definitions(profile);
+  }
+
+  /** Hands each row to `read`, and lists those that it cannot place. */
+  *eachRow(table: Table & { header?: Row | null }, read: (row: Row) => void): Job<void> {
+    this.timesSeen.clear();
+    let done = 0;
+    for (const row of table.rows) {
+      this.place = { file: table.name, line: row.line };
+      try {
+        if (row.broken) this.skip(reasons.openQuote);
+        else if (table.header && row.cells.slice(table.header.cells.length).some(Boolean))
+          this.skip(reasons.extraCells);
+        else read(row);
+      } catch (error) {
+        if (error instanceof Unplaceable) this.skip(error.message);
+        else if (error instanceof InvalidRecordError) this.skip(reasons.invalid(error.message));
+        else throw error;
+      }
+      if (++done % STEP_ROWS === 0) yield done / table.rows.length;
+    }
+  }
+
+  /** Lists the row being read. */
+  skip(reason: string): void {
+    this.skipped.push({ ...this.place, reason });
+  }
+
+  /** Remembers where each day is first met, to point at one whose year looks mistyped. */
+  dated(when: When): When {
+    const day = dayNumberOf(when, 0);
+    if (!this.firstRowOfDay.has(day)) this.firstRowOfDay.set(day, this.place);
+    return when;
+  }
+
+  /** Counts repeats within one table, so that two real entries at one minute both stay. */
+  idFor(content: string): string {
+    const repeat = this.timesSeen.get(content) ?? 0;
+    this.timesSeen.set(content, repeat + 1);
+    return derivedId(`${content}|${repeat}`);
+  }
+
+  /** Of two with one id, the first stays. */
+  add(entry: Entry): void {
+    if (this.entries.has(entry[0].id)) this.repeats++;
+    else this.entries.set(entry[0].id, entry);
+  }
+
+  eventId({ minute }: When, { kind, bristol, gasIntensity }: EventFields): string {
+    return this.idFor(`${kind}|${minute}|${bristol ?? gasIntensity ?? ''}`);
+  }
+
+  event(when: When, fields: EventFields, id = this.eventId(when, fields)): void {
+    this.dated(when);
+    const note = [fields.note, when.approximate && UNTIMED_NOTE].filter(Boolean).join('\n');
+    this.add([validate({ ...fields, type: 'event', id, at: when.at, offset: when.offset, source: 'import', note })]);
+    if (when.approximate) this.notices.add(notices.approximateEvents);
+  }
+
+  meal(when: When, foods: string[], { id = '', recalled = false } = {}): void {
+    if (!foods.length) throw new Unplaceable(reasons.noFood);
+    this.dated(when);
+    id ||= this.idFor(`meal|${when.minute}|${plain(foods.join('|'))}`);
+    if (this.meals.has(id)) this.repeats++;
+    else this.meals.set(id, { id, when, foods, recalled });
+    if (when.approximate || recalled) this.notices.add(notices.approximateMeals);
+  }
+
+  dose(when: When, name: string, amount: string, id?: string): void {
+    if (!name) throw new Unplaceable(reasons.noMedicine);
+    const { at, offset, minute } = this.dated(when);
+    id ??= this.idFor(`dose|${minute}|${plain(name)}`);
+    this.add([validate({ type: 'dose', id, at, offset, amount, medicineId: this.definitions.medicineId(name) })]);
+  }
+
+  /** A day keeps the worst of each level. */
+  checkIn(when: When, fields: Partial<CheckIn>): void {
+    const day = this.dayOf(this.dated(when));
+    const found = validate({ ...fields, type: 'checkIn', id: checkInId(day), day });
+    const earlier = this.checkIns.get(day);
+    this.checkIns.set(day, earlier ? mergeCheckIns(earlier, found, Math.max) : found);
+  }
+
+  /** Other apps rate stress by itself. Here the day's highest goes to that day's events. */
+  stress(when: When, level: number): void {
+    const day = this.dayOf(when);
+    const { level: highest = 0, rows = [] } = this.stresses.get(day) ?? {};
+    rows.push(this.place);
+    this.stresses.set(day, { level: Math.max(level, highest), rows });
+  }
+
+  private dayOf(when: When): Day {
+    return dayOf(when, when.approximate ? 0 : this.profile.settings.dayStartHour);
+  }
+
+  private noteStrayDays(): void {
+    const strays = strayDays(this.firstRowOfDay.keys());
+    const named = strays
+      .slice(0, STRAYS_NAMED)
+      .map((day) => ({ ...this.place, ...this.firstRowOfDay.get(day), day: dayFromNumber(day) }));
+    if (named.length) this.notices.add(notices.strayDays(named, strays.length - named.length));
+  }
+
+  *finish(): Job<Reading> {
+    if (this.dayTotals.length) yield* makeUpTotals(this.dayTotals, [...this.entries.values()], this.event.bind(this));
+    this.noteStrayDays();
+    yield 1;
+    const unused = new Map(this.stresses);
+    let done = 0;
+    for (const [record] of this.stresses.size ? this.entries.values() : []) {
+      if (record.type !== 'event') continue;
+      const day = dayOf(record, this.profile.settings.dayStartHour);
+      record.stress ??= this.stresses.get(day)?.level ?? null;
+      unused.delete(day);
+      if (++done % 250 === 0) yield 1;
+    }
+    const alone = [...unused.values()].flatMap(({ rows }) =>
+      rows.map((row) => ({ ...row, reason: reasons.stressAlone })),
+    );
+    return {
+      sources: [...this.sources],
+      entries: [...this.entries.values(), ...[...this.checkIns.values()].map((checkIn): Entry => [checkIn])],
+      meals: [...this.meals.values()],
+      definitions: this.definitions.made,
+      repeats: this.repeats,
+      skipped: [...this.skipped, ...alone],
+      notices: [...this.notices],
+      answered: this.answered,
+    };
+  }
+}

@@ -1,0 +1,87 @@
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
+import { between, runJob, stage, type Pause } from '../../../job';
+import { refusals } from '../messages';
+import { checkSize, Refusal } from '../problems';
+import type { Table } from '../table';
+import { readCsv } from './csv';
+import { readXlsx } from './xlsx';
+import { listZip, unzip } from './zip';
+
+export interface SourceFile {
+  name: string;
+  /** In bytes. */
+  size: number;
+  read(): Promise<Uint8Array>;
+}
+
+/** Picks the tables out of a folder or an archive, leaving hidden files and Excel's lock files. */
+export const isTableName = (path: string): boolean => /(^|\/)[^./~][^/]*\.(csv|tsv)$/i.test(path);
+
+/** How the files that people pick by mistake begin. */
+const WRONG_KINDS: [RegExp, string][] = [
+  [/^%PDF/, refusals.kinds.pdf],
+  [/^(‰PNG|ÿØÿ|GIF8|RIFF|.{4}ftyp)/, refusals.kinds.picture],
+  [/^ÐÏ/, refusals.kinds.oldExcel],
+  [/^SQLite format/, refusals.kinds.database],
+  [/^\s*<[?!a-z]/i, refusals.kinds.markup],
+  [/^\s*(\[\s*)?\{\s*"/, refusals.kinds.json],
+  [/(\0[^\0]*){4}/, refusals.kinds.binary],
+];
+
+async function openText(name: string, bytes: Uint8Array, packed: boolean, pause: Pause): Promise<Table> {
+  const encoding = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  await pause(0);
+  const text = legacyHookDecode(bytes, encoding);
+  await pause(0);
+  if (text.startsWith('gut-diary-backup ')) throw new Refusal(refusals.backup(name));
+  const [, kind] = WRONG_KINDS.find(([start]) => start.test(text.slice(0, 1000))) ?? [];
+  if (kind) throw new Refusal(refusals.wrongKind(name, kind));
+  return { name, packed, rows: await runJob(readCsv(name, text), pause) };
+}
+
+/** The libraries' errors mean nothing to a user. One thrown by `pause` is not about the file. */
+async function unlessDamaged<T>(name: string, pause: Pause, work: (pause: Pause) => Promise<T>): Promise<T> {
+  let isPaused = false;
+  try {
+    return await work(async (progress) => {
+      isPaused = true;
+      await pause(progress);
+      isPaused = false;
+    });
+  } catch (error) {
+    throw isPaused || error instanceof Refusal ? error : new Refusal(refusals.damaged(name));
+  }
+}
+
+const total = (sizes: number[]) => sizes.reduce((sum, size) => sum + size, 0);
+
+/** The tables in CSV and TSV files, workbooks, and archives of CSV files. A file's content decides, not its name. */
+export async function openFiles(files: readonly SourceFile[], pause: Pause): Promise<Table[]> {
+  let size = total(files.map((file) => file.size));
+  checkSize(size);
+
+  async function openZip(name: string, bytes: Uint8Array, pause: Pause): Promise<Table[]> {
+    const listed = listZip(bytes);
+    const isWorkbook = listed.has('xl/workbook.xml');
+    const wanted = [...listed].filter(([path]) => (isWorkbook ? /^xl\/.*\.(xml|rels)$/.test(path) : isTableName(path)));
+    if (!wanted.length) throw new Refusal(refusals.wrongKind(name, refusals.kinds.archive));
+    checkSize((size += total(wanted.map(([, unpacked]) => unpacked)) - bytes.length));
+    const parts = await runJob(stage(0, 0.3, unzip(bytes, new Map(wanted))), pause);
+    const later = between(0.3, 1, pause);
+    if (isWorkbook) return runJob(readXlsx(name, parts), later);
+    const tables: Table[] = [];
+    for (const [path, part] of parts) tables.push(await openText(path, part, true, later));
+    return tables;
+  }
+
+  const tables: Table[] = [];
+  for (const [index, file] of files.entries()) {
+    const bytes = await file.read();
+    const share = between(index / files.length, (index + 1) / files.length, pause);
+    const isZip = bytes[0] === 0x50 && bytes[1] === 0x4b && (bytes[2] === 3 || bytes[2] === 5);
+    if (isZip) tables.push(...(await unlessDamaged(file.name, share, (inner) => openZip(file.name, bytes, inner))));
+    else tables.push(await openText(file.name, bytes, false, share));
+  }
+  return tables;
+}

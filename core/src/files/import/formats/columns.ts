@@ -1,0 +1,71 @@
+import type { Job } from '../../../job';
+import { parseEitherOrder } from '../cells/date';
+import { isBlank, parseBristol } from '../cells/values';
+import { unnamedColumn } from '../messages';
+import type { ColumnOption } from '../questions';
+import { HEADER_SEARCH_ROWS, plain, type Row, type Table } from '../table';
+import { roleOf, roleWith, type Role } from './roles';
+
+const SAMPLE_ROWS = 200;
+const MAX_COLUMNS = 200;
+
+export const TIME_NAME = /date|day|time|when|hour|datum|zeit|tag\b/;
+export const BRISTOL_NAME = /bristol|\bbs[fc]?s\b/;
+export const STOOL_NAME = /\b(type?|tipo)\b|stool|stuhl|poo|\bbm\b|bowel|consistenc|konsistenz|\bform\b/;
+
+export interface Column extends ColumnOption {
+  index: number;
+  role: Role | null;
+  /** Its first cells that are not blank. */
+  sample: string[];
+}
+
+export const isNamed = (column: Column, pattern: RegExp): boolean =>
+  pattern.test(plain(column.name).replace(/_/g, ' '));
+
+export function mostly({ sample }: Column, test: (cell: string) => unknown): boolean {
+  // Most columns repeat a few values, and are settled by half of their sample.
+  const known = new Map<string, boolean>();
+  let [passed, failed] = [0, 0];
+  for (const cell of sample) {
+    if (!known.has(cell)) known.set(cell, Boolean(test(cell)));
+    if (known.get(cell) ? ++passed * 2 >= sample.length : ++failed * 2 > sample.length) break;
+  }
+  return passed > 0 && passed * 2 >= sample.length;
+}
+
+const isDated = ({ cells }: Row) => cells.some((cell) => parseEitherOrder(cell));
+
+/** Of the rows with no date near the top, the one that looks most like column names. */
+export function splitHeader({ rows }: Table): { header: Row | null; rows: Row[] } {
+  const isKnown = (name: string) =>
+    roleOf(name) || [TIME_NAME, BRISTOL_NAME, STOOL_NAME].some((it) => it.test(plain(name)));
+  let [start, best] = [-1, 1];
+  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+    const filled = row.cells.filter(Boolean);
+    // Export details can hold a date too, but never beside a type.
+    if (isDated(row) && filled.some((cell) => parseBristol(cell))) break;
+    const score = isDated(row) ? 0 : filled.length + filled.filter(isKnown).length;
+    if (isDated(row) && start >= 0 && filled.length > 2) break;
+    if (filled.length > 1 && score > best) [start, best] = [index, score];
+  }
+  return { header: rows[start] ?? null, rows: rows.slice(start + 1) };
+}
+
+export function* columnsOf(header: Row | null, rows: Row[]): Job<Column[]> {
+  const width = Math.max(header?.cells.length ?? 0, ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.length));
+  const columns: Column[] = [];
+  for (let index = 0; index < Math.min(width, MAX_COLUMNS); index++) {
+    yield 0;
+    const sample: string[] = [];
+    for (let at = 0; at < rows.length && sample.length < SAMPLE_ROWS; at++) {
+      const cell = rows[at]?.cells[index];
+      if (cell && !isBlank(cell)) sample.push(cell);
+    }
+    const name = header?.cells[index] ?? '';
+    const number = index + 1;
+    const role = roleWith(name, sample);
+    columns.push({ index, number, name: name || unnamedColumn(number), role, sample, examples: sample.slice(0, 3) });
+  }
+  return columns;
+}

@@ -1,0 +1,128 @@
+// Sheets with a column such as "BMs", where one row stands for several stools.
+import type { Job } from '../../../job';
+import { meansNoStool, parseNumber } from '../cells/values';
+import type { When } from '../cells/when';
+import type { Collector } from '../collector';
+import type { DayTotal } from '../dayTotals';
+import { notices, reasons } from '../messages';
+import { plain } from '../table';
+import { isNamed, mostly, type Column } from './columns';
+
+const MOST_A_DAY = 50;
+const STEP_DAYS = 20;
+
+const STOOL = '(stool|poop?|bm|(bowel )?movement|(toilet |bathroom )?(visit|trip))';
+const HOW_MANY = '(count|frequency|freq|times|how many( times)?|anzahl|häufigkeit)';
+
+/** "BMs", "Stool count" or "No. of stools", but not "Stool #", which numbers the rows. */
+const COUNT_NAMES = [
+  `((number|no|num|#|how many|count|frequency)( of)? )?(${STOOL}'?s|bm|times|stuhlgänge)`,
+  `(${STOOL}s? )?${HOW_MANY}`,
+].map((name) => new RegExp(`^(daily |total )?${name}( ?(per|a|/) ?day| today)?$`));
+
+function parseCount(cell: string): number | null {
+  const count = meansNoStool(cell) ? 0 : parseNumber(plain(cell).replace(/^x ?| ?(x|times?)$/, ''));
+  return count !== null && Number.isInteger(count) && count >= 0 && count <= MOST_A_DAY ? count : null;
+}
+
+/** It goes up, or down, by one on most rows: some may have been deleted or mistyped, and it may start again. */
+function isRunningTotal({ sample }: Column): boolean {
+  const steps = sample.slice(1).map((cell, above) => Number(cell) - Number(sample[above]));
+  const shareOf = (size: number) => steps.filter((step) => step === size).length / steps.length;
+  return steps.length > 3 && Math.max(shareOf(1), shareOf(-1)) > 0.75;
+}
+
+export function countColumn(columns: Column[]): Column | null {
+  const counts = (column: Column) => mostly(column, (cell) => parseCount(cell) !== null) && !isRunningTotal(column);
+  const isCount = ({ name }: Column) => {
+    const words = plain(name)
+      .replace(/_/g, ' ')
+      .replace(/[.?:]| ?\(.*\)/g, '');
+    return COUNT_NAMES.some((pattern) => pattern.test(words));
+  };
+  return columns.find((column) => !column.role && isCount(column) && counts(column)) ?? null;
+}
+
+/** "BMs", where "Count" or "Times" could be of anything. */
+export const namesStools = (column: Column): boolean => isNamed(column, new RegExp(`${STOOL}|stuhl`));
+
+/** Where no row has a type, a day's rows add up unless they always repeat its total or number its stools. */
+function rowsAddUp(days: DayTotal[][]): boolean {
+  const shared = days.filter((rows) => rows.length > 1).map((rows) => rows.map(({ count }) => count));
+  const endInTotal = (counts: number[]) =>
+    counts.every((count) => count === counts[0]) || counts.every((count, row) => count === row + 1);
+  return shared.length > 0 && !(shared.every(endInTotal) && shared.flat().some((count) => count > 1));
+}
+
+function addTo<Row>(days: Map<number, Row[]>, midnight: number, row: Row): void {
+  const rows = days.get(midnight) ?? [];
+  rows.push(row);
+  days.set(midnight, rows);
+}
+
+interface CountedRow {
+  when: When;
+  bristol: number;
+  count: number | null;
+}
+
+/** Gathers the stools of a sheet by their dates, and then adds those that are only counted. */
+export function stoolCounts(column: Column, collect: Collector) {
+  const days = new Map<number, CountedRow[]>();
+  const untypedDays = new Map<number, DayTotal[]>();
+  const countsOf = (rows: CountedRow[]) => rows.flatMap(({ count }) => count ?? []);
+
+  /** Neither the day's total on each row, nor the numbers of its stools. */
+  function countsEachRow(rows: CountedRow[]): boolean {
+    const counts = countsOf(rows);
+    const highest = Math.max(...counts);
+    return counts.length > 1 && highest !== rows.length && (highest < rows.length || Math.min(...counts) < highest);
+  }
+
+  function add({ when, bristol }: CountedRow, more: number, assumed: boolean): void {
+    for (let added = 0; added < more; added++)
+      collect.event({ ...when, approximate: true }, { kind: 'bowel', bristol, assumed });
+  }
+
+  function totalOf(midnight: number, untyped: DayTotal[], isPerRow: boolean): DayTotal {
+    const combine = isPerRow ? (a: number, b: number) => a + b : Math.max;
+    const total = untyped.reduce((sum, { count, details }) => ({
+      when: sum.when,
+      count: combine(sum.count, count),
+      details: { ...sum.details, ...details },
+    }));
+    const typed = isPerRow ? (days.get(midnight) ?? []) : [];
+    return { ...total, count: typed.reduce((sum, { count }) => sum + (count || 1), total.count) };
+  }
+
+  return {
+    /** Null for an empty cell. */
+    read(cell: string): number | null {
+      const count = cell ? parseCount(cell) : null;
+      if (cell && count === null) collect.skip(reasons.badCount(cell));
+      return count;
+    },
+
+    note: (midnight: number, row: CountedRow): void => addTo(days, midnight, row),
+
+    noteUntyped: (midnight: number, row: DayTotal): void => addTo(untypedDays, midnight, row),
+
+    *addMissing(): Job<void> {
+      const shared = [...days.values()].filter((rows) => rows.length > 1);
+      const isPerRow = days.size
+        ? shared.filter(countsEachRow).length * 2 > shared.length
+        : rowsAddUp([...untypedDays.values()]);
+      const perRowNotice = days.size ? notices.countPerRow : notices.countsAddUp;
+      collect.notices.add((isPerRow ? perRowNotice : notices.countPerDay)(column.name));
+      for (const [index, rows] of [...days.values()].entries()) {
+        if (index % STEP_DAYS === 0) yield 1;
+        if (isPerRow) for (const row of rows) add(row, (row.count ?? 1) - 1, false);
+        else if (rows[0]) add(rows[0], Math.max(...countsOf(rows)) - rows.length, true);
+      }
+      for (const [index, [midnight, rows]] of [...untypedDays].entries()) {
+        if (index % STEP_DAYS === 0) yield 1;
+        collect.dayTotals.push(totalOf(midnight, rows, isPerRow));
+      }
+    },
+  };
+}

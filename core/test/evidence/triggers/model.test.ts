@@ -1,0 +1,197 @@
+import { expect, test } from 'vitest';
+import { grade } from '../../../../bench/triggers/grade';
+import { toSlice } from '../../../../bench/triggers/records';
+import { MAIN } from '../../../../bench/triggers/scenarios';
+import { analyze, foodDetail } from '../../../src/evidence/triggers/analyze';
+import { comparisonSentence, findingSentence, nextStepSentence } from '../../../src/evidence/triggers/messages';
+import { UNTIMED_NOTE } from '../../../src/diary/records/event';
+import { validate } from '../../../src/diary/records/types';
+import { finish } from '../../../src/job';
+import { shareOf } from '../../../src/evidence/stats/proportions';
+import { checkIn, food, gas, moment, newId, stool } from '../../support/diary';
+import { analysisOf, day, diaryOf, rowFor, sliceFor } from './diaries';
+
+const form = (random, shift = 0) => Math.min(7, Math.max(1, Math.round(3.7 + shift + 0.8 * random.normal())));
+
+/** Lactose at noon on some days, and a looser stool four hours later. `more` adds to each day. */
+const lactoseDiary = (more = () => []) =>
+  diaryOf(70, (at, random) => {
+    const eaten = random.chance(0.4);
+    const stools = [stool(at('08:00'), form(random)), stool(at('16:00'), form(random, eaten ? 2 : 0))];
+    return [eaten && food(at('12:00'), 'lactose'), stools, more(at, random, eaten)];
+  });
+
+/** An innocent food that the plain score accuses. */
+function expectAcquitted(records, chipId) {
+  const { score, evidence } = rowFor(records, chipId);
+  expect(score).toBeGreaterThan(0.15);
+  expect(['unclear', 'unlikely']).toContain(evidence);
+}
+
+test('a trigger is found, with what it does, when and how often', () => {
+  const records = lactoseDiary();
+  const row = rowFor(records, 'lactose');
+  expect(findingSentence(row)).toMatch(/^Likely linked to looser stools about [23] to \d+ hours later\.$/);
+  expect(comparisonSentence(row.link)).toMatch(/^In that time \d+ of \d+ stools were loose \(\d+%, plausibly/);
+  const { steps, usual } = finish(foodDetail(sliceFor(records), 'lactose', row.link)).course;
+  expect(shareOf(steps.find(({ fromHours }) => fromHours === 4))).toBeGreaterThan(2 * shareOf(usual));
+});
+
+test('a reaction on the next day is found, after the digestion hours have ended', () => {
+  let drank = false;
+  const records = diaryOf(70, (at, random) => {
+    const morning = stool(at('10:00'), form(random, drank ? 2 : 0));
+    drank = random.chance(0.35);
+    return [morning, drank && food(at('20:00'), 'alcohol', 12), stool(at('22:00'), form(random))];
+  });
+  const { evidence, link, score } = rowFor(records, 'alcohol');
+  expect(score).toBeLessThan(0);
+  expect(evidence).toBe('likely');
+  expect(link.delay.toHours).toBeGreaterThan(14);
+});
+
+test.each([
+  ['harder', (at, random, eaten) => stool(at('18:00'), form(random, eaten ? -2 : 0))],
+  ['gas', (at, random, eaten) => random.chance(eaten ? 0.9 : 0.2) && gas(at('18:00'), eaten ? random.pick([2, 3]) : 1)],
+  ['pain', (at, random, eaten) => stool(at('18:00'), form(random), { pain: random.chance(eaten ? 0.8 : 0.1) })],
+  ['bloating', (_, random, eaten, i) => checkIn(day(i), { bloating: random.pick(eaten ? [2, 3] : [0, 1, 2]) })],
+])('a food that brings only %s is found', (symptom, react) => {
+  const records = diaryOf(80, (at, random, i) => {
+    const eaten = random.chance(0.4);
+    return [stool(at('11:00'), form(random)), eaten && food(at('10:00'), 'fodmaps', 12), react(at, random, eaten, i)];
+  });
+  expect(rowFor(records, 'fodmaps')).toMatchObject({ evidence: 'likely', link: { symptoms: [symptom] } });
+});
+
+test('a food that keeps a trigger company is not blamed', () => {
+  const sugar = (at, random, eaten) => random.chance(eaten ? 0.7 : 0.15) && food(at('12:00'), 'sugar');
+  expectAcquitted(lactoseDiary(sugar), 'sugar');
+});
+
+test('two foods always eaten together are both in doubt, and the way to tell them apart is given', () => {
+  const { triggers } = analysisOf(lactoseDiary((at, _, eaten) => eaten && food(at('12:00'), 'sugar')));
+  expect(triggers.map(({ evidence }) => evidence)).toEqual(['possible', 'possible']);
+  expect(triggers.map(nextStepSentence)).toContain('Try sugar without lactose a few times.');
+});
+
+test('a trigger that stands out from an everyday companion is not called hard to tell apart', () => {
+  const row = rowFor(
+    lactoseDiary((at) => food(at('12:00'), 'sugar')),
+    'lactose',
+  );
+  expect(row).toMatchObject({ evidence: 'likely', doubt: null });
+});
+
+test('no next step asks for alcohol', () => {
+  const alcohol = { chipId: 'alcohol', food: 'alcohol', evidence: 'possible' };
+  expect(nextStepSentence({ ...alcohol, doubt: { kind: 'eatenTogether', other: 'fried' } })).toBe(
+    'Have the same meals without alcohol a few times.',
+  );
+  expect(nextStepSentence({ ...alcohol, doubt: null })).toBe('A few weeks without it would teach most.');
+});
+
+test('a stool with no clock time may have followed any meal of its day, and gives no delay', () => {
+  const untimed = diaryOf(60, (at, random) => {
+    const eaten = random.chance(0.4);
+    const bristol = (eaten ? 5 : 3) + Math.floor(3 * random.unit());
+    return [eaten && food(at('13:00'), 'coffee'), stool(at('12:00'), bristol, { note: UNTIMED_NOTE })];
+  });
+  const row = rowFor(untimed, 'coffee');
+  expect(row).toMatchObject({ evidence: 'likely', link: { symptoms: ['looser'], delay: null } });
+  const { course, occasions } = finish(foodDetail(sliceFor(untimed), 'coffee', row.link));
+  expect(course).toBeNull();
+  expect(occasions.every(({ events }) => events.length === 1)).toBe(true);
+});
+
+test('morning coffee is not blamed for loose mornings', () => {
+  const records = diaryOf(70, (at, random) => [
+    random.chance(0.9) && food(at('07:00'), 'coffee', 6),
+    stool(at('08:00'), form(random, 1.5)),
+    stool(at('19:00'), form(random)),
+  ]);
+  expectAcquitted(records, 'coffee');
+});
+
+test('what is eaten during a flare is not blamed for it', () => {
+  const records = diaryOf(70, (at, random, index) => {
+    const flare = index % 35 < 12;
+    const stools = ['08:00', '16:00'].map((clock) => stool(at(clock), form(random, flare ? 2 : 0)));
+    return [random.chance(flare ? 0.7 : 0.2) && food(at('12:00'), 'gluten', 24), stools];
+  });
+  expectAcquitted(records, 'gluten');
+});
+
+test('stress is blamed instead of the food that comes with it', () => {
+  const records = diaryOf(70, (at, random) => {
+    const stress = random.pick([0, 1, 2, 3, 4]);
+    const stools = ['09:00', '16:00'].map((clock) => stool(at(clock), form(random, 0.7 * stress - 0.7), { stress }));
+    return [random.chance(stress / 5) && food(at('12:00'), 'sugar'), stools];
+  });
+  expectAcquitted(records, 'sugar');
+  expect(analysisOf(records).stress.evidence).toBe('likely');
+});
+
+test('a medicine is allowed for, and never listed', () => {
+  const records = diaryOf(70, (at, random) => {
+    const taken = random.chance(0.4);
+    return [
+      taken && validate({ type: 'dose', id: newId(), medicineId: 'senna', ...moment(at('12:00')) }),
+      random.chance(taken ? 0.8 : 0.1) && food(at('12:00'), 'sugar'),
+      [stool(at('08:00'), form(random)), stool(at('16:00'), form(random, taken ? 2 : 0))],
+    ];
+  }).concat(validate({ type: 'medicine', id: 'senna', name: 'Senna' }));
+  expectAcquitted(records, 'sugar');
+  expect(analysisOf(records).triggers).toHaveLength(1);
+});
+
+test('a food remembered only after bad stools is not blamed', () => {
+  const records = diaryOf(70, (at, random) => {
+    const bristol = form(random, 0.6);
+    const logged = random.chance(0.3);
+    return [
+      logged && food(at('12:00'), 'fried'),
+      !logged && bristol > 4 && food(at('16:00'), 'fried', 8, { recalled: true, approximate: true }),
+      [stool(at('08:00'), form(random, 0.6)), stool(at('16:00'), bristol)],
+    ];
+  });
+  expectAcquitted(records, 'fried');
+});
+
+test('one bad morning after a rare food is not enough', () => {
+  const records = diaryOf(60, (at, random, index) => [
+    stool(at('09:00'), form(random)),
+    index % 20 === 10 && food(at('06:00'), 'spicy', 12),
+    index === 30 && ['10:00', '10:30', '11:00', '12:00'].map((clock) => stool(at(clock), 7, { pain: true })),
+  ]);
+  expect(rowFor(records, 'spicy')).toMatchObject({ doubt: { kind: 'fewTimes', times: 3 } });
+  expect(rowFor(records, 'spicy').evidence).not.toBe('likely');
+});
+
+test('a food eaten every day is not cleared, as there is nothing to compare', () => {
+  const records = diaryOf(70, (at, random) => [
+    food(at('07:00'), 'coffee', 6),
+    [stool(at('08:00'), form(random, 2)), stool(at('19:00'), form(random))],
+  ]);
+  expect(rowFor(records, 'coffee')).toMatchObject({ evidence: 'unclear', doubt: { kind: 'eatenDaily' } });
+});
+
+test('a food that does nothing is cleared, given enough days', () => {
+  const records = diaryOf(200, (at, random) => [
+    random.chance(0.5) && food(at('07:00'), 'coffee', 6),
+    stool(at('08:00'), form(random), { pain: random.chance(0.2) }),
+    random.chance(0.6) && gas(at('09:00'), random.pick([1, 2, 3])),
+  ]);
+  expect(rowFor(records, 'coffee').evidence).toBe('unlikely');
+});
+
+test('on simulated people, false alarms are rare and the first food is mostly right', { timeout: 120_000 }, () => {
+  const results = Array.from({ length: 100 }, (_, seed) => {
+    const { triggers, rows } = MAIN['60 days']({ seed, triggerCount: seed % 2 });
+    return { triggers, list: finish(analyze(toSlice(rows))).triggers };
+  });
+  // Looser than the published table, as this sample is small.
+  const { falseAlarms, found, topRight } = grade(results);
+  expect(falseAlarms).toBeLessThan(9);
+  expect(found).toBeGreaterThan(35);
+  expect(topRight).toBeGreaterThan(65);
+});

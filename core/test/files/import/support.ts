@@ -1,0 +1,51 @@
+import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { strToU8 } from 'fflate';
+import { profileOf } from '../../../src/diary/slice';
+import { applyImport } from '../../../src/files/import/apply';
+import { openFiles } from '../../../src/files/import/files/open';
+import { matchFoods, planImport } from '../../../src/files/import/foods';
+import { readTables } from '../../../src/files/import/read';
+import { finish } from '../../../src/job';
+import { clockText } from '../../../src/time/moment';
+import { newId } from '../../support/diary';
+
+export const noPause = () => undefined;
+
+export function file(content, name = 'diary.csv') {
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
+  return { name, size: bytes.length, read: async () => bytes };
+}
+
+/** A sample file, or the files of a sample folder. */
+export function sample(name) {
+  const path = join(import.meta.dirname, 'samples', name);
+  const paths = statSync(path).isDirectory() ? readdirSync(path).map((inner) => join(path, inner)) : [path];
+  return paths.map((each) => file(readFileSync(each), basename(each)));
+}
+
+/** Takes a text, a file or a list of files. */
+export async function read(input, { answers = {}, profile = profileOf([]), review = (foods) => foods } = {}) {
+  const files = [input].flat().map((each) => (typeof each === 'string' ? file(each) : each));
+  const reading = finish(readTables(await openFiles(files, noPause), profile, () => answers));
+  const foods = review(finish(matchFoods(reading.meals, profile)));
+  const plan = finish(planImport(reading, foods, profile));
+  const records = [...plan.definitions, ...plan.entries.flat()];
+  const of = (type) => records.filter((record) => record.type === type);
+  return {
+    ...reading,
+    plan,
+    foods,
+    records,
+    of,
+    /** Like "2026-03-02T08:10 4". */
+    stools: of('event').flatMap((event) => (event.bristol ? `${clockText(event)} ${event.bristol}` : [])),
+    skippedLines: reading.skipped.map(({ line }) => line),
+  };
+}
+
+export async function importInto(diary, input, { at = 0, restoreDeleted = false, pause = noPause, ...options } = {}) {
+  const { plan, sources } = await read(input, { ...options, profile: await diary.read((reader) => reader.profile()) });
+  const request = { id: newId(), at, sources, files: ['diary.csv'], restoreDeleted };
+  return applyImport(diary, plan, request, pause);
+}
