@@ -79,7 +79,7 @@ export function checkAndroidProject({ android }, linked) {
   });
 
   test('a change of time zone reaches expo-notifications as an action on which it reschedules', async () => {
-    const folder = join(PROJECT, 'modules/privacy/android/src/main');
+    const folder = join(PROJECT, 'modules/system-zone/android/src/main');
     const [{ receiver }] = (await manifestIn(folder)).application;
     assertDeclared(attribute('name')(receiver[0]), folder);
     const [, action, service] = /Intent\((".*")\)\s+\.setClassName\(context, "(.*)"\)/.exec(kotlinIn(folder));

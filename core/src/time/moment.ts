@@ -10,8 +10,26 @@ export interface Moment {
   offset: number;
 }
 
+let offsetAt = (at: number): number => 0 - new Date(at).getTimezoneOffset();
+
+/** For an engine whose `Date` misses a change of time zone. All local time in the app comes from this one function. */
+export function takeOffsetsFrom(minutesEastAt: (at: number) => number): void {
+  offsetAt = minutesEastAt;
+}
+
 /** The instant as this device's time zone shows it. */
-export const localMoment = (at: number): Moment => ({ at, offset: 0 - new Date(at).getTimezoneOffset() });
+export const localMoment = (at: number): Moment => ({ at, offset: offsetAt(at) });
+
+/**
+ * This device's offset when its clock showed `reading`, which is given as if in UTC. A reading that a clock change
+ * skips or repeats takes the offset from before the change.
+ */
+export function offsetAtClock(reading: number): number {
+  const offsetIf = (offset: number) => offsetAt(reading - offset * MINUTE_MS);
+  const before = offsetAt(reading - DAY_MS);
+  const after = offsetIf(before);
+  return after === before || offsetIf(after) !== after ? before : after;
+}
 
 /** A date whose UTC fields read as the clock did at that moment. */
 export const wallClock = ({ at, offset }: Moment): Date => new Date(at + offset * MINUTE_MS);
@@ -24,5 +42,8 @@ export const hourOfDay = ({ at, offset }: Moment): number =>
 export const clockText = (moment: Moment): string => wallClock(moment).toISOString().slice(0, 16);
 
 /** Reads "YYYY-MM-DDTHH:mm" on this device's clock, or at `offset` when one is given. */
-export const momentAtClock = (text: string, offset?: number): Moment =>
-  offset === undefined ? localMoment(Date.parse(text)) : { at: Date.parse(`${text}Z`) - offset * MINUTE_MS, offset };
+export function momentAtClock(text: string, offset?: number): Moment {
+  const reading = Date.parse(`${text}Z`);
+  const at = reading - (offset ?? offsetAtClock(reading)) * MINUTE_MS;
+  return offset === undefined ? localMoment(at) : { at, offset };
+}

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { afterEach, expect, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, dayCount, dayOf, weekdayOf } from '../../src/time/day';
-import { clockText, localMoment, momentAtClock } from '../../src/time/moment';
+import { clockText, localMoment, momentAtClock, takeOffsetsFrom } from '../../src/time/moment';
 import { addMonths, monthRange, weeksOf } from '../../src/time/month';
 import { defaultWhen, momentOf, withClock } from '../../src/time/when';
 import { moment } from '../support/diary';
@@ -36,6 +36,25 @@ test('when the clocks go forward, the skipped hour is accepted and stays on its 
   inZone('Europe/London');
   expect(momentAtClock('2026-03-29T01:30')).toEqual(moment('2026-03-29T02:30+01:00'));
   expect(withClock(moment('2026-03-29T09:00+01:00'), '2026-03-28T09:00')).toEqual(moment('2026-03-28T09:00'));
+});
+
+test('a clock reading is the instant that Date finds for it, all through each change of the clocks', () => {
+  const hours = Array.from({ length: 365 * 24 }, (_, hour) => ({ at: Date.UTC(2011, 0, 1, hour, 15), offset: 0 }));
+  // Samoa skipped the whole of 30 December in that year.
+  for (const zone of [...ZONES, 'Pacific/Apia']) {
+    inZone(zone);
+    expect(hours.map(clockText).filter((text) => momentAtClock(text).at !== Date.parse(text))).toEqual([]);
+  }
+});
+
+test('after a flight the system’s offset counts, though the engine still has the old one', () => {
+  inZone('Europe/London');
+  onTestFinished(() => takeOffsetsFrom((at) => 0 - new Date(at).getTimezoneOffset()));
+  takeOffsetsFrom(() => 9 * 60);
+  const morning = moment('2026-03-03T07:30+09:00');
+  expect(momentOf({ minutesAgo: 0 }, morning.at)).toEqual(morning);
+  expect(momentAtClock('2026-03-03T07:30')).toEqual(morning);
+  expect(defaultWhen('2026-03-02', morning.at, 0)).toEqual(moment('2026-03-02T07:30+09:00'));
 });
 
 test('the day starts at the chosen hour', () => {

@@ -1,4 +1,4 @@
-import { localMoment, MINUTE_MS, type Moment } from '../../../time/moment';
+import { localMoment, MINUTE_MS, offsetAtClock, type Moment } from '../../../time/moment';
 import { reasons } from '../messages';
 import { Unplaceable } from '../problems';
 import type { DateOrder } from '../questions';
@@ -14,17 +14,9 @@ export interface When extends Moment {
 /** A time with no offset is read on this device's clock as it stood on that date. */
 export function whenAt({ midnight }: WrittenDate, { sinceMidnight, offset, approximate = false }: Clock): When {
   const reading = midnight + sinceMidnight;
-  const east = offset ?? localOffsetAt(new Date(reading));
+  const east = offset ?? offsetAtClock(reading);
   const minute = Math.floor(reading / MINUTE_MS) - (offset ?? 0);
   return { at: reading - east * MINUTE_MS, offset: east, approximate, minute };
-}
-
-/** Derived from the reading, so that one in the hour that a clock change skips still shows as it was written. */
-function localOffsetAt(reading: Date): number {
-  const [year, month, day] = [reading.getUTCFullYear(), reading.getUTCMonth(), reading.getUTCDate()];
-  const [hours, minutes] = [reading.getUTCHours(), reading.getUTCMinutes()];
-  const local = new Date(year, month, day, hours, minutes).getTime();
-  return Math.round((Date.UTC(year, month, day, hours, minutes) - local) / MINUTE_MS);
 }
 
 /** For a file that gives all its times in UTC, and so does not say what the clock showed. */
