@@ -3,13 +3,11 @@ import { DAY_MS } from '../../../time/moment';
 import { refusals } from '../messages';
 import { Refusal } from '../problems';
 import { HEADER_SEARCH_ROWS, type Row, type Table } from '../table';
+import { MAX_CELLS, type CountRow } from './limits';
 import { readWorkbook, textRuns, unescapeCell, type Workbook } from './workbook';
 import { readXml, type Attributes } from './xml';
 
 const STEP_ROWS = 250;
-
-/** Counting the empty ones before each row's last. */
-const MAX_CELLS = 10_000_000;
 
 /** A cell that holds only a time is dated at the start of the workbook's calendar, in 1899 or 1904. */
 const FIRST_REAL_YEAR = 1905;
@@ -42,15 +40,15 @@ function columnOf(address: string): number {
   return number - 1;
 }
 
-function* readSheet(file: string, xml: Uint8Array, book: Workbook): Job<SheetRow[]> {
+function* readSheet(file: string, xml: Uint8Array, book: Workbook, count: CountRow): Job<SheetRow[]> {
   const [rows, runs] = [[] as SheetRow[], textRuns()];
   let row: SheetRow = { line: 0, values: [] };
   let cell: Attributes = {};
-  let [column, cells] = [-1, 0];
+  let [column, gaps] = [-1, 0];
 
   function place(value: Value): void {
     if (value === '') return;
-    if ((cells += column + 1 - row.values.length) > MAX_CELLS) throw new Refusal(refusals.vast(file));
+    if ((gaps += column - row.values.length) > MAX_CELLS / 2) throw new Refusal(refusals.vast(file));
     if (!row.values.length) rows.push(row);
     while (row.values.length < column) row.values.push('');
     row.values[column] = value;
@@ -70,6 +68,7 @@ function* readSheet(file: string, xml: Uint8Array, book: Workbook): Job<SheetRow
     close(name, text) {
       if (name === 'v') place(valueOf(cell, unescapeCell(text), book));
       else if (name === 'is') place(runs.take().trim());
+      else if (name === 'row' && row.values.length) count(row.values.length);
       else runs.close(name, text);
     },
   });
@@ -109,12 +108,12 @@ function* spelled(sheet: SheetRow[]): Job<Row[]> {
 }
 
 /** Each sheet of an unpacked workbook, with its cells as a CSV file would spell them. */
-export function* readXlsx(file: string, parts: Map<string, Uint8Array>): Job<Table[]> {
+export function* readXlsx(file: string, parts: Map<string, Uint8Array>, count: CountRow): Job<Table[]> {
   const book = yield* stage(0, 0, readWorkbook(parts));
   const tables: Table[] = [];
   for (const [index, { name, xml }] of book.sheets.entries()) {
     const at = (share: number) => (index + share) / book.sheets.length;
-    const sheet = yield* stage(at(0), at(0.8), readSheet(file, xml, book));
+    const sheet = yield* stage(at(0), at(0.8), readSheet(file, xml, book, count));
     const rows = yield* stage(at(0.8), at(1), spelled(sheet));
     tables.push({ name: book.sheets.length > 1 ? `${file} (${name})` : file, rows, packed: true });
   }

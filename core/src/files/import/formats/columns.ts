@@ -1,4 +1,3 @@
-import type { Job } from '../../../job';
 import { parseEitherOrder } from '../cells/date';
 import { isBlank, parseBristol } from '../cells/values';
 import { unnamedColumn } from '../messages';
@@ -52,11 +51,10 @@ export function splitHeader({ rows }: Table): { header: Row | null; rows: Row[] 
   return { header: rows[start] ?? null, rows: rows.slice(start + 1) };
 }
 
-export function* columnsOf(header: Row | null, rows: Row[]): Job<Column[]> {
+export function columnsOf(header: Row | null, rows: Row[]): Column[] {
   const width = Math.max(header?.cells.length ?? 0, ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.length));
   const columns: Column[] = [];
   for (let index = 0; index < Math.min(width, MAX_COLUMNS); index++) {
-    yield 0;
     const sample: string[] = [];
     for (let at = 0; at < rows.length && sample.length < SAMPLE_ROWS; at++) {
       const cell = rows[at]?.cells[index];

@@ -83,11 +83,11 @@ export function* findLayout(source: Table, { collect, answersFor }: Context): Jo
   const table = { ...source, ...splitHeader(source) };
   const { name: file } = table;
   if (!table.rows.length) throw new Refusal(refusals.noRows(file));
-  let columns = yield* columnsOf(table.header, table.rows);
+  let columns = columnsOf(table.header, table.rows);
   let { stamps, days, clocks } = timeColumns(columns);
   const joined = stamps.length || days.length ? null : yield* withWholeDates(table.rows, columns);
   if (joined) {
-    columns = yield* columnsOf(table.header, (table.rows = joined));
+    columns = columnsOf(table.header, (table.rows = joined));
     ({ stamps, days, clocks } = timeColumns(columns));
   }
   const layout = layoutOf(table);
@@ -95,7 +95,6 @@ export function* findLayout(source: Table, { collect, answersFor }: Context): Jo
   const answered: Question[] = [];
 
   if (!stamps.length && !days.length) throw new Refusal(refusals.noDates(file));
-  yield 0;
   const timeless = columns.filter((column) => ![...stamps, ...days, ...clocks].includes(column));
   const loneCount = loneCountColumn(timeless, [...stamps, ...days]);
   const dailyCount = stamps.length || clocks.length ? null : loneCount;

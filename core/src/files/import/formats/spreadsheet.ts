@@ -29,7 +29,6 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const scale = role?.is === 'rating' ? scaleOf(name, [...cells], role.symptom) : null;
     if (scale && !scale.stated) collect.notices.add(notices.scale(name, scale.low, scale.high));
     if (role) columns.push({ ...column, role, scale });
-    yield 0;
   }
   const counts = sheet.count && stoolCounts(sheet.count, collect);
 
