@@ -50,16 +50,13 @@ export interface Report {
 export async function gather(source: Source, options: ReportOptions, pause: Pause): Promise<Report | null> {
   const { range, sections } = options;
   const slice = await source.slice(range);
-  await pause(0.05);
   const logs = dayLogs(slice);
   if (!logs.some(isLogged)) return null;
 
   const used = await source.detailsEverUsed();
-  await pause(0.08);
   const summary = summarise(slice, used);
-  await pause(0.12);
+  await pause(0.1);
   const earlier = await source.slice(lastDays(dayCount(range), addDays(range.from, -1)));
-  await pause(0.16);
   const report: Report = { options, slice, logs, summary, before: summarise(earlier, used), analysis: null, tests: [] };
   if (!sections.includes('triggers')) return report;
 

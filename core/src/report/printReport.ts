@@ -18,9 +18,9 @@ export interface Printed {
 
 /** All that needs the PDF libraries. The report, the fonts and the result are plain data, which a worker can be sent. */
 export async function printReport(report: Report, fonts: FontFiles, pause: Pause): Promise<Printed> {
-  const { file, flow } = await startDocument(words.title, report.options.paper, fonts, between(0, 0.05, pause));
-  await runJob(stage(0.05, 0.35, draw(flow, report)), pause);
-  const bytes = await finishDocument(file, flow, between(0.35, 1, pause));
+  const { file, flow } = await startDocument(words.title, report.options.paper, fonts);
+  await runJob(stage(0, 0.35, draw(flow, report)), pause);
+  const bytes = await finishDocument(file, flow, between(0.35, 0.95, pause));
   return { bytes, pages: flow.pages.length, hasMissingCharacters: flow.pages.some((page) => page.hasMissing) };
 }
 
@@ -28,21 +28,16 @@ function* draw(flow: Flow, report: Report): Job<void> {
   const { sections } = report.options;
   const hasSummary = sections.includes('summary');
   drawTitle(flow, report);
-  yield 0;
-  if (hasSummary) yield* stage(0, 0.1, drawSummary(flow, report));
-  yield 0.1;
+  if (hasSummary) drawSummary(flow, report);
   drawQuestions(flow, report);
   const isMethodEarly = hasSummary && methodFits(flow, report);
   if (isMethodEarly) drawMethod(flow, report);
   // Page one stands alone, since it may be the only one that is read or scanned.
   if (hasSummary && flow.pages.length === 1) flow.endPage();
-  yield 0.1;
   if (sections.includes('calendar')) yield* stage(0.1, 0.15, drawCalendar(flow, report));
   yield* stage(0.15, 0.2, drawTriggers(flow, report));
-  yield 0.2;
   drawFoodTests(flow, report);
-  yield 0.2;
   if (hasSummary && !isMethodEarly) drawMethod(flow, report);
-  if (sections.includes('entries')) yield* stage(0.2, 0.98, drawEntries(flow, report));
-  yield* stage(0.98, 1, drawMargins(flow, report));
+  if (sections.includes('entries')) yield* stage(0.2, 1, drawEntries(flow, report));
+  drawMargins(flow, report);
 }

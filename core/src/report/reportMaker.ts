@@ -15,6 +15,5 @@ export const reportMaker =
     if (problem) return { ok: false, message: PROBLEMS[problem] };
     const report = await gather(source, options, between(0, 0.4, pause));
     if (!report) return { ok: false, message: words.empty(options.range) };
-    await pause(0.4);
     return { ok: true, ...(await print(report, fonts, between(0.4, 1, pause))) };
   };

@@ -70,8 +70,8 @@ test('a table over several pages has one head, and each day heads all its rows',
   expect((await readTags(bytes)).withRole('TH')).toHaveLength(4 + 30);
   // pdf.js does not pass on a cell's attributes.
   const file = Buffer.from(bytes).toString('latin1');
-  expect(file.match(/\/Scope \/Column/g)).toHaveLength(4);
-  expect(file.match(/\/Scope \/Row\s\/RowSpan 7/g)).toHaveLength(30);
+  expect(file.match(/\/Scope\/Column/g)).toHaveLength(4);
+  expect(file.match(/\/Scope\/Row\/RowSpan 7/g)).toHaveLength(30);
 });
 
 test('a cell that runs over pages is read in full', async () => {
@@ -83,12 +83,9 @@ test('a cell that runs over pages is read in full', async () => {
 });
 
 test('a space keeps the last word of a line apart from the first of the next', async () => {
-  const { flow } = await startDocument('Title', 'a4', fonts, () => undefined);
+  const { flow } = await startDocument('Title', 'a4', fonts);
   flow.paragraph('First\nsecond');
-  const glyphs = flow.page
-    .content()
-    .join()
-    .match(/\w+(?=> Tj)/g);
+  const glyphs = flow.page.takeContent().match(/\w+(?=> Tj)/g);
   expect(glyphs.join('')).toContain(flow.type.faces.regular.shape('First second').hex);
 });
 

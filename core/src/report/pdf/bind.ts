@@ -1,6 +1,6 @@
 import { PDFHexString, PDFName, type PDFContext, type PDFDocument, type PDFRef } from '@cantoo/pdf-lib';
+import { strToU8, zlibSync } from 'fflate';
 import { stage, type Job } from '../../job';
-import { compress } from './compress';
 import type { Flow } from './flow';
 import type { Page } from './page';
 import { addStructure } from './structure';
@@ -21,12 +21,12 @@ function* addPages(file: PDFDocument, { pages, size, type }: Flow): Job<PDFRef[]
   const { context } = file;
   const refs: PDFRef[] = [];
   for (const [index, page] of pages.entries()) {
-    const streams = yield* stage(index / pages.length, (index + 1) / pages.length, compress(page.content()));
+    yield index / pages.length;
     const { node, ref } = file.addPage([size.width, size.height]);
     for (const [face, { embedded }] of Object.entries(type.faces))
       node.setFontDictionary(PDFName.of(face), embedded.ref);
-    for (const bytes of streams)
-      node.addContentStream(context.register(context.stream(bytes, { Filter: 'FlateDecode' })));
+    const content = context.stream(zlibSync(strToU8(page.takeContent())), { Filter: 'FlateDecode' });
+    node.addContentStream(context.register(content));
     node.set(PDFName.of('StructParents'), context.obj(index));
     refs.push(ref);
   }

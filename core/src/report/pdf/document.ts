@@ -1,6 +1,6 @@
 import fontkit from '@cantoo/fontkit';
 import { PDFDocument } from '@cantoo/pdf-lib';
-import { runJob, stage, type Pause } from '../../job';
+import { runJob, type Pause } from '../../job';
 import type { Paper } from '../options';
 import { bind } from './bind';
 import { Flow } from './flow';
@@ -9,12 +9,10 @@ import { embedTypeface } from './typeface';
 import { createTypesetter } from './typesetter';
 
 /** pdf-lib lets the screen draw after writing this many. */
-const OBJECTS_A_STEP = 200;
+const OBJECTS_A_STEP = 2000;
 
 /** An empty PDF: draw on `flow`, then call `finishDocument`. */
-export async function startDocument(title: string, paper: Paper, fonts: FontFiles, pause: Pause) {
-  // fontkit may just have loaded, which is a long step.
-  await pause(0);
+export async function startDocument(title: string, paper: Paper, fonts: FontFiles) {
   // With pdf-lib's own metadata, the bytes would depend on the clock.
   const file = await PDFDocument.create({ updateMetadata: false });
   file.setTitle(title, { showInWindowTitleBar: true });
@@ -22,24 +20,13 @@ export async function startDocument(title: string, paper: Paper, fonts: FontFile
   file.setLanguage('en-GB');
   file.registerFontkit(fontkit);
 
-  async function embed(face: Face) {
-    await pause(0.5);
-    return embedTypeface(file, fonts[face]);
-  }
+  const embed = (face: Face) => embedTypeface(file, fonts[face]);
   const faces = { regular: await embed('regular'), bold: await embed('bold'), serif: await embed('serif') };
   return { file, flow: new Flow(createTypesetter(faces), paper) };
 }
 
 export async function finishDocument(file: PDFDocument, flow: Flow, pause: Pause): Promise<Uint8Array> {
-  await runJob(stage(0, 0.9, bind(file, flow)), pause);
-  // `save` would cut down all three fonts in one step.
-  for (const { embedded } of Object.values(flow.type.faces)) {
-    await pause(0.9);
-    await embedded.embed();
-  }
-  await pause(0.9);
+  await runJob(bind(file, flow), pause);
   // Object streams would halve the size, but pdf-lib lists a year's tags for them in one step of seconds.
-  const bytes = await file.save({ useObjectStreams: false, objectsPerTick: OBJECTS_A_STEP });
-  await pause(1);
-  return bytes;
+  return file.save({ useObjectStreams: false, objectsPerTick: OBJECTS_A_STEP });
 }

@@ -42,6 +42,7 @@ export class Flow {
   /** Starts a new page unless this much room is left. Tells whether it did. */
   need(height: number): boolean {
     if (this.y + height <= this.bottom) return false;
+    this.page.pack();
     this.pages.push((this.page = new Page(this.type, this.size.height, this.pages.length)));
     this.y = MARGIN.top;
     return true;

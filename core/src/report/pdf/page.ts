@@ -36,7 +36,7 @@ function rgb(hex: string): string {
  * What is drawn without a tag is an artifact, which screen readers skip.
  */
 export class Page {
-  private readonly operators: string[] = [];
+  private operators: string[] = [];
   /** For the file's outline. `top` counts from the foot of the page. */
   readonly headings: { title: string; top: number }[] = [];
   hasMissing = false;
@@ -50,7 +50,13 @@ export class Page {
     private readonly index: number,
   ) {}
 
-  content = (): string[] => [...this.operators, 'EMC'];
+  /** Leaves the page empty. */
+  takeContent = (): string => [...this.operators.splice(0), 'EMC'].join('\n');
+
+  /** For a full page: as one text, its operators take a fraction of the memory. */
+  pack(): void {
+    if (this.operators.length) this.operators = [this.operators.join('\n')];
+  }
 
   private point = (x: number, y: number) => `${round(x)} ${round(this.height - y)}`;
 

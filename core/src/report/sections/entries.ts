@@ -44,7 +44,7 @@ export function* drawEntries(flow: Flow, { logs, slice, options }: Report): Job<
         { continues: !isFirst, decorate },
       );
       isFirst = false;
-      yield dayIndex / logs.length;
     }
+    yield dayIndex / logs.length;
   }
 }

@@ -1,5 +1,4 @@
 import { DIAGNOSIS_NAMES } from '../../figures/messages';
-import type { Job } from '../../job';
 import { dayCount } from '../../time/day';
 import { date, dates } from '../format';
 import type { Report } from '../gather';
@@ -39,7 +38,7 @@ export function drawQuestions(flow: Flow, { options: { questions = '' } }: Repor
 }
 
 /** Every page names its patient and period, as pages get parted in a file. Drawn last, when their number is known. */
-export function* drawMargins(flow: Flow, { options }: Report): Job<void> {
+export function drawMargins(flow: Flow, { options }: Report): void {
   const { left, right, pages, type, tags } = flow;
   // Margins are artifacts, but what only the footer says is read once, at the end.
   const firstWithMissing = pages.find(({ hasMissing }) => hasMissing);
@@ -67,6 +66,5 @@ export function* drawMargins(flow: Flow, { options }: Report): Job<void> {
         page === firstWithMissing ? tags.add('P') : undefined,
       );
     page.text(words.page(index + 1, pages.length), right, foot, flushRight(TYPE.small));
-    yield index / pages.length;
   }
 }

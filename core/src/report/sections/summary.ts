@@ -1,4 +1,3 @@
-import { stage, type Job } from '../../job';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
@@ -13,19 +12,16 @@ const FORM_WIDTH = 212;
 const GUTTER = 22;
 
 /** Page one. */
-export function* drawSummary(flow: Flow, report: Report): Job<void> {
+export function drawSummary(flow: Flow, report: Report): void {
   const { before } = report;
   drawKeyFigures(flow, report);
-  yield 0.25;
   const top = flow.y + 12;
   const formEnd = drawStoolForm(flow, { x: flow.left, y: top, width: FORM_WIDTH }, report);
-  yield 0.5;
   const x = flow.left + FORM_WIDTH + GUTTER;
   flow.y = Math.max(formEnd, drawSigns(flow, { x, y: top, width: flow.right - x }, report)) + 4;
   const comparison = words.figures.comparison(before.range, before.days.inRange);
   flow.paragraph(`${comparison} ${words.figures.neverRecorded}`, TYPE.small, -2);
-  yield 0.75;
-  yield* stage(0.75, 1, drawTimeline(flow, report, questionsHeight(flow, report)));
+  drawTimeline(flow, report, questionsHeight(flow, report));
 }
 
 function methodOf({ summary: { stools }, slice }: Report): string {

@@ -1,5 +1,4 @@
 import { bristolColor } from '../../diary/bristolColors';
-import type { Job } from '../../job';
 import { dayCount, daysIn, weekdayOf, type DayRange } from '../../time/day';
 import { shortDay, shortMonth, yearOf } from '../format';
 import type { Report } from '../gather';
@@ -33,10 +32,9 @@ const drawUsual = (page: Page, { x, y, width, height }: Box) =>
   page.line(x, y + height / 2, x + width, y + height / 2, { stroke: INK.text, thickness: 0.7, dashed: true });
 
 /** As tall as page one allows, with `reserved` points left for what follows. */
-export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job<void> {
+export function drawTimeline(flow: Flow, report: Report, reserved: number): void {
   const { range, settings } = report.slice;
   const bins = binsOf(report.logs, range);
-  yield 0.2;
   flow.heading(text.title(binDaysFor(range)), { follows: HEIGHT.least + 60 });
   const medicines = medicineSentences(report).join(report.summary.medicines.length > 3 ? ' ' : '\n');
   const below = 24 + lanesHeight(report) + flow.heightOf(medicines) + reserved;
@@ -53,7 +51,6 @@ export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job
 
   const box = { x: flow.left, y: flow.y - 14, width: flow.width, height: height + 33 };
   page.startFigure(flow.tags, timelineAlt(bins, range), box);
-  yield 0.4;
   drawLegend(
     flow,
     report,
@@ -80,7 +77,6 @@ export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job
     }
     if (!total) page.text('0', x + width / 2, floor - 2.5, centred(TYPE.tiny));
   }
-  yield 0.6;
   if (usual) drawUsual(page, { x: left, y: yOf(usual), width: flow.right - left, height: 0 });
   page.line(left, floor, flow.right, floor, { stroke: INK.text });
   for (const { day, label } of ticksOf(range)) {
@@ -91,7 +87,6 @@ export function* drawTimeline(flow: Flow, report: Report, reserved: number): Job
   }
   page.endFigure();
   flow.y = floor + 14;
-  yield 0.8;
   drawLanes(flow, report, scale);
   flow.y += 4;
   flow.paragraph(medicines, TYPE.body, 0);
