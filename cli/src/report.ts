@@ -71,6 +71,9 @@ export default async function report(args: string[]): Promise<void> {
   }
   if (skipped.length)
     console.error(`Left out as unreadable: ${counted(skipped.length, 'row')}. The analyze command lists the reasons.`);
-  if (made.hasMissingCharacters) console.error('Characters that the font lacks are marked in the report.');
+  if (made.hasMissingCharacters)
+    console.error(
+      'Some characters are printed as �: the command line has fonts only for Latin, Greek and Cyrillic letters. Export the report from the app to print them.',
+    );
   console.log(`Wrote ${out}: ${dates(range)}, ${counted(made.pages, 'page')}.`);
 }

@@ -38,6 +38,11 @@ test('it writes every section for the dates given, and tells of rows that were l
   expect(warnings).toHaveBeenCalledWith(expect.stringContaining('1 row'));
 });
 
+test('it says which characters it cannot print, and what can', async () => {
+  await report([diary, '--out', out, '--name', '王小明']);
+  expect(warnings).toHaveBeenCalledWith(expect.stringMatching(/only for Latin, Greek and Cyrillic.*from the app/));
+});
+
 test('without dates it takes the diary’s last 30 days', async () => {
   await report([diary, '--out', out]);
   expect((await readPdf(readFileSync(out))).text).toContain('19 Feb 2026 to 20 Mar 2026');

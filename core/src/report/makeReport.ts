@@ -1,5 +1,5 @@
 import { printReport } from './printReport';
 import { reportMaker } from './reportMaker';
 
-/** The doctor's report as a PDF: the same bytes on a phone, in a browser and from the command line. */
+/** The doctor's report as a PDF, in its own fonts alone. */
 export const makeReport = reportMaker(printReport);

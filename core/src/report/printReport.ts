@@ -4,6 +4,7 @@ import { words } from './messages';
 import { finishDocument, startDocument } from './pdf/document';
 import type { Flow } from './pdf/flow';
 import type { FontFiles } from './pdf/style';
+import type { SystemType } from './pdf/systemType';
 import { drawCalendar } from './sections/calendar';
 import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle } from './sections/frame';
@@ -13,12 +14,18 @@ import { drawFoodTests, drawTriggers } from './sections/triggers';
 export interface Printed {
   bytes: Uint8Array;
   pages: number;
+  /** Only without a `SystemType`. */
   hasMissingCharacters: boolean;
 }
 
 /** All that needs the PDF libraries. The report, the fonts and the result are plain data, which a worker can be sent. */
-export async function printReport(report: Report, fonts: FontFiles, pause: Pause): Promise<Printed> {
-  const { file, flow } = await startDocument(words.title, report.options.paper, fonts);
+export async function printReport(
+  report: Report,
+  fonts: FontFiles,
+  pause: Pause,
+  system?: SystemType,
+): Promise<Printed> {
+  const { file, flow } = await startDocument(words.title, report.options.paper, fonts, system);
   await runJob(stage(0, 0.35, draw(flow, report)), pause);
   const bytes = await finishDocument(file, flow, between(0.35, 0.95, pause));
   return { bytes, pages: flow.pages.length, hasMissingCharacters: flow.pages.some((page) => page.hasMissing) };

@@ -2,13 +2,14 @@ import { PDFHexString, PDFName, type PDFContext, type PDFDocument, type PDFRef }
 import { strToU8, zlibSync } from 'fflate';
 import { stage, type Job } from '../../job';
 import type { Flow } from './flow';
-import type { Page } from './page';
+import { SEE_THROUGH, type Page } from './page';
+import type { Picture } from './pictures';
 import { addStructure } from './structure';
 
 /** Puts the drawn pages into the file, with the outline and the tags that a screen reader needs. */
-export function* bind(file: PDFDocument, flow: Flow): Job<void> {
+export function* bind(file: PDFDocument, flow: Flow, images: Map<Picture, PDFRef>): Job<void> {
   const { context, catalog } = file;
-  const pages = yield* stage(0, 0.85, addPages(file, flow));
+  const pages = yield* stage(0, 0.85, addPages(file, flow, images));
   const bookmarks = pages.flatMap((page, index) =>
     (flow.pages[index] as Page).headings.map((heading) => ({ ...heading, page })),
   );
@@ -17,7 +18,7 @@ export function* bind(file: PDFDocument, flow: Flow): Job<void> {
   catalog.set(PDFName.of('MarkInfo'), context.obj({ Marked: true }));
 }
 
-function* addPages(file: PDFDocument, { pages, size, type }: Flow): Job<PDFRef[]> {
+function* addPages(file: PDFDocument, { pages, size, type }: Flow, images: Map<Picture, PDFRef>): Job<PDFRef[]> {
   const { context } = file;
   const refs: PDFRef[] = [];
   for (const [index, page] of pages.entries()) {
@@ -25,6 +26,8 @@ function* addPages(file: PDFDocument, { pages, size, type }: Flow): Job<PDFRef[]
     const { node, ref } = file.addPage([size.width, size.height]);
     for (const [face, { embedded }] of Object.entries(type.faces))
       node.setFontDictionary(PDFName.of(face), embedded.ref);
+    for (const picture of page.pictures) node.setXObject(PDFName.of(picture.name), images.get(picture) as PDFRef);
+    if (page.pictures.size) node.setExtGState(PDFName.of(SEE_THROUGH), context.obj({ BM: 'Multiply' }));
     const content = context.stream(zlibSync(strToU8(page.takeContent())), { Filter: 'FlateDecode' });
     node.addContentStream(context.register(content));
     node.set(PDFName.of('StructParents'), context.obj(index));

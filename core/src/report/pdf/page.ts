@@ -1,4 +1,8 @@
+import { PDFHexString } from '@cantoo/pdf-lib';
+import type { Picture, Pictures } from './pictures';
+import { totalWidth, type SystemPiece } from './pieces';
 import { TYPE, type TextStyle } from './style';
+import { SYSTEM_PIXELS } from './systemType';
 import type { Tag } from './tag';
 import type { Typesetter } from './typesetter';
 
@@ -15,6 +19,9 @@ interface Paint {
   thickness?: number;
   dashed?: boolean;
 }
+
+/** The name of the graphics state in which a picture's white ground hides nothing. */
+export const SEE_THROUGH = 'SeeThrough';
 
 /** How far along a tangent the control points of a quarter circle lie. */
 const KAPPA = 0.5523;
@@ -39,6 +46,7 @@ export class Page {
   private operators: string[] = [];
   /** For the file's outline. `top` counts from the foot of the page. */
   readonly headings: { title: string; top: number }[] = [];
+  readonly pictures = new Set<Picture>();
   hasMissing = false;
   private markCount = 0;
   private lastTag?: Tag;
@@ -61,16 +69,39 @@ export class Page {
   private point = (x: number, y: number) => `${round(x)} ${round(this.height - y)}`;
 
   /** `y` is the baseline. Returns the width. */
-  text(text: string, x: number, y: number, { face, size, color, align }: TextStyle, tag?: Tag): number {
-    const { shape } = this.type.faces[face];
-    const run = shape(text);
-    const width = run.width * size;
-    const start = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
-    // Without a space, a line's last word would be spoken as one with the next line's first.
-    const glyphs = tag ? run.hex + shape(' ').hex : run.hex;
-    this.add(`BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(start, y)} Td <${glyphs}> Tj ET`, tag);
-    this.hasMissing ||= run.hasMissing;
+  text(text: string, x: number, y: number, style: TextStyle, tag?: Tag): number {
+    const { face, size, color, align } = style;
+    const pieces = this.type.set(text, face);
+    const width = totalWidth(pieces) * size;
+    const space = this.type.faces[face].shape(' ');
+    let left = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
+    const show = (hex: string) =>
+      `BT ${rgb(color)} rg /${face} ${round(size)} Tf ${this.point(left, y)} Td <${hex}> Tj ET`;
+    for (const piece of pieces) {
+      // Without a space, a line's last word would be spoken as one with the next line's first.
+      const isSpaced = tag && piece === pieces.at(-1);
+      if ('hex' in piece) {
+        this.add(show(isSpaced ? piece.hex + space.hex : piece.hex), tag);
+        this.hasMissing ||= piece.hasMissing;
+      } else {
+        // Searching, copying and screen readers take the words from the span, and their place from a stretched space.
+        const words = PDFHexString.fromText(piece.system.text + (isSpaced ? ' ' : ''));
+        const blank = `q ${round((100 * piece.width) / space.width)} Tz ${show(space.hex)} Q`;
+        this.add(`/Span <</ActualText ${words}>> BDC ${this.picture(piece, left, y, style)} ${blank} EMC`, tag);
+      }
+      left += piece.width * size;
+    }
     return width;
+  }
+
+  private picture({ system, width }: SystemPiece, x: number, y: number, style: TextStyle): string {
+    const picture = (this.type.pictures as Pictures).pictureOf(system, style.color);
+    this.pictures.add(picture);
+    const { frame } = picture;
+    const down = style.size / SYSTEM_PIXELS;
+    const across = (width * style.size) / (frame.width - 2 * frame.left || 1);
+    const corner = this.point(x - frame.left * across, y + (frame.height - frame.baseline) * down);
+    return `q /${SEE_THROUGH} gs ${round(frame.width * across)} 0 0 ${round(frame.height * down)} ${corner} cm /${picture.name} Do Q`;
   }
 
   /** `y` is its top. */

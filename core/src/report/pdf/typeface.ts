@@ -1,14 +1,18 @@
 import { create, type Font } from '@cantoo/fontkit';
 import type { PDFDocument, PDFFont } from '@cantoo/pdf-lib';
 
-/** Stands for each character that cannot be drawn. The page then says so in its footer. */
+/** Stands for each character that cannot be drawn where there is no system to ask. The page then says so in its footer. */
 export const MISSING = '\uFFFD';
 
 /** The font has Devanagari, whose letters would come out in the wrong order without shaping. */
 const NEEDS_SHAPING = /[\u0900-\u097F]|[\uA8E0-\uA8FF]/;
 
-/** Soft hyphens, joiners, direction marks and emoji variants: they have no shape of their own. */
-const INVISIBLE = /[\u00AD\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]|[\uFE00-\uFE0F]/g;
+/** Soft hyphens and direction marks: they have no shape of their own. */
+const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+
+/** Joiners and emoji variants have none either, but the system needs them. */
+const JOINER = /\u200C|\u200D|[\uFE00-\uFE0F]/;
+const NOTHING: Run = { hex: '', width: 0, hasMissing: false };
 
 /**
  * These would place a letter against its neighbours, or split it into several glyphs. Letters are set one at a time,
@@ -39,11 +43,13 @@ export async function embedTypeface(file: PDFDocument, bytes: Uint8Array): Promi
     const canDraw =
       character >= ' ' && font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0) && !NEEDS_SHAPING.test(character);
     const drawn = canDraw ? character : MISSING;
-    const glyph = {
-      hex: embedded.encodeText(drawn).asString(),
-      width: embedded.widthOfTextAtSize(drawn, 1),
-      hasMissing: drawn === MISSING,
-    };
+    const glyph = JOINER.test(character)
+      ? NOTHING
+      : {
+          hex: embedded.encodeText(drawn).asString(),
+          width: embedded.widthOfTextAtSize(drawn, 1),
+          hasMissing: drawn === MISSING,
+        };
     glyphs.set(character, glyph);
     return glyph;
   }

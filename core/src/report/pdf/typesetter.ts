@@ -1,10 +1,17 @@
+import type { Pictures } from './pictures';
+import { clustersOf, piecesOf, totalWidth, type Piece } from './pieces';
 import type { Face, TextStyle } from './style';
 import { paragraphsOf, type Typeface } from './typeface';
 
 export type Typesetter = ReturnType<typeof createTypesetter>;
 
-export function createTypesetter(faces: Record<Face, Typeface>) {
-  const widthOf = (text: string, { face, size }: TextStyle) => faces[face].shape(text).width * size;
+export function createTypesetter(faces: Record<Face, Typeface>, pictures?: Pictures) {
+  function set(line: string, face: Face): Piece[] {
+    const run = faces[face].shape(line);
+    return run.hasMissing && pictures ? piecesOf(line, faces[face], face !== 'regular', pictures) : [run];
+  }
+
+  const widthOf = (text: string, { face, size }: TextStyle) => totalWidth(set(text, face)) * size;
 
   /** Breaks at spaces, and inside a word only when it is longer than a line. */
   function wrap(text: string, style: TextStyle, width: number): string[] {
@@ -25,7 +32,7 @@ export function createTypesetter(faces: Record<Face, Typeface>) {
       for (const word of paragraph.split(' ')) {
         const wordWidth = widthOf(word, style);
         if (wordWidth <= width) add(word, wordWidth, true);
-        else [...word].forEach((character, index) => add(character, widthOf(character, style), index === 0));
+        else clustersOf(word).forEach((character, index) => add(character, widthOf(character, style), index === 0));
       }
       if (line) lines.push(line);
     }
@@ -34,11 +41,11 @@ export function createTypesetter(faces: Record<Face, Typeface>) {
 
   /** One line, ending in an ellipsis if it had to be cut. For labels whose full text is printed elsewhere. */
   function fit(text: string, style: TextStyle, width: number): string {
-    const characters = [...paragraphsOf(text).join(' ')];
+    const characters = clustersOf(paragraphsOf(text).join(' '));
     if (widthOf(characters.join(''), style) <= width) return characters.join('');
     while (characters.length && widthOf(`${characters.join('')}…`, style) > width) characters.pop();
     return `${characters.join('').trimEnd()}…`;
   }
 
-  return { faces, widthOf, wrap, fit };
+  return { faces, pictures, set, widthOf, wrap, fit };
 }
