@@ -36,6 +36,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // The sources, which Metro takes too. Worklets cannot be made from the compiled copies.
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     '^@gut-diary/core/(.*)$': '<rootDir>/../core/src/$1',
   },
 });

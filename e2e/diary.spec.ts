@@ -127,7 +127,6 @@ test('the log sheet fits the screen, names each problem, and a double tap saves 
 
 test('the second tap of a pair on Gas neither saves nor closes the sheet', async ({ page }) => {
   await openApp(page, { now: NOW });
-  await page.getByRole('button', { name: 'Save', includeHidden: true }).last().waitFor({ state: 'attached' });
   await button(page, 'Gas').dblclick({ delay: 60 });
   await page.getByRole('radio', { name: /strong/i }).click();
   await saveSheet(page);

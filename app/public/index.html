@@ -28,9 +28,6 @@
       #root {
         display: flex;
       }
-      [data-tap]:active {
-        opacity: 0.6;
-      }
       /* Two tones, to show on any ground, and inside the control, where no list can clip it. */
       :focus-visible {
         outline: 2px solid CanvasText;

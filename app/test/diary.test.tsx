@@ -1,7 +1,8 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { validate } from '@gut-diary/core/diary/records/types';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { food, stool } from '../../core/test/support/diary';
-import { launch, press, sheetClosed, storedDiary } from './support/app';
+import { doubleTap, launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';
 
 const stored = async () =>
@@ -38,7 +39,7 @@ test('two taps log gas', async () => {
   expect(await storedEvents()).toMatchObject([{ kind: 'gas', gasIntensity: 2, stress: null }]);
 });
 
-test('a sheet that waited out of sight is timed when it opens, and keeps nothing of the entry before', async () => {
+test('a sheet is timed when it opens, and keeps nothing of the entry before', async () => {
   await launch();
   await press('Log');
   await press(/^Type 6,/, 'radio');
@@ -83,13 +84,17 @@ test('after an edit on a past day, Log on the calendar makes a new entry for tod
   ]);
 });
 
-test('the last of sixty foods can be recorded', async () => {
+test('of sixty foods only those in view are drawn, and the last can be scrolled to', async () => {
   const chips = Array.from({ length: 52 }, (_, index) =>
     validate({ type: 'chip', id: `food-${index}`, label: `Food ${index}`, sortOrder: 100 + index }),
   );
   await launch({ records: chips });
   await press('Food');
-  await press(/^Food 51/);
+  await screen.findByLabelText(/^Food 0,/);
+  expect(screen.queryByText('Food 51')).toBeNull();
+  const list = screen.UNSAFE_getByType(BottomSheetScrollView.type);
+  await act(async () => list.props.onScroll({ nativeEvent: { contentOffset: { y: 3000 } } }));
+  fireEvent.press(await screen.findByLabelText(/^Food 51/));
   await waitFor(async () => expect((await stored()).consumptions).toMatchObject([{ chipId: 'food-51' }]));
 });
 
@@ -155,9 +160,8 @@ test('a deleted entry comes back with Undo', async () => {
 test('a double tap on a bin deletes one entry, which Undo brings back', async () => {
   const entries = [stool('2027-01-05T09:00', 3), stool('2027-01-05T10:00', 4)];
   await launch({ path: '/day/2027-01-05', records: entries });
-  const [first, next] = await screen.findAllByRole('button', { name: /^Delete Type/ });
-  await act(async () => fireEvent.press(first));
-  await act(async () => fireEvent.press(next));
+  await doubleTap(/^Delete Type/);
+  expect(await storedEvents()).toEqual([entries[1]]);
   await press('Undo');
   await waitFor(async () => expect(await storedEvents()).toEqual(entries));
 });
@@ -172,7 +176,7 @@ test('a food sheet left open since noon records the evening’s coffee then, and
   await waitFor(async () => expect((await stored()).consumptions.map(hourOf)).toEqual([12, 18]));
 });
 
-test('a food picker that waited out of sight records the time of opening, on the day that asked for it', async () => {
+test('a food picker records the time of opening, on the day that asked for it', async () => {
   await launch({ records: [stool('2027-01-05T09:00', 3)] });
   await comeBackAt('2027-01-06T18:00:00Z');
   await press('Food');

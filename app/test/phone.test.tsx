@@ -6,7 +6,7 @@ import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 import { clearInbox, inbox } from '@/platform/inbox';
-import { launch, press, sheetClosed, storedDiary } from './support/app';
+import { doubleTap, launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';
 
 jest.mock('expo-local-authentication', () => ({
@@ -81,9 +81,8 @@ describe('quick logging', () => {
     surfaceWrites('gas.json', GAS.replace('1772439', '1772438'));
     surfaceWrites('stool.json', STOOL);
     await launch({ now });
-    await press(/^Yes, confirm/);
+    await doubleTap(/^Yes, confirm/);
     await screen.findByText('Was the gas moderate?');
-    await press(/^Yes, confirm/);
     expect(await storedEvents()).toMatchObject([{ assumed: true }, { assumed: false }]);
   });
 

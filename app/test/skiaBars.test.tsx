@@ -2,7 +2,7 @@
 import '@shopify/react-native-skia/jestSetup';
 import { Path } from '@shopify/react-native-skia';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import SkiaBars from '@/features/statistics/SkiaBars';
+import { PairedBars } from '@/ui/charts/PairedBars';
 
 jest.unmock('victory-native');
 
@@ -12,7 +12,7 @@ const HEIGHT = 110;
 /** Takes each group's two values. The chosen month's bars are coloured by their place. */
 function draw(pairs, width) {
   const groups = pairs.map(([value, other], place) => ({ value, other, color: `colour ${place}` }));
-  render(<SkiaBars groups={groups} otherColor="grey" edgeColor="white" />);
+  render(<PairedBars groups={groups} otherColor="grey" edgeColor="white" />);
   const [frame] = screen.UNSAFE_root.findAll(({ props }) => props.onLayout);
   fireEvent(frame, 'layout', { nativeEvent: { layout: { width, height: HEIGHT } } });
 }

@@ -31,7 +31,7 @@ test('pictures for the README', async ({ page }) => {
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await openTab(page, 'Statistics');
-  await picture('statistics', page.getByTestId('bar').filter({ visible: true }));
+  await picture('statistics', page.locator('canvas').filter({ visible: true }));
 
   await button(page, 'Export').click();
   const download = page.waitForEvent('download');

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/shortcuts/QuickScreen'), 'QuickScreen');
+export { QuickScreen as default } from '@/features/shortcuts/QuickScreen';

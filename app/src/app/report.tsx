@@ -1,7 +1,5 @@
 import { Premium } from '@/features/premium/Premium';
-import { lazyScreen } from '@/ui/lazyScreen';
-
-const ReportScreen = lazyScreen(() => import('@/features/report/ReportScreen'), 'ReportScreen');
+import { ReportScreen } from '@/features/report/ReportScreen';
 
 export default function Report() {
   return (

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AppState } from 'react-native';
 import type { OutgoingFile, PickedFile } from './fileTypes';
 
 const outgoing = () => new Directory(Paths.cache, 'outgoing');
@@ -24,15 +25,37 @@ export async function pickFiles({ multiple }: { multiple: boolean }): Promise<Pi
 export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
   outgoing().create({ idempotent: true });
   const file = new File(outgoing(), name);
+  removals.get(file.uri)?.();
   file.create({ overwrite: true });
   file.write(bytes);
   try {
     await shareAsync(file.uri, { mimeType });
   } finally {
-    const remove = () => file.exists && file.delete();
-    if (process.env.EXPO_OS === 'android') setTimeout(remove, HANDOVER_MS);
-    else remove();
+    if (process.env.EXPO_OS === 'android') removeAfterHandover(file);
+    else remove(file);
   }
+}
+
+const remove = (file: File) => file.exists && file.delete();
+
+/** By file, how to call off its removal. */
+const removals = new Map<string, () => void>();
+
+/** Android runs no timer while another app is in front, and counts no sleep, so each return looks at the clock too. */
+function removeAfterHandover(file: File): void {
+  const dueAt = Date.now() + HANDOVER_MS;
+  const timer = setTimeout(finish, HANDOVER_MS);
+  const returns = AppState.addEventListener('change', () => Date.now() >= dueAt && finish());
+  function callOff() {
+    clearTimeout(timer);
+    returns.remove();
+    removals.delete(file.uri);
+  }
+  function finish() {
+    callOff();
+    remove(file);
+  }
+  removals.set(file.uri, callOff);
 }
 
 /** Removes the copies of picked and shared files. */

@@ -7,8 +7,7 @@ export function showToast(title: string): void {
   confirm('success');
   // Android's toasts and a browser's are read out; this one is not.
   if (process.env.EXPO_OS === 'ios') announce(title);
-  // A browser's tick brings a style sheet with it, for which the whole page is styled again.
-  void toast({ title, preset: process.env.EXPO_OS === 'web' ? 'none' : 'done', duration: 2.5 });
+  void toast({ title, preset: 'done', duration: 2.5 });
 }
 
 export function showErrorToast(title: string): void {

@@ -3,9 +3,7 @@ import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { afterChange } from './changes';
 import { useDiary, useProfile } from './diary';
-import { useUnhurried } from './unhurried';
 
 const clock = createStore(() => ({ now: Date.now() }));
 
@@ -35,11 +33,11 @@ export function startClock(): () => void {
 /** An entry made a second ago must not look as if it lay in the future. */
 export function useClockAfterWrites(): void {
   const diary = useDiary();
-  useEffect(() => afterChange(diary, refreshClock), [diary]);
+  useEffect(() => diary.subscribe(({ records }) => records && refreshClock()), [diary]);
 }
 
 /** For display. It can be a minute behind: entries take `Date.now()`. */
-export const useNow = (): number => useUnhurried(clock).now;
+export const useNow = (): number => useStore(clock).now;
 
 export function useToday(): Day {
   const { dayStartHour } = useProfile().settings;

@@ -1,12 +1,10 @@
 import type { Profile } from '@gut-diary/core/diary/slice';
 import { openDiary, type Diary } from '@gut-diary/core/diary/store/diary';
 import { NewerDatabaseError } from '@gut-diary/core/diary/store/migrations';
-import { useDeferredValue } from 'react';
 import { createStore, useStore } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
 import { claimStorage, keepStorage } from '@/platform/storage';
-import { useUnhurried } from './unhurried';
 
 export type Startup = 'opening' | 'inAnotherTab' | 'unreadable' | 'tooNew' | 'open';
 
@@ -71,12 +69,7 @@ export async function openSample(): Promise<void> {
 
 export const leaveSample = (): Promise<void> => show(opened().own, opened().own);
 
-export function useStartup(): Startup {
-  const startup = useStore(store, (state) => state.startup);
-  // The first screen is then drawn in slices.
-  const isDue = useDeferredValue(startup === 'open');
-  return startup === 'open' && !isDue ? 'opening' : startup;
-}
+export const useStartup = (): Startup => useStore(store, ({ startup }) => startup);
 
 /** The diary on screen: the user's own, or the sample. */
 export const useDiary = (): Diary => useStore(store, ({ open }) => opened(open).shown);
@@ -87,11 +80,4 @@ export const useOwnDiary = (): Diary => useStore(store, ({ open }) => opened(ope
 export const useIsSample = (): boolean => useStore(store, ({ open }) => open?.shown !== open?.own);
 
 /** Settings, chips, medicines and food tests of the diary on screen. */
-export function useProfile(): Profile {
-  const followed = useUnhurried(store).open;
-  // It may lag a moment behind an edit, but never belongs to the other diary.
-  return useStore(store, ({ open }) => {
-    const isSameDiary = followed?.shown === open?.shown;
-    return opened(isSameDiary ? followed : open).profile;
-  });
-}
+export const useProfile = (): Profile => useStore(store, ({ open }) => opened(open).profile);

@@ -1,7 +1,7 @@
 import type { Pause } from '@gut-diary/core/job';
-import { startTransition } from 'react';
+import { nextTurn } from '@/platform/nextTurn';
 
-/** Well under the 50 ms at which a wait is felt, since the step that passes it still has to end. */
+/** Under a frame, since the step that passes it still has to end. */
 const SLICE_MS = 12;
 
 /** Showing progress draws a screen again, which can cost more than the slice of work did. */
@@ -17,9 +17,9 @@ export function pauseForScreen(onProgress?: (progress: number) => void, signal?:
     if (performance.now() - sliceStart >= SLICE_MS) {
       if (onProgress && sliceStart - shownAt >= PROGRESS_MS) {
         shownAt = sliceStart;
-        startTransition(() => onProgress(progress));
+        onProgress(progress);
       }
-      await new Promise((resume) => setTimeout(resume, 0));
+      await nextTurn();
       sliceStart = performance.now();
     }
     if (signal?.aborted) throw new CancelledError();

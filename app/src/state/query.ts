@@ -3,8 +3,7 @@ import type { Diary } from '@gut-diary/core/diary/store/diary';
 import type { Reader } from '@gut-diary/core/diary/store/reader';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useNavigation } from 'expo-router';
-import { startTransition, useCallback, useEffect, useState, type DependencyList } from 'react';
-import { afterChange } from './changes';
+import { useCallback, useEffect, useState, type DependencyList } from 'react';
 import { useDiary } from './diary';
 
 export interface Query<T> {
@@ -24,9 +23,7 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
     let wanted = true;
     let queued = false;
     let isStale = false;
-    // As a transition, so that drawing an answer gives way to taps and toasts.
-    const show = (next: { data?: T; failed: boolean }) =>
-      wanted && startTransition(() => setAnswer({ diary, ...next }));
+    const show = (next: { data?: T; failed: boolean }) => wanted && setAnswer({ diary, ...next });
     function read() {
       isStale = !navigation.isFocused();
       // A read that still waits for its turn will see this change too.
@@ -43,9 +40,9 @@ function useRead<T>(diary: Diary, load: (reader: Reader) => Promise<T>, localKey
         );
     }
     read();
-    const stop = localKey
-      ? diary.subscribe(({ localKeys }) => localKeys.includes(localKey) && read())
-      : afterChange(diary, read);
+    const stop = diary.subscribe(
+      ({ records, localKeys }) => (localKey ? localKeys.includes(localKey) : records) && read(),
+    );
     const stopWaiting = navigation.addListener('focus', () => isStale && read());
     return () => {
       wanted = false;

@@ -5,7 +5,6 @@ import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/platform/toast';
 import { common } from '@/text/common';
 import { useDiary, useIsSample } from './diary';
-import { useIsDoubleTap } from './doubleTap';
 
 type Work = (writer: Writer) => Promise<unknown>;
 
@@ -28,22 +27,32 @@ export function useSave(): (work: Work, toast?: string) => Promise<boolean> {
   );
 }
 
-export const useUndoOffer = create<{ offer: { message: string; undo: () => Promise<boolean> } | null }>(() => ({
-  offer: null,
-}));
+export interface UndoOffer {
+  /** What was done, such as "Entry deleted". */
+  message: string;
+  /** False if it failed, and the offer then stays. */
+  undo: () => Promise<boolean>;
+}
 
-export const withdrawUndo = (): void => useUndoOffer.setState({ offer: null });
+/** The latest is last, and is undone first. */
+export const useUndoOffers = create<UndoOffer[]>(() => []);
+
+export const offerUndo = (message: string, undo: UndoOffer['undo']): void =>
+  useUndoOffers.setState((offers) => [...offers, { message, undo }], true);
+
+export async function takeUndo(offer: UndoOffer): Promise<void> {
+  if (await offer.undo()) useUndoOffers.setState((offers) => offers.filter((other) => other !== offer), true);
+}
+
+export const withdrawUndo = (): void => useUndoOffers.setState([], true);
 
 /** Deletes records and offers Undo. */
 export function useRemove(): (ids: readonly string[], message: string) => Promise<boolean> {
   const save = useSave();
-  const isDoubleTap = useIsDoubleTap();
   return async (ids, message) => {
-    // The second tap of a pair would hit the row that has moved up, and its Undo would replace this one's.
-    if (isDoubleTap()) return false;
     let removed: DiaryRecord[] = [];
     const done = await save(async (writer) => (removed = await writer.remove(ids)));
-    if (done) useUndoOffer.setState({ offer: { message, undo: () => save((writer) => writer.put(removed)) } });
+    if (done && removed.length) offerUndo(message, () => save((writer) => writer.put(removed)));
     return done;
   };
 }

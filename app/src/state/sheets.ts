@@ -10,25 +10,9 @@ export type SheetRequest =
 
 export type Opened<Request extends SheetRequest> = Request & { openedAt: number };
 
-interface Sheets {
-  sheet: Opened<SheetRequest> | null;
-  /** The calendar is on screen, so there is time to make the sheets of its three buttons before they are asked for. */
-  mayPrepare: boolean;
-  /** The day on screen, which those sheets are then made for. */
-  expectedDay: Day | null;
-}
-
-export const useOpenSheet = create<Sheets>(() => ({ sheet: null, mayPrepare: false, expectedDay: null }));
+export const useOpenSheet = create<{ sheet: Opened<SheetRequest> | null }>(() => ({ sheet: null }));
 
 export const openSheet = (sheet: SheetRequest): void =>
   useOpenSheet.setState({ sheet: { ...sheet, openedAt: Date.now() } });
 
 export const closeSheet = (): void => useOpenSheet.setState({ sheet: null });
-
-export const prepareSheets = (): void => useOpenSheet.setState({ mayPrepare: true });
-
-/** Returns the way to stop. */
-export function expectDay(day: Day): () => void {
-  useOpenSheet.setState({ mayPrepare: true, expectedDay: day });
-  return () => useOpenSheet.setState({ expectedDay: null });
-}

@@ -90,7 +90,6 @@ export const statisticsText = {
   nothingLogged: ([month, against]: MonthPair) =>
     `Nothing was logged in ${month.name} or ${against.name}. Tap a month to choose another.`,
   fairness: (against: string) => `Grey bars are ${against}. Only logged days count, so a part month compares fairly.`,
-  noChart: 'The bars could not be drawn. The figures below are complete.',
   inMonths: (what: string, [month, against]: MonthPair, figures: readonly string[]) =>
     `${what}: ${figures[0]} in ${month.name}, ${figures[1]} in ${against.name}`,
 

@@ -1,5 +1,4 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { radius } from './theme';
@@ -49,7 +48,7 @@ const DRAWINGS = [
 ];
 
 /** A type's own drawing on its colour. It is decoration: the caller says the type in words. */
-export const BristolPicture = memo(function BristolPicture({ type, size }: { type: number; size: number }) {
+export function BristolPicture({ type, size }: { type: number; size: number }) {
   const { fill, text } = bristolColor(type);
   const { shape, lines } = DRAWINGS[type - 1] ?? {};
   return (
@@ -65,4 +64,4 @@ export const BristolPicture = memo(function BristolPicture({ type, size }: { typ
       </Svg>
     </View>
   );
-});
+}

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { Revealer } from './reveal';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors, type Colors } from './theme';
@@ -27,7 +29,12 @@ interface Props {
 
 export function Button({ label, spokenLabel = label, onPress, kind = 'primary', icon, large, disabled, style }: Props) {
   const colors = useColors();
-  const [press, busy] = useBusy(onPress);
+  const revealer = use(Revealer);
+  const [press, busy] = useBusy(() => {
+    // An error that is already there is why this will be refused, and it may have been scrolled away.
+    if (kind === 'primary') revealer?.showError();
+    return onPress();
+  });
   const { fill, text } = KINDS[kind];
   return (
     <Tap
@@ -56,11 +63,12 @@ export function IconButton({
   icon,
   onPress,
   disabled,
+  repeats,
   color = 'accent',
-}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: IconShape; color?: keyof Colors }) {
+}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: IconShape; repeats?: boolean; color?: keyof Colors }) {
   const [press] = useBusy(onPress);
   return (
-    <Tap label={label} onPress={press} disabled={disabled} style={styles.icon}>
+    <Tap label={label} onPress={press} disabled={disabled} repeats={repeats} style={styles.icon}>
       <Icon shape={icon} size={22} color={color} />
     </Tap>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type { View, ViewProps } from 'react-native';
 import { Stack } from './Stack';
 import { Heading, Text } from './Text';
 import { radius, space, themed } from './theme';
@@ -24,9 +24,9 @@ export function Section({ title, note, children }: { title: string; note?: strin
 }
 
 /** A control under its small label. */
-export function Labelled({ label, children }: { label: string; children: ReactNode }) {
+export function Labelled({ label, ref, children }: { label: string; ref?: Ref<View>; children: ReactNode }) {
   return (
-    <Stack style={{ gap: 6 }}>
+    <Stack ref={ref} style={{ gap: 6 }}>
       <Text variant="label" color="muted">
         {label}
       </Text>

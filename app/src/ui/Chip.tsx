@@ -1,9 +1,7 @@
 import { StyleSheet } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { tick } from '@/platform/haptics';
 import { Inline } from './Stack';
-import { Tap } from './Tap';
-import type { TapProps } from './tapProps';
+import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 
@@ -17,11 +15,10 @@ interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint
 
 export function Chip({ label, detail, spokenLabel, checked, role, accessibilityHint, onPress, style }: ChipProps) {
   const colors = useColors();
-  // So that a tap draws only the chips that it changes, though each gets a new handler.
-  const press = useLatestCallback(() => {
+  function press() {
     tick();
     onPress();
-  });
+  }
   return (
     <Tap
       label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}

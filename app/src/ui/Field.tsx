@@ -1,8 +1,9 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from '@gorhom/bottom-sheet';
-import { use, useId } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useId, useRef } from 'react';
+import { TextInput, type TextInputProps, type View } from 'react-native';
 import { Labelled } from './Card';
 import { OutOfReach } from './Inert';
+import { Revealer } from './reveal';
 import { ErrorText, Text } from './Text';
 import { TextScaleLimit } from './textScale';
 import { radius, space, themed, TOUCH, useColors } from './theme';
@@ -17,13 +18,23 @@ export function Field({ label, hint, error, style, ...props }: Props) {
   const styles = useFieldStyles();
   const colors = useColors();
   const noteId = useId();
+  const revealer = use(Revealer);
+  const whole = useRef<View>(null);
   // The sheet's own input keeps it above the keyboard, but throws on blur in a browser.
   const Input = useBottomSheetInternal(true) && process.env.EXPO_OS !== 'web' ? BottomSheetTextInput : TextInput;
   return (
-    <Labelled label={label}>
+    <Labelled ref={whole} label={label}>
       <Input
         {...props}
         {...(use(OutOfReach) && { editable: false })}
+        onFocus={(event) => {
+          revealer?.keep(whole.current);
+          props.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          revealer?.keep(null);
+          props.onBlur?.(event);
+        }}
         aria-label={label}
         aria-invalid={Boolean(error)}
         aria-describedby={error || hint ? noteId : undefined}

@@ -1,11 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo } from 'react';
 import { useColors, type Colors } from './theme';
 
 /** Import each from its own file, `lucide-react-native/icons/NAME`: the index would bring all of them. */
 export type IconShape = LucideIcon;
 
-export const Icon = memo(function Icon({
+export function Icon({
   shape: Shape,
   size = 20,
   color = 'text',
@@ -15,4 +14,4 @@ export const Icon = memo(function Icon({
   color?: keyof Colors;
 }) {
   return <Shape aria-hidden size={size} strokeWidth={1.8} color={useColors()[color]} style={{ flexShrink: 0 }} />;
-});
+}

@@ -6,18 +6,16 @@ import { Inline, Stack } from './Stack';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useLargeText } from './textScale';
-import { FLAT, radius, space, themed } from './theme';
+import { radius, space, themed } from './theme';
 import { useBusy } from './useBusy';
-import { useGradually } from './useGradually';
 
-/** Rows on one ruled card. Give `screenful` for rows that are taller than usual. */
-export function List({ screenful, children }: { screenful?: number; children: ReactNode }) {
+/** Rows on one ruled card. For rows without a bound on their number, there is `LongList`. */
+export function List({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const rows = useGradually(Children.toArray(children), { screenful });
   return (
     <View style={styles.list}>
-      {rows.map((child, index) => (
-        <View key={isValidElement(child) ? child.key : index} style={[styles.flat, index > 0 && styles.ruled]}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={isValidElement(child) ? child.key : index} style={index > 0 && styles.ruled}>
           {child}
         </View>
       ))}
@@ -125,7 +123,6 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  flat: FLAT,
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
   row: {
     minHeight: 52,
@@ -137,7 +134,7 @@ const useStyles = themed((colors) => ({
   },
   stacked: { paddingHorizontal: space.l, paddingVertical: 10 },
   controls: { alignItems: 'flex-end' },
-  fill: { ...FLAT, flex: 1 },
+  fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   // A long detail wraps beside the value; only a long value moves under it.
   beside: { flexGrow: 1, flexBasis: '50%' },

@@ -2,8 +2,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import type { View } from 'react-native';
 import { Icon, type IconShape } from './Icon';
 import { useAnnouncement } from './Live';
+import { useErrorInView } from './reveal';
 import { Inline, Stack } from './Stack';
 import { Text } from './Text';
 import { radius, space, useColors } from './theme';
@@ -32,9 +34,12 @@ interface Props {
 export function Notice({ tone = 'info', icon, title, text, announced, children }: Props) {
   const role = tone === 'danger' ? 'alert' : announced ? 'status' : undefined;
   useAnnouncement(role && (title ?? text));
+  // With a title it is a lasting warning, which has its place on the screen.
+  const ref = useErrorInView<View>(tone === 'danger' && !title);
   const { wash, ink, icon: usualIcon } = TONES[tone];
   return (
     <Inline
+      ref={ref}
       role={role}
       gap="m"
       style={{ alignItems: 'flex-start', padding: space.m, borderRadius: radius.m, backgroundColor: useColors()[wash] }}

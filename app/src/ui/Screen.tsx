@@ -1,17 +1,18 @@
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
 import { useAnnouncement } from './Live';
-import { afterTap, goBack } from './navigation';
+import { goBack } from './navigation';
+import { Revealer, useRevealer } from './reveal';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 import { Pinned } from './textScale';
 import { space, themed } from './theme';
-import { useRevealField } from './useRevealField';
 import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
@@ -29,77 +30,69 @@ interface Props {
   children: ReactNode;
 }
 
-/** What the shell adds to every screen: the height of a banner above it, and a bar to show above its footer. */
-export const Surround = createContext<{ bannerHeight: number; bar: ReactNode }>({ bannerHeight: 0, bar: null });
+/** What the shell shows above the footer of the screen in front. */
+export const ScreenBar = createContext<ReactNode>(null);
+
+/** In a browser, the keyboard would still reach a tab that is behind. */
+const BEHIND: object = process.env.EXPO_OS === 'web' ? { visibility: 'hidden' } : {};
 
 export function Screen({ title, tab, header, action, footer, fixed, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { bannerHeight } = use(Surround);
-  const { scroll, content } = useRevealField<ScrollView>();
+  const isInFront = useIsFocused();
+  const main = useScreenFocus(isInFront);
+  const bar = use(ScreenBar);
+  const revealer = useRevealer();
+  const { attach, reveal } = revealer;
   useAnnouncement(title, { changesOnly: true });
   return (
-    <Main title={title}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={insets.top + bannerHeight} style={styles.fill}>
-        <Pinned>
-          {header ?? (
-            <Inline gap="none" wrap={tab} style={[styles.header, !tab && styles.afterBack]}>
-              {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={() => afterTap(goBack)} />}
-              <Heading level={1} numberOfLines={2} style={tab ? styles.title : styles.smallTitle}>
-                {title}
-              </Heading>
-              {action}
-            </Inline>
-          )}
-        </Pinned>
-        {fixed ? (
-          <View style={styles.fill}>{children}</View>
-        ) : (
-          <ScrollView
-            ref={scroll}
-            tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
-            style={styles.fill}
-            keyboardShouldPersistTaps="handled"
-          >
-            <View ref={content} collapsable={false} style={styles.content}>
-              {children}
-            </View>
-          </ScrollView>
-        )}
-        <Pinned>
-          <Bar />
-          {footer ? (
-            // It scrolls only as a last resort: on its side, or with a keyboard, a phone may have no room for it.
+    <Revealer value={revealer}>
+      <View ref={main} role="main" aria-label={title} style={[styles.screen, !isInFront && BEHIND]}>
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
+          <Pinned>
+            {header ?? (
+              <Inline gap="none" wrap={tab} style={[styles.header, !tab && styles.afterBack]}>
+                {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
+                <Heading level={1} numberOfLines={2} style={tab ? styles.title : styles.smallTitle}>
+                  {title}
+                </Heading>
+                {action}
+              </Inline>
+            )}
+          </Pinned>
+          {fixed ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
             <ScrollView
+              ref={attach}
+              onLayout={reveal}
+              contentContainerStyle={styles.content}
+              tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
+              style={styles.fill}
               keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              style={styles.footer}
-              contentContainerStyle={styles.actions}
             >
-              {footer}
+              {children}
             </ScrollView>
-          ) : null}
-        </Pinned>
-        {!tab && <View style={{ height: insets.bottom }} />}
-      </KeyboardAvoidingView>
-    </Main>
+          )}
+          <Pinned>
+            {isInFront && bar}
+            {footer ? (
+              // It scrolls only as a last resort: on its side, or with a keyboard, a phone may have no room for it.
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+                style={styles.footer}
+                contentContainerStyle={styles.actions}
+              >
+                {footer}
+              </ScrollView>
+            ) : null}
+          </Pinned>
+          {!tab && <View style={{ height: insets.bottom }} />}
+        </KeyboardAvoidingView>
+      </View>
+    </Revealer>
   );
-}
-
-// These two alone follow the focus, so that a move draws nothing else of the screen again.
-function Main({ title, children }: Pick<Props, 'title' | 'children'>) {
-  const styles = useStyles();
-  const main = useScreenFocus(useIsFocused());
-  return (
-    <View ref={main} role="main" aria-label={title} style={styles.screen}>
-      {children}
-    </View>
-  );
-}
-
-function Bar() {
-  const { bar } = use(Surround);
-  return useIsFocused() && bar;
 }
 
 const useStyles = themed((colors) => ({

@@ -1,81 +1,68 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import {
-  startTransition,
-  useDeferredValue,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
-import { Keyboard, useWindowDimensions, type Text } from 'react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import { Keyboard, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button } from './Button';
-import { SheetBody } from './SheetBody';
-import { SheetLayer, SLIDE_MS, useIsSheetOpen } from './SheetLayers';
-import { Backdrop, Background, Footer, Handle, Parts } from './SheetParts';
+import { Revealer, useRevealer } from './reveal';
+import { SheetBody, type SheetList } from './SheetBody';
+import { Backdrop, Background, Footer, FooterContent, Handle } from './SheetParts';
 import { Inline } from './Stack';
+import { TapShield } from './TapShield';
 import { AlertText } from './Text';
-import { space } from './theme';
+import { FRAME_WIDTH, space } from './theme';
 
-const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
+const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
+
+/** A list cannot tell its height without being drawn whole, so its sheet has this one, where there is room. */
+const LIST_SHEET_HEIGHT = 760;
 
 export interface SheetHandle {
   /** Slides the sheet away, and then calls `onClose`. */
   close(): void;
 }
 
-interface Props {
+interface Props<Item> {
   title: string;
   /** The parent draws the sheet while it is open, and stops when this is called. */
   onClose: () => void;
   /** Pinned under the content: the sheet's main action. */
   footer?: ReactNode;
-  /** There is typed text, so closing asks first. */
+  /** There is something to lose, so closing asks first. */
   unsaved?: boolean;
-  /** False while what decides its height is still being read. */
-  isRead?: boolean;
+  list?: SheetList<Item>;
   ref?: Ref<SheetHandle>;
   children: ReactNode;
 }
 
-/** Drawn in slices, after the tap that asks for it. */
-export function Sheet(props: Props) {
-  const isSeen = useDeferredValue(useIsSheetOpen());
-  return useDeferredValue(true, false) && <Panel {...props} isSeen={isSeen} />;
-}
-
-function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, children }: Props & { isSeen: boolean }) {
-  const [opensAtOnce] = useState(isSeen);
+export function Sheet<Item>({ title, onClose, footer, unsaved, list, ref, children }: Props<Item>) {
   const top = useSafeAreaInsets().top + space.s;
+  // A point short of the top, a position that the library will not move to after the window is resized.
+  const room = useWindowDimensions().height - top - 1;
   const sheet = useRef<BottomSheet>(null);
-  const slideOut = useRef<() => void>(null);
-  const heading = useRef<Text>(null);
   const index = useSharedValue(-1);
+  const revealer = useRevealer();
   const [asking, setAsking] = useState(false);
   // The library's own allowance for the footer is lost in a browser.
   const [footerHeight, setFooterHeight] = useState(0);
-  const onFooterHeight = (height: number) => startTransition(() => setFooterHeight(height));
-  // The library takes most of a second over a change of height, even out of sight, so a waiting sheet is measured once.
-  const hasContent = isSeen || (isRead && footerHeight > 0);
+  useEffect(() => revealer.setCovered(footerHeight), [revealer, footerHeight]);
 
-  // A sheet that has gone must not close the one opened after it.
-  const isMounted = useRef(true);
+  // Not left to the library alone, which reports no end to a closing that began while the sheet was opening.
+  const [goneInMs, setGoneInMs] = useState<number | null>(null);
+  const gone = useEffectEvent(onClose);
   useEffect(() => {
-    isMounted.current = true;
-    return () => void (isMounted.current = false);
-  }, []);
-  const closed = () => isMounted.current && onClose();
+    if (goneInMs === null) return;
+    const timer = setTimeout(() => gone(), goneInMs);
+    return () => clearTimeout(timer);
+  }, [goneInMs]);
 
-  const close = () => {
+  function close() {
     Keyboard.dismiss();
-    (slideOut.current ?? sheet.current?.forceClose)?.();
-    // Not left to the animation's end, which never comes if the sheet was still opening.
-    setTimeout(closed, SLIDE_MS);
-  };
+    sheet.current?.forceClose();
+    setGoneInMs((sooner) => sooner ?? SLIDE.duration);
+  }
   const dismiss = () => (unsaved ? setAsking(true) : close());
   useImperativeHandle(ref, () => ({ close }));
 
@@ -83,46 +70,64 @@ function Panel({ title, onClose, footer, unsaved, isRead = true, isSeen, ref, ch
     <>
       <AlertText center>{common.discard.question}</AlertText>
       <Inline>
-        <Button kind="danger" label={common.discard.confirm} onPress={close} style={{ flex: 1 }} />
-        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={{ flex: 1 }} />
+        <Button kind="danger" label={common.discard.confirm} onPress={close} style={styles.fill} />
+        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={styles.fill} />
       </Inline>
     </>
   );
 
   return (
-    <SheetLayer
-      title={title}
-      heading={heading}
-      slideOut={slideOut}
-      backdrop={<Backdrop index={index} onPress={dismiss} />}
-      onDismiss={dismiss}
+    <Modal
+      supportedOrientations={['portrait', 'landscape']}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={dismiss}
     >
-      <Parts value={{ title, content: children, footer: asking ? question : footer, onFooterHeight }}>
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={SLIDE}
-          animateOnMount={opensAtOnce}
-          animatedIndex={index}
-          topInset={top}
-          // A point short of the top, a position that the library will not move to after the window is resized.
-          maxDynamicContentSize={useWindowDimensions().height - top - 1}
-          enablePanDownToClose={!unsaved}
-          // With a mouse, dragging inside a field selects text.
-          enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
-          enableOverDrag={false}
-          overDragResistanceFactor={0}
-          keyboardBlurBehavior="restore"
-          onClose={closed}
-          handleComponent={Handle}
-          backgroundComponent={Background}
-          footerComponent={Footer}
-        >
-          {hasContent && <SheetBody heading={heading} footerHeight={footerHeight} onDismiss={dismiss} />}
-        </BottomSheet>
-      </Parts>
-    </SheetLayer>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={dismiss} style={styles.fill}>
+        {/* Takes a browser's first focus: a control that is still sliding in would be scrolled to. */}
+        {process.env.EXPO_OS === 'web' && <View tabIndex={-1} />}
+        <Backdrop index={index} onPress={dismiss} />
+        <View pointerEvents="box-none" style={styles.frame}>
+          <Revealer value={revealer}>
+            <FooterContent value={{ footer: asking ? question : footer, onHeight: setFooterHeight }}>
+              <BottomSheet
+                ref={sheet}
+                accessible={false}
+                accessibilityRole={null}
+                accessibilityLabel={null}
+                animationConfigs={SLIDE}
+                animatedIndex={index}
+                topInset={top}
+                enableDynamicSizing={!list}
+                maxDynamicContentSize={room}
+                snapPoints={list && [Math.min(room, LIST_SHEET_HEIGHT)]}
+                enablePanDownToClose={!unsaved}
+                // With a mouse, dragging inside a field selects text.
+                enableContentPanningGesture={process.env.EXPO_OS !== 'web'}
+                enableOverDrag={false}
+                overDragResistanceFactor={0}
+                keyboardBlurBehavior="restore"
+                onClose={() => setGoneInMs(0)}
+                handleComponent={Handle}
+                backgroundComponent={Background}
+                footerComponent={Footer}
+              >
+                <SheetBody title={title} list={list} footerHeight={footerHeight} onDismiss={dismiss}>
+                  {children}
+                </SheetBody>
+              </BottomSheet>
+            </FooterContent>
+          </Revealer>
+        </View>
+        <TapShield />
+      </GestureHandlerRootView>
+    </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  frame: { flex: 1, width: '100%', maxWidth: FRAME_WIDTH, alignSelf: 'center' },
+});

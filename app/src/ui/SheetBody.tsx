@@ -1,53 +1,89 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
-import type { Ref } from 'react';
-import { StyleSheet, View, type Text, type ViewStyle } from 'react-native';
+import { use, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { common } from '@/text/common';
 import { IconButton } from './Button';
-import { Content, Title } from './SheetParts';
-import { Inline } from './Stack';
+import { Revealer } from './reveal';
+import { Inline, Stack } from './Stack';
 import { Heading } from './Text';
 import { SCALE, TextScaleLimit } from './textScale';
 import { space } from './theme';
-import { useRevealField } from './useRevealField';
 
-const FOCUSABLE_BY_CODE = process.env.EXPO_OS === 'web' && { tabIndex: -1 };
+/** Items without a bound on their number, under a sheet's children. Only those in view are drawn. */
+export interface SheetList<Item> extends Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'numColumns'> {
+  /** The margin that each item has around itself. */
+  itemMargin: number;
+  after?: ReactNode;
+}
 
-/** Makes a browser scroll a focused control out from under the footer. */
-const clearOf = (footerHeight: number) =>
-  process.env.EXPO_OS === 'web' ? ({ scrollPaddingBottom: footerHeight } as ViewStyle) : undefined;
-
-interface Props {
-  heading: Ref<Text>;
+interface Props<Item> {
+  title: string;
+  list?: SheetList<Item>;
   footerHeight: number;
   onDismiss: () => void;
+  children: ReactNode;
 }
 
 /** The part of a sheet that scrolls. */
-export function SheetBody({ heading, footerHeight, onDismiss }: Props) {
-  const { scroll, content } = useRevealField<BottomSheetScrollViewMethods>();
+export function SheetBody<Item>({ title, list, footerHeight, onDismiss, children }: Props<Item>) {
+  const revealer = use(Revealer);
+  const renderScrollComponent = useBottomSheetScrollableCreator();
+  // Makes a browser scroll a focused control out from under the footer.
+  const style: object = process.env.EXPO_OS === 'web' ? { scrollPaddingBottom: footerHeight } : {};
+  const scrolling = {
+    ref: revealer?.attach,
+    onLayout: revealer?.reveal,
+    keyboardShouldPersistTaps: 'handled' as const,
+  };
+
+  const head = (
+    <>
+      <Inline spread style={styles.header}>
+        <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
+          {title}
+        </Heading>
+        <IconButton label={common.close} icon={X} color="muted" onPress={onDismiss} />
+      </Inline>
+      <Stack style={styles.content}>{children}</Stack>
+    </>
+  );
+  const foot = <View style={{ height: footerHeight }} />;
+  const inset = space.l - (list?.itemMargin ?? 0);
+
   return (
-    <BottomSheetScrollView ref={scroll} keyboardShouldPersistTaps="handled" style={clearOf(footerHeight)}>
-      <View ref={content} collapsable={false}>
-        <Inline spread style={styles.header}>
-          <Heading ref={heading} {...FOCUSABLE_BY_CODE} maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
-            <Title />
-          </Heading>
-          <IconButton label={common.close} icon={X} color="muted" onPress={onDismiss} />
-        </Inline>
-        <View style={styles.content}>
-          <TextScaleLimit value={SCALE.scrolling}>
-            <Content />
-          </TextScaleLimit>
-        </View>
-      </View>
-      <View style={{ height: footerHeight }} />
-    </BottomSheetScrollView>
+    <TextScaleLimit value={SCALE.scrolling}>
+      {list ? (
+        <FlashList
+          {...scrolling}
+          data={list.data}
+          renderItem={list.renderItem}
+          numColumns={list.numColumns}
+          renderScrollComponent={renderScrollComponent}
+          overrideProps={{ style }}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingHorizontal: inset }}
+          ListHeaderComponent={<View style={{ marginHorizontal: -inset }}>{head}</View>}
+          ListFooterComponent={
+            <>
+              <View style={{ margin: list.itemMargin, paddingVertical: space.xs }}>{list.after}</View>
+              {foot}
+            </>
+          }
+        />
+      ) : (
+        <BottomSheetScrollView {...scrolling} style={style}>
+          {head}
+          {foot}
+        </BottomSheetScrollView>
+      )}
+    </TextScaleLimit>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   header: { paddingLeft: space.l, paddingRight: space.xs },
-  content: { gap: space.m, paddingHorizontal: space.l, paddingBottom: space.s },
+  content: { paddingHorizontal: space.l, paddingBottom: space.s },
 });

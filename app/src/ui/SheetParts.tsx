@@ -4,20 +4,12 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Stack } from './Stack';
+import { acceptTap } from './TapShield';
 import { Pinned } from './textScale';
 import { radius, space, themed } from './theme';
 
-/** What changes in a sheet reaches it this way, so that the library, which is slow to draw, is not drawn again. */
-export const Parts = createContext<{
-  title?: string;
-  content?: ReactNode;
-  footer?: ReactNode;
-  onFooterHeight?: (height: number) => void;
-}>({});
-
-export const Title = () => use(Parts).title;
-
-export const Content = () => use(Parts).content;
+/** The library takes its footer as a component, and would mount a new one afresh, so what it holds comes this way. */
+export const FooterContent = createContext<{ footer?: ReactNode; onHeight?: (height: number) => void }>({});
 
 export function Handle() {
   return <View style={useStyles().handle} />;
@@ -34,7 +26,7 @@ export function Backdrop({ index, onPress }: { index: SharedValue<number>; onPre
     <Animated.View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => acceptTap(event) && onPress()}
       style={[useStyles().backdrop, fade]}
     />
   );
@@ -42,12 +34,12 @@ export function Backdrop({ index, onPress }: { index: SharedValue<number>; onPre
 
 export function Footer(props: BottomSheetFooterProps) {
   const styles = useStyles();
-  const { footer, onFooterHeight } = use(Parts);
+  const { footer, onHeight } = use(FooterContent);
   return (
     <BottomSheetFooter {...props}>
       <Stack
         gap="s"
-        onLayout={({ nativeEvent }) => onFooterHeight?.(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}
       >
         <Pinned>{footer}</Pinned>

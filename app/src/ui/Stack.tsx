@@ -1,18 +1,18 @@
-import { Children, type ReactNode } from 'react';
+import { Children, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLargeText } from './textScale';
-import { FLAT, space } from './theme';
+import { space } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space | 'none';
   /** Takes the room that is left. */
   grow?: boolean;
+  ref?: Ref<View>;
 }
 
 const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
-  flat: FLAT,
   grow: { flex: 1 },
   inline: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
 
 /** Children one under another. */
 export function Stack({ gap = 'm', grow, style, ...props }: Props) {
-  return <View {...props} style={[styles.flat, gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
+  return <View {...props} style={[gap !== 'none' && gaps[gap], grow && styles.grow, style]} />;
 }
 
 /** Children side by side. */

@@ -21,6 +21,7 @@ export function Stepper({ label, value, min, max, format, onChange }: Props) {
   return (
     <Inline gap="none" spread style={{ borderRadius: radius.m, backgroundColor: useColors().sunken }}>
       <IconButton
+        repeats
         label={common.decrease(label)}
         icon={Minus}
         disabled={value <= min}
@@ -32,6 +33,7 @@ export function Stepper({ label, value, min, max, format, onChange }: Props) {
         </Text>
       </Live>
       <IconButton
+        repeats
         label={common.increase(label)}
         icon={Plus}
         disabled={value >= max}

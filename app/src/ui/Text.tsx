@@ -1,8 +1,9 @@
 import { use, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { useAnnouncement } from './Live';
+import { useErrorInView } from './reveal';
 import { TextScaleLimit } from './textScale';
-import { FLAT, SERIF, themed, type Colors } from './theme';
+import { SERIF, useColors, type Colors } from './theme';
 
 const variants = StyleSheet.create({
   /** A screen's name. */
@@ -17,11 +18,6 @@ const variants = StyleSheet.create({
   caption: { fontSize: 12, lineHeight: 16 },
 });
 
-/** Styles made ahead are converted once; an inline one is converted at every draw. */
-const useInks = themed((colors) =>
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { ...FLAT, color }])),
-);
-
 /** Text that is large already grows less, as the systems' own titles do. */
 const GROWTH: Partial<Record<keyof typeof variants, number>> = { title: 1.4, figure: 1.5, heading: 1.7 };
 
@@ -33,13 +29,13 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', center, style, ...props }: Props) {
-  const inks = useInks();
+  const colors = useColors();
   const limit = use(TextScaleLimit);
   return (
     <NativeText
       maxFontSizeMultiplier={Math.min(limit, GROWTH[variant] ?? limit)}
       {...props}
-      style={[variants[variant], inks[color], center && { textAlign: 'center' }, style]}
+      style={[variants[variant], { color: colors[color] }, center && { textAlign: 'center' }, style]}
     />
   );
 }
@@ -57,6 +53,6 @@ export function AlertText(props: Props & { children: string }) {
 }
 
 /** What is wrong, beside the control at fault. */
-export const ErrorText = (props: { id?: string; children: string }) => (
-  <AlertText variant="small" color="danger" {...props} />
-);
+export function ErrorText(props: { id?: string; children: string }) {
+  return <AlertText ref={useErrorInView<NativeText>()} variant="small" color="danger" {...props} />;
+}

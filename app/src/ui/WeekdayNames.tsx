@@ -1,10 +1,9 @@
-import { memo } from 'react';
 import type { TextStyle } from 'react-native';
 import { formatWeekday } from '@/text/format';
 import { Text } from './Text';
 
 /** The seven column heads of a grid of days, from `first` (0 is Sunday). `style` sizes each like a day's cell. */
-export const WeekdayNames = memo(function WeekdayNames({ first, style }: { first: number; style: TextStyle }) {
+export function WeekdayNames({ first, style }: { first: number; style: TextStyle }) {
   return Array.from({ length: 7 }, (_, column) => (
     <Text
       key={column}
@@ -19,4 +18,4 @@ export const WeekdayNames = memo(function WeekdayNames({ first, style }: { first
       {formatWeekday((first + column) % 7, 'short')}
     </Text>
   ));
-});
+}

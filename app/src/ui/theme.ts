@@ -81,15 +81,6 @@ export const TOUCH = 44;
 /** On a tablet or in a wide window the app keeps a phone's shape. */
 export const FRAME_WIDTH = 520;
 
-/**
- * A browser otherwise keeps every view as a layer of its own, and goes through them all at each tap and frame. Not for a
- * view that holds an absolutely placed one, or that must cover one.
- */
-export const FLAT: object = process.env.EXPO_OS === 'web' ? { position: 'static', zIndex: 'auto' } : {};
-
-/** A browser then paints it while it is still out of sight. */
-export const PAINTED: object = process.env.EXPO_OS === 'web' ? { willChange: 'opacity, transform' } : {};
-
 export const SERIF = 'SourceSerif4_600SemiBold';
 
 const schemeNow = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');

@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
-/** Work that ends sooner than this is better not shown: drawing it would only delay its result. */
+/** Showing work that ends sooner than this would be a flicker. */
 const NOTICED_MS = 150;
 
 /** Wraps a press handler so that a second press is ignored until the first one's promise has settled. */
 export function useBusy(action: () => unknown): [press: () => void, busy: boolean] {
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
-  const press = useLatestCallback(() => {
+  function press() {
     if (running.current) return;
     const result = action();
     if (!(result instanceof Promise)) return;
@@ -19,6 +18,6 @@ export function useBusy(action: () => unknown): [press: () => void, busy: boolea
       clearTimeout(timer);
       setBusy(false);
     });
-  });
+  }
   return [press, busy];
 }

@@ -1,12 +1,10 @@
 import { openDiary } from '@gut-diary/core/diary/store/diary';
 import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { closeSheet } from '@/state/sheets';
+import { slideSheetsIn } from './bottomSheet';
 import { device } from './device';
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// Idle work takes turns, and one left waiting on this test's clock would hold up the next test's for ever.
-afterEach(() => act(() => jest.advanceTimersByTimeAsync(100)));
 
 export const NOW = '2027-01-06T12:00:00Z';
 
@@ -23,6 +21,20 @@ export async function launch({ path = '/', records = [], now = NOW } = {}) {
   await screen.findAllByRole(/heading|button/);
 }
 
-export const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await slideSheetsIn();
+  fireEvent.press(control);
+}
+
+/** Taps one spot twice, 200 ms apart, on whatever has that name each time. */
+export async function doubleTap(name) {
+  for (let taps = 0; taps < 2; taps++) {
+    const [control] = await screen.findAllByRole('button', { name });
+    fireEvent.press(control, { nativeEvent: { pageX: 300, pageY: 400 } });
+    await act(() => jest.advanceTimersByTimeAsync(200));
+  }
+  await act(() => jest.advanceTimersByTimeAsync(200));
+}
 
 export const sheetClosed = () => waitFor(() => expect(screen.queryAllByLabelText('Close').length).toBe(0));

@@ -1,18 +1,24 @@
 import 'react-native-gesture-handler/jestSetup';
-import { Alert } from 'react-native';
+import { Alert, ScrollView } from 'react-native';
 import { device, resetDevice } from './device';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-jest.mock('react-native-reanimated/mock', () => ({
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-  cubicBezier: () => 'ease-out',
-}));
+// The sheet is the real one, on the real Reanimated. The router's test library would put in the mock.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const measured = (width, height) => () => ({ x: 0, y: 0, width, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: measured(390, 700),
+    measureFirstChildLayout: measured(390, 0),
+    measureItemLayout: measured(195, 60),
+  };
+});
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
-jest.mock('@gorhom/bottom-sheet', () => require('./bottomSheet'));
 jest.mock('burnt', () => ({ toast: ({ title }) => require('./device').device.toasts.push(title) }));
 jest.mock('@/platform/privateFolder', () => ({ privateDatabaseFolder: () => undefined }));
 jest.mock('@shopify/react-native-skia', () => require('./charts').skia);
@@ -48,6 +54,10 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
   global.Buffer = Buffer;
   return library;
 });
+
+// What a phone has and Jest's React Native lacks. Nothing is laid out here, so nothing needs scrolling into view.
+global.requestIdleCallback = (callback) => setTimeout(callback);
+ScrollView.prototype.getNativeScrollRef = () => null;
 
 beforeEach(() => {
   resetDevice();

@@ -127,7 +127,8 @@ export async function trouble({ page, context }, check) {
 
   // A part of the app that cannot be loaded.
   await page.route('**/*.js', (route) => route.abort());
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press('Import');
   await stop('A crash', heading(page, 'Something went wrong'));
 
   await page.unrouteAll();

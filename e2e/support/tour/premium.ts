@@ -18,7 +18,7 @@ export async function sampleDiary({ page }, check) {
   await stop('Full day', button(page, /^Edit Type/).first());
   await back();
   await openTab(page, 'Statistics');
-  await stop('Statistics', page.getByTestId('bar').filter({ visible: true }).last());
+  await stop('Statistics', page.locator('canvas').filter({ visible: true }).last());
   await press('Export');
   await stop('Report', page.getByLabel('Your questions'));
   await back();

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
@@ -7,8 +6,7 @@ import { AssumedCard } from '@/features/shortcuts/AssumedCard';
 import { BackupReminder } from '@/features/sync/BackupReminder';
 import { WarningCards } from '@/features/warnings/WarningCards';
 
-// The router draws every mounted route again at each move.
-export default memo(function Home() {
+export default function Home() {
   return (
     <HomeScreen urgent={<WarningCards />}>
       <FoodTestCard />
@@ -18,4 +16,4 @@ export default memo(function Home() {
       <BackupReminder />
     </HomeScreen>
   );
-});
+}

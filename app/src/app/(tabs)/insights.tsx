@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/insights/screens'), 'InsightsScreen');
+export { InsightsScreen as default } from '@/features/insights/InsightsScreen';

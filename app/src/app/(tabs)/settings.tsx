@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/settings/SettingsScreen'), 'SettingsScreen');
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/statistics/StatisticsScreen'), 'StatisticsScreen');
+export { StatisticsScreen as default } from '@/features/statistics/StatisticsScreen';

@@ -1,10 +1,6 @@
-import type { ReactNode } from 'react';
+import { DayScreen } from '@/features/day/DayScreen';
 import { WarningCards } from '@/features/warnings/WarningCards';
-import { lazyScreen } from '@/ui/lazyScreen';
-
-const DayScreen = lazyScreen<'DayScreen', { urgent: ReactNode }>(() => import('@/features/day/DayScreen'), 'DayScreen');
-const urgent = <WarningCards />;
 
 export default function Day() {
-  return <DayScreen urgent={urgent} />;
+  return <DayScreen urgent={<WarningCards />} />;
 }

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/foodTest/screens'), 'TestRoute');
+export { TestRoute as default } from '@/features/foodTest/screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/foodTest/screens'), 'TestListScreen');
+export { TestListScreen as default } from '@/features/foodTest/TestListScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/insights/screens'), 'FoodScreen');
+export { FoodScreen as default } from '@/features/insights/FoodScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/insights/screens'), 'LeftOutScreen');
+export { LeftOutScreen as default } from '@/features/insights/LeftOutScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/legal/screens'), 'PrivacyPolicyScreen');
+export { PrivacyPolicyScreen as default } from '@/features/legal/screens';

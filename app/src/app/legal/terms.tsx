@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/legal/screens'), 'TermsScreen');
+export { TermsScreen as default } from '@/features/legal/screens';

@@ -1,11 +1,5 @@
-import type { PropsWithChildren } from 'react';
+import { AboutMeScreen } from '@/features/aboutMe/AboutMeScreen';
 import { WarningSigns } from '@/features/warnings/WarningSigns';
-import { lazyScreen } from '@/ui/lazyScreen';
-
-const AboutMeScreen = lazyScreen<'AboutMeScreen', Required<PropsWithChildren>>(
-  () => import('@/features/aboutMe/AboutMeScreen'),
-  'AboutMeScreen',
-);
 
 export default function Route() {
   return (

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/sync/lazy'), 'BackupScreen');
+export { BackupScreen as default } from '@/features/sync/screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/food/ChipsScreen'), 'ChipsScreen');
+export { ChipsScreen as default } from '@/features/food/ChipsScreen';

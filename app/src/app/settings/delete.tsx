@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/deleteAll/DeleteAllScreen'), 'DeleteAllScreen');
+export { DeleteAllScreen as default } from '@/features/deleteAll/DeleteAllScreen';

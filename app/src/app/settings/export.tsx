@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/data/screens'), 'ExportScreen');
+export { ExportScreen as default } from '@/features/data/screens';

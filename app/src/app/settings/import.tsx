@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/data/screens'), 'ImportScreen');
+export { ImportScreen as default } from '@/features/data/screens';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/medicines/MedicinesScreen'), 'MedicinesScreen');
+export { MedicinesScreen as default } from '@/features/medicines/MedicinesScreen';

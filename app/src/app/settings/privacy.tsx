@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/privacy/PrivacyScreen'), 'PrivacyScreen');
+export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/shortcuts/ShortcutsScreen'), 'ShortcutsScreen');
+export { ShortcutsScreen as default } from '@/features/shortcuts/ShortcutsScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/premium/SubscriptionScreen'), 'SubscriptionScreen');
+export { SubscriptionScreen as default } from '@/features/premium/SubscriptionScreen';

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/ui/lazyScreen';
-
-export default lazyScreen(() => import('@/features/sync/lazy'), 'SyncScreen');
+export { SyncScreen as default } from '@/features/sync/screens';

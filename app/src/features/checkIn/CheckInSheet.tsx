@@ -1,7 +1,7 @@
 import { saveCheckIn } from '@gut-diary/core/diary/edits/emptyDays';
 import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
 import type { Day } from '@gut-diary/core/time/day';
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useSlice } from '@/state/query';
 import { useSave } from '@/state/save';
 import { checkInText as text } from '@/text/checkIn';
@@ -16,7 +16,7 @@ interface Props {
   onClose: () => void;
 }
 
-export const CheckInSheet = memo(function CheckInSheet({ request: { day }, onClose }: Props) {
+export function CheckInSheet({ request: { day }, onClose }: Props) {
   const save = useSave();
   const sheet = useRef<SheetHandle>(null);
   const { data: slice, failed, retry } = useSlice({ from: day, to: day });
@@ -54,4 +54,4 @@ export const CheckInSheet = memo(function CheckInSheet({ request: { day }, onClo
       />
     </Sheet>
   );
-});
+}

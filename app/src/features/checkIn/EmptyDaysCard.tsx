@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useToday } from '@/state/clock';
 import { useDiary } from '@/state/diary';
 import { useLocal, useSlice } from '@/state/query';
-import { useSave, useUndoOffer } from '@/state/save';
+import { offerUndo, useSave } from '@/state/save';
 import { checkInText } from '@/text/checkIn';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -24,8 +24,7 @@ export function EmptyDaysCard() {
 
   async function confirm() {
     const mark = (noStool: boolean) => save((writer) => markEmpty(writer, days, noStool));
-    if (await mark(true))
-      useUndoOffer.setState({ offer: { message: text.confirmed(days.length), undo: () => mark(false) } });
+    if (await mark(true)) offerUndo(text.confirmed(days.length), () => mark(false));
   }
 
   return (

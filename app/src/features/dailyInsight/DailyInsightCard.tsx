@@ -1,4 +1,5 @@
 import { dailyInsight, insightRange } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
+import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
@@ -9,7 +10,6 @@ import { useSlice } from '@/state/query';
 import { dailyInsightText, templateInsights } from '@/text/dailyInsight';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { goTo } from '@/ui/navigation';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
@@ -24,7 +24,7 @@ export function DailyInsightCard() {
   return (
     <Tap
       label={dailyInsightText.spoken(insight.text)}
-      onPress={() => goTo(insight.kind === 'trigger' ? '/insights' : '/statistics')}
+      onPress={() => router.navigate(insight.kind === 'trigger' ? '/insights' : '/statistics')}
     >
       <Card style={{ flexDirection: 'row', alignItems: 'center', padding: space.m }}>
         <Icon shape={ICONS[insight.kind]} color="accent" />

@@ -13,7 +13,6 @@ import { importText as text, spanText } from '@/text/data';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
@@ -52,7 +51,7 @@ function Start({ flow }: { flow: Import }) {
         <Text color="muted">{text.start.body}</Text>
       </Stack>
       <List>
-        <Row icon={Archive} {...text.start.restore} onPress={() => goTo('/settings/backup')} />
+        <Row icon={Archive} {...text.start.restore} onPress={() => router.navigate('/settings/backup')} />
       </List>
       <History />
       <Section title={text.start.accepted} note={text.start.limit(MAX_MEGABYTES)}>

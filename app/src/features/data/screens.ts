@@ -1,2 +1,1 @@
-export { ExportScreen } from './ExportScreen';
-export { ImportScreen } from './ImportScreen';
+export { ExportScreen, ImportScreen } from './lazy';

@@ -9,7 +9,7 @@ import { readTables } from '@gut-diary/core/files/import/read';
 import type { Reading } from '@gut-diary/core/files/import/reading';
 import type { Table } from '@gut-diary/core/files/import/table';
 import { between, runJob, type Pause } from '@gut-diary/core/job';
-import { startTransition, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { pickFiles } from '@/platform/files';
 import { newId } from '@/platform/random';
 import { useDiary, useProfile } from '@/state/diary';
@@ -49,18 +49,14 @@ export function useImport() {
   /** A failure or a cancellation leaves the step as it was. */
   async function run(label: string, failure: string, next: (pause: Pause) => Promise<Step>) {
     running.current = new AbortController();
-    // Each step is a screen of its own, which a transition draws in slices.
-    startTransition(() => {
-      setProblem('');
-      setWork({ label, progress: 0 });
-    });
+    setProblem('');
+    setWork({ label, progress: 0 });
     try {
-      const reached = await next(pauseForScreen((progress) => setWork({ label, progress }), running.current.signal));
-      startTransition(() => setStep(reached));
+      setStep(await next(pauseForScreen((progress) => setWork({ label, progress }), running.current.signal)));
     } catch (error) {
       if (!(error instanceof CancelledError)) setProblem(error instanceof Refusal ? error.message : failure);
     }
-    startTransition(() => setWork(null));
+    setWork(null);
   }
 
   async function read(chosen: Chosen, pause: Pause): Promise<Step> {

@@ -2,15 +2,15 @@ import { dayLogs, emptyDayLog } from '@gut-diary/core/diary/days';
 import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { addDays, type Day } from '@gut-diary/core/time/day';
-import { Redirect, router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useCallback, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { useSlice } from '@/state/query';
-import { expectDay, openSheet } from '@/state/sheets';
+import { openSheet } from '@/state/sheets';
 import { checkInSummary } from '@/text/checkIn';
 import { dayText } from '@/text/day';
 import { formatDate, formatLongDay, formatDay } from '@/text/format';
@@ -71,7 +71,6 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
 
 function Entries({ slice }: { slice: DiarySlice }) {
   const day = slice.range.from;
-  useFocusEffect(useCallback(() => expectDay(day), [day]));
   const log = dayLogs(slice)[0] ?? emptyDayLog(day);
   const { checkIn } = log;
   const summary = checkIn && [checkInSummary(checkIn, log.stools.length > 0), checkIn.note].filter(Boolean).join('\n');

@@ -1,14 +1,15 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { common } from '@/text/common';
 import { dayText } from '@/text/day';
 import { IconButton } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { space, themed } from '@/ui/theme';
-import { SwipeRow } from './SwipeRow';
 
 export const PICTURE_SIZE = 40;
 
@@ -29,54 +30,62 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
   const shownLines = lines.filter(Boolean);
   const name = `${title}, ${time}`;
 
-  const actions = (close: () => void) =>
-    (['edit', 'delete'] as const).map((kind) => (
-      <Tap
-        key={kind}
-        label={common[kind]}
-        onPress={() => {
-          close();
-          (kind === 'edit' ? onEdit : onDelete)();
-        }}
-        style={[styles.action, styles[kind]]}
-      >
-        <Text variant="label" color="onAccent">
-          {common[kind]}
-        </Text>
-      </Tap>
-    ));
+  const row = useRef<SwipeableMethods>(null);
+  // Until then the actions are out of a keyboard's and a screen reader's way. A tap on an open row only shuts it.
+  const [isSwiped, setIsSwiped] = useState(false);
+  const width = useLargeText() ? 224 : 152;
+
+  const actions = (['edit', 'delete'] as const).map((kind) => (
+    <Tap
+      key={kind}
+      label={common[kind]}
+      onPress={() => {
+        row.current?.close();
+        (kind === 'edit' ? onEdit : onDelete)();
+      }}
+      style={[styles.action, styles[kind]]}
+    >
+      <Text variant="label" color="onAccent">
+        {common[kind]}
+      </Text>
+    </Tap>
+  ));
 
   return (
-    <SwipeRow actions={actions}>
-      {(isSwiped) => (
-        <View style={styles.row}>
-          <Tap
-            label={[dayText.editSpoken(name), ...shownLines, note].filter(Boolean).join('. ')}
-            onPress={() => !isSwiped && onEdit()}
-            style={styles.entry}
-          >
-            <View style={styles.picture}>{picture}</View>
-            <Stack gap="none" grow>
-              <Text variant={prominent ? 'strong' : 'body'}>{title}</Text>
-              <Text variant="small" color="muted">
-                {[time, ...shownLines].join(' · ')}
+    <Swipeable
+      ref={row}
+      overshootRight={false}
+      renderRightActions={() => <View style={{ width, flexDirection: 'row' }}>{isSwiped && actions}</View>}
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableClose={() => setIsSwiped(false)}
+    >
+      <View style={styles.row}>
+        <Tap
+          label={[dayText.editSpoken(name), ...shownLines, note].filter(Boolean).join('. ')}
+          onPress={() => !isSwiped && onEdit()}
+          style={styles.entry}
+        >
+          <View style={styles.picture}>{picture}</View>
+          <Stack gap="none" grow>
+            <Text variant={prominent ? 'strong' : 'body'}>{title}</Text>
+            <Text variant="small" color="muted">
+              {[time, ...shownLines].join(' · ')}
+            </Text>
+            {note ? (
+              <Text variant="small" style={styles.note}>
+                {note}
               </Text>
-              {note ? (
-                <Text variant="small" style={styles.note}>
-                  {note}
-                </Text>
-              ) : null}
-            </Stack>
-          </Tap>
-          <IconButton
-            label={dayText.deleteSpoken(name)}
-            icon={Trash}
-            color="outline"
-            onPress={() => !isSwiped && onDelete()}
-          />
-        </View>
-      )}
-    </SwipeRow>
+            ) : null}
+          </Stack>
+        </Tap>
+        <IconButton
+          label={dayText.deleteSpoken(name)}
+          icon={Trash}
+          color="outline"
+          onPress={() => !isSwiped && onDelete()}
+        />
+      </View>
+    </Swipeable>
   );
 }
 

@@ -15,7 +15,7 @@ import { Section } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
-import { goBack, goTo } from '@/ui/navigation';
+import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 
@@ -89,7 +89,7 @@ export function DeleteAllScreen() {
         </List>
       </Section>
       {sync?.mode === 'off' && <Notice {...text.syncOff} />}
-      <Button kind="secondary" label={text.makeBackup} onPress={() => goTo('/settings/backup')} />
+      <Button kind="secondary" label={text.makeBackup} onPress={() => router.navigate('/settings/backup')} />
     </Screen>
   );
 }

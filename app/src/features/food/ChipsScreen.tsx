@@ -12,6 +12,7 @@ import { foodText } from '@/text/food';
 import { Button, IconButton } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
+import { LongList } from '@/ui/LongList';
 import { Screen } from '@/ui/Screen';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -31,12 +32,14 @@ export function ChipsScreen() {
 
   return (
     <Screen
+      fixed
       title={text.title}
       footer={<Button large icon={Plus} label={text.add} onPress={() => setEditing({ label: '' })} />}
     >
-      <List>
-        {offered.map((chip, index) => (
-          <Row key={chip.id} title={entryText.chip(chip.label)} detail={foodText.activeFor(chip.digestionHours)}>
+      <LongList
+        items={offered}
+        draw={(chip, index) => (
+          <Row title={entryText.chip(chip.label)} detail={foodText.activeFor(chip.digestionHours)}>
             <Inline gap="none" style={{ marginRight: -space.s }}>
               <IconButton
                 icon={ArrowUp}
@@ -53,31 +56,32 @@ export function ChipsScreen() {
               <IconButton icon={Pencil} label={text.editSpoken(chip.label)} onPress={() => setEditing({ chip })} />
             </Inline>
           </Row>
-        ))}
-      </List>
-      <Text variant="small" color="muted">
-        {text.note}
-      </Text>
-      {merged.length > 0 && (
-        <Section title={text.mergedList}>
-          <List>
-            {merged.map((chip) => (
-              <Row
-                key={chip.id}
-                title={entryText.chip(chip.label)}
-                detail={text.partOf(chips.find(({ id }) => id === chip.mergedInto)?.label ?? '')}
-              >
-                <Button
-                  kind="quiet"
-                  label={text.separate}
-                  spokenLabel={text.separateSpoken(chip.label)}
-                  onPress={() => store([{ ...chip, mergedInto: null }])}
-                />
-              </Row>
-            ))}
-          </List>
-        </Section>
-      )}
+        )}
+      >
+        <Text variant="small" color="muted">
+          {text.note}
+        </Text>
+        {merged.length > 0 && (
+          <Section title={text.mergedList}>
+            <List>
+              {merged.map((chip) => (
+                <Row
+                  key={chip.id}
+                  title={entryText.chip(chip.label)}
+                  detail={text.partOf(chips.find(({ id }) => id === chip.mergedInto)?.label ?? '')}
+                >
+                  <Button
+                    kind="quiet"
+                    label={text.separate}
+                    spokenLabel={text.separateSpoken(chip.label)}
+                    onPress={() => store([{ ...chip, mergedInto: null }])}
+                  />
+                </Row>
+              ))}
+            </List>
+          </Section>
+        )}
+      </LongList>
       {editing && <ChipSheet request={editing} onClose={close} onLeave={close} />}
     </Screen>
   );

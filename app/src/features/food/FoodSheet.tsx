@@ -1,7 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { Day } from '@gut-diary/core/time/day';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
@@ -9,15 +9,16 @@ import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
-import { useIsSheetOpen } from '@/ui/SheetLayers';
 import { Inline } from '@/ui/Stack';
-import { useGradually } from '@/ui/useGradually';
+import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
+import { space } from '@/ui/theme';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { ChipSheet, type ChipRequest } from './ChipSheet';
 import { FoodSearch } from './FoodSearch';
-import { FoodTile } from './FoodTile';
+import { FoodTile, TILE_MARGIN } from './FoodTile';
 import { foodItem, medicineItem } from './items';
-import { Repeats, useRecentDays } from './Repeats';
+import { Repeats } from './Repeats';
 import { useMeal, type Meal } from './useMeal';
 
 interface Props {
@@ -25,9 +26,10 @@ interface Props {
   onClose: () => void;
 }
 
-export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
+export function FoodSheet({ request, onClose }: Props) {
   const meal = useMeal(request.day, request.openedAt);
-  const recent = useRecentDays(meal);
+  const offered = offeredChips(useProfile().chips);
+  const columns = useLargeText() ? 1 : 2;
   const sheet = useRef<SheetHandle>(null);
   const [editing, setEditing] = useState<ChipRequest | null>(null);
 
@@ -45,33 +47,34 @@ export const FoodSheet = memo(function FoodSheet({ request, onClose }: Props) {
   );
 
   return (
-    <Sheet ref={sheet} title={foodText.title} footer={footer} isRead={recent.latest !== undefined} onClose={onClose}>
-      <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
-      <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
-      <Repeats meal={meal} {...recent} />
-      <Foods meal={meal} onEdit={setEditing} />
-      <Medicines meal={meal} />
-      {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
-    </Sheet>
-  );
-});
-
-function Foods({ meal, onEdit }: { meal: Meal; onEdit: (request: ChipRequest) => void }) {
-  const offered = useGradually(offeredChips(useProfile().chips), { mayGrow: useIsSheetOpen() });
-  return (
-    <Labelled label={foodText.hint}>
-      <ChipGroup label={foodText.title}>
-        {offered.map((chip) => (
+    <Sheet
+      ref={sheet}
+      title={foodText.title}
+      footer={footer}
+      onClose={onClose}
+      list={{
+        data: offered,
+        numColumns: columns,
+        renderItem: ({ item: chip }) => (
           <FoodTile
-            key={chip.id}
             chip={chip}
             added={meal.has([foodItem(chip)])}
             onPress={() => void meal.toggle([foodItem(chip)])}
-            onEdit={() => onEdit({ chip })}
+            onEdit={() => setEditing({ chip })}
           />
-        ))}
-      </ChipGroup>
-    </Labelled>
+        ),
+        itemMargin: TILE_MARGIN,
+        after: <Medicines meal={meal} />,
+      }}
+    >
+      <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
+      <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
+      <Repeats meal={meal} />
+      <Text variant="label" color="muted" style={{ marginBottom: -space.xs }}>
+        {foodText.hint}
+      </Text>
+      {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
+    </Sheet>
   );
 }
 

@@ -1,11 +1,11 @@
 import { isBuiltIn, type Chip } from '@gut-diary/core/diary/records/chip';
-import useLatestCallback from 'use-latest-callback';
 import { entryText } from '@/text/entry';
 import { foodText } from '@/text/food';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { useLargeText } from '@/ui/textScale';
 import { radius, space, themed } from '@/ui/theme';
+
+export const TILE_MARGIN = 3;
 
 interface Props {
   chip: Chip;
@@ -16,18 +16,15 @@ interface Props {
 
 export function FoodTile({ chip, added, onPress, onEdit }: Props) {
   const styles = useStyles();
-  const isLarge = useLargeText();
-  const press = useLatestCallback(onPress);
-  const edit = useLatestCallback(onEdit);
   const name = entryText.chip(chip.label);
   const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
   const detail = added ? foodText.justAdded : about;
   return (
     <Tap
       label={`${name}, ${detail}`}
-      onPress={press}
-      onLongPress={edit}
-      style={[styles.tile, isLarge && styles.wide, added && styles.added]}
+      onPress={onPress}
+      onLongPress={onEdit}
+      style={[styles.tile, added && styles.added]}
     >
       <Text variant="strong" color={added ? 'onAccent' : 'text'}>
         {name}
@@ -42,12 +39,11 @@ export function FoodTile({ chip, added, onPress, onEdit }: Props) {
 const useStyles = themed((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    margin: TILE_MARGIN,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     borderRadius: radius.m,
     backgroundColor: colors.sunken,
   },
-  wide: { flexBasis: '100%' },
   added: { backgroundColor: colors.accent },
 }));

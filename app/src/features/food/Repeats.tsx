@@ -9,7 +9,6 @@ import { useSlice } from '@/state/query';
 import { foodText } from '@/text/food';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
-import { useIsSheetOpen } from '@/ui/SheetLayers';
 import { foodItem } from './items';
 import { SameAsYesterday } from './SameAsYesterday';
 import type { Meal } from './useMeal';
@@ -17,19 +16,15 @@ import type { Meal } from './useMeal';
 const RECENT_DAYS = 14;
 const COMBINATIONS_SHOWN = 3;
 
-export function useRecentDays(meal: Meal) {
+/** One-tap ways to record what was eaten on the days before the meal's. */
+export function Repeats({ meal }: { meal: Meal }) {
   const today = useToday();
   const day = meal.day < today ? meal.day : today;
-  return { day, latest: useSlice(lastDays(RECENT_DAYS, day)).data };
-}
-
-/** One-tap ways to record what was eaten on the days before the meal's. */
-export function Repeats({ meal, day, latest }: { meal: Meal } & ReturnType<typeof useRecentDays>) {
+  const latest = useSlice(lastDays(RECENT_DAYS, day)).data;
   // Held while the sheet is open: a list that changed with each tap would move the chips from under the thumb.
-  const [held, setHeld] = useState<DiarySlice>();
-  if (useIsSheetOpen() && latest?.range.to === day && held?.range.to !== day) setHeld(latest);
+  const [recent, setRecent] = useState<DiarySlice>();
+  if (latest?.range.to === day && recent?.range.to !== day) setRecent(latest);
 
-  const recent = held ?? latest;
   if (!recent) return null;
   return (
     <>

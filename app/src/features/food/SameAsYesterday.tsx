@@ -8,7 +8,6 @@ import { newId } from '@/platform/random';
 import { showToast } from '@/platform/toast';
 import { useNow, useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
-import { useIsDoubleTap } from '@/state/doubleTap';
 import { useSave } from '@/state/save';
 import { common } from '@/text/common';
 import { foodText } from '@/text/food';
@@ -30,7 +29,6 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
   const title = text.title(day === useToday());
   const offered = sameAsDayBefore(recent, useNow(), () => 'preview');
   const [added, setAdded] = useState<Intake[]>([]);
-  const isDoubleTap = useIsDoubleTap();
   const labelsOf = (chipIds: ReadonlySet<string>) =>
     recent.chips.filter(({ id }) => chipIds.has(id)).map(({ label }) => label);
   const names = (foods: Intake[]) => labelsOf(new Set(foods.map(({ chipId }) => chipId)));
@@ -52,7 +50,7 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
   }
 
   const isAdded = added.length > 0;
-  const [press] = useBusy(() => isDoubleTap() || (isAdded ? takeBack() : record()));
+  const [press] = useBusy(isAdded ? takeBack : record);
 
   if (!offered.length) return null;
   const name = isAdded ? foodText.justAdded : title;

@@ -1,12 +1,11 @@
 import type { Draft } from '@gut-diary/core/diary/records/types';
 import { dayOf, type Day } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
-import { defaultWhen, hasLapsed, isTooLate, momentOf, NOW, type When } from '@gut-diary/core/time/when';
-import { startTransition, useState } from 'react';
+import { defaultWhen, hasLapsed, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
+import { useState } from 'react';
 import { newId } from '@/platform/random';
 import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { useIsDoubleTap } from '@/state/doubleTap';
 import { useSave } from '@/state/save';
 import { foodText } from '@/text/food';
 
@@ -26,15 +25,10 @@ export function useMeal(day: Day | undefined, openedAt: number) {
   const { dayStartHour } = useProfile().settings;
   const save = useSave();
   const now = useNow();
-  // The sheet is made before it is asked for, so the first meal's time follows the request until something is tapped.
-  const [blank] = useState(() => start(NOW, 0));
-  const [begun, setMeal] = useState<typeof blank>();
-  const when = defaultWhen(day, openedAt, dayStartHour);
-  const meal = begun ?? { ...blank, when, chosenAt: hasLapsed(when, openedAt, now) ? now : openedAt };
-  if (begun && hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
+  const [meal, setMeal] = useState(() => start(defaultWhen(day, openedAt, dayStartHour), openedAt));
+  if (hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
   const moment = momentOf(meal.when, meal.chosenAt);
   const present = Math.max(now, meal.chosenAt);
-  const isDoubleTap = useIsDoubleTap();
 
   const has = (items: readonly Item[]) => items.every(({ id }) => meal.itemIds.includes(id));
   const recordId = (item: Item) => `${meal.id}:${item.id}`.slice(0, 100);
@@ -42,7 +36,7 @@ export function useMeal(day: Day | undefined, openedAt: number) {
   /** Records the items, or takes them back if this meal has them all. */
   async function toggle(items: readonly Item[]): Promise<void> {
     const ids = items.map(({ id }) => id);
-    if (isTooLate(moment, present) || isDoubleTap(meal.id + ids.join())) return;
+    if (isTooLate(moment, present)) return;
 
     const labels = items.map(({ label }) => label);
     const undoing = has(items);
@@ -57,8 +51,7 @@ export function useMeal(day: Day | undefined, openedAt: number) {
       ...current,
       itemIds: undoing ? current.itemIds.filter((id) => !ids.includes(id)) : [...current.itemIds, ...ids],
     });
-    // The toast goes first.
-    startTransition(() => setMeal((current = meal) => (current.id === meal.id ? tapped(current) : current)));
+    setMeal((current) => (current.id === meal.id ? tapped(current) : current));
   }
 
   return {

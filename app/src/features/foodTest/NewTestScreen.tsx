@@ -12,7 +12,6 @@ import { foodTest as text } from '@/text/foodTest';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
-import { goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 import { pathOf } from './links';
@@ -40,7 +39,7 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
     return (
       <Screen title={text.pick.title}>
         <EmptyState icon={FlaskConical} title={text.locked.title} text={text.locked.text}>
-          <Button label={text.locked.action} onPress={() => goTo('/paywall?feature=insights')} />
+          <Button label={text.locked.action} onPress={() => router.navigate('/paywall?feature=insights')} />
         </EmptyState>
       </Screen>
     );

@@ -3,6 +3,7 @@ import { idsOf } from '@gut-diary/core/evidence/foodTests/actions';
 import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/evidence/foodTests/messages';
 import { barrierToContinuing } from '@gut-diary/core/evidence/foodTests/safety';
 import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useDiary, useProfile } from '@/state/diary';
 import { useVerdicts } from '@/state/foodTests';
@@ -11,7 +12,7 @@ import { foodTest } from '@/text/foodTest';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
-import { goBack, goTo } from '@/ui/navigation';
+import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Loaded } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
@@ -73,7 +74,7 @@ function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
         <Button
           kind="secondary"
           label={text.again}
-          onPress={() => goTo(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
+          onPress={() => router.navigate(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
         />
       )}
     </>

@@ -1,6 +1,7 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import { verdictLabel } from '@gut-diary/core/evidence/foodTests/messages';
 import { newestFirst, openTests, rangeOf, stageOf } from '@gut-diary/core/evidence/foodTests/plan';
+import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
@@ -11,7 +12,6 @@ import { foodTestList as text } from '@/text/foodTestList';
 import { formatDate, formatDay } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
@@ -32,7 +32,7 @@ export function TestListScreen() {
   return (
     <Screen
       title={text.title}
-      footer={open.length === 0 && <Button large label={text.add} onPress={() => goTo(NEW_PATH)} />}
+      footer={open.length === 0 && <Button large label={text.add} onPress={() => router.navigate(NEW_PATH)} />}
     >
       {open.length > 1 && <Notice tone="caution" title={foodTestCard.clash.title} text={foodTestCard.clash.text} />}
       {foodTests.length === 0 ? (
@@ -45,7 +45,7 @@ export function TestListScreen() {
               title={entryText.chip(test.food)}
               value={statusOf(test)}
               detail={text.dates(formatDay(test.startDay), formatDate(rangeOf(test).to))}
-              onPress={() => goTo(pathOf(test))}
+              onPress={() => router.navigate(pathOf(test))}
             />
           ))}
         </List>

@@ -2,8 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { NewTestScreen } from './NewTestScreen';
 import { TestScreen } from './TestScreen';
 
-export { TestListScreen } from './TestListScreen';
-
 export function TestRoute() {
   const { id, chip } = useLocalSearchParams<{ id: string; chip?: string }>();
   return id === 'new' ? <NewTestScreen chipId={chip} /> : <TestScreen id={id} />;

@@ -1,4 +1,5 @@
 import type { Group, Post } from '@gut-diary/core/groups/responses';
+import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
@@ -9,7 +10,6 @@ import { useOutbox } from '@/state/groups/outbox';
 import { useFeed } from '@/state/groups/queries';
 import { groups } from '@/text/groups';
 import { Button, IconButton } from '@/ui/Button';
-import { goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { EmptyState } from '@/ui/States';
@@ -40,8 +40,8 @@ export function FeedScreen({ group }: { group: Group }) {
 
   const links = (
     <>
-      <IconButton label={text.ranking} icon={Trophy} onPress={() => goTo(`/groups/${group.id}/ranking`)} />
-      <IconButton label={text.about} icon={Users} onPress={() => goTo(`/groups/${group.id}/about`)} />
+      <IconButton label={text.ranking} icon={Trophy} onPress={() => router.navigate(`/groups/${group.id}/ranking`)} />
+      <IconButton label={text.about} icon={Users} onPress={() => router.navigate(`/groups/${group.id}/about`)} />
     </>
   );
   // The socket can bring the post before its sending is answered.
@@ -80,11 +80,6 @@ export function FeedScreen({ group }: { group: Group }) {
         ListEmptyComponent={isDraftShown ? null : <Stack>{empty}</Stack>}
         ListFooterComponent={readOlder && <Button kind="quiet" label={text.older} onPress={readOlder} />}
         onEndReached={problem ? undefined : () => void readOlder?.()}
-        // A batch is drawn in one go, so a small one keeps scrolling smooth.
-        initialNumToRender={6}
-        maxToRenderPerBatch={2}
-        updateCellsBatchingPeriod={16}
-        windowSize={7}
         keyboardShouldPersistTaps="handled"
         tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}
         contentContainerStyle={styles.posts}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -10,7 +11,6 @@ import { useAnswer } from '@/state/groups/queries';
 import { groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Inline } from '@/ui/Stack';
@@ -55,7 +55,7 @@ export function ListScreen() {
                 icon={MessagesSquare}
                 title={name}
                 detail={text.detail(member_count, role === 'owner')}
-                onPress={() => goTo(`/groups/${id}`)}
+                onPress={() => router.navigate(`/groups/${id}`)}
               />
             ))}
           </List>

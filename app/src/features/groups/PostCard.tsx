@@ -2,7 +2,6 @@ import type { Post } from '@gut-diary/core/groups/responses';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/state/clock';
 import { common } from '@/text/common';
@@ -29,7 +28,7 @@ interface Props {
   onOptions: (post: Post) => void;
 }
 
-export const PostCard = memo(function PostCard({ post, isMine, onOptions }: Props) {
+export function PostCard({ post, isMine, onOptions }: Props) {
   const styles = useStyles();
   const isLarge = useLargeText();
   const { nickname, body, summary, created_at } = post;
@@ -60,7 +59,7 @@ export const PostCard = memo(function PostCard({ post, isMine, onOptions }: Prop
       {summary && <SummaryFigures summary={summary} />}
     </Card>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   card: { gap: space.s, paddingTop: space.m },

@@ -2,18 +2,16 @@ import { dominantType } from '@gut-diary/core/diary/bristol';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
 import { isConfirmedEmpty, isLogged, type DayLog } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
-import { memo } from 'react';
 import { Text, View } from 'react-native';
 import { common } from '@/text/common';
 import { formatSpokenDay } from '@/text/format';
 import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
-import { FLAT, radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
+import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
 import { BloodDrop, GasDot, Strokes } from './Marks';
 
 export const TILE_GAP = 4;
 
-/** Plain values, so that a save draws only the tile that changed. */
 export const tileFacts = (log: DayLog) => ({
   type: dominantType(log.stools),
   stools: log.stools.length,
@@ -41,11 +39,10 @@ function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }:
     .join(', ');
 }
 
-export const DayTile = memo(function DayTile(props: Props) {
+export function DayTile(props: Props) {
   const { day, today, type, stools = 0, gas, blood, none, logged } = props;
   const styles = useStyles();
   const colors = useColors();
-  // Not a disabled `Tap`, which is slower to draw, and up to two months of these are drawn.
   if (day > today && !logged)
     return (
       <View accessible role="button" aria-disabled aria-label={spokenLabel(props)} style={styles.tile}>
@@ -87,7 +84,7 @@ export const DayTile = memo(function DayTile(props: Props) {
       )}
     </>
   );
-});
+}
 
 function DayNumber({ day, ink }: { day: Day; ink: string }) {
   return (
@@ -119,9 +116,9 @@ const useStyles = themed((colors) => ({
     borderWidth: 2,
     borderColor: colors.accent,
   },
-  date: { ...FLAT, fontSize: 12, lineHeight: 15, fontWeight: '600' },
+  date: { fontSize: 12, lineHeight: 15, fontWeight: '600' },
   corner: { position: 'absolute', right: 7, bottom: 2, pointerEvents: 'none' },
-  type: { ...FLAT, fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
+  type: { fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
   gas: { position: 'absolute', top: 8, right: 8 },
   blood: { position: 'absolute', top: 19, left: 6 },
 }));

@@ -1,5 +1,5 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { homeText } from '@/text/home';
 import { Inline, Stack } from '@/ui/Stack';
@@ -24,7 +24,7 @@ const Key = ({ label, children }: { label: string; children: ReactNode }) => (
   </Inline>
 );
 
-export const Legend = memo(function Legend() {
+export function Legend() {
   const { muted } = useColors();
   return (
     <Stack aria-hidden gap="xs" style={styles.legend}>
@@ -55,7 +55,7 @@ export const Legend = memo(function Legend() {
       </Inline>
     </Stack>
   );
-});
+}
 
 const styles = StyleSheet.create({
   legend: { marginTop: space.xs },

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { FLAT, useColors } from '@/ui/theme';
+import { useColors } from '@/ui/theme';
 
 const MOST_STROKES = 5;
 
@@ -25,8 +25,8 @@ export function BloodDrop({ style }: Pick<Props, 'style'>) {
 }
 
 const styles = StyleSheet.create({
-  strokes: { ...FLAT, flexDirection: 'row', gap: 2 },
-  stroke: { ...FLAT, width: 2, height: 8, borderRadius: 1 },
+  strokes: { flexDirection: 'row', gap: 2 },
+  stroke: { width: 2, height: 8, borderRadius: 1 },
   dot: { width: 6, height: 6, borderRadius: 3 },
   // A disc with one square corner, turned to point up.
   drop: {

@@ -1,65 +1,29 @@
 import { dayLogs } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
-import { monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
-import { useIsFocused } from 'expo-router';
-import { memo, useDeferredValue, useEffect } from 'react';
-import { View } from 'react-native';
+import { monthOf, monthRange, weeksOf, type Month } from '@gut-diary/core/time/month';
+import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/state/clock';
-import { useWhenIdle } from '@/state/idle';
-import { useDiaryQuery } from '@/state/query';
-import { Inert } from '@/ui/Inert';
+import { useSlice } from '@/state/query';
 import { ReadFailed } from '@/ui/States';
-import { FLAT, PAINTED, themed } from '@/ui/theme';
 import { DayTile, TILE_GAP, tileFacts } from './DayTile';
 
-interface GridProps {
+interface Props {
   month: Month;
   firstWeekday: number;
   onOpen: (day: Day) => void;
 }
 
-interface Props extends GridProps {
-  isShown: boolean;
-  /** Its days have been read, and are on screen. */
-  onShown: (month: Month) => void;
-}
-
-export const MonthGrid = memo(function MonthGrid({ isShown, onShown, ...grid }: Props) {
-  const { month } = grid;
-  const styles = useStyles();
+export function MonthGrid({ month, firstWeekday, onOpen }: Props) {
   const today = useToday();
-  const { data, failed, retry } = useDiaryQuery(
-    async (reader) => new Map(dayLogs(await reader.slice(monthRange(month))).map((log) => [log.day, tileFacts(log)])),
-    [month],
-  );
-  // This touches every tile, so it comes after the frame that shows the change.
-  const isReachable = useDeferredValue(isShown);
-  // In a frame of its own, not in the one that lays it out or comes back to Home.
-  const isPainted = useWhenIdle((useIsFocused() && data !== undefined) || null);
-  const isOnScreen = isShown && data !== undefined;
-  useEffect(() => {
-    if (isOnScreen) onShown(month);
-  }, [isOnScreen, month, onShown]);
+  const { data: slice, failed, retry } = useSlice(monthRange(month));
+  if (failed) return <ReadFailed retry={retry} />;
 
-  return (
-    <View aria-hidden={!isShown} style={[isPainted && PAINTED, !isShown && styles.aside]}>
-      <Inert when={!isReachable}>
-        {failed ? isShown && <ReadFailed retry={retry} /> : <Weeks {...grid} today={today} facts={data} />}
-      </Inert>
-    </View>
-  );
-});
-
-interface WeeksProps extends GridProps {
-  today: Day;
-  facts: Map<Day, ReturnType<typeof tileFacts>> | undefined;
-}
-
-const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }: WeeksProps) {
-  const styles = useStyles();
+  // The last month stays until the next has been read.
+  const shown = slice ? monthOf(slice.range.from) : month;
+  const facts = slice && new Map(dayLogs(slice).map((log) => [log.day, tileFacts(log)]));
   return (
     <View style={styles.weeks}>
-      {weeksOf(month, firstWeekday).map((week, row) => (
+      {weeksOf(shown, firstWeekday).map((week, row) => (
         <View key={row} style={styles.week}>
           {week.map((day, column) => (
             <View key={column} style={styles.day}>
@@ -71,12 +35,10 @@ const Weeks = memo(function Weeks({ month, firstWeekday, onOpen, today, facts }:
       ))}
     </View>
   );
-});
+}
 
-const useStyles = themed((colors) => ({
-  aside: { position: 'absolute', top: 0, left: 0, right: 0, opacity: 0, zIndex: -1 },
-  // Without a ground of its own, a browser keeps each tile of a hidden month in a layer.
-  weeks: { gap: TILE_GAP, margin: -TILE_GAP, padding: TILE_GAP, backgroundColor: colors.page },
-  week: { ...FLAT, flexDirection: 'row', gap: TILE_GAP },
+const styles = StyleSheet.create({
+  weeks: { gap: TILE_GAP },
+  week: { flexDirection: 'row', gap: TILE_GAP },
   day: { flex: 1, height: 50 },
-}));
+});

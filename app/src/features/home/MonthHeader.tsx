@@ -30,8 +30,18 @@ export function MonthHeader() {
           <Icon shape={ChevronDown} color="muted" />
         </Tap>
       </Live>
-      <IconButton label={homeText.previousMonth} icon={ChevronLeft} onPress={() => onChange(addMonths(month, -1))} />
-      <IconButton label={homeText.nextMonth} icon={ChevronRight} onPress={() => onChange(addMonths(month, 1))} />
+      <IconButton
+        repeats
+        label={homeText.previousMonth}
+        icon={ChevronLeft}
+        onPress={() => onChange(addMonths(month, -1))}
+      />
+      <IconButton
+        repeats
+        label={homeText.nextMonth}
+        icon={ChevronRight}
+        onPress={() => onChange(addMonths(month, 1))}
+      />
       {choosing && <JumpSheet onClose={() => setChoosing(false)} />}
     </Inline>
   );

@@ -2,9 +2,9 @@ import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/da
 import { isUntimed } from '@gut-diary/core/diary/records/event';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { DAY_MS } from '@gut-diary/core/time/moment';
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo } from 'react';
 import { useNow, useToday } from '@/state/clock';
 import { openSample, useProfile } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
@@ -12,14 +12,13 @@ import { homeText } from '@/text/home';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
-import { goTo } from '@/ui/navigation';
 import { Inline, Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Heading, Text } from '@/ui/Text';
 import { TOUCH } from '@/ui/theme';
 import { ActiveFoods } from './ActiveFoods';
 
-export const Today = memo(function Today() {
+export function Today() {
   const now = useNow();
   const today = useToday();
   const { dayStartHour } = useProfile().settings;
@@ -49,7 +48,7 @@ export const Today = memo(function Today() {
     <Stack gap="s">
       <Tap
         label={[count, ...details].join(', ')}
-        onPress={() => goTo(`/day/${today}`)}
+        onPress={() => router.navigate(`/day/${today}`)}
         style={{ minHeight: TOUCH, flexDirection: 'row', alignItems: 'center' }}
       >
         <Stack gap="none" grow>
@@ -65,7 +64,7 @@ export const Today = memo(function Today() {
       <ActiveFoods consumptions={data.consumptions} now={now} />
     </Stack>
   );
-});
+}
 
 function Welcome() {
   const text = homeText.welcome;
@@ -80,7 +79,7 @@ function Welcome() {
       </Inline>
       <Inline wrap>
         <Button kind="secondary" label={text.sample} onPress={openSample} style={{ flexGrow: 1 }} />
-        <Button kind="secondary" label={text.import} onPress={() => goTo('/settings/import')} />
+        <Button kind="secondary" label={text.import} onPress={() => router.navigate('/settings/import')} />
       </Inline>
     </Card>
   );

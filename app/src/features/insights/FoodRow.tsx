@@ -7,11 +7,11 @@ import {
   nextStepSentence,
 } from '@gut-diary/core/evidence/triggers/messages';
 import type { Link, RatedFood } from '@gut-diary/core/evidence/triggers/result';
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { entryText } from '@/text/entry';
 import { insights } from '@/text/insights';
 import { Icon } from '@/ui/Icon';
-import { goTo } from '@/ui/navigation';
 import { Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
@@ -19,7 +19,8 @@ import { space } from '@/ui/theme';
 import { Comparison } from './Comparison';
 import { Rating, standsOut } from './Rating';
 
-export const openFood = (chipId: string): void => goTo({ pathname: '/insights/food', params: { chip: chipId } });
+export const openFood = (chipId: string): void =>
+  router.navigate({ pathname: '/insights/food', params: { chip: chipId } });
 
 export const LinkComparison = ({ link }: { link: Link }) => (
   <Comparison

@@ -24,7 +24,6 @@ import { entryText } from '@/text/entry';
 import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/Card';
-import { goTo } from '@/ui/navigation';
 import { Badge, Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Inline } from '@/ui/Stack';
@@ -52,7 +51,9 @@ export function FoodScreen() {
   return (
     <Screen
       title={chip ? entryText.chip(chip.label) : insights.title}
-      footer={canTest && <Button large icon={FlaskConical} label={test.label} onPress={() => goTo(test.href)} />}
+      footer={
+        canTest && <Button large icon={FlaskConical} label={test.label} onPress={() => router.navigate(test.href)} />
+      }
     >
       <Gate state={state}>{({ analysis }) => (food ? <Food analysis={analysis} food={food} /> : <Missing />)}</Gate>
     </Screen>

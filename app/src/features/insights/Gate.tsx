@@ -1,4 +1,5 @@
 import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
+import { router } from 'expo-router';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -10,7 +11,6 @@ import { useInsightsAccess } from '@/state/entitlement';
 import { common } from '@/text/common';
 import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
-import { goTo } from '@/ui/navigation';
 import { Stack } from '@/ui/Stack';
 import { EmptyState, Loading, ProgressBar, ReadFailed } from '@/ui/States';
 import { Text } from '@/ui/Text';
@@ -62,7 +62,7 @@ function TooEarly({ loggedDays }: { loggedDays: number }) {
 function Locked({ loggedDays, hasResults }: { loggedDays: number; hasResults: boolean }) {
   const text = insights.locked;
   const { trial, startTrial } = useInsightsAccess();
-  const toPaywall = () => goTo('/paywall?feature=insights');
+  const toPaywall = () => router.navigate('/paywall?feature=insights');
   // The trial comes once, so it must not be spent unawares on an empty list.
   if (trial.status === 'unused' && !hasResults)
     return (

@@ -1,4 +1,5 @@
 import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -7,7 +8,6 @@ import { useInsightsAccess } from '@/state/entitlement';
 import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { ProgressBar } from '@/ui/States';
@@ -43,10 +43,10 @@ export function InsightsScreen() {
               icon={CalendarOff}
               title={insights.leftOut.title}
               value={insights.leftOut.count(leftOutDays)}
-              onPress={() => goTo('/insights/left-out')}
+              onPress={() => router.navigate('/insights/left-out')}
             />
           )}
-          <Row icon={BookOpen} title={insights.how.title} onPress={() => goTo('/insights/how')} />
+          <Row icon={BookOpen} title={insights.how.title} onPress={() => router.navigate('/insights/how')} />
         </List>
       )}
     </Screen>

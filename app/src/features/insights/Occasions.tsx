@@ -1,6 +1,7 @@
 import type { FoodDetail, Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
 import { isUntimed } from '@gut-diary/core/diary/records/event';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { formatDate, formatTime } from '@/text/format';
@@ -8,7 +9,6 @@ import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
@@ -47,7 +47,7 @@ function OccasionRow({ occasion }: { occasion: Occasion }) {
   return (
     <Tap
       label={`${title}: ${lines.join('; ') || text.nothingFollowed}`}
-      onPress={() => goTo(`/day/${day}`)}
+      onPress={() => router.navigate(`/day/${day}`)}
       style={styles.row}
     >
       <Text variant="label">{title}</Text>

@@ -6,7 +6,7 @@ import {
 } from '@gut-diary/core/evidence/triggers/messages';
 import type { Analysis, Evidence, StressFactor } from '@gut-diary/core/evidence/triggers/result';
 import { DAY_MS } from '@gut-diary/core/time/moment';
-import { memo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { StoredAnalysis } from '@/state/analysis';
 import { useNow } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
@@ -23,8 +23,7 @@ import { Comparison } from './Comparison';
 import { FoodRow, openFood } from './FoodRow';
 import { Rating } from './Rating';
 
-/** Memoised, since the screen around it draws again with each percent of progress. */
-export const Results = memo(function Results({ stored: { analysis, computedAt } }: { stored: StoredAnalysis }) {
+export function Results({ stored: { analysis, computedAt } }: { stored: StoredAnalysis }) {
   const testNotes = useFoodTestNotes();
   const { triggers, unrated, stress, loggedDays } = analysis;
   const [headline, note] = headlineOf(analysis);
@@ -63,7 +62,7 @@ export const Results = memo(function Results({ stored: { analysis, computedAt } 
       )}
     </>
   );
-});
+}
 
 function headlineOf({ triggers }: Analysis): [headline: string, note?: string] {
   const text = insights.headline;
@@ -82,7 +81,7 @@ function ShortList({ rows }: { rows: ReactNode[] }) {
   const [showAll, setShowAll] = useState(false);
   if (!rows.length) return null;
   return (
-    <List screenful={6}>
+    <List>
       {showAll ? rows : rows.slice(0, FIRST_ROWS)}
       {!showAll && rows.length > FIRST_ROWS && (
         <Button kind="quiet" label={insights.showAll(rows.length)} onPress={() => setShowAll(true)} />

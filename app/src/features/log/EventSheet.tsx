@@ -1,5 +1,5 @@
 import { shownBristol } from '@gut-diary/core/diary/bristol';
-import { memo, useRef } from 'react';
+import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
 import { common } from '@/text/common';
@@ -40,7 +40,7 @@ interface Props {
   onClose: () => void;
 }
 
-export const EventSheet = memo(function EventSheet({ request, onClose }: Props) {
+export function EventSheet({ request, onClose }: Props) {
   const form = useEventForm(request);
   const remove = useRemove();
   const styles = useStyles();
@@ -96,7 +96,6 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
       title={(request.event ? logText.editTitle : logText.title)[event.kind]}
       footer={footer}
       unsaved={form.hasTypedText}
-      isRead={form.isRead}
       onClose={onClose}
     >
       {request.event?.assumed && <Notice text={logText.assumed(request.event)} />}
@@ -126,7 +125,7 @@ export const EventSheet = memo(function EventSheet({ request, onClose }: Props) 
       />
     </Sheet>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   answer: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },

@@ -1,7 +1,7 @@
 import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
 import { withFood } from '@gut-diary/core/diary/edits/logEvent';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { entryText } from '@/text/entry';
 import { logText } from '@/text/log';
@@ -15,7 +15,7 @@ const SHOWN_AT_FIRST = 10;
 
 const HOURS_BEFORE = [1, 3, 6, 12].map((value) => ({ value, label: logText.hoursBefore(value) }));
 
-export const FoodTicks = memo(function FoodTicks({
+export function FoodTicks({
   tickedBefore,
   consumptions,
   hoursBefore,
@@ -73,4 +73,4 @@ export const FoodTicks = memo(function FoodTicks({
         ))}
     </>
   );
-});
+}

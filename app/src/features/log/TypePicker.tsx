@@ -1,6 +1,5 @@
 import { BRISTOL_TYPES } from '@gut-diary/core/diary/bristol';
 import { useWindowDimensions, View } from 'react-native';
-import useLatestCallback from 'use-latest-callback';
 import { tick } from '@/platform/haptics';
 import { logText } from '@/text/log';
 import { BristolPicture } from '@/ui/BristolPicture';
@@ -24,10 +23,10 @@ export function TypePicker({ value, missing, onChange }: Props) {
   // On the narrowest phones it takes from the margins, so that each type is still wide enough for a thumb.
   const rowWidth = Math.max(sheetWidth - 2 * space.m, BRISTOL_TYPES.length * TOUCH);
   const size = Math.floor(rowWidth / BRISTOL_TYPES.length) - 4 * RING;
-  const choose = useLatestCallback((type: number) => {
+  function choose(type: number) {
     tick();
     onChange(type);
-  });
+  }
   return (
     <Stack gap="xs">
       {missing ? (
@@ -39,35 +38,22 @@ export function TypePicker({ value, missing, onChange }: Props) {
       )}
       <View role="radiogroup" aria-label={logText.type} style={[styles.row, { width: rowWidth }]}>
         {BRISTOL_TYPES.map((type) => (
-          <Option key={type} type={type} size={size} isChosen={type === value} onChoose={choose} />
+          <Tap
+            key={type}
+            role="radio"
+            label={logText.typeName(type)}
+            aria-checked={type === value}
+            onPress={() => choose(type)}
+            style={[styles.type, type === value && styles.chosen]}
+          >
+            <BristolPicture type={type} size={size} />
+            <Text variant="label" color={type === value ? 'onAccent' : 'muted'}>
+              {type}
+            </Text>
+          </Tap>
         ))}
       </View>
     </Stack>
-  );
-}
-
-interface OptionProps {
-  type: number;
-  size: number;
-  isChosen: boolean;
-  onChoose: (type: number) => void;
-}
-
-function Option({ type, size, isChosen, onChoose }: OptionProps) {
-  const styles = useStyles();
-  return (
-    <Tap
-      role="radio"
-      label={logText.typeName(type)}
-      aria-checked={isChosen}
-      onPress={() => onChoose(type)}
-      style={[styles.type, isChosen && styles.chosen]}
-    >
-      <BristolPicture type={type} size={size} />
-      <Text variant="label" color={isChosen ? 'onAccent' : 'muted'}>
-        {type}
-      </Text>
-    </Tap>
   );
 }
 

@@ -24,16 +24,13 @@ const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.som
 const blankEvent = (): GutEvent =>
   validate({ type: 'event', id: newId(), kind: 'gas', at: 0, offset: 0, createdAt: 0 });
 
-/** The form is made before it is asked for, so its state holds only what the user chooses. The rest follows the request. */
 export function useEventForm({ kind, day, event: original, openedAt }: EventRequest) {
   const { settings } = useProfile();
   const write = useSave();
   const [blank] = useState(blankEvent);
-  const [chosenAgainAt, setChosenAt] = useState(0);
-  const chosenAt = Math.max(openedAt, chosenAgainAt);
+  const [chosenAt, setChosenAt] = useState(openedAt);
   const now = Math.max(useNow(), chosenAt);
-  const [chosenWhen, setWhen] = useState<When>();
-  const when = chosenWhen ?? original ?? defaultWhen(day, openedAt, settings.dayStartHour);
+  const [when, setWhen] = useState<When>(original ?? defaultWhen(day, openedAt, settings.dayStartHour));
   const [edits, setEdits] = useState<Partial<GutEvent>>({});
   const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
@@ -56,7 +53,6 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
   const problems = problemsWith(event, now, original);
 
   return {
-    isRead: recent !== undefined,
     event,
     change,
     when,
@@ -65,7 +61,6 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
       setWhen(chosen);
       setChosenAt(Date.now());
     },
-    /** Only what the foods depend on, so that other answers do not draw them again. */
     foods: {
       at: event.at,
       ticked: event.ticked,

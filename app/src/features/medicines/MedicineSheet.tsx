@@ -4,7 +4,7 @@ import { deleted, DOSE_LIMIT, medicineProblem } from '@gut-diary/core/diary/edit
 import { useRef, useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { useSave, useUndoOffer } from '@/state/save';
+import { offerUndo, useSave } from '@/state/save';
 import { common } from '@/text/common';
 import { medicineText as text } from '@/text/medicines';
 import { Button } from '@/ui/Button';
@@ -35,7 +35,7 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
   async function remove() {
     const put = (record: Medicine) => save((writer) => writer.put([record]));
     if (!(await put(deleted(original)))) return;
-    useUndoOffer.setState({ offer: { message: text.deleted, undo: () => put(original) } });
+    offerUndo(text.deleted, () => put(original));
     sheet.current?.close();
   }
 

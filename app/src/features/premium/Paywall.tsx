@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Users from 'lucide-react-native/icons/users';
@@ -8,7 +9,6 @@ import { common } from '@/text/common';
 import { premiumText as text } from '@/text/premium';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Inline, Stack } from '@/ui/Stack';
@@ -88,8 +88,8 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
         )}
         <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
           <Button kind="quiet" label={text.restore} onPress={restore} />
-          <Button kind="quiet" label={text.terms} onPress={() => goTo('/legal/terms')} />
-          <Button kind="quiet" label={text.privacy} onPress={() => goTo('/legal/privacy')} />
+          <Button kind="quiet" label={text.terms} onPress={() => router.navigate('/legal/terms')} />
+          <Button kind="quiet" label={text.privacy} onPress={() => router.navigate('/legal/privacy')} />
         </Inline>
       </Stack>
     </Screen>

@@ -2,7 +2,7 @@ import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { usePremiumUntil } from '@/state/entitlement';
 import { goBack } from '@/ui/navigation';
-import { LazyPaywall } from './LazyPaywall';
+import { Paywall } from './Paywall';
 
 /** The paywall as a page of its own, which leads back to where the user was once they have Premium. */
 export function PaywallScreen() {
@@ -12,5 +12,5 @@ export function PaywallScreen() {
   useEffect(() => {
     if (isPremium && isFocused) goBack();
   }, [isPremium, isFocused]);
-  return <LazyPaywall feature={feature} onSample={goBack} />;
+  return <Paywall feature={feature} onSample={goBack} />;
 }

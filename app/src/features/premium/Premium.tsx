@@ -2,7 +2,7 @@ import { useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useIsSample } from '@/state/diary';
 import { useSubscription } from '@/state/entitlement';
-import { LazyPaywall } from './LazyPaywall';
+import { Paywall } from './Paywall';
 
 /** Shows its children to those who may use the feature, and the paywall to others. */
 export function Premium({ feature, children }: { feature: 'report' | 'groups'; children: ReactNode }) {
@@ -12,5 +12,5 @@ export function Premium({ feature, children }: { feature: 'report' | 'groups'; c
   const [isTab] = useState((useSegments() as string[])[0] === '(tabs)');
   if (isSample) return children;
   if (!subscription) return null;
-  return 'premiumUntil' in subscription ? children : <LazyPaywall feature={feature} tab={isTab} />;
+  return 'premiumUntil' in subscription ? children : <Paywall feature={feature} tab={isTab} />;
 }

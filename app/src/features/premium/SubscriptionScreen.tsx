@@ -2,6 +2,7 @@ import type { Subscription } from '@gut-diary/core/premium/subscription';
 import type { Trial } from '@gut-diary/core/premium/trial';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
+import { router } from 'expo-router';
 import { seller } from '@/platform/seller';
 import { useInsightsAccess, useSubscription } from '@/state/entitlement';
 import { formatDate } from '@/text/format';
@@ -9,7 +10,6 @@ import { premiumText } from '@/text/premium';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
@@ -43,7 +43,7 @@ export function SubscriptionScreen() {
   return (
     <Screen
       title={text.title}
-      footer={!isPremium && <Button large label={text.seePremium} onPress={() => goTo('/paywall')} />}
+      footer={!isPremium && <Button large label={text.seePremium} onPress={() => router.navigate('/paywall')} />}
     >
       <Card style={{ gap: space.xs }}>
         <Heading>{state.title}</Heading>

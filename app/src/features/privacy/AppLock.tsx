@@ -39,7 +39,7 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
 
   return (
     <>
-      <Inert when={locked} hides style={styles.fill}>
+      <Inert when={locked} style={styles.fill}>
         {opened && children}
       </Inert>
       {locked && (

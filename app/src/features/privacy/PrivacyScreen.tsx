@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -10,7 +11,6 @@ import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/Card';
 import { DateField } from '@/ui/DateField';
 import { List, Row, SwitchRow } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
@@ -28,7 +28,7 @@ export function PrivacyScreen() {
           <Section title={privacy.always.heading}>
             <List>
               <Row icon={EyeOff} {...privacy.always.switcher} />
-              <Row icon={CloudOff} {...privacy.always.backups} onPress={() => goTo('/settings/backup')} />
+              <Row icon={CloudOff} {...privacy.always.backups} onPress={() => router.navigate('/settings/backup')} />
             </List>
           </Section>
         </>

@@ -10,6 +10,7 @@ import {
   type Section as SectionName,
 } from '@gut-diary/core/report/options';
 import { lastDays, type DayRange } from '@gut-diary/core/time/day';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { locale } from '@/platform/locale';
 import { useToday } from '@/state/clock';
@@ -19,7 +20,6 @@ import { reportText as text } from '@/text/report';
 import { Section } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { List, Row, SwitchRow } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -112,7 +112,7 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
         />
         {!diagnoses.length && usualStoolsADay === null && (
           <List>
-            <Row {...text.aboutMe} onPress={() => goTo('/settings/about')} />
+            <Row {...text.aboutMe} onPress={() => router.navigate('/settings/about')} />
           </List>
         )}
       </Section>

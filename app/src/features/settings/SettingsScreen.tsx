@@ -21,13 +21,12 @@ import { useSyncSummary } from '@/state/syncSummary';
 import { settingsText } from '@/text/settings';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { DayStartRow, WeekStartRow } from './CalendarRows';
 
 const { sections, rows } = settingsText;
 
-const open = (path: string) => () => goTo(path);
+const open = (path: string) => () => router.navigate(path);
 
 async function showSample() {
   await openSample();

@@ -5,18 +5,15 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
-import { memo } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClockAfterWrites } from '@/state/clock';
 import { shell } from '@/text/shell';
 import { Icon } from '@/ui/Icon';
-import { afterTap } from '@/ui/navigation';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed, useColors } from '@/ui/theme';
-import { presentation, screenLayout } from './scenes';
 
 const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, groups: Users, settings: Settings };
 const NAMES = Object.keys(ICONS) as Name[];
@@ -28,22 +25,13 @@ export function RootStack() {
   useClockAfterWrites();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
-    <Stack
-      screenLayout={screenLayout}
-      screenOptions={{
-        headerShown: false,
-        animation,
-        presentation,
-        contentStyle: { backgroundColor: useColors().page },
-      }}
-    />
+    <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: useColors().page } }} />
   );
 }
 
-export const MainTabs = memo(function MainTabs() {
+export function MainTabs() {
   return (
     <Tabs
-      screenLayout={screenLayout}
       screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: useColors().page } }}
       tabBar={({ state, navigation }) => <TabBar current={state.routes[state.index]?.name} navigation={navigation} />}
     >
@@ -52,7 +40,7 @@ export const MainTabs = memo(function MainTabs() {
       ))}
     </Tabs>
   );
-});
+}
 
 function TabBar({ current, navigation }: TabsProps & { current: string | undefined }) {
   const styles = useStyles();
@@ -67,7 +55,7 @@ function TabBar({ current, navigation }: TabsProps & { current: string | undefin
   );
 }
 
-const Tab = memo(function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected: boolean }) {
+function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected: boolean }) {
   const styles = useStyles();
   const color = selected ? 'accent' : 'muted';
   return (
@@ -76,7 +64,7 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabsProps & { name
       role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
       label={shell.tabs[name]}
       aria-selected={selected}
-      onPress={() => afterTap(() => navigation.navigate(name))}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <View style={[styles.icon, selected && styles.selected]}>
@@ -87,7 +75,7 @@ const Tab = memo(function Tab({ name, selected, navigation }: TabsProps & { name
       </Text>
     </Tap>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.card },

@@ -5,11 +5,13 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/platform/ToastHost';
 import { startClock } from '@/state/clock';
 import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
 import { shell } from '@/text/shell';
 import { EmptyState, ReadFailed } from '@/ui/States';
+import { TapShield } from '@/ui/TapShield';
 import { SERIF } from '@/ui/theme';
 import { Frame } from './Frame';
 
@@ -29,12 +31,13 @@ export function Shell({ children }: { children: ReactNode }) {
     <GestureHandlerRootView>
       <StatusBar />
       {startup === 'open' ? (
-        children
+        <KeyboardProvider>{children}</KeyboardProvider>
       ) : (
         <Frame centred>
           <NotOpen reason={startup} />
         </Frame>
       )}
+      <TapShield />
       <ToastHost />
     </GestureHandlerRootView>
   );

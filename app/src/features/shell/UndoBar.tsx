@@ -2,11 +2,11 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { announce } from '@/platform/announce';
-import { useUndoOffer, withdrawUndo } from '@/state/save';
+import { takeUndo, useUndoOffers, withdrawUndo } from '@/state/save';
 import { common } from '@/text/common';
 import { Button, IconButton } from '@/ui/Button';
 import { Live } from '@/ui/Live';
-import { Inline } from '@/ui/Stack';
+import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 
@@ -14,10 +14,14 @@ const OFFER_MS = 12_000;
 
 export function UndoBar() {
   const styles = useStyles();
-  const offer = useUndoOffer((state) => state.offer);
+  const offers = useUndoOffers();
+  const offer = offers.at(-1);
 
   // Each offer is said, even one in the same words as the last.
-  useEffect(() => useUndoOffer.subscribe(({ offer }) => offer && announce(common.canUndo(offer.message))), []);
+  useEffect(
+    () => useUndoOffers.subscribe((all) => all.slice(-1).forEach(({ message }) => announce(common.canUndo(message)))),
+    [],
+  );
 
   useEffect(() => {
     if (!offer) return;
@@ -32,8 +36,15 @@ export function UndoBar() {
     <Live>
       {offer && (
         <Inline gap="none" style={styles.bar}>
-          <Text style={{ flex: 1 }}>{offer.message}</Text>
-          <Button kind="quiet" label={common.undo} onPress={async () => (await offer.undo()) && withdrawUndo()} />
+          <Stack gap="none" grow>
+            <Text>{offer.message}</Text>
+            {offers.length > 1 && (
+              <Text variant="caption" color="muted">
+                {common.earlierUndos(offers.length - 1)}
+              </Text>
+            )}
+          </Stack>
+          <Button kind="quiet" label={common.undo} onPress={() => takeUndo(offer)} />
           <IconButton label={common.close} icon={X} color="muted" onPress={withdrawUndo} />
         </Inline>
       )}

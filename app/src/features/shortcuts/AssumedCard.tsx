@@ -17,9 +17,6 @@ import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
-/** The next question takes this one's place, where a double tap would answer it unread. */
-const SETTLE_MS = 500;
-
 const question = ({ bristol, gasIntensity }: GutEvent) =>
   bristol === null ? assumed.gasQuestion(entryText.gasIntensity(gasIntensity ?? 0)) : assumed.stoolQuestion(bristol);
 
@@ -32,10 +29,7 @@ export function AssumedCard() {
   const [event] = waiting;
   if (!event) return null;
 
-  const confirm = async () => {
-    await save((writer) => writer.put([{ ...event, assumed: false }]), assumed.confirmed);
-    await new Promise((resume) => setTimeout(resume, SETTLE_MS));
-  };
+  const confirm = () => save((writer) => writer.put([{ ...event, assumed: false }]), assumed.confirmed);
 
   const day = dayOf(event, dayStartHour);
   const dayName = day === today ? common.today.toLowerCase() : formatDay(day);

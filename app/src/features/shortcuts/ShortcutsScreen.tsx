@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -13,7 +14,6 @@ import { shortcuts, type SurfaceName } from '@/text/shortcuts';
 import { Section } from '@/ui/Card';
 import type { IconShape } from '@/ui/Icon';
 import { List, Row } from '@/ui/List';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -48,8 +48,8 @@ export function ShortcutsScreen() {
       {PLATFORM === 'web' && (
         <Section title={shortcuts.links.heading} note={shortcuts.links.note}>
           <List>
-            <Row icon={Plus} title={shortcuts.quick.name.bowel} onPress={() => goTo('/quick?kind=bowel')} />
-            <Row icon={Wind} title={shortcuts.quick.name.gas} onPress={() => goTo('/quick?kind=gas')} />
+            <Row icon={Plus} title={shortcuts.quick.name.bowel} onPress={() => router.navigate('/quick?kind=bowel')} />
+            <Row icon={Wind} title={shortcuts.quick.name.gas} onPress={() => router.navigate('/quick?kind=gas')} />
           </List>
         </Section>
       )}

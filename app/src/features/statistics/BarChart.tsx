@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { formatNumber, formatShortMonth } from '@/text/format';
 import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/statistics';
+import { Chart } from '@/ui/charts/Chart';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space, useColors, useScheme } from '@/ui/theme';
-import { Bars } from './Bars';
-import { otherMonthColor } from './barShape';
+import { otherMonthColor } from './Meters';
 
 interface Props {
   pair: MonthPair;
@@ -40,7 +40,7 @@ export function BarChart({ pair, groups, countsOf }: Props) {
       </View>
       <Stack gap="xs" grow>
         <View aria-hidden pointerEvents="none" style={[styles.bars, { borderBottomColor: colors.outline }]}>
-          <Bars groups={bars} otherColor={otherMonthColor(colors)} edgeColor={edgeColor} />
+          <Chart name="PairedBars" groups={bars} otherColor={otherMonthColor(colors)} edgeColor={edgeColor} />
         </View>
         <Inline gap="none" style={styles.chart}>
           {groups.map(({ label, spokenLabel }, place) => (

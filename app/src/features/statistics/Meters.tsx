@@ -2,8 +2,10 @@ import { View } from 'react-native';
 import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/statistics';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { radius, useColors } from '@/ui/theme';
-import { otherMonthColor } from './barShape';
+import { radius, useColors, type Colors } from '@/ui/theme';
+
+/** Half see-through, so that the month held against stays in the background. */
+export const otherMonthColor = (colors: Colors): string => `${colors.outline}80`;
 
 interface Props {
   pair: MonthPair;

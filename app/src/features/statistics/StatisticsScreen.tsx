@@ -1,5 +1,6 @@
 import { compareMonths, type ChosenMonths, type MonthComparison } from '@gut-diary/core/figures/months';
 import { monthOf, type Month } from '@gut-diary/core/time/month';
+import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { openSample, useIsSample } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
 import { monthName, statisticsText as text, type MonthPair } from '@/text/statistics';
 import { Button } from '@/ui/Button';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/States';
@@ -22,7 +22,7 @@ export function StatisticsScreen() {
     <Screen
       tab
       title={text.title}
-      action={<Button kind="quiet" icon={Share} label={text.export} onPress={() => goTo('/report')} />}
+      action={<Button kind="quiet" icon={Share} label={text.export} onPress={() => router.navigate('/report')} />}
     >
       {/* Months chosen in one diary mean nothing in the other. */}
       <Comparison key={String(useIsSample())} />

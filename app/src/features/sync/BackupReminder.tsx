@@ -1,5 +1,5 @@
 import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/files/backup/reminder';
-import { useFocusEffect } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { useCallback, useState } from 'react';
 import { showErrorToast } from '@/platform/toast';
@@ -8,7 +8,6 @@ import { useIsSample, useOwnDiary } from '@/state/diary';
 import { backupReminder } from '@/text/backupReminder';
 import { common } from '@/text/common';
 import { Button } from '@/ui/Button';
-import { goTo } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Inline } from '@/ui/Stack';
 import { space } from '@/ui/theme';
@@ -46,7 +45,7 @@ function ReminderForToday() {
         <Button
           kind="quiet"
           label={action}
-          onPress={() => goTo(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
+          onPress={() => router.navigate(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
         />
         {due !== 'undecided' && <Button kind="quiet" label={backupReminder.later} onPress={putOff} />}
       </Inline>

@@ -10,9 +10,12 @@ import { randomBytes } from '@/platform/random';
 import { shareCode } from '@/platform/sharedCodes';
 import { systemCloud } from '@/platform/systemCloud';
 import { onForeground } from '@/state/clock';
+import { pauseForScreen } from '@/state/pause';
 import { readConnection, type Place } from '@/state/syncSecrets';
 import { currentKey, keyOf } from './keys';
-import { paceSync } from './pace';
+
+/** The usual sync of a few entries is over sooner, and shows no bar. */
+const LONG_SYNC_MS = 2000;
 
 /** `progress` is null except during a long sync. */
 export const useSyncing = create(() => ({ syncing: false, progress: null as number | null }));
@@ -34,7 +37,8 @@ async function runOnce(diary: Diary): Promise<void> {
   // A later build can be without iCloud.
   if (!connection || !key || ![systemCloud?.provider, 'webdav'].includes(connection.provider))
     return diary.write((writer) => changeSyncState(writer, { problem: 'keyMissing' }));
-  const pause = paceSync((progress) => useSyncing.setState({ progress }));
+  const longFrom = performance.now() + LONG_SYNC_MS;
+  const pause = pauseForScreen((progress) => performance.now() > longFrom && useSyncing.setState({ progress }));
   useSyncing.setState({ syncing: true });
   try {
     await sync({ diary, cloud: openCloud(connection), key, randomBytes, now: Date.now, pause });

@@ -12,7 +12,7 @@ import { useMemo } from 'react';
 import { useNow, useToday } from '@/state/clock';
 import { useDiary } from '@/state/diary';
 import { useLocal, useSlice } from '@/state/query';
-import { useSave, useUndoOffer } from '@/state/save';
+import { offerUndo, useSave } from '@/state/save';
 import { warningText as text } from '@/text/warnings';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -43,7 +43,7 @@ function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
       await writer.setLocal(DISMISSALS_KEY, { ...before, ...dismissals });
     });
     const restore = (writer: Writer) => writer.setLocal(DISMISSALS_KEY, before);
-    if (saved) useUndoOffer.setState({ offer: { message: text.dismissed, undo: () => save(restore) } });
+    if (saved) offerUndo(text.dismissed, () => save(restore));
   }
 
   return (

@@ -1,17 +1,26 @@
 import { Path } from '@shopify/react-native-skia';
 import { CartesianChart, useBarPath, type ChartBounds, type PointsArray } from 'victory-native';
-import { BAR, topOf, type BarsProps } from './barShape';
 
-const CORNERS = { topLeft: BAR.corner, topRight: BAR.corner };
+/** In points, but for `shareOfGroup`. */
+const BAR = { shareOfGroup: 0.34, widest: 28, gap: 2 };
+const CORNERS = { topLeft: 3, topRight: 3 };
 
-/** The only module that imports Skia and victory-native. Labels are text outside the canvas. */
-export default function SkiaBars({ groups, otherColor, edgeColor }: BarsProps) {
+interface Props {
+  /** At each place, `value` is a bar in `color`, and `other` stands beside it. */
+  groups: { value: number; other: number; color: string }[];
+  otherColor: string;
+  /** Keeps the darkest bars apart from a dark card. */
+  edgeColor: string;
+}
+
+export function PairedBars({ groups, otherColor, edgeColor }: Props) {
+  const top = 1.02 * (Math.max(...groups.flatMap(({ value, other }) => [value, other])) || 1);
   return (
     <CartesianChart
       data={groups.map(({ value, other }, place) => ({ place, value, other }))}
       xKey="place"
       yKeys={['value', 'other']}
-      domain={{ x: [-0.5, groups.length - 0.5], y: [0, topOf(groups)] }}
+      domain={{ x: [-0.5, groups.length - 0.5], y: [0, top] }}
       yAxis={[{ lineWidth: 0, tickCount: 0, labelOffset: 0 }]}
     >
       {({ points, chartBounds }) => {

@@ -1,0 +1,1 @@
+export { BackupScreen, SyncScreen } from './lazy';
