@@ -7,6 +7,7 @@ const COMMANDS: Record<string, Command | undefined> = {
   serve: () => import('./serve'),
   analyze: () => import('./analyze'),
   report: () => import('./report'),
+  foods: () => import('./foods'),
   moderate: () => import('./moderate'),
 };
 
@@ -15,6 +16,7 @@ const USAGE = `Usage: gut-diary COMMAND
   serve       Serve the app and the group server
   analyze     Print the figures and the trigger list of each diary: analyze PATH...
   report      Write the doctor's report: report PATH --from DAY --to DAY --out FILE
+  foods       Print what each meal holds, one a line from standard input: foods [--language en|de|es] [--one-food]
   moderate    Review reported posts and ban members`;
 
 const isBadFlag = (error: unknown): error is Error =>

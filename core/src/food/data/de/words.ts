@@ -1,0 +1,74 @@
+// German words that name no food:   what they do | words
+//
+// en/words.ts explains each kind of line.
+//
+// Written by a language model from public knowledge; no dietitian has reviewed it. It never calls a food safe for
+// coeliac disease or an allergy.
+export const WORDS = `
+# Spelling
+endings | eln>el, ern>er, en>, er>, es>, em>, e>
+letters | ae>a, oe>o, ue>u, sauce>sosse
+shorthand | &>und, u>und, m>mit
+joints | s, n
+tails | brot, brötchen, kuchen, torte, suppe, eintopf, salat, soße, saft, wein, bier, käse, quark, milch, joghurt, sahne
+tails | butter, mehl, nudeln, kohl, gemüse, kartoffeln, bohnen, beeren, nuss, nüsse, fleisch, wurst, würstchen, schinken
+tails | schnitzel, braten, gulasch, steak, lachs, pfanne, auflauf, pizza, toast, müsli, keks, kekse, gebäck, schokolade
+tails | pudding, marmelade, honig, zucker, sirup, kaffee, schorle, likör, schnaps, essig, senf, pilze, zwiebeln, knödel
+tails | strudel, schwein, bonbons, chips
+leads | milch, joghurt, nudeln, mehl, öl, saft, käse, tee, schokolade, brot
+
+# Little words
+and | und, oder, sowie, dazu, danach, dann, bzw, plus
+with | mit, auf, in, im, an, inkl
+of | aus, vom, von
+without | ohne, kein, keine, keinen, nicht, statt, anstatt, außer
+nor | noch
+free | frei
+
+# Amounts
+little | wenig, bisschen, Schuss, Prise, Spritzer, Hauch, Schluck, Klecks, Bissen
+small | klein, halb, paar, mini, viertel
+large | groß, viel, doppelt, riesig, extra, reichlich
+numbers | zwei>2, drei>3, vier>4, fünf>5, sechs>6, sieben>7, acht>8, zehn>10
+weight | g, Gramm, kg, ml, Liter, Prozent, Uhr
+measure | x, mal, Scheibe, Stück, Stk, Stückchen, Tasse, Becher, Glas, Gläser, Teller, Schüssel, Schale, Portion
+measure | Handvoll, Löffel, EL, TL, Esslöffel, Teelöffel, Dose, Flasche, Packung, Tüte, Tafel, Kugel, Kanne, Tablette
+measure | Kapsel, Maß, mittel
+
+# Words that name no food and change none
+filler | ein, eine, einen, einem, einer, der, die, das, den, dem, des, ich, wir, mein, meine, habe, hab, hatte, gab, es
+filler | war, ist, gegessen, getrunken, zum, zur, zu, bei, beim, für, als, am, um, nach, vor, nur, auch, aber, sehr
+filler | etwas, ca, etwa, wieder, heute, gestern, morgens, mittags, abends, Morgen, Mittag, Abend, Nachmittag, Frühstück
+filler | Mittagessen, Abendessen, Essen, Mahlzeit, Snack, Imbiss, Vorspeise, Beilage, Gericht, Reste, Kantine, Mensa
+filler | Restaurant, Bäcker, Oma, Mama, Mutter, Art, Sorte, Getränk, Drink, Geschmack, Anteil, Kohlensäure, Fett, Zusatz
+filler | Ersatz, Alternative, Produkt, Rewe, Edeka
+filler | roh, frisch, gekocht, gedünstet, gebacken, geröstet, geschmort, geräuchert, getrocknet, eingelegt, gefroren
+filler | tiefgekühlt, TK, gerieben, gehackt, gemahlen, geschält, püriert, gefüllt, belegt, gemischt, gesalzen, gewürzt
+filler | getoastet, pochiert, selbstgemacht, hausgemacht, warm, heiß, kalt, süß, sauer, salzig, herzhaft, knusprig
+filler | cremig, weich, hart, reif, trocken, halbtrocken, lieblich, still, natur, pur, bio, fettarm, mager, leicht
+filler | normal, ganz, fein, grob, jung, alt, bunt, rot, grün, gelb, weiß, schwarz, braun, dunkel, hell, blau
+filler | italienisch, griechisch, türkisch, asiatisch, indisch, chinesisch, mediterran, bayerisch, schwäbisch
+filler | französisch, spanisch, mexikanisch, lecker
+filler | Filet, Brust, Keule, Schenkel, Flügel, Rücken, Lende, Nacken, Bauch, Medaillons, Streifen, Würfel, Spalten
+filler | Ringe, Ecken, Stange, Stäbchen, Bällchen, Röllchen, Tasche, Taler, Rolle, Flocken, Keime, Schrot, Korn, Stärke
+filler | Pulver, Mus, Mark, Brei, Schaum, Paste, Raspel, Schnetzel, Blatt, Blätter, Schote, Knolle, Wurzel, Röschen
+filler | Platte, Topf, Mischung, Mix, Füllung, Belag, Kruste, Brat, Back, Koch, Grill, Räucher, Röst, Schmor, Rühr, Voll
+filler | Frisch, Tiefkühl, Fertig, Land, Bauern, Haus
+
+# Not foods
+ordinary | alpen, ausschnitt, bahnen, basel, beraten, bohlen, bohren, braunkohle, briten, brustkrebs, brüssel, burg
+ordinary | burgen, burgenland, böhmen, bühnen, bürgern, bürgersteig, checken, donner, einhorn, eiskalt, erben, erklär
+ordinary | feucht, feuchte, fleischer, flucht, formale, fracht, frank, freiburg, freiburger, fristen, furcht, fürchte
+ordinary | gehe, geküsst, gelte, geraten, geräten, gewusst, gucke, haase, hacke, hacken, hafen, hammer, harz, hasse
+ordinary | hater, himmel, hofer, holländer, hummel, häfen, kasse, kassel, kessler, kirchen, klasse, knacken, kohle
+ordinary | kollegen, kranker, krasse, krater, kreativ, kreise, kämpfen, köhler, küche, lache, lacht, lager, lagers
+ordinary | langes, lech, lieber, limburg, linden, lingen, linien, linken, lutschen, margarete, meet, mekka, melanie
+ordinary | mohr, moore, muslim, müller, müllers, nadeln, nasse, nürnberg, pfeiffer, pille, plündern, portale, puff, pure
+ordinary | purer, rahmen, reise, reisen, ries, rinde, robinson, räumen, rückreise, sage, sahen, saiten, salzburg
+ordinary | salzburger, sardinien, satte, schaffe, schein, schenken, schicken, schmale, schnapp, schnitt, schnittstelle
+ordinary | schnittstellen, scholl, schrein, schritte, schweinsteiger, schweiz, schwerin, seiten, sekte, spezifisch
+ordinary | spezifische, spezifischen, spinnt, spritzt, staaten, steck, stelle, stellen, stoll, stolzen, stute, stühle
+ordinary | stützen, säge, tauben, thüringen, tom, trauen, tropfen, träumen, trüben, täter, täters, töpfe, türkei
+ordinary | vermute, walker, warst, wecken, wecker, weckte, weinen, weisen, werther, wien, wirst, wächter, wärst, zeige
+ordinary | zerstörte, zucken, äussern
+`;

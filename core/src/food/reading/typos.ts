@@ -1,0 +1,44 @@
+import { commonness } from '../catalogue/foods';
+import type { Name } from '../catalogue/vocabulary';
+import { wordsStartingLike } from '../catalogue/wordIndex';
+
+// A short word is one slip away from many ordinary ones, so the shorter it is, the more it needs in its favour.
+const SHORT = 5;
+const MIDDLING = 7;
+const LONG = 9;
+
+function isSwapOf(typed: string, word: string): boolean {
+  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
+  return word === typed.slice(0, at) + typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2);
+}
+
+const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+
+/** Roughly: any vowel is as good as another. */
+const soundOf = (word: string) => undoubled(word.replace(/[kq]/g, 'c').replace(/z/g, 's')).replace(/[aeiouy]+/g, 'a');
+
+const isEveryday = ({ meaning, words, isSuggested }: Name) =>
+  isSuggested && words.length === 1 && meaning.is === 'food' && commonness().has(meaning.id);
+
+function isSlipFor(typed: string, word: string, distance: number, names: Name[]): boolean {
+  const { length } = typed;
+  const isCommon = names.length > 3 || names.some(isEveryday);
+  if (isSwapOf(typed, word) || undoubled(typed) === undoubled(word)) return isCommon || length >= SHORT;
+  if (distance > 1) return length >= (isCommon ? MIDDLING + 1 : LONG) && soundOf(typed) === soundOf(word);
+  if (length < SHORT || word.length < SHORT) return false;
+  return isCommon || length >= MIDDLING || (length > SHORT && soundOf(typed) === soundOf(word));
+}
+
+/** The word of a food's name that an unknown word is a slip for. Its first letter has to be right. */
+export function respelt(typed: string, likelyLanguages: readonly string[]): string[] | undefined {
+  let best: { word: string; cost: number } | undefined;
+  for (const [word, [all, distance]] of wordsStartingLike(typed).fuzzyGet(typed, 2)) {
+    const names = all.filter(({ language }) => typed.length >= LONG || likelyLanguages.includes(language));
+    if (!names.length || !isSlipFor(typed, word, distance, names)) continue;
+    // Between equal slips, the word of more names is the commoner food.
+    const cost =
+      (isSwapOf(typed, word) ? 1 : distance) - Number(soundOf(typed) === soundOf(word)) / 2 + 1 / (2 + names.length);
+    if (!best || cost < best.cost) best = { word, cost };
+  }
+  return best && [best.word];
+}

@@ -1,0 +1,85 @@
+import { fold, TOKEN } from '../catalogue/spelling';
+import { languages } from '../catalogue/vocabulary';
+import { partsOfCompound, tailOf } from './compounds';
+import { respelt } from './typos';
+
+/** Each look-up is slow beside the rest, and a text with more unknown words than this is hardly a meal. */
+const MOST_REPAIRS = 12;
+const MOST_REMEMBERED = 20_000;
+
+interface Form {
+  /** Folded. */
+  text: string;
+  /** In the order of the languages. */
+  stems: string[];
+  /** Whether each language has it. */
+  isIn: boolean[];
+}
+
+/** The parts of a compound share its place in the text. */
+export interface Word extends Form {
+  start: number;
+  end: number;
+  /** It was typed otherwise. */
+  isGuess?: boolean;
+}
+
+function remembering<T>(work: (word: string) => T): (word: string) => T {
+  const answers = new Map<string, T>();
+  return (word) => {
+    if (answers.size > MOST_REMEMBERED) answers.clear();
+    const answer = answers.get(word) ?? work(word);
+    answers.set(word, answer);
+    return answer;
+  };
+}
+
+const formOf = remembering((typed): Form => {
+  const text = fold(typed);
+  const stems = languages().map(({ stem }) => stem(text));
+  const isIn = languages().map((language, index) => {
+    const stem = stems[index] ?? '';
+    return language.stems.has(stem) || language.names.has(stem);
+  });
+  return { text, stems, isIn };
+});
+
+/** The known words that an unknown one stands for, or else itself. It takes the word and then the likely languages. */
+const repair = remembering((key) => {
+  const [word = '', ...codes] = key.split(' ');
+  return (partsOfCompound(word) ?? respelt(word, codes) ?? tailOf(word) ?? [word]).map(formOf);
+});
+
+export const wordsAsTyped = (text: string): Word[] =>
+  Array.from(text.matchAll(TOKEN), ({ 0: typed, index }) => {
+    const { text, stems, isIn } = formOf(typed);
+    return { text, stems, isIn, start: index, end: index + typed.length };
+  });
+
+/** For each language, how many of the words it has. */
+export const votesOf = (words: Word[]): number[] =>
+  languages().map((_, index) => words.reduce((sum, { isIn }) => sum + Number(isIn[index]), 0));
+
+/** With compounds taken apart and typos mended. `ownStems` are the words of the user's own foods, which are no typos. */
+export function wordsOf(text: string, language: string, ownStems: ReadonlySet<string>): Word[] {
+  const words = wordsAsTyped(text);
+  let repairs = 0;
+  let likely: string | undefined;
+  return words.flatMap((word) => {
+    const isKnown = word.isIn.includes(true) || ownStems.has(word.stems[0] ?? '');
+    if (isKnown || !/^[a-z]{4,40}$/.test(word.text) || ++repairs > MOST_REPAIRS) return word;
+    likely ??= `${language} ${languageOf(words) ?? language}`;
+    return repair(`${word.text} ${likely}`).map((form) => ({
+      ...form,
+      start: word.start,
+      end: word.end,
+      isGuess: true,
+    }));
+  });
+}
+
+function languageOf(words: Word[]): string | undefined {
+  const votes = votesOf(words);
+  const most = Math.max(...votes);
+  return most ? languages()[votes.indexOf(most)]?.code : undefined;
+}
