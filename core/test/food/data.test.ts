@@ -58,8 +58,12 @@ test('every id that a table mentions exists', () => {
   expect(components.filter((id) => !COMPONENTS.includes(id))).toEqual([]);
 });
 
-test('every dish comes down to ingredients, of which at least one is likely', () => {
-  expect(FOODS.filter((id) => !partsOf(id).some(({ chance }) => chance >= LIKELY))).toEqual([]);
+test('every dish has a likely ingredient, but for the ways of cooking', () => {
+  expect(FOODS.filter((id) => !partsOf(id).some(({ chance }) => chance >= LIKELY))).toEqual([
+    'coating',
+    'seasoned',
+    'stuffed',
+  ]);
 });
 
 test.each(LANGUAGES)(
@@ -68,7 +72,18 @@ test.each(LANGUAGES)(
     const named = rowsOf(names).map(([id]) => id);
     expect(repeated(named)).toEqual([]);
     expect((code === 'en' ? FOODS : [...ingredients().keys()]).filter((id) => !named.includes(id))).toEqual([]);
-    const kinds = [...ROLES, 'endings', 'letters', 'shorthand', 'omitted', 'joints', 'tails', 'leads', 'numbers'];
+    const kinds = [
+      ...ROLES,
+      'endings',
+      'letters',
+      'shorthand',
+      'omitted',
+      'joints',
+      'tails',
+      'leads',
+      'kinds',
+      'numbers',
+    ];
     expect(rowsOf(words).filter(([kind]) => !kinds.includes(kind))).toEqual([]);
   },
 );

@@ -40,6 +40,7 @@ export interface Language {
   joints: string[];
   tails: Set<string>;
   leads: Set<string>;
+  kinds: Set<string>;
 }
 
 const wordsIn = (folded: string): string[] =>
@@ -54,7 +55,6 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
     shorthand: new Map(listed('shorthand').map(sidesOf)),
   };
   const stem = (word: string) => stemOf(word, spelling);
-  const stemsOf = (role: string) => new Set(listed(role).map((name) => wordsIn(name).map(stem).join('')));
   const [omitted] = listed('omitted');
   const language: Language = {
     code,
@@ -64,7 +64,8 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
     shown: new Map(),
     joints: listed('joints'),
     tails: new Set(listed('tails')),
-    leads: stemsOf('leads'),
+    leads: new Set(listed('leads').map((name) => wordsIn(name).map(stem).join(''))),
+    kinds: new Set(listed('kinds')),
   };
 
   function add(text: string, words: string[], meaning: Meaning, isSuggested = false) {
@@ -83,7 +84,7 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
   // Folding the whole table at once is several times quicker than name by name.
   const foldedRows = rowsOf(fold(namesTable));
   rowsOf(namesTable).forEach(([id = '', cell = ''], row) => {
-    const suggested = listIn(cell.split(';')[0]?.replaceAll('?', ''));
+    const suggested = listIn(cell.split(';')[0]?.replace(/[?*]/g, ''));
     language.shown.set(id, suggested[0] ?? id);
     const meaning: Meaning = changes().has(id) ? { is: 'change', id } : { is: 'food', id };
     listIn(foldedRows[row]?.[1]?.replace(';', ',')).forEach((name, index) => {
@@ -92,7 +93,7 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
         suggested[index] ?? name,
         wordsIn(name),
         doubt ? { is: 'food', id, doubt } : meaning,
-        index < suggested.length,
+        index < suggested.length && doubt !== 'strong',
       );
     });
   });

@@ -3,7 +3,8 @@
 //   id     Stored in diaries, so never changed or removed. The names are in en/, de/ and es/.
 //   holds  Ingredients or other dishes. (Brackets) mean that a portion has only a little of it.
 //
-// A dish needs no line if its words say it all: "chicken curry" is read as chicken and curry.
+// A dish needs no line if its words say it all: "chicken curry" is read as chicken and curry. One that
+// holds nothing is a way of cooking, and pairs.ts says what it adds.
 //
 // Written by a language model from public knowledge; no dietitian has reviewed it. It never calls a food safe for
 // coeliac disease or an allergy.
@@ -14,17 +15,20 @@ flour | wheat | |
 wholegrain | | wheat |
 breadcrumbs | wheat | | egg
 batter | wheat | frying-fat | (milk) egg
-coating | | wheat | frying-fat
+coating | | |
 pan-frying | oil (frying-fat) | |
 pastry | wheat | butter |
 pizza-base | wheat | |
 mince | | beef | pork
 sofrito | onion oil | garlic tomato pepper |
 marinade | | oil garlic | (soy-sauce) (onion)
+broth | stock | onion (celery) | garlic
+seasoned | | |
+stuffed | | |
 icing | sugar | | butter
 
 # Sauces, dips and spreads
-sauce | | oil (onion) | garlic (wheat) cream tomato
+sauce | | oil onion | garlic (wheat) cream tomato
 tomato-sauce | tomato | onion garlic oil herbs |
 white-sauce | milk (wheat) | butter |
 cheese-sauce | white-sauce cheese | |
@@ -48,6 +52,7 @@ sweet-chilli-sauce | chilli sugar | garlic |
 cajun-spice | chilli spices | garlic onion |
 sweet-and-sour | sugar vinegar | pineapple pepper onion tomato |
 teriyaki | soy-sauce (sugar) | garlic ginger |
+stir-fry-sauce | soy-sauce | garlic onion ginger (sugar) |
 black-bean-sauce | (beans) soy-sauce | garlic onion pepper |
 satay-sauce | peanut | coconut-milk garlic (chilli) soy-sauce (sugar) |
 curry-sauce | spices | onion garlic chilli | (wheat)
@@ -160,7 +165,7 @@ continental-breakfast | | roll butter jam | cheese ham croissant
 hash-browns | potato frying-fat | | onion
 potato-pancakes | potato frying-fat | onion egg (wheat) |
 hash | potato | onion cured-meat (frying-fat) |
-baked-beans | beans tomato | (sugar) (onion) |
+baked-beans | beans tomato | (sugar) onion |
 beans-on-toast | baked-beans toast | |
 avocado-toast | avocado toast | | (chilli) lemon
 cheese-on-toast | toast cheese | |
@@ -183,6 +188,7 @@ wrap | flour-tortilla | | lettuce mayonnaise
 burger | roll | beef onion lettuce tomato ketchup | cheese gherkin
 cheeseburger | roll cheese | beef onion gherkin ketchup | lettuce tomato
 patty | | beef | onion (wheat)
+salisbury-steak | beef gravy | onion (breadcrumbs) egg |
 veggie-burger | roll | meat-substitute onion garlic lettuce | beans
 chicken-burger | roll chicken | breadcrumbs frying-fat mayonnaise lettuce |
 hot-dog | frankfurter roll | ketchup mustard | onion
@@ -212,7 +218,7 @@ cottage-pie | mashed-potato | beef onion carrot gravy | peas
 shepherds-pie | mashed-potato | lamb onion carrot gravy | peas
 fish-pie | fish mashed-potato white-sauce | | prawns peas leek
 toad-in-the-hole | sausage yorkshire-pudding | gravy |
-souffle | egg | white-sauce | cheese
+souffle | egg | white-sauce | cheese onion
 
 # Pasta and noodles
 pasta | wheat | |
@@ -287,6 +293,11 @@ potato-soup | potato | onion stock milk | leek bacon
 lentil-soup | lentils | onion garlic carrot stock | celery
 pea-soup | peas | onion stock | ham
 minestrone | vegetables | beans pasta onion garlic tomato celery |
+scotch-broth | barley stock | lamb onion carrot leek |
+wedding-soup | meatballs broth | pasta spinach |
+korean-stew | chilli garlic | tofu onion kimchi | pork
+sinigang | stock | pork onion tomato (passion-fruit) |
+changua | milk egg | spring-onion bread |
 chowder | | milk cream potato onion (wheat) | celery bacon
 fish-soup | fish stock | onion garlic tomato seafood |
 miso-soup | miso | tofu seaweed spring-onion |
@@ -308,6 +319,21 @@ casserole | | onion vegetables stock (wheat) garlic | milk cheese
 wine-stew | (wine) | meat onion garlic mushroom carrot (wheat) bacon |
 goulash | paprika onion | beef pepper garlic tomato | (wheat) sour-cream
 stroganoff | sour-cream | beef mushroom onion (wheat) | garlic
+newburg | cream | seafood (wheat) egg butter milk (sweet-wine) | onion
+divan | broccoli cheese-sauce | chicken | onion
+creamed-beef | cured-meat white-sauce | |
+chicken-and-dumplings | chicken wheat stock | milk onion carrot celery |
+pepper-steak | beef pepper | onion soy-sauce garlic |
+bigos | sauerkraut | cabbage garlic-sausage onion mushroom |
+bobotie | mince spices egg | onion milk bread raisins |
+onion-steak | beef onion | gravy |
+heaven-and-earth | mashed-potato apple | onion black-pudding |
+ham-and-egg-bread | bread ham fried-egg | |
+mustard-eggs | egg mustard white-sauce | potato |
+alpine-macaroni | pasta potato cheese cream | onion |
+suya | spices chilli | beef peanut onion |
+ackee | fruit | white-fish onion tomato pepper |
+baleada | flour-tortilla refried-beans | cheese sour-cream |
 fricassee | | chicken white-sauce onion mushroom | peas
 chilli-con-carne | chilli | beef beans onion garlic tomato pepper |
 vegetable-chilli | chilli beans | onion garlic tomato pepper |
@@ -339,7 +365,7 @@ savoury-mince | mince | onion gravy carrot |
 sausage | | pork | (wheat) garlic (onion)
 bratwurst | | pork spices | (onion)
 garlic-sausage | | pork garlic |
-frankfurter | | pork beef (garlic) (onion) |
+frankfurter | | pork beef (onion) | garlic
 currywurst | bratwurst ketchup spices | (frying-fat) onion | chilli
 leberkaese | pork | beef (onion) |
 sausage-salad | cured-meat onion | gherkin vinegar | mayonnaise
@@ -348,7 +374,7 @@ pepperoni | pork chilli | (garlic) paprika |
 chorizo | pork paprika garlic | chilli |
 black-pudding | pork | oats (barley) onion |
 pate | offal | onion butter | garlic (cream)
-jerky | | beef (soy-sauce) (sugar) (garlic) |
+jerky | | beef (soy-sauce) (sugar) | garlic
 pork-scratchings | pork frying-fat | |
 schnitzel | breadcrumbs frying-fat | pork egg |
 cordon-bleu | schnitzel ham cheese | |
@@ -379,6 +405,9 @@ battered-fish | batter frying-fat | white-fish |
 fish-and-chips | battered-fish chips | | peas
 fish-fingers | white-fish breadcrumbs | frying-fat |
 fishcake | | fish potato breadcrumbs frying-fat onion | egg (milk)
+fish-loaf | | fish breadcrumbs egg onion milk |
+baked-shellfish | | seafood breadcrumbs butter onion | garlic milk
+cod-salad | white-fish | onion tomato oil |
 scampi | prawns | breadcrumbs frying-fat | garlic
 calamari | squid | batter frying-fat |
 crab-sticks | white-fish | (wheat) egg |
@@ -449,7 +478,7 @@ crispy-beef | beef batter chilli | sugar garlic onion |
 peking-duck | duck | teriyaki (wheat) spring-onion cucumber |
 mapo-tofu | tofu chilli | pork garlic spring-onion soy-sauce |
 foo-yung | egg | onion bean-sprouts soy-sauce |
-dumplings | wheat | | pork onion garlic (milk)
+dumplings | wheat | | pork onion garlic milk
 gyoza | wheat | pork cabbage garlic spring-onion soy-sauce |
 pierogi | wheat | potato onion curd-cheese | sauerkraut sour-cream
 bread-dumplings | bread egg | milk onion |
@@ -497,14 +526,26 @@ poutine | chips gravy cheese | |
 mashed-potato | potato | milk butter |
 gratin | | cream milk cheese garlic | onion
 dauphinoise | potato gratin | |
-croquettes | breadcrumbs frying-fat | potato | milk onion
+croquettes | breadcrumbs frying-fat | potato milk | onion
 croquetas | white-sauce breadcrumbs frying-fat | onion ham |
 cauliflower-cheese | cauliflower cheese-sauce | |
 creamed-spinach | spinach cream | onion garlic | (wheat)
 green-bean-casserole | green-beans mushroom-soup onion | |
 succotash | sweetcorn beans | onion butter |
+corn-pudding | sweetcorn milk egg | (wheat) butter |
+creamed-corn | sweetcorn | | milk (sugar)
+twice-baked-potato | potato | milk cheese sour-cream butter |
+layered-salad | lettuce | peas mayonnaise onion cheese bacon |
+fried-vegetables | vegetables batter | |
+pickled-vegetables | vegetables vinegar | onion |
+kugel | noodles egg | curd-cheese milk sugar |
+banh-xeo | rice | coconut-milk pork prawns bean-sprouts spring-onion |
+bun-cha | rice-noodles | pork garlic onion fish-sauce herbs |
+papaya-salad | papaya | chilli garlic fish-sauce peanut |
+snack-box | | crackers cheese ham |
+nibbles | | crisps nuts |
 onion-rings | onion batter frying-fat | |
-fritters | frying-fat | wheat egg | (milk) onion
+fritters | frying-fat | wheat egg milk | onion
 mozzarella-sticks | mozzarella breadcrumbs frying-fat | |
 migas | bread oil garlic | chorizo bacon |
 nut-roast | nuts | onion breadcrumbs garlic vegetables |
@@ -550,7 +591,7 @@ apple-pie | pastry apple sugar | cinnamon |
 pumpkin-pie | pastry pumpkin sugar milk egg | |
 pecan-pie | pastry pecan syrup egg | |
 lemon-pie | pastry lemon sugar egg | condensed-milk |
-crumble | wheat sugar butter | fruit | oats
+crumble | wheat sugar butter | fruit | oats (milk)
 apple-crumble | crumble apple | |
 rhubarb-crumble | crumble rhubarb | |
 baklava | pastry nuts syrup | honey pistachio |
@@ -575,6 +616,12 @@ jelly | gelatine | sugar |
 ice-cream | milk cream sugar | |
 ice-cream-cone | ice-cream (wheat) | |
 frozen-yoghurt | yoghurt sugar | |
+sherbet | sugar | milk fruit |
+milk-lolly | milk sugar | cocoa |
+smores | sweets chocolate biscuits | |
+crispy-cake | rice sugar | butter (malt) |
+ambrosia | fruit | sweets cream coconut |
+suet-pudding | wheat lard | milk | sugar
 sorbet | sugar | fruit |
 mochi | rice sugar | | beans
 
@@ -600,6 +647,7 @@ latte | coffee milk | |
 cortado | coffee | milk |
 iced-coffee | coffee | | milk sugar
 mocha | coffee milk cocoa sugar | |
+frozen-coffee | coffee | milk sugar |
 affogato | coffee ice-cream | |
 irish-coffee | coffee spirits | sugar cream |
 chicory-coffee | inulin | barley |

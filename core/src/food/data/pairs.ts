@@ -13,7 +13,7 @@ plant-milk* | near | * | milk |
 lactose-free-milk | near | * | milk |
 water | near | porridge oatmeal hot-chocolate protein-shake semolina-pudding grits | milk |
 plant-milk* | before | yoghurt fruit-yoghurt kefir cream ice-cream frozen-yoghurt creamer cheese | dairy |
-oats | before | milk latte cortado mocha chai matcha-latte hot-chocolate yoghurt cream ice-cream creamer | oats dairy | oat-milk
+oats | before | milk coffee iced-coffee latte cortado mocha chai matcha-latte hot-chocolate yoghurt cream ice-cream creamer | oats dairy | oat-milk
 soya | before | milk latte cortado mocha chai matcha-latte hot-chocolate milkshake cream ice-cream creamer custard pudding | soya dairy | soya-milk
 soya | before | yoghurt fruit-yoghurt kefir curd-cheese | soya dairy | soya-yoghurt
 almond | before | milk latte cortado chai matcha-latte yoghurt creamer | almond dairy | almond-milk
@@ -43,6 +43,7 @@ chicken turkey beef | before | bacon ham | bacon ham |
 vegetables beans lentils chickpeas halloumi falafel | before | * | meat? |
 vegetables soya | before | sausage bratwurst frankfurter nuggets meatballs mince patty schnitzel bacon | meat vegetables | meat-substitute
 cheese* spinach mushroom potato | before | empanada pasty enchiladas tamales filled-pasta | meat? |
+turkey chicken game | before | chilli | | beans? onion? garlic? tomato?
 
 # Sweet or savoury
 fruit* chocolate nuts* custard cream | before | pie | onion | sugar
@@ -55,12 +56,21 @@ rice pasta couscous quinoa noodles lentils chickpeas beetroot carrot | before | 
 fruit* chocolate vanilla caramel | before | sauce | onion garlic oil tomato wheat | (sugar)
 fruit* vanilla | before | yoghurt | (fruit) | sugar?
 fruit* chocolate | before | dumplings | meat onion garlic | sugar
+
+# Ways of cooking that bring more with them
+seasoned | near | meat beef pork lamb chicken turkey duck game offal steak mince fish* seafood* tofu pulses* rice noodles vegetables potato cabbage | | onion? garlic?
+coating | near | meat* steak fish* seafood* vegetables* cheese* | | wheat?
+stuffed | near | meat beef pork lamb chicken turkey fish* seafood* mushroom tomato courgette aubergine pumpkin artichoke | | onion? breadcrumbs?
+meat* mince fish* seafood* | before | dumplings | | onion? garlic?
+pulses* fish* seafood* rice couscous quinoa broccoli beetroot | before | salad | | onion? dressing?
+meat* fish* seafood* vegetables* | before | stock | | onion?
 frying-fat | near | fish white-fish prawns squid mussels chicken | | wheat?
 
 # Named after a flavour
 fruit* | before | jam vinegar oil tea herbal-tea iced-tea water diet-drink soft-drink cola squash sports-drink energy-drink syrup sweets chewing-gum jelly spirits liqueur beer cider kombucha dressing fruit-yoghurt ice-cream | (fruit) |
-vegetables* nuts* seeds* avocado soya | before | oil vinegar stock jam chutney | (vegetables) (nuts) (avocado) (soya) |
-meat* fish* | before | stock gravy crisps | (meat) (fish) |
+vegetables* nuts* seeds* avocado soya | before | oil vinegar stock broth jam chutney | (vegetables) (nuts) (avocado) (soya) |
+meat* fish* | before | stock broth gravy crisps | (meat) (fish) |
+garlic | before | oil | garlic | garlic-oil
 coffee | before | cake ice-cream biscuits sweets | (coffee) |
 beer wine spirits cider | before | sauce gravy cake stew pie meat-pie risotto ice-cream | (alcohol) |
 `;

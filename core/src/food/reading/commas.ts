@@ -5,44 +5,51 @@ import type { Term } from './terms';
 import type { Word } from './words';
 
 const SIGNS = new Set([',', '(', ')']);
-const MOST_PIECES = 8;
+/** The kind is among the first pieces: "Milk, unsweetened, almond". */
+const PIECES_TRIED = 3;
 
-const foodsIn = (terms: Term[]) => terms.flatMap((term) => (term.is === 'food' ? term : []));
+const foodsIn = (terms: Term[]) => terms.filter((term) => term.is === 'food');
 
-const isLead = (words: Word[]) =>
-  languages().some(({ leads }, index) => leads.has(words.map(({ stems }) => stems[index]).join('')));
+/** "Yoghurt, almond" is a name, but "Yoghurt, almonds" and "Tea, cake" are lists. */
+const isUsualName = (head: Word[], kind: Word[]) =>
+  languages().some(
+    ({ leads, kinds }, index) =>
+      leads.has(head.map(({ stems }) => stems[index]).join('')) && kinds.has(kind.map(({ text }) => text).join(' ')),
+  );
 
-/** "Yoghurt, almonds" is a list, and "Yoghurt, almond" a name. */
-const isPlural = (words: Word[]) => words.some(({ text }) => /[^s]s$|[el]n$/.test(text));
+const affects = (kind: string, lead: string) =>
+  pairsFor(kind, lead).length > 0 || pairsFor(lead, kind).some(({ isNear }) => isNear);
 
 /**
  * Food lists put the kind last: "Milk, oat", "peppers, sweet", "Bohne (grün)". This gives the terms of such a name as
  * it would be said, and those of any other text as it stands.
  */
 export function readingCommas(words: Word[], read: (words: Word[]) => Term[], isOneFood: boolean): Term[] {
-  const signs = words.flatMap(({ text }, index) => (SIGNS.has(text) ? index : []));
   const asTyped = read(words);
-  if (!signs[0] || signs.length > MOST_PIECES) return asTyped;
-  const head = words.slice(0, signs[0]);
+  const signs = words.flatMap(({ text }, index) => (SIGNS.has(text) ? index : []));
+  const head = words.slice(0, signs[0] ?? 0);
+  const headEnd = head.at(-1)?.end;
+  if (!headEnd) return asTyped;
   const foods = foodsIn(asTyped);
-  const headEnd = head.at(-1)?.end ?? 0;
-  const [lead, ...others] = foods.filter(({ start }) => start < headEnd);
-  if (others.length) return asTyped;
+  const [lead, another] = foods.filter(({ start }) => start < headEnd);
+  if (another) return asTyped;
 
-  for (const [index, sign] of signs.slice(0, 3).entries()) {
+  for (const [index, sign] of signs.slice(0, PIECES_TRIED).entries()) {
     const kind = words.slice(sign + 1, signs[index + 1]);
     const [first, last] = [kind[0], kind.at(-1)];
     if (!first || !last) continue;
-    const [food] = foods.filter(({ start }) => start >= first.start && start < last.end);
-    const isList = food && lead && !isOneFood && (foods.length > 2 || isPlural(kind) || !isLead(head));
-    if (isList) continue;
+    const food = foods.find(({ start }) => start >= first.start && start < last.end);
+    const isNarrower = food && lead && food.id !== lead.id && isKindOf(food.id, lead.id);
+    const isName =
+      isOneFood || words[sign]?.text === '(' || (foods.length <= 2 && (isNarrower || isUsualName(head, kind)));
+    if (!isName && (food || foods.some(({ start }) => start >= headEnd && start < first.start))) continue;
+
     const rest = [...words.slice(head.length, sign), ...words.slice(sign + 1 + kind.length)];
+    const spansBoth = (terms: Term[]) => foodsIn(terms).some(({ start, end }) => start < headEnd && end > first.start);
     const turned = read([...kind, ...head, ...rest]);
-    const isOneName = (terms: Term[]) => foodsIn(terms).some(({ start, end }) => start < headEnd && end > first.start);
-    if (isOneName(turned)) return turned;
-    if (food && lead && (isKindOf(food.id, lead.id) || pairsFor(food.id, lead.id).length)) return turned;
+    if (spansBoth(turned) || isNarrower || (food && lead && affects(food.id, lead.id))) return turned;
     const joined = read([...head, ...kind, ...rest]);
-    if (isOneName(joined)) return joined;
+    if (spansBoth(joined)) return joined;
   }
   return asTyped;
 }

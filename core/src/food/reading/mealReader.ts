@@ -67,7 +67,7 @@ export function mealReader(options: ReaderOptions = {}): (text: string) => MealC
         start,
         end,
         words: text.slice(start, end),
-        foods,
+        foods: [...new Set(foods)],
         dish: key,
         amount: amountOf(amount, text),
       })),

@@ -14,45 +14,70 @@ export interface Phrase {
   end: number;
 }
 
-const AMOUNTS = new Set<Term['is']>(['number', 'little', 'small', 'large', 'weight', 'measure']);
+const SIZES = new Set<Term['is']>(['number', 'little', 'small', 'large']);
 const BREAKS = new Set<Term['is']>(['comma', 'and', 'nor', 'with']);
 
-function comesBeforeFood(terms: Term[], from: number): boolean {
-  const next = terms.slice(from).find(({ is }) => is === 'food' || BREAKS.has(is));
-  return next?.is === 'food';
+/** "Jam" is a food, and "traffic jam" is none. */
+function hasSureFood(terms: Term[]): boolean {
+  const isAllKnown = !terms.some(({ is }) => is === 'unknown');
+  return terms.some((term) => term.is === 'food' && (!term.doubt || (isAllKnown && term.doubt === 'slight')));
+}
+
+/** The terms of each phrase, with the break before it. "Toast 2 eggs" is two phrases, and "eggs x 2" is one. */
+function runsOf(terms: Term[]): Term[][] {
+  let run: Term[] = [];
+  const runs = [run];
+  terms.forEach((term, index) => {
+    const startsDish =
+      SIZES.has(term.is) &&
+      run.some(({ is }) => is === 'food') &&
+      terms.slice(index).find(({ is }) => is === 'food' || BREAKS.has(is))?.is === 'food';
+    if (startsDish || BREAKS.has(term.is)) runs.push((run = []));
+    run.push(term);
+  });
+  return runs;
+}
+
+function phraseOf(run: Term[], readsFoods: boolean): Phrase {
+  const isWith = run[0]?.is === 'with';
+  const phrase: Phrase = {
+    isWith,
+    foods: [],
+    changes: [],
+    absent: [],
+    amount: [],
+    unknown: [],
+    start: Infinity,
+    end: 0,
+  };
+  let isAfterOf = false;
+  for (const term of run) {
+    if (term.is === 'unknown' || (term.is === 'food' && !readsFoods)) {
+      phrase.unknown.push(term);
+      continue;
+    }
+    if (term.is === 'food') phrase.foods.splice(isAfterOf ? -1 : Infinity, 0, term.id);
+    else if (term.is === 'change') phrase.changes.push(term.id);
+    else if (term.is === 'absent') phrase.absent.push(term.id);
+    else if (SIZES.has(term.is) || term.is === 'weight' || term.is === 'measure') phrase.amount.push(term);
+    else {
+      isAfterOf ||= term.is === 'of';
+      continue;
+    }
+    isAfterOf = false;
+    phrase.start = Math.min(phrase.start, term.start);
+    phrase.end = Math.max(phrase.end, term.end);
+  }
+  return phrase;
 }
 
 export function phrasesOf(terms: Term[]): Phrase[] {
-  // "Jam" is a food, and "traffic jam" is none.
-  const isAllKnown = !terms.some(({ is }) => is === 'unknown');
-  const hasSureFood = terms.some(
-    (term) => term.is === 'food' && (!term.doubt || (isAllKnown && term.doubt === 'slight')),
-  );
-  const phrases: Phrase[] = [];
-  const open = (isWith: boolean): Phrase => {
-    const phrase = { isWith, foods: [], changes: [], absent: [], amount: [], unknown: [], start: Infinity, end: 0 };
-    phrases.push(phrase);
-    return phrase;
-  };
-  let phrase = open(false);
-  let isAfterOf = false;
-  terms.forEach((term, index) => {
-    if (BREAKS.has(term.is)) [phrase, isAfterOf] = [open(term.is === 'with'), false];
-    else if (term.is === 'of') isAfterOf = true;
-    else if (term.is === 'unknown' || (term.is === 'food' && !hasSureFood)) phrase.unknown.push(term);
-    else if (term.is !== 'filler' && term.is !== 'free') {
-      // "Toast 2 eggs" is two dishes, and "eggs x 2" is one.
-      const startsDish = term.is === 'number' || term.is === 'little' || term.is === 'small' || term.is === 'large';
-      if (startsDish && phrase.foods.length && comesBeforeFood(terms, index)) phrase = open(true);
-      if (AMOUNTS.has(term.is)) phrase.amount.push(term);
-      else if (term.is === 'change') phrase.changes.push(term.id);
-      else if (term.is === 'absent') phrase.absent.push(term.id);
-      else if (term.is === 'food') {
-        phrase.foods.splice(isAfterOf ? -1 : Infinity, 0, term.id);
-        isAfterOf = false;
-      }
-      [phrase.start, phrase.end] = [Math.min(phrase.start, term.start), Math.max(phrase.end, term.end)];
-    }
+  const readsFoods = hasSureFood(terms);
+  const phrases = runsOf(terms).map((run) => phraseOf(run, readsFoods));
+  // "Latte, small".
+  phrases.forEach(({ foods, unknown, amount, isWith }, index) => {
+    const before = phrases[index - 1];
+    if (before && !before.amount.length && !foods.length && !unknown.length && !isWith) before.amount = amount;
   });
   return phrases;
 }

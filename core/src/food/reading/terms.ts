@@ -1,5 +1,6 @@
 import { languages, type Meaning, type Name } from '../catalogue/vocabulary';
 import type { LanguageCode } from '../data/languages';
+import { MEAL_LIMIT } from '../meal';
 import type { Word } from './words';
 
 const LONGEST_NAME = 6;
@@ -20,32 +21,39 @@ export interface Context {
   own: ReadonlyMap<string, string>;
 }
 
-/** A name as it is spelt comes first; then the meal's language; then all but little words; then the user's language. */
+/** A name as it is spelt comes first; then the meal's language; then any but a little word; then the user's language. */
 function rankOf(name: Name, spelt: string, votes: number, { language }: Context): number {
   const isExact = name.words.join('') === spelt;
   const isTelling = name.meaning.is === 'food' || name.meaning.is === 'ordinary';
-  return 4 * (Number(isExact) * 1e4 + votes) + 2 * Number(isTelling) + Number(name.language === language);
+  return 4 * (Number(isExact) * MEAL_LIMIT + votes) + 2 * Number(isTelling) + Number(name.language === language);
 }
 
 /** The longest name that starts at a word. */
 function nameAt(words: Word[], from: number, context: Context): { meaning: Meaning; length: number } | undefined {
   const all = languages();
   const keys = all.map(() => '');
-  let [spelt, canJoin] = ['', true];
+  let spelt = '';
+  let canJoin = true;
   let found;
   for (let length = 1; length <= LONGEST_NAME; length++) {
     const word = words[from + length - 1];
     if (!word || word.text === ',') break;
+    const before = spelt;
     spelt += word.text;
     canJoin &&= word.text.length >= SHORTEST_JOINED_WORD;
     let best = -1;
     for (let index = 0; index < all.length; index++) {
-      const alike = all[index]?.names.get((keys[index] += word.stems[index] ?? ''));
+      const names = all[index]?.names;
+      const stem = word.stems[index] ?? '';
+      keys[index] += stem;
+      // The first half of "honey dew" keeps its ending.
+      const alike = names?.get(keys[index] ?? '') ?? (length === 2 ? names?.get(before + stem) : undefined);
       if (!alike) continue;
       for (const name of alike) {
         const rank = rankOf(name, spelt, context.votes[index] ?? 0, context);
-        if (rank > best && (canJoin || name.words.length >= length))
-          [best, found] = [rank, { meaning: name.meaning, length }];
+        if (rank <= best || (!canJoin && name.words.length < length)) continue;
+        best = rank;
+        found = { meaning: name.meaning, length };
       }
     }
     const id = context.own.get(keys[0] ?? '');
@@ -68,10 +76,13 @@ export function termsOf(words: Word[], context: Context): Term[] {
   const terms: Term[] = [];
   for (let at = 0, word; (word = words[at]);) {
     const { meaning, length } = nameAt(words, at, context) ?? { meaning: meaningOfRest(word.text), length: 1 };
-    let { start, end } = word;
     // A name that was turned round has its words out of order.
-    for (const other of words.slice(at + 1, (at += length)))
-      [start, end] = [Math.min(start, other.start), Math.max(end, other.end)];
+    let { start, end } = word;
+    for (const other of words.slice(at + 1, at + length)) {
+      start = Math.min(start, other.start);
+      end = Math.max(end, other.end);
+    }
+    at += length;
     if (meaning.is === 'ordinary') terms.push({ is: 'unknown', start, end });
     else if (meaning.is === 'food' && word.isGuess && length === 1)
       terms.push({ doubt: 'slight', ...meaning, start, end });

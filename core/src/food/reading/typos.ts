@@ -31,13 +31,15 @@ function isSlipFor(typed: string, word: string, distance: number, names: Name[])
 
 /** The word of a food's name that an unknown word is a slip for. Its first letter has to be right. */
 export function respelt(typed: string, likelyLanguages: readonly string[]): string[] | undefined {
+  const isLikely = ({ language }: Name) => likelyLanguages.includes(language);
   let best: { word: string; cost: number } | undefined;
+  // Two letters swapped are a distance of 2.
   for (const [word, [all, distance]] of wordsStartingLike(typed).fuzzyGet(typed, 2)) {
-    const names = all.filter(({ language }) => typed.length >= LONG || likelyLanguages.includes(language));
+    const names = typed.length > MIDDLING ? all : all.filter(isLikely);
     if (!names.length || !isSlipFor(typed, word, distance, names)) continue;
+    const slips = (isSwapOf(typed, word) ? 1 : distance) - Number(soundOf(typed) === soundOf(word)) / 2;
     // Between equal slips, the word of more names is the commoner food.
-    const cost =
-      (isSwapOf(typed, word) ? 1 : distance) - Number(soundOf(typed) === soundOf(word)) / 2 + 1 / (2 + names.length);
+    const cost = slips + Number(!names.some(isLikely)) + 1 / (2 + names.length);
     if (!best || cost < best.cost) best = { word, cost };
   }
   return best && [best.word];

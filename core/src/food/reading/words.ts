@@ -12,8 +12,8 @@ interface Form {
   text: string;
   /** In the order of the languages. */
   stems: string[];
-  /** Whether each language has it. */
-  isIn: boolean[];
+  /** Some name has it. */
+  isKnown: boolean;
 }
 
 /** The parts of a compound share its place in the text. */
@@ -37,11 +37,10 @@ function remembering<T>(work: (word: string) => T): (word: string) => T {
 const formOf = remembering((typed): Form => {
   const text = fold(typed);
   const stems = languages().map(({ stem }) => stem(text));
-  const isIn = languages().map((language, index) => {
-    const stem = stems[index] ?? '';
-    return language.stems.has(stem) || language.names.has(stem);
-  });
-  return { text, stems, isIn };
+  const isKnown = languages().some(
+    ({ names, stems: all }, at) => all.has(stems[at] ?? '') || names.has(stems[at] ?? ''),
+  );
+  return { text, stems, isKnown };
 });
 
 /** The known words that an unknown one stands for, or else itself. It takes the word and then the likely languages. */
@@ -52,13 +51,13 @@ const repair = remembering((key) => {
 
 export const wordsAsTyped = (text: string): Word[] =>
   Array.from(text.matchAll(TOKEN), ({ 0: typed, index }) => {
-    const { text, stems, isIn } = formOf(typed);
-    return { text, stems, isIn, start: index, end: index + typed.length };
+    const { text, stems, isKnown } = formOf(typed);
+    return { text, stems, isKnown, start: index, end: index + typed.length };
   });
 
-/** For each language, how many of the words it has. */
+/** For each language, how many of the words mean something in it by themselves. */
 export const votesOf = (words: Word[]): number[] =>
-  languages().map((_, index) => words.reduce((sum, { isIn }) => sum + Number(isIn[index]), 0));
+  languages().map(({ names }, index) => words.filter(({ stems }) => names.has(stems[index] ?? '')).length);
 
 /** With compounds taken apart and typos mended. `ownStems` are the words of the user's own foods, which are no typos. */
 export function wordsOf(text: string, language: string, ownStems: ReadonlySet<string>): Word[] {
@@ -66,7 +65,7 @@ export function wordsOf(text: string, language: string, ownStems: ReadonlySet<st
   let repairs = 0;
   let likely: string | undefined;
   return words.flatMap((word) => {
-    const isKnown = word.isIn.includes(true) || ownStems.has(word.stems[0] ?? '');
+    const isKnown = word.isKnown || ownStems.has(word.stems[0] ?? '');
     if (isKnown || !/^[a-z]{4,40}$/.test(word.text) || ++repairs > MOST_REPAIRS) return word;
     likely ??= `${language} ${languageOf(words) ?? language}`;
     return repair(`${word.text} ${likely}`).map((form) => ({

@@ -19,7 +19,7 @@ oats | Hafer, Haferflocken, Haferkleie, Schmelzflocken
 rice | Reis, Basmatireis, Naturreis, Vollkornreis, Wildreis, Jasminreis
 maize | Maismehl, Polenta, Maisgrieß, Maisstärke, Speisestärke
 quinoa | Quinoa
-buckwheat | Buchweizen
+buckwheat | Buchweizen, Buchweizengrütze
 millet | Hirse, Amaranth
 tapioca | Tapioka, Sago
 potato | Kartoffel, Salzkartoffeln, Pellkartoffeln, Ofenkartoffel, Erdäpfel, Folienkartoffel; Drillinge
@@ -31,18 +31,18 @@ konjac | Konjak, Konjaknudeln
 yeast | Hefe, Hefeflocken
 
 # Milk, cheese and eggs
-dairy | Milchprodukte
+dairy | Milchprodukte; Milchprodukt
 lactose | Laktose, Milchzucker; Lactose
 milk | Milch, Kuhmilch, Vollmilch, H-Milch, Magermilch, Ziegenmilch, Schafsmilch, Buttermilch, Kondensmilch, Milchpulver, Dickmilch
 lactose-free-milk | laktosefreie Milch; lactosefreie Milch
 cream | Sahne, Schlagsahne, Rahm, Obers, Schlagobers, Kaffeesahne; sahnig, Creme
 sour-cream | saure Sahne, Schmand, Sauerrahm, Crème fraîche
-yoghurt | Joghurt, Naturjoghurt, griechischer Joghurt, Skyr, Ayran; Jogurt
+yoghurt | Joghurt, Naturjoghurt, griechischer Joghurt, Skyr, Ayran, Sauermilch, Schwedenmilch; Jogurt
 kefir | Kefir
 whey | Molke, Molkenprotein
 butter | Butter, Butterschmalz, Ghee
 cheese | Käse, Schmelzkäse, Scheibletten, Streichkäse, Reibekäse
-hard-cheese | Hartkäse, Schnittkäse, Bergkäse, Emmentaler, Gouda, Edamer, Tilsiter, Butterkäse, Appenzeller, Harzer Käse, Handkäse, Leerdammer, Maasdamer, Raclettekäse; Harzer
+hard-cheese | Hartkäse, Schnittkäse, Bergkäse, Emmentaler, Gouda, Edamer, Tilsiter, Butterkäse, Appenzeller, Harzer Käse, Handkäse, Leerdammer, Maasdamer, Raclettekäse, Greyerzer, Cheddar, Esrom, Havarti, Räucherkäse, Pecorino; Harzer
 parmesan | Parmesan
 brie | Brie, Camembert, Limburger
 blue-cheese | Blauschimmelkäse, Gorgonzola, Schimmelkäse
@@ -50,13 +50,13 @@ feta | Feta, Schafskäse, Hirtenkäse
 goats-cheese | Ziegenkäse
 mozzarella | Mozzarella, Burrata
 halloumi | Halloumi, Grillkäse
-cream-cheese | Frischkäse, Weichkäse, Mascarpone
+cream-cheese | Frischkäse, Weichkäse, Mascarpone, Exquisa, Bresso, Almette, Doppelrahmfrischkäse
 curd-cheese | Quark, Hüttenkäse, Magerquark, Topfen, körniger Frischkäse, Ricotta, Speisequark
 egg | Ei, Eier, gekochtes Ei, Eigelb, Eiklar, Frühstücksei, Hühnerei; Eiern
 
 # In place of milk
-plant-milk | Pflanzenmilch, Pflanzendrink, Nussmilch, Hanfmilch, Erbsenmilch, Cashewmilch, Haselnussmilch
-oat-milk | Hafermilch, Haferdrink, Hafersahne
+plant-milk | Pflanzenmilch, Pflanzendrink, Nussmilch, Hanfmilch, Erbsenmilch, Cashewmilch, Haselnussmilch, Lupinendrink, Lupinenjoghurt, Dinkeldrink, Pflanzensahne
+oat-milk | Hafermilch, Haferdrink, Hafersahne, Haferjoghurt, Hafercuisine
 soya-milk | Sojamilch, Sojadrink, Sojasahne
 almond-milk | Mandelmilch, Mandeldrink
 rice-milk | Reismilch, Reisdrink
@@ -68,7 +68,7 @@ plant-cheese | veganer Käse
 # Meat
 meat | Fleisch
 beef | Rindfleisch, Rind, Rinderhack, Kalb, Kalbfleisch, Roastbeef, Tafelspitz, Tatar; Ochse
-pork | Schweinefleisch, Schwein, Kotelett, Schweinefilet, Schweinebauch, Eisbein, Haxe, Schweinshaxe, Mett, Nackensteak, Spanferkel
+pork | Schweinefleisch, Schwein, Kotelett, Schweinefilet, Schweinebauch, Eisbein, Haxe, Schweinshaxe, Mett, Nackensteak, Spanferkel, Krustenbraten, Schäufele, Schweinelende, Wammerl, Surhaxe
 lamb | Lamm, Lammfleisch, Hammel, Ziege
 chicken | Hähnchen, Huhn, Hühnchen, Hähnchenbrust, Hühnerfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Broiler; Hühner
 turkey | Pute, Putenbrust, Truthahn
@@ -76,17 +76,17 @@ duck | Ente, Entenbrust, Gans; Gänse
 game | Wildfleisch, Hirsch, Reh, Wildschwein, Kaninchen, Hase, Fasan, Wachtel; Wild*
 offal | Innereien, Leber, Nieren, Kutteln
 bacon | Speck, Bacon, Frühstücksspeck
-ham | Schinken, Kochschinken, Kassler, Kasseler, Lachsschinken, Rohschinken
+ham | Schinken, Kochschinken, Kassler, Kasseler, Lachsschinken, Rohschinken, Schwarzwälder Schinken, Katenschinken, Geselchtes, Serranoschinken
 cured-meat | Aufschnitt, Wurstaufschnitt, Mortadella, Lyoner, Fleischwurst, Bierschinken, Jagdwurst, Gelbwurst, Bündnerfleisch, Sülze
 gelatine | Gelatine, Kollagen
 lard | Schmalz
 
 # Fish and seafood
 fish | Fisch
-white-fish | Weißfisch, Kabeljau, Seelachs, Dorsch, Scholle, Rotbarsch, Zander, Heilbutt, Dorade, Karpfen, Hecht, Barsch, Seezunge, Schellfisch, Seehecht, Pangasius
+white-fish | Weißfisch, Kabeljau, Seelachs, Dorsch, Scholle, Rotbarsch, Zander, Heilbutt, Dorade, Karpfen, Hecht, Barsch, Seezunge, Schellfisch, Seehecht, Pangasius, Steinbutt, Wolfsbarsch, Wels, Seeteufel, Tilapia, Felchen, Flunder, Alaska-Seelachs
 salmon | Lachs, Räucherlachs
 tuna | Thunfisch
-oily-fish | Fettfisch, Makrele, Sardinen, Forelle, Hering, Matjes, Aal, Rollmops, Saibling, Sprotten
+oily-fish | Fettfisch, Makrele, Sardinen, Forelle, Hering, Matjes, Aal, Rollmops, Saibling, Sprotten, Bückling, Brathering, Bismarckhering, Schwertfisch, Schillerlocke
 anchovy | Sardellen
 roe | Rogen, Kaviar
 fish-sauce | Fischsauce
@@ -106,11 +106,11 @@ soya | Soja, Sojabohnen, Sojaschnetzel, Sojagranulat
 edamame | Edamame
 tofu | Tofu, Räuchertofu
 tempeh | Tempeh
-meat-substitute | Fleischersatz
+meat-substitute | Fleischersatz, Veggie-Hack, Veggie-Wurst, Veggie-Schnitzel, Sojasteak
 pea-protein | Erbsenprotein, veganes Proteinpulver
 
 # Vegetables
-vegetables | Gemüse, Mischgemüse, Rohkost, Kaisergemüse
+vegetables | Gemüse, Mischgemüse, Rohkost, Kaisergemüse, Buttergemüse, Leipziger Allerlei, Suppengemüse, Wurzelgemüse, Stielmus, Sauerampfer
 onion | Zwiebel, rote Zwiebel, Schalotte
 spring-onion | Frühlingszwiebel, Lauchzwiebel
 garlic | Knoblauch, Knoblauchzehe, Bärlauch; Knobi
@@ -130,7 +130,7 @@ celery | Sellerie, Staudensellerie, Stangensellerie
 celeriac | Knollensellerie
 mangetout | Zuckerschoten, Kaiserschoten
 sugar-snaps | Zuckererbsen
-green-beans | grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen
+green-beans | grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Fisolen, Buschbohnen, Wachsbohnen
 bean-sprouts | Sprossen, Sojasprossen
 tomato | Tomate, Kirschtomaten, Cocktailtomaten, Tomatenmark, Paradeiser, Fleischtomate
 pepper | Paprika, Paprikaschote, Spitzpaprika
@@ -142,8 +142,8 @@ cucumber | Gurke, Salatgurke
 courgette | Zucchini, Zoodles
 aubergine | Aubergine, Melanzani
 pumpkin | Kürbis, Hokkaido, Butternut
-sweetcorn | Mais, Maiskolben, Zuckermais
-lettuce | Blattsalat, Kopfsalat, Eisbergsalat, Feldsalat, Rucola, Endivie, Chicorée, Radicchio, Kresse, Romanasalat
+sweetcorn | Mais, Maiskolben, Zuckermais, Kukuruz
+lettuce | Blattsalat, Kopfsalat, Eisbergsalat, Feldsalat, Rucola, Endivie, Chicorée, Radicchio, Kresse, Romanasalat, Pflücksalat, Eichblattsalat, Lollo Rosso, Vogerlsalat, Nüsslisalat, Rauke, Portulak; Eisberg
 spinach | Spinat, Blattspinat, Mangold
 kale | Grünkohl
 pak-choi | Pak Choi
@@ -153,11 +153,11 @@ palm-hearts | Palmherzen, Bambussprossen
 cactus | Kaktusblätter
 seaweed | Algen, Nori
 olive | Oliven, Kapern
-gherkin | Gewürzgurke, saure Gurke, Essiggurke
+gherkin | Gewürzgurke, saure Gurke, Essiggurke, Cornichons, Senfgurken, Spreewaldgurken
 avocado | Avocado
 
 # Fruit
-fruit | Obst, Frucht, Früchte
+fruit | Obst, Frucht, Früchte, Kernobst, Steinobst, Südfrüchte, Mispel
 apple | Apfel, Apfelmus, Bratapfel, Apfelmark
 pear | Birne, Quitte
 mango | Mango
@@ -186,13 +186,13 @@ melon | Melone, Honigmelone
 pomegranate | Granatapfel, Granatapfelkerne
 passion-fruit | Maracuja, Passionsfrucht, Drachenfrucht, Guave, Physalis
 rhubarb | Rhabarber
-berries | Beeren, Waldbeeren, Waldfrüchte, Holunder
+berries | Beeren, Waldbeeren, Waldfrüchte, Holunder, Sanddorn, Aronia, Maulbeeren
 strawberry | Erdbeeren
 blueberry | Heidelbeeren, Blaubeeren
 raspberry | Himbeeren
 blackberry | Brombeeren
 cranberry | Cranberrys, Preiselbeeren
-blackcurrant | Johannisbeeren, Stachelbeeren
+blackcurrant | Johannisbeeren, Stachelbeeren, Ribisel
 coconut | Kokos, Kokosnuss, Kokosraspeln, Kokoswasser
 
 # Nuts and seeds
@@ -221,12 +221,12 @@ chilli | Chili, Peperoni, Chilischote, Pfefferoni; scharf
 horseradish | Meerrettich, Wasabi, Kren
 black-pepper | Pfeffer
 paprika | Paprikapulver
-spices | Gewürze, Kümmel, Kreuzkümmel, Kurkuma, Muskat, Kardamom, Safran, Anis, Nelken, Currypulver
+spices | Gewürze, Kümmel, Kreuzkümmel, Kurkuma, Muskat, Kardamom, Safran, Anis, Nelken, Currypulver, Backpulver, Natron, Piment, Wacholder, Sternanis, Bockshornklee, Gewürzmischung
 cinnamon | Zimt
 vanilla | Vanille
 asafoetida | Asant
 ginger | Ingwer
-herbs | Kräuter, Petersilie, Basilikum, Koriander, Dill, Oregano, Thymian, Rosmarin, Salbei
+herbs | Kräuter, Petersilie, Basilikum, Koriander, Dill, Oregano, Thymian, Rosmarin, Salbei, Majoran, Estragon, Kerbel, Liebstöckel, Lorbeer, Melisse, Bohnenkraut, Brennnessel, Zitronengras, Hagebutte
 mint | Minze, Pfefferminze
 chives | Schnittlauch
 salt | Salz, Meersalz
@@ -234,16 +234,16 @@ mustard | Senf
 vinegar | Essig, Balsamico, Apfelessig, Weinessig
 soy-sauce | Sojasauce, Sojasoße
 miso | Miso
-stock | Brühe, Bouillon, Fond, Kraftbrühe
+stock | Fond
 
 # Fats
-oil | Öl, Olivenöl, Rapsöl, Sonnenblumenöl, Kokosöl, Leinöl
+oil | Öl, Olivenöl, Rapsöl, Sonnenblumenöl, Kokosöl, Leinöl, Distelöl, Kürbiskernöl, Walnussöl, Sesamöl, Pflanzenöl, Kokosfett, Speiseöl, Pflanzenfett
 garlic-oil | Knoblauchöl
 margarine | Margarine
 frying-fat | Frittierfett, Frittiertes; frittiert, fettig, ausgebacken
 
 # Sugars and sweeteners
-sugar | Zucker, Rohrzucker, Puderzucker, Traubenzucker; gezuckert, gesüßt, kandiert
+sugar | Zucker, Rohrzucker, Puderzucker, Traubenzucker, Kokosblütenzucker, Vanillezucker, Kandis, Glukose, Dextrose; gezuckert, gesüßt, kandiert
 syrup | Sirup, Rübensirup, Melasse
 maple-syrup | Ahornsirup, Reissirup
 honey | Honig
@@ -265,14 +265,14 @@ herbal-tea | Kräutertee, Pfefferminztee, Früchtetee, Rooibos, Ingwertee, Hageb
 chamomile-tea | Kamillentee, Fencheltee; Kamille
 kombucha | Kombucha
 alcohol | Alkohol
-beer | Bier, Pils, Weizenbier, Weißbier, Hefeweizen, Kölsch, Altbier, Helles Bier
-wine | Wein, Rotwein, Weißwein, Sekt, Prosecco, Weinschorle, Champagner, Roséwein, Grauburgunder
+beer | Bier, Pils, Weizenbier, Weißbier, Hefeweizen, Kölsch, Altbier, Helles Bier, Dunkelbier, Bockbier, Kellerbier, Schwarzbier; ein Helles, ein Weizen, Feierabendbier
+wine | Wein, Rotwein, Weißwein, Sekt, Prosecco, Weinschorle, Champagner, Roséwein, Grauburgunder, Spätburgunder, Dornfelder, Silvaner, Grüner Veltliner, Weißburgunder, Gespritzter
 sweet-wine | Dessertwein, Portwein, Sherry, Wermut, Federweißer
 cider | Cidre, Apfelwein
-spirits | Spirituosen, Schnaps, Wodka, Obstler, Weinbrand
+spirits | Spirituosen, Schnaps, Wodka, Obstler, Weinbrand, Korn?, Doppelkorn, Kirschwasser, Ouzo, Grappa, Williams Birne
 
 # Supplements
-supplement | Nahrungsergänzung, Vitamine, Vitamin D, Zink, Kalzium, Folsäure, Kreatin, Laktase, Multivitamin
+supplement | Nahrungsergänzung, Vitamine, Vitamin D, Zink, Kalzium, Folsäure, Kreatin, Laktase, Multivitamin, Selen, Biotin, Vitamin B12, Heilerde, Gerstengras, Spirulina, Jod
 magnesium | Magnesium
 iron | Eisentablette
 fish-oil | Fischöl, Lebertran
@@ -286,13 +286,16 @@ flour | Mehl, Teig, Weizenmehl, Hefeteig
 wholegrain | Vollkorn, Mehrkorn, Kleie, Getreide, Körner
 breadcrumbs | Paniermehl, Semmelbrösel, Panade, Croutons; paniert
 batter | Backteig, Bierteig, Tempura
-coating | Mehlhülle
+coating | mehliert*
 pan-frying | Anbraten; gebraten, angebraten
 pastry | Blätterteig, Mürbeteig, Teigtasche
 pizza-base | Pizzateig
 mince | Hackfleisch, Hack, Gehacktes, Faschiertes
 sofrito | Suppengrün
 marinade | Marinade; mariniert
+broth | Brühe, Bouillon, Kraftbrühe
+seasoned | geschmort*; asiatisch*, indisch*, chinesisch*, mediterran*, mexikanisch*
+stuffed | gefüllt*
 icing | Zuckerguss, Glasur, Buttercreme
 
 # Sauces, dips and spreads
@@ -319,6 +322,7 @@ sweet-chilli-sauce | süße Chilisoße
 cajun-spice | Cajungewürz
 sweet-and-sour | Süßsauersoße, süßsauer
 teriyaki | Teriyakisoße, Austernsoße
+stir-fry-sauce | Woksoße
 black-bean-sauce | Schwarze-Bohnen-Soße
 satay-sauce | Erdnusssoße, Saté
 curry-sauce | Currysoße, Currypaste
@@ -349,12 +353,12 @@ creamer | Kaffeeweißer
 whipped-topping | Sprühsahne
 
 # Bread
-bread | Brot, Weißbrot, Baguette, Ciabatta, Fladenbrot, Weizenbrot, Stulle, Schnitte, Bemme
+bread | Brot, Weißbrot, Baguette, Ciabatta, Fladenbrot, Weizenbrot, Stulle, Schnitte, Bemme, Kastenbrot, Landbrot, Krustenbrot, Eiweißbrot; Bütterken
 gluten-free-bread | glutenfreies Brot
 toast | Toast, Toastbrot
 sourdough | Sauerteigbrot, Sauerteig
 rye-bread | Roggenbrot, Schwarzbrot, Vollkornbrot, Pumpernickel, Graubrot, Mischbrot, Bauernbrot
-roll | Brötchen, Semmel, Schrippe, Weckle, Weck, Körnerbrötchen, Rundstück
+roll | Brötchen, Semmel, Schrippe, Weckle, Weck, Körnerbrötchen, Rundstück, Weggli, Kaisersemmel, Kornspitz, Vinschgerl
 bagel | Bagel
 pitta | Pita
 naan | Naan
@@ -363,12 +367,12 @@ tortilla | Tortillafladen
 flour-tortilla | Weizentortilla
 corn-tortilla | Maistortilla
 brioche | Brioche, Hefezopf, Milchbrötchen, Stuten
-croissant | Croissant, Hörnchen, Kipferl
+croissant | Croissant, Hörnchen, Kipferl, Gipfeli
 cornbread | Maisbrot
 garlic-bread | Knoblauchbrot, Kräuterbaguette
 bruschetta | Bruschetta
 fruit-bread | Rosinenbrot, Rosinenbrötchen, Stollen, Früchtebrot
-pretzel | Brezel, Breze, Laugenstange, Laugenbrötchen, Salzstangen, Laugengebäck; Brezn, Laugen
+pretzel | Brezel, Breze, Laugenstange, Laugenbrötchen, Salzstangen, Laugengebäck, Laugenecke, Salzbrezeln; Brezn, Laugen
 crackers | Cracker, Zwieback, Grissini, Kräcker
 crispbread | Knäckebrot, Knäcke
 oatcakes | Hafercracker
@@ -395,7 +399,7 @@ pancakes | Pfannkuchen, Eierkuchen, Palatschinken, Crêpe
 kaiserschmarrn | Kaiserschmarrn
 waffles | Waffeln
 french-toast | Arme Ritter
-scrambled-eggs | Rührei, Rühreier
+scrambled-eggs | Rührei, Rühreier, Eierspeise
 fried-egg | Spiegelei, Spiegeleier
 omelette | Omelett
 western-omelette | Bauernomelett, Bauernfrühstück
@@ -421,8 +425,8 @@ patty | Hacksteak
 veggie-burger | Veggieburger, Gemüseburger, Bratling
 chicken-burger | Chickenburger
 hot-dog | Hotdog
-fast-food | Fastfood
-doner | Döner, Dürüm, Gyros, Dönerteller, Yufka
+fast-food | Fastfood; Mäcces, Mecces
+doner | Döner, Dürüm, Gyros, Dönerteller, Yufka, Dönerbox, Schawarma
 shish-kebab | Schaschlik, Fleischspieß, Spieß, Souvlaki
 kofta | Cevapcici, Köfte
 falafel | Falafel
@@ -491,6 +495,8 @@ potato-soup | Kartoffelsuppe
 lentil-soup | Linsensuppe, Linseneintopf
 pea-soup | Erbsensuppe, Erbseneintopf
 minestrone | Minestrone
+scotch-broth | Graupensuppe
+wedding-soup | Hochzeitssuppe, Grießklößchensuppe, Leberknödelsuppe
 fish-soup | Fischsuppe
 miso-soup | Misosuppe
 hot-and-sour-soup | Pekingsuppe
@@ -500,10 +506,16 @@ garlic-soup | Knoblauchsuppe
 solyanka | Soljanka
 
 # Stews and casseroles
-stew | Eintopf, Ragout, Schmortopf, Schmorbraten
+stew | Eintopf, Ragout, Schmortopf, Schmorbraten, Pichelsteiner, Hasenpfeffer, Bauerntopf, Ragout fin, Würzfleisch
 casserole | Auflauf
 goulash | Gulasch, Gulaschsuppe
 stroganoff | Geschnetzeltes, Stroganoff
+bigos | Szegediner Gulasch, Schlachtplatte
+onion-steak | Zwiebelrostbraten, Rostbraten, Rostbrätel
+heaven-and-earth | Himmel und Erde
+ham-and-egg-bread | Strammer Max
+mustard-eggs | Senfeier
+alpine-macaroni | Älplermagronen
 fricassee | Frikassee, Hühnerfrikassee
 chilli-con-carne | Chili con Carne
 vegetable-chilli | Chili sin Carne
@@ -523,7 +535,7 @@ meatballs | Frikadellen, Buletten, Hackbällchen, Fleischpflanzerl, Fleischküch
 cream-meatballs | Königsberger Klopse, Köttbullar
 meatloaf | Hackbraten, Falscher Hase
 savoury-mince | Hackpfanne
-sausage | Wurst, Würstchen
+sausage | Wurst, Würstchen, Pinkel, Saumagen, Debreziner, Kochwurst, Rindswurst, Käsekrainer, Presssack
 bratwurst | Bratwurst, Weißwurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst
 garlic-sausage | Krakauer, Knoblauchwurst, Mettwurst, Sucuk, Cabanossi
 frankfurter | Wiener Würstchen, Bockwurst, Wiener, Knacker, Frankfurter
@@ -578,7 +590,7 @@ dumplings | Teigtaschen
 gyoza | Gyoza, Wan Tan
 pierogi | Piroggen, Pelmeni
 bread-dumplings | Semmelknödel, Knödel, Serviettenknödel
-potato-dumplings | Kartoffelknödel, Klöße, Kloß, Kartoffelklöße
+potato-dumplings | Kartoffelknödel, Klöße, Kloß, Kartoffelklöße, Marillenknödel, Zwetschgenknödel
 spring-roll | Frühlingsrolle
 summer-roll | Sommerrolle
 prawn-crackers | Krabbenchips, Krupuk
@@ -613,6 +625,8 @@ dauphinoise | Kartoffelgratin, Kartoffelauflauf
 croquettes | Kroketten
 cauliflower-cheese | Blumenkohlauflauf
 creamed-spinach | Rahmspinat
+layered-salad | Schichtsalat
+pickled-vegetables | Mixed Pickles
 onion-rings | Zwiebelringe, Röstzwiebeln
 fritters | Puffer, Küchle
 mozzarella-sticks | Backcamembert
@@ -633,9 +647,9 @@ date-bar | Fruchtriegel, Energiebällchen
 protein-bar | Proteinriegel, Eiweißriegel
 
 # Cakes, biscuits and sweet pastries
-cake | Kuchen, Rührkuchen, Marmorkuchen, Gugelhupf, Biskuit, Streuselkuchen, Blechkuchen, Baumkuchen
+cake | Kuchen, Rührkuchen, Marmorkuchen, Gugelhupf, Biskuit, Streuselkuchen, Blechkuchen, Baumkuchen, Amerikaner, Zitronenkuchen, Butterkuchen, Sandkuchen, Nusskuchen, Mohnkuchen, Kalter Hund
 chocolate-cake | Schokoladenkuchen, Schokokuchen, Sachertorte
-cream-cake | Torte, Sahnetorte, Schwarzwälder Kirschtorte, Bienenstich, Donauwelle
+cream-cake | Torte, Sahnetorte, Schwarzwälder Kirschtorte, Bienenstich, Donauwelle, Frankfurter Kranz, Eierschecke, Herrentorte, Cremeschnitte
 carrot-cake | Karottenkuchen, Rüblikuchen
 fruit-cake | Früchtekuchen
 banana-bread | Bananenbrot
@@ -645,17 +659,17 @@ muffin | Muffin
 brownie | Brownie
 doughnut | Donut, Berliner, Krapfen, Quarkbällchen, Schmalzkuchen
 churros | Churros
-sweet-pastry | Plunder, Gebäck, Teilchen, Zimtschnecke, Franzbrötchen, Nussecke, Nussschnecke, Schweineohr, Rosinenschnecke; süßes Stückchen
+sweet-pastry | Plunder, Gebäck, Teilchen, Zimtschnecke, Franzbrötchen, Nussecke, Nussschnecke, Schweineohr, Rosinenschnecke, Mohnschnecke, Quarktasche, Hefeschnecke, Kopenhagener, Streuseltaler, Nusszopf, Mandelhörnchen; süßes Stückchen, Stückle
 pain-au-chocolat | Schokocroissant, Schokobrötchen
 eclair | Windbeutel, Eclair
 custard-tart | Puddingteilchen
-fruit-pie | Obstkuchen, Strudel, Obsttorte
+fruit-pie | Obstkuchen, Strudel, Obsttorte, Zwetschgendatschi, Linzer Torte, Wähe
 apple-pie | Apfelkuchen, Apfelstrudel, Apfeltasche
 lemon-pie | Zitronentarte
 crumble | Crumble, Streusel
 baklava | Baklava
 yeast-dumpling | Dampfnudel, Germknödel, Buchteln
-biscuits | Kekse, Plätzchen, Butterkeks, Spekulatius, Lebkuchen, Vanillekipferl, Löffelbiskuit
+biscuits | Kekse, Plätzchen, Butterkeks, Spekulatius, Lebkuchen, Vanillekipferl, Löffelbiskuit, Printen, Dominosteine, Waffelröllchen, Mürbekeks, Pfeffernüsse, Leibniz, Manner Schnitte
 chocolate-biscuits | Schokokekse, Prinzenrolle, Hanuta, Knoppers
 
 # Puddings and ices
@@ -674,12 +688,12 @@ frozen-yoghurt | Frozen Joghurt
 sorbet | Sorbet, Wassereis
 
 # Chocolate and sweets
-chocolate | Schokolade, Vollmilchschokolade, Milchschokolade, Pralinen, Milka, Ritter Sport, Schokoriegel, Kinderschokolade, Kinderriegel, Nougat; Schoko
+chocolate | Schokolade, Vollmilchschokolade, Milchschokolade, Pralinen, Milka, Ritter Sport, Schokoriegel, Kinderschokolade, Kinderriegel, Nougat, Mon Chéri, Merci, Toffifee, Yogurette, Überraschungsei, Schokobons, Schokolinsen, Raffaello; Schoko, Rittersport
 white-chocolate | weiße Schokolade
-dark-chocolate | dunkle Schokolade, Zartbitterschokolade, Bitterschokolade; Zartbitter
+dark-chocolate | dunkle Schokolade, Zartbitterschokolade, Bitterschokolade; Zartbitter, Schokolade dunkel
 chocolate-chips | Schokostückchen, Schokostreusel, Stracciatella
 wafer-bar | Duplo, Milchschnitte
-sweets | Süßigkeiten, Bonbons, Gummibärchen, Weingummi, Fruchtgummi, Lutscher, Süßes, Schaumkuss, Zuckerwatte
+sweets | Süßigkeiten, Bonbons, Gummibärchen, Weingummi, Fruchtgummi, Lutscher, Süßes, Schaumkuss, Zuckerwatte, Kaubonbon, Lolli, Mäusespeck, Hustenbonbon, Nimm 2, Katjes; Süßkram, Naschkram
 liquorice | Lakritz
 marzipan | Marzipan
 mints | Pfefferminzbonbon
@@ -687,7 +701,7 @@ sugar-free-sweets | zuckerfreie Bonbons
 chewing-gum | Kaugummi
 
 # Hot drinks
-latte | Milchkaffee, Cappuccino, Latte macchiato, Melange
+latte | Milchkaffee, Cappuccino, Latte macchiato, Melange, Kaffee Latte
 mocha | Moccaccino
 affogato | Eiskaffee
 chicory-coffee | Malzkaffee, Getreidekaffee, Muckefuck
@@ -713,7 +727,7 @@ protein-shake | Proteinshake, Eiweißshake
 meal-shake | Trinknahrung, Fresubin, Almased, Yfood
 cola | Cola, Spezi
 diet-cola | Cola light, Cola Zero
-soft-drink | Limonade, Limo, Softdrink, Brause, Almdudler, Bionade, Malzbier, Fassbrause
+soft-drink | Limonade, Limo, Softdrink, Brause, Almdudler, Bionade, Malzbier, Fassbrause, Mezzo Mix, Schwip Schwap, Rivella, Tonic Water, Zitronenlimonade
 squash | Fruchtsaftgetränk, Holunderblütensirup
 iced-tea | Eistee
 energy-drink | Energydrink, Club-Mate

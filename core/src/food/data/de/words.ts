@@ -14,15 +14,17 @@ tails | brot, brötchen, kuchen, torte, suppe, eintopf, salat, soße, saft, wein
 tails | butter, mehl, nudeln, kohl, gemüse, kartoffeln, bohnen, beeren, nuss, nüsse, fleisch, wurst, würstchen, schinken
 tails | schnitzel, braten, gulasch, steak, lachs, pfanne, auflauf, pizza, toast, müsli, keks, kekse, gebäck, schokolade
 tails | pudding, marmelade, honig, zucker, sirup, kaffee, schorle, likör, schnaps, essig, senf, pilze, zwiebeln, knödel
-tails | strudel, schwein, bonbons, chips
-leads | milch, joghurt, nudeln, mehl, öl, saft, käse, tee, schokolade, brot
+tails | strudel, schwein, bonbons, chips, kompott, püree, brühe, gratin, curry, risotto, waffeln, limonade, roulade
+tails | rouladen, klöße, spätzle
+leads | Milch, Joghurt, Sahne, Nudeln, Mehl
+kinds | Hafer, Soja, Mandel, Kokos, Reis, Mais, Buchweizen
 
 # Little words
-and | und, oder, sowie, dazu, danach, dann, bzw, plus
+and | und, sowie, dazu, danach, dann, bzw, plus
 with | mit, auf, in, im, an, inkl
 of | aus, vom, von
 without | ohne, kein, keine, keinen, nicht, statt, anstatt, außer
-nor | noch
+nor | noch, oder
 free | frei
 
 # Amounts
@@ -42,18 +44,21 @@ filler | etwas, ca, etwa, wieder, heute, gestern, morgens, mittags, abends, Morg
 filler | Mittagessen, Abendessen, Essen, Mahlzeit, Snack, Imbiss, Vorspeise, Beilage, Gericht, Reste, Kantine, Mensa
 filler | Restaurant, Bäcker, Oma, Mama, Mutter, Art, Sorte, Getränk, Drink, Geschmack, Anteil, Kohlensäure, Fett, Zusatz
 filler | Ersatz, Alternative, Produkt, Rewe, Edeka
-filler | roh, frisch, gekocht, gedünstet, gebacken, geröstet, geschmort, geräuchert, getrocknet, eingelegt, gefroren
-filler | tiefgekühlt, TK, gerieben, gehackt, gemahlen, geschält, püriert, gefüllt, belegt, gemischt, gesalzen, gewürzt
-filler | getoastet, pochiert, selbstgemacht, hausgemacht, warm, heiß, kalt, süß, sauer, salzig, herzhaft, knusprig
-filler | cremig, weich, hart, reif, trocken, halbtrocken, lieblich, still, natur, pur, bio, fettarm, mager, leicht
-filler | normal, ganz, fein, grob, jung, alt, bunt, rot, grün, gelb, weiß, schwarz, braun, dunkel, hell, blau
-filler | italienisch, griechisch, türkisch, asiatisch, indisch, chinesisch, mediterran, bayerisch, schwäbisch
-filler | französisch, spanisch, mexikanisch, lecker
+filler | roh, frisch, gekocht, gedünstet, gebacken, geröstet, geräuchert, getrocknet, eingelegt, gefroren, tiefgekühlt
+filler | TK, gerieben, gehackt, gemahlen, geschält, püriert, belegt, gemischt, gesalzen, gewürzt, getoastet, pochiert
+filler | selbstgemacht, hausgemacht, warm, heiß, kalt, süß, sauer, salzig, herzhaft, knusprig, cremig, weich, hart, reif
+filler | trocken, halbtrocken, lieblich, still, natur, pur, bio, fettarm, mager, leicht, normal, ganz, fein, grob, jung
+filler | alt, bunt, rot, grün, gelb, weiß, schwarz, braun, dunkel, hell, blau, italienisch, griechisch, türkisch
+filler | bayerisch, schwäbisch, französisch, spanisch, lecker
 filler | Filet, Brust, Keule, Schenkel, Flügel, Rücken, Lende, Nacken, Bauch, Medaillons, Streifen, Würfel, Spalten
-filler | Ringe, Ecken, Stange, Stäbchen, Bällchen, Röllchen, Tasche, Taler, Rolle, Flocken, Keime, Schrot, Korn, Stärke
+filler | Ringe, Ecken, Stange, Stäbchen, Bällchen, Röllchen, Tasche, Taler, Rolle, Flocken, Keime, Schrot, Stärke
 filler | Pulver, Mus, Mark, Brei, Schaum, Paste, Raspel, Schnetzel, Blatt, Blätter, Schote, Knolle, Wurzel, Röschen
 filler | Platte, Topf, Mischung, Mix, Füllung, Belag, Kruste, Brat, Back, Koch, Grill, Räucher, Röst, Schmor, Rühr, Voll
-filler | Frisch, Tiefkühl, Fertig, Land, Bauern, Haus
+filler | Frisch, Tiefkühl, Fertig, Land, Bauern, Haus, Ecke, Grütze, Mantel, gepufft, Müllerin, allem, alles, Type
+filler | Blüten, Speise, Happen, Häppchen, Sticks, Scheibchen, Stifte, Schnitzen, Hälfte, Riesen, Kinder, Sommer, Winter
+filler | Garten, Feld, Wald, Berg, Meer, zart, kernig, gekeimt, geschrotet, gepresst, gezapft, naturtrüb, vollfett
+filler | entrahmt, pasteurisiert, gegart, blanchiert, gedörrt, gepökelt, gekörnt, instant, Konserve, Extrakt, Aroma
+filler | Konzentrat, unterwegs, daheim, zuhause, Arbeit, Büro, bisher, leider, Kakaoanteil
 
 # Not foods
 ordinary | alpen, ausschnitt, bahnen, basel, beraten, bohlen, bohren, braunkohle, briten, brustkrebs, brüssel, burg

@@ -40,8 +40,8 @@ yoghurt | yoghurt, yogurt, Greek yoghurt, Greek yogurt, natural yoghurt, skyr, l
 kefir | kefir
 whey | whey, whey protein, casein
 butter | butter, ghee, Lurpak, Kerrygold; buttered, buttery
-cheese | cheese, processed cheese, American cheese, cheese slice, cheese spread, string cheese, Dairylea, Laughing Cow, Velveeta; cheesy, cheestring, cheez whiz
-hard-cheese | hard cheese, cheddar, Swiss cheese, Gruyère, Emmental, Gouda, Edam, Red Leicester, Monterey Jack, pepper jack, Colby, provolone, Havarti, Muenster, Manchego, Comté, Wensleydale, Jarlsberg, fontina, Babybel, double Gloucester; jack cheese, colby jack, swiss*, cheshire cheese, leerdammer
+cheese | cheese, processed cheese, American cheese, cheese slice, cheese spread, string cheese, Dairylea, Laughing Cow, Velveeta; cheesy, cheestring, cheez whiz, chz, easy cheese, kraft singles
+hard-cheese | hard cheese, cheddar, Swiss cheese, Gruyère, Emmental, Gouda, Edam, Red Leicester, Monterey Jack, pepper jack, Colby, provolone, Havarti, Muenster, Manchego, Comté, Wensleydale, Jarlsberg, fontina, Babybel, double Gloucester, Caerphilly, Lancashire cheese, raclette cheese, Cathedral City; jack cheese, colby jack, swiss*, cheshire cheese, leerdammer, brick cheese, port salut, queso asadero, chihuahua cheese, tilsit, cotija cheese
 parmesan | Parmesan, pecorino, Grana Padano, Asiago, Romano cheese; parm, parmigiano, parmigiano reggiano
 brie | Brie, Camembert, Limburger, Taleggio
 blue-cheese | blue cheese, Stilton, Gorgonzola, Roquefort; bleu cheese
@@ -49,9 +49,9 @@ feta | feta, Greek cheese
 goats-cheese | goat's cheese, goat cheese, chèvre
 mozzarella | mozzarella, burrata, bocconcini; mozz, buffalo mozzarella
 halloumi | halloumi
-cream-cheese | cream cheese, soft cheese, Philadelphia, mascarpone, Boursin, Neufchâtel
+cream-cheese | cream cheese, soft cheese, Philadelphia, mascarpone, Boursin, Neufchâtel; schmear, philly, primula, cream cheese spread
 curd-cheese | cottage cheese, ricotta, quark, paneer, fromage frais, curd cheese, cheese curds, farmer's cheese
-egg | egg, boiled egg, poached egg, hard-boiled egg, egg white, egg yolk, duck egg, quail egg; yolk, eggy, egg substitute
+egg | egg, boiled egg, poached egg, hard-boiled egg, egg white, egg yolk, duck egg, quail egg, balut, century egg, pickled egg, dippy egg; yolk, eggy, egg substitute, eggs over hard
 
 # In place of milk
 plant-milk | plant milk, non-dairy milk, nut milk, hemp milk, pea milk, cashew milk, hazelnut milk, macadamia milk, Alpro; milk substitute, milk alternative, imitation milk
@@ -66,26 +66,26 @@ plant-cheese | vegan cheese, Violife, Daiya
 
 # Meat
 meat | meat, red meat, white meat, roast meat
-beef | beef, roast beef, minced beef, ground beef, brisket, oxtail, veal, short ribs, sirloin, ribeye, rump?, chuck?, bison; beef mince, silverside, topside, prime rib, angus, wagyu, ox?, tri tip
+beef | beef, roast beef, minced beef, ground beef, brisket, oxtail, veal, short ribs, sirloin, ribeye, rump?, chuck?, bison, sandwich steak, cube steak, London broil, stewing steak, minute steak, beef round, picanha; beef mince, silverside, topside, prime rib, angus, wagyu, ox?, tri tip
 pork | pork, pork chop, roast pork, pork belly, pork loin, pork tenderloin, ground pork, pork shoulder, pig's feet; pig?, trotters, hog roast
 lamb | lamb, lamb chop, lamb shank, roast lamb, mutton, goat?; gosht
 chicken | chicken, roast chicken, chicken breast, chicken thigh, chicken drumstick, grilled chicken, rotisserie chicken, poultry; chkn, chix, chook, drumstick, cornish hen, poussin, murgh
 turkey | turkey, roast turkey, turkey breast, ground turkey
 duck | duck?, goose?
-game | game meat, venison, rabbit?, pheasant, quail, partridge, pigeon?, wild boar, elk?, moose?, ostrich, kangaroo, frog legs; deer?, caribou, grouse, squirrel?
-offal | offal, liver?, kidney?, tripe, sweetbreads, gizzard, chitterlings, bone marrow, giblets; tongue*, beef heart
+game | game meat, venison, rabbit?, pheasant, quail, partridge, pigeon?, wild boar, elk?, moose?, ostrich, kangaroo, frog legs, alligator, turtle, emu, armadillo, raccoon, opossum, guinea fowl, squab, hare, antelope, reindeer, horse meat, buffalo meat, bear meat; deer?, caribou, grouse, squirrel?
+offal | offal, liver?, kidney?, tripe, sweetbreads, gizzard, chitterlings, bone marrow, giblets, brains, hog maws, pig ears; tongue*, beef heart
 bacon | bacon, pancetta, lardons, streaky bacon, Canadian bacon, salt pork, guanciale; rasher
 ham | ham, gammon, prosciutto, Parma ham, Serrano ham, ham hock
-cured-meat | cold cuts, deli meat, luncheon meat, charcuterie, pastrami, corned beef, bresaola, bologna, mortadella, Spam, polony, salt beef; lunch meat, baloney, cured meat, capicola
+cured-meat | cold cuts, deli meat, luncheon meat, charcuterie, pastrami, corned beef, bresaola, bologna, mortadella, Spam, polony, salt beef, pork roll, Taylor ham, head cheese, coppa, liver loaf, olive loaf, potted meat, haslet, turkey slices; lunch meat, baloney, cured meat, capicola
 gelatine | gelatine, gelatin, collagen, collagen peptides
 lard | lard, dripping, suet, tallow
 
 # Fish and seafood
 fish | fish, fish fillet
-white-fish | white fish, cod, haddock, hake, plaice, pollock, sea bass, sea bream, tilapia, halibut, basa, catfish, monkfish, flounder, snapper, perch, pike, carp, whiting, coley, mahi mahi, grouper, turbot, lemon sole, Dover sole, walleye, barramundi, salt cod; sole*, bass*, bream, croaker, mullet, skate wing, pangasius, saltfish
+white-fish | white fish, cod, haddock, hake, plaice, pollock, sea bass, sea bream, tilapia, halibut, basa, catfish, monkfish, flounder, snapper, perch, pike, carp, whiting, coley, mahi mahi, grouper, turbot, lemon sole, Dover sole, walleye, barramundi, salt cod, whitefish, butterfish, milkfish, pompano, rockfish, ocean perch, orange roughy, swai, John Dory, hoki, sturgeon, smelt, porgy, sablefish, gurnard, branzino, brill?, ling?; sole*, bass*, bream, croaker, mullet, skate wing, pangasius, saltfish, codfish, seabass, scrod, redfish, lingcod
 salmon | salmon, smoked salmon, lox, gravlax
 tuna | tuna, tinned tuna, ahi, albacore
-oily-fish | oily fish, mackerel, sardines, trout, herring, kippers, pilchards, swordfish, eel, sprats, whitebait, Arctic char, yellowtail; unagi, shark?
+oily-fish | oily fish, mackerel, sardines, trout, herring, kippers, pilchards, swordfish, eel, sprats, whitebait, Arctic char, yellowtail, bluefish, marlin, wahoo, kingfish, shad, hamachi; unagi, shark?
 anchovy | anchovies
 roe | roe, caviar
 fish-sauce | fish sauce, shrimp paste
@@ -97,19 +97,19 @@ squid | squid, octopus, cuttlefish
 
 # Pulses and meat substitutes
 pulses | pulses?, legumes
-beans | beans, kidney beans, black beans, pinto beans, butter beans, white beans, cannellini beans, haricot beans, navy beans, lima beans, broad beans, fava beans, borlotti beans, black-eyed peas, mung beans, adzuki beans, red beans, pigeon peas; cannellini, cowpeas, black eyed beans, lupin
+beans | beans, kidney beans, black beans, pinto beans, butter beans, white beans, cannellini beans, haricot beans, navy beans, lima beans, broad beans, fava beans, borlotti beans, black-eyed peas, mung beans, adzuki beans, red beans, pigeon peas, flageolet beans, great northern beans, pink beans, field peas, crowder peas; cannellini, cowpeas, black eyed beans, lupin, calico beans, mixed beans
 lentils | lentils, red lentils, green lentils, Puy lentils, split peas; moong, toor, urad
 chickpeas | chickpeas, garbanzo beans, gram flour; garbanzo, besan, chana
 peas | peas, garden peas, green peas, mushy peas, petits pois; matar
 soya | soya, soy, soya beans, soybeans, soya mince, textured vegetable protein, soy protein; tvp, natto, soy nuts
 edamame | edamame, edamame beans
-tofu | tofu, bean curd; soybean curd
+tofu | tofu, bean curd, bean curd cheese; soybean curd
 tempeh | tempeh
 meat-substitute | meat substitute, Quorn, Beyond Meat, mycoprotein, plant-based meat; mock meat, fake meat
 pea-protein | pea protein, plant protein, vegan protein powder, rice protein, hemp protein
 
 # Vegetables
-vegetables | vegetables, mixed vegetables, veg, veggies, steamed vegetables, root vegetables, crudités; veggie, vege, veges
+vegetables | vegetables, mixed vegetables, veg, veggies, steamed vegetables, root vegetables, crudités, fiddleheads, burdock, butterbur, sorrel, nettles, purslane, drumstick pods, winter melon, luffa; veggie, vege, veges, vegtables, vegies, veg sticks
 onion | onion, red onion, white onion, shallot, onion powder, pickled onion, caramelised onion; sweet onion
 spring-onion | spring onion, scallion, green onion
 garlic | garlic, garlic powder, garlic clove, wild garlic; garlicky, garlic salt, clove of garlic, cloves of garlic
@@ -144,7 +144,7 @@ pumpkin | pumpkin, butternut squash, squash?, acorn squash, spaghetti squash, wi
 sweetcorn | sweetcorn, corn, corn on the cob, baby corn
 lettuce | lettuce, salad leaves, romaine, iceberg lettuce, rocket?, arugula, watercress, mixed greens, little gem, endive, radicchio, lamb's lettuce, cress, spring mix; iceberg?, escarole, mesclun, salad greens, mixed leaves
 spinach | spinach, chard, Swiss chard; palak, callaloo
-kale | kale, greens, collard greens, spring greens, cavolo nero, mustard greens, turnip greens, beet greens, dandelion greens; collards, leafy greens, green leafy
+kale | kale, greens, collard greens, spring greens, cavolo nero, mustard greens, turnip greens, beet greens, dandelion greens, beet tops, poke greens, lambsquarters, amaranth leaves, broccoli leaves; collards, leafy greens, green leafy
 pak-choi | pak choi, bok choy, choy sum
 fennel | fennel
 okra | okra; bhindi
@@ -156,7 +156,7 @@ gherkin | gherkin, pickles, dill pickle, cornichons, pickled cucumber
 avocado | avocado; avo
 
 # Fruit
-fruit | fruit, fresh fruit, mixed fruit, tropical fruit
+fruit | fruit, fresh fruit, mixed fruit, tropical fruit, sapodilla, cherimoya, feijoa, mangosteen, salak, acerola, jujube, tamarillo, medlar
 apple | apple, apple sauce, stewed apple, baked apple, Granny Smith, Pink Lady; honeycrisp, braeburn
 pear | pear, Asian pear, quince
 mango | mango
@@ -174,18 +174,18 @@ dried-fruit | dried fruit, goji berries, dried cranberries, Craisins, fruit leat
 lychee | lychee, longan, rambutan
 persimmon | persimmon, sharon fruit, custard apple
 banana | banana
-orange | orange, mandarin, clementine, satsuma, tangerine, blood orange, kumquat; easy peeler, cuties, citrus
+orange | orange, mandarin, clementine, satsuma, tangerine, blood orange, kumquat, tangelo, minneola, halos; easy peeler, cuties, citrus
 grapefruit | grapefruit, pomelo
 lemon | lemon, lime, lemon juice, lime juice
 grapes | grapes
 kiwi | kiwi, kiwi fruit
 pineapple | pineapple
 papaya | papaya, pawpaw
-melon | melon, cantaloupe, honeydew, honeydew melon, galia melon; rockmelon
+melon | melon, cantaloupe, honeydew, honeydew melon, galia melon, casaba, charentais; rockmelon
 pomegranate | pomegranate, pomegranate seeds
 passion-fruit | passion fruit, dragon fruit, guava, star fruit, jackfruit, physalis, prickly pear, tamarind, soursop, durian
 rhubarb | rhubarb
-berries | berries, mixed berries, summer fruits, forest fruits, açaí, mulberries, elderberry
+berries | berries, mixed berries, summer fruits, forest fruits, açaí, mulberries, elderberry, loganberries, cloudberries, aronia, sea buckthorn; youngberries, dewberries
 strawberry | strawberries; strawbs
 blueberry | blueberries, bilberries, huckleberries
 raspberry | raspberries
@@ -208,7 +208,7 @@ brazil-nut | Brazil nuts
 pine-nut | pine nuts
 chestnut | chestnuts
 tiger-nut | tiger nuts
-seeds | seeds, mixed seeds, poppy seeds, hemp seeds; seeded, hemp, hemp hearts
+seeds | seeds, mixed seeds, poppy seeds, hemp seeds, nigella seeds, melon seeds, lotus seeds, caraway seeds; seeded, hemp, hemp hearts
 chia | chia seeds, chia
 linseed | linseed, flaxseed, flax
 pumpkin-seeds | pumpkin seeds, pepitas
@@ -220,12 +220,12 @@ chilli | chilli, chili pepper, chilli pepper, jalapeño, habanero, cayenne, chil
 horseradish | horseradish, wasabi
 black-pepper | black pepper, pepper, peppercorns, white pepper; peppered
 paprika | paprika, smoked paprika
-spices | spices, cumin, turmeric, nutmeg, cardamom, saffron, allspice, caraway, star anise, five spice, garam masala, curry powder, sumac, za'atar, liquorice root; spiced, seasoning, jeera, aniseed, pumpkin spice, mixed spice
+spices | spices, cumin, turmeric, nutmeg, cardamom, saffron, allspice, caraway, star anise, five spice, garam masala, curry powder, sumac, za'atar, liquorice root, cream of tartar, baking powder, baking soda, MSG, fenugreek, mace, ras el hanout, juniper, Old Bay; spiced, seasoning, jeera, aniseed, pumpkin spice, mixed spice, bicarbonate of soda, everything seasoning
 cinnamon | cinnamon
 vanilla | vanilla, vanilla bean
 asafoetida | asafoetida, hing?
 ginger | ginger
-herbs | herbs, parsley, basil, coriander, cilantro, dill, oregano, thyme, rosemary, sage?, tarragon, lemongrass, bay leaf; herby, herbed, methi
+herbs | herbs, parsley, basil, coriander, cilantro, dill, oregano, thyme, rosemary, sage?, tarragon, lemongrass, bay leaf, marjoram, chervil, lavender, lemon balm, curry leaves, Italian seasoning, bouquet garni; herby, herbed, methi
 mint | mint?, peppermint, spearmint; minted
 chives | chives
 salt | salt, sea salt
@@ -233,12 +233,12 @@ mustard | mustard, Dijon mustard; dijon
 vinegar | vinegar, balsamic vinegar, apple cider vinegar, cider vinegar, wine vinegar, rice vinegar, malt vinegar; balsamic, acv, red wine vinegar, white wine vinegar
 soy-sauce | soy sauce, soya sauce, tamari, shoyu, ponzu, coconut aminos
 miso | miso, miso paste
-stock | stock?, broth, bone broth, bouillon, consommé, stock cube, Bovril, dashi; oxo, jus, au jus
+stock | stock?
 
 # Fats
-oil | oil, olive oil, vegetable oil, rapeseed oil, sunflower oil, coconut oil, canola oil, cooking spray, MCT oil, shortening; evoo, extra virgin olive oil
+oil | oil, olive oil, vegetable oil, rapeseed oil, sunflower oil, coconut oil, canola oil, cooking spray, MCT oil, shortening, cocoa butter, sesame oil, peanut oil, corn oil, avocado oil, flaxseed oil, palm oil, Crisco, Frylight; evoo, extra virgin olive oil
 garlic-oil | garlic-infused oil, garlic oil
-margarine | margarine, Flora?, buttery spread; marg
+margarine | margarine, Flora?, buttery spread, I Can't Believe It's Not Butter, Benecol, Country Crock, Vitalite, Smart Balance, Earth Balance; marg, its not butter, butter spray, butter substitute
 frying-fat | frying fat, fried food; fried, deep fried, greasy?, greasy food
 
 # Sugars and sweeteners
@@ -255,7 +255,7 @@ fodmaps | FODMAPs, high-FODMAP food; high fodmap
 cocoa | cocoa, cocoa powder, cacao, cacao nibs, carob
 
 # Drinks
-water | water, sparkling water, still water, tap water, mineral water, soda water, club soda, seltzer, ice?, Perrier, San Pellegrino, LaCroix; h2o, fizzy water, carbonated water, evian, bubly, topo chico
+water | water, sparkling water, still water, tap water, mineral water, soda water, club soda, seltzer, ice?, Perrier, San Pellegrino, LaCroix; h2o, fizzy water, carbonated water, evian, bubly, topo chico, la croix, spindrift, aqua, smartwater, dasani, volvic, aquafina, badoit
 coffee | coffee, black coffee, espresso, Americano, filter coffee, instant coffee, cold brew, long black, coffee beans, Nescafé, Nespresso, ristretto; expresso, drip coffee, lungo
 decaf-coffee | decaf coffee, decaf, decaffeinated coffee
 caffeine | caffeine, guarana, pre-workout
@@ -264,15 +264,15 @@ herbal-tea | herbal tea, peppermint tea, mint tea, rooibos, ginger tea, fruit te
 chamomile-tea | chamomile tea, camomile tea, fennel tea, dandelion tea; chamomile, camomile
 kombucha | kombucha, water kefir
 alcohol | alcohol, alcoholic drink, hard seltzer, White Claw; booze, alcoholic
-beer | beer, lager, ale, IPA, stout, porter, pilsner, pale ale, wheat beer, Guinness, Heineken, Budweiser, Bud Light, Stella Artois, Peroni, Coors, Carling, Carlsberg, pint of bitter; miller lite, michelob, corona extra, modelo especial, brewdog, malt liquor
-wine | wine, red wine, white wine, rosé?, prosecco, champagne, cava, sparkling wine, Merlot, Chardonnay, Sauvignon Blanc, Pinot Noir, Pinot Grigio, Malbec, Shiraz, Cabernet, Rioja, Riesling, sake, rice wine, spritzer; sauvignon, pinot, vino, zinfandel, chianti, mirin
+beer | beer, lager, ale, IPA, stout, porter, pilsner, pale ale, wheat beer, Guinness, Heineken, Budweiser, Bud Light, Stella Artois, Peroni, Coors, Carling, Carlsberg, pint of bitter, bitter ale, Corona, Modelo, Miller, Foster's, Amstel, Asahi, Moretti, Blue Moon, real ale, craft beer; miller lite, michelob, corona extra, modelo especial, brewdog, malt liquor, best bitter, saison, hefeweizen, busch, pbr, yuengling, kronenbourg, barley wine, san miguel, madri
+wine | wine, red wine, white wine, rosé?, prosecco, champagne, cava, sparkling wine, Merlot, Chardonnay, Sauvignon Blanc, Pinot Noir, Pinot Grigio, Malbec, Shiraz, Cabernet, Rioja, Riesling, sake, rice wine, spritzer, Tempranillo, Syrah, Moscato, Sancerre, Chablis, Bordeaux, Burgundy, Beaujolais, Chenin Blanc, Grenache; sauvignon, pinot, vino, zinfandel, chianti, mirin, sauv blanc, cab sav, bubbly?, fizz*, claret, glass of red, glass of white
 sweet-wine | dessert wine, port?, sherry, vermouth, Madeira?, Marsala, mead; port wine
 cider | cider, perry, hard cider, Strongbow, Magners, Kopparberg
-spirits | spirits?, vodka, gin, rum, whisky, whiskey, bourbon?, Scotch?, brandy, cognac, tequila, mezcal, rye whiskey, schnapps, soju, ouzo, grappa, martini, Jack Daniel's, Bacardi; liquor
+spirits | spirits?, vodka, gin, rum, whisky, whiskey, bourbon?, Scotch?, brandy, cognac, tequila, mezcal, rye whiskey, schnapps, soju, ouzo, grappa, martini, Jack Daniel's, Bacardi, Jameson, Smirnoff, Hendrick's, absinthe, cachaça, baijiu, Tito's, Captain Morgan; liquor, moonshine, calvados, raki, arak
 
 # Supplements
-supplement | supplement, vitamins, multivitamin, vitamin D, vitamin C, vitamin B12, zinc, calcium, folic acid, biotin, creatine, BCAA, glutamine, melatonin, ashwagandha, spirulina, milk thistle, greens powder, digestive enzymes, lactase, peppermint oil, glucosamine, CoQ10; vit, vit d, vit c, b12, d3, multivit, b complex, amino acids, ag1, athletic greens, chlorella, maca, prenatal, potassium, selenium
-magnesium | magnesium, magnesium citrate
+supplement | supplement, vitamins, multivitamin, vitamin D, vitamin C, vitamin B12, zinc, calcium, folic acid, biotin, creatine, BCAA, glutamine, melatonin, ashwagandha, spirulina, milk thistle, greens powder, digestive enzymes, lactase, peppermint oil, glucosamine, CoQ10, wheatgrass, bee pollen, turmeric capsule, St John's wort, evening primrose oil, aloe vera, ginseng, echinacea, activated charcoal, berberine, L-theanine, lion's mane, vitamin A, vitamin B, vitamin E, vitamin K, Berocca, Emergen-C; vit, vit d, vit c, b12, d3, multivit, b complex, amino acids, ag1, athletic greens, chlorella, maca, prenatal, potassium, selenium, supps, multivitamins, k2, b6, nac, msm, moringa, colostrum, niacin, iodine, folate, quercetin, resveratrol, centrum
+magnesium | magnesium, magnesium citrate; magnesium glycinate, mag citrate
 iron | iron tablet, iron supplement, ferrous sulphate
 fish-oil | fish oil, cod liver oil, omega 3, krill oil
 probiotic | probiotic, acidophilus, Symprove
@@ -285,17 +285,20 @@ flour | flour, plain flour, self-raising flour, dough?, all-purpose flour; flour
 wholegrain | wholegrain, whole grains, wholemeal, multigrain, bran, grains; granary
 breadcrumbs | breadcrumbs, panko, croutons; breaded, crumbed, crumb?, coated in breadcrumbs, breading, crusted
 batter | batter, tempura; battered, beer battered
-coating | flour coating; coated?, coating?
+coating | coated*; coating*
 pan-frying | pan-frying; pan fried, sauteed, saute, stir fried, shallow fried, pan seared
 pastry | pastry, puff pastry, shortcrust pastry, filo pastry, pie crust, vol-au-vent; phyllo, filo, en croute, pie shell
 pizza-base | pizza base, pizza dough, pizza crust
 mince | mince, minced meat, ground meat, hamburger meat
 sofrito | sofrito, mirepoix
 marinade | marinade; marinated, adobo sauce
+broth | broth, bouillon, bone broth, consommé, stock cube, Bovril, dashi; oxo, jus, au jus, stock pot
+seasoned | cooked with onion and garlic*; Mexican*, Cuban*, Puerto Rican*, Caribbean*, Jamaican*, Peruvian*, Indian*, Chinese*, Korean*, Thai*, Vietnamese*, Asian*, Oriental*, Moroccan*, Lebanese*, Persian*, African*, Mediterranean*, Middle Eastern*, Hawaiian*, Southwest*, Tex Mex*, Spanish*, Italian*, Tuscan*, stewed*, braised*, smothered*, mixture*, lyonnaise*
+stuffed | stuffed*; devilled*, deviled*
 icing | icing, frosting, buttercream, fondant, sprinkles, ganache
 
 # Sauces, dips and spreads
-sauce | sauce; saucy
+sauce | sauce, bordelaise, demi-glace, chasseur sauce, Marsala sauce, lemon butter sauce; saucy
 tomato-sauce | tomato sauce, pasta sauce, marinara, spaghetti sauce, red sauce, pomodoro, Napoli sauce, pizza sauce, Dolmio, tomato-based sauce; napoletana, provencal
 white-sauce | white sauce, béchamel, parsley sauce, bread sauce, milk gravy, country gravy
 cheese-sauce | cheese sauce, Mornay sauce, nacho cheese, cheese dip, queso dip; mornay, queso
@@ -318,7 +321,8 @@ chilli-paste | chilli paste, sriracha, harissa, gochujang, sambal, chipotle past
 sweet-chilli-sauce | sweet chilli sauce, sweet chilli, sweet chili sauce, chilli jam; sweet chili
 cajun-spice | Cajun seasoning, jerk seasoning, taco seasoning; cajun, jerk, blackened, creole
 sweet-and-sour | sweet and sour sauce, sweet and sour, duck sauce, plum sauce
-teriyaki | teriyaki, teriyaki sauce, hoisin sauce, oyster sauce, stir-fry sauce; hoisin, soy-based sauce, char siu
+teriyaki | teriyaki, teriyaki sauce, hoisin sauce, oyster sauce; hoisin, char siu
+stir-fry-sauce | stir-fry sauce, Chinese brown sauce; soy based sauce, soy base sauce
 black-bean-sauce | black bean sauce
 satay-sauce | satay sauce, satay, peanut sauce
 curry-sauce | curry sauce, curry paste; curried
@@ -333,17 +337,17 @@ tzatziki | tzatziki
 raita | raita, mint yoghurt, yoghurt sauce, yoghurt dressing
 tapenade | tapenade
 taramasalata | taramasalata
-dip | dip?, onion dip, spinach dip, sour cream dip
-dressing | dressing, salad dressing, vinaigrette, French dressing, balsamic dressing
+dip | dip?, onion dip, spinach dip, sour cream dip, artichoke dip, spinach and artichoke dip, seven layer dip, dill dip
+dressing | dressing, salad dressing, vinaigrette, French dressing, balsamic dressing, vinaigrette dressing, sesame dressing, poppy seed dressing, Catalina dressing, Russian dressing; vinegarette
 italian-dressing | Italian dressing, Greek dressing
-ranch | ranch dressing, ranch, creamy dressing, green goddess dressing
+ranch | ranch dressing, ranch, creamy dressing, green goddess dressing, blue cheese dressing, buttermilk dressing
 caesar-dressing | Caesar dressing
 honey-mustard | honey mustard
 chutney | chutney, pickle, Branston pickle, relish?, piccalilli, mango chutney, lime pickle; branston, achar
 cranberry-sauce | cranberry sauce
 mint-sauce | mint sauce
 kimchi | kimchi
-jam | jam?, jelly, marmalade, preserves?, conserve?, fruit spread
+jam | jam?, jelly, marmalade, preserves?, conserve?, fruit spread, apple butter, fruit butter
 lemon-curd | lemon curd
 chocolate-spread | chocolate spread, Nutella, hazelnut spread, chocolate hazelnut spread
 chocolate-sauce | chocolate sauce, chocolate syrup, hot fudge, fudge sauce
@@ -355,7 +359,7 @@ creamer | coffee creamer, creamer, Coffee-mate, coffee whitener
 whipped-topping | whipped topping, Cool Whip, Dream Topping
 
 # Bread
-bread | bread, white bread, brown bread, wholemeal bread, whole wheat bread, French bread, baguette, ciabatta, focaccia, bloomer?, tiger bread, challah, Hovis, Warburtons; loaf?, french stick, sliced pan
+bread | bread, white bread, brown bread, wholemeal bread, whole wheat bread, French bread, baguette, ciabatta, focaccia, bloomer?, tiger bread, challah, Hovis, Warburtons, potato bread, milk loaf, Ezekiel bread, pan de sal, Texas toast, cottage loaf, batard; loaf?, french stick, sliced pan, sandwich thins, kingsmill, daves killer bread, wonder bread, panino, simit
 gluten-free-bread | gluten-free bread, Schär bread; schar, rice bread
 toast | toast, Melba toast, soldiers?
 sourdough | sourdough, sourdough bread, sourdough toast
@@ -367,20 +371,20 @@ naan | naan, naan bread, nan bread, kulcha, Peshwari naan
 chapati | chapati, roti, paratha, phulka, thepla; chapatti, chappati
 puri | puri, poori, bhatura, fry bread, fried bread, bannock, lángos
 tortilla | tortilla, tortilla wrap
-flour-tortilla | flour tortilla, wheat tortilla
+flour-tortilla | flour tortilla, wheat tortilla; soft taco
 corn-tortilla | corn tortilla, taco shell, tostada shell
 injera | injera
 brioche | brioche, brioche bun, milk bread, panettone, sweet bread
 croissant | croissant, crescent roll
-crumpet | crumpet, English muffin, pikelet, potato scone, potato farl
-soda-bread | soda bread, wheaten bread
+crumpet | crumpet, English muffin, pikelet, potato scone, potato farl; english style muffin
+soda-bread | soda bread, wheaten bread, Irish soda bread
 cornbread | cornbread, corn muffin, cornbread muffin, johnnycake, spoonbread, corn pone
-buttermilk-biscuit | buttermilk biscuit, baking powder biscuit, biscuits and gravy, biscuit with gravy, cheese scone, popover
+buttermilk-biscuit | buttermilk biscuit, baking powder biscuit, biscuits and gravy, biscuit with gravy, cheese scone, popover; buttermilk biscuits, on biscuit, on a biscuit
 garlic-bread | garlic bread, garlic knots, dough balls, garlic sticks, garlic toast
 bruschetta | bruschetta, crostini
 fruit-bread | fruit bread, raisin bread, teacake, hot cross bun, malt loaf, fruit loaf, currant bun, Soreen, bara brith
 pretzel | pretzel, soft pretzel
-crackers | crackers, cream crackers, saltines, water biscuits, Ritz crackers, breadsticks, matzo, Triscuits, Wheat Thins, Cheez-Its, Mini Cheddars, Goldfish crackers, rusk, grissini, Tuc; ritz, matzah, oyster crackers, twiglets, cheese straws
+crackers | crackers, cream crackers, saltines, water biscuits, Ritz crackers, breadsticks, matzo, Triscuits, Wheat Thins, Cheez-Its, Mini Cheddars, Goldfish crackers, rusk, grissini, Tuc, Club crackers, Carr's, Saladas; ritz, matzah, oyster crackers, twiglets, cheese straws, goldfish?, cheezits, cheez it, saltine, crackerbread, taralli, pita chips, bagel chips, zwieback, soup crackers
 crispbread | crispbread, Ryvita, Wasa
 oatcakes | oatcakes, oat cakes; nairns
 rice-cakes | rice cakes, rice crackers, Snack a Jacks, rice paper; puffed rice
@@ -391,12 +395,12 @@ cheese-bread | pão de queijo
 
 # Breakfast
 cereal | cereal, breakfast cereal
-wheat-cereal | wheat cereal, Weetabix, Shreddies, Shredded Wheat, bran flakes, All-Bran, Special K, Raisin Bran, Fruit 'n Fibre, Grape-Nuts, Wheaties, Mini-Wheats, Weet-Bix, Fiber One
-sweet-cereal | sweetened cereal, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Krave, Sugar Puffs, Golden Grahams, Honey Bunches of Oats, Apple Jacks; fruit loops, trix
+wheat-cereal | wheat cereal, Weetabix, Shreddies, Shredded Wheat, bran flakes, All-Bran, Special K, Raisin Bran, Fruit 'n Fibre, Grape-Nuts, Wheaties, Mini-Wheats, Weet-Bix, Fiber One, Weetos, Sultana Bran, Oatibix, Kashi, Total cereal, Life cereal, puffed wheat; wheat flakes, wheat bisks, malt wheats
+sweet-cereal | sweetened cereal, Froot Loops, Lucky Charms, Cinnamon Toast Crunch, Cap'n Crunch, Krave, Sugar Puffs, Golden Grahams, Honey Bunches of Oats, Apple Jacks, Cookie Crisp, Golden Nuggets, Curiously Cinnamon, Corn Pops, Fruity Pebbles, Reese's Puffs, Honey Smacks, Ricicles; fruit loops, trix, honeycomb cereal, kix
 cheerios | Cheerios, Honey Nut Cheerios, oat cereal
 cornflakes | cornflakes, Chex, corn cereal
 frosted-flakes | Frosties, Frosted Flakes, Crunchy Nut
-rice-cereal | Rice Krispies, crisp rice, rice cereal; rice crispies
+rice-cereal | Rice Krispies, crisp rice, rice cereal; rice crispies, rice flakes
 chocolate-cereal | Coco Pops, Cocoa Puffs, Cocoa Pebbles
 muesli | muesli, Alpen
 granola | granola
@@ -439,11 +443,11 @@ croque-monsieur | croque monsieur, croque madame, Monte Cristo sandwich
 breakfast-sandwich | breakfast sandwich, McMuffin, Egg McMuffin, McGriddle, breakfast roll, breakfast muffin
 
 # Sandwiches, burgers and wraps
-sandwich | sandwich, sub?, hoagie, butty, sarnie, Subway?, submarine sandwich, po' boy, meal deal; sando, sammich, sandwhich, sanga, footlong
+sandwich | sandwich, sub?, hoagie, butty, sarnie, Subway?, submarine sandwich, po' boy, meal deal, French dip, lobster roll, muffuletta, grinder, hero sandwich, Jimmy John's, Jersey Mike's; sando, sammich, sandwhich, sanga, footlong, sandwich roll, sarny, sambo
 butter-bread | bread and butter
 blt | BLT
 club-sandwich | club sandwich; club*
-pbj | peanut butter and jelly sandwich, PB&J; pbj, pb and j
+pbj | peanut butter and jelly sandwich, PB&J; pbj, pb and j, uncrustables, peanut butter and jelly, peanut butter jelly
 reuben | Reuben sandwich, Reuben?
 cheesesteak | cheesesteak, Philly cheesesteak; philly cheese steak
 cuban-sandwich | Cuban sandwich
@@ -453,19 +457,20 @@ torta | Mexican torta, torta, cemita
 wrap | wrap?, pinwheel
 burger | burger, hamburger, Whopper, slider?, beefburger
 cheeseburger | cheeseburger, Big Mac, Quarter Pounder, patty melt, McDouble
-patty | burger patty, patty, hamburger patty, Salisbury steak, hamburger steak
+patty | burger patty, patty, hamburger patty, hamburger steak
+salisbury-steak | Salisbury steak, Swiss steak, loco moco
 veggie-burger | veggie burger, vegetarian burger, Beyond Burger, Impossible Burger, vegan burger, plant burger
 chicken-burger | chicken burger, McChicken, Zinger burger, chicken fillet sandwich, Chick-fil-A
 hot-dog | hot dog, chili dog
 corn-dog | corn dog
-fast-food | fast food, McDonald's, Burger King, Wendy's, Five Guys, Happy Meal, In-N-Out; maccies, mcds, maccas, mcdonalds, junk food
+fast-food | fast food, McDonald's, Burger King, Wendy's, Five Guys, Happy Meal, In-N-Out, Jack in the Box, Sonic, Arby's, Hardee's, Carl's Jr, Whataburger, Shake Shack, Culver's, White Castle; maccies, mcds, maccas, mcdonalds, junk food, mcd, mickey ds, bk
 doner | doner kebab, kebab, doner, gyro, shawarma; donner, kebap
 shish-kebab | shish kebab, skewers, souvlaki, kabob, shish, brochette, yakitori; shish kabob, shashlik
 kofta | kofta, seekh kebab, kofte, kibbeh, adana kebab
 falafel | falafel
 
 # Pizza, pies and pastries
-pizza | pizza, margherita, Domino's, Pizza Hut, Papa John's, calzone, stromboli, pizza rolls, Hot Pocket; za
+pizza | pizza, margherita, Domino's, Pizza Hut, Papa John's, calzone, stromboli, pizza rolls, Hot Pocket, Little Caesars, Pizza Express, DiGiorno, Bagel Bites, Totino's; za, dominoes, pizza pocket, quattro formaggi
 hawaiian-pizza | Hawaiian pizza
 supreme-pizza | supreme pizza, meat feast pizza, meat lovers pizza
 tarte-flambee | tarte flambée
@@ -482,18 +487,18 @@ empanada | empanada, pastelito
 cottage-pie | cottage pie
 shepherds-pie | shepherd's pie, Lancashire hotpot
 fish-pie | fish pie, fisherman's pie
-toad-in-the-hole | toad in the hole
+toad-in-the-hole | toad in the hole; toad in hole
 souffle | soufflé
 
 # Pasta and noodles
-pasta | pasta, spaghetti, penne, fusilli, linguine, tagliatelle, fettuccine, rigatoni, macaroni, orzo, farfalle, pappardelle, rotini, ziti, bucatini, angel hair, orecchiette, conchiglie, vermicelli; linguini, fettuccini, spag, mac*, pasta shells
+pasta | pasta, spaghetti, penne, fusilli, linguine, tagliatelle, fettuccine, rigatoni, macaroni, orzo, farfalle, pappardelle, rotini, ziti, bucatini, angel hair, orecchiette, conchiglie, vermicelli, cavatappi, gemelli, ditalini, capellini, lasagne sheets, manicotti shells, pastina; linguini, fettuccini, spag, mac*, pasta shells, tortiglioni, fregola, lasagna sheets
 rice-noodles | rice noodles, rice pasta, rice vermicelli, glass noodles, cellophane noodles, ho fun, long rice noodles
 noodles | noodles, egg noodles, udon
 soba | soba, soba noodles
 instant-noodles | instant noodles, Pot Noodle, Cup Noodles, Super Noodles, Indomie, Maggi noodles
 spaetzle | spaetzle
 cheese-spaetzle | cheese spaetzle
-gnocchi | gnocchi
+gnocchi | gnocchi; gnocci
 filled-pasta | ravioli, tortellini, tortelloni, agnolotti, stuffed shells, manicotti
 maultaschen | Maultaschen
 bolognese | spaghetti Bolognese, Bolognese, spag bol; spagbol, bolognaise, spaghetti bolognaise, bol*
@@ -538,14 +543,14 @@ sushi | sushi, sushi roll, maki, nigiri, California roll, onigiri, kimbap, temak
 sashimi | sashimi
 poke | poke bowl, donburi; poke*
 bibimbap | bibimbap, tteokbokki
-grain-bowl | grain bowl, Buddha bowl, rice bowl, power bowl, nourish bowl
+grain-bowl | grain bowl, Buddha bowl, rice bowl, power bowl, nourish bowl; sweetgreen, cava bowl, salad bowl, protein bowl, harvest bowl
 stuffed-vine-leaves | stuffed vine leaves, dolma, dolmades, stuffed grape leaves; grape leaves, vine leaves
 stuffed-peppers | stuffed peppers
 cabbage-rolls | cabbage rolls, stuffed cabbage, golabki
 
 # Soups
-soup | soup, cup a soup
-vegetable-soup | vegetable soup, veggie soup, veg soup, Scotch broth
+soup | soup, cup a soup, pepperpot, cock-a-leekie, avgolemono, oxtail soup
+vegetable-soup | vegetable soup, veggie soup, veg soup
 cream-soup | cream soup, bisque, velouté; cream of
 smooth-soup | puréed soup
 tomato-soup | tomato soup
@@ -558,6 +563,11 @@ potato-soup | potato soup
 lentil-soup | lentil soup, mulligatawny, harira
 pea-soup | pea soup, split pea soup
 minestrone | minestrone, pasta e fagioli, ribollita
+scotch-broth | Scotch broth, barley soup
+wedding-soup | Italian wedding soup, wedding soup
+korean-stew | jjigae, sundubu, Chinese hot pot
+sinigang | sinigang, tinola
+changua | changua
 chowder | chowder, Cullen skink
 fish-soup | fish soup, bouillabaisse, cioppino
 miso-soup | miso soup
@@ -574,13 +584,28 @@ gumbo | gumbo, étouffée
 solyanka | solyanka
 
 # Stews and casseroles
-stew | stew, hotpot, pot roast, ragout, scouse, cawl, Irish stew, osso buco; stewed meat
+stew | stew, hotpot, pot roast, ragout, scouse, cawl, Irish stew, osso buco, Brunswick stew, burgoo, Mulligan stew, daube, carbonnade, kare kare, ghormeh sabzi, fesenjan, brown stew
 casserole | casserole, hotdish, traybake; bake*
 wine-stew | beef bourguignon, coq au vin, bourguignon, chasseur, cacciatore
 goulash | goulash, paprikash
 stroganoff | stroganoff
+newburg | seafood Newburg, thermidor, coquilles St Jacques; newburg
+divan | chicken divan; divan
+creamed-beef | creamed chipped beef, chipped beef
+chicken-and-dumplings | chicken and dumplings, chicken with dumplings
+pepper-steak | pepper steak
+bigos | bigos
+bobotie | bobotie
+onion-steak | steak and onions
+heaven-and-earth | Himmel und Erde
+ham-and-egg-bread | Strammer Max
+mustard-eggs | eggs in mustard sauce
+alpine-macaroni | Alpine macaroni
+suya | suya
+ackee | ackee and saltfish, ackee
+baleada | baleada
 fricassee | fricassee, chicken à la king; a la king
-chilli-con-carne | chilli con carne, chili con carne, chili, beef chilli, con carne, bowl of chilli
+chilli-con-carne | chilli con carne, chili con carne, chili, beef chilli, con carne, bowl of chilli; chilli and rice, chilli with rice
 vegetable-chilli | vegetable chilli, veggie chilli, bean chilli, vegetarian chili, chilli sin carne, veggie chili
 tagine | tagine, tajine
 ratatouille | ratatouille, caponata
@@ -621,10 +646,10 @@ black-pudding | black pudding, blood sausage, white pudding, haggis, scrapple, b
 pate | pâté, liver pâté, liverwurst, foie gras, terrine, liver sausage, braunschweiger
 jerky | jerky, beef jerky, biltong
 pork-scratchings | pork scratchings, pork rinds, crackling, pork skins
-schnitzel | schnitzel, escalope, cutlet, milanese, country fried steak, chicken fried steak, tonkatsu
+schnitzel | schnitzel, escalope, milanese, country fried steak, chicken fried steak, tonkatsu
 cordon-bleu | cordon bleu
 hunters-schnitzel | Jägerschnitzel
-fried-chicken | fried chicken, KFC, southern fried chicken, popcorn chicken, Popeyes, karaage, crispy chicken
+fried-chicken | fried chicken, KFC, southern fried chicken, popcorn chicken, Popeyes, karaage, crispy chicken, Wingstop, Raising Cane's, Zaxby's, Bojangles, Korean fried chicken, chicken shop
 nuggets | chicken nuggets, nuggets, chicken tenders, chicken strips, goujons, chicken fingers, McNuggets, chicken dippers, chicken patty; tenders, tendies, nugs
 wings | chicken wings, wings
 hot-wings | buffalo wings, hot wings
@@ -650,6 +675,9 @@ battered-fish | battered fish, fried fish, fish fry, Filet-O-Fish
 fish-and-chips | fish and chips, fish supper, chippy, chippy tea, chip shop
 fish-fingers | fish fingers, fish sticks
 fishcake | fishcake, crab cake, salmon cake, fish balls
+fish-loaf | fish loaf, salmon loaf, tuna loaf, gefilte fish
+baked-shellfish | clams casino, oysters Rockefeller, crab imperial, deviled crab
+cod-salad | salt cod salad, lomi salmon
 scampi | scampi, fried shrimp, popcorn shrimp, coconut shrimp
 calamari | calamari, squid rings
 crab-sticks | crab sticks, surimi, imitation crab, seafood sticks
@@ -662,7 +690,7 @@ moules | moules marinières, moules
 pulpo-gallega | Galician octopus
 
 # Mexican and Latin American dishes
-tacos | tacos, tostadas, Taco Bell, chalupa
+tacos | tacos, tostadas, Taco Bell, chalupa, Mexican food; leftover mexican, del taco, qdoba
 burrito | burrito
 burrito-bowl | burrito bowl, Chipotle bowl, taco salad, taco bowl
 breakfast-burrito | breakfast burrito, breakfast taco
@@ -690,7 +718,7 @@ huancaina | papa a la huancaína
 causa | causa limeña
 
 # South Asian dishes
-curry | curry, masala, balti, bhuna, rogan josh, madras, vindaloo, jalfrezi, dopiaza, karahi, keema, phaal, pathia, sabzi, Indian takeaway, Indian food, thali; subzi, kadai, xacuti, nihari
+curry | curry, masala, balti, bhuna, rogan josh, madras, vindaloo, jalfrezi, dopiaza, karahi, keema, phaal, pathia, sabzi, Indian takeaway, Indian food, thali; subzi, kadai, xacuti, nihari, an indian, leftover indian, indian meal, indian takeout, chettinad, kolhapuri, rogan, haleem, kadhi, avial, poriyal
 tikka-masala | tikka masala, chicken tikka masala, butter chicken, makhani, butter masala
 korma | korma, pasanda, malai kofta
 tikka | tikka, tandoori
@@ -708,12 +736,12 @@ upma | upma
 poha | poha
 chaat | chaat, pani puri, bhel puri
 bombay-mix | Bombay mix, chevdo, namkeen, bhujia
-indian-sweets | Indian sweets, barfi, gulab jamun, rasgulla, ras malai, ladoo, halwa, peda; burfi, laddu
+indian-sweets | Indian sweets, barfi, gulab jamun, rasgulla, ras malai, ladoo, halwa, peda; burfi, laddu, mithai, kaju katli, sandesh, shrikhand, payasam
 
 # East and South-East Asian dishes
-stir-fry | stir-fry, chop suey, hibachi, teppanyaki, moo goo gai pan, moo shu; wok
+stir-fry | stir-fry, chop suey, hibachi, teppanyaki, moo goo gai pan, moo shu; wok, stirfry
 pan-dish | skillet dish, skillet
-chinese-takeaway | Chinese takeaway, Chinese food, Chinese takeout, Panda Express, Chinese buffet, dim sum
+chinese-takeaway | Chinese takeaway, Chinese food, Chinese takeout, Panda Express, Chinese buffet, dim sum; a chinese, leftover chinese, chinese leftovers, chinese meal
 sticky-chicken | orange chicken, General Tso's chicken, sesame chicken, chicken balls; general tso
 kung-pao | kung pao, kung po, Szechuan, Sichuan, Hunan, Manchurian, salt and chilli
 crispy-beef | crispy chilli beef, Mongolian beef
@@ -721,7 +749,7 @@ peking-duck | Peking duck, crispy duck, duck pancakes
 mapo-tofu | mapo tofu
 foo-yung | egg foo yung, egg foo young
 dumplings | dumplings
-gyoza | gyoza, potstickers, wontons, bao, bao buns, momo, siu mai, har gow, mandu, jiaozi, pork buns, steamed buns; shumai
+gyoza | gyoza, potstickers, wontons, bao, bao buns, momo, siu mai, har gow, mandu, jiaozi, pork buns, steamed buns; shumai, xiao long bao, soup dumplings, dim sim, manapua, banh bao
 pierogi | pierogi, pelmeni, vareniki, manti
 bread-dumplings | bread dumplings
 potato-dumplings | potato dumplings
@@ -729,9 +757,9 @@ spring-roll | spring roll, egg roll, lumpia, crab rangoon
 summer-roll | summer roll, rice paper roll
 prawn-toast | prawn toast, sesame prawn toast
 prawn-crackers | prawn crackers, shrimp chips
-thai-curry | Thai curry, green curry, red curry, massaman, Panang curry, yellow curry, rendang, Thai food, Thai takeaway; penang, panang
-thai-basil | pad kra pao, larb
-katsu | katsu
+thai-curry | Thai curry, green curry, red curry, massaman, Panang curry, yellow curry, rendang, Thai food, Thai takeaway; penang, panang, leftover thai, thai takeout, jungle curry
+thai-basil | pad kra pao, larb; pad krapow, krapow, pad kaprao
+katsu | katsu; catsu
 katsu-curry | katsu curry
 bulgogi | bulgogi, Korean barbecue, galbi, sukiyaki, gyudon; korean bbq
 okonomiyaki | okonomiyaki, takoyaki, pajeon, scallion pancake
@@ -750,7 +778,7 @@ chicken-salad | chicken salad
 coleslaw | coleslaw, slaw
 potato-salad | potato salad
 russian-salad | Russian salad, Olivier salad
-bean-salad | bean salad, three bean salad
+bean-salad | bean salad, three bean salad, cowboy caviar
 tomato-salad | tomato salad, kachumber, Shirazi salad
 cucumber-salad | cucumber salad
 seafood-salad | seafood salad
@@ -774,6 +802,18 @@ cauliflower-cheese | cauliflower cheese
 creamed-spinach | creamed spinach
 green-bean-casserole | green bean casserole
 succotash | succotash
+corn-pudding | corn pudding, corn casserole
+creamed-corn | creamed corn, cream style corn
+twice-baked-potato | twice-baked potato, stuffed potato, loaded potato, stuffed baked potato
+layered-salad | layered salad, seven layer salad, wedge salad
+fried-vegetables | battered vegetables, fried green tomatoes, fried okra, fried pickles, vegetable tempura
+pickled-vegetables | pickled vegetables, giardiniera, chow chow
+kugel | kugel, noodle pudding
+banh-xeo | bánh xèo
+bun-cha | bún chả, vermicelli bowl
+papaya-salad | papaya salad, som tam
+snack-box | snack box, Lunchables
+nibbles | nibbles, savoury snacks
 onion-rings | onion rings, fried onions, crispy onions, blooming onion
 fritters | fritters, hush puppies
 mozzarella-sticks | mozzarella sticks
@@ -783,21 +823,21 @@ green-sauce | Frankfurt green sauce
 ready-meal | ready meal, frozen dinner, microwave meal, TV dinner, Lean Cuisine, frozen meal
 
 # Savoury snacks
-crisps | crisps, potato chips, Walkers?, Pringles, Lay's, Kettle Chips, Hula Hoops, Ruffles, Quavers, McCoy's, salt and vinegar crisps, ready salted; popchips
+crisps | crisps, potato chips, Walkers?, Pringles, Lay's, Kettle Chips, Hula Hoops, Ruffles, Quavers, McCoy's, salt and vinegar crisps, ready salted, Skips, Frazzles, Nik Naks, Sensations, Tyrrells, Pom-Bear, Seabrook, Tayto, veggie straws, potato sticks; popchips
 onion-crisps | cheese and onion crisps, sour cream and onion chips, Funyuns
 tortilla-chips | tortilla chips, corn chips, Doritos, Fritos, Tostitos, corn nuts, Takis, Sun Chips
-corn-puffs | cheese puffs, Cheetos, Wotsits, Monster Munch, corn puffs, savoury snack, savory snack
+corn-puffs | cheese puffs, Cheetos, Wotsits, Monster Munch, corn puffs, savory snack, Pirate's Booty, Bugles, Hippeas, Smartfood; savoury snack
 popcorn | popcorn, kettle corn
 trail-mix | trail mix, fruit and nut mix, fruit and nuts; gorp
 snack-mix | snack mix, Chex Mix, party mix
-cereal-bar | cereal bar, granola bar, muesli bar, Nature Valley, Nutri-Grain, breakfast bar, snack bar, Belvita, Clif Bar, energy bar, oat bar, Trek bar, Luna bar; bar*, clif, nutrition bar
+cereal-bar | cereal bar, granola bar, muesli bar, Nature Valley, Nutri-Grain, breakfast bar, snack bar, Belvita, Clif Bar, energy bar, oat bar, Trek bar, Luna bar, Fibre One bar, Alpen bar, Tracker bar, Go Ahead, Chewy bar, PowerBar, Perfect Bar; bar*, clif, nutrition bar, fiber one bar, fibre bar, fiber bar, kashi bar, rice krispie bar, nutrigrain, brunch bar, graze box
 nut-bar | nut bar, Kind bar, peanut brittle, sesame snaps, praline; brittle*
 date-bar | fruit and nut bar, Nakd bar, Lärabar, RXBAR, energy balls, bliss balls, protein balls, energy bites; nakd
-protein-bar | protein bar, Quest bar, Grenade bar, Barebells, Atkins bar
+protein-bar | protein bar, Quest bar, Grenade bar, Barebells, Atkins bar; think thin, built bar, pure protein, zone bar, fulfil bar, protein cookie
 flapjack | flapjack
 
 # Cakes, biscuits and sweet pastries
-cake | cake, sponge cake, cupcake, birthday cake, Victoria sponge, pound cake, Madeira cake, lemon drizzle, Swiss roll, fairy cake, Battenberg, madeleine, angel food cake, red velvet, Twinkie, snack cake, coffee cake; sponge*, bundt, mr kipling, little debbie
+cake | cake, sponge cake, cupcake, birthday cake, Victoria sponge, pound cake, Madeira cake, lemon drizzle, Swiss roll, fairy cake, Battenberg, madeleine, angel food cake, red velvet, Twinkie, snack cake, coffee cake, angel cake, chiffon cake, upside-down cake, Bundt cake, rum baba, lamington, Ding Dong, Ho Hos, cake pop, petit four, whoopie pie, parkin, French fancy; sponge*, bundt, mr kipling, little debbie, battenburg, zebra cake
 chocolate-cake | chocolate cake, fudge cake, devil's food cake, lava cake
 cream-cake | cream cake, gateau, torte, Black Forest gateau, Boston cream pie, strawberry shortcake; shortcake
 tres-leches | tres leches cake
@@ -810,12 +850,12 @@ cheesecake | cheesecake
 muffin | muffin
 brownie | brownie, blondie, rocky road, tiffin, millionaire's shortbread
 scone | scone, cream tea, rock cake
-doughnut | doughnut, donut, Krispy Kreme, beignet, cruller, funnel cake, jalebi, yum yum
+doughnut | doughnut, donut, Krispy Kreme, beignet, cruller, funnel cake, jalebi, yum yum, Timbits, sopaipilla, malasada, bomboloni, Munchkins, apple fritter; jellabi, donut hole
 churros | churros
-sweet-pastry | Danish pastry, Danish?, cinnamon roll, cinnamon bun, pain aux raisins, sticky bun, iced bun, Chelsea bun, bear claw, palmier, Pop-Tart, toaster pastry, sweet roll, cinnamon swirl, honey bun
+sweet-pastry | Danish pastry, Danish?, cinnamon roll, cinnamon bun, pain aux raisins, sticky bun, iced bun, Chelsea bun, bear claw, palmier, Pop-Tart, toaster pastry, sweet roll, cinnamon swirl, honey bun, Belgian bun, kolache, pan dulce, cream horn, cinnamon twist, Cinnabon, babka, monkey bread, cronut, kouign-amann, coffee roll; toaster strudel
 pain-au-chocolat | pain au chocolat, chocolate croissant
 eclair | éclair, profiteroles, cream puff, choux bun, cannoli, mille-feuille, vanilla slice
-custard-tart | custard tart, pastel de nata, egg tart, custard pie, cream pie, banoffee pie
+custard-tart | custard tart, pastel de nata, egg tart, custard pie, cream pie, banoffee pie, coconut cream pie, banana cream pie, chocolate cream pie, chess pie, buttermilk pie
 fruit-pie | fruit pie, tart*, jam tart, fruit tart, Bakewell tart, treacle tart, galette, strudel
 apple-pie | apple pie, apple tart, apple strudel, tarte Tatin, apple turnover
 pumpkin-pie | pumpkin pie, sweet potato pie
@@ -826,8 +866,8 @@ apple-crumble | apple crumble, apple crisp, apple brown betty
 rhubarb-crumble | rhubarb crumble, rhubarb crisp
 baklava | baklava, kunafa
 yeast-dumpling | sweet yeast dumpling
-biscuits | biscuits, cookies, digestives, shortbread, Rich Tea, Hobnobs, custard creams, ginger nuts, graham crackers, wafers, biscotti, Biscoff, gingerbread, Jammie Dodgers, animal crackers, fortune cookie, ladyfingers, snickerdoodle, stroopwafel, Fig Newtons, fig rolls, ginger snaps; bikkie, biccy, digestive biscuit, malted milk biscuit
-chocolate-biscuits | chocolate biscuits, chocolate chip cookies, Oreos, Jaffa Cakes, Bourbon biscuits, chocolate digestives, Tim Tams, Chips Ahoy, Penguin bar; bourbons
+biscuits | biscuits, cookies, digestives, shortbread, Rich Tea, Hobnobs, custard creams, ginger nuts, graham crackers, wafers, biscotti, Biscoff, gingerbread, Jammie Dodgers, animal crackers, fortune cookie, ladyfingers, snickerdoodle, stroopwafel, Fig Newtons, fig rolls, ginger snaps, Nice biscuit, Garibaldi, Viennese whirl, Nilla wafers, Teddy Grahams, Nutter Butter, Girl Scout cookies, brandy snaps, pizzelle, speculoos, ice cream wafer, rugelach; bikkie, biccy, digestive biscuit, malted milk biscuit, gingernut, biccie, bickie, fig bar, lotus biscoff, party rings, pocky
+chocolate-biscuits | chocolate biscuits, chocolate chip cookies, Oreos, Jaffa Cakes, Bourbon biscuits, chocolate digestives, Tim Tams, Chips Ahoy, Penguin bar, Maryland cookies, Milano cookies, Thin Mints, Tunnock's, Club biscuit, chocolate fingers, florentines; bourbons, blue riband
 alfajor | alfajor
 
 # Puddings and ices
@@ -835,7 +875,7 @@ dessert | dessert, sweet treat, afters
 pudding | pudding, blancmange, Angel Delight, milk pudding; pud
 sponge-pudding | sponge pudding, sticky toffee pudding, jam roly-poly
 bread-pudding | bread pudding, bread and butter pudding
-custard | custard, crème brûlée, crème caramel, flan?, crème anglaise
+custard | custard, crème brûlée, crème caramel, flan?, crème anglaise, baked custard, zabaglione, Bavarian cream, pot de crème, egg custard
 rice-pudding | rice pudding, kheer, tapioca pudding
 mousse | mousse, panna cotta, fool*, syllabub, posset
 trifle | trifle, banana pudding
@@ -843,14 +883,20 @@ tiramisu | tiramisu
 meringue | meringue
 pavlova | pavlova, Eton mess
 jelly | jelly dessert, Jell-O, gelatin dessert; jello
-ice-cream | ice cream, gelato, sundae, soft serve, Magnum?, Ben & Jerry's, Häagen-Dazs, McFlurry, kulfi, choc ice, banana split, frozen custard, Mr Whippy; dairy queen, halo top
+ice-cream | ice cream, gelato, sundae, soft serve, Magnum?, Ben & Jerry's, Häagen-Dazs, McFlurry, kulfi, choc ice, banana split, frozen custard, Mr Whippy; dairy queen, halo top, ice cream lolly, ice cream bar
 ice-cream-cone | ice cream cone, Cornetto, ice cream sandwich
 frozen-yoghurt | frozen yoghurt, frozen yogurt, froyo
-sorbet | sorbet, ice lolly, popsicle, ice pop, granita, slushie, snow cone, Italian ice, sherbet, Slurpee, Calippo
+sherbet | sherbet, Creamsicle
+milk-lolly | milk lolly, Fudgesicle, Mini Milk, pudding pop
+smores | s'mores, Moon Pie, Wagon Wheel
+crispy-cake | crispy cake, Rice Krispies Treat, cornflake cake, crispie cake
+ambrosia | ambrosia salad
+suet-pudding | suet pudding
+sorbet | sorbet, ice lolly, popsicle, ice pop, granita, slushie, snow cone, Italian ice, Slurpee, Calippo; ice pole, freezer pop, shave ice, slush, icee, fruit ice, ice block
 mochi | mochi
 
 # Chocolate and sweets
-chocolate | chocolate, milk chocolate, chocolate bar, Dairy Milk, Cadbury, Galaxy bar, Hershey's, Lindt, truffles, M&M's, Smarties, Toblerone, Easter egg, Creme Egg, Freddo, Wispa, Crunchie, Aero?, candy bar, Quality Street, chocolate buttons, Mini Eggs; chocolatey, lindor, rolos, twirl*
+chocolate | chocolate, milk chocolate, chocolate bar, Dairy Milk, Cadbury, Galaxy bar, Hershey's, Lindt, truffles, M&M's, Smarties, Toblerone, Easter egg, Creme Egg, Freddo, Wispa, Crunchie, Aero?, candy bar, Quality Street, chocolate buttons, Mini Eggs, Minstrels, Revels, Rolo, Yorkie, Celebrations, Heroes, Roses chocolates, Hershey's Kisses, Dove chocolate, Ghirardelli, Godiva, Kinder egg, Milka, Terry's chocolate orange, After Eight, Tony's Chocolonely, Milk Duds, Raisinets, Curly Wurly, Double Decker; chocolatey, lindor, rolos, twirl*, kinder, cadburys, flake bar, junior mints, choc bar, bonbon, whoppers
 white-chocolate | white chocolate, Milkybar
 dark-chocolate | dark chocolate, plain chocolate
 chocolate-chips | chocolate chips, chocolate chunks
@@ -859,7 +905,7 @@ caramel-bar | caramel bar, Mars bar, Milky Way, 3 Musketeers
 peanut-chocolate | peanut chocolate, Snickers, Reese's, peanut butter cups, Butterfinger
 coconut-bar | coconut bar, Bounty bar, Almond Joy
 fudge | fudge, Scottish tablet
-sweets | sweets, candy, gummies, Haribo, gummy bears, jelly beans, wine gums, Skittles, Starburst, lollipop, boiled sweets, hard candy, jelly babies, fruit snacks, Sour Patch Kids, marshmallows, candy floss, cotton candy, Turkish delight, fruit pastilles, cough drops, taffy, Swedish Fish, candy corn, pick and mix, Percy Pigs; lolly, lollies, gumdrops, jolly rancher, werthers
+sweets | sweets, candy, gummies, Haribo, gummy bears, jelly beans, wine gums, Skittles, Starburst, lollipop, boiled sweets, hard candy, jelly babies, fruit snacks, Sour Patch Kids, marshmallows, candy floss, cotton candy, Turkish delight, fruit pastilles, cough drops, taffy, Swedish Fish, candy corn, pick and mix, Percy Pigs, Jelly Tots, Fruit Roll-Up, Nerds, Airheads, Tootsie Roll, Life Savers, Starmix, Tangfastics, Maoam, Fruittella, Gushers, Peeps, Mike and Ike, sherbet lemons, throat lozenge; lolly, lollies, gumdrops, jolly rancher, werthers, sweeties, lozenges, candy cane, gummy worms, gummy, butterscotch candy, sucker?
 liquorice | liquorice, licorice, Twizzlers, liquorice allsorts, Red Vines
 marzipan | marzipan, nougat, halva
 mints | mints, Tic Tacs, Polos?, Mentos, Altoids, breath mint
@@ -871,16 +917,17 @@ latte | latte, cappuccino, flat white, café au lait, caffè latte, white coffee
 cortado | cortado, macchiato, piccolo?
 iced-coffee | iced coffee, Starbucks, Costa coffee, Dunkin
 mocha | mocha, Frappuccino, frappé, caramel macchiato, pumpkin spice latte
+frozen-coffee | frozen coffee, frozen coffee drink, iced coffee drink
 affogato | affogato
 irish-coffee | Irish coffee, espresso martini
 chicory-coffee | chicory coffee, coffee substitute, Barleycup
-milky-tea | builder's tea, cup of tea
+milky-tea | builder's tea, cup of tea, milk tea
 chai | chai, chai latte, masala chai, chai tea, London fog, chai tea latte
 matcha-latte | matcha latte, tea latte
 golden-milk | golden milk, turmeric latte
-bubble-tea | bubble tea, boba, milk tea, Thai iced tea
+bubble-tea | bubble tea, boba, boba tea, Thai iced tea
 hot-chocolate | hot chocolate, hot cocoa, drinking chocolate
-malted-drink | malted drink, Horlicks, Ovaltine, Milo, malted milk
+malted-drink | malted drink, Horlicks, Ovaltine, Milo, malted milk, Bournvita
 atole | atole
 
 # Cold drinks
@@ -891,27 +938,27 @@ spritzer | juice spritzer
 vegetable-juice | vegetable juice, green juice, V8
 smoothie | smoothie, Innocent smoothie
 milkshake | milkshake, shake*, malt shake, thick shake
-flavoured-milk | flavoured milk, chocolate milk, Nesquik, Yazoo, Yoo-hoo, flavored milk
+flavoured-milk | flavoured milk, chocolate milk, Nesquik, Yazoo, Yoo-hoo, flavored milk, strawberry milk, banana milk
 lassi | lassi, drinking yoghurt, yogurt drink, Actimel, Yakult
 eggnog | eggnog, advocaat
 horchata | horchata
-protein-powder | protein powder, protein*, protein isolate
+protein-powder | protein powder, protein*, protein isolate; protein sludge, mass gainer
 protein-shake | protein shake, protein drink, Premier Protein, Muscle Milk, protein smoothie
-meal-shake | meal replacement shake, Ensure shake, SlimFast, Fortisip, Complan, nutritional drink, Carnation breakfast; meal replacement, nutritional shake, infant formula
+meal-shake | meal replacement shake, Ensure shake, SlimFast, Fortisip, Complan, nutritional drink, Carnation breakfast; meal replacement, nutritional shake, infant formula, instant breakfast, boost shake, glucerna, ensure plus, shakeology, herbalife, kachava, orgain
 huel | Huel, Soylent
 cola | cola, Coke, Coca-Cola, Pepsi, Dr Pepper
 diet-cola | diet cola, Diet Coke, Coke Zero, Pepsi Max, Diet Pepsi
-soft-drink | soft drink, soda, fizzy drink, lemonade, Fanta, Sprite, 7UP, ginger ale, ginger beer, root beer, tonic water, tonic, Mountain Dew, Irn-Bru, cream soda, soda pop, bitter lemon; can of pop, limeade, lilt, sunkist
+soft-drink | soft drink, soda, fizzy drink, lemonade, Fanta, Sprite, 7UP, ginger ale, ginger beer, root beer, tonic water, tonic, Mountain Dew, Irn-Bru, cream soda, soda pop, bitter lemon, Tango, Orangina, Schweppes, Sierra Mist, Fresca, Faygo, dandelion and burdock, Shloer; can of pop, limeade, lilt, sunkist, mtn dew, 7 up, sodapop, carbonated drink, orangeade, cherryade
 prebiotic-soda | prebiotic soda, Olipop, Poppi
-squash | fruit squash, cordial?, orange squash, Ribena, Vimto, Robinsons?, Kool-Aid, Capri-Sun, fruit punch, fruit drink, juice drink, Sunny D, blackcurrant squash, elderflower cordial, Snapple; elderflower
+squash | fruit squash, cordial?, orange squash, Ribena, Vimto, Robinsons?, Kool-Aid, Capri-Sun, fruit punch, fruit drink, juice drink, Sunny D, blackcurrant squash, elderflower cordial, Snapple, J2O, Oasis drink, Fruit Shoot, Hi-C, Hawaiian Punch, Sunny Delight, barley water, Tang; elderflower, punch*, lime cordial, minute maid
 diet-drink | diet drink, Crystal Light, flavoured water, flavored water, Vitaminwater
 iced-tea | iced tea, sweet tea, ice tea, Arnold Palmer
-energy-drink | energy drink, Red Bull, Monster Energy, Celsius drink, Rockstar energy; monster*
+energy-drink | energy drink, Red Bull, Monster Energy, Celsius drink, Rockstar energy, Lucozade Energy; monster*, celsius?, alani nu, bang energy, 5 hour energy, relentless?
 sports-drink | sports drink, Gatorade, Lucozade, Powerade, energy gel, isotonic drink
 
 # Alcoholic drinks
 shandy | shandy
-cocktail | cocktail, mojito, margarita, daiquiri, cosmopolitan, caipirinha, mai tai, Moscow mule, Long Island iced tea, whiskey sour, alcopop, rum punch, hot toddy, pornstar martini, Pimm's, mixed drink; gimlet, tom collins, mint julep
+cocktail | cocktail, mojito, margarita, daiquiri, cosmopolitan, caipirinha, mai tai, Moscow mule, Long Island iced tea, whiskey sour, alcopop, rum punch, hot toddy, pornstar martini, Pimm's, mixed drink, paloma, screwdriver, tequila sunrise, sex on the beach, dark and stormy, Bahama mama, sidecar, Smirnoff Ice, WKD, hard lemonade; gimlet, tom collins, mint julep, lemon drop, jagerbomb, cape cod, sea breeze
 mocktail | mocktail, Shirley Temple
 gin-and-tonic | gin and tonic, G&T; gin tonic, gnt
 short-cocktail | Negroni, old fashioned, Manhattan cocktail
@@ -919,7 +966,7 @@ spritz | spritz, Aperol spritz, Aperol, mimosa, Bellini, Buck's fizz, Campari, k
 sangria | sangria, mulled wine, wine cooler
 bloody-mary | Bloody Mary
 pina-colada | piña colada
-liqueur | liqueur, amaretto, Kahlúa, limoncello, Cointreau, sambuca, Jägermeister, Malibu
+liqueur | liqueur, amaretto, Kahlúa, limoncello, Cointreau, sambuca, Jägermeister, Malibu, curaçao, Grand Marnier, triple sec, Southern Comfort, Tia Maria, Fireball, sloe gin, Drambuie
 cream-liqueur | cream liqueur, Baileys, Irish cream, White Russian
 
 # Words that change a dish

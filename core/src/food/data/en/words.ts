@@ -6,7 +6,7 @@
 //   omitted    May be left out of a name.
 //   joints     May stand between the parts of a compound.
 //   tails      A long word that ends in one of these is that food, whatever it begins with.
-//   leads      Food lists put these first, and the kind after a comma: "Milk, oat".
+//   leads      With a comma and then one of the kinds, these are one food and no list: "Milk, oat".
 //   and, with  Between two dishes.            of       Inside one: "leche de avena".
 //   without    The next food was left out.    nor      So was this one.          free  So was the one before.
 //   little     Too little to matter.          small, large, numbers, weight, measure: other amounts.
@@ -20,18 +20,19 @@ export const WORDS = `
 endings | ies>i, ie>i, y>i, oes>o, oe>o, ches>ch, che>ch, shes>sh, sses>ss, ss>ss, xes>x, s>
 shorthand | &>and, n>and, nd>and, w>with, choc>chocolate, choco>chocolate, choccy>chocolate, yogurt>yoghurt
 shorthand | omelet>omelette, soy>soya, chk>chicken
-leads | milk, yoghurt, kefir, pasta, spaghetti, noodles, flour, tortilla, crackers, cereal, pie, sauce, oil, juice
-leads | butter, vinegar, beans, cheese, soup, tea, syrup, jam, nuts, seeds, dressing, salad dressing, melon, squash
-leads | lettuce, cream, ice cream, sausage, fish, candy, latte, coffee creamer, peppers, bran, chips
+leads | milk, yoghurt, kefir, cream, ice cream, cheese, latte, coffee creamer, pasta, spaghetti, noodles, flour
+leads | tortilla, crackers, cereal, bran, sauce, oil, butter, soy milk, almond milk, oat milk, rice milk, coconut milk
+kinds | oat, soy, soya, almond, coconut, rice, corn, cashew, hemp, pea, buckwheat, chickpea, lentil, quinoa, potato
+kinds | peanut, garlic, chocolate, almond milk, coconut milk, soy milk, brown rice
 
 # Little words
-and | and, or, plus, then, also, followed by, after, before, and/or
+and | and, plus, then, also, followed by, after, before
 with | with, w/, on, in, over, inside, topped with, served with, made with, filled with, containing, including, incl
 with | inc, side of
 of | of, from, made of, made from
 without | no, not, without, w/o, wo, minus, hold the, excluding, except, instead of, skipped, didn't have, didn't eat
 without | never, avoided, other than, free of, sans
-nor | nor
+nor | nor, or, and/or
 free | free
 
 # Amounts
@@ -60,19 +61,19 @@ filler | yesterday, tonight, morning, afternoon, evening, night, late, early, ho
 filler | canteen, cafeteria, pub, school, party, takeaway, takeout, take away, delivery, leftover, left over, homemade
 filler | home made, shop, store, mum, mom, dad, nan, nana, gran, grandma, packed, buffet, picnic, platter, combo
 filler | special, recipe, style, type, kind, brand, flavour, flavor, flavoured, flavored, variety, assorted, mix, mixed
-filler | mixture, blend, medley, selection, base, based, topping, filling, filled, stuffed, topped, covered, dipped
-filler | added, served, prepared, used
+filler | blend, medley, selection, base, based, topping, filling, filled, topped, covered, dipped, added, served
+filler | prepared, used
 filler | raw, fresh, frozen, tinned, canned, jarred, bottled, dried, dry, dehydrated, instant, cooked, uncooked, boiled
 filler | hard boiled, soft boiled, poached, roast, roasted, toasted, chargrilled, chargrill, grill, griddled, charred
-filler | seared, braised, stewed, simmered, slow, slow cooked, smoked, smoke, smoky, smokey, cured, pickled, fermented
-filler | microwave, microwaved, heated, reheated, warm, hot, cold, iced, chilled, mashed, smashed, pureed, puree
-filler | crushed, chopped, diced, sliced, grated, shredded, minced, ground, pulled, whipped, melted, blended, peeled
-filler | cut, rolled, puffed, popped, flaked, sprouted, soaked, drained, squeezed, pressed, brewed, reconstituted
-filler | concentrate, powdered, powder, paste, extract, liquid, ready, ready to eat, ready to heat, ready to drink
-filler | quick, easy, loaded, sticky, crisp, crispy, crunchy, crunch, smooth, chunky, soft, hard, firm, silken, thick
-filler | thin, ripe, unripe, rare, well done, runny, tender, fluffy, juicy, stale, burnt, wilted, dressed, seasoned
-filler | salted, unsalted, salty, savoury, savory, sweet, sour, bitter, tangy, zesty, rich, strong, weak, mature, aged
-filler | sharp, still, sparkling, fizzy, carbonated, draft, draught, craft, neat
+filler | seared, simmered, slow, slow cooked, smoked, smoke, smoky, smokey, cured, pickled, fermented, microwave
+filler | microwaved, heated, reheated, warm, hot, cold, iced, chilled, mashed, smashed, pureed, puree, crushed, chopped
+filler | diced, sliced, grated, shredded, minced, ground, pulled, whipped, melted, blended, peeled, cut, rolled, puffed
+filler | popped, flaked, sprouted, soaked, drained, squeezed, pressed, brewed, reconstituted, concentrate, powdered
+filler | powder, paste, extract, liquid, ready, ready to eat, ready to heat, ready to drink, quick, easy, loaded, sticky
+filler | crisp, crispy, crunchy, crunch, smooth, chunky, soft, hard, firm, silken, thick, thin, ripe, unripe, rare
+filler | well done, runny, tender, fluffy, juicy, stale, burnt, wilted, dressed, seasoned, salted, unsalted, salty
+filler | savoury, savory, sweet, sour, bitter, tangy, zesty, rich, strong, weak, mature, aged, sharp, still, sparkling
+filler | fizzy, carbonated, draft, draught, craft, neat
 filler | plain, natural, organic, pure, whole, full, full fat, low, low fat, lowfat, nonfat, non fat, reduced, high
 filler | high protein, fat, fatty, lean, light, lite, skinny, skim, skimmed, semi, healthy, original, classic
 filler | traditional, standard, normal, simple, basic, fancy, deluxe, premium, finest, best, good, nice, real, new, old
@@ -82,11 +83,9 @@ filler | long, short, round, flat, single, multi, super, king, size, sized, ns, 
 filler | packaged, imitation, substitute, alternative, beverage, product, includes, solids, part, separable, trimmed
 filler | meat only
 filler | red, green, yellow, white, black, brown, dark, golden, purple, pink, blue, English, Irish, Scottish, Welsh
-filler | British, American, French, Italian, Spanish, German, Greek, Turkish, Mexican, Cuban, Puerto Rican, Caribbean
-filler | Jamaican, Brazilian, Peruvian, Indian, Chinese, Japanese, Korean, Thai, Vietnamese, Asian, Oriental, Moroccan
-filler | Lebanese, Persian, African, Mediterranean, Middle Eastern, Polish, Russian, Swedish, Belgian, Dutch, Hawaiian
-filler | Atlantic, Pacific, Southern, Southwest, Tex Mex, New York, country, farmhouse, garden, house, street, spring
-filler | summer, winter, tropical, Christmas, birthday
+filler | British, American, French, German, Greek, Turkish, Brazilian, Japanese, Polish, Russian, Swedish, Belgian
+filler | Dutch, Atlantic, Pacific, Southern, New York, country, farmhouse, garden, house, street, spring, summer, winter
+filler | tropical, Christmas, birthday
 filler | fillet, filet, breast, thigh, leg, loin, tenderloin, shoulder, shank, belly, chop, rack, joint, neck, tail
 filler | feet, hearts, leaf, leaves, root, stalk, stem, floret, spear, tip, shoot, pod, kernel, husk, zest, pulp, flakes
 filler | strips, cubes, rings, balls, bite, bites, fingers, pieces, halves, segments, clusters, puffs, pops, thins
@@ -94,7 +93,14 @@ filler | twists, links, spread, spray, cone, layer, pocket, nest, boat, stack
 filler | Tesco, Sainsbury's, Asda, Morrisons, Waitrose, Aldi, Lidl, M&S, Co-op, Costco, Kirkland, Walmart, Trader Joe's
 filler | Whole Foods, Kroger, Pret, Panera, Wagamama, Heinz, Kellogg's, Nestlé, Kraft, Campbell's, Birds Eye, McVitie's
 filler | Jacob's, Nabisco, General Mills, Hormel, Tyson, Oscar Mayer, Silk, Arla, Dole, Knorr, Uncle Ben's, Old El Paso
-filler | Barilla, Pillsbury, Myprotein, HelloFresh, Gousto
+filler | Barilla, Pillsbury, Myprotein, HelloFresh, Gousto, made up, cutlet, average, retail, undiluted, diluted
+filler | concentrated, unflavored, unflavoured, individual, crusty, flaky, shortcrust, parboiled, polished, sifted
+filler | refrigerated, freshly, lightly, pre, hand, stone, sourced, local, seasonal, sprouting, tenderised, pounded
+filler | everything, dirty, treat, caps, vintage, extra virgin, cold pressed, shaved, julienne, spiralised, spiralized
+filler | blanched, caramelised, caramelized, sauced, tossed, drizzled, layered, wrapped, skewered, marbled
+filler | double cooked, triple cooked, thin cut, thick cut, bone in, dark meat, light meat, bottom, flank, quarters
+filler | value, family, fun, share, sharing, bitesize, snack size, to go, drive thru, vending, machine, station, airport
+filler | plane, hotel, hospital, lunchbox, nothing, else, as well, mainly, mostly, bits, stuff, things, various
 
 # Not foods
 ordinary | aftershave, alden, alien, allen, ample, animate, apply, aquarius, aryan, aspen, badgers, baltic, baltimore

@@ -37,12 +37,12 @@ milk | leche, leche entera, leche desnatada, leche semidesnatada, leche descrema
 lactose-free-milk | leche sin lactosa, leche deslactosada
 cream | nata, crema, crema de leche, nata montada, crema batida; cremoso, cremosa
 sour-cream | crema agria, nata agria, crema ácida
-yoghurt | yogur, yogur natural, yogur griego, cuajada, jocoque
+yoghurt | yogur, yogur natural, yogur griego, cuajada, jocoque; yogurt, yogures, yoghourt
 kefir | kéfir
 whey | suero de leche, proteína de suero
 butter | mantequilla, ghee
 cheese | queso, quesito, queso fundido, tranchete
-hard-cheese | queso curado, queso manchego, queso semicurado, queso de oveja, idiazábal, queso amarillo, cotija
+hard-cheese | queso curado, queso manchego, queso semicurado, queso de oveja, idiazábal, queso amarillo, cotija, provoleta, provolone, queso de bola, queso Chihuahua, queso gouda, queso emmental, tetilla, queso mahón, queso cheddar
 parmesan | parmesano, queso parmesano
 brie | brie, camembert
 blue-cheese | queso azul, cabrales, roquefort
@@ -67,33 +67,33 @@ plant-cheese | queso vegano
 
 # Meat
 meat | carne, carne roja
-beef | ternera, res, carne de res, vacuno, buey, añojo, vaca
-pork | cerdo, lomo, puerco, chancho, cochinillo, lechón, secreto ibérico, chuleta, magro, codillo, cinta de lomo, presa ibérica
+beef | ternera, res, carne de res, vacuno, buey, añojo, vaca, falda de res, vacío, entraña, asado de tira, matambre de res, morcillo, aguayón, sobrebarriga, cuadril
+pork | cerdo, lomo, puerco, chancho, cochinillo, lechón, secreto ibérico, chuleta, magro, codillo, cinta de lomo, presa ibérica, zorza, raxo, oreja de cerdo, manitas de cerdo, pluma ibérica, solomillo de cerdo, lomo de cerdo, aguja de cerdo, bondiola, marrano, cochino; oreja?
 lamb | cordero, lechazo, cabrito, borrego, chivo
-chicken | pollo, pechuga de pollo, pollo asado, muslo de pollo, gallina; pechuga, contramuslo
+chicken | pollo, pechuga de pollo, pollo asado, muslo de pollo, gallina, jamoncitos, cuarto de pollo, alas de pollo; pechuga, contramuslo, ave?
 turkey | pavo, pechuga de pavo, guajolote
 duck | pato, ganso, magret
 game | carne de caza, conejo, venado, ciervo, jabalí, codorniz, perdiz, cuy
 offal | casquería, hígado, riñones, mollejas, vísceras; lengua*
 bacon | beicon, bacon, panceta, tocino, tocineta
 ham | jamón, jamón serrano, jamón york, jamón ibérico, jamón cocido, lacón, paleta ibérica
-cured-meat | fiambre, embutido, mortadela, cecina, chopped, lomo embuchado
+cured-meat | fiambre, embutido, mortadela, cecina, chopped, lomo embuchado, chóped, lomo ibérico, cabeza de jabalí, queso de puerco
 gelatine | colágeno, grenetina
 lard | manteca
 
 # Fish and seafood
 fish | pescado
-white-fish | pescado blanco, merluza, bacalao, lubina, dorada, lenguado, rape, pescadilla, rodaballo, besugo, mero, corvina, huachinango, mojarra, róbalo, panga, cazón
+white-fish | pescado blanco, merluza, bacalao, lubina, dorada, lenguado, rape, pescadilla, rodaballo, besugo, mero, corvina, huachinango, mojarra, róbalo, panga, cazón, gallo de mar, salmonete, rosada, abadejo, palometa, congrio, reineta, pargo, tilapia, bagre, fletán, bacaladilla, sargo
 salmon | salmón, salmón ahumado
-tuna | atún, bonito del norte, ventresca; bonito*
+tuna | atún, bonito del norte, ventresca, mojama, melva; bonito*
 oily-fish | pescado azul, sardinas, caballa, trucha, arenque, pez espada, jurel, anguila; emperador*
 anchovy | anchoas, boquerones
 roe | huevas, caviar
 fish-sauce | salsa de pescado
 seafood | marisco, frutos del mar
-prawns | gambas, camarones, langostinos, cigalas, gambones
+prawns | gambas, camarones, langostinos, cigalas, gambones, quisquillas, carabineros
 crab | cangrejo, langosta, bogavante, centollo, jaiba, nécora
-mussels | mejillones, almejas, ostras, vieiras, berberechos, navajas, ostiones, caracoles, zamburiñas, percebes
+mussels | mejillones, almejas, ostras, vieiras, berberechos, navajas, ostiones, caracoles, zamburiñas, percebes, coquinas, chirlas, cholgas, machas, choros, conchas de abanico, bígaros
 squid | calamar, pulpo, sepia, chipirones
 
 # Pulses and meat substitutes
@@ -110,7 +110,7 @@ meat-substitute | carne vegetal, Heura
 pea-protein | proteína vegetal, proteína de guisante
 
 # Vegetables
-vegetables | verduras, vegetales, hortalizas
+vegetables | verduras, vegetales, hortalizas, borraja, flor de calabaza, quelites, verdolagas, huitlacoche, tagarninas, olluco
 onion | cebolla, cebolla morada, chalota; encebollado, encebollada
 spring-onion | cebolleta, cebollín, cebolla de verdeo, calçots
 garlic | ajo, diente de ajo, ajetes
@@ -133,7 +133,7 @@ sugar-snaps | guisantes dulces
 green-beans | judías verdes, ejotes, vainitas, chauchas, porotos verdes
 bean-sprouts | brotes de soja, germinados
 tomato | tomate, jitomate, tomates cherry, tomate triturado
-pepper | pimiento, pimiento rojo, pimiento verde, morrón, pimientos de Padrón, piquillo
+pepper | pimiento, pimiento rojo, pimiento verde, morrón, pimientos de Padrón, piquillo, rajas, chile poblano, ají dulce, pimentón rojo
 carrot | zanahoria
 parsnip | chirivía
 swede | nabo, colinabo
@@ -157,7 +157,7 @@ gherkin | pepinillos, encurtidos
 avocado | aguacate, palta
 
 # Fruit
-fruit | fruta, fruta del tiempo
+fruit | fruta, fruta del tiempo, zapote, tejocote, nance, granadilla, uchuva, tomate de árbol, feijoa, higo chumbo
 apple | manzana, compota de manzana
 pear | pera
 mango | mango
@@ -217,7 +217,7 @@ sunflower-seeds | pipas, semillas de girasol; girasol
 sesame | sésamo, ajonjolí, tahini
 
 # Herbs, spices and seasonings
-chilli | chile, guindilla, ají, jalapeño, chipotle, cayena, rocoto; picante, picoso, picosa, enchilado
+chilli | chile, guindilla, ají, jalapeño, chipotle, cayena, rocoto, chile serrano, chile habanero, chile de árbol, chile guajillo, ají amarillo, merkén, Tajín; picante, picoso, picosa, enchilado
 horseradish | rábano picante, wasabi
 black-pepper | pimienta
 paprika | pimentón
@@ -234,7 +234,7 @@ mustard | mostaza
 vinegar | vinagre, vinagre de Módena, vinagre de manzana
 soy-sauce | salsa de soja, salsa de soya, sillao
 miso | miso
-stock | caldo, consomé
+stock | fondo de cocina
 
 # Fats
 oil | aceite, aceite de oliva, aceite de girasol; aove, aceite de oliva virgen extra
@@ -265,11 +265,11 @@ herbal-tea | infusión, poleo, poleo menta, tila, rooibos, tisana
 chamomile-tea | manzanilla
 kombucha | kombucha, tepache
 alcohol | alcohol
-beer | cerveza, caña, chela, birra, Mahou, botellín
-wine | vino, vino tinto, vino blanco, cava, tinto, champán, albariño, verdejo, vino rosado
+beer | cerveza, caña, chela, birra, Mahou, botellín, cerveza artesanal, tercio?, litrona, Estrella Galicia, Cruzcampo, caguama, cervecita
+wine | vino, vino tinto, vino blanco, cava, tinto, champán, albariño, verdejo, vino rosado, txakoli, Ribera del Duero, fino?, vinito, malbec
 sweet-wine | vino dulce, vermut, jerez, oporto, moscatel
 cider | sidra
-spirits | aguardiente, ron, ginebra, tequila, mezcal, pisco, orujo, coñac, chupito, güisqui
+spirits | aguardiente, ron, ginebra, tequila, mezcal, pisco, orujo, coñac, chupito, güisqui, anís seco, whisky, vodka, brandy, cachaza
 
 # Supplements
 supplement | suplemento, vitaminas, vitamina D, vitamina C, calcio, ácido fólico, creatina, multivitamínico, lactasa
@@ -286,13 +286,15 @@ flour | harina, masa
 wholegrain | cereal integral, salvado, multicereales
 breadcrumbs | pan rallado, picatostes; empanado, empanizado, empanizada, apanado
 batter | rebozado, tempura; rebozada, a la romana, capeado, a la andaluza
-coating | enharinado
+coating | enharinado*
 pan-frying | salteado; salteada, rehogado, rehogada
 pastry | hojaldre, masa quebrada
 pizza-base | masa de pizza
 mince | carne picada, carne molida
 sofrito | sofrito, hogao
 marinade | adobo; adobado, adobada, marinado, marinada
+broth | caldo, consomé
+seasoned | guisada*; estofada*, mexicano*, mexicana*, criollo*, criolla*, vizcaína*, veracruzana*, riojana*, chilindrón*
 icing | glaseado, betún
 
 # Sauces, dips and spreads
@@ -351,9 +353,9 @@ creamer | crema para café
 whipped-topping | chantilly
 
 # Bread
-bread | pan, pan blanco, pan integral, pan de molde, barra de pan, chapata, hogaza, pan Bimbo, pan de pueblo
+bread | pan, pan blanco, pan integral, pan de molde, barra de pan, chapata, hogaza, pan Bimbo, pan de pueblo, pan francés, pan de barra, pan casero, pan de cereales, pan de caja, pan amasado, pan lactal, pan de payés; pancito, panes
 gluten-free-bread | pan sin gluten
-toast | tostada, tosta, pan tostado, biscote
+toast | tostada, tosta, pan tostado, biscote, tostadita
 sourdough | pan de masa madre, masa madre
 rye-bread | pan de centeno
 roll | panecillo, bolillo, mollete, bollo, telera, marraqueta, hallulla
@@ -369,7 +371,7 @@ garlic-bread | pan de ajo
 bruschetta | pan con tomate, pan tumaca, pa amb tomàquet
 fruit-bread | pan de pasas
 pretzel | pretzel
-crackers | galletas saladas, picos, colines, regañás
+crackers | galletas saladas, picos, colines, regañás, tostaditas, galletas de agua, galletas de soda, rosquilletas, crackers
 crispbread | pan crujiente
 oatcakes | tortitas de avena
 rice-cakes | tortitas de arroz, galletas de arroz
@@ -410,19 +412,19 @@ avocado-toast | tostada de aguacate
 cheese-on-toast | sándwich mixto, bikini, molletes, tostado de jamón y queso
 
 # Sandwiches, burgers and wraps
-sandwich | bocadillo, sándwich, bocata, montadito, emparedado, pincho, pulga*, sánguche
+sandwich | bocadillo, sándwich, bocata, montadito, emparedado, pincho, pulga*, sánguche, serranito, chacarero, barros luco, tramezzino, pepito de lomo
 butter-bread | pan con mantequilla
 club-sandwich | sándwich club
 cheesesteak | pepito, chivito, lomito
 cuban-sandwich | sándwich cubano
 torta | torta, torta ahogada, pambazo
 wrap | wrap
-burger | hamburguesa
+burger | hamburguesa; amburguesa
 cheeseburger | hamburguesa con queso
 patty | filete ruso
 veggie-burger | hamburguesa vegetal, hamburguesa vegana
 chicken-burger | hamburguesa de pollo
-hot-dog | perrito caliente, pancho, perro caliente, choripán
+hot-dog | perrito caliente, pancho, perro caliente, choripán, completo italiano, dogo, jocho
 fast-food | comida rápida
 doner | kebab, durum
 shish-kebab | brocheta, pincho moruno, anticuchos, pinchitos
@@ -467,7 +469,7 @@ risotto | risotto, arroz meloso
 paella | paella, arroz a banda, arroz negro, arroz caldoso, arroz al horno, arroz con mariscos
 arroz-con-pollo | arroz con pollo, asopao, locrio
 arroz-cubana | arroz a la cubana
-rice-and-beans | gallo pinto, moros y cristianos, arroz con frijoles, arroz con gandules, congrí, casado*, tacu tacu
+rice-and-beans | gallo pinto, moros y cristianos, arroz con frijoles, arroz con gandules, congrí, casado*, tacu tacu, calentado, casamiento, arroz mamposteao
 sushi | sushi
 sashimi | sashimi, tiradito
 stuffed-vine-leaves | hojas de parra
@@ -475,7 +477,7 @@ stuffed-peppers | pimientos rellenos
 cabbage-rolls | rollitos de col
 
 # Soups
-soup | sopa
+soup | sopa, sopa de cocido, sopa de sobre, menestrón, aguadito, chairo, sopa de mondongo
 vegetable-soup | sopa de verduras, puré de verduras, crema de verduras, sopa juliana
 cream-soup | sopa crema
 smooth-soup | sopa triturada; crema de
@@ -489,6 +491,8 @@ potato-soup | sopa de papa, ajiaco
 lentil-soup | sopa de lentejas
 pea-soup | crema de guisantes
 minestrone | minestrone
+wedding-soup | sopa de picadillo, sopa de albóndigas
+changua | changua
 chowder | chupe
 fish-soup | sopa de pescado, sopa de marisco, zarzuela de marisco, suquet, caldereta de pescado, encebollado de pescado
 miso-soup | sopa de miso
@@ -501,10 +505,11 @@ pozole | pozole
 menudo | menudo, callos, mondongo, pancita
 
 # Stews and casseroles
-stew | estofado, guiso, caldereta, guisado, carne guisada, rabo de toro, carrilleras, fricandó, jardinera; guisada, estofada
+stew | estofado, guiso, caldereta, guisado, carne guisada, rabo de toro, carrilleras, fricandó, jardinera, carrillada, chilorio, mixiote, seco de carne, sudado, hilachas, pepián, charquicán, chanfaina, puchero canario
 casserole | cazuela
 wine-stew | al vino
 goulash | gulash
+baleada | baleada
 fricassee | fricasé, pepitoria
 chilli-con-carne | chile con carne
 ratatouille | pisto, samfaina, tumbet
@@ -523,11 +528,11 @@ ribs | costillas, costillar
 pulled-pork | cerdo desmechado
 pot-roast-german | redondo de ternera, carne mechada
 roulade | matambre
-mixed-grill | parrillada, asado argentino
+mixed-grill | parrillada, asado argentino, barbacoa de carne, churrascada, fritanga mixta; un asado
 meatballs | albóndigas
 meatloaf | albondigón, pan de carne
 savoury-mince | picadillo
-sausage | salchicha, longaniza, butifarra
+sausage | salchicha, longaniza, butifarra, salchicha fresca, botillo, farinato
 garlic-sausage | chistorra
 frankfurter | salchicha de Frankfurt, vienesa
 salami | salchichón, fuet, salami, salame
@@ -537,7 +542,7 @@ pate | paté, foie
 jerky | charqui, machaca, tasajo
 pork-scratchings | chicharrón, torreznos, cortezas
 schnitzel | milanesa, escalope, filete empanado
-cordon-bleu | san jacobo, cachopo, flamenquín
+cordon-bleu | san jacobo, cachopo, flamenquín, libritos de lomo, libritos
 fried-chicken | pollo frito, pollo broaster
 nuggets | nuggets de pollo, fingers de pollo, lagrimitas
 wings | alitas, alitas de pollo
@@ -554,6 +559,8 @@ fondue | fondue
 battered-fish | pescado frito, pescaíto frito, pescado rebozado
 fish-fingers | palitos de pescado, varitas de merluza
 fishcake | buñuelos de bacalao, tortillitas de camarones
+fish-loaf | pastel de cabracho
+cod-salad | esqueixada, serenata de bacalao
 scampi | gambas rebozadas
 calamari | calamares a la romana, rabas, calamares fritos, chopitos
 crab-sticks | surimi, palitos de cangrejo, gulas
@@ -564,7 +571,7 @@ moules | a la marinera
 pulpo-gallega | pulpo a la gallega, pulpo a feira
 
 # Mexican and Latin American dishes
-tacos | tacos, sopes, huaraches, tlacoyos, tlayuda
+tacos | tacos, sopes, huaraches, tlacoyos, tlayuda, panuchos, salbutes, memelas, garnachas, vampiros, mulitas
 burrito | burrito
 chimichanga | chimichanga
 fajitas | fajitas, alambre
@@ -577,7 +584,7 @@ tamales | tamales, tamal, hallaca, humita, nacatamal
 arepa | arepa, gorditas, cachapa
 pupusa | pupusas
 refried-beans | frijoles refritos
-carnitas | carnitas, al pastor, cochinita pibil, pernil
+carnitas | carnitas, al pastor, cochinita pibil, pernil, cochinita, chicharrón en salsa
 barbacoa | barbacoa, birria
 carne-asada | carne asada
 tinga | tinga
@@ -637,8 +644,9 @@ croquettes | papa rellena
 croquetas | croquetas
 cauliflower-cheese | coliflor gratinada
 creamed-spinach | espinacas a la crema
+pickled-vegetables | curtido
 onion-rings | aros de cebolla
-fritters | frituras de harina, tortitas fritas
+fritters | frituras de harina, tortitas fritas, alcapurrias, bacalaítos, carimañolas, sorullitos
 mozzarella-sticks | tequeños, palitos de queso
 migas | migas
 ready-meal | comida precocinada
@@ -646,7 +654,7 @@ ready-meal | comida precocinada
 # Savoury snacks
 crisps | patatas de bolsa, papitas, patatas chips, Sabritas
 tortilla-chips | totopos, kikos, Doritos
-corn-puffs | gusanitos, ganchitos
+corn-puffs | gusanitos, ganchitos, Chizitos, Cheetos, Risketos
 popcorn | palomitas, pochoclo, canchita, cotufas
 trail-mix | cóctel de frutos secos
 cereal-bar | barrita de cereales, barrita, barra de granola
@@ -655,7 +663,7 @@ date-bar | barrita de dátiles
 protein-bar | barrita de proteínas, barrita proteica
 
 # Cakes, biscuits and sweet pastries
-cake | bizcocho, pastel, queque, magdalena, sobao, ponqué, panqué, budín inglés, mantecada
+cake | bizcocho, pastel, queque, magdalena, sobao, ponqué, panqué, budín inglés, mantecada, bizcochuelo, chocotorta, pastelillo, Gansito, plum cake, coca dulce, bica
 chocolate-cake | tarta de chocolate, pastel de chocolate
 cream-cake | tarta, brazo de gitano, torta de cumpleaños
 tres-leches | tres leches
@@ -668,7 +676,7 @@ muffin | muffin
 brownie | brownie
 doughnut | dónut, rosquilla, dona, buñuelos, berlina, pestiños, picarones
 churros | churros, porras
-sweet-pastry | bollería, ensaimada, palmera, pan dulce, concha, factura*
+sweet-pastry | bollería, ensaimada, palmera, pan dulce, concha, factura*, facturas?, xuixo, caña de crema, cuerno, orejas?, pastelito dulce
 pain-au-chocolat | napolitana, napolitana de chocolate
 eclair | profiteroles, milhojas, pionono
 custard-tart | pastel de nata
@@ -678,7 +686,7 @@ pumpkin-pie | pay de calabaza
 lemon-pie | tarta de limón
 crumble | crumble
 baklava | baklava
-biscuits | galletas, galletas María, pastas de té, polvorones, mantecados, barquillos, obleas
+biscuits | galletas, galletas María, pastas de té, polvorones, mantecados, barquillos, obleas, galletas Digestive, campurrianas, rosquillos, marranitos, tejas, perrunillas
 chocolate-biscuits | galletas de chocolate, galletas Príncipe
 alfajor | alfajor
 
@@ -686,7 +694,7 @@ alfajor | alfajor
 dessert | postre
 pudding | pudin, budín
 bread-pudding | capirotada, budín de pan
-custard | natillas, flan, crema catalana, crema pastelera, leche frita, flan de huevo
+custard | natillas, flan, crema catalana, crema pastelera, leche frita, flan de huevo, tocino de cielo, quesillo de leche, jericalla, majarete, mazamorra, suspiro limeño
 rice-pudding | arroz con leche
 mousse | mousse
 tiramisu | tiramisú
@@ -698,7 +706,7 @@ frozen-yoghurt | yogur helado
 sorbet | sorbete, polo*, granizado, paleta helada, raspado
 
 # Chocolate and sweets
-chocolate | chocolate, chocolate con leche, bombones, chocolatina, Lacasitos
+chocolate | chocolate, chocolate con leche, bombones, chocolatina, Lacasitos, tableta de chocolate, chocolatín, trufas
 white-chocolate | chocolate blanco
 dark-chocolate | chocolate negro, chocolate amargo
 chocolate-chips | pepitas de chocolate, chispas de chocolate
@@ -712,7 +720,7 @@ sugar-free-sweets | caramelos sin azúcar
 chewing-gum | chicle
 
 # Hot drinks
-latte | café con leche, capuchino
+latte | café con leche, capuchino, cafelito con leche, lágrima?
 cortado | cortado, café cortado, manchado
 iced-coffee | café con hielo, café helado
 mocha | café bombón, moca
@@ -723,7 +731,7 @@ hot-chocolate | chocolate caliente, Cola Cao, chocolate a la taza
 atole | atole, champurrado
 
 # Cold drinks
-juice | zumo, jugo, néctar
+juice | zumo, jugo, néctar, licuado de frutas, jugo natural
 orange-juice | zumo de naranja, jugo de naranja
 apple-juice | zumo de manzana, jugo de manzana
 vegetable-juice | jugo verde
@@ -738,7 +746,7 @@ protein-shake | batido de proteínas
 meal-shake | batido sustitutivo
 cola | Coca-Cola, refresco de cola, coca
 diet-cola | Coca-Cola Zero, Coca-Cola light
-soft-drink | refresco, gaseosa, limonada, tónica, Jarritos, Inca Kola
+soft-drink | refresco, gaseosa, limonada, tónica, Jarritos, Inca Kola, Kas, Trina, Bitter Kas, Sidral, Postobón
 squash | agua fresca, agua de jamaica, chicha morada, mosto
 diet-drink | agua saborizada
 iced-tea | té helado, Nestea

@@ -9,14 +9,15 @@ export const WORDS = `
 endings | ces>z, es>, e>, s>
 shorthand | &>y, c>con
 omitted | de
-leads | leche, yogur, pasta, fideos, harina, aceite, zumo, jugo, queso, tortilla, bebida
+leads | leche, yogur, pasta, fideos, harina, tortilla
+kinds | soja, soya, almendra, coco, arroz, maíz, de avena, de soja, de almendras, de arroz, de maíz
 
 # Little words
-and | y, e, o, más, luego, después
+and | y, e, más, luego, después
 with | con, c/, en, sobre, acompañado de, acompañada de, relleno de, rellena de, rellenos de, rellenas de
 of | de, del
 without | sin, s/, no, nada de, libre de, en vez de, en lugar de, excepto
-nor | ni
+nor | ni, o
 
 # Amounts
 little | poco, poca, poquito, chorrito, chorro, pizca, toque, gota, sorbo, bocado
@@ -40,11 +41,14 @@ filler | tostado, casero, casera, natural, integral, entero, entera, desnatado, 
 filler | semidesnatada, ligero, ligera, caliente, frío, fría, dulce, salado, salada, amargo, suave, tierno, tierna
 filler | maduro, madura, curado, crujiente, variado, variada, mixto, mixta, completo, aliñado, aliñada, exprimido
 filler | conserva, polvo, parrilla, brasa, plancha, horno, sartén, olla, rojo, roja, verde, blanco, blanca, negro, negra
-filler | amarillo, amarilla, moreno, ibérico, ibérica, español, española, mexicano, mexicana, italiano, italiana
-filler | gallego, gallega, griego, griega, chino, china, valenciana, vasca, andaluz, deshebrado, deshebrada, desmenuzado
-filler | virgen, vegetal
+filler | amarillo, amarilla, moreno, ibérico, ibérica, español, española, italiano, italiana, gallego, gallega, griego
+filler | griega, chino, china, valenciana, vasca, andaluz, deshebrado, deshebrada, desmenuzado, virgen, vegetal
 filler | filetes de, filete de, muslo, pierna, paletilla, lomo de, lomos de, tiras, dados, copos, hojas, brotes, palitos
-filler | barra, tabla, surtido, mezcla
+filler | barra, tabla, surtido, mezcla, light, bio, ecológico, ecológica, pelado, pelada, laminado, escaldado, pochado
+filler | pochada, confitado, confitada, escabechado, braseado, templado, fina, grueso, jugoso, rico, rica, típico
+filler | tradicional, especial, normal, sencillo, campero, campera, serrano, serrana, norteño, andaluza, madrileña
+filler | madrileño, catalana, asturiana, canario, cubano, cubana, peruano, argentino, colombiano, venezolano, chileno
+filler | francés, francesa, inglés, ruso, rusa, flor, piel, grasa
 
 # Not foods
 ordinary | acepte, aguascalientes, ahí, ajena, aletas, americana, anchas, anchos, anotó, antojo, apagado, arena
