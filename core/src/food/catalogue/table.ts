@@ -12,7 +12,7 @@ export const listIn = (cell = ''): string[] => (cell ? cell.split(',').map((entr
 /** "a>b" */
 export function sidesOf(arrow: string): [from: string, to: string] {
   const [from = '', to = ''] = arrow.split('>');
-  return [from, to];
+  return [from.trim(), to.trim()];
 }
 
 /** An id and the signs around it. Each table's header says what they mean there. */
@@ -33,4 +33,10 @@ export const markedIn = (cell?: string): Marked[] =>
 export function once<T>(make: () => T): () => T {
   let made: T | undefined;
   return () => (made ??= make());
+}
+
+export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
+  const group = groups.get(key);
+  if (group) group.push(value);
+  else groups.set(key, [value]);
 }

@@ -1,7 +1,7 @@
 import { LANGUAGES, type LanguageCode } from '../data/languages';
 import { changes } from './rules';
-import { fold, stemOf, TOKEN, type Spelling } from './spelling';
-import { listIn, once, rowsOf, sidesOf } from './table';
+import { fold, stemmer } from './spelling';
+import { addTo, listIn, once, rowsOf, sidesOf } from './table';
 
 export const ROLES = [
   ...['and', 'with', 'of', 'without', 'nor', 'free'],
@@ -33,8 +33,8 @@ export interface Language {
   stem: (word: string) => string;
   /** By their stems run together, so that "honey dew" and "icecream" are found. */
   names: Map<string, Name[]>;
-  /** Of every word of every name. */
-  stems: Set<string>;
+  /** The stem of every word of every name, with the length of the longest name that starts with it. */
+  reach: Map<string, number>;
   /** The name to show, by id. */
   shown: Map<string, string>;
   joints: string[];
@@ -43,24 +43,27 @@ export interface Language {
   kinds: Set<string>;
 }
 
-const wordsIn = (folded: string): string[] =>
-  /^[a-z ]+$/.test(folded) ? folded.split(' ') : (folded.replace(/[?*]$/, '').match(TOKEN) ?? []);
+/** Folded, with spaces between the words of a name. Doing so to a whole table is much quicker than name by name. */
+const foldedRowsOf = (table: string) =>
+  rowsOf(
+    fold(table)
+      .replace(/[&%/]|[0-9.]+/g, ' $& ')
+      .replaceAll('-', ' '),
+  );
+
+const wordsIn = (name: string): string[] => (name.includes(' ') ? name.split(' ').filter(Boolean) : [name]);
 
 function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LANGUAGES)[number]): Language {
-  const wordRows = rowsOf(fold(wordsTable));
+  const wordRows = foldedRowsOf(wordsTable);
   const listed = (role: string) => wordRows.flatMap(([is, words]) => (is === role ? listIn(words) : []));
-  const spelling: Spelling = {
-    endings: listed('endings').map(sidesOf),
-    letters: listed('letters').map(sidesOf),
-    shorthand: new Map(listed('shorthand').map(sidesOf)),
-  };
-  const stem = (word: string) => stemOf(word, spelling);
+  const rules = (role: string) => listed(role).map(sidesOf);
+  const stem = stemmer(rules('endings'), rules('letters'), rules('shorthand'));
   const [omitted] = listed('omitted');
   const language: Language = {
     code,
     stem,
     names: new Map(),
-    stems: new Set(),
+    reach: new Map(),
     shown: new Map(),
     joints: listed('joints'),
     tails: new Set(listed('tails')),
@@ -72,17 +75,16 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
     let key = '';
     for (const word of words) {
       const wordStem = stem(word);
-      language.stems.add(wordStem);
+      const reach = key ? 0 : words.length;
+      if (reach > (language.reach.get(wordStem) ?? -1)) language.reach.set(wordStem, reach);
       key += wordStem;
     }
-    const name = { text, words, meaning, isSuggested, language: code };
-    if (!language.names.get(key)?.push(name)) language.names.set(key, [name]);
+    addTo(language.names, key, { text, words, meaning, isSuggested, language: code });
     const gap = omitted ? words.indexOf(omitted) : -1;
     if (gap > 0 && gap < words.length - 1) add(text, [...words.slice(0, gap), ...words.slice(gap + 1)], meaning);
   }
 
-  // Folding the whole table at once is several times quicker than name by name.
-  const foldedRows = rowsOf(fold(namesTable));
+  const foldedRows = foldedRowsOf(namesTable);
   rowsOf(namesTable).forEach(([id = '', cell = ''], row) => {
     const suggested = listIn(cell.split(';')[0]?.replace(/[?*]/g, ''));
     language.shown.set(id, suggested[0] ?? id);
@@ -91,14 +93,14 @@ function languageFrom({ code, names: namesTable, words: wordsTable }: (typeof LA
       const doubt = DOUBTS[name.slice(-1)];
       add(
         suggested[index] ?? name,
-        wordsIn(name),
+        wordsIn(doubt ? name.slice(0, -1) : name),
         doubt ? { is: 'food', id, doubt } : meaning,
         index < suggested.length && doubt !== 'strong',
       );
     });
   });
   for (const is of ROLES) for (const name of listed(is)) add(name, wordsIn(name), { is });
-  for (const [name, value] of listed('numbers').map(sidesOf)) add(name, [name], { is: 'number', value: Number(value) });
+  for (const [name, value] of rules('numbers')) add(name, [name], { is: 'number', value: Number(value) });
   return language;
 }
 

@@ -1,5 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
-import { once } from './table';
+import { addTo, once } from './table';
 import { languages, type Name } from './vocabulary';
 
 type Index = SearchableMap<Name[]>;
@@ -10,8 +10,7 @@ const byInitial = once(() => {
     for (const alike of names.values())
       for (const name of alike) {
         if (name.meaning.is !== 'food' && name.meaning.is !== 'change') continue;
-        for (const word of name.words)
-          if (!groups.get(word.charAt(0))?.push([word, name])) groups.set(word.charAt(0), [[word, name]]);
+        for (const word of name.words) addTo(groups, word.charAt(0), [word, name]);
       }
   return groups;
 });

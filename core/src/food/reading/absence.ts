@@ -51,6 +51,7 @@ function goesOn([joint, food, ...rest]: Term[], before: Term[]): boolean {
 
 /** Turns each food that the words rule out into an absence, or into a change such as "gluten-free". */
 export function withAbsencesRead(typed: Term[]): Term[] {
+  if (!typed.some(({ is }) => is === 'without' || is === 'free' || is === 'change')) return typed;
   const terms = withFreeRead(typed);
   const read: Term[] = [];
   let sign: Term | undefined;

@@ -57,7 +57,7 @@ export function mealReader(options: ReaderOptions = {}): (text: string) => MealC
 
   function read(text: string): MealContents {
     const words = wordsOf(text.slice(0, MEAL_LIMIT), language, ownStems);
-    const context = { votes: votesOf(words), language, own };
+    const context = { votes: votesOf(words), language, own, ownStems };
     const phrases = phrasesOf(
       readingCommas(words, (some: Word[]) => withAbsencesRead(termsOf(some, context)), isOneFood),
     );

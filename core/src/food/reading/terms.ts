@@ -3,7 +3,7 @@ import type { LanguageCode } from '../data/languages';
 import { MEAL_LIMIT } from '../meal';
 import type { Word } from './words';
 
-const LONGEST_NAME = 6;
+const LONGEST_OWN_NAME = 8;
 /** "Pop corn" is popcorn, but "me at" is no meat. */
 const SHORTEST_JOINED_WORD = 3;
 
@@ -19,6 +19,7 @@ export interface Context {
   language: LanguageCode;
   /** The user's own foods, by their stems in the first language. */
   own: ReadonlyMap<string, string>;
+  ownStems: ReadonlySet<string>;
 }
 
 /** A name as it is spelt comes first; then the meal's language; then any but a little word; then the user's language. */
@@ -35,7 +36,9 @@ function nameAt(words: Word[], from: number, context: Context): { meaning: Meani
   let spelt = '';
   let canJoin = true;
   let found;
-  for (let length = 1; length <= LONGEST_NAME; length++) {
+  const first = words[from];
+  const longest = context.ownStems.has(first?.stems[0] ?? '') ? LONGEST_OWN_NAME : Math.max(2, first?.reach ?? 0);
+  for (let length = 1; length <= longest; length++) {
     const word = words[from + length - 1];
     if (!word || word.text === ',') break;
     const before = spelt;
@@ -86,7 +89,7 @@ export function termsOf(words: Word[], context: Context): Term[] {
     if (meaning.is === 'ordinary') terms.push({ is: 'unknown', start, end });
     else if (meaning.is === 'food' && word.isGuess && length === 1)
       terms.push({ doubt: 'slight', ...meaning, start, end });
-    else terms.push({ ...meaning, start, end });
+    else terms.push({ start, end, ...meaning });
   }
   return terms;
 }

@@ -1,5 +1,6 @@
 import type { BuiltInChipId } from '../../diary/records/chip';
 import { ingredients } from '../catalogue/foods';
+import { addTo } from '../catalogue/table';
 import { chipOf, COMPONENTS, isFodmapGroup, type Component } from '../components';
 import { LIKELY, type MealComponent, type MealContents, type MealIngredient } from '../meal';
 import type { Dish } from './dishes';
@@ -50,7 +51,7 @@ export function totalsOf(dishes: Dish[]): Pick<MealContents, 'ingredients' | 'co
       for (const component of ingredients().get(id)?.components ?? []) {
         if (lacks.includes(component.id)) continue;
         const source = { id, chance, isEnough: !component.isLittle && (!isLittle || component.isPotent) };
-        if (!sources.get(component.id)?.push(source)) sources.set(component.id, [source]);
+        addTo(sources, component.id, source);
       }
     }
   }

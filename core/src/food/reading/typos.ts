@@ -7,10 +7,8 @@ const SHORT = 5;
 const MIDDLING = 7;
 const LONG = 9;
 
-function isSwapOf(typed: string, word: string): boolean {
-  const at = [...typed].findIndex((letter, index) => letter !== word[index]);
-  return word === typed.slice(0, at) + typed.charAt(at + 1) + typed.charAt(at) + typed.slice(at + 2);
-}
+const swapsOf = (word: string) =>
+  Array.from(word.slice(2), (letter, at) => word.slice(0, at + 1) + letter + word.charAt(at + 1) + word.slice(at + 3));
 
 const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
 
@@ -23,21 +21,31 @@ const isEveryday = ({ meaning, words, isSuggested }: Name) =>
 function isSlipFor(typed: string, word: string, distance: number, names: Name[]): boolean {
   const { length } = typed;
   const isCommon = names.length > 3 || names.some(isEveryday);
-  if (isSwapOf(typed, word) || undoubled(typed) === undoubled(word)) return isCommon || length >= SHORT;
+  if (swapsOf(typed).includes(word) || undoubled(typed) === undoubled(word)) return isCommon || length >= SHORT;
   if (distance > 1) return length >= (isCommon ? MIDDLING + 1 : LONG) && soundOf(typed) === soundOf(word);
   if (length < SHORT || word.length < SHORT) return false;
   return isCommon || length >= MIDDLING || (length > SHORT && soundOf(typed) === soundOf(word));
+}
+
+/** Words within a distance of the typed one. Two letters swapped count as one slip. */
+function wordsNear(typed: string, distance: number): Map<string, [Name[], number]> {
+  const index = wordsStartingLike(typed);
+  const near = index.fuzzyGet(typed, distance);
+  for (const word of swapsOf(typed)) {
+    const names = index.get(word);
+    if (names) near.set(word, [names, 1]);
+  }
+  return near;
 }
 
 /** The word of a food's name that an unknown word is a slip for. Its first letter has to be right. */
 export function respelt(typed: string, likelyLanguages: readonly string[]): string[] | undefined {
   const isLikely = ({ language }: Name) => likelyLanguages.includes(language);
   let best: { word: string; cost: number } | undefined;
-  // Two letters swapped are a distance of 2.
-  for (const [word, [all, distance]] of wordsStartingLike(typed).fuzzyGet(typed, 2)) {
+  for (const [word, [all, distance]] of wordsNear(typed, typed.length > MIDDLING ? 2 : 1)) {
     const names = typed.length > MIDDLING ? all : all.filter(isLikely);
     if (!names.length || !isSlipFor(typed, word, distance, names)) continue;
-    const slips = (isSwapOf(typed, word) ? 1 : distance) - Number(soundOf(typed) === soundOf(word)) / 2;
+    const slips = distance - Number(soundOf(typed) === soundOf(word)) / 2;
     // Between equal slips, the word of more names is the commoner food.
     const cost = slips + Number(!names.some(isLikely)) + 1 / (2 + names.length);
     if (!best || cost < best.cost) best = { word, cost };

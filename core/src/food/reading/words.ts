@@ -14,6 +14,8 @@ interface Form {
   stems: string[];
   /** Some name has it. */
   isKnown: boolean;
+  /** How many words the longest name that starts with it has. */
+  reach: number;
 }
 
 /** The parts of a compound share its place in the text. */
@@ -37,10 +39,9 @@ function remembering<T>(work: (word: string) => T): (word: string) => T {
 const formOf = remembering((typed): Form => {
   const text = fold(typed);
   const stems = languages().map(({ stem }) => stem(text));
-  const isKnown = languages().some(
-    ({ names, stems: all }, at) => all.has(stems[at] ?? '') || names.has(stems[at] ?? ''),
-  );
-  return { text, stems, isKnown };
+  const isKnown = languages().some(({ names, reach }, at) => reach.has(stems[at] ?? '') || names.has(stems[at] ?? ''));
+  const reach = Math.max(...languages().map((language, at) => language.reach.get(stems[at] ?? '') ?? 0));
+  return { text, stems, isKnown, reach };
 });
 
 /** The known words that an unknown one stands for, or else itself. It takes the word and then the likely languages. */
@@ -51,8 +52,8 @@ const repair = remembering((key) => {
 
 export const wordsAsTyped = (text: string): Word[] =>
   Array.from(text.matchAll(TOKEN), ({ 0: typed, index }) => {
-    const { text, stems, isKnown } = formOf(typed);
-    return { text, stems, isKnown, start: index, end: index + typed.length };
+    const { text, stems, isKnown, reach } = formOf(typed);
+    return { text, stems, isKnown, reach, start: index, end: index + typed.length };
   });
 
 /** For each language, how many of the words mean something in it by themselves. */
