@@ -1,7 +1,7 @@
 import { refusals } from './messages';
 
 export const MAX_MEGABYTES = 30;
-export const MAX_ROWS = 300_000;
+export const MAX_ROWS = 250_000;
 
 /** The files cannot be imported. The message is for the user, and names the cause. */
 export class Refusal extends Error {}

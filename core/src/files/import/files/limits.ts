@@ -4,7 +4,7 @@ import { MAX_ROWS, Refusal } from '../problems';
 export const MAX_ROW_LENGTH = 500_000;
 
 /** The empty ones too. */
-export const MAX_CELLS = 12_000_000;
+export const MAX_CELLS = 8_000_000;
 
 export const rowTooLong = (file: string, line: number): Refusal =>
   new Refusal(`Line ${line} of ${file} has more than ${MAX_ROW_LENGTH / 1000} thousand characters. Shorten it.`);
