@@ -3,6 +3,7 @@ import { localMoment, MINUTE_MS } from '@gut-diary/core/time/moment';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { createStore, useStore } from 'zustand';
+import '@/platform/systemZone';
 import { useDiary, useProfile } from './diary';
 
 const clock = createStore(() => ({ now: Date.now() }));
