@@ -1,5 +1,6 @@
 import { SUBSCRIPTION_KEYS } from '@gut-diary/core/premium/provider';
 import { act, screen, waitFor } from 'expo-router/testing-library';
+import { Alert } from 'react-native';
 import { fakeStore } from '../../core/test/premium/fakeStore';
 import { stool } from '../../core/test/support/diary';
 import { launch, NOW, press, storedDiary } from './support/app';
@@ -96,6 +97,7 @@ test('with a decoder that knows only UTF-8, the PDF reaches the share sheet and 
   store.pay();
   await keep(SUBSCRIPTION_KEYS.store, active);
   await launch({ path: '/report', records });
+  Alert.alert.mockImplementation((_title, _text, buttons) => buttons.find(({ text }) => text === 'Share').onPress());
   await press('Export PDF');
   await waitFor(() => expect(mockPhone.shared).toHaveLength(1), { timeout: 200_000 });
   const [{ file, mimeType, bytes }] = mockPhone.shared;

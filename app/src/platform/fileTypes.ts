@@ -10,3 +10,6 @@ export interface OutgoingFile {
   mimeType: string;
   bytes: Uint8Array;
 }
+
+/** A share sheet ends in the same way whether the file went anywhere or not. */
+export type Delivery = 'saved' | 'shared' | 'cancelled';

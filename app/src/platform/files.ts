@@ -2,7 +2,8 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { AppState } from 'react-native';
-import type { OutgoingFile, PickedFile } from './fileTypes';
+import type { Delivery, OutgoingFile, PickedFile } from './fileTypes';
+import { askWhere, saveToFolder } from './saveToFolder';
 
 const outgoing = () => new Directory(Paths.cache, 'outgoing');
 
@@ -21,8 +22,15 @@ export async function pickFiles({ multiple }: { multiple: boolean }): Promise<Pi
   });
 }
 
-/** Opens the share sheet. */
-export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
+/** Opens the share sheet. Android's has no "Save to Files", so there a folder is offered first. */
+export async function shareFile(file: OutgoingFile): Promise<Delivery> {
+  const choice = process.env.EXPO_OS === 'android' ? await askWhere() : 'share';
+  if (choice !== 'share') return choice === 'folder' ? saveToFolder(file) : 'cancelled';
+  await openShareSheet(file);
+  return 'shared';
+}
+
+async function openShareSheet({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
   outgoing().create({ idempotent: true });
   const file = new File(outgoing(), name);
   removals.get(file.uri)?.();

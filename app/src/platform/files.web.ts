@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { OutgoingFile, PickedFile } from './fileTypes';
+import type { Delivery, OutgoingFile, PickedFile } from './fileTypes';
 
 const DOWNLOAD_MS = 60_000;
 
@@ -11,10 +11,11 @@ export async function pickFiles({ multiple }: { multiple: boolean }): Promise<Pi
 }
 
 /** Downloads it. */
-export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<void> {
+export async function shareFile({ name, mimeType, bytes }: OutgoingFile): Promise<Delivery> {
   const href = URL.createObjectURL(new Blob([bytes as Uint8Array<ArrayBuffer>], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_MS);
+  return 'saved';
 }
 
 /** A browser makes no copies. */

@@ -42,7 +42,6 @@ export const reportText = {
     mark: 'Mark as sent',
     marked: 'Marked as sent',
   },
-  missingCharacters: 'Some characters, such as emoji or Chinese, cannot be drawn. Each is marked in the report.',
   failed: 'The report could not be made or shared. Check that there is free storage, then try again.',
   fileName: ({ from, to }: DayRange, isSample: boolean) => `${isSample ? 'sample-' : ''}gut-diary-${from}-to-${to}.pdf`,
 };

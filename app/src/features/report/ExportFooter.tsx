@@ -33,19 +33,14 @@ export function ExportFooter({ options }: { options: ReportOptions }) {
   );
 }
 
-function MadeNotice({
-  options,
-  pages,
-  hasMissingCharacters,
-}: Extract<ExportState, { name: 'made' }> & { options: ReportOptions }) {
+function MadeNotice({ options, pages }: Extract<ExportState, { name: 'made' }> & { options: ReportOptions }) {
   const { isNewer, skipsDays, moveTo } = useLastReport();
   const sentences = [
     text.made(pages),
-    hasMissingCharacters && text.missingCharacters,
     isNewer(options) && (skipsDays(options) ? text.sent.skipsDays : text.sent.question),
   ];
   return (
-    <Notice announced tone={hasMissingCharacters ? 'caution' : 'good'} text={sentences.filter(Boolean).join(' ')}>
+    <Notice announced tone="good" text={sentences.filter(Boolean).join(' ')}>
       {isNewer(options) && (
         <Button kind="secondary" label={text.sent.mark} onPress={() => moveTo(options, text.sent.marked)} />
       )}

@@ -2,6 +2,7 @@
 import type { Report } from '@gut-diary/core/report/gather';
 import type { FontFiles } from '@gut-diary/core/report/pdf/style';
 import { printReport, type Printed } from '@gut-diary/core/report/printReport';
+import { systemType } from '@/platform/systemType';
 
 export interface PrintOrder {
   report: Report;
@@ -24,7 +25,7 @@ function tellProgress(progress: number): void {
 }
 
 self.onmessage = ({ data: { report, fonts } }: MessageEvent<PrintOrder>) =>
-  printReport(report, fonts, tellProgress).then(
+  printReport(report, fonts, tellProgress, systemType).then(
     (printed) => tell({ printed }),
     (error: unknown) => tell({ failure: String(error) }),
   );

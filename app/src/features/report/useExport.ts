@@ -10,7 +10,7 @@ export type ExportState =
   | { name: 'idle' }
   | { name: 'making'; progress: number }
   | { name: 'failed'; message: string }
-  | { name: 'made'; pages: number; hasMissingCharacters: boolean };
+  | { name: 'made'; pages: number };
 
 /** Makes the PDF and hands it over. Leaving the screen cancels it. */
 export function useExport(options: ReportOptions) {
@@ -31,10 +31,11 @@ export function useExport(options: ReportOptions) {
       const made = await writeReport(diary, options, pause);
       if (signal.aborted) return;
       if (!made.ok) return setState({ name: 'failed', message: made.message });
-      await shareFile({ name: text.fileName(range, isSample), mimeType: 'application/pdf', bytes: made.bytes });
+      const file = { name: text.fileName(range, isSample), mimeType: 'application/pdf', bytes: made.bytes };
+      if ((await shareFile(file)) === 'cancelled') return setState({ name: 'idle' });
       // A download is in the user's hands. A phone does not say whether its share sheet was cancelled, so the user does.
       if (process.env.EXPO_OS === 'web' && !lastReport.skipsDays(options)) await lastReport.moveTo(options);
-      show({ name: 'made', pages: made.pages, hasMissingCharacters: made.hasMissingCharacters });
+      show({ name: 'made', pages: made.pages });
     } catch (error) {
       if (!(error instanceof CancelledError)) show({ name: 'failed', message: text.failed });
     }

@@ -40,9 +40,9 @@ export function useBackup() {
   async function make(key: Key): Promise<Step> {
     const bytes = await makeBackup(own, key, randomBytes, showing(text.making));
     const name = text.fileName(dayOf(localMoment(Date.now()), 0));
-    await shareFile({ name, mimeType: 'application/octet-stream', bytes });
-    // A share sheet ends in the same way whether the file was saved or not, so only the user can say.
-    return process.env.EXPO_OS === 'web' ? noteSaved() : { name: 'handedOver' };
+    const delivery = await shareFile({ name, mimeType: 'application/octet-stream', bytes });
+    if (delivery === 'saved') return noteSaved();
+    return { name: delivery === 'cancelled' ? 'idle' : 'handedOver' };
   }
 
   async function noteSaved(): Promise<Step> {
