@@ -54,6 +54,10 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // EAS numbers only the app, and the store refuses a watch app or widget whose number differs.
     buildNumber: process.env.EAS_BUILD_IOS_BUILD_NUMBER,
+    // Without words of the app's own, expo-dev-launcher removes this from a release build.
+    infoPlist: {
+      NSLocalNetworkUsageDescription: 'Gut Diary syncs with a WebDAV server on your own network, if you choose one.',
+    },
     entitlements: { 'com.apple.security.application-groups': [`group.${APP_ID}`], ...iCloud },
     privacyManifests: {
       NSPrivacyTracking: false,

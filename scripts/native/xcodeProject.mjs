@@ -113,6 +113,7 @@ export function checkXcodeProject({ ios, version }, linked) {
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
     ]);
+    assert.match(readPlist(IOS, 'GutDiary/Info.plist').NSLocalNetworkUsageDescription, /WebDAV/);
   });
 
   test('each target has a privacy manifest, and the app’s holds every reason that its libraries give', () => {

@@ -11,15 +11,37 @@ const providers: Record<Provider, { name: string; detail: string }> = {
 const signIn: Record<Provider, string> = {
   icloud: 'Sign in to iCloud in the Settings app, and allow Gut Diary to use it.',
   drive: 'Sign in to Google, and allow Gut Diary its own folder in Drive.',
-  webdav: 'The server did not accept the user name and password.',
+  webdav: `The server did not accept the user name and password.${process.env.EXPO_OS === 'web' ? ' If it uses Digest, it must also show this site its WWW-Authenticate header (CORS).' : ''}`,
 };
 
-const CORS = 'A browser also needs the server to allow this site (CORS), which many do not.';
+/** Why else a WebDAV server may not answer. */
+const BARRIERS: Partial<Record<string, string>> = {
+  web: ' A browser also needs a trusted certificate, and the server to allow this site (CORS), which many do not.',
+  ios: ' For a server at home, allow Local Network for Gut Diary in the Settings app.',
+};
 
 const advice = (provider: Provider): Record<Problem, string> => ({
   signedOut: signIn[provider],
   full: 'Free some space there, and sync will carry on.',
-  unreachable: `Check your connection${process.env.EXPO_OS === 'web' ? ` and the address. ${CORS}` : '.'}`,
+  unreachable:
+    provider === 'webdav'
+      ? `Check your connection and the address.${BARRIERS[process.env.EXPO_OS ?? ''] ?? ''}`
+      : 'Check your connection.',
+  noSuchHost:
+    provider === 'webdav'
+      ? 'Check the spelling of the address. A server at home may be found only from your own network.'
+      : 'This network may be blocking it.',
+  insecure:
+    'The server’s certificate may be self-signed, out of date or for another name, or this Wi-Fi may want you to sign in. Nothing was sent.',
+  moved:
+    'The server redirects it to another site, to plain http or to no WebDAV folder, and your password does not follow. Open the address in a browser, and enter the https address that it leads to.',
+  signInMethod:
+    'Gut Diary signs in with Basic, or with Digest and a user name in plain letters. Ask whoever runs the server for an app password, or to allow Basic.',
+  unregistered:
+    provider === 'drive'
+      ? 'Its publisher has not registered its signing key with Google, or has not enabled Drive. Tell the publisher. WebDAV and backups still work.'
+      : 'Its publisher has not set up iCloud for it. Tell the publisher. WebDAV and backups still work.',
+  noPlayServices: 'Google Drive needs them. Update or enable them, or choose WebDAV.',
   busy: 'It asked us to wait, or has a fault of its own.',
   refused:
     provider === 'webdav'
@@ -35,6 +57,7 @@ const advice = (provider: Provider): Record<Problem, string> => ({
 
 const remedies: Partial<Record<Problem, string>> = {
   signedOut: 'Sign in again',
+  moved: 'Change the address',
   keyMissing: 'Set up again',
   otherAccount: 'Sync with this account',
   emptied: 'Upload again',

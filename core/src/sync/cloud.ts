@@ -32,6 +32,16 @@ export type Problem =
   | 'signedOut'
   | 'full'
   | 'unreachable'
+  | 'noSuchHost'
+  /** The server's certificate is not trusted, or no encrypted connection came about. */
+  | 'insecure'
+  /** The server redirects to where the password may not follow, or to some other file. */
+  | 'moved'
+  /** The server takes neither Basic nor Digest. */
+  | 'signInMethod'
+  /** The publisher has not registered this build with the cloud. */
+  | 'unregistered'
+  | 'noPlayServices'
   | 'busy'
   /** The address is no WebDAV folder, or the cloud will not do what was asked. */
   | 'refused'

@@ -12,6 +12,7 @@ import { stool } from '../support/diary';
 import { cloudKitDouble } from './support/cloudKitDouble';
 import { deviceOn, KEY, syncInOrder } from './support/device';
 import { driveDouble } from './support/driveDouble';
+import { overFetch } from './support/overFetch';
 import { PASSWORD, startRclone, USER } from './support/rclone';
 
 // `npm test` needs only Node. CI installs rclone, and its browser tests fail without it.
@@ -20,11 +21,6 @@ const hasRclone = which.sync('rclone', { nothrow: true }) !== null;
 let rclone;
 beforeAll(async () => void (rclone = hasRclone ? await startRclone() : null));
 afterAll(() => rclone?.stop());
-
-async function overFetch({ url, ...request }) {
-  const response = await fetch(url, request);
-  return { status: response.status, retryAfter: null, body: new Uint8Array(await response.arrayBuffer()) };
-}
 
 /** Each gives `open` for a new device's adapter, and a `service` whose `condition` can be set. */
 const CLOUDS = {
@@ -57,8 +53,8 @@ const CLOUDS = {
       service.requests++;
       const { condition } = service;
       if (condition === 'offline') throw new TypeError('fetch failed');
-      if (condition === 'throttled') return { status: 429, retryAfter: '30', body: new Uint8Array() };
-      if (condition === 'full' && request.method === 'PUT') return { status: 507, body: new Uint8Array() };
+      if (condition === 'throttled') return { status: 429, headers: { 'retry-after': '30' }, body: new Uint8Array() };
+      if (condition === 'full' && request.method === 'PUT') return { status: 507, headers: {}, body: new Uint8Array() };
       if (condition === 'signedOut') request.headers.authorization = `Basic ${btoa(`${USER}:revoked`)}`;
       const reply = await overFetch(request);
       if (condition === 'replyLost' && reply.status === 201) throw new TypeError('fetch failed');
@@ -214,7 +210,11 @@ test('Drive renews an expired access token, but never into another account', asy
 
 describe('WebDAV', () => {
   const answering = (status, text) =>
-    webDavCloud(async () => ({ status, body: Buffer.from(text) }), { address: '/', user: '', password: '' });
+    webDavCloud(async () => ({ status, headers: {}, body: Buffer.from(text) }), {
+      address: '/',
+      user: '',
+      password: '',
+    });
   const listing =
     '<d:multistatus xmlns:d="DAV:"><d:response><d:href>/dav/gut-diary/</d:href></d:response>' +
     '<d:response><d:href>/dav/gut-diary/v1%2Dab</d:href></d:response></d:multistatus>';

@@ -81,7 +81,7 @@ function Problem({ state: { problem, provider, mode }, setup }: Props) {
   if (!problem) return null;
   const words = text.problem(problem, provider);
   const remedy = mode === 'on' || problem === 'signedOut' ? text.remedies[problem] : undefined;
-  const askLogin = problem === 'signedOut';
+  const askLogin = problem === 'signedOut' || problem === 'moved';
   return (
     <Notice tone="caution" title={words.title} text={mode === 'on' ? `${words.text} ${text.safe}` : words.text}>
       {remedy && <Button label={remedy} onPress={() => setup.begin(provider, { askLogin })} />}

@@ -34,6 +34,8 @@ const PROBLEMS: [Problem, number[]][] = [
   // notAuthenticated, managedAccountRestricted, accountTemporarilyUnavailable
   ['signedOut', [9, 32, 36]],
   ['full', [25]],
+  // badContainer, missingEntitlement
+  ['unregistered', [5, 8]],
   // serviceUnavailable, requestRateLimited, zoneBusy
   ['busy', [6, 7, 23]],
   // networkUnavailable, networkFailure, serverResponseLost

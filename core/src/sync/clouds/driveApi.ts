@@ -28,6 +28,7 @@ function parsed<T>(schema: z.ZodType<T>, reply: HttpReply): T | null {
 export function driveFailure(reply: HttpReply): SyncError {
   const reason = parsed(errorSchema, reply)?.error.errors[0]?.reason ?? '';
   if (reason === 'storageQuotaExceeded') return new SyncError('full');
+  if (reason === 'accessNotConfigured') return new SyncError('unregistered');
   if (reason === 'insufficientPermissions') return new SyncError('signedOut');
   return /LimitExceeded$/.test(reason) ? failureOf({ ...reply, status: 429 }) : failureOf(reply);
 }

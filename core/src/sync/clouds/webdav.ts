@@ -1,16 +1,11 @@
-import { base64 } from '@scure/base';
 import { XMLParser } from 'fast-xml-parser';
 import { strFromU8, strToU8 } from 'fflate';
 import * as z from 'zod';
 import { SyncError, type Cloud } from '../cloud';
-import { failureOf, isOk, send, type Http, type HttpReply } from './http';
+import { failureOf, isOk, type Http, type HttpReply } from './http';
+import { createWebDavApi, type WebDavLogin } from './webdavApi';
 
-export interface WebDavLogin {
-  /** As `readAddress` gives it. */
-  address: string;
-  user: string;
-  password: string;
-}
+export type { WebDavLogin };
 
 export type AddressFault = 'notAnAddress' | 'notEncrypted';
 
@@ -48,10 +43,9 @@ function namesIn(reply: HttpReply): string[] {
   }
 }
 
-export function webDavCloud(http: Http, { address, user, password }: WebDavLogin): Cloud {
-  const authorization = `Basic ${base64.encode(strToU8(`${user}:${password}`))}`;
-  const call = (method: string, path: string, headers?: Record<string, string>, body?: Uint8Array) =>
-    send(http, { method, url: address + path, headers: { authorization, ...headers }, body });
+export function webDavCloud(http: Http, login: WebDavLogin): Cloud {
+  const account = `${login.user} ${login.address}`;
+  const call = createWebDavApi(http, login);
 
   const find = (path: string, depth: '0' | '1') =>
     call('PROPFIND', path, { depth, 'content-type': 'application/xml' }, strToU8(NAMES_ONLY));
@@ -66,7 +60,7 @@ export function webDavCloud(http: Http, { address, user, password }: WebDavLogin
   }
 
   return {
-    account: async () => `${user} ${address}`,
+    account: async () => account,
 
     async save(name, bytes) {
       const put = () => call('PUT', FOLDER + name, { 'content-type': 'application/octet-stream' }, bytes);

@@ -4,7 +4,7 @@ const PAGE_SIZES = [200, 0, 7];
 
 const reply = (status, body = '') => ({
   status,
-  retryAfter: null,
+  headers: {},
   body: body instanceof Uint8Array ? body : Buffer.from(JSON.stringify(body)),
 });
 
