@@ -23,6 +23,7 @@ export const settingsText = {
     deleteAll: 'Delete all',
     subscription: 'Subscription',
     groups: 'Groups',
+    sources: 'Medical sources',
     privacy: 'Privacy policy',
     terms: 'Terms',
   },

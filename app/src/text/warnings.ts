@@ -29,7 +29,7 @@ const SIGNS: Record<Sign, Advice> = {
     title: 'Get medical advice today',
     advice: `It can mean bleeding higher in the gut. ${CALL_TODAY}, even if you take iron or bismuth, which also darken stool.`,
     emergency: 'it is sticky like tar, you vomit blood, or you feel faint',
-    source: `${NHS_BLEEDING} and “Stomach ache”`,
+    source: `${NHS_BLEEDING}, and University College London Hospitals`,
   },
   bloodyDiarrhoea: {
     name: 'Bloody diarrhoea, or blood alone',
@@ -43,7 +43,7 @@ const SIGNS: Record<Sign, Advice> = {
     title: 'Get medical advice today',
     advice: `${CALL_TODAY}.`,
     emergency: 'the pain is sudden or severe, you are vomiting, or you cannot pass wind',
-    source: 'NHS, “Stomach ache”, and the Royal Free London’s IBD guide',
+    source: 'the Royal Free London’s IBD guide, and Health and Care Portsmouth',
   },
   blood: {
     name: 'Blood with a stool',

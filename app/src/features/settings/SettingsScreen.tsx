@@ -7,6 +7,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Library from 'lucide-react-native/icons/library';
 import Lock from 'lucide-react-native/icons/lock';
 import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
@@ -75,6 +76,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={sections.app} note={settingsText.disclaimer}>
         <List>
+          <Row icon={Library} title={rows.sources} onPress={open('/legal/sources')} />
           <Row icon={Shield} title={rows.privacy} onPress={open('/legal/privacy')} />
           <Row icon={Scale} title={rows.terms} onPress={open('/legal/terms')} />
         </List>

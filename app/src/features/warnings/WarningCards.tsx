@@ -16,6 +16,8 @@ import { offerUndo, useSave } from '@/state/save';
 import { warningText as text } from '@/text/warnings';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
+import { SourcesLink } from '@/ui/SourcesLink';
+import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 export function WarningCards() {
@@ -58,13 +60,10 @@ function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
       <Text variant="caption" color="muted">
         {text.source(source)}
       </Text>
-      <Button
-        kind="quiet"
-        label={text.dismiss}
-        spokenLabel={text.dismissNamed(name)}
-        onPress={dismiss}
-        style={{ alignSelf: 'flex-end', marginBottom: -8 }}
-      />
+      <Inline wrap spread style={{ marginBottom: -8 }}>
+        <SourcesLink />
+        <Button kind="quiet" label={text.dismiss} spokenLabel={text.dismissNamed(name)} onPress={dismiss} />
+      </Inline>
     </Notice>
   );
 }

@@ -5,7 +5,7 @@ import { chmodSync, existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } 
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { vi } from 'vitest';
+import { setTimeout } from 'node:timers/promises';
 import { PASSWORD, USER } from './rclone';
 
 const APACHE = '/usr/sbin/apache2';
@@ -56,13 +56,15 @@ ${folder(root, 'digest', 'Digest')}
 ${more}`;
   writeFileSync(join(root, 'settings'), settings);
 
-  // The mount is the server's own, and goes when it does.
+  // The mount is the server's own, and goes when it does. It is detached because it signals its whole group on stopping.
   const script = `mount -t tmpfs -o size=256k tmpfs disk && mkdir -m 777 disk/basic disk/digest &&
     exec ${APACHE} -d "$PWD" -f settings -D FOREGROUND`;
   const server = spawn('unshare', ['--mount', 'sh', '-c', script], { cwd: root, stdio: 'inherit', detached: true });
   const exited = once(server, 'exit');
   const address = `http://${host}/`;
-  await vi.waitFor(() => fetch(address), { timeout: 30_000 });
+  process.once('exit', () => server.kill());
+  while (!(await fetch(address).catch(() => setTimeout(100))))
+    if (server.exitCode !== null) throw new Error('Apache did not start');
   return {
     address,
     async stop() {
