@@ -13,7 +13,7 @@ const BY_CHIPS = {
     Milk, Lactose Free, 2% | Bread, Gluten Free, Seeded | Yogurt, Soy, Plain | Noodles, Rice, Boiled | Cheese, cheddar
     cheddar cheese | peanut butter | garlic oil | apple cider vinegar | plum jam | peach tea | Diet Coke | green beans
     cherry tomatoes | tuna steak | oven chips | coconut yoghurt | corn tortilla | tea with a splash of milk | crisp bacon
-    porridge made with water | porridge with almond milk | free range eggs | salad, no onion, garlic or leek | almond flour
+    porridge made with water | porridge with almond milk | free range eggs | decaf tea | sandwich on gluten free bread | salad, no onion, garlic or leek | almond flour
     glutenfreies Brot | laktosefreie Milch | Hafermilch | Buchweizenmehl | Knoblauch-Öl | Bohne (grün) | Wildschwein
     Hart- und Schnittkäse | Wasser (ohne Kohlensäure) | Eisbergsalat | Nudeln (aus Reis) | Milch (laktosefrei)
     pan sin gluten | leche de avena | yogur sin lactosa | tortilla de patatas sin cebolla | merluza a la plancha`,
@@ -21,7 +21,7 @@ const BY_CHIPS = {
     bread, not gluten free | Weizenbrötchen | Vollkornnudeln | Broetchen | Alkoholfreies Bier | bocadillo de jamón`,
   lactose: `Cow’s milk | cottage cheese | Yoghurt, almonds | milk, oats, banana | tea, milk | yoghurt coated cranberries
     cornflakes | Joghurt (Natur) | Kaese | leche, avena`,
-  fodmaps: `baked potatoes with garlic butter | coleslaw | vegetable soup | avacado | soy milk | garlic in oil | Thai chicken
+  fodmaps: `baked potatoes with garlic butter | coleslaw | vegetable soup | avacado | soy milk | garlic in oil | Thai chicken | gf pasta with bolognese
     gluten and dairy free pizza | burger on a gluten free bun | burger, no bun | Linsen (rot) | Apfelsaft | Tomatensuppe
     lentejas | pollo al ajillo | crema de calabacín`,
   coffee: `oat latte | latte with almond milk | flat white, oat milk | coffee no sugar | lactose free cappuccino | Decaf
@@ -109,6 +109,8 @@ test.each([
   ['rice instead of pasta', 'rice', 'wheat'],
   ['no bake cheesecake', 'cream-cheese', 'onion'],
   ['Gulasch ohne Zwiebeln und Knoblauch', 'beef', 'garlic'],
+  ['Suppe ohne Zwiebel, Knoblauch oder Lauch', 'stock', 'leek'],
+  ['vegan cheese toastie', 'wheat', 'cheese'],
   ['paella sin cebolla ni ajo', 'rice', 'garlic'],
   ['chicken mit Reis y tomate', 'tomato', 'wheat'],
   ['Italian bread', 'wheat', 'onion'],

@@ -12,6 +12,7 @@ export const DISHES = `
 # Parts of other dishes
 added-milk | milk | |
 flour | wheat | |
+semolina | wheat | |
 wholegrain | | wheat |
 breadcrumbs | wheat | | egg
 batter | wheat | frying-fat | (milk) egg
@@ -210,6 +211,7 @@ meat-pie | pastry | meat onion gravy |
 chicken-pie | pastry | chicken white-sauce onion carrot | peas leek
 pork-pie | pastry pork | |
 pasty | pastry | beef potato onion swede |
+cheese-pasty | pastry cheese onion | potato |
 sausage-roll | pastry sausage | onion |
 quiche | pastry egg | cream milk cheese onion | bacon
 spanakopita | pastry spinach feta | onion egg |
@@ -323,6 +325,9 @@ newburg | cream | seafood (wheat) egg butter milk (sweet-wine) | onion
 divan | broccoli cheese-sauce | chicken | onion
 creamed-beef | cured-meat white-sauce | |
 chicken-and-dumplings | chicken wheat stock | milk onion carrot celery |
+creamy-casserole | | chicken rice cream-soup | cheese
+sausage-gravy | sausage white-sauce | |
+vitello-tonnato | beef tuna mayonnaise | |
 pepper-steak | beef pepper | onion soy-sauce garlic |
 bigos | sauerkraut | cabbage garlic-sausage onion mushroom |
 bobotie | mince spices egg | onion milk bread raisins |
@@ -409,6 +414,7 @@ fish-loaf | | fish breadcrumbs egg onion milk |
 baked-shellfish | | seafood breadcrumbs butter onion | garlic milk
 cod-salad | white-fish | onion tomato oil |
 scampi | prawns | breadcrumbs frying-fat | garlic
+garlic-prawns | prawns garlic | butter (wine) |
 calamari | squid | batter frying-fat |
 crab-sticks | white-fish | (wheat) egg |
 prawn-cocktail | prawns | tartare-sauce lettuce |
@@ -433,7 +439,7 @@ nachos | tortilla-chips | cheese salsa | sour-cream guacamole beans
 chilaquiles | tortilla-chips salsa | onion sour-cream curd-cheese | egg chicken
 tamales | maize | lard pork chilli onion garlic |
 arepa | maize | | cheese butter
-pupusa | maize | cheese beans | pork cabbage onion
+pupusa | maize | cheese beans onion | pork cabbage
 refried-beans | beans | lard onion garlic |
 carnitas | pork | onion garlic lard |
 barbacoa | | beef onion garlic chilli |
@@ -453,6 +459,7 @@ tikka-masala | curry | cream yoghurt chicken |
 korma | spices | onion garlic cream coconut-milk almond (sugar) | cashew (chilli)
 tikka | spices | yoghurt garlic chilli ginger | onion
 saag | spinach spices | onion garlic (chilli) | cream
+saag-paneer | saag curd-cheese | |
 dal | lentils spices | onion garlic (chilli) tomato butter |
 chana-masala | chickpeas curry | |
 rajma | beans curry | |
@@ -475,6 +482,7 @@ chinese-takeaway | | rice stir-fry meat frying-fat (sugar) | noodles batter
 sticky-chicken | chicken batter sugar | garlic soy-sauce | chilli
 kung-pao | chilli | chicken garlic onion soy-sauce peanut pepper |
 crispy-beef | beef batter chilli | sugar garlic onion |
+beef-and-broccoli | beef broccoli stir-fry-sauce | |
 peking-duck | duck | teriyaki (wheat) spring-onion cucumber |
 mapo-tofu | tofu chilli | pork garlic spring-onion soy-sauce |
 foo-yung | egg | onion bean-sprouts soy-sauce |
@@ -510,7 +518,7 @@ potato-salad | potato | mayonnaise onion | egg gherkin celery
 russian-salad | potato mayonnaise | carrot peas tuna egg |
 bean-salad | beans | onion dressing |
 tomato-salad | tomato | onion oil |
-cucumber-salad | cucumber | dressing | onion sour-cream
+cucumber-salad | cucumber | dressing onion | sour-cream
 seafood-salad | seafood | onion pepper dressing |
 tabbouleh | wheat herbs | tomato onion lemon oil |
 antipasti | | olive cured-meat cheese pepper oil garlic | artichoke bread

@@ -11,23 +11,30 @@ export const PAIRS = `
 # Plants in place of milk
 plant-milk* | near | * | milk |
 lactose-free-milk | near | * | milk |
+plant-cheese | near | * | cheese |
+soya-yoghurt coconut-yoghurt | near | * | yoghurt |
 water | near | porridge oatmeal hot-chocolate protein-shake semolina-pudding grits | milk |
 plant-milk* | before | yoghurt fruit-yoghurt kefir cream ice-cream frozen-yoghurt creamer cheese | dairy |
-oats | before | milk coffee iced-coffee latte cortado mocha chai matcha-latte hot-chocolate yoghurt cream ice-cream creamer | oats dairy | oat-milk
+oats | before | milk coffee iced-coffee latte cortado mocha chai matcha-latte hot-chocolate yoghurt curd-cheese kefir cream ice-cream creamer | oats dairy | oat-milk
 soya | before | milk latte cortado mocha chai matcha-latte hot-chocolate milkshake cream ice-cream creamer custard pudding | soya dairy | soya-milk
 soya | before | yoghurt fruit-yoghurt kefir curd-cheese | soya dairy | soya-yoghurt
-almond | before | milk latte cortado chai matcha-latte yoghurt creamer | almond dairy | almond-milk
-coconut | before | milk latte cortado chai matcha-latte kefir creamer | coconut dairy | coconut-milk
-rice | before | milk latte | rice dairy | rice-milk
-soya cashew | before | cheese cream-cheese | dairy | plant-cheese
-cashew | before | yoghurt cream | dairy |
+almond | before | milk latte cortado mocha chai matcha-latte yoghurt kefir cream creamer | almond dairy | almond-milk
+coconut | before | milk latte cortado mocha chai matcha-latte kefir cream creamer | coconut dairy | coconut-milk
+rice | before | milk latte yoghurt cream | rice dairy | rice-milk
+soya cashew almond oats | before | cheese cream-cheese | dairy | plant-cheese
+cashew | before | latte yoghurt kefir cream ice-cream | dairy |
 soya peas | before | protein-powder protein-shake | whey |
 
 # Other flours in place of wheat
 rice maize buckwheat quinoa millet lentils chickpeas konjac edamame | before | pasta noodles flour crackers crispbread tortilla wrap cereal wholegrain couscous | wheat rye |
 sweetcorn | before | pasta flour crackers tortilla wrap cereal | wheat sweetcorn | maize
 oats almond coconut potato tapioca cassava soya | before | flour | wheat |
+rice buckwheat millet lentils | before | bread semolina | wheat |
+almond coconut | before | crackers tortilla wrap | wheat |
 gluten-free-flour | near | * | wheat |
+gluten-free-bread | near | bread toast roll sandwich blt club-sandwich pbj cheese-on-toast beans-on-toast avocado-toast french-toast burger cheeseburger hot-dog | wheat |
+rice-noodles konjac courgette rice potato | near | bolognese carbonara arrabbiata | wheat? |
+rice-noodles konjac | near | ramen chow-mein noodle-soup stir-fry | wheat |
 buckwheat | before | pancakes | wheat |
 lettuce | before | wrap | wheat |
 cauliflower | before | pizza-base | wheat |
@@ -47,6 +54,7 @@ turkey chicken game | before | chilli | | beans? onion? garlic? tomato?
 
 # Sweet or savoury
 fruit* chocolate nuts* custard cream | before | pie | onion | sugar
+pumpkin sweet-potato | near | pie | onion | sugar milk? egg?
 meat* steak sausage mince | before | pie | sugar | gravy?
 fruit* | before | crisps chips | potato onion |
 vegetables* plantain lentils halloumi | before | crisps chips wedges | potato |
@@ -56,9 +64,10 @@ rice pasta couscous quinoa noodles lentils chickpeas beetroot carrot | before | 
 fruit* chocolate vanilla caramel | before | sauce | onion garlic oil tomato wheat | (sugar)
 fruit* vanilla | before | yoghurt | (fruit) | sugar?
 fruit* chocolate | before | dumplings | meat onion garlic | sugar
+horseradish mustard mint hollandaise mayonnaise custard butter lemon | before | sauce | onion garlic tomato wheat |
 
 # Ways of cooking that bring more with them
-seasoned | near | meat beef pork lamb chicken turkey duck game offal steak mince fish* seafood* tofu pulses* rice noodles vegetables potato cabbage | | onion? garlic?
+seasoned | near | meat beef pork lamb chicken turkey duck game offal cured-meat sausage steak mince fish* seafood* tofu pulses* rice noodles vegetables potato cabbage | | onion? garlic?
 coating | near | meat* steak fish* seafood* vegetables* cheese* | | wheat?
 stuffed | near | meat beef pork lamb chicken turkey fish* seafood* mushroom tomato courgette aubergine pumpkin artichoke | | onion? breadcrumbs?
 meat* mince fish* seafood* | before | dumplings | | onion? garlic?
@@ -70,6 +79,8 @@ frying-fat | near | fish white-fish prawns squid mussels chicken | | wheat?
 fruit* | before | jam vinegar oil tea herbal-tea iced-tea water diet-drink soft-drink cola squash sports-drink energy-drink syrup sweets chewing-gum jelly spirits liqueur beer cider kombucha dressing fruit-yoghurt ice-cream | (fruit) |
 vegetables* nuts* seeds* avocado soya | before | oil vinegar stock broth jam chutney | (vegetables) (nuts) (avocado) (soya) |
 meat* fish* | before | stock broth gravy crisps | (meat) (fish) |
+decaf-coffee | near | tea milky-tea chai iced-tea cola diet-cola | decaf-coffee caffeine |
+decaf-coffee | near | * | coffee |
 garlic | before | oil | garlic | garlic-oil
 coffee | before | cake ice-cream biscuits sweets | (coffee) |
 beer wine spirits cider | before | sauce gravy cake stew pie meat-pie risotto ice-cream | (alcohol) |

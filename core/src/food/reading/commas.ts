@@ -33,15 +33,16 @@ export function readingCommas(words: Word[], read: (words: Word[]) => Term[], is
   const foods = foodsIn(asTyped);
   const [lead, another] = foods.filter(({ start }) => start < headEnd);
   if (another) return asTyped;
+  const sides = asTyped.find(({ is }) => is === 'with')?.start ?? Infinity;
+  const isShort = foods.filter(({ start }) => start < sides).length <= 2;
 
   for (const [index, sign] of signs.slice(0, PIECES_TRIED).entries()) {
     const kind = words.slice(sign + 1, signs[index + 1]);
     const [first, last] = [kind[0], kind.at(-1)];
-    if (!first || !last) continue;
+    if (!first || !last || asTyped.some(({ is, start }) => is === 'absent' && start < last.end)) continue;
     const food = foods.find(({ start }) => start >= first.start && start < last.end);
     const isNarrower = food && lead && food.id !== lead.id && isKindOf(food.id, lead.id);
-    const isName =
-      isOneFood || words[sign]?.text === '(' || (foods.length <= 2 && (isNarrower || isUsualName(head, kind)));
+    const isName = isOneFood || words[sign]?.text === '(' || (isShort && (isNarrower || isUsualName(head, kind)));
     if (!isName && (food || foods.some(({ start }) => start >= headEnd && start < first.start))) continue;
 
     const rest = [...words.slice(head.length, sign), ...words.slice(sign + 1 + kind.length)];

@@ -70,7 +70,7 @@ function dishOf(phrase: Phrase, kitchen: Kitchen): Dish {
   return dish;
 }
 
-/** "Latte with oat milk", "burger on a gluten-free bun": a food named next takes the place of the dish's own. */
+/** "Latte with oat milk", "burger on a gluten-free bun": a food named beside it takes the place of the dish's own. */
 function giveWay(dish: Dish, { phrase }: Dish) {
   const [food, ...others] = phrase.foods;
   if (!food || others.length) return;
@@ -123,6 +123,8 @@ export function dishesOf(phrases: Phrase[], kitchen: Kitchen): Dish[] {
     correct(dish, kitchen);
     const next = dishes[at + 1];
     if (next) giveWay(dish, next);
+    const before = dishes[at - 1];
+    if (before && dish.phrase.isWith) giveWay(dish, before);
   });
   let passed = 0;
   for (const phrase of phrases) {

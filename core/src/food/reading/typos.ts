@@ -12,6 +12,8 @@ const swapsOf = (word: string) =>
 
 const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
 
+const withoutVowels = (word: string) => word.replace(/[aeiou]/g, '');
+
 /** Roughly: any vowel is as good as another. */
 const soundOf = (word: string) => undoubled(word.replace(/[kq]/g, 'c').replace(/z/g, 's')).replace(/[aeiouy]+/g, 'a');
 
@@ -23,7 +25,8 @@ function isSlipFor(typed: string, word: string, distance: number, names: Name[])
   const isCommon = names.length > 3 || names.some(isEveryday);
   if (swapsOf(typed).includes(word) || undoubled(typed) === undoubled(word)) return isCommon || length >= SHORT;
   if (distance > 1) return length >= (isCommon ? MIDDLING + 1 : LONG) && soundOf(typed) === soundOf(word);
-  if (length < SHORT || word.length < SHORT) return false;
+  if (word.length < SHORT) return false;
+  if (length < SHORT) return names.some(isEveryday) && withoutVowels(typed) === withoutVowels(word);
   return isCommon || length >= MIDDLING || (length > SHORT && soundOf(typed) === soundOf(word));
 }
 
@@ -43,7 +46,7 @@ export function respelt(typed: string, likelyLanguages: readonly string[]): stri
   const isLikely = ({ language }: Name) => likelyLanguages.includes(language);
   let best: { word: string; cost: number } | undefined;
   for (const [word, [all, distance]] of wordsNear(typed, typed.length > MIDDLING ? 2 : 1)) {
-    const names = typed.length > MIDDLING ? all : all.filter(isLikely);
+    const names = all.filter((name) => isLikely(name) || typed.length > (isEveryday(name) ? SHORT : MIDDLING));
     if (!names.length || !isSlipFor(typed, word, distance, names)) continue;
     const slips = distance - Number(soundOf(typed) === soundOf(word)) / 2;
     // Between equal slips, the word of more names is the commoner food.

@@ -8,7 +8,7 @@
 // coeliac disease or an allergy.
 export const NAMES = `
 # Grains and starches
-wheat | Weizen, Hartweizen, Grieß, Bulgur, Weizenkleie, Weizenkeime, Einkorn, Emmer
+wheat | Weizen, Hartweizen, Bulgur, Weizenkleie, Weizenkeime, Einkorn, Emmer
 spelt | Dinkel, Grünkern
 rye | Roggen
 barley | Gerste, Graupen
@@ -68,7 +68,7 @@ plant-cheese | veganer Käse
 # Meat
 meat | Fleisch
 beef | Rindfleisch, Rind, Rinderhack, Kalb, Kalbfleisch, Roastbeef, Tafelspitz, Tatar; Ochse
-pork | Schweinefleisch, Schwein, Kotelett, Schweinefilet, Schweinebauch, Eisbein, Haxe, Schweinshaxe, Mett, Nackensteak, Spanferkel, Krustenbraten, Schäufele, Schweinelende, Wammerl, Surhaxe
+pork | Schweinefleisch, Schwein, Kotelett, Schweinefilet, Schweinebauch, Eisbein, Haxe, Schweinshaxe, Mett, Nackensteak, Spanferkel, Krustenbraten, Schäufele, Schweinelende, Wammerl, Surhaxe, Schweinelendchen
 lamb | Lamm, Lammfleisch, Hammel, Ziege
 chicken | Hähnchen, Huhn, Hühnchen, Hähnchenbrust, Hühnerfleisch, Geflügel, Brathähnchen, Hendl, Poulet, Broiler; Hühner
 turkey | Pute, Putenbrust, Truthahn
@@ -120,17 +120,17 @@ asparagus | Spargel
 beetroot | Rote Bete, Rote Beete, Rote Rübe
 sprouts | Rosenkohl
 savoy-cabbage | Wirsing
-cabbage | Kohl, Weißkohl, Rotkohl, Spitzkohl, Chinakohl, Blaukraut, Kraut
+cabbage | Kohl, Weißkohl, Rotkohl, Spitzkohl, Chinakohl, Blaukraut, Kraut, Rotkraut, Weißkraut
 sauerkraut | Sauerkraut
 cauliflower | Blumenkohl, Karfiol, Romanesco
 broccoli | Brokkoli
-mushroom | Pilze, Champignons, Steinpilze, Pfifferlinge, Schwammerl
+mushroom | Pilze, Champignons, Steinpilze, Pfifferlinge, Schwammerl; Champignon
 oyster-mushroom | Austernpilze, Kräuterseitlinge
 celery | Sellerie, Staudensellerie, Stangensellerie
 celeriac | Knollensellerie
 mangetout | Zuckerschoten, Kaiserschoten
 sugar-snaps | Zuckererbsen
-green-beans | grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Fisolen, Buschbohnen, Wachsbohnen
+green-beans | grüne Bohnen, Brechbohnen, Prinzessbohnen, Stangenbohnen, Fisolen, Buschbohnen, Wachsbohnen; Bohne grün
 bean-sprouts | Sprossen, Sojasprossen
 tomato | Tomate, Kirschtomaten, Cocktailtomaten, Tomatenmark, Paradeiser, Fleischtomate
 pepper | Paprika, Paprikaschote, Spitzpaprika
@@ -196,7 +196,7 @@ blackcurrant | Johannisbeeren, Stachelbeeren, Ribisel
 coconut | Kokos, Kokosnuss, Kokosraspeln, Kokoswasser
 
 # Nuts and seeds
-nuts | Nüsse, Nuss, Nussmischung
+nuts | Nüsse, Nuss, Nussmischung, Nussmix
 almond | Mandeln, Mandelmus
 cashew | Cashewkerne, Cashews, Cashewnüsse
 pistachio | Pistazien
@@ -283,7 +283,8 @@ electrolytes | Elektrolyte
 # Parts of other dishes
 added-milk | Milch dazu
 flour | Mehl, Teig, Weizenmehl, Hefeteig
-wholegrain | Vollkorn, Mehrkorn, Kleie, Getreide, Körner
+semolina | Grieß
+wholegrain | Kleie, Getreide
 breadcrumbs | Paniermehl, Semmelbrösel, Panade, Croutons; paniert
 batter | Backteig, Bierteig, Tempura
 coating | mehliert*
@@ -368,7 +369,6 @@ flour-tortilla | Weizentortilla
 corn-tortilla | Maistortilla
 brioche | Brioche, Hefezopf, Milchbrötchen, Stuten
 croissant | Croissant, Hörnchen, Kipferl, Gipfeli
-cornbread | Maisbrot
 garlic-bread | Knoblauchbrot, Kräuterbaguette
 bruschetta | Bruschetta
 fruit-bread | Rosinenbrot, Rosinenbrötchen, Stollen, Früchtebrot
@@ -542,9 +542,9 @@ frankfurter | Wiener Würstchen, Bockwurst, Wiener, Knacker, Frankfurter
 currywurst | Currywurst
 leberkaese | Leberkäse, Fleischkäse, Leberkäs
 sausage-salad | Wurstsalat, Fleischsalat
-salami | Salami, Landjäger, Teewurst, Cervelat
+salami | Salami, Landjäger, Teewurst, Cervelat, Pfefferbeißer, Bifi, Kaminwurzen
 chorizo | Chorizo
-black-pudding | Blutwurst, Grützwurst
+black-pudding | Blutwurst, Grützwurst, Tote Oma
 pate | Leberwurst, Leberpastete
 jerky | Trockenfleisch
 pork-scratchings | Schweinekruste
@@ -659,7 +659,7 @@ muffin | Muffin
 brownie | Brownie
 doughnut | Donut, Berliner, Krapfen, Quarkbällchen, Schmalzkuchen
 churros | Churros
-sweet-pastry | Plunder, Gebäck, Teilchen, Zimtschnecke, Franzbrötchen, Nussecke, Nussschnecke, Schweineohr, Rosinenschnecke, Mohnschnecke, Quarktasche, Hefeschnecke, Kopenhagener, Streuseltaler, Nusszopf, Mandelhörnchen; süßes Stückchen, Stückle
+sweet-pastry | Plunder, Gebäck, Teilchen, Zimtschnecke, Franzbrötchen, Nussecke, Nussschnecke, Schweineohr, Rosinenschnecke, Mohnschnecke, Quarktasche, Hefeschnecke, Kopenhagener, Streuseltaler, Nusszopf, Mandelhörnchen, Striezel, Mohnstriezel, Zopf?; süßes Stückchen, Stückle
 pain-au-chocolat | Schokocroissant, Schokobrötchen
 eclair | Windbeutel, Eclair
 custard-tart | Puddingteilchen
@@ -688,12 +688,12 @@ frozen-yoghurt | Frozen Joghurt
 sorbet | Sorbet, Wassereis
 
 # Chocolate and sweets
-chocolate | Schokolade, Vollmilchschokolade, Milchschokolade, Pralinen, Milka, Ritter Sport, Schokoriegel, Kinderschokolade, Kinderriegel, Nougat, Mon Chéri, Merci, Toffifee, Yogurette, Überraschungsei, Schokobons, Schokolinsen, Raffaello; Schoko, Rittersport
+chocolate | Schokolade, Vollmilchschokolade, Milchschokolade, Pralinen, Milka, Ritter Sport, Schokoriegel, Kinderschokolade, Kinderriegel, Nougat, Mon Chéri, Merci*, Toffifee, Yogurette, Überraschungsei, Schokobons, Schokolinsen, Raffaello; Schoko, Rittersport
 white-chocolate | weiße Schokolade
 dark-chocolate | dunkle Schokolade, Zartbitterschokolade, Bitterschokolade; Zartbitter, Schokolade dunkel
 chocolate-chips | Schokostückchen, Schokostreusel, Stracciatella
 wafer-bar | Duplo, Milchschnitte
-sweets | Süßigkeiten, Bonbons, Gummibärchen, Weingummi, Fruchtgummi, Lutscher, Süßes, Schaumkuss, Zuckerwatte, Kaubonbon, Lolli, Mäusespeck, Hustenbonbon, Nimm 2, Katjes; Süßkram, Naschkram
+sweets | Süßigkeiten, Bonbons, Gummibärchen, Weingummi, Fruchtgummi, Lutscher, Süßes, Schaumkuss, Zuckerwatte, Kaubonbon, Lolli, Mäusespeck, Hustenbonbon, Nimm 2, Katjes; Süßkram, Naschkram, Bonbon
 liquorice | Lakritz
 marzipan | Marzipan
 mints | Pfefferminzbonbon
@@ -738,7 +738,7 @@ shandy | Radler, Alster
 cocktail | Cocktail, Longdrink, Bowle
 mocktail | Kinderpunsch
 gin-and-tonic | Gin Tonic
-spritz | Aperol Spritz
+spritz | Aperol Spritz, Hugo?
 sangria | Glühwein, Punsch
 liqueur | Likör, Kräuterlikör
 cream-liqueur | Sahnelikör
@@ -748,7 +748,7 @@ gluten-free | glutenfrei
 wheat-free | weizenfrei
 lactose-free | laktosefrei; MinusL, laktosearm
 dairy-free | milchfrei
-vegan | vegan; pflanzlich
+vegan | vegan; pflanzlich, Pflanzen
 vegetarian | vegetarisch; fleischlos
 low-fodmap | FODMAP-arm
 alcohol-free | alkoholfrei

@@ -56,24 +56,27 @@ filler | Pulver, Mus, Mark, Brei, Schaum, Paste, Raspel, Schnetzel, Blatt, Blät
 filler | Platte, Topf, Mischung, Mix, Füllung, Belag, Kruste, Brat, Back, Koch, Grill, Räucher, Röst, Schmor, Rühr, Voll
 filler | Frisch, Tiefkühl, Fertig, Land, Bauern, Haus, Ecke, Grütze, Mantel, gepufft, Müllerin, allem, alles, Type
 filler | Blüten, Speise, Happen, Häppchen, Sticks, Scheibchen, Stifte, Schnitzen, Hälfte, Riesen, Kinder, Sommer, Winter
-filler | Garten, Feld, Wald, Berg, Meer, zart, kernig, gekeimt, geschrotet, gepresst, gezapft, naturtrüb, vollfett
-filler | entrahmt, pasteurisiert, gegart, blanchiert, gedörrt, gepökelt, gekörnt, instant, Konserve, Extrakt, Aroma
-filler | Konzentrat, unterwegs, daheim, zuhause, Arbeit, Büro, bisher, leider, Kakaoanteil
+filler | Garten, Feld, Wald, Meer, zart, kernig, gekeimt, geschrotet, gepresst, gezapft, naturtrüb, vollfett, entrahmt
+filler | pasteurisiert, gegart, blanchiert, gedörrt, gepökelt, gekörnt, instant, Konserve, Extrakt, Aroma, Konzentrat
+filler | unterwegs, daheim, zuhause, Arbeit, Büro, bisher, leider, Kakaoanteil, Vollkorn, Mehrkorn, Körner, Zürcher
+filler | Schwarzwälder, Lendchen
 
 # Not foods
-ordinary | alpen, ausschnitt, bahnen, basel, beraten, bohlen, bohren, braunkohle, briten, brustkrebs, brüssel, burg
-ordinary | burgen, burgenland, böhmen, bühnen, bürgern, bürgersteig, checken, donner, einhorn, eiskalt, erben, erklär
-ordinary | feucht, feuchte, fleischer, flucht, formale, fracht, frank, freiburg, freiburger, fristen, furcht, fürchte
-ordinary | gehe, geküsst, gelte, geraten, geräten, gewusst, gucke, haase, hacke, hacken, hafen, hammer, harz, hasse
-ordinary | hater, himmel, hofer, holländer, hummel, häfen, kasse, kassel, kessler, kirchen, klasse, knacken, kohle
-ordinary | kollegen, kranker, krasse, krater, kreativ, kreise, kämpfen, köhler, küche, lache, lacht, lager, lagers
-ordinary | langes, lech, lieber, limburg, linden, lingen, linien, linken, lutschen, margarete, meet, mekka, melanie
-ordinary | mohr, moore, muslim, müller, müllers, nadeln, nasse, nürnberg, pfeiffer, pille, plündern, portale, puff, pure
-ordinary | purer, rahmen, reise, reisen, ries, rinde, robinson, räumen, rückreise, sage, sahen, saiten, salzburg
-ordinary | salzburger, sardinien, satte, schaffe, schein, schenken, schicken, schmale, schnapp, schnitt, schnittstelle
-ordinary | schnittstellen, scholl, schrein, schritte, schweinsteiger, schweiz, schwerin, seiten, sekte, spezifisch
-ordinary | spezifische, spezifischen, spinnt, spritzt, staaten, steck, stelle, stellen, stoll, stolzen, stute, stühle
-ordinary | stützen, säge, tauben, thüringen, tom, trauen, tropfen, träumen, trüben, täter, täters, töpfe, türkei
-ordinary | vermute, walker, warst, wecken, wecker, weckte, weinen, weisen, werther, wien, wirst, wächter, wärst, zeige
-ordinary | zerstörte, zucken, äussern
+ordinary | alpen, amerikanern, ausschnitt, bahnen, basel, benedikt, beraten, biergarten, bischoff, blondine, bohlen
+ordinary | bohren, braunkohle, briten, brustkrebs, brüssel, burg, burgen, burgenland, böhmen, bühnen, bürgern
+ordinary | bürgersteig, champion, checken, donner, einhorn, eiskalt, erben, erklär, feucht, feuchte, fleischer, flucht
+ordinary | formale, foster, fracht, frank, freiburg, freiburger, fristen, furcht, fürchte, gehe, geküsst, gelte, geraten
+ordinary | geräten, gewusst, gipfel, gucke, haase, hacke, hacken, hafen, hammer, harz, hasse, hater, himmel, hofer
+ordinary | holländer, hong, hummel, häfen, kasse, kassel, kessler, kirchen, klasse, knacken, kohle, kollegen, kranker
+ordinary | krasse, krater, kreativ, kreise, kämpfen, köhler, küche, lache, lacht, lager, lagers, langes, lech, leiche
+ordinary | lieber, limburg, linden, lingen, linien, linken, lutschen, margarete, meet, mekka, melanie, melissa, merken
+ordinary | modell, models, mohr, moore, muslim, müller, müllers, nadeln, nasse, nerd, nerds, nettes, nürnberg, parken
+ordinary | penner, pfeiffer, pickel, pille, pinsel, plündern, portale, print, prinzen, puff, pure, purer, rahmen, raupe
+ordinary | reise, reisen, ries, rinde, robinson, romane, räumen, rückreise, sage, sahen, saiten, salzburg, salzburger
+ordinary | sardinien, satte, schaffe, schaufeln, schein, schenken, schicken, schmale, schnapp, schnappt, schnitt
+ordinary | schnittstelle, schnittstellen, scholl, schrein, schritte, schweinsteiger, schweiz, schwerin, seelen, seiten
+ordinary | sekte, seltenes, spezifisch, spezifische, spezifischen, spinnt, spritzt, staaten, steck, stelle, stellen
+ordinary | stoll, stolzen, stute, stühle, stützen, säge, tauben, thalia, thüringen, tom, trauen, tropfen, träumen
+ordinary | trüben, täter, täters, töpfe, türkei, vermute, walker, warst, wecken, wecker, weckte, weinen, weingarten
+ordinary | weisen, werther, wien, wirst, wächter, wärst, zeige, zerstörte, zucken, äussern
 `;

@@ -7,7 +7,7 @@
 // coeliac disease or an allergy.
 export const NAMES = `
 # Grains and starches
-wheat | wheat, whole wheat, wheat berries, wheat germ, wheat bran, durum, semolina, bulgur, cracked wheat, freekeh, farro, kamut, emmer, einkorn, farina; wholewheat, bulghur, bulgar, triticale
+wheat | wheat, whole wheat, wheat berries, wheat germ, wheat bran, durum, bulgur, cracked wheat, freekeh, farro, kamut, emmer, einkorn, farina; wholewheat, bulghur, bulgar, triticale
 spelt | spelt
 rye | rye
 barley | barley, pearl barley
@@ -15,7 +15,7 @@ malt | malt, malt extract, barley malt; malted
 gluten | gluten, seitan, wheat gluten
 gluten-free-flour | gluten-free flour
 oats | oats, rolled oats, oat flakes, oat bran, steel cut oats, porridge oats, jumbo oats, Quaker oats; oaty, quaker
-rice | rice, white rice, brown rice, basmati rice, jasmine rice, wild rice, sticky rice, steamed rice, red rice, black rice, rice bran; basmati, arborio, glutinous rice
+rice | rice, white rice, brown rice, basmati rice, jasmine rice, wild rice, sticky rice, steamed rice, red rice, black rice, rice bran; basmati, arborio, glutinous rice, chawal, jeera rice
 maize | maize, cornmeal, cornflour, cornstarch, polenta, hominy, masa harina, ugali, sadza; corn meal, maize meal
 quinoa | quinoa
 buckwheat | buckwheat, kasha, buckwheat groats
@@ -72,8 +72,8 @@ lamb | lamb, lamb chop, lamb shank, roast lamb, mutton, goat?; gosht
 chicken | chicken, roast chicken, chicken breast, chicken thigh, chicken drumstick, grilled chicken, rotisserie chicken, poultry; chkn, chix, chook, drumstick, cornish hen, poussin, murgh
 turkey | turkey, roast turkey, turkey breast, ground turkey
 duck | duck?, goose?
-game | game meat, venison, rabbit?, pheasant, quail, partridge, pigeon?, wild boar, elk?, moose?, ostrich, kangaroo, frog legs, alligator, turtle, emu, armadillo, raccoon, opossum, guinea fowl, squab, hare, antelope, reindeer, horse meat, buffalo meat, bear meat; deer?, caribou, grouse, squirrel?
-offal | offal, liver?, kidney?, tripe, sweetbreads, gizzard, chitterlings, bone marrow, giblets, brains, hog maws, pig ears; tongue*, beef heart
+game | game meat, venison, rabbit?, pheasant, quail, partridge, pigeon?, wild boar, elk?, moose?, ostrich, kangaroo, frog legs, alligator?, turtle?, emu?, armadillo?, raccoon?, opossum, guinea fowl, squab, hare*, antelope?, reindeer?, horse meat, buffalo meat, bear meat; deer?, caribou, grouse, squirrel?
+offal | offal, liver?, kidney?, tripe, sweetbreads, gizzard, chitterlings, bone marrow, giblets, brains*, hog maws, pig ears; tongue*, beef heart
 bacon | bacon, pancetta, lardons, streaky bacon, Canadian bacon, salt pork, guanciale; rasher
 ham | ham, gammon, prosciutto, Parma ham, Serrano ham, ham hock
 cured-meat | cold cuts, deli meat, luncheon meat, charcuterie, pastrami, corned beef, bresaola, bologna, mortadella, Spam, polony, salt beef, pork roll, Taylor ham, head cheese, coppa, liver loaf, olive loaf, potted meat, haslet, turkey slices; lunch meat, baloney, cured meat, capicola
@@ -82,7 +82,7 @@ lard | lard, dripping, suet, tallow
 
 # Fish and seafood
 fish | fish, fish fillet
-white-fish | white fish, cod, haddock, hake, plaice, pollock, sea bass, sea bream, tilapia, halibut, basa, catfish, monkfish, flounder, snapper, perch, pike, carp, whiting, coley, mahi mahi, grouper, turbot, lemon sole, Dover sole, walleye, barramundi, salt cod, whitefish, butterfish, milkfish, pompano, rockfish, ocean perch, orange roughy, swai, John Dory, hoki, sturgeon, smelt, porgy, sablefish, gurnard, branzino, brill?, ling?; sole*, bass*, bream, croaker, mullet, skate wing, pangasius, saltfish, codfish, seabass, scrod, redfish, lingcod
+white-fish | white fish, cod, haddock, hake, plaice, pollock, sea bass, sea bream, tilapia, halibut, basa, catfish, monkfish, flounder, snapper, perch, pike, carp, whiting, coley, mahi mahi, grouper, turbot, lemon sole, Dover sole, walleye, barramundi, salt cod, whitefish, butterfish, milkfish, pompano, rockfish, ocean perch, orange roughy, swai, John Dory, hoki, sturgeon, smelt, porgy, sablefish, gurnard, branzino, brill?, ling?; sole*, bass*, bream, croaker, mullet, skate wing, pangasius, saltfish, codfish, seabass, scrod, redfish, lingcod, mahi
 salmon | salmon, smoked salmon, lox, gravlax
 tuna | tuna, tinned tuna, ahi, albacore
 oily-fish | oily fish, mackerel, sardines, trout, herring, kippers, pilchards, swordfish, eel, sprats, whitebait, Arctic char, yellowtail, bluefish, marlin, wahoo, kingfish, shad, hamachi; unagi, shark?
@@ -168,13 +168,13 @@ plum | plum, damson, greengage
 prune | prunes, dried plums
 apricot | apricot, dried apricots, loquat
 fig | fig
-date | dates?, Medjool dates; medjool
+date | dates, Medjool dates; medjool, date*
 raisins | raisins, sultanas, currants
 dried-fruit | dried fruit, goji berries, dried cranberries, Craisins, fruit leather; goji
 lychee | lychee, longan, rambutan
 persimmon | persimmon, sharon fruit, custard apple
 banana | banana
-orange | orange, mandarin, clementine, satsuma, tangerine, blood orange, kumquat, tangelo, minneola, halos; easy peeler, cuties, citrus
+orange | orange, mandarin, clementine, satsuma, tangerine, blood orange, kumquat, tangelo, minneola, halos*; easy peeler, cuties, citrus
 grapefruit | grapefruit, pomelo
 lemon | lemon, lime, lemon juice, lime juice
 grapes | grapes
@@ -192,7 +192,7 @@ raspberry | raspberries
 blackberry | blackberries, boysenberries
 cranberry | cranberries, lingonberries
 blackcurrant | blackcurrants, redcurrants, gooseberries
-coconut | coconut, desiccated coconut, coconut water
+coconut | coconut, desiccated coconut, coconut water; coconut creamed
 
 # Nuts and seeds
 nuts | nuts, mixed nuts; nutty
@@ -212,7 +212,7 @@ seeds | seeds, mixed seeds, poppy seeds, hemp seeds, nigella seeds, melon seeds,
 chia | chia seeds, chia
 linseed | linseed, flaxseed, flax
 pumpkin-seeds | pumpkin seeds, pepitas
-sunflower-seeds | sunflower seeds; sunflower
+sunflower-seeds | sunflower seeds; sunflower, sunbutter, sunflower butter
 sesame | sesame, sesame seeds, tahini
 
 # Herbs, spices and seasonings
@@ -220,12 +220,12 @@ chilli | chilli, chili pepper, chilli pepper, jalapeño, habanero, cayenne, chil
 horseradish | horseradish, wasabi
 black-pepper | black pepper, pepper, peppercorns, white pepper; peppered
 paprika | paprika, smoked paprika
-spices | spices, cumin, turmeric, nutmeg, cardamom, saffron, allspice, caraway, star anise, five spice, garam masala, curry powder, sumac, za'atar, liquorice root, cream of tartar, baking powder, baking soda, MSG, fenugreek, mace, ras el hanout, juniper, Old Bay; spiced, seasoning, jeera, aniseed, pumpkin spice, mixed spice, bicarbonate of soda, everything seasoning
+spices | spices, cumin, turmeric, nutmeg, cardamom, saffron, allspice, caraway, star anise, five spice, garam masala, curry powder, sumac, za'atar, liquorice root, cream of tartar, baking powder, baking soda, MSG, fenugreek, mace?, ras el hanout, juniper, Old Bay; spiced, seasoning, jeera, aniseed, pumpkin spice, mixed spice, bicarbonate of soda, everything seasoning
 cinnamon | cinnamon
 vanilla | vanilla, vanilla bean
 asafoetida | asafoetida, hing?
 ginger | ginger
-herbs | herbs, parsley, basil, coriander, cilantro, dill, oregano, thyme, rosemary, sage?, tarragon, lemongrass, bay leaf, marjoram, chervil, lavender, lemon balm, curry leaves, Italian seasoning, bouquet garni; herby, herbed, methi
+herbs | herbs, parsley, basil, coriander, cilantro, dill, oregano, thyme, rosemary, sage?, tarragon, lemongrass, bay leaf, marjoram, chervil, lavender?, lemon balm, curry leaves, Italian seasoning, bouquet garni; herby, herbed, methi
 mint | mint?, peppermint, spearmint; minted
 chives | chives
 salt | salt, sea salt
@@ -256,22 +256,22 @@ cocoa | cocoa, cocoa powder, cacao, cacao nibs, carob
 
 # Drinks
 water | water, sparkling water, still water, tap water, mineral water, soda water, club soda, seltzer, ice?, Perrier, San Pellegrino, LaCroix; h2o, fizzy water, carbonated water, evian, bubly, topo chico, la croix, spindrift, aqua, smartwater, dasani, volvic, aquafina, badoit
-coffee | coffee, black coffee, espresso, Americano, filter coffee, instant coffee, cold brew, long black, coffee beans, Nescafé, Nespresso, ristretto; expresso, drip coffee, lungo
+coffee | coffee, black coffee, espresso, Americano, filter coffee, instant coffee, cold brew, long black, coffee beans, Nescafé, Nespresso, ristretto; expresso, drip coffee, lungo, bulletproof coffee, pour over, french press, cuppa joe, keurig, k cup
 decaf-coffee | decaf coffee, decaf, decaffeinated coffee
 caffeine | caffeine, guarana, pre-workout
-tea | tea, black tea, green tea, Earl Grey, English breakfast tea, matcha, oolong, white tea, yerba mate, jasmine tea; cuppa, pg tips, darjeeling, assam, sencha
-herbal-tea | herbal tea, peppermint tea, mint tea, rooibos, ginger tea, fruit tea, hibiscus tea, redbush tea; hibiscus, tisane
+tea | tea, black tea, green tea, Earl Grey, English breakfast tea, matcha, oolong, white tea, yerba mate, jasmine tea, Yorkshire Tea, Twinings, Lipton, Tetley, genmaicha, pu-erh, hojicha; cuppa, pg tips, darjeeling, assam, sencha
+herbal-tea | herbal tea, peppermint tea, mint tea, rooibos, ginger tea, fruit tea, hibiscus tea, redbush tea, lemon and ginger tea, nettle tea, liquorice tea, Sleepytime tea, Pukka tea; hibiscus, tisane
 chamomile-tea | chamomile tea, camomile tea, fennel tea, dandelion tea; chamomile, camomile
 kombucha | kombucha, water kefir
 alcohol | alcohol, alcoholic drink, hard seltzer, White Claw; booze, alcoholic
-beer | beer, lager, ale, IPA, stout, porter, pilsner, pale ale, wheat beer, Guinness, Heineken, Budweiser, Bud Light, Stella Artois, Peroni, Coors, Carling, Carlsberg, pint of bitter, bitter ale, Corona, Modelo, Miller, Foster's, Amstel, Asahi, Moretti, Blue Moon, real ale, craft beer; miller lite, michelob, corona extra, modelo especial, brewdog, malt liquor, best bitter, saison, hefeweizen, busch, pbr, yuengling, kronenbourg, barley wine, san miguel, madri
-wine | wine, red wine, white wine, rosé?, prosecco, champagne, cava, sparkling wine, Merlot, Chardonnay, Sauvignon Blanc, Pinot Noir, Pinot Grigio, Malbec, Shiraz, Cabernet, Rioja, Riesling, sake, rice wine, spritzer, Tempranillo, Syrah, Moscato, Sancerre, Chablis, Bordeaux, Burgundy, Beaujolais, Chenin Blanc, Grenache; sauvignon, pinot, vino, zinfandel, chianti, mirin, sauv blanc, cab sav, bubbly?, fizz*, claret, glass of red, glass of white
+beer | beer, lager, ale, IPA, stout, porter, pilsner, pale ale, wheat beer, Guinness, Heineken, Budweiser, Bud Light, Stella Artois, Peroni, Coors, Carling, Carlsberg, pint of bitter, bitter ale, Corona?, Modelo?, Miller*, Foster's?, Amstel, Asahi, Moretti, Blue Moon, real ale, craft beer; miller lite, michelob, corona extra, modelo especial, brewdog, malt liquor, best bitter, saison*, hefeweizen, busch*, pbr, yuengling, kronenbourg, barley wine, san miguel, madri
+wine | wine, red wine, white wine, rosé?, prosecco, champagne, cava, sparkling wine, Merlot, Chardonnay, Sauvignon Blanc, Pinot Noir, Pinot Grigio, Malbec, Shiraz, Cabernet, Rioja, Riesling, sake, rice wine, spritzer, Tempranillo, Syrah, Moscato, Sancerre, Chablis, Bordeaux?, Burgundy?, Beaujolais, Chenin Blanc, Grenache; sauvignon, pinot, vino, zinfandel, chianti, mirin, sauv blanc, cab sav, bubbly?, fizz*, claret, glass of red, glass of white
 sweet-wine | dessert wine, port?, sherry, vermouth, Madeira?, Marsala, mead; port wine
 cider | cider, perry, hard cider, Strongbow, Magners, Kopparberg
-spirits | spirits?, vodka, gin, rum, whisky, whiskey, bourbon?, Scotch?, brandy, cognac, tequila, mezcal, rye whiskey, schnapps, soju, ouzo, grappa, martini, Jack Daniel's, Bacardi, Jameson, Smirnoff, Hendrick's, absinthe, cachaça, baijiu, Tito's, Captain Morgan; liquor, moonshine, calvados, raki, arak
+spirits | spirits?, vodka, gin, rum, whisky, whiskey, bourbon?, Scotch?, brandy, cognac, tequila, mezcal, rye whiskey, schnapps, soju, ouzo, grappa, martini, Jack Daniel's, Bacardi, Jameson, Smirnoff, Hendrick's, absinthe, cachaça, baijiu, Tito's*, Captain Morgan; liquor, moonshine, calvados, raki, arak
 
 # Supplements
-supplement | supplement, vitamins, multivitamin, vitamin D, vitamin C, vitamin B12, zinc, calcium, folic acid, biotin, creatine, BCAA, glutamine, melatonin, ashwagandha, spirulina, milk thistle, greens powder, digestive enzymes, lactase, peppermint oil, glucosamine, CoQ10, wheatgrass, bee pollen, turmeric capsule, St John's wort, evening primrose oil, aloe vera, ginseng, echinacea, activated charcoal, berberine, L-theanine, lion's mane, vitamin A, vitamin B, vitamin E, vitamin K, Berocca, Emergen-C; vit, vit d, vit c, b12, d3, multivit, b complex, amino acids, ag1, athletic greens, chlorella, maca, prenatal, potassium, selenium, supps, multivitamins, k2, b6, nac, msm, moringa, colostrum, niacin, iodine, folate, quercetin, resveratrol, centrum
+supplement | supplement, vitamins, multivitamin, vitamin D, vitamin C, vitamin B12, zinc, calcium, folic acid, biotin, creatine, BCAA, glutamine, melatonin, ashwagandha, spirulina, milk thistle, greens powder, digestive enzymes, lactase, peppermint oil, glucosamine, CoQ10, wheatgrass, bee pollen, turmeric capsule, St John's wort, evening primrose oil, aloe vera, ginseng, echinacea, activated charcoal, berberine, L-theanine, lion's mane, vitamin A, vitamin B, vitamin E, vitamin K, Berocca, Emergen-C; vit, vit d, vit c, b12, d3, multivit, b complex, amino acids, ag1, athletic greens, chlorella, maca, prenatal, potassium, selenium, supps, multivitamins, k2, b6, nac*, msm, moringa, colostrum, niacin, iodine, folate, quercetin, resveratrol, centrum?
 magnesium | magnesium, magnesium citrate; magnesium glycinate, mag citrate
 iron | iron tablet, iron supplement, ferrous sulphate
 fish-oil | fish oil, cod liver oil, omega 3, krill oil
@@ -282,7 +282,8 @@ electrolytes | electrolytes, electrolyte drink, Dioralyte, Pedialyte, Nuun, LMNT
 # Parts of other dishes
 added-milk | milk to serve
 flour | flour, plain flour, self-raising flour, dough?, all-purpose flour; floured, maida, atta
-wholegrain | wholegrain, whole grains, wholemeal, multigrain, bran, grains; granary
+semolina | semolina
+wholegrain | mixed grains, bran; grains
 breadcrumbs | breadcrumbs, panko, croutons; breaded, crumbed, crumb?, coated in breadcrumbs, breading, crusted
 batter | batter, tempura; battered, beer battered
 coating | coated*; coating*
@@ -359,12 +360,12 @@ creamer | coffee creamer, creamer, Coffee-mate, coffee whitener
 whipped-topping | whipped topping, Cool Whip, Dream Topping
 
 # Bread
-bread | bread, white bread, brown bread, wholemeal bread, whole wheat bread, French bread, baguette, ciabatta, focaccia, bloomer?, tiger bread, challah, Hovis, Warburtons, potato bread, milk loaf, Ezekiel bread, pan de sal, Texas toast, cottage loaf, batard; loaf?, french stick, sliced pan, sandwich thins, kingsmill, daves killer bread, wonder bread, panino, simit
+bread | bread, white bread, brown bread, wholemeal bread, whole wheat bread, French bread, baguette, ciabatta, focaccia, bloomer?, tiger bread, challah, Hovis, Warburtons, potato bread, milk loaf, Ezekiel bread, pan de sal, Texas toast, cottage loaf, batard; loaf?, french stick, sliced pan, sandwich thins, kingsmill, daves killer bread, wonder bread, panino, simit, on granary, on wholemeal, on brown, on white, on multigrain
 gluten-free-bread | gluten-free bread, Schär bread; schar, rice bread
 toast | toast, Melba toast, soldiers?
 sourdough | sourdough, sourdough bread, sourdough toast
 rye-bread | rye bread, pumpernickel, black bread
-roll | bread roll, roll?, bun, bap?, cob?, barm, dinner roll, burger bun, hamburger bun, hot dog bun, kaiser roll, hoagie roll, hamburger roll, hot dog roll; barm cake, stottie
+roll | bread roll, roll?, bun, bap, cob, barm, dinner roll, burger bun, hamburger bun, hot dog bun, kaiser roll, hoagie roll, hamburger roll, hot dog roll; barm cake, stottie
 bagel | bagel, bialy
 pitta | pitta, pita, pitta bread, pita bread, flatbread, lavash, khobez
 naan | naan, naan bread, nan bread, kulcha, Peshwari naan
@@ -383,8 +384,8 @@ buttermilk-biscuit | buttermilk biscuit, baking powder biscuit, biscuits and gra
 garlic-bread | garlic bread, garlic knots, dough balls, garlic sticks, garlic toast
 bruschetta | bruschetta, crostini
 fruit-bread | fruit bread, raisin bread, teacake, hot cross bun, malt loaf, fruit loaf, currant bun, Soreen, bara brith
-pretzel | pretzel, soft pretzel
-crackers | crackers, cream crackers, saltines, water biscuits, Ritz crackers, breadsticks, matzo, Triscuits, Wheat Thins, Cheez-Its, Mini Cheddars, Goldfish crackers, rusk, grissini, Tuc, Club crackers, Carr's, Saladas; ritz, matzah, oyster crackers, twiglets, cheese straws, goldfish?, cheezits, cheez it, saltine, crackerbread, taralli, pita chips, bagel chips, zwieback, soup crackers
+pretzel | pretzel, soft pretzel; auntie annes
+crackers | crackers, cream crackers, saltines, water biscuits, Ritz crackers, breadsticks, matzo, Triscuits, Wheat Thins, Cheez-Its, Mini Cheddars, Goldfish crackers, rusk, grissini, Tuc, Club crackers, Carr's*, Saladas; ritz, matzah, oyster crackers, twiglets, cheese straws, goldfish?, cheezits, cheez it, saltine, crackerbread, taralli, pita chips, bagel chips, zwieback, soup crackers
 crispbread | crispbread, Ryvita, Wasa
 oatcakes | oatcakes, oat cakes; nairns
 rice-cakes | rice cakes, rice crackers, Snack a Jacks, rice paper; puffed rice
@@ -443,7 +444,7 @@ croque-monsieur | croque monsieur, croque madame, Monte Cristo sandwich
 breakfast-sandwich | breakfast sandwich, McMuffin, Egg McMuffin, McGriddle, breakfast roll, breakfast muffin
 
 # Sandwiches, burgers and wraps
-sandwich | sandwich, sub?, hoagie, butty, sarnie, Subway?, submarine sandwich, po' boy, meal deal, French dip, lobster roll, muffuletta, grinder, hero sandwich, Jimmy John's, Jersey Mike's; sando, sammich, sandwhich, sanga, footlong, sandwich roll, sarny, sambo
+sandwich | sandwich, sub?, hoagie, butty, sarnie, Subway?, submarine sandwich, po' boy, meal deal, French dip, lobster roll, muffuletta, grinder, hero sandwich, Jimmy John's, Jersey Mike's; sando, sammich, sandwhich, sanga, footlong, sandwich roll, sarny, sambo, sammy*, filled roll
 butter-bread | bread and butter
 blt | BLT
 club-sandwich | club sandwich; club*
@@ -456,21 +457,21 @@ banh-mi | bánh mì
 torta | Mexican torta, torta, cemita
 wrap | wrap?, pinwheel
 burger | burger, hamburger, Whopper, slider?, beefburger
-cheeseburger | cheeseburger, Big Mac, Quarter Pounder, patty melt, McDouble
+cheeseburger | cheeseburger, Big Mac, Quarter Pounder, patty melt, McDouble; baconator, double double, mcrib, smash burger
 patty | burger patty, patty, hamburger patty, hamburger steak
 salisbury-steak | Salisbury steak, Swiss steak, loco moco
 veggie-burger | veggie burger, vegetarian burger, Beyond Burger, Impossible Burger, vegan burger, plant burger
 chicken-burger | chicken burger, McChicken, Zinger burger, chicken fillet sandwich, Chick-fil-A
 hot-dog | hot dog, chili dog
 corn-dog | corn dog
-fast-food | fast food, McDonald's, Burger King, Wendy's, Five Guys, Happy Meal, In-N-Out, Jack in the Box, Sonic, Arby's, Hardee's, Carl's Jr, Whataburger, Shake Shack, Culver's, White Castle; maccies, mcds, maccas, mcdonalds, junk food, mcd, mickey ds, bk
+fast-food | fast food, McDonald's, Burger King, Wendy's, Five Guys, Happy Meal, In-N-Out, Jack in the Box, Sonic*, Arby's, Hardee's, Carl's Jr, Whataburger, Shake Shack, Culver's, White Castle; maccies, mcds, maccas, mcdonalds, junk food, mcd, mickey ds, bk*
 doner | doner kebab, kebab, doner, gyro, shawarma; donner, kebap
 shish-kebab | shish kebab, skewers, souvlaki, kabob, shish, brochette, yakitori; shish kabob, shashlik
 kofta | kofta, seekh kebab, kofte, kibbeh, adana kebab
 falafel | falafel
 
 # Pizza, pies and pastries
-pizza | pizza, margherita, Domino's, Pizza Hut, Papa John's, calzone, stromboli, pizza rolls, Hot Pocket, Little Caesars, Pizza Express, DiGiorno, Bagel Bites, Totino's; za, dominoes, pizza pocket, quattro formaggi
+pizza | pizza, margherita, Domino's, Pizza Hut, Papa John's, calzone, stromboli, pizza rolls, Hot Pocket, Little Caesars, Pizza Express, DiGiorno, Bagel Bites, Totino's; za, dominoes, pizza pocket, quattro formaggi, stuffed crust, pizza bread
 hawaiian-pizza | Hawaiian pizza
 supreme-pizza | supreme pizza, meat feast pizza, meat lovers pizza
 tarte-flambee | tarte flambée
@@ -480,6 +481,7 @@ meat-pie | meat pie, steak pie, steak and kidney pie, steak and ale pie, steak b
 chicken-pie | chicken pie, pot pie, chicken pot pie, chicken bake
 pork-pie | pork pie
 pasty | pasty, Cornish pasty, pastie, bridie, knish, pirozhki
+cheese-pasty | cheese and onion pasty, cheese and onion bake, cheese and onion pie
 sausage-roll | sausage roll, Greggs, pig in a blanket
 quiche | quiche, quiche Lorraine
 spanakopita | spanakopita, börek, spinach pie
@@ -493,7 +495,7 @@ souffle | soufflé
 # Pasta and noodles
 pasta | pasta, spaghetti, penne, fusilli, linguine, tagliatelle, fettuccine, rigatoni, macaroni, orzo, farfalle, pappardelle, rotini, ziti, bucatini, angel hair, orecchiette, conchiglie, vermicelli, cavatappi, gemelli, ditalini, capellini, lasagne sheets, manicotti shells, pastina; linguini, fettuccini, spag, mac*, pasta shells, tortiglioni, fregola, lasagna sheets
 rice-noodles | rice noodles, rice pasta, rice vermicelli, glass noodles, cellophane noodles, ho fun, long rice noodles
-noodles | noodles, egg noodles, udon
+noodles | noodles, egg noodles, udon; somen, hokkien noodles
 soba | soba, soba noodles
 instant-noodles | instant noodles, Pot Noodle, Cup Noodles, Super Noodles, Indomie, Maggi noodles
 spaetzle | spaetzle
@@ -536,7 +538,7 @@ arroz-cubana | Cuban-style rice
 biryani | biryani; biriyani
 jollof | jollof rice, jollof
 jambalaya | jambalaya, dirty rice
-rice-and-beans | rice and beans, rice and peas, beans and rice, red beans and rice, hoppin' John
+rice-and-beans | rice and beans, rice and peas, beans and rice, red beans and rice, hoppin' John; rice with beans, beans with rice, hopping john
 khichdi | khichdi, kitchari, mujadara, koshari, pongal
 kedgeree | kedgeree
 sushi | sushi, sushi roll, maki, nigiri, California roll, onigiri, kimbap, temaki, dragon roll, hand roll; gimbap, maki roll
@@ -593,6 +595,9 @@ newburg | seafood Newburg, thermidor, coquilles St Jacques; newburg
 divan | chicken divan; divan
 creamed-beef | creamed chipped beef, chipped beef
 chicken-and-dumplings | chicken and dumplings, chicken with dumplings
+creamy-casserole | chicken and rice casserole, King Ranch casserole
+sausage-gravy | sausage gravy
+vitello-tonnato | vitello tonnato
 pepper-steak | pepper steak
 bigos | bigos
 bobotie | bobotie
@@ -621,7 +626,7 @@ groundnut-stew | groundnut stew, peanut stew, egusi, maafe
 wat | doro wat
 
 # Meat dishes
-steak | steak, beef steak, fillet steak, T-bone steak, filet mignon, sirloin steak, flank steak, ribeye steak
+steak | steak, beef steak, fillet steak, T-bone steak, filet mignon, sirloin steak, flank steak, ribeye steak, New York strip, porterhouse, rump steak, skirt steak; ny strip
 ribs | ribs, spare ribs, baby back ribs
 pulled-pork | pulled pork
 roast-dinner | roast dinner, Sunday roast, Sunday dinner, Sunday lunch, carvery, Christmas dinner, Thanksgiving dinner
@@ -633,9 +638,9 @@ cream-meatballs | Swedish meatballs
 meatloaf | meatloaf
 savoury-mince | savoury mince, mince and tatties
 sausage | sausage, chipolata, bangers, Cumberland sausage, breakfast sausage, pigs in blankets, sausage links, sausage patty
-bratwurst | bratwurst, brat*, weisswurst
+bratwurst | bratwurst, brats?, weisswurst
 garlic-sausage | garlic sausage, kielbasa, Polish sausage, Italian sausage, smoked sausage, andouille, kabanos, summer sausage
-frankfurter | frankfurter, wiener, saveloy, Vienna sausage, knockwurst; franks?
+frankfurter | frankfurter, wiener, saveloy, Vienna sausage, knockwurst, cocktail sausages; franks?, little smokies, lil smokies
 currywurst | currywurst
 leberkaese | Leberkäse
 sausage-salad | sausage salad
@@ -679,6 +684,7 @@ fish-loaf | fish loaf, salmon loaf, tuna loaf, gefilte fish
 baked-shellfish | clams casino, oysters Rockefeller, crab imperial, deviled crab
 cod-salad | salt cod salad, lomi salmon
 scampi | scampi, fried shrimp, popcorn shrimp, coconut shrimp
+garlic-prawns | garlic prawns, shrimp scampi
 calamari | calamari, squid rings
 crab-sticks | crab sticks, surimi, imitation crab, seafood sticks
 prawn-cocktail | prawn cocktail, shrimp cocktail
@@ -691,7 +697,7 @@ pulpo-gallega | Galician octopus
 
 # Mexican and Latin American dishes
 tacos | tacos, tostadas, Taco Bell, chalupa, Mexican food; leftover mexican, del taco, qdoba
-burrito | burrito
+burrito | burrito; crunchwrap
 burrito-bowl | burrito bowl, Chipotle bowl, taco salad, taco bowl
 breakfast-burrito | breakfast burrito, breakfast taco
 chimichanga | chimichanga
@@ -723,6 +729,7 @@ tikka-masala | tikka masala, chicken tikka masala, butter chicken, makhani, butt
 korma | korma, pasanda, malai kofta
 tikka | tikka, tandoori
 saag | saag; sag aloo
+saag-paneer | saag paneer, palak paneer
 dal | dal, dhal, dahl, daal, tarka dal, sambar, dhansak, dal makhani; sambhar
 chana-masala | chana masala, chole; chana curry
 rajma | rajma
@@ -745,6 +752,7 @@ chinese-takeaway | Chinese takeaway, Chinese food, Chinese takeout, Panda Expres
 sticky-chicken | orange chicken, General Tso's chicken, sesame chicken, chicken balls; general tso
 kung-pao | kung pao, kung po, Szechuan, Sichuan, Hunan, Manchurian, salt and chilli
 crispy-beef | crispy chilli beef, Mongolian beef
+beef-and-broccoli | beef and broccoli, beef with broccoli
 peking-duck | Peking duck, crispy duck, duck pancakes
 mapo-tofu | mapo tofu
 foo-yung | egg foo yung, egg foo young
@@ -772,7 +780,7 @@ caesar-salad | Caesar salad, Caesar?
 greek-salad | Greek salad
 caprese | Caprese salad, Caprese
 nicoise | salade niçoise, Niçoise
-cobb-salad | Cobb salad, chef salad
+cobb-salad | Cobb salad, chef salad; cobb?
 waldorf-salad | Waldorf salad
 chicken-salad | chicken salad
 coleslaw | coleslaw, slaw
@@ -823,16 +831,16 @@ green-sauce | Frankfurt green sauce
 ready-meal | ready meal, frozen dinner, microwave meal, TV dinner, Lean Cuisine, frozen meal
 
 # Savoury snacks
-crisps | crisps, potato chips, Walkers?, Pringles, Lay's, Kettle Chips, Hula Hoops, Ruffles, Quavers, McCoy's, salt and vinegar crisps, ready salted, Skips, Frazzles, Nik Naks, Sensations, Tyrrells, Pom-Bear, Seabrook, Tayto, veggie straws, potato sticks; popchips
+crisps | crisps, potato chips, Walkers?, Pringles, Lay's, Kettle Chips, Hula Hoops, Ruffles, Quavers, McCoy's, salt and vinegar crisps, ready salted, Skips?, Frazzles, Nik Naks, Sensations*, Tyrrells, Pom-Bear, Seabrook, Tayto, veggie straws, potato sticks; popchips
 onion-crisps | cheese and onion crisps, sour cream and onion chips, Funyuns
 tortilla-chips | tortilla chips, corn chips, Doritos, Fritos, Tostitos, corn nuts, Takis, Sun Chips
 corn-puffs | cheese puffs, Cheetos, Wotsits, Monster Munch, corn puffs, savory snack, Pirate's Booty, Bugles, Hippeas, Smartfood; savoury snack
 popcorn | popcorn, kettle corn
 trail-mix | trail mix, fruit and nut mix, fruit and nuts; gorp
 snack-mix | snack mix, Chex Mix, party mix
-cereal-bar | cereal bar, granola bar, muesli bar, Nature Valley, Nutri-Grain, breakfast bar, snack bar, Belvita, Clif Bar, energy bar, oat bar, Trek bar, Luna bar, Fibre One bar, Alpen bar, Tracker bar, Go Ahead, Chewy bar, PowerBar, Perfect Bar; bar*, clif, nutrition bar, fiber one bar, fibre bar, fiber bar, kashi bar, rice krispie bar, nutrigrain, brunch bar, graze box
-nut-bar | nut bar, Kind bar, peanut brittle, sesame snaps, praline; brittle*
-date-bar | fruit and nut bar, Nakd bar, Lärabar, RXBAR, energy balls, bliss balls, protein balls, energy bites; nakd
+cereal-bar | cereal bar, granola bar, muesli bar, Nature Valley, Nutri-Grain, breakfast bar, snack bar, Belvita, Clif Bar, energy bar, oat bar, Trek bar, Luna bar, Fibre One bar, Alpen bar, Tracker bar, Go Ahead, Chewy bar, PowerBar, Perfect Bar; bar*, clif, nutrition bar, fiber one bar, fibre bar, fiber bar, kashi bar, rice krispie bar, nutrigrain, brunch bar, graze box, kelloggs bar, special k bar
+nut-bar | nut bar, Kind bar, peanut brittle, sesame snaps; brittle*
+date-bar | fruit and nut bar, Nakd bar, Lärabar, RXBAR, energy balls, bliss balls, protein balls, energy bites; nakd, rx bar
 protein-bar | protein bar, Quest bar, Grenade bar, Barebells, Atkins bar; think thin, built bar, pure protein, zone bar, fulfil bar, protein cookie
 flapjack | flapjack
 
@@ -850,13 +858,13 @@ cheesecake | cheesecake
 muffin | muffin
 brownie | brownie, blondie, rocky road, tiffin, millionaire's shortbread
 scone | scone, cream tea, rock cake
-doughnut | doughnut, donut, Krispy Kreme, beignet, cruller, funnel cake, jalebi, yum yum, Timbits, sopaipilla, malasada, bomboloni, Munchkins, apple fritter; jellabi, donut hole
+doughnut | doughnut, donut, Krispy Kreme, beignet, cruller, funnel cake, jalebi, yum yum, Timbits, sopaipilla, malasada, bomboloni, Munchkins, apple fritter; jellabi, donut hole, dunkin donuts
 churros | churros
 sweet-pastry | Danish pastry, Danish?, cinnamon roll, cinnamon bun, pain aux raisins, sticky bun, iced bun, Chelsea bun, bear claw, palmier, Pop-Tart, toaster pastry, sweet roll, cinnamon swirl, honey bun, Belgian bun, kolache, pan dulce, cream horn, cinnamon twist, Cinnabon, babka, monkey bread, cronut, kouign-amann, coffee roll; toaster strudel
 pain-au-chocolat | pain au chocolat, chocolate croissant
 eclair | éclair, profiteroles, cream puff, choux bun, cannoli, mille-feuille, vanilla slice
 custard-tart | custard tart, pastel de nata, egg tart, custard pie, cream pie, banoffee pie, coconut cream pie, banana cream pie, chocolate cream pie, chess pie, buttermilk pie
-fruit-pie | fruit pie, tart*, jam tart, fruit tart, Bakewell tart, treacle tart, galette, strudel
+fruit-pie | fruit pie, tart?, jam tart, fruit tart, Bakewell tart, treacle tart, galette, strudel
 apple-pie | apple pie, apple tart, apple strudel, tarte Tatin, apple turnover
 pumpkin-pie | pumpkin pie, sweet potato pie
 pecan-pie | pecan pie
@@ -867,7 +875,7 @@ rhubarb-crumble | rhubarb crumble, rhubarb crisp
 baklava | baklava, kunafa
 yeast-dumpling | sweet yeast dumpling
 biscuits | biscuits, cookies, digestives, shortbread, Rich Tea, Hobnobs, custard creams, ginger nuts, graham crackers, wafers, biscotti, Biscoff, gingerbread, Jammie Dodgers, animal crackers, fortune cookie, ladyfingers, snickerdoodle, stroopwafel, Fig Newtons, fig rolls, ginger snaps, Nice biscuit, Garibaldi, Viennese whirl, Nilla wafers, Teddy Grahams, Nutter Butter, Girl Scout cookies, brandy snaps, pizzelle, speculoos, ice cream wafer, rugelach; bikkie, biccy, digestive biscuit, malted milk biscuit, gingernut, biccie, bickie, fig bar, lotus biscoff, party rings, pocky
-chocolate-biscuits | chocolate biscuits, chocolate chip cookies, Oreos, Jaffa Cakes, Bourbon biscuits, chocolate digestives, Tim Tams, Chips Ahoy, Penguin bar, Maryland cookies, Milano cookies, Thin Mints, Tunnock's, Club biscuit, chocolate fingers, florentines; bourbons, blue riband
+chocolate-biscuits | chocolate biscuits, chocolate chip cookies, Oreos, Jaffa Cakes, Bourbon biscuits, chocolate digestives, Tim Tams, Chips Ahoy, Penguin bar, Maryland cookies, Milano cookies, Thin Mints, Tunnock's, Club biscuit, chocolate fingers, florentines; bourbons, blue riband, penguin?
 alfajor | alfajor
 
 # Puddings and ices
@@ -883,7 +891,7 @@ tiramisu | tiramisu
 meringue | meringue
 pavlova | pavlova, Eton mess
 jelly | jelly dessert, Jell-O, gelatin dessert; jello
-ice-cream | ice cream, gelato, sundae, soft serve, Magnum?, Ben & Jerry's, Häagen-Dazs, McFlurry, kulfi, choc ice, banana split, frozen custard, Mr Whippy; dairy queen, halo top, ice cream lolly, ice cream bar
+ice-cream | ice cream, gelato, sundae, soft serve, Magnum?, Ben & Jerry's, Häagen-Dazs, McFlurry, kulfi, choc ice, banana split, frozen custard, Mr Whippy, DQ Blizzard, Solero, Feast lolly, Viennetta, Klondike bar, Drumstick cone, Carte D'Or; dairy queen, halo top, ice cream lolly, ice cream bar, blizzard*, wendys frosty, baskin robbins, twister lolly
 ice-cream-cone | ice cream cone, Cornetto, ice cream sandwich
 frozen-yoghurt | frozen yoghurt, frozen yogurt, froyo
 sherbet | sherbet, Creamsicle
@@ -892,11 +900,11 @@ smores | s'mores, Moon Pie, Wagon Wheel
 crispy-cake | crispy cake, Rice Krispies Treat, cornflake cake, crispie cake
 ambrosia | ambrosia salad
 suet-pudding | suet pudding
-sorbet | sorbet, ice lolly, popsicle, ice pop, granita, slushie, snow cone, Italian ice, Slurpee, Calippo; ice pole, freezer pop, shave ice, slush, icee, fruit ice, ice block
+sorbet | sorbet, ice lolly, popsicle, ice pop, granita, slushie, snow cone, Italian ice, Slurpee, Calippo; ice pole, freezer pop, shave ice, slush, icee, fruit ice, ice block, fab lolly
 mochi | mochi
 
 # Chocolate and sweets
-chocolate | chocolate, milk chocolate, chocolate bar, Dairy Milk, Cadbury, Galaxy bar, Hershey's, Lindt, truffles, M&M's, Smarties, Toblerone, Easter egg, Creme Egg, Freddo, Wispa, Crunchie, Aero?, candy bar, Quality Street, chocolate buttons, Mini Eggs, Minstrels, Revels, Rolo, Yorkie, Celebrations, Heroes, Roses chocolates, Hershey's Kisses, Dove chocolate, Ghirardelli, Godiva, Kinder egg, Milka, Terry's chocolate orange, After Eight, Tony's Chocolonely, Milk Duds, Raisinets, Curly Wurly, Double Decker; chocolatey, lindor, rolos, twirl*, kinder, cadburys, flake bar, junior mints, choc bar, bonbon, whoppers
+chocolate | chocolate, milk chocolate, chocolate bar, Dairy Milk, Cadbury, Galaxy bar, Hershey's, Lindt, truffles, M&M's, Smarties, Toblerone, Easter egg, Creme Egg, Freddo, Wispa, Crunchie, Aero?, candy bar, Quality Street, chocolate buttons, Mini Eggs, Minstrels, Revels?, Rolo, Yorkie, Celebrations*, Heroes*, Roses chocolates*, Hershey's Kisses, Dove chocolate, Ghirardelli, Godiva, Kinder egg, Milka, Terry's chocolate orange, After Eight, Tony's Chocolonely, Milk Duds, Raisinets, Curly Wurly, Double Decker, pralines; chocolatey, lindor, rolos, twirl*, kinder, cadburys, flake bar, junior mints, choc bar, whoppers, mms
 white-chocolate | white chocolate, Milkybar
 dark-chocolate | dark chocolate, plain chocolate
 chocolate-chips | chocolate chips, chocolate chunks
@@ -905,17 +913,17 @@ caramel-bar | caramel bar, Mars bar, Milky Way, 3 Musketeers
 peanut-chocolate | peanut chocolate, Snickers, Reese's, peanut butter cups, Butterfinger
 coconut-bar | coconut bar, Bounty bar, Almond Joy
 fudge | fudge, Scottish tablet
-sweets | sweets, candy, gummies, Haribo, gummy bears, jelly beans, wine gums, Skittles, Starburst, lollipop, boiled sweets, hard candy, jelly babies, fruit snacks, Sour Patch Kids, marshmallows, candy floss, cotton candy, Turkish delight, fruit pastilles, cough drops, taffy, Swedish Fish, candy corn, pick and mix, Percy Pigs, Jelly Tots, Fruit Roll-Up, Nerds, Airheads, Tootsie Roll, Life Savers, Starmix, Tangfastics, Maoam, Fruittella, Gushers, Peeps, Mike and Ike, sherbet lemons, throat lozenge; lolly, lollies, gumdrops, jolly rancher, werthers, sweeties, lozenges, candy cane, gummy worms, gummy, butterscotch candy, sucker?
+sweets | sweets, candy, gummies, Haribo, gummy bears, jelly beans, wine gums, Skittles, Starburst, lollipop, boiled sweets, hard candy, jelly babies, fruit snacks, Sour Patch Kids, marshmallows, candy floss, cotton candy, Turkish delight, fruit pastilles, cough drops, taffy, Swedish Fish, candy corn, pick and mix, Percy Pigs, Jelly Tots, Fruit Roll-Up, Nerds?, Airheads, Tootsie Roll, Life Savers, Starmix, Tangfastics, Maoam, Fruittella, Gushers?, Peeps?, Mike and Ike, sherbet lemons, throat lozenge; lolly, lollies, gumdrops, jolly rancher, werthers, sweeties, lozenges, candy cane, gummy worms, gummy, butterscotch candy, sucker?
 liquorice | liquorice, licorice, Twizzlers, liquorice allsorts, Red Vines
 marzipan | marzipan, nougat, halva
-mints | mints, Tic Tacs, Polos?, Mentos, Altoids, breath mint
+mints | mints, Tic Tacs, Polos?, Mentos, Altoids, breath mint; trebor, lifesaver mints, ice breakers
 sugar-free-sweets | sugar-free sweets, sugar-free mints, sugar-free candy, diabetic chocolate, sugar-free chocolate, sugar-free gummies; dietetic candy
 chewing-gum | chewing gum, gum?, sugar-free gum, bubble gum
 
 # Hot drinks
 latte | latte, cappuccino, flat white, café au lait, caffè latte, white coffee, iced latte, latte macchiato; capp, cappucino
 cortado | cortado, macchiato, piccolo?
-iced-coffee | iced coffee, Starbucks, Costa coffee, Dunkin
+iced-coffee | iced coffee, Starbucks, Costa coffee, Dunkin; tim hortons, caffe nero, peets, dutch bros
 mocha | mocha, Frappuccino, frappé, caramel macchiato, pumpkin spice latte
 frozen-coffee | frozen coffee, frozen coffee drink, iced coffee drink
 affogato | affogato
@@ -936,29 +944,29 @@ orange-juice | orange juice, OJ, Tropicana
 apple-juice | apple juice, apple cider, Appletiser
 spritzer | juice spritzer
 vegetable-juice | vegetable juice, green juice, V8
-smoothie | smoothie, Innocent smoothie
+smoothie | smoothie, Innocent smoothie; naked juice, jamba juice, bolthouse
 milkshake | milkshake, shake*, malt shake, thick shake
 flavoured-milk | flavoured milk, chocolate milk, Nesquik, Yazoo, Yoo-hoo, flavored milk, strawberry milk, banana milk
 lassi | lassi, drinking yoghurt, yogurt drink, Actimel, Yakult
 eggnog | eggnog, advocaat
 horchata | horchata
 protein-powder | protein powder, protein*, protein isolate; protein sludge, mass gainer
-protein-shake | protein shake, protein drink, Premier Protein, Muscle Milk, protein smoothie
+protein-shake | protein shake, protein drink, Premier Protein, Muscle Milk, protein smoothie, Core Power, UFIT; fairlife shake
 meal-shake | meal replacement shake, Ensure shake, SlimFast, Fortisip, Complan, nutritional drink, Carnation breakfast; meal replacement, nutritional shake, infant formula, instant breakfast, boost shake, glucerna, ensure plus, shakeology, herbalife, kachava, orgain
 huel | Huel, Soylent
 cola | cola, Coke, Coca-Cola, Pepsi, Dr Pepper
 diet-cola | diet cola, Diet Coke, Coke Zero, Pepsi Max, Diet Pepsi
-soft-drink | soft drink, soda, fizzy drink, lemonade, Fanta, Sprite, 7UP, ginger ale, ginger beer, root beer, tonic water, tonic, Mountain Dew, Irn-Bru, cream soda, soda pop, bitter lemon, Tango, Orangina, Schweppes, Sierra Mist, Fresca, Faygo, dandelion and burdock, Shloer; can of pop, limeade, lilt, sunkist, mtn dew, 7 up, sodapop, carbonated drink, orangeade, cherryade
+soft-drink | soft drink, soda, fizzy drink, lemonade, Fanta, Sprite, 7UP, ginger ale, ginger beer, root beer, tonic water, tonic, Mountain Dew, Irn-Bru, cream soda, soda pop, bitter lemon, Tango?, Orangina, Schweppes, Sierra Mist, Fresca, Faygo, dandelion and burdock, Shloer; can of pop, limeade, lilt, sunkist, mtn dew, 7 up, sodapop, carbonated drink, orangeade, cherryade
 prebiotic-soda | prebiotic soda, Olipop, Poppi
-squash | fruit squash, cordial?, orange squash, Ribena, Vimto, Robinsons?, Kool-Aid, Capri-Sun, fruit punch, fruit drink, juice drink, Sunny D, blackcurrant squash, elderflower cordial, Snapple, J2O, Oasis drink, Fruit Shoot, Hi-C, Hawaiian Punch, Sunny Delight, barley water, Tang; elderflower, punch*, lime cordial, minute maid
+squash | fruit squash, cordial?, orange squash, Ribena, Vimto, Robinsons?, Kool-Aid, Capri-Sun, fruit punch, fruit drink, juice drink, Sunny D, blackcurrant squash, elderflower cordial, Snapple, J2O, Oasis drink, Fruit Shoot, Hi-C, Hawaiian Punch, Sunny Delight, barley water, Tang*; elderflower, punch*, lime cordial, minute maid
 diet-drink | diet drink, Crystal Light, flavoured water, flavored water, Vitaminwater
 iced-tea | iced tea, sweet tea, ice tea, Arnold Palmer
 energy-drink | energy drink, Red Bull, Monster Energy, Celsius drink, Rockstar energy, Lucozade Energy; monster*, celsius?, alani nu, bang energy, 5 hour energy, relentless?
-sports-drink | sports drink, Gatorade, Lucozade, Powerade, energy gel, isotonic drink
+sports-drink | sports drink, Gatorade, Lucozade, Powerade, energy gel, isotonic drink, BodyArmor, Prime Hydration, energy chews; propel?, isotonic
 
 # Alcoholic drinks
 shandy | shandy
-cocktail | cocktail, mojito, margarita, daiquiri, cosmopolitan, caipirinha, mai tai, Moscow mule, Long Island iced tea, whiskey sour, alcopop, rum punch, hot toddy, pornstar martini, Pimm's, mixed drink, paloma, screwdriver, tequila sunrise, sex on the beach, dark and stormy, Bahama mama, sidecar, Smirnoff Ice, WKD, hard lemonade; gimlet, tom collins, mint julep, lemon drop, jagerbomb, cape cod, sea breeze
+cocktail | cocktail, mojito, margarita, daiquiri, cosmopolitan, caipirinha, mai tai, Moscow mule, Long Island iced tea, whiskey sour, alcopop, rum punch, hot toddy, pornstar martini, Pimm's, mixed drink, paloma?, tequila sunrise, sex on the beach, dark and stormy, Bahama mama, sidecar?, Smirnoff Ice, WKD, hard lemonade; gimlet, tom collins, mint julep, lemon drop, jagerbomb, cape cod, sea breeze, screwdriver*
 mocktail | mocktail, Shirley Temple
 gin-and-tonic | gin and tonic, G&T; gin tonic, gnt
 short-cocktail | Negroni, old fashioned, Manhattan cocktail
@@ -966,7 +974,7 @@ spritz | spritz, Aperol spritz, Aperol, mimosa, Bellini, Buck's fizz, Campari, k
 sangria | sangria, mulled wine, wine cooler
 bloody-mary | Bloody Mary
 pina-colada | piña colada
-liqueur | liqueur, amaretto, Kahlúa, limoncello, Cointreau, sambuca, Jägermeister, Malibu, curaçao, Grand Marnier, triple sec, Southern Comfort, Tia Maria, Fireball, sloe gin, Drambuie
+liqueur | liqueur, amaretto, Kahlúa, limoncello, Cointreau, sambuca, Jägermeister, Malibu, curaçao, Grand Marnier, triple sec, Southern Comfort, Tia Maria, Fireball?, sloe gin, Drambuie
 cream-liqueur | cream liqueur, Baileys, Irish cream, White Russian
 
 # Words that change a dish

@@ -22,8 +22,9 @@ shorthand | &>and, n>and, nd>and, w>with, choc>chocolate, choco>chocolate, chocc
 shorthand | omelet>omelette, soy>soya, chk>chicken
 leads | milk, yoghurt, kefir, cream, ice cream, cheese, latte, coffee creamer, pasta, spaghetti, noodles, flour
 leads | tortilla, crackers, cereal, bran, sauce, oil, butter, soy milk, almond milk, oat milk, rice milk, coconut milk
+leads | rice, chicken, squash
 kinds | oat, soy, soya, almond, coconut, rice, corn, cashew, hemp, pea, buckwheat, chickpea, lentil, quinoa, potato
-kinds | peanut, garlic, chocolate, almond milk, coconut milk, soy milk, brown rice
+kinds | peanut, chocolate, almond milk, coconut milk, soy milk, brown rice, fried, spaghetti
 
 # Little words
 and | and, plus, then, also, followed by, after, before
@@ -101,34 +102,40 @@ filler | blanched, caramelised, caramelized, sauced, tossed, drizzled, layered, 
 filler | double cooked, triple cooked, thin cut, thick cut, bone in, dark meat, light meat, bottom, flank, quarters
 filler | value, family, fun, share, sharing, bitesize, snack size, to go, drive thru, vending, machine, station, airport
 filler | plane, hotel, hospital, lunchbox, nothing, else, as well, mainly, mostly, bits, stuff, things, various
+filler | wholegrain, wholemeal, multigrain, granary, grain, deli, dunkers, prime, supreme, shapes, crinkle, pasteurised
+filler | pasteurized, UHT, sterilised, homogenised, granules, block, reduced fat, half fat, serve
 
 # Not foods
-ordinary | aftershave, alden, alien, allen, ample, animate, apply, aquarius, aryan, aspen, badgers, baltic, baltimore
-ordinary | bankers, banners, barely, barkley, barn, baron, basque, baton, battery, beads, beams, beats, berger, berlin
-ordinary | better, bikini, bikinis, billy, birdie, bitty, blind, bling, blink, blitz, blonde, boomer, booth, bowler
-ordinary | branson, braves, break, breaking, breed, breeding, brodie, browne, bruh, bugger, burley, burner, buster
-ordinary | butler, butt, butts, caddy, cages, calling, calms, campers, candid, candidate, candidates, cares, caress
-ordinary | caring, carney, carpe, carried, carry, carve, carving, cases, caves, celebrate, celebrates, chaps, chart
-ordinary | check, cheery, chess, child, chill, chills, chime, chimps, chloe, chord, chucky, cindy, cities, claims, cliff
-ordinary | clips, cluck, coal, colin, collage, collars, colors, comet, compete, complain, compose, compute, conserved
-ordinary | cooke, cooks, cooley, corny, costing, crack, cracking, crane, created, creating, creative, creep, crept
-ordinary | crest, crete, crewe, crews, crime, crises, crisis, crud, curling, current, currents, curvy, daily, daisy
-ordinary | diary, dipping, dorian, drilling, dropping, dumping, entering, fantasize, fired, fires, fischer, fleur, flies
-ordinary | flips, floor, fond, founder, frances, francs, frankfurt, freddy, freed, freshwater, friedrich, friend
-ordinary | fronted, frosty, gaelic, garry, gazette, grace, graces, grade, grades, grady, granite, graph, graphs, grate
-ordinary | grating, grave, graves, graze, grease, greets, gripe, groundwater, grouped, hack, hacker, hamburg, hearing
-ordinary | homey, honky, hooey, hotspot, hummer, insulin, justice, justices, karachi, kern, knack, kumar, larger, laser
-ordinary | lassie, later, lavish, layouts, lever, limelight, limo, linda, liner, lived, liven, livery, livestock, luger
-ordinary | lyon, madeline, maggie, magnets, magnus, maniac, manners, manty, martins, massa, match, mate, mateo, mates
-ordinary | matte, mentoring, mentors, meta, modules, morrow, mouse, mueller, name, names, nuthouse, nutshell, oliver
-ordinary | orion, overlay, padding, paisley, pantry, panty, papa, pasha, pastime, patsy, patti, pawns, pay, pays
-ordinary | peaking, peasant, peeper, pence, penned, penny, petty, piazza, pigtails, pleasant, plunder, pools, poppy
-ordinary | porte, poster, potter, potty, pouting, preserved, provincial, putty, quincy, quitter, racket, rape, rapes
-ordinary | rocked, rocker, rube, rumours, salah, salman, salon, saloon, salud, sapphire, saucer, scenes, scottie, scout
-ordinary | scrabble, seeks, seems, sends, sheds, sheets, shout, shuffle, skilled, slide, slides, smacks, snapped, sneak
-ordinary | snout, space, spaced, spaces, speak, speeds, spider, spike, spiked, spikes, spine, spire, spite, spout
-ordinary | sprinkled, sprinkler, sprinklers, squish, staffing, stallion, stead, steal, steam, stevie, stickers, stories
-ordinary | streak, strut, sublime, sweats, sweeps, sweetwater, syllabus, tamara, teahouse, tearing, toaster, topic, tort
-ordinary | toxic, trivia, tryout, twinkle, wager, waiter, waiting, walter, walters, warp, watery, weathers, whining
-ordinary | whipper, wholesale, winds, winner, writing
+ordinary | aftershave, alden, alien, allen, ample, animate, apply, aquarius, aryan, aspen, avail, badgers, baltic
+ordinary | baltimore, bankers, banners, bans, barely, barkley, barn, barney, baron, basque, baton, battery, beads, beams
+ordinary | beats, berger, berlin, better, bikini, bikinis, billy, birdie, bitty, blind, bling, blink, blitz, blonde
+ordinary | boomer, booth, bowler, brad, branson, braves, break, breaking, bred, breed, breeding, brodie, browne, bruh
+ordinary | bugger, burley, burner, buster, butler, butt, butts, caddy, cages, calling, calms, campers, candid, candidate
+ordinary | candidates, capote, cares, caress, caring, carney, carpe, carried, carry, carve, carving, cases, caves
+ordinary | celebrate, celebrates, chairs, champion, chaps, chart, check, cheery, chess, child, chill, chills, chime
+ordinary | chimps, chloe, chord, chucky, churches, cindy, cities, claims, cliff, clips, cluck, coal, colin, collage
+ordinary | collars, colonies, colors, comet, compete, complain, compose, compute, conserved, cooke, cooks, cooley, corny
+ordinary | costing, crack, cracking, crane, created, creating, creative, creep, crept, crest, crete, crewe, crews, crime
+ordinary | crises, crisis, crud, curling, current, currents, curvy, daily, daisy, diary, dipping, dorian, drilling
+ordinary | dropping, dumping, entering, fantasize, fired, fires, firewall, fischer, fleur, flies, flips, floor, fond
+ordinary | founder, frances, francs, frankfurt, freddy, freed, freshwater, friedrich, friend, fronted, frosty, gaelic
+ordinary | garry, gazette, grace, graces, grade, grades, grady, grandeur, granite, graph, graphs, grate, grating, grave
+ordinary | graves, graze, grease, greets, gripe, groundwater, grouped, hack, hacker, hamburg, hearing, homey, honky
+ordinary | hooey, hotspot, insulin, justice, justices, karachi, kern, knack, kumar, larger, laser, lassie, later, lavish
+ordinary | layouts, lever, lilly, limelight, limestone, linda, liner, lived, liven, livery, livestock, lowly, luger
+ordinary | lyon, madeline, maggie, magnets, magnus, maniac, manners, manty, marcello, mardi, marlon, martins, massa
+ordinary | match, mate, mateo, mates, matte, mentoring, mentors, merlin, meta, militias, minds, mines, mitts, model
+ordinary | models, modules, mormon, morrow, morton, mouse, mueller, name, names, nuthouse, nutshell, oliver, orion
+ordinary | overlay, padding, paisley, pantry, panty, papa, parking, pasha, pastime, patsy, patti, pawns, pay, pays
+ordinary | peaking, peasant, peeper, pence, penn, penned, penny, petty, phillies, piazza, pigtails, piranha, pleasant
+ordinary | plunder, poncho, pools, poppy, porte, poster, potter, potty, pouting, preserved, print, printed, printer
+ordinary | provincial, putty, quincy, quitter, racket, raja, rape, rapes, rebels, reddish, reels, reveals, rocked
+ordinary | rocker, rube, rumours, salah, salman, salon, saloon, salud, sapphire, saucer, scenes, scottie, scout
+ordinary | scrabble, seedlings, seeks, seems, sellers, sends, sheds, sheets, shelters, ships, shout, shuffle, sicker
+ordinary | sidebar, skies, skilled, slide, slides, slips, slopes, smacks, snapped, sneak, snout, space, spaced, spaces
+ordinary | speak, speeds, spider, spike, spiked, spikes, spinal, spine, spire, spite, spout, sprinkled, sprinkler
+ordinary | sprinklers, squish, staffing, stallion, stead, steal, steam, stevie, stickers, stories, streak, strut
+ordinary | sublime, surgeon, sway, sweats, sweeps, sweetwater, syllabus, tamara, teahouse, tearing, toaster, topic
+ordinary | tortsarah, toxic, trivia, tryout, twinkle, vampires, visceral, vitality, wager, waiter, waiting, walter
+ordinary | walters, warp, washer, watery, weathers, wedgie, whining, whipper, wholesale, winds, winner, writing
 `;

@@ -8,7 +8,7 @@
 // coeliac disease or an allergy.
 export const NAMES = `
 # Grains and starches
-wheat | trigo, sémola, bulgur, salvado de trigo, germen de trigo
+wheat | trigo, bulgur, salvado de trigo, germen de trigo
 spelt | espelta
 rye | centeno
 barley | cebada
@@ -98,7 +98,7 @@ squid | calamar, pulpo, sepia, chipirones
 
 # Pulses and meat substitutes
 pulses | legumbres
-beans | alubias, frijoles, judías blancas, porotos, habichuelas, habas, judiones, caraotas, frijoles negros, altramuces, gandules; judías, fabes, frejoles
+beans | alubias, frijoles, judías blancas, porotos, habichuelas, habas, judiones, caraotas, frijoles negros, altramuces, gandules, frijolitos, alubias pintas, alubias rojas; judías, fabes, frejoles
 lentils | lenteja roja, lentejas cocidas; lenteja
 chickpeas | garbanzos
 peas | guisantes, arvejas, chícharos
@@ -267,7 +267,7 @@ kombucha | kombucha, tepache
 alcohol | alcohol
 beer | cerveza, caña, chela, birra, Mahou, botellín, cerveza artesanal, tercio?, litrona, Estrella Galicia, Cruzcampo, caguama, cervecita
 wine | vino, vino tinto, vino blanco, cava, tinto, champán, albariño, verdejo, vino rosado, txakoli, Ribera del Duero, fino?, vinito, malbec
-sweet-wine | vino dulce, vermut, jerez, oporto, moscatel
+sweet-wine | vino dulce, vermut, jerez, oporto, moscatel, vermú
 cider | sidra
 spirits | aguardiente, ron, ginebra, tequila, mezcal, pisco, orujo, coñac, chupito, güisqui, anís seco, whisky, vodka, brandy, cachaza
 
@@ -283,7 +283,8 @@ electrolytes | electrolitos, suero oral
 # Parts of other dishes
 added-milk | leche para acompañar
 flour | harina, masa
-wholegrain | cereal integral, salvado, multicereales
+semolina | sémola
+wholegrain | cereal integral, salvado
 breadcrumbs | pan rallado, picatostes; empanado, empanizado, empanizada, apanado
 batter | rebozado, tempura; rebozada, a la romana, capeado, a la andaluza
 coating | enharinado*
@@ -509,6 +510,7 @@ stew | estofado, guiso, caldereta, guisado, carne guisada, rabo de toro, carrill
 casserole | cazuela
 wine-stew | al vino
 goulash | gulash
+vitello-tonnato | vitel toné
 baleada | baleada
 fricassee | fricasé, pepitoria
 chilli-con-carne | chile con carne
@@ -549,7 +551,7 @@ wings | alitas, alitas de pollo
 parmigiana | milanesa napolitana
 al-ajillo | al ajillo, al pil pil, al mojo de ajo, ajoarriero
 escabeche | escabeche, en escabeche
-ropa-vieja | ropa vieja, carne desmechada, pabellón criollo
+ropa-vieja | ropa vieja, carne desmechada, pabellón criollo, pabellón
 lomo-saltado | lomo saltado
 aji-de-gallina | ají de gallina
 bandeja-paisa | bandeja paisa
@@ -591,7 +593,7 @@ tinga | tinga
 chile-relleno | chile relleno, chiles en nogada, rajas con crema
 street-corn | esquites
 tostones | tostones, patacones, tajadas, plátano frito
-mofongo | mofongo, mangú, bolón
+mofongo | mofongo, mangú, bolón, majado de verde, tigrillo
 pastel-de-choclo | pastel de choclo
 huancaina | papa a la huancaína
 causa | causa limeña, causa rellena
@@ -746,7 +748,7 @@ protein-shake | batido de proteínas
 meal-shake | batido sustitutivo
 cola | Coca-Cola, refresco de cola, coca
 diet-cola | Coca-Cola Zero, Coca-Cola light
-soft-drink | refresco, gaseosa, limonada, tónica, Jarritos, Inca Kola, Kas, Trina, Bitter Kas, Sidral, Postobón
+soft-drink | refresco, gaseosa, limonada, tónica, Jarritos, Inca Kola, Kas, Trina*, Bitter Kas, Sidral, Postobón
 squash | agua fresca, agua de jamaica, chicha morada, mosto
 diet-drink | agua saborizada
 iced-tea | té helado, Nestea

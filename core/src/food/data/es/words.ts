@@ -48,28 +48,35 @@ filler | barra, tabla, surtido, mezcla, light, bio, ecológico, ecológica, pela
 filler | pochada, confitado, confitada, escabechado, braseado, templado, fina, grueso, jugoso, rico, rica, típico
 filler | tradicional, especial, normal, sencillo, campero, campera, serrano, serrana, norteño, andaluza, madrileña
 filler | madrileño, catalana, asturiana, canario, cubano, cubana, peruano, argentino, colombiano, venezolano, chileno
-filler | francés, francesa, inglés, ruso, rusa, flor, piel, grasa
+filler | francés, francesa, inglés, ruso, rusa, flor, piel, grasa, multicereales, montañés, pinto, pinta, energética
+filler | suizas, Burgos
 
 # Not foods
 ordinary | acepte, aguascalientes, ahí, ajena, aletas, americana, anchas, anchos, anotó, antojo, apagado, arena
 ordinary | arequipa, atroz, bajón, balcón, balón, barata, barriga, barros, bañado, bello, benedicto, boletas, boletos
-ordinary | bolo, bolsillo, bolso, broche, burros, caballo, cabral, cacho, caido, cajita, calabozo, calado, callas
-ordinary | calles, calvo, camino, caminó, canalla, cancela, cancha, candela, captado, carmelo, carnet, carrito, casaron
-ordinary | castillos, caudillo, caído, cerco, cerda, cerro, cerró, certeza, chapman, checa, claros, cocina, cogido
-ordinary | colinas, comieron, comporta, concejo, configura, consejo, consume, contado, cordial, corrales, cortando
-ordinary | cortina, cosmopolita, costado, creas, creativa, creces, credo, crees, creia, creía, creías, cuela, cuervo
-ordinary | curro, cálido, códice, códigos, diablo, diablos, digestivo, dominó, donna, ente, enteraron, especies, expresa
-ordinary | exprese, financiar, financiera, financiero, franceses, frank, fritz, grabada, guaraní, guayana, guinea, guiño
-ordinary | hablas, habrás, habías, hadas, hagas, hallaba, hallada, haria, harás, haría, harían, hayas, hueco, huecos
-ordinary | hueso, huesos, inclina, insulina, jabón, japon, japón, jardinero, jardinería, jason, judas, judíos, lecho
-ordinary | limitó, machado, macro, magno, manejar, manta, manzano, maratón, marchado, marchan, marrón, matar, mauro
-ordinary | mental, mente, menuda, monta, morro, morón, naranjo, olivares, olivia, olivo, olivos, pagas, palas, palma
-ordinary | papal, papito, paraguay, paraguaya, pararon, parque, pasan, pasar, pasaron, pasea, pases, pasto, pastos
-ordinary | patada, patadas, patas, pauta, pecado, perra, perras, pesadilla, pesado, pesas, pescador, pescadores, pide
-ordinary | pides, pillo, pincha, pinos, pinza, pisos, pista, pistas, plantado, plata, platino, poblado, porque, porqué
-ordinary | porro, posta, puesto, quedo, quedó, quejo, quejó, quemada, quemó, quince, quiso, rabino, realice, rebaño
-ordinary | resuelto, resueltos, revuelo, rincones, rinde, rinden, robinson, salas, salga, salgado, salia, salmo, salmos
-ordinary | salomón, salta, salva, salvador, salvando, salía, sectas, sepas, serás, señas, sobrepasa, soy, tanta, tanto
-ordinary | tarda, tarea, tarragona, tercera, ternura, tinta, tinte, tiraron, tobillo, tolera, tom, tomarte, tomaste
-ordinary | tonta, tonto, torna, trago, traigo, trata, túnica, vacuna, venido, vieras, vísperas, walker
+ordinary | bolo, bolsillo, bolso, broche, burros, caballo, cabral, cacho, caido, cairo, cajita, calabozo, calado
+ordinary | calentando, callados, callas, calles, calvo, camino, caminó, canalla, cancela, cancha, candela, captado
+ordinary | carmelo, carnet, carrito, carros, casaron, castillos, caudillo, caído, cerco, cerda, cerro, cerró, certeza
+ordinary | chapman, charlas, checa, claros, cocina, cogido, colinas, collares, comieron, comporta, concejo, configura
+ordinary | consejo, consume, contado, cordial, corrales, cortando, cortina, coruña, cosmopolita, costado, creas
+ordinary | creativa, creces, creditos, credo, crees, creia, creía, creías, créditos, cuela, cuervo, curro, cálido
+ordinary | códice, códigos, diablo, diablos, digestivo, domingos, dominios, dominó, donna, ente, enteraron, entraba
+ordinary | entrada, entran, entrara, entrará, entrena, especies, estragos, expresa, exprese, extraña, financiar
+ordinary | financiera, financiero, florentino, foster, fracturas, franceses, frank, fritz, grabada, guaraní, guayana
+ordinary | guinea, guiño, hablas, habrás, habías, hadas, hagas, hallaba, hallada, haria, harás, haría, harían, hayas
+ordinary | hilo, hueco, huecos, hueso, huesos, inclina, insulina, jabón, japon, japón, jardinero, jardinería, jason
+ordinary | judas, judíos, lecho, limitó, ling, macarena, machado, macro, maderas, magno, mancha, manchas, mandaron
+ordinary | manejar, manta, manzano, maratón, marcaron, marcha, marchado, marchan, marchas, mariano, marrón, matar, mauro
+ordinary | mediar, mella, mental, mente, menuda, modelo, modelos, mojada, monta, morro, morón, multas, módulo, nancy
+ordinary | naranjo, nerd, olivares, olivia, olivo, olivos, pagas, palas, palma, paloma, palomas, papal, papito, paraguay
+ordinary | paraguaya, pararon, parque, pasan, pasar, pasaron, pasea, pases, pasto, pastos, patada, patadas, patas
+ordinary | patria, pauta, pecado, perra, perras, pesadilla, pesado, pesas, pescador, pescadores, pide, pides, pillo
+ordinary | pincel, pincha, pinos, pintores, pinza, pisos, pista, pistas, plantado, plata, platino, poblado, porque
+ordinary | porqué, porro, portar, portero, posta, puesto, quedo, quedó, quejo, quejó, quemada, quemó, quince, quiso
+ordinary | rabino, ramas, ranas, raras, ratas, rayas, razas, realice, rebaño, rejas, resuelto, resueltos, revela, reveló
+ordinary | revuelo, rincones, rinde, rinden, robinson, salas, salga, salgado, salia, salidas, salmo, salmos, salomón
+ordinary | salta, salva, salvador, salvando, salía, sectas, sepas, serás, sets, señas, sobrepasa, soltero, soy, suya
+ordinary | suyas, tanta, tanto, tarda, tarea, tarragona, telas, temas, tercera, ternura, tinta, tinte, tiraron, tobillo
+ordinary | tolera, tom, tomarte, tomaste, tonta, tonto, torna, trago, traigo, trata, tratar, túnica, vacuna, vacía
+ordinary | valió, venido, vicio, vieras, vinilo, visitó, vísperas, walker
 `;
