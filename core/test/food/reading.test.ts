@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { mealReader } from '../../src/food/knowledge';
@@ -114,6 +115,7 @@ test.each([
   ['paella sin cebolla ni ajo', 'rice', 'garlic'],
   ['chicken mit Reis y tomate', 'tomato', 'wheat'],
   ['Italian bread', 'wheat', 'onion'],
+  ['Rabbit, domestic', 'game', 'chicken'],
   ['chickensalad', 'chicken', 'wheat'],
 ])('“%s” has %s and no %s', (meal, held, absent) => {
   expect(likely(read(meal))).toContain(held);
@@ -136,12 +138,11 @@ test('a food logger’s line is one food, and its cereal comes without milk', ()
   expect(readOne('Vinegar, apple cider').chips).toEqual([]);
 });
 
-test.each(
-  list(`leftovers | Mostly healthy | gluten free | constructor | __proto__ | 寿司 | борщ | 🍕🙂 | 12:30 | felt better later
-    went for a walk | stuck in a traffic jam | wrap up the meeting | waiting for a friend | break | diary | toilet paper
-    me at the bar | no idea | paracetamol | Fahrpreis | Reise nach Wien | Bauchschmerzen | Kaffeemaschine
-    me duele la barriga | camino al trabajo | cocina`),
-)('“%s” is no food', (words) => expect(read(words).ingredients).toEqual([]));
+test('no food is guessed from ordinary words and sentences', () => {
+  const texts = list(readFileSync(new URL('notFoods.txt', import.meta.url), 'utf8'));
+  expect(texts.length).toBeGreaterThan(300);
+  expect(texts.filter((text) => read(text).items.length)).toEqual([]);
+});
 
 describe('the user’s own knowledge', () => {
   const correct = (corrections, dish, id, holds) => ({
@@ -168,6 +169,12 @@ describe('the user’s own knowledge', () => {
   test('a correction to one food reaches its variations, and ids from a later version are passed over', () => {
     const corrector = mealReader({ corrections: { curry: { removed: ['onion'], added: ['from-the-future'] } } });
     expect(likely(corrector('lamb curry'))).toEqual(likely(read('lamb curry')).filter((id) => id !== 'onion'));
+  });
+
+  test('what the words put in can be removed too', () => {
+    const corrections = correct({}, 'pizza', 'plant-cheese', false);
+    expect(likely(read('vegan pizza'))).toContain('plant-cheese');
+    expect(likely(mealReader({ corrections })('vegan pizza'))).not.toContain('plant-cheese');
   });
 
   test('an own food is an ingredient of its own, is no typo, and holds what the user says', () => {

@@ -10,7 +10,7 @@ const SERVED_WITH = 'added-milk';
 export interface Dish {
   phrase: Phrase;
   key: string;
-  /** The parts of each of the phrase's foods, and last those that the user added. */
+  /** A list for each of the phrase's foods, until the corrections make them one. */
   parts: (readonly Part[])[];
   lacks: Component[];
 }
@@ -116,7 +116,7 @@ function leaveOut(food: string, nearestFirst: Dish[]) {
     }
 }
 
-/** What each dish holds. The words typed outrank the user's corrections, which outrank the catalogue. */
+/** What each dish holds. The user's corrections outrank the catalogue, and a typed "no" outranks both. */
 export function dishesOf(phrases: Phrase[], kitchen: Kitchen): Dish[] {
   const dishes = phrases.filter(({ foods }) => foods.length).map((phrase) => dishOf(phrase, kitchen));
   dishes.forEach((dish, at) => {
@@ -135,6 +135,11 @@ export function dishesOf(phrases: Phrase[], kitchen: Kitchen): Dish[] {
     const whole = phrase.foods.length ? 1 : nearestFirst.findIndex((dish) => !dish.phrase.isWith) + 1 || 1;
     for (const id of phrase.changes) for (const dish of nearestFirst.slice(0, whole)) change(dish, id);
     for (const food of phrase.absent) leaveOut(food, nearestFirst);
+  }
+  // The user can also remove what the words put in, such as the cheese of a vegan pizza.
+  for (const dish of dishes) {
+    const { removed } = correctionOf(kitchen.corrections, dish.key);
+    if (removed.length) keepIn(dish, ({ id }) => !removed.includes(id));
   }
   return dishes;
 }

@@ -17,10 +17,16 @@ export interface Phrase {
 const SIZES = new Set<Term['is']>(['number', 'little', 'small', 'large']);
 const BREAKS = new Set<Term['is']>(['comma', 'and', 'nor', 'with']);
 
-/** "Jam" is a food, and "traffic jam" is none. */
+/** "Jam" is a food, and "traffic jam" is none. Unknown words beyond a comma say nothing against it. */
 function hasSureFood(terms: Term[]): boolean {
-  const isAllKnown = !terms.some(({ is }) => is === 'unknown');
-  return terms.some((term) => term.is === 'food' && (!term.doubt || (isAllKnown && term.doubt === 'slight')));
+  let [hasDoubtful, hasUnknown] = [false, false];
+  for (const term of terms) {
+    if (term.is === 'food' && !term.doubt) return true;
+    if (term.is === 'comma' && hasDoubtful && !hasUnknown) return true;
+    hasDoubtful = term.is !== 'comma' && (hasDoubtful || (term.is === 'food' && term.doubt === 'slight'));
+    hasUnknown = term.is !== 'comma' && (hasUnknown || term.is === 'unknown');
+  }
+  return hasDoubtful && !hasUnknown;
 }
 
 /** The terms of each phrase, with the break before it. "Toast 2 eggs" is two phrases, and "eggs x 2" is one. */

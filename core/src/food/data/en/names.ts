@@ -69,7 +69,7 @@ meat | meat, red meat, white meat, roast meat
 beef | beef, roast beef, minced beef, ground beef, brisket, oxtail, veal, short ribs, sirloin, ribeye, rump?, chuck?, bison, sandwich steak, cube steak, London broil, stewing steak, minute steak, beef round, picanha; beef mince, silverside, topside, prime rib, angus, wagyu, ox?, tri tip
 pork | pork, pork chop, roast pork, pork belly, pork loin, pork tenderloin, ground pork, pork shoulder, pig's feet; pig?, trotters, hog roast
 lamb | lamb, lamb chop, lamb shank, roast lamb, mutton, goat?; gosht
-chicken | chicken, roast chicken, chicken breast, chicken thigh, chicken drumstick, grilled chicken, rotisserie chicken, poultry; chkn, chix, chook, drumstick, cornish hen, poussin, murgh
+chicken | chicken, roast chicken, chicken breast, chicken thigh, chicken drumstick, grilled chicken, rotisserie chicken, poultry; chkn, chix, chook, drumstick, cornish hen, poussin, murgh, game hen, cornish game hen
 turkey | turkey, roast turkey, turkey breast, ground turkey
 duck | duck?, goose?
 game | game meat, venison, rabbit?, pheasant, quail, partridge, pigeon?, wild boar, elk?, moose?, ostrich, kangaroo, frog legs, alligator?, turtle?, emu?, armadillo?, raccoon?, opossum, guinea fowl, squab, hare*, antelope?, reindeer?, horse meat, buffalo meat, bear meat; deer?, caribou, grouse, squirrel?

@@ -103,7 +103,8 @@ filler | double cooked, triple cooked, thin cut, thick cut, bone in, dark meat, 
 filler | value, family, fun, share, sharing, bitesize, snack size, to go, drive thru, vending, machine, station, airport
 filler | plane, hotel, hospital, lunchbox, nothing, else, as well, mainly, mostly, bits, stuff, things, various
 filler | wholegrain, wholemeal, multigrain, granary, grain, deli, dunkers, prime, supreme, shapes, crinkle, pasteurised
-filler | pasteurized, UHT, sterilised, homogenised, granules, block, reduced fat, half fat, serve
+filler | pasteurized, UHT, sterilised, homogenised, granules, block, reduced fat, half fat, serve, day, hot water bottle
+filler | infusion
 
 # Not foods
 ordinary | aftershave, alden, alien, allen, ample, animate, apply, aquarius, aryan, aspen, avail, badgers, baltic

@@ -55,11 +55,11 @@ filler | suizas, Burgos
 ordinary | acepte, aguascalientes, ahí, ajena, aletas, americana, anchas, anchos, anotó, antojo, apagado, arena
 ordinary | arequipa, atroz, bajón, balcón, balón, barata, barriga, barros, bañado, bello, benedicto, boletas, boletos
 ordinary | bolo, bolsillo, bolso, broche, burros, caballo, cabral, cacho, caido, cairo, cajita, calabozo, calado
-ordinary | calentando, callados, callas, calles, calvo, camino, caminó, canalla, cancela, cancha, candela, captado
-ordinary | carmelo, carnet, carrito, carros, casaron, castillos, caudillo, caído, cerco, cerda, cerro, cerró, certeza
-ordinary | chapman, charlas, checa, claros, cocina, cogido, colinas, collares, comieron, comporta, concejo, configura
-ordinary | consejo, consume, contado, cordial, corrales, cortando, cortina, coruña, cosmopolita, costado, creas
-ordinary | creativa, creces, creditos, credo, crees, creia, creía, creías, créditos, cuela, cuervo, curro, cálido
+ordinary | calambres, calentando, callados, callas, calles, calvo, camino, caminó, canalla, cancela, cancha, candela
+ordinary | captado, carmelo, carnet, carrito, carros, casaron, castillos, caudillo, caído, cerco, cerda, cerro, cerró
+ordinary | certeza, chapman, charlas, checa, claros, cocina, cogido, colinas, collares, comieron, comporta, concejo
+ordinary | configura, consejo, consume, contado, cordial, corrales, cortando, cortina, coruña, cosmopolita, costado
+ordinary | creas, creativa, creces, creditos, credo, crees, creia, creía, creías, créditos, cuela, cuervo, curro, cálido
 ordinary | códice, códigos, diablo, diablos, digestivo, domingos, dominios, dominó, donna, ente, enteraron, entraba
 ordinary | entrada, entran, entrara, entrará, entrena, especies, estragos, expresa, exprese, extraña, financiar
 ordinary | financiera, financiero, florentino, foster, fracturas, franceses, frank, fritz, grabada, guaraní, guayana
