@@ -47,7 +47,7 @@ describe('Statistics for someone who logged only a stool every fourth day of Dec
 });
 
 describe('Statistics for stools that a spreadsheet only counted', () => {
-  const counted = (date) => stool(`${date}T12:00`, 4, { assumed: true, source: 'import' });
+  const counted = (date) => stool(`${date}T12:00`, null, { untimed: true });
   const open = (...december) =>
     launch({ path: '/statistics', records: [...december, stool('2027-01-01T08:00', 6)], now: '2027-01-01T20:00Z' });
 

@@ -27,7 +27,7 @@ test('three taps log a stool, and a double tap on Save makes one entry', async (
 });
 
 test('a stool with no clock time is given its day, and no number of hours', async () => {
-  await launch({ records: [stool('2027-01-05T12:00', 4, { note: 'Time not recorded' })] });
+  await launch({ records: [stool('2027-01-05T12:00', 4, { untimed: true })] });
   await screen.findByText('Last logged stool on 5 Jan 2027');
 });
 

@@ -28,7 +28,7 @@ test('a food had every day is named as unjudged, and the symptoms are not put do
 });
 
 test('a food followed by stools with no type lists them, and does not say that they came too late', async () => {
-  const records = december.map((record) => (record.bristol ? { ...record, assumed: true, source: 'import' } : record));
+  const records = december.map((record) => (record.bristol ? { ...record, bristol: null } : record));
   await launch({ path: '/insights/food?chip=gluten', records });
   await press('Start 7-day trial');
   expect(await screen.findAllByText('Stool, type not known, 6 h later')).toHaveLength(10);

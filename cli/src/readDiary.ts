@@ -9,7 +9,7 @@ import { NO_COLUMN, Unanswered, type Answers, type Question } from '@gut-diary/c
 import { readTables } from '@gut-diary/core/files/import/read';
 import type { Reading } from '@gut-diary/core/files/import/reading';
 import { strayDays } from '@gut-diary/core/files/import/strayDays';
-import { tally, type Tally } from '@gut-diary/core/files/import/tally';
+import { tally, type Tally } from '@gut-diary/core/diary/tally';
 import { finish } from '@gut-diary/core/job';
 import { dayFromNumber, dayNumber, dayNumberOf, type DayRange } from '@gut-diary/core/time/day';
 import { UsageError } from './usageError';
@@ -91,7 +91,7 @@ export async function readDiary(path: string, flags: ReadFlags = {}): Promise<Re
     const records = [...definitions, ...entries.flat()];
     const { sources, skipped, notices } = reading;
     const { dayStartHour } = profileOf(records).settings;
-    const counts = finish(tally(entries, dayStartHour));
+    const counts = tally(records, dayStartHour);
     return { records, span: mainSpan(records, dayStartHour), counts, sources, skipped, notices };
   } catch (error) {
     if (error instanceof Unanswered) throw new UsageError(ask(error.question));

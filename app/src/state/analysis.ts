@@ -1,3 +1,4 @@
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { Analysis, RatedFood } from '@gut-diary/core/evidence/triggers/result';
 import { addDays } from '@gut-diary/core/time/day';
 import { useMemo } from 'react';
@@ -34,7 +35,7 @@ export function useLikelyTriggers(): RatedFood[] {
         // The result may be older than a renamed chip or a new diagnosis.
         const chip = chips.find(({ id, mergedInto }) => id === trigger.chipId && !mergedInto);
         const neverRated = trigger.chipId === 'gluten' && settings.diagnoses.includes('coeliac');
-        return chip && trigger.evidence === 'likely' && !neverRated ? [{ ...trigger, food: chip.label }] : [];
+        return chip && trigger.evidence === 'likely' && !neverRated ? [{ ...trigger, food: chipName(chip) }] : [];
       }),
     [allowed, data, chips, settings, oldest],
   );

@@ -1,4 +1,4 @@
-import { SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
+import { isStuck, SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
 import { syncStatus } from '@/text/syncStatus';
 import { useNow } from './clock';
 import { useOwnDiary } from './diary';
@@ -11,6 +11,7 @@ export function useSyncSummary(): string | undefined {
   if (!state || state.mode === 'off') return undefined;
   if (state.mode === 'deleting') return syncStatus.deleting;
   if (state.problem) return syncStatus.problems[state.problem];
+  if (isStuck(state, now)) return syncStatus.stuck;
   const { damaged, tooNew, otherKeyIds } = state.findings;
   if (damaged || tooNew || otherKeyIds.length || state.undecided.length) return syncStatus.needsAttention;
   return syncStatus.lastSynced(state.syncedAt, now);

@@ -28,8 +28,9 @@ export const backup = {
     damaged: 'This backup is damaged or incomplete, so nothing was taken from it. Try another copy.',
     otherKey: 'This backup belongs to another recovery code.',
     tooLarge: `This file is over ${BACKUP_LIMIT_MB} MB, which is far more than a backup.`,
+    diaryTooLarge: `Your diary would make a backup of over ${BACKUP_LIMIT_MB} MB, which could not be restored, so none was made. Turn on sync to keep a copy.`,
     failed: 'That did not work, and your diary is unchanged. Check that there is free storage, then try again.',
-  } satisfies Record<BackupFault | 'tooLarge' | 'failed', string>,
+  } satisfies Record<BackupFault | 'tooLarge' | 'diaryTooLarge' | 'failed', string>,
   preview: {
     title: 'In this backup',
     note: 'Settings are restored too. Whatever is newer on this device stays as it is.',

@@ -6,5 +6,6 @@ export const backupReminder = {
     text: 'The diary was deleted on another device. Some entries here need your decision.',
     action: 'Decide',
   },
+  emptied: { text: 'Delete all was used on another device, so this one has been emptied too.', action: 'I understand' },
   later: 'Not now',
 };

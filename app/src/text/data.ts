@@ -1,10 +1,13 @@
-import type { Tally } from '@gut-diary/core/files/import/tally';
-import type { DayRange } from '@gut-diary/core/time/day';
+import type { TimedRecord } from '@gut-diary/core/diary/records/types';
+import type { Tally } from '@gut-diary/core/diary/tally';
+import { dayOf, type DayRange } from '@gut-diary/core/time/day';
 import { common, counted } from './common';
-import { formatDate, formatNumber } from './format';
+import { formatDate, formatTime, formatNumber } from './format';
 
 export const spanText = ({ from, to }: DayRange): string =>
   from === to ? formatDate(from) : `${formatDate(from)} to ${formatDate(to)}`;
+
+const DOUBLES_NAMED = 5;
 
 export const inSampleText = {
   title: 'This is the sample diary',
@@ -49,16 +52,27 @@ export const importText = {
     kinds: {
       bowel: 'Bowel movements',
       gas: 'Gas',
+      blood: 'Blood alone',
       meals: 'Meals and drinks',
       doses: 'Medicine doses',
       checkIns: 'Day check-ins',
-      other: 'Chips, medicines and the rest',
+      other: 'Also: your foods, medicines and settings',
     } satisfies Record<Exclude<keyof Tally, 'total' | 'span'>, string>,
     present: 'Already in your diary',
     repeats: 'Repeated in these files',
     restore: (count: number) => `Bring back ${counted(count, '# deleted entry', '# deleted entries')}`,
     restoreDetail: 'In this file, and deleted from your diary earlier',
-    confirm: (count: number) => `Import ${common.entries(count)}`,
+    noEntries: 'No new entries',
+    addDoubles: (count: number) => `Add ${counted(count, '# likely double', '# likely doubles')} too`,
+    doubles(records: readonly TimedRecord[]) {
+      const times = records.slice(0, DOUBLES_NAMED).map((record) => {
+        const date = formatDate(dayOf(record, 0));
+        return 'untimed' in record && record.untimed ? date : `${date}, ${formatTime(record)}`;
+      });
+      const more = records.length - times.length;
+      return `Your diary already has the same kind of entry at that time: ${times.join('; ')}${more ? ` and ${formatNumber(more)} more` : ''}.`;
+    },
+    confirm: (count: number) => (count ? `Import ${common.entries(count)}` : 'Import'),
     another: 'Choose other files',
   },
   skipped: {
@@ -88,7 +102,7 @@ export const importText = {
     undo: (files: string) => `Undo the import of ${files}`,
     question: 'Undo this import?',
     effect: (count: number) =>
-      `This removes the ${common.entries(count)} that it added, with any changes you have made to them. Your other entries stay.`,
+      `This removes the ${common.entries(count)} that it added. Any that you have edited since stay, as do all your other entries.`,
     confirm: 'Undo import',
     undone: 'Import undone',
   },

@@ -1,5 +1,5 @@
 import type { Consumption } from '@gut-diary/core/diary/records/consumption';
-import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
+import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/records/event';
 import { entryText } from './entry';
 
 export const dayText = {
@@ -18,23 +18,26 @@ export const dayText = {
   unknownMedicine: 'Medicine',
   food: 'Food',
   amount: 'Amount',
+  untimed: 'Time not recorded',
   about: (time: string) => `~${time}`,
 
-  eventTitle(event: GutEvent): string {
-    if (isOnlyCounted(event)) return 'Stool, type not recorded';
-    const { bristol, gasIntensity } = event;
-    return bristol
-      ? `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}`
-      : [entryText.gas, gasIntensity && entryText.gasIntensity(gasIntensity).toLowerCase()].filter(Boolean).join(', ');
+  eventTitle({ kind, bristol, gasIntensity }: GutEvent): string {
+    switch (kind) {
+      case 'bowel':
+        return bristol ? `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}` : 'Stool, type not recorded';
+      case 'gas':
+        return gasIntensity ? `${entryText.gas}, ${entryText.gasIntensity(gasIntensity).toLowerCase()}` : entryText.gas;
+      case 'blood':
+        return 'Blood alone, with no stool';
+    }
   },
 
   eventFacts: (event: GutEvent) =>
     [
-      event.assumed && (isOnlyCounted(event) ? 'From an imported count' : 'Assumed, not yet confirmed'),
-      event.blood &&
-        (event.blood === 'alone'
-          ? entryText.bloodGrade.alone
-          : `${entryText.blood} (${entryText.bloodGrade[event.blood].toLowerCase()})`),
+      event.assumed && 'Assumed, not yet confirmed',
+      event.kind !== 'blood' &&
+        event.blood &&
+        `${entryText.blood} (${entryText.bloodGrade[event.blood].toLowerCase()})`,
       event.urgency && entryText.urgency,
       event.pain && entryText.pain,
       ...DETAIL_FLAGS.map((flag) => event[flag] && entryText.detail[flag]),

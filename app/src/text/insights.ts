@@ -26,6 +26,7 @@ const sampleSizes = ({ eventsWith, eventsWithout }: Pick<RatedFood, 'eventsWith'
 
 function eventName({ kind, bristol, gasIntensity }: GutEvent): string {
   if (kind === 'bowel') return bristol ? entryText.type(bristol) : 'Stool, type not known';
+  if (kind === 'blood') return entryText.bloodGrade.alone;
   return gasIntensity ? `${entryText.gasIntensity(gasIntensity)} gas` : entryText.gas;
 }
 

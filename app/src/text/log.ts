@@ -1,4 +1,4 @@
-import { isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import { NOTE_LIMIT } from '@gut-diary/core/diary/edits/logEvent';
 import { counted } from './common';
 import { entryText } from './entry';
@@ -6,16 +6,16 @@ import { formatNumber } from './format';
 
 export const logText = {
   buttons: { log: 'Log', gas: 'Gas', food: 'Food' },
-  title: { bowel: 'Bowel movement', gas: 'Gas' },
-  editTitle: { bowel: 'Edit bowel movement', gas: 'Edit gas' },
+  title: { bowel: 'Bowel movement', gas: 'Gas', blood: 'Blood alone' },
+  editTitle: { bowel: 'Edit bowel movement', gas: 'Edit gas', blood: 'Edit blood alone' },
   type: 'Bristol type',
   typeHint: 'Choose a type, from 1 (hardest) to 7 (liquid)',
   typeName: (bristol: number) => `${entryText.type(bristol)}, ${entryText.typeLook(bristol)}`,
   noType: 'Choose a type to save this.',
-  assumed: (event: GutEvent) =>
-    isOnlyCounted(event)
-      ? 'This was imported without a type. Choose one if you know it.'
-      : 'A shortcut assumed this. Save confirms it.',
+  bloodAlone: 'Blood alone, with no stool. Choose a type if there was one.',
+  assumed: 'A shortcut assumed this. Save confirms it.',
+  untyped: 'This was imported without a type. Choose one if you know it.',
+  untimed: 'Its time was not recorded. Set one if you know it.',
   intensity: 'Intensity',
   intensityName: (intensity: number) => `Intensity ${intensity}, ${entryText.gasIntensity(intensity).toLowerCase()}`,
   stressName: (level: number) => `Stress ${level}, ${entryText.stressLevel(level).toLowerCase()}`,
@@ -31,7 +31,7 @@ export const logText = {
   notePlaceholder: 'Optional',
   longNote: (length: number) =>
     `A note can have ${formatNumber(NOTE_LIMIT)} characters. This one has ${formatNumber(length)}.`,
-  saved: (event: GutEvent) =>
-    `Saved: ${isOnlyCounted(event) ? 'stool' : event.bristol ? entryText.type(event.bristol).toLowerCase() : 'gas'}`,
+  saved: ({ kind, bristol }: GutEvent) =>
+    `Saved: ${bristol ? entryText.type(bristol).toLowerCase() : { bowel: 'stool', gas: 'gas', blood: 'blood alone' }[kind]}`,
   deleted: 'Entry deleted',
 };

@@ -1,5 +1,8 @@
 import type { Problem, Provider } from '@gut-diary/core/sync/cloud';
+import type { SyncState } from '@gut-diary/core/sync/state';
+import { localMoment } from '@gut-diary/core/time/moment';
 import { counted } from './common';
+import { formatTime } from './format';
 import { syncStatus } from './syncStatus';
 
 const providers: Record<Provider, { name: string; detail: string }> = {
@@ -108,6 +111,11 @@ export const sync = {
     note: 'Sync runs by itself after each change, and whenever you open the app.',
   },
   remedies,
+  stuck: {
+    title: syncStatus.stuck,
+    text: 'Your cloud is slow or does not answer, so your latest entries may be only on this device. Keep the app open until it finishes, or make a backup.',
+  },
+  waiting: (until: number) => `It asked us to wait, so the next try is at ${formatTime(localMoment(until))}.`,
   damaged: (count: number) => ({
     title: `${counted(count, '# damaged file was', '# damaged files were')} refused`,
     text: 'Something in your cloud was altered or cut. It is left there and nothing is taken from it, so some entries from another device may be missing here.',
@@ -124,8 +132,12 @@ export const sync = {
   },
   undecided: {
     title: 'The diary was deleted on another device',
-    text: (count: number) =>
-      `Everything that had synced is gone from here too. ${counted(count, '# entry on this device was', '# entries on this device were')} never uploaded. Sync waits for your choice.`,
+    text({ undecidedEntries: count, wasEmptied }: SyncState) {
+      const what = count ? counted(count, '# entry', '# entries') : 'something';
+      return wasEmptied
+        ? `What that device had is gone from here too. This one still holds ${what} that it had not seen. Sync waits for your choice.`
+        : `Sync was off here at the time, so nothing has been deleted. This device holds ${what} of that diary. Sync waits for your choice.`;
+    },
     keep: 'Keep and sync',
     delete: 'Delete here too',
   },

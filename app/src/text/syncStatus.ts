@@ -6,6 +6,7 @@ import { formatDate, formatTime } from './format';
 /** The few words that the Settings list shares with the Sync screen. */
 export const syncStatus = {
   deleting: 'Deleting from your cloud',
+  stuck: 'Sync is not finishing',
   needsAttention: 'Needs your attention',
 
   problems: {

@@ -3,13 +3,18 @@ import { saysSomething, type CheckIn } from './records/checkIn';
 import type { Consumption } from './records/consumption';
 import type { GutEvent } from './records/event';
 import type { Dose } from './records/medicine';
-import type { DiarySlice } from './slice';
+import type { TimedRecord } from './records/types';
+import { timedRecords, type DiarySlice } from './slice';
 
 /** Everything recorded on one day, in time order. */
 export interface DayLog {
   day: Day;
+  /** All of the lists below, together. */
+  timed: TimedRecord[];
   stools: GutEvent[];
   gas: GutEvent[];
+  /** Blood passed with no stool. */
+  bloodAlone: GutEvent[];
   consumptions: Consumption[];
   doses: Dose[];
   checkIn: CheckIn | null;
@@ -17,12 +22,27 @@ export interface DayLog {
 
 export const emptyDayLog = (day: Day): DayLog => ({
   day,
+  timed: [],
   stools: [],
   gas: [],
+  bloodAlone: [],
   consumptions: [],
   doses: [],
   checkIn: null,
 });
+
+const EVENT_LISTS = { bowel: 'stools', gas: 'gas', blood: 'bloodAlone' } as const;
+
+function listFor(log: DayLog, record: TimedRecord): TimedRecord[] {
+  switch (record.type) {
+    case 'event':
+      return log[EVENT_LISTS[record.kind]];
+    case 'consumption':
+      return log.consumptions;
+    case 'dose':
+      return log.doses;
+  }
+}
 
 /** The days of the slice on which something is recorded, in order. */
 export function dayLogs(slice: DiarySlice): DayLog[] {
@@ -33,19 +53,23 @@ export function dayLogs(slice: DiarySlice): DayLog[] {
     logs.set(number, log);
     return log;
   };
-  for (const event of slice.events)
-    on(dayNumberOf(event, dayStartHour))[event.kind === 'bowel' ? 'stools' : 'gas'].push(event);
-  for (const food of slice.consumptions) on(dayNumberOf(food, dayStartHour)).consumptions.push(food);
-  for (const dose of slice.doses) on(dayNumberOf(dose, dayStartHour)).doses.push(dose);
+  for (const record of timedRecords(slice)) {
+    const log = on(dayNumberOf(record, dayStartHour));
+    log.timed.push(record);
+    listFor(log, record).push(record);
+  }
   for (const checkIn of slice.checkIns) on(dayNumber(checkIn.day)).checkIn = checkIn;
   return [...logs.values()].filter(({ day }) => day >= slice.range.from).sort((a, b) => (a.day < b.day ? -1 : 1));
 }
+
+/** Stools, and blood passed without one. */
+export const passings = (log: DayLog): GutEvent[] => log.stools.concat(log.bloodAlone);
 
 export const isConfirmedEmpty = (log: DayLog): boolean => log.stools.length === 0 && log.checkIn?.noStool === true;
 
 /** Stool rates count only these days: an unlogged day is not a day with none. */
 export const countsForRates = (log: DayLog): boolean =>
-  log.stools.length > 0 || log.gas.length > 0 || isConfirmedEmpty(log);
+  log.stools.length + log.gas.length + log.bloodAlone.length > 0 || isConfirmedEmpty(log);
 
 /**
  * Whether a rate over the known days can speak for them all: one day, or one in five, may be missing.

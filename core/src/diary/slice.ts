@@ -1,94 +1,94 @@
 import { dayNumber, dayNumberOf, type DayRange } from '../time/day';
-import type { Moment } from '../time/moment';
-import type { CheckIn } from './records/checkIn';
-import { mergeTargets, withBuiltIns, type Chip } from './records/chip';
-import type { Consumption } from './records/consumption';
-import type { GutEvent } from './records/event';
-import type { FoodTest, FoodTestDay } from './records/foodTest';
-import type { Dose, Medicine } from './records/medicine';
-import type { DiaryRecord, RecordOf, RecordType } from './records/types';
+import { onePerDay } from './records/checkIn';
+import { mergeTargets, withBuiltIns } from './records/chip';
 import { settingsFrom, type Settings } from './records/settings';
+import { rulesOf, typesIn, type DiaryRecord, type Lists, type Place, type TimedRecord } from './records/types';
+import { twinChips, withoutTwinMedicines, type Twins } from './twins';
 
-/** The few records that belong to no day. */
-export interface Profile {
+/** The few records that belong to no day. `chips` has archived and merged ones too, in the user's order. */
+export interface Profile extends Omit<Lists<'profile'>, 'settings'> {
   settings: Settings;
-  /** Archived and merged ones too, in the user's order. */
-  chips: Chip[];
-  medicines: Medicine[];
-  foodTests: FoodTest[];
+  twins: Twins;
 }
 
-/** What the diary holds for a range of days, each list in time order. */
-export interface DiarySlice extends Profile {
+/** What the diary holds for a range of days, each list in time order. Food starts some days before the range. */
+export interface DiarySlice extends Profile, Lists<'moment'>, Lists<'day'> {
   range: DayRange;
-  events: GutEvent[];
-  /** Starts some days before the range, since earlier food is still active in it. */
-  consumptions: Consumption[];
-  checkIns: CheckIn[];
-  doses: Dose[];
-  foodTestDays: FoodTestDay[];
 }
 
 /** The longest digestion time, and a day for changes of time zone. */
 export const FOOD_LOOKBACK_DAYS = 4;
 
-const ofType = <Type extends RecordType>(records: readonly DiaryRecord[], type: Type) =>
-  records.filter((record): record is RecordOf<Type> => record.type === type);
+/** Sorts records of one place into their lists, keeping their order. */
+function listsOf<P extends Place>(place: P, records: readonly DiaryRecord[]): Lists<P> {
+  const lists = typesIn(place).map((type) => [rulesOf(type).list, records.filter((record) => record.type === type)]);
+  return Object.fromEntries(lists) as Lists<P>;
+}
+
+const recordsIn = (slice: DiarySlice, ...places: Place[]): DiaryRecord[] =>
+  typesIn(...places).flatMap((type) => slice[rulesOf(type).list as keyof DiarySlice] as DiaryRecord[]);
+
+/** Everything that has a time, in order. Food comes before an event of the same instant, which it may have caused. */
+export const timedRecords = (slice: DiarySlice): TimedRecord[] =>
+  (recordsIn(slice, 'moment') as TimedRecord[]).sort(
+    (a, b) => a.at - b.at || Number(a.type === 'event') - Number(b.type === 'event'),
+  );
 
 export function profileOf(records: readonly DiaryRecord[]): Profile {
-  const chips = withBuiltIns(ofType(records, 'chip'));
-  const targets = mergeTargets(chips);
+  const lists = listsOf('profile', records);
+  const allChips = withBuiltIns(lists.chips);
+  const { medicines, twins } = withoutTwinMedicines(lists.medicines);
+  Object.assign(twins, twinChips(allChips));
+  const targets = mergeTargets(allChips.map((chip) => ({ ...chip, mergedInto: twins[chip.id] ?? chip.mergedInto })));
   return {
-    settings: settingsFrom(ofType(records, 'setting')),
-    chips: chips.map((chip) => ({ ...chip, mergedInto: targets.get(chip.id) ?? null })),
-    medicines: ofType(records, 'medicine'),
-    foodTests: ofType(records, 'foodTest'),
+    ...lists,
+    settings: settingsFrom(lists.settings),
+    chips: allChips
+      .filter(({ id }) => !twins[id])
+      .map((chip) => ({ ...chip, mergedInto: targets.get(chip.id) ?? null })),
+    medicines,
+    foodTests: lists.foodTests.map((test) => ({ ...test, chipId: twins[test.chipId] ?? test.chipId })),
+    twins,
   };
 }
 
-/** Picks a range out of records, with the history of merged chips given to the chips that they joined. */
+/** For the id of a chip or medicine, the one that its history now counts as. */
+export function shownIds({ chips, twins }: Profile): (id: string) => string {
+  const merged = new Map(chips.map(({ id, mergedInto }) => [id, mergedInto]));
+  return (id) => merged.get(twins[id] ?? id) ?? twins[id] ?? id;
+}
+
+function withShownIds(records: TimedRecord[], profile: Profile): TimedRecord[] {
+  if (!Object.keys(profile.twins).length && !profile.chips.some(({ mergedInto }) => mergedInto)) return records;
+  const shown = shownIds(profile);
+  return records.map((record) => {
+    const copy: Record<string, unknown> = { ...record };
+    for (const field of rulesOf(record.type).refersTo ?? []) {
+      const ids = copy[field] as string | string[] | null;
+      copy[field] = Array.isArray(ids) ? ids.map(shown) : ids && shown(ids);
+    }
+    return copy as TimedRecord;
+  });
+}
+
+/** Picks a range out of records, with the history of merged chips and of twins given to those that they joined. */
 export function sliceOf(records: readonly DiaryRecord[], range: DayRange, profile = profileOf(records)): DiarySlice {
   const [first, last] = [dayNumber(range.from), dayNumber(range.to)];
-  const timed = <T extends Moment>(items: T[], lookback = 0) =>
-    items
-      .filter((item) => {
-        const day = dayNumberOf(item, profile.settings.dayStartHour);
-        return day >= first - lookback && day <= last;
-      })
-      .sort((a, b) => a.at - b.at);
-  const dated = <T extends { day: string }>(items: T[]) =>
-    items.filter(({ day }) => day >= range.from && day <= range.to).sort((a, b) => (a.day < b.day ? -1 : 1));
-
-  return followMerges({
-    ...profile,
-    range,
-    events: timed(ofType(records, 'event')),
-    consumptions: timed(ofType(records, 'consumption'), FOOD_LOOKBACK_DAYS),
-    checkIns: dated(ofType(records, 'checkIn')),
-    doses: timed(ofType(records, 'dose')),
-    foodTestDays: dated(ofType(records, 'foodTestDay')),
-  });
+  const timed = records
+    .filter((record): record is TimedRecord => {
+      if (!('at' in record)) return false;
+      const day = dayNumberOf(record, profile.settings.dayStartHour);
+      return day <= last && day >= first - (rulesOf(record.type).lingers ? FOOD_LOOKBACK_DAYS : 0);
+    })
+    .sort((a, b) => a.at - b.at);
+  const dated = records
+    .flatMap((record) => ('day' in record && record.day >= range.from && record.day <= range.to ? record : []))
+    .sort((a, b) => (a.day < b.day ? -1 : 1));
+  const days = listsOf('day', dated);
+  const moments = listsOf('moment', withShownIds(timed, profile));
+  return { ...profile, range, ...moments, ...days, checkIns: onePerDay(days.checkIns) };
 }
 
 /** A shorter range out of a slice that has been read already. */
 export const narrow = (slice: DiarySlice, range: DayRange): DiarySlice =>
-  sliceOf(
-    [...slice.events, ...slice.consumptions, ...slice.checkIns, ...slice.doses, ...slice.foodTestDays],
-    range,
-    slice,
-  );
-
-function followMerges(slice: DiarySlice): DiarySlice {
-  const targets = mergeTargets(slice.chips);
-  if (!targets.size) return slice;
-  const follow = (chipId: string) => targets.get(chipId) ?? chipId;
-  return {
-    ...slice,
-    events: slice.events.map((event) => ({
-      ...event,
-      ticked: event.ticked.map(follow),
-      unticked: event.unticked.map(follow),
-    })),
-    consumptions: slice.consumptions.map((food) => ({ ...food, chipId: food.chipId && follow(food.chipId) })),
-  };
-}
+  sliceOf(recordsIn(slice, 'moment', 'day'), range, slice);

@@ -1,5 +1,4 @@
 import { countsForRates, isConfirmedEmpty, type DayLog } from '../diary/days';
-import { isUntimed } from '../diary/records/event';
 import { dayNumber } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
 
@@ -33,7 +32,7 @@ export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap |
     dayNumber(day) * DAY_MS + dayStartHour * HOUR_MS - offset * MINUTE_MS;
   // A stool with no clock time could have been at any hour of its day.
   const timesOf = (log: DayLog) => {
-    const offset = log.stools.find(isUntimed)?.offset;
+    const offset = log.stools.find(({ untimed }) => untimed)?.offset;
     if (offset === undefined) return log.stools.map(({ at, offset }) => ({ earliest: at, latest: at, offset }));
     return [{ earliest: startOf(log, offset), latest: startOf(log, offset) + DAY_MS, offset }];
   };

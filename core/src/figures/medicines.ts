@@ -4,6 +4,8 @@ import { dayCount, type DayRange } from '../time/day';
 
 export interface MedicineUse {
   medicine: Medicine;
+  /** As it was in the range: a daily course's own, or what was logged with the doses. */
+  dose: string;
   /** Doses logged one by one. */
   doses: number;
   /** Days with such a dose or, for a daily medicine, the days of `course`. */
@@ -25,10 +27,16 @@ export function medicineUse(medicines: readonly Medicine[], logs: readonly DayLo
   const dosed = logs.filter(({ doses }) => doses.length);
   return medicines
     .map((medicine) => {
-      const counts = dosed.map(({ doses }) => doses.filter(({ medicineId }) => medicineId === medicine.id).length);
+      const taken = dosed.map(({ doses }) => doses.filter(({ medicineId }) => medicineId === medicine.id));
       const course = courseWithin(medicine, range);
-      const doses = counts.reduce((sum, count) => sum + count, 0);
-      return { medicine, doses, days: course ? dayCount(course) : counts.filter(Boolean).length, course };
+      const amounts = [...new Set(taken.flat().flatMap(({ amount }) => amount || []))];
+      return {
+        medicine,
+        dose: course ? medicine.dose : amounts.join(', '),
+        doses: taken.flat().length,
+        days: course ? dayCount(course) : taken.filter((doses) => doses.length).length,
+        course,
+      };
     })
     .filter(({ days }) => days > 0)
     .sort((a, b) => a.medicine.name.localeCompare(b.medicine.name));

@@ -1,6 +1,6 @@
 import { observedGasIntensity } from '../diary/bristol';
-import { countsForRates, dayLogs, isConfirmedEmpty, isLogged, type DayLog } from '../diary/days';
-import { BLOOD_GRADES, isOnlyCounted, type BloodGrade } from '../diary/records/event';
+import { countsForRates, dayLogs, isConfirmedEmpty, isLogged, passings, type DayLog } from '../diary/days';
+import { BLOOD_GRADES, type BloodGrade } from '../diary/records/event';
 import type { DiarySlice } from '../diary/slice';
 import { dayCount, type DayRange } from '../time/day';
 import { bristolFigures, type BristolFigures } from './bristolFigures';
@@ -30,11 +30,12 @@ export interface Summary {
     confirmedEmpty: number;
   };
   stools: {
-    /** Those with an assumed type too. */
+    /** Those with no observed type too. */
     count: number;
+    /** A shortcut supplied the type. */
     assumed: number;
-    /** Those among the assumed that a spreadsheet only counted. */
-    onlyCounted: number;
+    /** A spreadsheet only counted them. */
+    untyped: number;
     /** Days with any. */
     days: number;
     perDay: number | null;
@@ -51,7 +52,7 @@ export interface Summary {
   };
   /** From 0 to 4, over the events that give a level. */
   stress: { status: Exclude<Status, 'none'>; mean: number | null; given: number; byLevel: number[] };
-  /** Stools with each detail, out of all stools. */
+  /** Stools with each detail, out of all stools. Blood passed alone is counted on both sides. */
   details: Record<StoolDetail, Finding>;
   bloodGrades: Record<BloodGrade, number>;
   /** Days with pain, ticked on an event or above 0 in the check-in, out of the days with either kind of record. */
@@ -66,8 +67,8 @@ export interface Summary {
   medicines: MedicineUse[];
 }
 
-export const hadPain = ({ stools, gas, checkIn }: DayLog): boolean =>
-  Boolean(checkIn?.pain) || stools.some(({ pain }) => pain) || gas.some(({ pain }) => pain);
+export const hadPain = ({ timed, checkIn }: DayLog): boolean =>
+  Boolean(checkIn?.pain) || timed.some((record) => record.type === 'event' && record.pain);
 
 function spread(counts: number[]): Summary['stools']['daily'] {
   const sorted = counts.sort((a, b) => a - b);
@@ -88,10 +89,13 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
   const logged = logs.filter(isLogged);
   const rated = logs.filter(countsForRates);
   const stools = rated.flatMap((log) => log.stools);
+  const passed = rated.flatMap(passings);
   const stress = slice.events.flatMap((event) => event.stress ?? []);
   const intensities = slice.events.flatMap((event) => observedGasIntensity(event) ?? []);
   const gas = findingOf(rated, used.has('gas'), (log) => log.gas.length);
-  const askedPain = logs.filter((log) => log.stools.length || log.gas.length || typeof log.checkIn?.pain === 'number');
+  const askedPain = logs.filter(
+    (log) => passings(log).length || log.gas.length || typeof log.checkIn?.pain === 'number',
+  );
   const painDays = findingOf(askedPain, used.has('pain'), (log) => Number(hadPain(log)));
 
   return {
@@ -105,7 +109,7 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
     stools: {
       count: stools.length,
       assumed: sumOf(stools, ({ assumed }) => Number(assumed)),
-      onlyCounted: stools.filter(isOnlyCounted).length,
+      untyped: sumOf(stools, ({ bristol }) => Number(bristol === null)),
       days: rated.filter((log) => log.stools.length).length,
       perDay: ratio(stools.length, rated.length),
       daily: spread(rated.map((log) => log.stools.length)),
@@ -125,9 +129,14 @@ export function summarise(slice: DiarySlice, everUsed: readonly Detail[] = []): 
       byLevel: countEach([0, 1, 2, 3, 4], stress),
     },
     details: recordOf(STOOL_DETAILS, (detail) =>
-      findingOf(rated, used.has(detail), (log) => sumOf(log.stools, (stool) => (stool[detail] ? 1 : 0)), stools.length),
+      findingOf(
+        rated,
+        used.has(detail),
+        (log) => sumOf(passings(log), (event) => (event[detail] ? 1 : 0)),
+        passed.length,
+      ),
     ),
-    bloodGrades: recordOf(BLOOD_GRADES, (grade) => sumOf(stools, ({ blood }) => Number(blood === grade))),
+    bloodGrades: recordOf(BLOOD_GRADES, (grade) => sumOf(passed, ({ blood }) => Number(blood === grade))),
     painDays,
     painScore: scaleFindingOf(logs, used.has('painScore'), 'pain'),
     bloating: scaleFindingOf(logs, used.has('bloating'), 'bloating'),

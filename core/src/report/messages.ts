@@ -155,6 +155,7 @@ export const words = {
     stool: (type: number) => `Stool, type ${type}`,
     untimed: 'No time',
     assumedStool: 'Stool',
+    noStoolPassed: 'No stool',
     assumed: 'type not seen',
     gas: 'Gas',
     episodes: (count: number) => `Gas ×${count}`,

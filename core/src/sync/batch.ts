@@ -81,7 +81,7 @@ export async function inBatches(
   for (const [part] of partsOf(ids, ROWS_A_READ)) {
     const stored = await diary.read((reader) => reader.versions(part));
     for (const version of stored.values()) {
-      const length = version.id.length + (version.body?.length ?? 0);
+      const length = version.id.length + (version.body?.length ?? 0) + (version.history?.length ?? 0);
       if (batch.length && characters + length > BATCH_CHARACTERS) {
         await take(batch);
         [batch, characters] = [[], 0];

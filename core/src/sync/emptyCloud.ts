@@ -1,6 +1,8 @@
 import { problemOf } from './cloud';
 import { refsOf } from './ledger';
+import { asMarker, type Seen } from './seen';
 import type { Session } from './session';
+import { SEEN_KEY } from './state';
 
 async function latestGeneration(session: Session): Promise<number> {
   const own = session.state().generation ?? 0;
@@ -25,7 +27,8 @@ export async function emptyCloud(session: Session): Promise<void> {
     await session.discard([...new Set([...refsOf([...older, ...torn]), ...leftBehind])]);
   }
 
-  const mark = () => session.upload(next, []);
+  const seen = await session.diary.read((reader) => reader.local<Seen>(SEEN_KEY));
+  const mark = () => session.upload(next, asMarker(seen ?? ''), { marksDeletion: true });
   try {
     await mark();
   } catch (error) {

@@ -52,7 +52,7 @@ export async function noteContents(
      ON CONFLICT (ref) DO UPDATE SET size = excluded.size RETURNING number`,
     [ref, name, size],
   );
-  const rows = JSON.stringify(versions.map(({ id, updatedAt, body }) => [id, updatedAt, body]));
+  const rows = JSON.stringify(versions.map(({ id, updatedAt, body, history }) => [id, updatedAt, body, history]));
   await database.run(
     'INSERT OR IGNORE INTO cloud_contents SELECT value ->> 0, ?, value ->> 2 IS NOT NULL FROM json_each(?)',
     [number, rows],
@@ -60,7 +60,7 @@ export async function noteContents(
   await database.run(
     `UPDATE records SET unsent = 0, sentIn = ? WHERE rowid IN (
        SELECT records.rowid FROM json_each(?) CROSS JOIN records
-       WHERE records.id = value ->> 0 AND updatedAt = value ->> 1 AND body IS value ->> 2)`,
+       WHERE records.id = value ->> 0 AND updatedAt = value ->> 1 AND body IS value ->> 2 AND history IS value ->> 3)`,
     [number, rows],
   );
 }

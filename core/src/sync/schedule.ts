@@ -7,6 +7,10 @@ const WHILE_IDLE_MS = 5 * MINUTE_MS;
 const FIRST_RETRY_MS = 5000;
 const LAST_RETRY_MS = 15 * MINUTE_MS;
 
+/** How long the cloud is left alone at its own request. */
+export const waitAfter = (error: unknown): number =>
+  error instanceof SyncError ? Math.min(error.retryAfterMs, LAST_RETRY_MS) : 0;
+
 export interface Timers {
   now(): number;
   /** Returns the way to cancel. */
@@ -39,7 +43,7 @@ export function createSchedule(run: () => Promise<void>, { now, later, random }:
       failures = 0;
     } catch (error) {
       failures++;
-      if (error instanceof SyncError) throttledUntil = now() + Math.min(error.retryAfterMs, LAST_RETRY_MS);
+      throttledUntil = now() + waitAfter(error);
     }
     running = false;
     const backoff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LAST_RETRY_MS) * (1 + random() / 4);

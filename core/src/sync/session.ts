@@ -88,9 +88,11 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
     note,
     forget,
 
-    /** The known files under this key, latest generation first. */
+    /** The known files under this key, latest generation first, and in each the markers of Delete all. */
     files: async () =>
-      (await query(knownFiles)).filter(({ keyId }) => keyId === key.id).sort((a, b) => b.generation - a.generation),
+      (await query(knownFiles))
+        .filter(({ keyId }) => keyId === key.id)
+        .sort((a, b) => b.generation - a.generation || Number(b.marksDeletion) - Number(a.marksDeletion)),
 
     async list(): Promise<void> {
       if ((await cloud.account()) !== state.account) throw new SyncError('otherAccount');
@@ -105,13 +107,13 @@ export function createSession({ diary, cloud, key, randomBytes, pause }: Link, i
     },
 
     /** With `readBack`, it counts only once the cloud has returned it whole. */
-    async upload(generation: number, versions: readonly Version[], { readBack = false } = {}): Promise<void> {
-      const name = newFileName(key.id, generation, randomBytes);
+    async upload(generation: number, versions: readonly Version[], { readBack = false, marksDeletion = false } = {}) {
+      const name = newFileName(key.id, generation, randomBytes, marksDeletion);
       const bytes = await runJob(sealBatch(key, name, versions, randomBytes), progress.next(versions.length));
       await update({ unconfirmed: [...state.unconfirmed, name].slice(-UNCONFIRMED_KEPT) });
       const file = { name, ref: await cloud.save(name, bytes) };
       if (readBack && typeof (await download(file)) === 'string') throw new SyncError('unreachable');
-      await note(file, bytes.length, versions);
+      await note(file, bytes.length, marksDeletion ? [] : versions);
     },
 
     async discard(refs: readonly string[]): Promise<void> {

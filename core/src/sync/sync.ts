@@ -5,6 +5,7 @@ import { emptyCloud } from './emptyCloud';
 import { FORMAT, keyIdsIn } from './fileName';
 import { knownFiles, refsOf, unsentIds } from './ledger';
 import { pull } from './pull';
+import { waitAfter } from './schedule';
 import { createSession, OvertakenError, type Link, type Session } from './session';
 import { changeSyncState, forgetCloud, readSyncState } from './state';
 import { inTurn } from './turn';
@@ -18,13 +19,16 @@ async function round(link: Link): Promise<void> {
   const session = createSession(link, state);
   try {
     if (link.key.id !== state.keyId) throw new SyncError('keyMissing');
+    if (state.tryingSince === null) await session.update({ tryingSince: link.now() });
     if (state.mode === 'deleting') {
       await emptyCloud(session);
       await link.diary.write(forgetCloud);
     } else await exchange(session, link);
   } catch (error) {
     if (error instanceof OvertakenError) return;
-    await link.diary.write((writer) => changeSyncState(writer, { problem: problemOf(error) }));
+    const wait = waitAfter(error);
+    const failure = { problem: problemOf(error), waitUntil: wait ? link.now() + wait : null };
+    await link.diary.write((writer) => changeSyncState(writer, failure));
     throw error;
   }
 }
@@ -46,9 +50,17 @@ async function exchange(session: Session, { diary, key, now }: Link): Promise<vo
   const findings = {
     damaged,
     tooNew: files.filter(({ format }) => format > FORMAT).length,
-    otherKeyIds: keyIdsIn(await session.query(knownFiles)).filter((keyId) => !accounted.includes(keyId)),
+    otherKeyIds: keyIdsIn(await session.query(knownFiles)).keyIds.filter((keyId) => !accounted.includes(keyId)),
   };
-  await session.update({ syncedAt: now(), problem: null, leftBehind: [], findings });
+  await session.update({
+    syncedAt: now(),
+    tryingSince: null,
+    waitUntil: null,
+    problem: null,
+    wasOff: false,
+    leftBehind: [],
+    findings,
+  });
 }
 
 /** The generation to write in. The first device leaves a marker, which tells the next that there is a key to ask for. */

@@ -1,6 +1,7 @@
 import type { Diary } from '../diary/store/diary';
 import type { Writer } from '../diary/store/writer';
-import { changeSyncState, forgetCloud, readSyncState } from './state';
+import { seenHere, type Seen } from './seen';
+import { changeSyncState, forgetCloud, readSyncState, SEEN_KEY } from './state';
 
 /** Set with a wipe and cleared once all that lies outside the database is gone too, so that a crash only delays it. */
 export const WIPE_KEY = 'kept.wipe';
@@ -17,10 +18,13 @@ export async function wipeRecords(writer: Writer, origin: WipeOrigin): Promise<v
 /** Empties the diary at once. With sync on, the cloud follows at the next sync. */
 export const deleteAll = (diary: Diary): Promise<void> =>
   diary.write(async (writer) => {
-    await wipeRecords(writer, 'here');
     const state = await readSyncState(writer);
     if (!state || state.mode === 'off') await forgetCloud(writer);
-    else await changeSyncState(writer, { mode: 'deleting', undecided: [], problem: null });
+    else {
+      await writer.setLocal(SEEN_KEY, await seenHere(writer.database, (await writer.local<Seen>(SEEN_KEY)) ?? ''));
+      await changeSyncState(writer, { mode: 'deleting', undecided: [], wasEmptied: false, problem: null });
+    }
+    await wipeRecords(writer, 'here');
   });
 
 /**

@@ -98,7 +98,7 @@ describe('the longest gap', () => {
   });
 
   test('claims no more than the days show where a stool has no clock time', () => {
-    const untimed = (day) => stool(`${day}T12:00`, 4, { note: 'Time not recorded' });
+    const untimed = (day) => stool(`${day}T12:00`, 4, { untimed: true });
     expect(gap(untimed('2026-03-02'), untimed('2026-03-03'))).toBeNull();
     expect(gap(untimed('2026-03-02'), none('2026-03-03'), untimed('2026-03-04'))).toEqual({ hours: 24, atLeast: true });
     expect(gap(first, untimed('2026-03-03'))).toEqual({ hours: 16, atLeast: true });

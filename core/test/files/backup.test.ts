@@ -91,7 +91,7 @@ test('a file that is not whole, not ours or not for this key gives nothing, and 
   for (let at = start; at < bytes.length; at += 257)
     expect(open(bytes.map((byte, place) => byte ^ Number(place === at)))).toBe('damaged');
   expect(open(bytes, newKey(randomBytes))).toBe('otherKey');
-  expect(open(Buffer.from('gut-diary-backup 2 anything'))).toBe('tooNew');
+  expect(open(Buffer.from('gut-diary-backup 3 anything'))).toBe('tooNew');
   for (const text of ['', 'date,time,bristol']) expect(open(Buffer.from(text))).toBe('notABackup');
 });
 

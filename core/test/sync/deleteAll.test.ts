@@ -2,17 +2,20 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { dueReminder } from '../../src/files/backup/reminder';
 import { SyncError } from '../../src/sync/cloud';
-import { disconnect } from '../../src/sync/connect';
+import { disconnect, survey } from '../../src/sync/connect';
 import { decide } from '../../src/sync/generation';
 import { deleteAll, finishWipe, wipeRecords } from '../../src/sync/wipe';
 import { openDatabase } from '../support/database';
 import { checkIn, food, stool, testDiary } from '../support/diary';
-import { contentsOf, deviceOn, syncInOrder } from './support/device';
+import { contentsOf, deviceOn, KEY, syncInOrder } from './support/device';
 import { memoryCloud } from './support/memoryCloud';
 
 const entry = (id, fields) => stool('2026-03-02T08:00', 4, { id, ...fields });
 const kiwi = { type: 'chip', id: 'kiwi', label: 'kiwi' };
+
+const reminderOn = ({ diary, clock }) => diary.read((reader) => dueReminder(reader, clock.now));
 
 async function pair(database?) {
   const cloud = memoryCloud();
@@ -96,14 +99,41 @@ test('is not undone by a sync that was under way', async () => {
   expect(await phone.versions()).toEqual([]);
 });
 
-test('reaches a device that had sync off meanwhile', async () => {
+test('a device that had sync off meanwhile keeps everything until its user answers', async () => {
   const { phone, tablet } = await pair();
   await disconnect(tablet.diary);
+  const diary = await tablet.versions();
   await deleteAll(phone.diary);
   await phone.sync();
   await tablet.connect();
   await tablet.sync();
-  expect(await tablet.versions()).toEqual([]);
+  expect([await tablet.versions(), await reminderOn(tablet)]).toEqual([diary, 'undecided']);
+  await decide(tablet.diary, 'keep');
+  await phone.connect();
+  await syncInOrder(tablet, phone);
+  expect(await phone.versions()).toEqual(diary);
+});
+
+test('made offline, it leaves the other device to ask about all that it had not seen', async () => {
+  const { phone, tablet } = await pair();
+  await phone.put(entry('edited'), entry('removed'));
+  await syncInOrder(phone, tablet);
+  await phone.put(entry('old', { bristol: 1 }));
+  await phone.remove('removed');
+  await deleteAll(phone.diary);
+  await tablet.put(entry('later'), entry('edited', { note: 'unread' }));
+  await syncInOrder(tablet, phone, tablet);
+  expect([(await tablet.state()).undecided, await tablet.ids()]).toEqual(Array(2).fill(['edited', 'later']));
+});
+
+test('the other device says that it was emptied, and the cloud then holds no diary', async () => {
+  const { cloud, phone, tablet } = await pair();
+  await deleteAll(phone.diary);
+  await syncInOrder(phone, tablet);
+  expect(await reminderOn(tablet)).toBe('emptied');
+  expect(await survey(cloud)).toMatchObject({ keyIds: [], deletedKeyIds: [KEY.id] });
+  await tablet.put(entry('new')).then(tablet.sync);
+  expect((await survey(cloud)).keyIds).toEqual([KEY.id]);
 });
 
 test('takes nothing from a device that joins afterwards', async () => {

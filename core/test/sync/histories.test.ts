@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { histories, live } from './support/history';
 
-test('three devices converge through any faults, lose nothing acknowledged and revive nothing deleted', async () => {
+test('three devices converge through any faults, lose nothing that the user did not delete, and revive nothing', async () => {
   const met = new Set();
   await fc.assert(
     fc.asyncProperty(histories, async (history) => (await live(history)).forEach((event) => met.add(event))),
@@ -11,7 +11,8 @@ test('three devices converge through any faults, lose nothing acknowledged and r
   expect([...met]).toEqual(
     expect.arrayContaining([
       ...['crash', 'lost reply', 'duplicate', 'torn upload', 'late listing', 'expired token'],
-      ...['clock', 'away', 'burst', 'restore', 'deleteAll'],
+      ...['clock', 'away', 'burst', 'restore', 'deleteAll', 'keep', 'delete'],
+      ...['import', 'undo', 'turnOff', 'editField', 'editNote', 'checkIn'],
     ]),
   );
 });

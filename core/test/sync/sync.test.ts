@@ -3,6 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { BUILT_IN_CHIPS } from '../../src/diary/records/chip';
 import { setting } from '../../src/diary/records/settings';
 import { finish } from '../../src/job';
+import { dueReminder } from '../../src/files/backup/reminder';
+import { isStuck } from '../../src/sync/state';
+import { SyncError } from '../../src/sync/cloud';
 import { sealBatch } from '../../src/sync/batch';
 import { disconnect, ignoreOtherDiaries } from '../../src/sync/connect';
 import { keyIdsIn, newFileName } from '../../src/sync/fileName';
@@ -135,7 +138,7 @@ describe('another key', () => {
     tablet.link.key = KEY;
     await tablet.connect();
     await syncInOrder(tablet, phone);
-    expect([await phone.ids(), await tablet.ids(), keyIdsIn([...cloud.files.values()])]).toEqual([
+    expect([await phone.ids(), await tablet.ids(), keyIdsIn([...cloud.files.values()]).keyIds]).toEqual([
       ['a', 'b'],
       ['a', 'b'],
       [KEY.id],
@@ -192,7 +195,7 @@ describe('what a newer version wrote', () => {
 
   test('in a later file format is reported and left alone', async () => {
     const { cloud, phone } = await pair();
-    await cloud.save(newFileName(KEY.id, 0, randomBytes).replace('v1', 'v2'), randomBytes(10));
+    await cloud.save(newFileName(KEY.id, 0, randomBytes).replace('v2', 'v3'), randomBytes(10));
     await phone.sync();
     expect([(await phone.state()).findings, cloud.files.size]).toEqual([{ damaged: 0, tooNew: 1, otherKeyIds: [] }, 2]);
   });
@@ -241,4 +244,31 @@ test('importing a file on a device that has not synced yet undoes no edit, delet
   await importInto(tablet.diary, file);
   await syncInOrder(phone, tablet, phone);
   expect(await march()).toMatchObject({ events: [{ bristol: 7 }, { bristol: 5 }], checkIns: [{ note: 'by hand' }] });
+});
+
+describe('sync says what is true', () => {
+  const reminderOn = ({ diary, clock }) => diary.read((reader) => dueReminder(reader, clock.now));
+
+  test('of a cloud that hangs through every visit', async () => {
+    const { cloud, phone } = await pair([entry('a')]);
+    const began = phone.clock.now;
+    await new Promise((asked) => {
+      phone.link.cloud = { ...cloud, fetchChanges: () => new Promise(() => asked()) };
+      void phone.sync();
+    });
+    const state = await phone.state();
+    expect([isStuck(state, began + 60_000), isStuck(state, began + 3_600_000)]).toEqual([false, true]);
+    phone.clock.now += 41 * 86_400_000;
+    expect(await reminderOn(phone)).toBe('syncStalled');
+  });
+
+  test('of a wait that the cloud asks for, until it is over', async () => {
+    const { cloud, phone } = await pair();
+    phone.link.cloud = { ...cloud, fetchChanges: () => Promise.reject(new SyncError('busy', 120_000)) };
+    await expect(phone.sync()).rejects.toThrow();
+    expect(await phone.state()).toMatchObject({ problem: 'busy', waitUntil: phone.clock.now + 120_000 });
+    phone.link.cloud = cloud;
+    await phone.sync();
+    expect(await phone.state()).toMatchObject({ problem: null, waitUntil: null, tryingSince: null });
+  });
 });

@@ -1,4 +1,4 @@
-import { saveCheckIn } from '@gut-diary/core/diary/edits/emptyDays';
+import { answerCheckIn } from '@gut-diary/core/diary/edits/checkIn';
 import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
 import type { Day } from '@gut-diary/core/time/day';
 import { useRef, useState } from 'react';
@@ -21,6 +21,8 @@ export function CheckInSheet({ request: { day }, onClose }: Props) {
   const sheet = useRef<SheetHandle>(null);
   const { data: slice, failed, retry } = useSlice({ from: day, to: day });
   const [changes, setChanges] = useState<Partial<CheckIn>>({});
+  // As it was when typing began, so that a note which arrives meanwhile is kept too.
+  const [seen, setSeen] = useState<CheckIn>();
 
   if (failed)
     return (
@@ -35,8 +37,13 @@ export function CheckInSheet({ request: { day }, onClose }: Props) {
   const hasStools = slice.events.some(({ kind }) => kind === 'bowel');
 
   async function submit() {
-    const answers = { ...checkIn, noStool: checkIn.noStool && !hasStools, note: checkIn.note.trim() };
-    if (await save((writer) => saveCheckIn(writer, answers), text.saved)) sheet.current?.close();
+    const answers = {
+      ...changes,
+      ...(hasStools && { noStool: false }),
+      ...(changes.note && { note: changes.note.trim() }),
+    };
+    if (await save((writer) => answerCheckIn(writer, day, answers, seen && { ...stored, note: seen.note }), text.saved))
+      sheet.current?.close();
   }
 
   return (
@@ -50,7 +57,10 @@ export function CheckInSheet({ request: { day }, onClose }: Props) {
       <CheckInFields
         checkIn={checkIn}
         hasStools={hasStools}
-        onChange={(change) => setChanges((earlier) => ({ ...earlier, ...change }))}
+        onChange={(change) => {
+          if ('note' in change) setSeen(seen ?? stored);
+          setChanges((earlier) => ({ ...earlier, ...change }));
+        }}
       />
     </Sheet>
   );

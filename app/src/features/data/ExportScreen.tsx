@@ -1,4 +1,4 @@
-import { allRecords, exportCsv } from '@gut-diary/core/files/export/csv';
+import { exportCsv } from '@gut-diary/core/files/export/csv';
 import { runJob } from '@gut-diary/core/job';
 import { stepwiseReader } from '@gut-diary/core/diary/store/diary';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -30,7 +30,7 @@ export function ExportScreen() {
     setFailed(false);
     setProgress(0);
     try {
-      const bytes = await runJob(exportCsv(await allRecords(stepwiseReader(diary))), pauseForScreen(setProgress));
+      const bytes = await runJob(exportCsv(await stepwiseReader(diary).all()), pauseForScreen(setProgress));
       await shareFile({ name, mimeType: 'text/csv', bytes });
     } catch {
       setFailed(true);

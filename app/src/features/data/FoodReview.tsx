@@ -1,4 +1,4 @@
-import { offeredChips } from '@gut-diary/core/diary/records/chip';
+import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { FoodMatch } from '@gut-diary/core/files/import/foods';
 import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
@@ -22,7 +22,7 @@ export function FoodReview({ foods, onChange }: { foods: readonly FoodMatch[]; o
   const open = foods.find(({ words }) => words === openWords);
 
   function chipsOf({ chipIds, ownChip, unknown }: FoodMatch): string {
-    const labels = chips.filter(({ id }) => chipIds.includes(id)).map(({ label }) => entryText.chip(label));
+    const labels = chips.filter(({ id }) => chipIds.includes(id)).map((chip) => entryText.chip(chipName(chip)));
     return [...labels, ...(ownChip ? [text.ownChip] : [])].join(', ') || (unknown ? text.unknown : text.none);
   }
 
@@ -59,8 +59,13 @@ function FoodMatchSheet({ food, onChange, onClose }: { food: FoodMatch; onChange
     >
       <Labelled label={text.countsAs}>
         <ChipGroup label={text.countsAs}>
-          {offeredChips(chips).map(({ id, label }) => (
-            <Chip key={id} label={entryText.chip(label)} checked={chipIds.includes(id)} onPress={() => toggle(id)} />
+          {offeredChips(chips).map((chip) => (
+            <Chip
+              key={chip.id}
+              label={entryText.chip(chipName(chip))}
+              checked={chipIds.includes(chip.id)}
+              onPress={() => toggle(chip.id)}
+            />
           ))}
         </ChipGroup>
       </Labelled>

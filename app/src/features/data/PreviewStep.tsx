@@ -19,17 +19,25 @@ const KINDS = Object.keys(text.kinds) as (keyof typeof text.kinds)[];
 
 export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview }) {
   const { reading, counts } = preview;
-  const [present, deleted] = [counts.present.total, counts.deleted.total];
+  const [present, deleted, double] = [counts.present.total, counts.deleted.total, counts.double.total];
   // A file that is nothing but deleted entries was chosen to get them back.
-  const [restore, setRestore] = useState(!counts.fresh.total && !present);
-  const toAdd = restore ? counts.restored : counts.fresh;
+  const [restoreDeleted, setRestore] = useState(
+    () => !present && !counts.toAdd({ restoreDeleted: false, addDoubles: true }).total,
+  );
+  const [addDoubles, setAddDoubles] = useState(false);
+  const toAdd = counts.toAdd({ restoreDeleted, addDoubles });
+  const addsAnything = toAdd.total + toAdd.other > 0;
 
   const footer = (
     <>
-      {toAdd.total > 0 && (
-        <Button large label={text.confirm(toAdd.total)} onPress={() => flow.confirm(preview, restore)} />
+      {addsAnything && (
+        <Button
+          large
+          label={text.confirm(toAdd.total)}
+          onPress={() => flow.confirm(preview, { restoreDeleted, addDoubles })}
+        />
       )}
-      <Button kind={toAdd.total ? 'quiet' : 'primary'} label={text.another} onPress={() => void flow.choose()} />
+      <Button kind={addsAnything ? 'quiet' : 'primary'} label={text.another} onPress={() => void flow.choose()} />
     </>
   );
   const about = [reading.sources.map((source) => sourceNames[source]).join(', '), toAdd.span && spanText(toAdd.span)];
@@ -37,10 +45,10 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
     <Screen title={importText.title} footer={footer}>
       {flow.problem ? <Notice tone="danger" title={importText.refused} text={flow.problem} /> : null}
       <Stack gap="xs">
-        <Heading announced>{text.toAdd(toAdd.total)}</Heading>
+        <Heading announced>{toAdd.total || !toAdd.other ? text.toAdd(toAdd.total) : text.noEntries}</Heading>
         <Text color="muted">{about.filter(Boolean).join(' · ')}</Text>
       </Stack>
-      {toAdd.total + present + deleted > 0 && (
+      {(addsAnything || present + deleted + double > 0) && (
         <List>
           {KINDS.filter((kind) => toAdd[kind]).map((kind) => (
             <Row key={kind} title={text.kinds[kind]} value={formatNumber(toAdd[kind])} />
@@ -48,7 +56,20 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
           {present > 0 && <Row title={text.present} value={formatNumber(present)} />}
           {reading.repeats > 0 && <Row title={text.repeats} value={formatNumber(reading.repeats)} />}
           {deleted > 0 && (
-            <SwitchRow title={text.restore(deleted)} detail={text.restoreDetail} on={restore} onChange={setRestore} />
+            <SwitchRow
+              title={text.restore(deleted)}
+              detail={text.restoreDetail}
+              on={restoreDeleted}
+              onChange={setRestore}
+            />
+          )}
+          {double > 0 && (
+            <SwitchRow
+              title={text.addDoubles(double)}
+              detail={text.doubles(counts.doubles)}
+              on={addDoubles}
+              onChange={setAddDoubles}
+            />
           )}
         </List>
       )}

@@ -1,5 +1,5 @@
 import { applyImport } from '@gut-diary/core/files/import/apply';
-import { forecast, type Forecast } from '@gut-diary/core/files/import/compare';
+import { forecast, type Choices, type Forecast } from '@gut-diary/core/files/import/compare';
 import { openFiles } from '@gut-diary/core/files/import/files/open';
 import { matchFoods, planImport, type FoodMatch } from '@gut-diary/core/files/import/foods';
 import type { PastImport } from '@gut-diary/core/files/import/history';
@@ -104,10 +104,10 @@ export function useImport() {
         foods: preview.foods.map((other) => (other.words === food.words ? food : other)),
       }),
 
-    confirm: ({ reading, foods, files }: Preview, restoreDeleted: boolean) =>
+    confirm: ({ reading, foods, files }: Preview, choices: Choices) =>
       run(text.adding, text.failed, async (pause) => {
         const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
-        const request = { id: newId(), at: Date.now(), sources: reading.sources, files, restoreDeleted };
+        const request = { id: newId(), at: Date.now(), sources: reading.sources, files, ...choices };
         const result = await applyImport(diary, plan, request, between(0.1, 0.9, pause));
         return { name: 'done', result };
       }),

@@ -1,4 +1,4 @@
-import { offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
 import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import { amend } from '@gut-diary/core/diary/edits/amend';
 import type { Dose } from '@gut-diary/core/diary/records/medicine';
@@ -76,7 +76,7 @@ export function IntakeSheet({
         <Labelled label={dayText.food}>
           <Choice<Chip>
             label={dayText.food}
-            options={offeredChips(chips).map((chip) => ({ value: chip, label: entryText.chip(chip.label) }))}
+            options={offeredChips(chips).map((chip) => ({ value: chip, label: entryText.chip(chipName(chip)) }))}
             value={chips.find(({ id }) => id === intake.chipId) ?? null}
             onChange={(chip) => setIntake({ ...intake, chipId: chip.id, hours: chip.digestionHours })}
           />

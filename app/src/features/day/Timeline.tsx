@@ -1,14 +1,17 @@
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { DayLog } from '@gut-diary/core/diary/days';
-import { isOnlyCounted, isUntimed } from '@gut-diary/core/diary/records/event';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import type { TimedRecord } from '@gut-diary/core/diary/records/types';
 import { foodsOf } from '@gut-diary/core/diary/foods';
 import type { Dose } from '@gut-diary/core/diary/records/medicine';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Pill from 'lucide-react-native/icons/pill';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wind from 'lucide-react-native/icons/wind';
-import { useState } from 'react';
+import { useState, type ComponentProps } from 'react';
 import { useRemove } from '@/state/save';
 import { openSheet } from '@/state/sheets';
 import { dayText } from '@/text/day';
@@ -20,56 +23,64 @@ import { List } from '@/ui/List';
 import { EntryRow, PICTURE_SIZE } from './EntryRow';
 import { IntakeSheet } from './IntakeSheet';
 
+type Row = Pick<ComponentProps<typeof EntryRow>, 'time' | 'title' | 'picture' | 'lines'>;
+
+function pictureOf({ kind, bristol }: GutEvent) {
+  if (bristol) return <BristolPicture type={bristol} size={PICTURE_SIZE} />;
+  return (
+    <Icon
+      shape={{ bowel: CircleDashed, gas: Wind, blood: Droplet }[kind]}
+      size={24}
+      color={kind === 'blood' ? 'danger' : undefined}
+    />
+  );
+}
+
+function rowOf(record: TimedRecord, slice: DiarySlice): Row {
+  const namesOf = (chipIds: (string | null)[]) =>
+    chipIds.flatMap((chipId) => slice.chips.filter(({ id }) => id === chipId)).map(chipName);
+  const time = formatTime(record);
+  switch (record.type) {
+    case 'event': {
+      const foods = namesOf(foodsOf(record, slice.consumptions));
+      return {
+        time: record.untimed ? dayText.untimed : time,
+        title: dayText.eventTitle(record),
+        picture: pictureOf(record),
+        lines: [dayText.eventFacts(record), foods.length ? dayText.withFoods(foods) : ''],
+      };
+    }
+    case 'consumption': {
+      const [title = record.words || dayText.unknownFood] = namesOf([record.chipId]);
+      return {
+        time: record.approximate ? dayText.about(time) : time,
+        title: entryText.chip(title),
+        picture: <Icon shape={Utensils} color="muted" />,
+        lines: [record.words.toLowerCase() === title.toLowerCase() ? '' : record.words, dayText.foodFacts(record)],
+      };
+    }
+    case 'dose':
+      return {
+        time,
+        title: slice.medicines.find(({ id }) => id === record.medicineId)?.name ?? dayText.unknownMedicine,
+        picture: <Icon shape={Pill} color="muted" />,
+        lines: [record.amount],
+      };
+  }
+}
+
 export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
   const remove = useRemove();
   const [editing, setEditing] = useState<{ intake: Consumption | Dose; title: string } | null>(null);
-  const labelOf = (chipId: string | null) => slice.chips.find(({ id }) => id === chipId)?.label ?? [];
-
-  const foods = log.consumptions.map((food) => {
-    const [title = dayText.unknownFood, ...words] = [labelOf(food.chipId), food.words || []].flat();
-    return {
-      record: food,
-      title: entryText.chip(title),
-      picture: <Icon shape={Utensils} color="muted" />,
-      lines: [...words.filter((said) => said.toLowerCase() !== title.toLowerCase()), dayText.foodFacts(food)],
-    };
-  });
-  const doses = log.doses.map((dose) => ({
-    record: dose,
-    title: slice.medicines.find(({ id }) => id === dose.medicineId)?.name ?? dayText.unknownMedicine,
-    picture: <Icon shape={Pill} color="muted" />,
-    lines: [dose.amount],
-  }));
-  const events = slice.events.map((event) => {
-    const labels = foodsOf(event, slice.consumptions).flatMap(labelOf);
-    return {
-      record: event,
-      title: dayText.eventTitle(event),
-      picture: isOnlyCounted(event) ? (
-        <Icon shape={CircleDashed} size={24} />
-      ) : event.bristol ? (
-        <BristolPicture type={event.bristol} size={PICTURE_SIZE} />
-      ) : (
-        <Icon shape={Wind} size={24} />
-      ),
-      lines: [dayText.eventFacts(event), labels.length ? dayText.withFoods(labels) : ''],
-    };
-  });
-
   return (
     <>
       <List>
-        {[...foods, ...doses, ...events]
-          .sort((a, b) => a.record.at - b.record.at)
-          .map(({ record, ...row }) => (
+        {log.timed.map((record) => {
+          const row = rowOf(record, slice);
+          return (
             <EntryRow
               key={record.id}
               {...row}
-              time={
-                (record.type === 'consumption' && record.approximate) || (record.type === 'event' && isUntimed(record))
-                  ? dayText.about(formatTime(record))
-                  : formatTime(record)
-              }
               note={record.type === 'event' ? record.note : ''}
               prominent={record.type === 'event'}
               onEdit={() =>
@@ -79,7 +90,8 @@ export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
               }
               onDelete={() => remove([record.id], dayText.deleted)}
             />
-          ))}
+          );
+        })}
       </List>
       {editing && <IntakeSheet {...editing} onClose={() => setEditing(null)} />}
     </>

@@ -1,4 +1,5 @@
 import {
+  chipName,
   DEFAULT_DIGESTION_HOURS,
   isBuiltIn,
   MAX_DIGESTION_HOURS,
@@ -45,7 +46,7 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   const save = useSave();
   const sheet = useRef<SheetHandle>(null);
   const [id] = useState(newId);
-  const firstLabel = chip ? chip.label : request.label;
+  const firstLabel = chip ? chipName(chip) : request.label;
   const [label, setLabel] = useState(firstLabel);
   const [digestionHours, setDigestionHours] = useState(chip?.digestionHours ?? DEFAULT_DIGESTION_HOURS);
   const [merge, setMerge] = useState<{ into: string | null } | null>(null);
@@ -59,7 +60,7 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   function submit() {
     if (chip && merge?.into) return store({ ...chip, mergedInto: merge.into }, text.merged);
     const problem =
-      chip && label === chip.label
+      chip && label === chipName(chip)
         ? null
         : labelProblem(
             chips.filter((other) => other.id !== id),
@@ -68,7 +69,10 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
           );
     setError(problem && text.problem[problem]);
     if (!problem)
-      return store(chip ? { ...chip, label, digestionHours } : newChip(chips, id, label, digestionHours), text.saved);
+      return store(
+        chip ? { ...chip, ...(isCustom && { label }), digestionHours } : newChip(chips, id, label, digestionHours),
+        text.saved,
+      );
   }
 
   function startTest(chipId: string) {
@@ -79,17 +83,17 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   return (
     <Sheet
       ref={sheet}
-      title={chip ? entryText.chip(chip.label) : text.add}
+      title={chip ? entryText.chip(chipName(chip)) : text.add}
       unsaved={label !== firstLabel}
       onClose={onClose}
       footer={<Button large label={common.save} onPress={submit} />}
     >
       {chip && merge ? (
-        <Labelled label={text.mergeNote(chip.label)}>
+        <Labelled label={text.mergeNote(chipName(chip))}>
           <Choice
             label={text.mergeInto}
             options={offeredChips(chips).flatMap((other) =>
-              other.id === chip.id ? [] : { value: other.id, label: entryText.chip(other.label) },
+              other.id === chip.id ? [] : { value: other.id, label: entryText.chip(chipName(other)) },
             )}
             value={merge.into}
             onChange={(into) => setMerge({ into })}

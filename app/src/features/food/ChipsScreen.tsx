@@ -1,4 +1,4 @@
-import { offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
 import { moveChip } from '@gut-diary/core/diary/edits/chips';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -39,21 +39,21 @@ export function ChipsScreen() {
       <LongList
         items={offered}
         draw={(chip, index) => (
-          <Row title={entryText.chip(chip.label)} detail={foodText.activeFor(chip.digestionHours)}>
+          <Row title={entryText.chip(chipName(chip))} detail={foodText.activeFor(chip.digestionHours)}>
             <Inline gap="none" style={{ marginRight: -space.s }}>
               <IconButton
                 icon={ArrowUp}
-                label={text.moveUp(chip.label)}
+                label={text.moveUp(chipName(chip))}
                 disabled={index === 0}
                 onPress={() => store(moveChip(chips, chip.id, -1))}
               />
               <IconButton
                 icon={ArrowDown}
-                label={text.moveDown(chip.label)}
+                label={text.moveDown(chipName(chip))}
                 disabled={index === offered.length - 1}
                 onPress={() => store(moveChip(chips, chip.id, 1))}
               />
-              <IconButton icon={Pencil} label={text.editSpoken(chip.label)} onPress={() => setEditing({ chip })} />
+              <IconButton icon={Pencil} label={text.editSpoken(chipName(chip))} onPress={() => setEditing({ chip })} />
             </Inline>
           </Row>
         )}
@@ -67,13 +67,18 @@ export function ChipsScreen() {
               {merged.map((chip) => (
                 <Row
                   key={chip.id}
-                  title={entryText.chip(chip.label)}
-                  detail={text.partOf(chips.find(({ id }) => id === chip.mergedInto)?.label ?? '')}
+                  title={entryText.chip(chipName(chip))}
+                  detail={text.partOf(
+                    chips
+                      .filter(({ id }) => id === chip.mergedInto)
+                      .map(chipName)
+                      .join(),
+                  )}
                 >
                   <Button
                     kind="quiet"
                     label={text.separate}
-                    spokenLabel={text.separateSpoken(chip.label)}
+                    spokenLabel={text.separateSpoken(chipName(chip))}
                     onPress={() => store([{ ...chip, mergedInto: null }])}
                   />
                 </Row>

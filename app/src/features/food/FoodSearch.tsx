@@ -31,7 +31,7 @@ export function FoodSearch({ meal, onKeep }: { meal: Meal; onKeep: (label: strin
   const words = typed.trim();
   const chipIds = useChipsFor(words);
   const isOwnMatch = ({ id, label }: (typeof offered)[number]) =>
-    !isBuiltIn(id) && label.toLowerCase() === words.toLowerCase();
+    !isBuiltIn(id) && label?.toLowerCase() === words.toLowerCase();
   const items = offered.filter((chip) => chipIds?.includes(chip.id) || isOwnMatch(chip)).map(foodItem);
   const { record, none, unknown } = foodText.search;
   const answer = items.length ? record(items.map(({ label }) => label)) : chipIds ? none : unknown;

@@ -1,4 +1,4 @@
-import { isBuiltIn, type Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, isBuiltIn, type Chip } from '@gut-diary/core/diary/records/chip';
 import { entryText } from '@/text/entry';
 import { foodText } from '@/text/food';
 import { Tap } from '@/ui/Tap';
@@ -16,7 +16,7 @@ interface Props {
 
 export function FoodTile({ chip, added, onPress, onEdit }: Props) {
   const styles = useStyles();
-  const name = entryText.chip(chip.label);
+  const name = entryText.chip(chipName(chip));
   const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
   const detail = added ? foodText.justAdded : about;
   return (

@@ -1,3 +1,4 @@
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import { mealsOf, sameAsDayBefore, type Intake } from '@gut-diary/core/diary/edits/intakes';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { lastDays } from '@gut-diary/core/time/day';
@@ -29,8 +30,7 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
   const title = text.title(day === useToday());
   const offered = sameAsDayBefore(recent, useNow(), () => 'preview');
   const [added, setAdded] = useState<Intake[]>([]);
-  const labelsOf = (chipIds: ReadonlySet<string>) =>
-    recent.chips.filter(({ id }) => chipIds.has(id)).map(({ label }) => label);
+  const labelsOf = (chipIds: ReadonlySet<string>) => recent.chips.filter(({ id }) => chipIds.has(id)).map(chipName);
   const names = (foods: Intake[]) => labelsOf(new Set(foods.map(({ chipId }) => chipId)));
 
   async function record() {

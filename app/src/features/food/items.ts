@@ -1,11 +1,11 @@
-import type { Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
 import { consume } from '@gut-diary/core/diary/records/consumption';
 import type { Medicine } from '@gut-diary/core/diary/records/medicine';
 import type { Item } from './useMeal';
 
 export const foodItem = (chip: Chip): Item => ({
   id: chip.id,
-  label: chip.label,
+  label: chipName(chip),
   record: (id, moment) => consume(id, chip, moment),
 });
 

@@ -1,4 +1,4 @@
-import { offeredChips, type Chip as Food } from '@gut-diary/core/diary/records/chip';
+import { chipName, offeredChips, type Chip as Food } from '@gut-diary/core/diary/records/chip';
 import { openTests } from '@gut-diary/core/evidence/foodTests/plan';
 import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -44,13 +44,17 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
       </Screen>
     );
   // Answers given for one food, or under one name, must never carry over to another.
-  if (chip) return <Steps key={`${chip.id} ${chip.label}`} chip={chip} testId={testId} />;
+  if (chip) return <Steps key={`${chip.id} ${chipName(chip)}`} chip={chip} testId={testId} />;
   return (
     <Screen title={text.pick.title}>
       <Section title={text.pick.question}>
         <ChipGroup label={text.pick.question}>
-          {offeredChips(chips).map(({ id, label }) => (
-            <Chip key={id} label={entryText.chip(label)} onPress={() => router.setParams({ chip: id })} />
+          {offeredChips(chips).map((food) => (
+            <Chip
+              key={food.id}
+              label={entryText.chip(chipName(food))}
+              onPress={() => router.setParams({ chip: food.id })}
+            />
           ))}
         </ChipGroup>
       </Section>

@@ -1,4 +1,4 @@
-import type { Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
 import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { startTest } from '@gut-diary/core/evidence/foodTests/actions';
@@ -49,7 +49,7 @@ function useSensitivity(delayHours: number) {
 export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
-  const food = foodTest.foodName(chip.label);
+  const food = foodTest.foodName(chipName(chip));
   const delayHours = delayOf(chip);
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0] ?? 56);

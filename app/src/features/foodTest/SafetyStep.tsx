@@ -1,4 +1,4 @@
-import type { Chip } from '@gut-diary/core/diary/records/chip';
+import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
 import {
   barriersTo,
   contentsOf,
@@ -43,11 +43,11 @@ function useRecognised(label: string): readonly string[] | undefined {
 
 export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { hasGluten: boolean }) => void }) {
   const { diagnoses } = useProfile().settings;
-  const recognised = useRecognised(chip.label);
+  const recognised = useRecognised(chipName(chip));
   const [answers, setAnswers] = useState<Answers>({});
   const [submitted, setSubmitted] = useState(false);
   const isLarge = useLargeText();
-  const title = foodTest.newTitle(foodTest.foodName(chip.label));
+  const title = foodTest.newTitle(foodTest.foodName(chipName(chip)));
   if (!recognised)
     return (
       <Screen title={title}>

@@ -1,3 +1,4 @@
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { Chip as FoodChip } from '@gut-diary/core/diary/records/chip';
 import { consume, type Consumption } from '@gut-diary/core/diary/records/consumption';
 import { activeChips } from '@gut-diary/core/diary/foods';
@@ -40,7 +41,7 @@ export function ActiveFoods({ consumptions, now }: { consumptions: Consumption[]
           {active.map((food) => (
             <Chip
               key={food.chip.id}
-              label={entryText.chip(food.chip.label)}
+              label={entryText.chip(chipName(food.chip))}
               detail={text.left(food.msLeft)}
               onPress={() => setChosen(food)}
             />
@@ -70,21 +71,23 @@ function ActiveFoodSheet({
         large
         kind="secondary"
         label={text.stop}
-        onPress={() => store((writer) => stopChip(writer, consumptions, chip.id, Date.now()), text.stopped(chip.label))}
+        onPress={() =>
+          store((writer) => stopChip(writer, consumptions, chip.id, Date.now()), text.stopped(chipName(chip)))
+        }
         style={{ flex: 1 }}
       />
       <Button
         large
         label={text.again}
         onPress={() =>
-          store((writer) => writer.put([consume(id, chip, localMoment(Date.now()))]), foodText.saved([chip.label]))
+          store((writer) => writer.put([consume(id, chip, localMoment(Date.now()))]), foodText.saved([chipName(chip)]))
         }
         style={{ flex: 2 }}
       />
     </Inline>
   );
   return (
-    <Sheet ref={sheet} title={entryText.chip(chip.label)} footer={footer} onClose={onClose}>
+    <Sheet ref={sheet} title={entryText.chip(chipName(chip))} footer={footer} onClose={onClose}>
       <Text color="muted">{text.about(msLeft)}</Text>
     </Sheet>
   );

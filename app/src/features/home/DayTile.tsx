@@ -1,6 +1,6 @@
 import { dominantType } from '@gut-diary/core/diary/bristol';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { isConfirmedEmpty, isLogged, type DayLog } from '@gut-diary/core/diary/days';
+import { isConfirmedEmpty, isLogged, passings, type DayLog } from '@gut-diary/core/diary/days';
 import type { Day } from '@gut-diary/core/time/day';
 import { Text, View } from 'react-native';
 import { common } from '@/text/common';
@@ -16,7 +16,7 @@ export const tileFacts = (log: DayLog) => ({
   type: dominantType(log.stools),
   stools: log.stools.length,
   gas: log.gas.length > 0,
-  blood: log.stools.some(({ blood }) => blood !== null),
+  blood: passings(log).some(({ blood }) => blood !== null),
   none: isConfirmedEmpty(log),
   logged: isLogged(log) || log.doses.length > 0,
 });

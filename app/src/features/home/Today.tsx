@@ -1,5 +1,4 @@
 import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/days';
-import { isUntimed } from '@gut-diary/core/diary/records/event';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { DAY_MS } from '@gut-diary/core/time/moment';
 import { router } from 'expo-router';
@@ -41,7 +40,7 @@ export function Today() {
   const count = isConfirmedEmpty(log) ? text.confirmedNone : text.stools(log.stools.length);
   const details = [
     lastStool &&
-      (isUntimed(lastStool) ? text.lastStoolOn(dayOf(lastStool, dayStartHour)) : text.lastStool(now - lastStool.at)),
+      (lastStool.untimed ? text.lastStoolOn(dayOf(lastStool, dayStartHour)) : text.lastStool(now - lastStool.at)),
     log.gas.length > 0 && text.gas(log.gas.length),
   ].filter(Boolean);
   return (

@@ -1,3 +1,4 @@
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import {
   COELIAC_TEST_ADVICE,
@@ -50,7 +51,7 @@ export function FoodScreen() {
   const canTest = allowed && food && !('reason' in food && food.reason === 'coeliac');
   return (
     <Screen
-      title={chip ? entryText.chip(chip.label) : insights.title}
+      title={chip ? entryText.chip(chipName(chip)) : insights.title}
       footer={
         canTest && <Button large icon={FlaskConical} label={test.label} onPress={() => router.navigate(test.href)} />
       }

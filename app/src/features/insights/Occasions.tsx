@@ -1,6 +1,5 @@
 import type { FoodDetail, Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { isUntimed } from '@gut-diary/core/diary/records/event';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -43,7 +42,7 @@ function OccasionRow({ occasion }: { occasion: Occasion }) {
   const { at, day, recalled, approximate, events } = occasion;
   const time = approximate ? text.about(formatTime(occasion)) : formatTime(occasion);
   const title = [formatDate(day), time, recalled && text.recalled].filter(Boolean).join(', ');
-  const lines = events.map((event) => text.followed(event, isUntimed(event) ? 0 : event.at - at));
+  const lines = events.map((event) => text.followed(event, event.untimed ? 0 : event.at - at));
   return (
     <Tap
       label={`${title}: ${lines.join('; ') || text.nothingFollowed}`}

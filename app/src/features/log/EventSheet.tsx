@@ -1,4 +1,3 @@
-import { shownBristol } from '@gut-diary/core/diary/bristol';
 import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
@@ -49,10 +48,20 @@ export function EventSheet({ request, onClose }: Props) {
   const { event, change } = form;
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
 
+  const { assumed, untimed, kind, bristol } = request.event ?? {};
+  const unknowns = [
+    assumed && logText.assumed,
+    kind === 'bowel' && !bristol && logText.untyped,
+    untimed && logText.untimed,
+  ]
+    .filter(Boolean)
+    .join(' ');
+
   const answer =
-    event.kind === 'bowel' ? (
+    event.kind !== 'gas' ? (
       <TypePicker
-        value={shownBristol(event)}
+        value={event.bristol}
+        hint={event.kind === 'blood' ? logText.bloodAlone : logText.typeHint}
         missing={hasRoom && form.lacksType}
         onChange={(bristol) => change({ bristol })}
       />
@@ -98,7 +107,7 @@ export function EventSheet({ request, onClose }: Props) {
       unsaved={form.hasTypedText}
       onClose={onClose}
     >
-      {request.event?.assumed && <Notice text={logText.assumed(request.event)} />}
+      {unknowns ? <Notice text={unknowns} /> : null}
       {!hasRoom && answer}
       <WhenPicker value={form.when} now={form.now} onChange={form.setWhen} />
       <FoodTicks {...form.foods} />

@@ -1,4 +1,4 @@
-import { offeredChips } from '@gut-diary/core/diary/records/chip';
+import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
 import { withFood } from '@gut-diary/core/diary/edits/logEvent';
 import { useState } from 'react';
@@ -41,12 +41,13 @@ export function FoodTicks({
     <>
       <Labelled label={logText.foods}>
         <ChipGroup label={logText.foods}>
-          {shown.map(({ id, label }) => {
+          {shown.map((chip) => {
+            const { id } = chip;
             const checked = selected.includes(id);
             return (
               <Chip
                 key={id}
-                label={entryText.chip(label)}
+                label={entryText.chip(chipName(chip))}
                 checked={checked}
                 onPress={() => change(withFood(event, id, !checked, active.has(id)))}
               />
@@ -60,9 +61,9 @@ export function FoodTicks({
       </Labelled>
       {askWhen &&
         newFoods.map((chip) => (
-          <Labelled key={chip.id} label={logText.eatenWhen(chip.label)}>
+          <Labelled key={chip.id} label={logText.eatenWhen(chipName(chip))}>
             <Choice
-              label={logText.eatenWhen(chip.label)}
+              label={logText.eatenWhen(chipName(chip))}
               options={HOURS_BEFORE}
               value={hoursBefore[chip.id] ?? null}
               onChange={(hours) => setHoursBefore({ ...hoursBefore, [chip.id]: hours })}

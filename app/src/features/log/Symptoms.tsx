@@ -10,7 +10,7 @@ import type { EventForm } from './useEventForm';
 
 export function Symptoms({ form: { event, change, detailsInUse } }: { form: EventForm }) {
   const [asked, setAsked] = useState(false);
-  const isBowel = event.kind === 'bowel';
+  const isBowel = event.kind !== 'gas';
   const unfolded = isBowel && (asked || detailsInUse);
   const toggle = (flag: DetailFlag | 'urgency' | 'pain', label: string) => (
     <Chip key={flag} label={label} checked={event[flag]} onPress={() => change({ [flag]: !event[flag] })} />

@@ -12,12 +12,14 @@ const RING = 2;
 
 interface Props {
   value: number | null;
+  /** Shown while no type is chosen. */
+  hint: string;
   /** Save was tapped without a type. */
   missing: boolean;
   onChange: (bristol: number) => void;
 }
 
-export function TypePicker({ value, missing, onChange }: Props) {
+export function TypePicker({ value, hint, missing, onChange }: Props) {
   const styles = useStyles();
   const sheetWidth = Math.min(useWindowDimensions().width, FRAME_WIDTH);
   // On the narrowest phones it takes from the margins, so that each type is still wide enough for a thumb.
@@ -33,7 +35,7 @@ export function TypePicker({ value, missing, onChange }: Props) {
         <ErrorText>{logText.noType}</ErrorText>
       ) : (
         <Text variant="label" color={value ? 'text' : 'muted'}>
-          {value ? logText.typeName(value) : logText.typeHint}
+          {value ? logText.typeName(value) : hint}
         </Text>
       )}
       <View role="radiogroup" aria-label={logText.type} style={[styles.row, { width: rowWidth }]}>

@@ -1,5 +1,5 @@
-import { DETAIL_FLAGS, isOnlyCounted, type GutEvent } from '@gut-diary/core/diary/records/event';
-import { logEvent, problemsWith, stressEarlierThatDay } from '@gut-diary/core/diary/edits/logEvent';
+import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/records/event';
+import { logEvent, problemsWith, stressEarlierThatDay, withKind } from '@gut-diary/core/diary/edits/logEvent';
 import { validate } from '@gut-diary/core/diary/records/types';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { defaultWhen, hasLapsed, momentOf, type When } from '@gut-diary/core/time/when';
@@ -48,8 +48,16 @@ export function useEventForm({ kind, day, event: original, openedAt }: EventRequ
   const { events = [], consumptions = [] } = recent ?? {};
 
   const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
-  const event: GutEvent = { ...start, stress, ...edits, ...moment, assumed: isOnlyCounted(start) && !edits.bristol };
-  const change = (fields: Partial<GutEvent>) => setEdits((earlier) => ({ ...earlier, ...fields }));
+  const event: GutEvent = {
+    ...start,
+    stress,
+    ...edits,
+    ...moment,
+    untimed: start.untimed && moment.at === start.at,
+    assumed: false,
+  };
+  const change = (fields: Partial<GutEvent>) =>
+    setEdits((earlier) => ({ ...earlier, ...withKind({ ...start, ...earlier }, fields) }));
   const problems = problemsWith(event, now, original);
 
   return {

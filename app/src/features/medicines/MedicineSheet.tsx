@@ -1,6 +1,14 @@
 import { amend } from '@gut-diary/core/diary/edits/amend';
 import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/records/medicine';
-import { deleted, DOSE_LIMIT, medicineProblem } from '@gut-diary/core/diary/edits/medicines';
+import {
+  coursesAfter,
+  deleted,
+  DOSE_LIMIT,
+  medicineProblem,
+  needsDate,
+  regimenOf,
+  saveMedicine,
+} from '@gut-diary/core/diary/edits/medicines';
 import { useRef, useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
@@ -24,18 +32,26 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
   const [tried, setTried] = useState(false);
   const change = (fields: Partial<Medicine>) => setMedicine({ ...medicine, ...fields });
   const { name, dose, startDay, stopDay } = medicine;
-  const problem = medicineProblem(medicine, medicines);
+  // A course that is over is being corrected, not changed.
+  const isRunning = regimenOf(original, today) === 'daily' && (original.startDay ?? today) < today;
+  const [chosenFrom, setFrom] = useState(today);
+  const isDated = isRunning && needsDate(original, medicine);
+  const from = isDated ? chosenFrom : '';
+  const [course, next] = coursesAfter(original, medicine, from);
+  const others = medicines.filter(({ id }) => id !== original.id);
+  const problem = medicineProblem(course, others) ?? (next ? medicineProblem(next, others) : null);
   const isNew = !original.name;
 
   async function submit() {
     setTried(true);
-    if (!problem && (await save((writer) => amend(writer, original, medicine), text.saved))) sheet.current?.close();
+    if (!problem && (await save((writer) => saveMedicine(writer, original, medicine, from), text.saved)))
+      sheet.current?.close();
   }
 
   async function remove() {
-    const put = (record: Medicine) => save((writer) => writer.put([record]));
-    if (!(await put(deleted(original)))) return;
-    offerUndo(text.deleted, () => put(original));
+    const store = (seen: Medicine, edited: Medicine) => save((writer) => amend(writer, seen, edited));
+    if (!(await store(original, deleted(original)))) return;
+    offerUndo(text.deleted, () => store(deleted(original), original));
     sheet.current?.close();
   }
 
@@ -78,6 +94,14 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
           }
         />
       </Labelled>
+      {isDated && (
+        <>
+          <DateField label={text.changeDay} mode="date" value={chosenFrom} onChange={setFrom} />
+          <Text variant="small" color="muted">
+            {next ? text.pastStays : text.corrects}
+          </Text>
+        </>
+      )}
       {startDay !== null && (
         <>
           <DateField label={text.startDay} mode="date" value={startDay} onChange={(startDay) => change({ startDay })} />

@@ -21,6 +21,7 @@ const blank = (): Medicine => ({
   dose: '',
   startDay: null,
   stopDay: null,
+  follows: null,
   archived: false,
 });
 

@@ -65,8 +65,8 @@ function Frequency({ pair, isPatchy }: { pair: MonthPair; isPatchy: boolean }) {
 
 export function Charts({ pair }: { pair: MonthPair }) {
   const isPatchy = pair.some((month) => month.isPatchy);
-  const onlyCounted = pair[0].stools.onlyCounted + pair[1].stools.onlyCounted;
-  const quickLogs = pair[0].stools.assumed + pair[1].stools.assumed - onlyCounted;
+  const onlyCounted = pair[0].stools.untyped + pair[1].stools.untyped;
+  const quickLogs = pair[0].stools.assumed + pair[1].stools.assumed;
   // Days whose stools were only counted would lower every type's rate.
   const typesAsShares = isPatchy || onlyCounted > 0;
   return (

@@ -89,11 +89,12 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
 }
 
 export function Medicines({ pair }: { pair: MonthPair }) {
-  const taken = new Map(pair.flatMap(({ medicines }) => medicines.map(({ medicine }) => [medicine.id, medicine])));
-  const rows = [...taken.values()].map(({ id, name, dose }) => ({
+  const uses = pair.flatMap(({ medicines }) => medicines);
+  const taken = new Map(uses.map((use) => [`${use.medicine.id} ${use.dose}`, use]));
+  const rows = [...taken.values()].map(({ medicine: { id, name }, dose }) => ({
     label: dose ? `${name}, ${dose}` : name,
     cells: pair.map(({ medicines, days }) => {
-      const use = medicines.find(({ medicine }) => medicine.id === id);
+      const use = medicines.find((other) => other.medicine.id === id && other.dose === dose);
       return use || days.logged ? cells.medicine(use) : cells.notLogged;
     }),
   }));

@@ -1,4 +1,6 @@
 import { dueReminder, REMINDED_KEY, type Reminder } from '@gut-diary/core/files/backup/reminder';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { changeSyncState } from '@gut-diary/core/sync/state';
 import { router, useFocusEffect } from 'expo-router';
 import HardDriveDownload from 'lucide-react-native/icons/hard-drive-download';
 import { useCallback, useState } from 'react';
@@ -22,8 +24,13 @@ function ReminderForToday() {
   const isSample = useIsSample();
   const [due, setDue] = useState<Reminder>(null);
 
-  const putOff = () =>
-    own.write((writer) => writer.setLocal(REMINDED_KEY, Date.now())).catch(() => showErrorToast(common.saveFailed));
+  const store = (work: (writer: Writer) => Promise<void>) =>
+    own.write(work).catch(() => showErrorToast(common.saveFailed));
+  const putOff = () => store((writer) => writer.setLocal(REMINDED_KEY, Date.now()));
+  const act = () =>
+    due === 'emptied'
+      ? store((writer) => changeSyncState(writer, { wasEmptied: false }))
+      : router.navigate(due === 'backUp' ? '/settings/backup' : '/settings/sync');
 
   useFocusEffect(
     useCallback(() => {
@@ -42,12 +49,10 @@ function ReminderForToday() {
   return (
     <Notice icon={HardDriveDownload} text={text}>
       <Inline wrap style={{ marginLeft: -space.s, marginVertical: -space.s }}>
-        <Button
-          kind="quiet"
-          label={action}
-          onPress={() => router.navigate(due === 'backUp' ? '/settings/backup' : '/settings/sync')}
-        />
-        {due !== 'undecided' && <Button kind="quiet" label={backupReminder.later} onPress={putOff} />}
+        <Button kind="quiet" label={action} onPress={act} />
+        {(due === 'backUp' || due === 'syncStalled') && (
+          <Button kind="quiet" label={backupReminder.later} onPress={putOff} />
+        )}
       </Inline>
     </Notice>
   );

@@ -1,6 +1,6 @@
 import { disconnect, ignoreOtherDiaries } from '@gut-diary/core/sync/connect';
 import { decide } from '@gut-diary/core/sync/generation';
-import type { SyncState } from '@gut-diary/core/sync/state';
+import { isStuck, type SyncState } from '@gut-diary/core/sync/state';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
@@ -47,7 +47,7 @@ export function SyncStatus({ state, setup, children }: Props & { children: React
         <Intro icon={CloudOff} title={text.deleting.title} text={text.deleting.text} />
       ) : (
         <Intro
-          icon={state.problem ? CloudAlert : CloudCheck}
+          icon={state.problem || isStuck(state, now) ? CloudAlert : CloudCheck}
           title={text.status.on(state.provider)}
           text={syncing ? text.status.running : syncStatus.lastSynced(state.syncedAt, now)}
         >
@@ -77,9 +77,13 @@ function Progress() {
   return progress === null ? null : <ProgressBar label={text.status.running} value={progress} />;
 }
 
-function Problem({ state: { problem, provider, mode }, setup }: Props) {
-  if (!problem) return null;
+function Problem({ state, setup }: Props) {
+  const { problem, provider, mode, waitUntil } = state;
+  const now = useNow();
+  const isMoving = useSyncing(({ progress }) => progress !== null);
+  if (!problem) return isStuck(state, now) && !isMoving ? <Notice tone="caution" {...text.stuck} /> : null;
   const words = text.problem(problem, provider);
+  if (waitUntil && waitUntil > now) words.text = text.waiting(waitUntil);
   const remedy = mode === 'on' || problem === 'signedOut' ? text.remedies[problem] : undefined;
   const askLogin = problem === 'signedOut' || problem === 'moved';
   return (
@@ -89,13 +93,14 @@ function Problem({ state: { problem, provider, mode }, setup }: Props) {
   );
 }
 
-function Findings({ state: { undecided, findings, provider }, setup }: Props) {
+function Findings({ state, setup }: Props) {
+  const { undecided, findings, provider } = state;
   const own = useOwnDiary();
   const keyIds = findings.otherKeyIds;
   return (
     <>
       {undecided.length > 0 && (
-        <Notice tone="caution" title={text.undecided.title} text={text.undecided.text(undecided.length)}>
+        <Notice tone="caution" title={text.undecided.title} text={text.undecided.text(state)}>
           <Button label={text.undecided.keep} onPress={() => thenSync(decide(own, 'keep'))} />
           <Button kind="danger" label={text.undecided.delete} onPress={() => thenSync(decide(own, 'delete'))} />
         </Notice>

@@ -1,4 +1,4 @@
-import { BACKUP_LIMIT_MB, makeBackup, openBackup, readHeader } from '@gut-diary/core/files/backup/file';
+import { isTooLarge, makeBackup, openBackup, readHeader } from '@gut-diary/core/files/backup/file';
 import { BACKED_UP_KEY } from '@gut-diary/core/files/backup/reminder';
 import { previewRestore, restore, type RestorePreview } from '@gut-diary/core/files/backup/restore';
 import { between, runJob } from '@gut-diary/core/job';
@@ -39,6 +39,7 @@ export function useBackup() {
 
   async function make(key: Key): Promise<Step> {
     const bytes = await makeBackup(own, key, randomBytes, showing(text.making));
+    if (!bytes) return { name: 'failed', fault: 'diaryTooLarge' };
     const name = text.fileName(dayOf(localMoment(Date.now()), 0));
     const delivery = await shareFile({ name, mimeType: 'application/octet-stream', bytes });
     if (delivery === 'saved') return noteSaved();
@@ -79,7 +80,7 @@ export function useBackup() {
       attempt(async () => {
         const [file] = await pickFiles({ multiple: false });
         if (!file) return { name: 'idle' };
-        if (file.size > BACKUP_LIMIT_MB * 1e6) return { name: 'failed', fault: 'tooLarge' };
+        if (isTooLarge(file.size)) return { name: 'failed', fault: 'tooLarge' };
         const bytes = await file.read();
         const header = readHeader(bytes);
         if (typeof header === 'string') return { name: 'failed', fault: header };

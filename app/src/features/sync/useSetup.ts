@@ -3,7 +3,7 @@ import type { WebDavLogin } from '@gut-diary/core/sync/clouds/webdav';
 import { connect, survey, type Survey } from '@gut-diary/core/sync/connect';
 import type { Key } from '@gut-diary/core/sync/key';
 import { readSyncState } from '@gut-diary/core/sync/state';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { systemCloud } from '@/platform/systemCloud';
 import { useOwnDiary } from '@/state/diary';
 import { readConnection, storeKey, writeConnection, type Place } from '@/state/syncSecrets';
@@ -28,12 +28,19 @@ export function useSetup() {
   const [step, setStep] = useState<Step | null>(null);
   const [failure, setFailure] = useState<{ problem: Problem; provider: Provider } | null>(null);
 
-  async function attempt(provider: Provider, work: () => Promise<void>): Promise<void> {
+  const running = useRef<AbortController>(null);
+  useEffect(() => () => running.current?.abort(), []);
+
+  /** `signal` aborts once the user has cancelled, left, or begun another attempt. Nothing may follow from it then. */
+  async function attempt(provider: Provider, work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    running.current?.abort();
+    const { signal } = (running.current = new AbortController());
     setFailure(null);
-    await work().catch((error: unknown) => setFailure({ problem: problemOf(error), provider }));
+    await work(signal).catch((error: unknown) => signal.aborted || setFailure({ problem: problemOf(error), provider }));
   }
 
   function close(): void {
+    running.current?.abort();
     setStep(null);
     setFailure(null);
   }
@@ -62,15 +69,16 @@ export function useSetup() {
     syncSoon();
   }
 
-  async function open(place: Place, onlyKeyIds?: string[]): Promise<void> {
+  async function open(place: Place, signal: AbortSignal, onlyKeyIds?: string[]): Promise<void> {
     if (place.provider !== 'webdav') await systemCloud?.signIn();
     const target = { place, found: await survey(openCloud(place)) };
     const state = await own.read(readSyncState);
-    if (state?.mode === 'deleting') return renew(target, state.account);
-
     const keyIds = onlyKeyIds ?? target.found.keyIds;
     const key = await findKey(keyIds);
-    if (key) await finish(target, key);
+    if (signal.aborted) return;
+
+    if (state?.mode === 'deleting') await renew(target, state.account);
+    else if (key) await finish(target, key);
     else if (keyIds.length) setStep({ ...target, name: 'enterCode', keyIds });
     else await startDiary(target);
   }
@@ -79,17 +87,17 @@ export function useSetup() {
     step,
     failure,
     close,
-    open: (place: Place) => attempt(place.provider, () => open(place)),
+    open: (place: Place) => attempt(place.provider, (signal) => open(place, signal)),
     finish: (target: Target, key: Key) => attempt(target.place.provider, () => finish(target, key)),
     startDiary: (target: Target) => attempt(target.place.provider, () => startDiary(target)),
 
     /** Uses the stored sign-in unless `askLogin` is set. `keyIds` limits it to joining one of those diaries. */
     begin: (provider: Provider, { askLogin, keyIds }: { askLogin?: boolean; keyIds?: string[] } = {}) =>
-      attempt(provider, async () => {
-        if (provider !== 'webdav') return open({ provider }, keyIds);
+      attempt(provider, async (signal) => {
+        if (provider !== 'webdav') return open({ provider }, signal, keyIds);
         const connection = await readConnection();
         const login = connection?.provider === 'webdav' ? connection.login : undefined;
-        if (login && !askLogin) await open({ provider, login }, keyIds);
+        if (login && !askLogin) await open({ provider, login }, signal, keyIds);
         else setStep({ name: 'login', login });
       }),
   };

@@ -1,8 +1,8 @@
-import { blankCheckIn, checkInId, saysSomething, type CheckIn } from '../records/checkIn';
 import { dayLogs, isConfirmedEmpty, isLogged } from '../days';
 import type { DiarySlice } from '../slice';
 import type { Writer } from '../store/writer';
 import { addDays, daysIn, lastDays, type Day, type DayRange } from '../../time/day';
+import { answerCheckIn } from './checkIn';
 
 /** A local key: the last day that the user chose not to confirm. */
 export const DECLINED_KEY = 'emptyDays.1';
@@ -23,16 +23,7 @@ export function daysToConfirm(slice: DiarySlice, declinedUpTo: Day | null): Day[
   );
 }
 
-/** A check-in with nothing in it is not kept. One that came from an import is the user's own from here on. */
-export async function saveCheckIn(writer: Writer, checkIn: CheckIn): Promise<void> {
-  if (saysSomething(checkIn) || checkIn.leftOut) await writer.put([{ ...checkIn, importId: undefined }]);
-  else await writer.remove([checkIn.id]);
-}
-
 /** Confirms that these days had no bowel movement, or takes that back. The rest of each check-in stays. */
 export async function markEmpty(writer: Writer, days: readonly Day[], noStool: boolean): Promise<void> {
-  for (const day of days) {
-    const stored = await writer.record('checkIn', checkInId(day));
-    await saveCheckIn(writer, { ...(stored ?? blankCheckIn(day)), noStool });
-  }
+  for (const day of days) await answerCheckIn(writer, day, { noStool });
 }

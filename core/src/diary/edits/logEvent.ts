@@ -4,8 +4,9 @@ import { HOUR_MS, type Moment } from '../../time/moment';
 import { isTooLate } from '../../time/when';
 import { consume } from '../records/consumption';
 import { withChanges } from './amend';
-import { isOnlyCounted, type GutEvent } from '../records/event';
+import type { GutEvent } from '../records/event';
 import { activeChips, foodsOf } from '../foods';
+import { shownIds } from '../slice';
 import { setting, type Setting } from '../records/settings';
 
 export const NOTE_LIMIT = 500;
@@ -15,10 +16,18 @@ export type EventProblem = 'noType' | 'future' | 'longNote';
 /** The rules of the log sheet. What an import or a shortcut brought stays valid until the user changes it. */
 export function problemsWith(event: GutEvent, now: number, original?: GutEvent): EventProblem[] {
   const problems: EventProblem[] = [];
-  if (event.kind === 'bowel' && event.bristol === null) problems.push('noType');
+  const wasUntyped = original?.kind === 'bowel' && original.bristol === null;
+  if (event.kind === 'bowel' && event.bristol === null && !wasUntyped) problems.push('noType');
   if (event.at !== original?.at && isTooLate(event, now)) problems.push('future');
   if (event.note.length > Math.max(NOTE_LIMIT, original?.note.length ?? 0)) problems.push('longNote');
   return problems;
+}
+
+/** Answers on the log sheet, with what follows from them: blood alone is no stool, and a type makes it one again. */
+export function withKind({ kind }: GutEvent, answers: Partial<GutEvent>): Partial<GutEvent> {
+  if (answers.blood === 'alone') return { ...answers, kind: 'blood', bristol: null };
+  if (kind !== 'blood' || !('blood' in answers || answers.bristol)) return answers;
+  return { blood: 'obvious', ...answers, kind: 'bowel' };
 }
 
 type Ticks = Pick<GutEvent, 'ticked' | 'unticked'>;
@@ -67,8 +76,9 @@ async function recallFoods(
 ): Promise<void> {
   if (!event.ticked.length && !tickedBefore.length) return;
   const day = dayOf(event, 0);
-  const { chips, consumptions } = await writer.slice({ from: day, to: addDays(day, 1) });
-  const shownAs = (chipId: string) => chips.find(({ id }) => id === chipId)?.mergedInto ?? chipId;
+  const slice = await writer.slice({ from: day, to: addDays(day, 1) });
+  const { chips, consumptions } = slice;
+  const shownAs = shownIds(slice);
   const ticked = event.ticked.map(shownAs);
   const selected = foodsOf({ at: event.at, ticked, unticked: event.unticked.map(shownAs) }, consumptions);
 
@@ -102,6 +112,5 @@ export async function logEvent(
   const original = seen ? await writer.record('event', edited.id) : null;
   const event = seen ? withChanges(original, seen, edited) : edited;
   await recallFoods(writer, event, original?.ticked ?? [], hoursBefore);
-  const isQuickLog = original?.assumed && !isOnlyCounted(original);
-  await writer.put([event, ...(!original || isQuickLog ? lastUsed(event) : [])]);
+  await writer.put([event, ...(!original || original.assumed ? lastUsed(event) : [])]);
 }

@@ -6,11 +6,5 @@ import { DAY_MS } from '../../time/moment';
 const ASK_FOR_DAYS = 7;
 
 /** Recent quick logs whose type or intensity awaits a yes, newest first. Those from a fast clock are among them. */
-export async function eventsToConfirm({ database }: Reader, now: number): Promise<GutEvent[]> {
-  const rows = await database.all<{ body: string }>(
-    `SELECT body FROM records WHERE type = 'event' AND body IS NOT NULL AND at >= ? AND body ->> 'assumed'
-     AND body ->> 'source' <> 'import' ORDER BY at DESC`,
-    [now - ASK_FOR_DAYS * DAY_MS],
-  );
-  return rows.map(({ body }) => JSON.parse(body) as GutEvent);
-}
+export const eventsToConfirm = (reader: Reader, now: number): Promise<GutEvent[]> =>
+  reader.where(`type = 'event' AND at >= ? AND body ->> 'assumed' ORDER BY at DESC`, [now - ASK_FOR_DAYS * DAY_MS]);

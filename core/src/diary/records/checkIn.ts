@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { joinTexts } from '../../text/joinTexts';
 import type { Day } from '../../time/day';
 import { day, flag, level, record } from './fields';
 
@@ -28,3 +29,32 @@ export const blankCheckIn = (day: Day): CheckIn => checkInSchema.parse({ type: '
 /** Leaving a day out says nothing about the gut, so that alone does not make it a logged day. */
 export const saysSomething = ({ noStool, pain, bloating, nausea, period, note }: CheckIn): boolean =>
   noStool || period || pain !== null || bloating !== null || nausea !== null || note !== '';
+
+export const isBlank = (checkIn: CheckIn): boolean => !saysSomething(checkIn) && !checkIn.leftOut;
+
+type Level = number | null;
+
+/** Two check-ins of one day as one. `pick` settles a level that both give. */
+export function mergeCheckIns(first: CheckIn, second: CheckIn, pick = (kept: number, _other: number) => kept): CheckIn {
+  const level = (a: Level, b: Level) => (a === null || b === null ? (a ?? b) : pick(a, b));
+  return {
+    ...first,
+    noStool: first.noStool || second.noStool,
+    period: first.period || second.period,
+    pain: level(first.pain, second.pain),
+    bloating: level(first.bloating, second.bloating),
+    nausea: level(first.nausea, second.nausea),
+    leftOut: first.leftOut ?? second.leftOut,
+    note: joinTexts([first.note, second.note]),
+  };
+}
+
+/** What an import adds to a day's check-in is a record beside it, which fills its gaps and can be taken back whole. */
+export function onePerDay(checkIns: readonly CheckIn[]): CheckIn[] {
+  const byDay = new Map<Day, CheckIn>();
+  for (const checkIn of [...checkIns].sort((a, b) => (a.id < b.id ? -1 : 1))) {
+    const first = byDay.get(checkIn.day);
+    byDay.set(checkIn.day, first ? mergeCheckIns(first, checkIn) : checkIn);
+  }
+  return [...byDay.values()];
+}

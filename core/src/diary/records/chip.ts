@@ -6,14 +6,15 @@ export const MAX_DIGESTION_HOURS = 72;
 export const DEFAULT_DIGESTION_HOURS = 12;
 
 export const chipSchema = record('chip', {
-  label: z.string().trim().min(1).max(CHIP_LABEL_LIMIT),
+  /** Null for a built-in chip, whose name follows the language: see `chipName`. */
+  label: z.string().trim().min(1).max(CHIP_LABEL_LIMIT).nullable().default(null),
   digestionHours: z.int().min(1).max(MAX_DIGESTION_HOURS).default(DEFAULT_DIGESTION_HOURS),
   sortOrder: z.number().default(1000),
   /** Deleted by the user: no longer offered, while its history keeps its name. */
   archived: flag,
   /** Its history counts as that of another chip. */
   mergedInto: id.nullable().default(null),
-});
+}).refine(({ id, label }) => label !== null || isBuiltIn(id), { path: ['label'], error: 'A food needs a name' });
 
 export type Chip = z.output<typeof chipSchema>;
 
@@ -30,13 +31,19 @@ const BUILT_IN = {
 
 export type BuiltInChipId = keyof typeof BUILT_IN;
 
+export function isBuiltIn(chipId: string): chipId is BuiltInChipId {
+  return Object.hasOwn(BUILT_IN, chipId);
+}
+
 /** Stored only once edited, so a new device has nothing that could undo another's edits. */
-export const BUILT_IN_CHIPS: readonly Chip[] = Object.entries(BUILT_IN).map(
-  ([id, [label, digestionHours]], sortOrder) =>
-    chipSchema.parse({ type: 'chip', id, label, digestionHours, sortOrder }),
+export const BUILT_IN_CHIPS: readonly Chip[] = Object.entries(BUILT_IN).map(([id, [, digestionHours]], sortOrder) =>
+  chipSchema.parse({ type: 'chip', id, digestionHours, sortOrder }),
 );
 
-export const isBuiltIn = (chipId: string): chipId is BuiltInChipId => Object.hasOwn(BUILT_IN, chipId);
+export const builtInChip = (chipId: string): Chip | undefined => BUILT_IN_CHIPS.find(({ id }) => id === chipId);
+
+/** As it reads inside a sentence. */
+export const chipName = ({ id, label }: Chip): string => label ?? (isBuiltIn(id) ? BUILT_IN[id][0] : id);
 
 /** The stored chips together with the unedited built-in ones, in the user's order. */
 export function withBuiltIns(stored: readonly Chip[]): Chip[] {
@@ -50,7 +57,7 @@ export const offeredChips = (chips: readonly Chip[]): Chip[] =>
 
 export function chipNamed(chips: readonly Chip[], label: string): Chip | undefined {
   const wanted = label.trim().toLowerCase();
-  return chips.find((chip) => chip.label.toLowerCase() === wanted);
+  return chips.find((chip) => chipName(chip).toLowerCase() === wanted);
 }
 
 /** For each merged chip, the chip that its history now belongs to. */

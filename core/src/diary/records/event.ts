@@ -8,13 +8,19 @@ export type BloodGrade = (typeof BLOOD_GRADES)[number];
 export const DETAIL_FLAGS = ['black', 'mucus', 'night', 'straining', 'incomplete', 'accident'] as const;
 export type DetailFlag = (typeof DETAIL_FLAGS)[number];
 
-/** A bowel movement or an episode of gas. */
+/** "blood" is blood passed with no stool. */
+export const EVENT_KINDS = ['bowel', 'gas', 'blood'] as const;
+
+/** A bowel movement, an episode of gas, or blood alone. */
 export const eventSchema = record('event', {
-  kind: z.enum(['bowel', 'gas']),
+  kind: z.enum(EVENT_KINDS),
   ...moment,
+  /** Only its day is known, and `at` is no more than a place within that day. */
+  untimed: flag,
+  /** Null too for a stool that a spreadsheet counted without giving its type. */
   bristol: level(1, 7),
   gasIntensity: level(1, 3),
-  /** A shortcut or an import supplied the type or intensity, and the user has not confirmed it. */
+  /** A shortcut supplied the type or intensity, and the user has not confirmed it. */
   assumed: flag,
   stress: level(0, 4),
   urgency: flag,
@@ -33,18 +39,11 @@ export const eventSchema = record('event', {
   unticked: z.array(id).default([]),
   source: z.enum(['app', 'shortcut', 'import']).default('app'),
   createdAt: instant.optional(),
-}).refine((event) => (event.kind === 'bowel') === (event.bristol !== null), {
+  /** The type that version 0.3.1 demanded with blood alone. It is kept, and never shown or counted. */
+  formerBristol: z.int().optional(),
+}).refine(({ kind, bristol }) => kind === 'bowel' || bristol === null, {
   path: ['bristol'],
-  error: 'A bowel movement needs a Bristol type, and gas has none',
+  error: 'Only a bowel movement has a Bristol type',
 });
 
 export type GutEvent = z.output<typeof eventSchema>;
-
-/** A stool that a spreadsheet counted without giving its type. What it holds as one means nothing. */
-export const isOnlyCounted = ({ kind, assumed, source }: GutEvent): boolean =>
-  assumed && source === 'import' && kind === 'bowel';
-
-/** An import adds this to the note of an event that had no clock time. The user who corrects the time takes it out. */
-export const UNTIMED_NOTE = 'Time not recorded';
-
-export const isUntimed = ({ note }: GutEvent): boolean => note.includes(UNTIMED_NOTE);

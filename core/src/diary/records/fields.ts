@@ -27,7 +27,7 @@ export const record = <Type extends string, Shape extends z.ZodRawShape>(type: T
   z.object({
     type: z.literal(type),
     id,
-    /** Set on records that an import added, so that it can be undone as a whole. */
+    /** Set while a record is all one import's, which can then take it back. */
     importId: id.optional(),
     ...shape,
   });

@@ -3,6 +3,7 @@ import { day, flag, id, moment, record } from './fields';
 
 export const MEDICINE_NAME_LIMIT = 60;
 
+/** A medicine at one dose. A change of dose ends this course and starts another, so the past stays as it was. */
 export const medicineSchema = record('medicine', {
   name: z.string().trim().min(1).max(MEDICINE_NAME_LIMIT),
   /** Free text, such as "2 mg". */
@@ -10,6 +11,8 @@ export const medicineSchema = record('medicine', {
   /** Set for a medicine taken every day from that date, which needs no taps. */
   startDay: day.nullable().default(null),
   stopDay: day.nullable().default(null),
+  /** The first course, where this one began as a change of dose. */
+  follows: id.nullable().default(null),
   archived: flag,
 });
 

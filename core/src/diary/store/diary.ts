@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { readableAgain } from './admit';
 import { inTransaction, type Database } from './database';
 import { migrate } from './migrations';
 import { createReader, type Reader } from './reader';
@@ -24,7 +25,7 @@ export async function openDiary(database: Database, now: () => number): Promise<
   const reader = createReader(database, memory);
   const listeners = new Set<(change: Change) => void>();
 
-  return {
+  const diary: Diary = {
     read: (work) => inTurn(work, reader),
 
     async write(work) {
@@ -42,6 +43,10 @@ export async function openDiary(database: Database, now: () => number): Promise<
       return () => void listeners.delete(listener);
     },
   };
+
+  const readable = await readableAgain(database);
+  if (readable.length) await diary.write((writer) => writer.rewrite(readable));
+  return diary;
 }
 
 /** For long work: each query takes a turn of its own, so that saves get in between. It sees them, too. */

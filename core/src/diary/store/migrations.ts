@@ -42,6 +42,10 @@ const MIGRATIONS = [
    CREATE INDEX records_by_details ON records (details) WHERE details <> '';`,
   `CREATE INDEX records_with_stress ON records (type) WHERE type = 'event' AND body ->> 'stress' IS NOT NULL;
    CREATE INDEX records_with_pain ON records (type) WHERE type = 'checkIn' AND body ->> 'pain' IS NOT NULL;`,
+  // What may hold a stand-in is set aside, and so takes today's form when the diary opens.
+  `ALTER TABLE records ADD COLUMN history TEXT;
+   UPDATE records SET type = '!' || type WHERE body IS NOT NULL AND (type IN ('checkIn', 'chip') OR type = 'event'
+     AND (body ->> 'blood' = 'alone' OR body ->> 'source' = 'import' AND (body ->> 'assumed' OR body GLOB '*Time not recorded*')));`,
 ];
 
 export class NewerDatabaseError extends Error {

@@ -3,27 +3,30 @@ export interface Version {
   id: string;
   /** Any text: a newer app may add types. */
   type: string;
+  /** The time of its latest edit. */
   updatedAt: number;
-  /** The record as JSON, or null for a tombstone. */
+  /** The record as JSON, or null where it has no content. */
   body: string | null;
+  /** Its `History` as JSON. Null where all of it was written at `updatedAt`. */
+  history: string | null;
 }
 
-/** The last stamp wins. Ties go to a deletion, then to the greater text, so that all devices agree. */
-export function supersedes(candidate: Version, current: Version): boolean {
-  if (candidate.updatedAt !== current.updatedAt) return candidate.updatedAt > current.updatedAt;
-  return current.body !== null && (candidate.body === null || candidate.body > current.body);
-}
+export const VERSION_COLUMNS = 'id, type, updatedAt, body, history';
+
+export const isSameVersion = (a: Version, b: Version): boolean =>
+  a.updatedAt === b.updatedAt && a.body === b.body && a.history === b.history;
 
 /** An edit always outranks the version that it replaces, whatever the clock says. */
-export const nextStamp = (now: number, previous: Version | undefined): number =>
+export const nextTime = (now: number, previous: Version | undefined): number =>
   Math.max(now, (previous?.updatedAt ?? 0) + 1);
 
 /**
- * For what a file brings. Another device may have had the same entry for long and edited or deleted it, so the stamp
- * must lose to every real one. Seconds read as January 1970, and still keep imports in order.
+ * For what a file brings. Another device may have had the same entry for long and edited or deleted it, so the time
+ * must lose to every real one. Seconds read as January 1970, and still keep imports in order. An entry that is brought
+ * back outranks its deletion, and no more.
  */
-export function importStamp(now: number, previous: Version | undefined): number {
-  if (!previous) return Math.floor(now / 1000);
-  // Bringing an entry back is the user's choice, and outranks its deletion everywhere. Filling gaps outranks no edit.
-  return nextStamp(previous.body ? 0 : now, previous);
-}
+export const importTime = (now: number, previous: Version | undefined): number =>
+  nextTime(Math.floor(now / 1000), previous);
+
+/** Times before this, in 1973, are those of imports. */
+export const FIRST_REAL_TIME = 1e11;

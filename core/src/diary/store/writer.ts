@@ -1,9 +1,11 @@
-import { validate, type DiaryRecord, type Draft } from '../records/types';
 import { partsOf } from '../../job';
-import { withAnswersOf, withAnswerStamps } from './answers';
+import { validate, withDefaults, type DiaryRecord, type Draft } from '../records/types';
+import { admitAgain } from './admit';
 import type { Database } from './database';
+import { join } from './join';
 import { createReader } from './reader';
-import { nextStamp, supersedes, type Version } from './version';
+import { deleted, revise } from './revise';
+import { nextTime, VERSION_COLUMNS, type Version } from './version';
 
 /** Rows in one statement: few enough that validating them never holds up the screen. */
 const BATCH_ROWS = 250;
@@ -13,7 +15,7 @@ export const KEPT_PREFIX = 'kept.';
 
 /** What a transaction did, for those who listen. */
 export interface Change {
-  /** The user changed records on this device, so there is something to upload. */
+  /** Records changed on this device, so there is something to upload. */
   edited: boolean;
   /** Records changed, here or by a merge. */
   records: boolean;
@@ -22,102 +24,93 @@ export interface Change {
 
 export type Writer = ReturnType<typeof createWriter>;
 
-const parse = (version: Version | undefined) => (version?.body ? (JSON.parse(version.body) as DiaryRecord) : null);
-
-/** The version that replaces `previous`, or null where nothing changes. Fields that this app does not know are kept. */
-export function revise(previous: Version | undefined, record: DiaryRecord, updatedAt: number): Version | null {
-  // What replaces an imported record is the user's own, and outlasts an undoing of the import.
-  const body = JSON.stringify({ ...parse(previous), ...record, importId: record.importId });
-  if (body === previous?.body) return null;
-  const version = { id: record.id, type: record.type, updatedAt, body };
-  return record.type === 'checkIn' ? withAnswerStamps(version, previous) : version;
-}
-
-/** Versions as one statement takes them. Long work packs them before its transaction, to keep that short. */
-export const pack = (versions: readonly Version[]): string =>
-  JSON.stringify(versions.map(({ id, type, updatedAt, body }) => [id, type, updatedAt, body]));
+const pack = (versions: readonly Version[]) =>
+  JSON.stringify(versions.map(({ id, type, updatedAt, body, history }) => [id, type, updatedAt, body, history]));
 
 export function createWriter(database: Database, now: () => number, change: Change) {
   const reader = createReader(database);
 
-  async function upsert(packed: string, unsent: boolean, condition = 'true'): Promise<void> {
-    if (packed === '[]') return;
+  /** With null for `unsent`, what the cloud has of each record stays as it was. */
+  async function upsert(versions: readonly Version[], unsent: boolean | null): Promise<void> {
+    if (!versions.length) return;
     await database.run(
-      `INSERT INTO records (id, type, updatedAt, body, unsent)
-       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, ? FROM json_each(?) WHERE true
-       ON CONFLICT (id) DO UPDATE
-       SET type = excluded.type, updatedAt = excluded.updatedAt, body = excluded.body, unsent = excluded.unsent
-       WHERE ${condition}`,
-      [Number(unsent), packed],
+      `INSERT INTO records (${VERSION_COLUMNS}, unsent)
+       SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, coalesce(?1, 1) FROM json_each(?2) WHERE true
+       ON CONFLICT (id) DO UPDATE SET type = excluded.type, updatedAt = excluded.updatedAt, body = excluded.body,
+         history = excluded.history, unsent = coalesce(?1, unsent)`,
+      [unsent === null ? null : Number(unsent), pack(versions)],
     );
     change.records = true;
-    change.edited ||= unsent;
+    change.edited ||= unsent === true;
   }
 
-  /** As `remove`, without reading the records. */
-  async function erase(ids: readonly string[]): Promise<void> {
-    if (!ids.length) return;
-    await database.run(
-      `UPDATE records SET body = NULL, updatedAt = max(?, updatedAt + 1), unsent = 1
-       WHERE id IN (SELECT value FROM json_each(?)) AND body IS NOT NULL`,
-      [now(), JSON.stringify(ids)],
-    );
-    change.records = change.edited = true;
+  /** Stores what `next` makes of each of these records that has content. */
+  async function replace(ids: readonly string[], next: (previous: Version) => Version | null): Promise<void> {
+    for (const [batch] of partsOf(ids, BATCH_ROWS)) {
+      const stored = [...(await reader.versions(batch)).values()];
+      await upsert(
+        stored.flatMap((version) => (version.body && next(version)) || []),
+        true,
+      );
+    }
   }
 
   return {
     ...reader,
 
-    erase,
+    replace,
 
-    /** Adds or replaces whole records. */
+    /** Adds records, or changes the fields in which they differ. Either makes them the user's own, and no import's. */
     async put(drafts: readonly Draft[]): Promise<void> {
       for (const [batch] of partsOf(drafts, BATCH_ROWS)) {
-        const records = batch.map(validate);
+        const records = batch.map((draft) => validate({ ...draft, importId: undefined }));
         const stored = await reader.versions(records.map(({ id }) => id));
         const versions = records.flatMap((record) => {
           const previous = stored.get(record.id);
-          return revise(previous, record, nextStamp(now(), previous)) ?? [];
+          return revise(previous, record, nextTime(now(), previous)) ?? [];
         });
-        await upsert(pack(versions), true);
+        await upsert(versions, true);
       }
     },
 
-    /** Stores what `pack` made before this transaction. A record that has got as late a stamp since then stays. */
-    async putPacked(packs: readonly string[]): Promise<void> {
-      for (const packed of packs) await upsert(packed, true, 'excluded.updatedAt > records.updatedAt');
-    },
-
-    /** Leaves only each id and a stamp. Returns the records, which `put` brings back for Undo. */
+    /** Leaves only each id and its stamps. Returns the records, which `put` brings back for Undo. */
     async remove(ids: readonly string[]): Promise<DiaryRecord[]> {
       const removed: DiaryRecord[] = [];
-      for (const [batch] of partsOf(ids, BATCH_ROWS))
-        removed.push(...[...(await reader.versions(batch)).values()].flatMap((version) => parse(version) ?? []));
-      await erase(removed.map(({ id }) => id));
+      await replace(ids, (version) => {
+        removed.push(withDefaults(JSON.parse(version.body ?? '') as DiaryRecord));
+        return deleted(version, nextTime(now(), version));
+      });
       return removed;
     },
 
-    /** Takes versions made elsewhere, stamps and all, where they are newer. Returns how many records changed. */
+    /** Joins versions made elsewhere with those that are here. Returns how many records changed. */
     async merge(versions: readonly Version[], { unsent }: { unsent: boolean }): Promise<number> {
       let taken = 0;
       for (const [batch] of partsOf(versions, BATCH_ROWS)) {
         const stored = await reader.versions(batch.map(({ id }) => id));
-        const [newer, joined] = [new Map<string, Version>(), new Map<string, Version>()];
+        const results = new Map(stored);
         for (const version of batch) {
-          const current = joined.get(version.id) ?? newer.get(version.id) ?? stored.get(version.id);
-          const wins = !current || supersedes(version, current);
-          const both = current && (wins ? withAnswersOf(current, version) : withAnswersOf(version, current));
-          if (!both && !wins) continue;
-          (both ? newer : joined).delete(version.id);
-          (both ? joined : newer).set(version.id, both ?? version);
+          const current = results.get(version.id);
+          results.set(version.id, current ? join(current, version) : version);
         }
-        await upsert(pack([...newer.values()]), unsent);
+        const given = new Set(batch);
+        const changed = [...results.values()].filter((version) => version !== stored.get(version.id));
+        await upsert(
+          changed.filter((version) => given.has(version)),
+          unsent,
+        );
         // No other device has these.
-        await upsert(pack([...joined.values()]), true);
-        taken += newer.size + joined.size;
+        await upsert(
+          changed.flatMap((version) => (given.has(version) ? [] : admitAgain(version))),
+          true,
+        );
+        taken += changed.length;
       }
       return taken;
     },
+
+    /** Stores another form of versions that are here already. */
+    rewrite: (versions: readonly Version[]): Promise<void> => upsert(versions, null),
 
     /** Null removes the value. */
     async setLocal(key: string, value: unknown): Promise<void> {

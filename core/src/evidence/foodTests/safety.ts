@@ -1,4 +1,4 @@
-import { BUILT_IN_CHIPS, type Chip } from '../../diary/records/chip';
+import { BUILT_IN_CHIPS, chipName, type Chip } from '../../diary/records/chip';
 import type { FoodTest } from '../../diary/records/foodTest';
 import type { Diagnosis } from '../../diary/records/settings';
 
@@ -14,7 +14,7 @@ export type Contents = Pick<Answers, 'alcohol' | 'gluten'>;
 
 /** `recognised` holds the built-in chips that the chip's name implies, as "beer" implies alcohol and gluten. */
 export function contentsOf(chip: Chip, recognised: readonly string[]): Contents {
-  const asBuiltIn = BUILT_IN_CHIPS.some(({ id, label }) => id === chip.id && label === chip.label);
+  const asBuiltIn = BUILT_IN_CHIPS.some((builtIn) => builtIn.id === chip.id && chipName(builtIn) === chipName(chip));
   const has = (part: string) => chip.id === part || recognised.includes(part) || (asBuiltIn ? false : undefined);
   // Wheat is among the commonest FODMAP foods, so avoiding them can mean avoiding gluten.
   return {

@@ -1,3 +1,4 @@
+import { chipName } from '../../diary/records/chip';
 import type { DiarySlice } from '../../diary/slice';
 import { stage, type Job } from '../../job';
 import { newcombe, shareOf } from '../stats/proportions';
@@ -39,7 +40,7 @@ export function* analyze(slice: DiarySlice): Job<Analysis> {
   for (const [index, chip] of eaten.entries()) {
     yield 0.95 + (0.05 * index) / eaten.length;
     const { withIt, without } = split(chip.id);
-    const food = { chipId: chip.id, food: chip.label, eventsWith: withIt.of, eventsWithout: without.of };
+    const food = { chipId: chip.id, food: chipName(chip), eventsWith: withIt.of, eventsWithout: without.of };
     const finding = findings.foods.get(chip.id);
     if (chip.id === 'gluten' && settings.diagnoses.includes('coeliac')) unrated.push({ ...food, reason: 'coeliac' });
     else if (!finding || withIt.of < ENTRIES_NEEDED) unrated.push({ ...food, reason: 'fewWith' });

@@ -1,4 +1,4 @@
-import { isUntimed, type GutEvent } from '../../diary/records/event';
+import type { GutEvent } from '../../diary/records/event';
 import { countUpTo } from '../../diary/foods';
 import type { DiarySlice } from '../../diary/slice';
 import { stage, type Job } from '../../job';
@@ -53,7 +53,7 @@ export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null
       day: dayOf({ at, offset }, dayStartHour),
       events: events
         .slice(countUpTo(events, at - (UNTIMED_HOURS / 2) * HOUR_MS - 1), countUpTo(events, at + hours * HOUR_MS - 1))
-        .filter((event) => event.at >= at || isUntimed(event)),
+        .filter((event) => event.at >= at || event.untimed),
     }))
     .filter(({ day }) => used.has(day))
     .reverse();

@@ -1,4 +1,4 @@
-import type { Chip } from '../../diary/records/chip';
+import { chipName, type Chip } from '../../diary/records/chip';
 import { countUpTo } from '../../diary/foods';
 import { HOUR_MS } from '../../time/moment';
 import { isTimed, loggedWhenEaten } from './intakes';
@@ -14,7 +14,7 @@ export function doubtAbout(study: Study, chip: Chip, evidence: Evidence): Doubt 
   const other = constantCompanion(study, chip);
   // A likely food has stood out from a companion that is often eaten without it.
   if (other && (evidence !== 'likely' || isInseparable(study, chip)))
-    return { kind: 'eatenTogether', other: other.label };
+    return { kind: 'eatenTogether', other: chipName(other) };
 
   const used = study.days.filter((day) => day.used);
   const times = used.filter(({ consumptions }) => consumptions.some(({ chipId }) => chipId === chip.id)).length;

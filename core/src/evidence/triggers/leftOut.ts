@@ -1,4 +1,5 @@
-import { blankCheckIn, type CheckIn } from '../../diary/records/checkIn';
+import { answerCheckIn } from '../../diary/edits/checkIn';
+import type { CheckIn } from '../../diary/records/checkIn';
 import type { Writer } from '../../diary/store/writer';
 import { addDays, daysIn, type DayRange } from '../../time/day';
 
@@ -21,6 +22,5 @@ export function leftOutRuns(checkIns: readonly CheckIn[]): LeftOutRun[] {
 
 /** Leaves days out of the analysis, or with null puts them back. The rest of each check-in stays. */
 export async function setLeftOut(writer: Writer, range: DayRange, leftOut: LeftOutReason | null): Promise<void> {
-  const stored = new Map((await writer.slice(range)).checkIns.map((checkIn) => [checkIn.day, checkIn]));
-  await writer.put(daysIn(range).map((day) => ({ ...(stored.get(day) ?? blankCheckIn(day)), leftOut })));
+  for (const day of daysIn(range)) await answerCheckIn(writer, day, { leftOut });
 }

@@ -1,7 +1,7 @@
 import { observedBristol, observedGasIntensity } from '../../diary/bristol';
 import type { CheckIn } from '../../diary/records/checkIn';
 import { countsForRates } from '../../diary/days';
-import { isUntimed, type GutEvent } from '../../diary/records/event';
+import type { GutEvent } from '../../diary/records/event';
 import type { Job } from '../../job';
 import { countScale, gradeScale, type Scale } from '../stats/scales';
 import { addAt, zeros } from '../stats/vectors';
@@ -79,8 +79,8 @@ function eventTimeline({ entries }: Study, observedGrade: (event: GutEvent) => n
     day: entry.day,
     entry,
   });
-  const rows = observed.flatMap(({ event }, row) => (isUntimed(event) ? row : []));
-  const untimed = observed.filter(({ event }) => isUntimed(event)).map(pointOf);
+  const rows = observed.flatMap(({ event }, row) => (event.untimed ? row : []));
+  const untimed = observed.filter(({ event }) => event.untimed).map(pointOf);
   return {
     width: 0,
     points: observed.map(pointOf),
@@ -100,7 +100,13 @@ function slotTimeline({ days, slice, entries }: Study): Timeline {
   const end = Math.max(hoursAt(slice.events.at(-1) ?? { at: 0 }), hoursAt(slice.consumptions.at(-1) ?? { at: 0 }));
   const points: Point[] = [];
   for (const [day, log] of days.entries()) {
-    if (!log.used || !countsForRates(log) || log.stools.some(isUntimed) || log.gas.some(isUntimed)) continue;
+    if (
+      !log.used ||
+      !countsForRates(log) ||
+      log.stools.some(({ untimed }) => untimed) ||
+      log.gas.some(({ untimed }) => untimed)
+    )
+      continue;
     for (let hour = 0; hour < 24 && log.start + hour <= end; hour += SLOT_HOURS) {
       if ((busy[hour / SLOT_HOURS] ?? 0) <= QUIET * entries.length) continue;
       const middle = hour + SLOT_HOURS / 2;

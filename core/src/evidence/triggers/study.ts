@@ -1,6 +1,6 @@
 import type { Consumption } from '../../diary/records/consumption';
 import { dayLogs, emptyDayLog, isLogged, type DayLog } from '../../diary/days';
-import { isUntimed, type GutEvent } from '../../diary/records/event';
+import type { GutEvent } from '../../diary/records/event';
 import { countUpTo, foodsOf } from '../../diary/foods';
 import type { DiarySlice } from '../../diary/slice';
 import { withTestPortions } from '../foodTests/portions';
@@ -55,7 +55,7 @@ export function* studyOf(stored: DiarySlice): Job<Study> {
   }
   yield 0.2;
   const entries = yield* stage(0.2, 1, entriesOf(days, slice.consumptions));
-  return { slice, days, byChip, entries, untimedEntries: entries.filter(({ event }) => isUntimed(event)).length };
+  return { slice, days, byChip, entries, untimedEntries: entries.filter(({ event }) => event.untimed).length };
 }
 
 function everyDay(logs: DayLog[], dayStartHour: number): StudyDay[] {
@@ -75,7 +75,7 @@ const offsetOn = ({ stools, gas, consumptions }: DayLog) => (stools[0] ?? gas[0]
 
 /** An event with no clock time may also have followed what was eaten a little after the guess. */
 function foodsAround(event: GutEvent, consumptions: Consumption[]): string[] {
-  if (!isUntimed(event)) return foodsOf(event, consumptions);
+  if (!event.untimed) return foodsOf(event, consumptions);
   const latest = event.at + (UNTIMED_HOURS / 2) * HOUR_MS;
   const later = consumptions.slice(countUpTo(consumptions, event.at), countUpTo(consumptions, latest));
   return foodsOf({ ...event, ticked: [...event.ticked, ...later.flatMap(({ chipId }) => chipId ?? [])] }, consumptions);

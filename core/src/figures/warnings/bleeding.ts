@@ -18,7 +18,7 @@ const isRecent = (stool: GutEvent, now: number) =>
 
 /** Blood and black stools, in time order. */
 export function bleeding({ events, settings }: DiarySlice, now: number): Occurrence[] {
-  const marked = events.filter(({ kind, blood, black }) => kind === 'bowel' && (blood || black));
+  const marked = events.filter(({ kind, blood, black }) => kind !== 'gas' && (blood || black));
   return marked
     .filter((stool) => isRecent(stool, now))
     .flatMap((stool) => {

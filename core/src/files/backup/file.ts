@@ -8,20 +8,27 @@ import { inBatches, openBatch, sealBatch } from '../../sync/batch';
 import type { Key, RandomBytes } from '../../sync/key';
 
 const MAGIC = 'gut-diary-backup';
-const FORMAT = 1;
+const FORMAT = 2;
 const HEADER_BYTES = 128;
 const LENGTH_BYTES = 4;
 
-/** Ten years take about 1 MB. */
+/** Ten years take about 1.5 MB. */
 export const BACKUP_LIMIT_MB = 50;
+
+export const isTooLarge = (size: number): boolean => size > BACKUP_LIMIT_MB * 1e6;
 
 export type BackupFault = 'notABackup' | 'tooNew' | 'damaged' | 'otherKey';
 
 /** A part is bound to its file and its place, so that none can be swapped, repeated or left out. */
 const labelOf = (header: string, place: number, isLast: boolean) => `${header}${place}${isLast ? ' end' : ''}`;
 
-/** Every record and tombstone: a line of header, the sealed batches each after its length, and a sealed end. */
-export async function makeBackup(diary: Diary, key: Key, randomBytes: RandomBytes, pause: Pause): Promise<Uint8Array> {
+/** Every record and tombstone: a line of header, the sealed batches each after its length, and a sealed end. Null where it would be too large to be opened again. */
+export async function makeBackup(
+  diary: Diary,
+  key: Key,
+  randomBytes: RandomBytes,
+  pause: Pause,
+): Promise<Uint8Array | null> {
   const header = `${MAGIC} ${FORMAT} ${key.id} ${bytesToHex(randomBytes(16))}\n`;
   const ids = await diary.read(({ database }) => column(database, 'SELECT id AS value FROM records ORDER BY at'));
   const parts: Uint8Array[] = [];
@@ -40,7 +47,8 @@ export async function makeBackup(diary: Diary, key: Key, randomBytes: RandomByte
 
   await inBatches(diary, ids, add);
   await add([], true);
-  return concatBytes(strToU8(header), ...parts);
+  const bytes = concatBytes(strToU8(header), ...parts);
+  return isTooLarge(bytes.length) ? null : bytes;
 }
 
 /** Says which key a file needs, without opening it. */
@@ -49,7 +57,7 @@ export function readHeader(bytes: Uint8Array): { header: string; keyId: string }
   const [magic, format] = start.split(' ');
   if (magic !== MAGIC) return 'notABackup';
   if (Number(format) > FORMAT) return 'tooNew';
-  const [header, keyId] = /^\S+ 1 ([0-9a-f]{16}) [0-9a-f]{32}\n/.exec(start) ?? [];
+  const [header, keyId] = /^\S+ \d+ ([0-9a-f]{16}) [0-9a-f]{32}\n/.exec(start) ?? [];
   return header && keyId ? { header, keyId } : 'damaged';
 }
 

@@ -1,43 +1,48 @@
-import { partsOf, type Pause } from '../../job';
+import { isRecordType, type DiaryRecord } from '../../diary/records/types';
 import type { Diary } from '../../diary/store/diary';
-import { nextStamp, supersedes, type Version } from '../../diary/store/version';
-import { pack } from '../../diary/store/writer';
+import { join } from '../../diary/store/join';
+import { revise } from '../../diary/store/revise';
+import { nextTime, type Version } from '../../diary/store/version';
+import { partsOf, type Pause } from '../../job';
 import { writePrepared } from '../../sync/wipe';
+import { tally } from '../../diary/tally';
 import { REMINDED_KEY } from './reminder';
 
 const ROWS_A_READ = 250;
 
-/** What a backup would do to each of its entries. Settings are restored too, but are not counted. */
-export interface RestorePreview {
-  added: number;
+type Effect =
+  | 'added'
   /** The backup has a later edit. */
-  updated: number;
+  | 'updated'
   /** Here already, the same or newer. */
-  kept: number;
+  | 'kept'
   /** The backup records a later deletion. */
-  removed: number;
+  | 'removed'
   /** Deleted here since the backup: offered back. */
-  deleted: number;
+  | 'deleted';
+
+/** How many entries a backup would do each thing to. */
+export type RestorePreview = Record<Effect, number>;
+
+const recordIn = ({ body }: Version) => JSON.parse(body ?? '{}') as DiaryRecord;
+
+function effectOf(version: Version, stored: Version | undefined): Effect | null {
+  const joined = stored ? join(stored, version) : version;
+  if (!stored?.body) return joined.body ? 'added' : version.body ? 'deleted' : null;
+  if (!joined.body) return 'removed';
+  return version.body ? (joined === stored ? 'kept' : 'updated') : null;
 }
 
-function effectOf(version: Version, stored: Version | undefined): keyof RestorePreview | null {
-  if (!stored?.body) {
-    if (!version.body) return null;
-    return !stored || supersedes(version, stored) ? 'added' : 'deleted';
-  }
-  if (!supersedes(version, stored)) return version.body ? 'kept' : null;
-  return version.body ? 'updated' : 'removed';
-}
-
-/** Hands over the backup in parts, each with what the diary holds under its ids. */
+/** Hands over each version of the backup, with what the diary holds under its id. */
 async function compare(
   diary: Diary,
   versions: readonly Version[],
   pause: Pause,
-  visit: (part: Version[], stored: Map<string, Version>) => void,
+  visit: (version: Version, stored: Version | undefined) => void,
 ): Promise<void> {
   for (const [part, progress] of partsOf(versions, ROWS_A_READ)) {
-    visit(part, await diary.read((reader) => reader.versions(part.map(({ id }) => id))));
+    const stored = await diary.read((reader) => reader.versions(part.map(({ id }) => id)));
+    for (const version of part) visit(version, stored.get(version.id));
     await pause(progress);
   }
 }
@@ -47,43 +52,36 @@ export async function previewRestore(
   versions: readonly Version[],
   pause: Pause,
 ): Promise<RestorePreview> {
-  const preview = { added: 0, updated: 0, kept: 0, removed: 0, deleted: 0 };
-  await compare(diary, versions, pause, (part, stored) => {
-    for (const version of part) {
-      const effect = effectOf(version, stored.get(version.id));
-      if (effect && version.type !== 'setting') preview[effect]++;
-    }
+  const records: Record<Effect, DiaryRecord[]> = { added: [], updated: [], kept: [], removed: [], deleted: [] };
+  await compare(diary, versions, pause, (version, stored) => {
+    const effect = effectOf(version, stored);
+    const described = version.body || !stored ? version : stored;
+    if (effect && isRecordType(described.type)) records[effect].push(recordIn(described));
   });
-  return preview;
+  return Object.fromEntries(
+    Object.entries(records).map(([effect, list]) => [effect, tally(list).total]),
+  ) as RestorePreview;
 }
 
-/**
- * Merges a backup in one transaction, having worked out its rows beforehand. Entries brought back get new stamps,
- * which outrank their tombstones everywhere.
- */
+/** Merges a backup in one transaction. Entries brought back get new stamps, which outrank their deletion everywhere. */
 export async function restore(
   diary: Diary,
   versions: readonly Version[],
   { bringBackDeleted, now }: { bringBackDeleted: boolean; now: number },
   pause: Pause = () => undefined,
 ): Promise<void> {
-  const packs: string[] = [];
-  const conflicts: Version[] = [];
-  function sortOut(part: Version[], stored: Map<string, Version>): void {
-    const missing: Version[] = [];
-    for (const version of part) {
-      const own = stored.get(version.id);
-      if (own?.body) {
-        if (own.body !== version.body || own.updatedAt < version.updatedAt) conflicts.push(version);
-      } else if (!own || supersedes(version, own)) missing.push(version);
-      else if (bringBackDeleted && version.body) missing.push({ ...version, updatedAt: nextStamp(now, own) });
-    }
-    packs.push(pack(missing));
+  const wanted: Version[] = [];
+  function sortOut(version: Version, stored: Version | undefined): void {
+    if (!bringBackDeleted || effectOf(version, stored) !== 'deleted') return void wanted.push(version);
+    const back = revise(stored, { ...recordIn(version), importId: undefined }, nextTime(now, stored));
+    if (back) wanted.push({ ...back, type: version.type });
   }
-  const prepare = () => compare(diary, versions, pause, sortOut);
-  await writePrepared(diary, prepare, async (writer) => {
-    await writer.putPacked(packs);
-    await writer.merge(conflicts, { unsent: true });
-    await writer.setLocal(REMINDED_KEY, now);
-  });
+  await writePrepared(
+    diary,
+    () => compare(diary, versions, pause, sortOut),
+    async (writer) => {
+      await writer.merge(wanted, { unsent: true });
+      await writer.setLocal(REMINDED_KEY, now);
+    },
+  );
 }

@@ -1,18 +1,16 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
-import { isBuiltIn } from '../../diary/records/chip';
+import { onePerDay } from '../../diary/records/checkIn';
+import { chipName, isBuiltIn } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
-import { isOnlyCounted } from '../../diary/records/event';
 import { foodsOf } from '../../diary/foods';
 import type { DiaryRecord } from '../../diary/records/types';
 import { profileOf } from '../../diary/slice';
 import { partsOf, type Job } from '../../job';
-import type { Reader } from '../../diary/store/reader';
 import { wallClock, type Moment } from '../../time/moment';
-import { COLUMNS, FIELDS, guardText, KINDS, NO_FOODS } from '../import/formats/ownColumns';
+import { COLUMNS, FIELDS, guardText, kindOf, NO_FOODS } from '../import/formats/ownColumns';
 
-const STEP_RECORDS = 40;
-const PAGE_ROWS = 500;
+const STEP_RECORDS = 200;
 
 /** Excel needs it to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -35,7 +33,7 @@ function momentOf(record: DiaryRecord): Moment | null {
 
 interface Names {
   consumptions: Consumption[];
-  nameOf: Map<string | null, string>;
+  nameOf(id: string | null): string | null;
 }
 
 function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
@@ -43,7 +41,7 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   const moment = momentOf(record);
   const cells: Record<string, string | undefined> = {
     time: moment ? isoText(moment) : '',
-    kind: record.type === 'event' ? record.kind : KINDS[record.type],
+    kind: kindOf(record),
     id: guardText(record.id),
   };
 
@@ -53,17 +51,16 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
     if (!/\s$|\r/.test(cell)) delete more[field];
   }
 
-  const names = (ids: (string | null)[]) => guardText(ids.map((id) => nameOf.get(id) ?? id).join('|'));
+  const names = (ids: (string | null)[]) => guardText(ids.map(nameOf).join('|'));
   if (record.type === 'event') {
     if (record.source === 'app') delete more.source;
-    // In its column the stand-in would be taken for a real type. Versions 0.1 and 0.2 need it, and find it in `more`.
-    if (isOnlyCounted(record)) [cells.bristol, more.bristol] = ['', record.bristol];
     if (record.ticked.length || record.unticked.length) cells.foods = names(foodsOf(record, consumptions)) || NO_FOODS;
     else for (const field of ['ticked', 'unticked']) delete more[field];
   } else if (record.type === 'consumption') {
     cells.foods = names([record.chipId]);
     if (record.chipId && isBuiltIn(record.chipId) && cells.foods.toLowerCase() === record.chipId) delete more.chipId;
   } else if (record.type === 'dose') cells.name = names([record.medicineId]);
+  else if (record.type === 'chip') cells.name = guardText(chipName(record));
 
   if (Object.keys(more).length) cells.more = JSON.stringify(more);
   return COLUMNS.map((column) => cells[column] ?? '');
@@ -73,19 +70,19 @@ const lines = (text: string) => utf8ToBytes(`${text}\r\n`);
 
 /** Every record as a row, in time order. Chips, medicines, food tests and settings come last. */
 export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
-  yield 0;
-  const { chips, medicines } = profileOf(records);
-  yield 0;
-  const timed = records.map((record) => ({ record, at: momentOf(record)?.at ?? Number.MAX_SAFE_INTEGER }));
-  yield 0;
-  const sorted = timed.sort((a, b) => a.at - b.at).map(({ record }) => record);
-  yield 0;
+  const { chips, medicines, twins } = profileOf(records);
+  const checkIns = onePerDay(records.filter((record) => record.type === 'checkIn'));
+  const sorted = [...records.filter(({ type }) => type !== 'checkIn'), ...checkIns]
+    .map((record) => ({ record, at: momentOf(record)?.at ?? Number.MAX_SAFE_INTEGER }))
+    .sort((a, b) => a.at - b.at)
+    .map(({ record }) => record);
+  const known = new Map([
+    ...chips.map((chip) => [chip.id, chipName(chip)] as const),
+    ...medicines.map(({ id, name }) => [id, name] as const),
+  ]);
   const names: Names = {
     consumptions: sorted.filter((record) => record.type === 'consumption'),
-    nameOf: new Map([
-      ...chips.map(({ id, label }) => [id, label] as const),
-      ...medicines.map(({ id, name }) => [id, name] as const),
-    ]),
+    nameOf: (id) => id && (known.get(twins[id] ?? id) ?? id),
   };
   const parts = [lines(BYTE_ORDER_MARK + COLUMNS.join())];
   for (const [part, progress] of partsOf(sorted, STEP_RECORDS)) {
@@ -94,22 +91,5 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     // Where the list separator is a semicolon or a tab, a spreadsheet would start a new cell there.
     parts.push(lines(Papa.unparse(rows, { quotes: (cell: string) => /[;\t]/.test(cell) })));
   }
-  yield 1;
   return concatBytes(...parts);
-}
-
-/** As stored but for stamps, with merged chips' history still their own. Types that only a newer version knows are left. */
-export async function allRecords({ database }: Reader): Promise<DiaryRecord[]> {
-  const records: DiaryRecord[] = [];
-  for (let after = 0; ;) {
-    const [page] = await database.all<{ last: number | null; bodies: string }>(
-      `SELECT max(position) AS last, group_concat(body) AS bodies FROM (
-         SELECT rowid AS position, iif(type = 'checkIn', json_remove(body, '$.answeredAt'), body) AS body FROM records
-         WHERE rowid > ? AND body IS NOT NULL AND +type IN (SELECT value FROM json_each(?)) ORDER BY rowid LIMIT ?)`,
-      [after, JSON.stringify(['event', ...Object.keys(KINDS)]), PAGE_ROWS],
-    );
-    if (!page?.last) return records;
-    records.push(...(JSON.parse(`[${page.bodies}]`) as DiaryRecord[]));
-    after = page.last;
-  }
 }

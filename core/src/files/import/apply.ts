@@ -1,77 +1,60 @@
-import { REMINDED_KEY } from '../backup/reminder';
-import type { CheckIn } from '../../diary/records/checkIn';
-import { validate, type DiaryRecord } from '../../diary/records/types';
-import { runJob, type Pause } from '../../job';
+import { idsNamedBy, validate } from '../../diary/records/types';
 import type { Diary } from '../../diary/store/diary';
-import { importStamp, type Version } from '../../diary/store/version';
-import { pack, revise } from '../../diary/store/writer';
+import { revise } from '../../diary/store/revise';
+import { importTime, type Version } from '../../diary/store/version';
+import { between, partsOf, type Pause } from '../../job';
 import { writePrepared } from '../../sync/wipe';
-import { compare } from './compare';
+import { REMINDED_KEY } from '../backup/reminder';
+import { tally } from '../../diary/tally';
+import { chosen, compare, type Choices } from './compare';
 import type { Plan } from './foods';
 import { remember, type PastImport } from './history';
 import type { Entry } from './reading';
-import { tally } from './tally';
 
-export interface ImportRequest extends Pick<PastImport, 'id' | 'at' | 'sources' | 'files'> {
-  /** Whether entries that the user once deleted come back. */
-  restoreDeleted: boolean;
-}
+const STEP_RECORDS = 100;
 
-/** The chips and medicines that a record names. */
-function namedBy(record: DiaryRecord): (string | null)[] {
-  if (record.type === 'event') return record.ticked;
-  return 'chipId' in record ? [record.chipId] : record.type === 'dose' ? [record.medicineId] : [];
-}
+export type ImportRequest = Pick<PastImport, 'id' | 'at' | 'sources' | 'files'> & Choices;
 
 async function prepare(diary: Diary, plan: Plan, request: ImportRequest, pause: Pause) {
-  const { restoreDeleted, ...about } = request;
-  const [entries, extended, packs] = [[] as Entry[], [] as CheckIn[], [] as string[]];
-  const named = new Set<string | null>();
+  const { restoreDeleted, addDoubles, ...about } = request;
+  // Compared again: a sync may have changed the diary since the preview.
+  const entries = await compare(diary, plan.entries, between(0, 0.3, pause));
+  const records = chosen(entries, request).flat();
+  const named = new Set(records.flatMap(idsNamedBy));
+  const needed = plan.definitions.filter(({ id }) => named.has(id)).map((definition): Entry => [definition]);
+  const definitions = await compare(diary, needed, () => pause(0.3));
 
-  function add(records: DiaryRecord[], stored: Map<string, Version>): void {
-    const versions = records.flatMap((record) => {
-      const previous = stored.get(record.id);
-      return revise(previous, validate({ ...record, importId: about.id }), importStamp(about.at, previous)) ?? [];
-    });
-    packs.push(pack(versions));
+  const versions: Version[] = [];
+  for (const [part, progress] of partsOf(records.concat(...definitions.fresh, ...definitions.deleted), STEP_RECORDS)) {
+    for (const record of part) {
+      const previous = entries.stored.get(record.id) ?? definitions.stored.get(record.id);
+      const version =
+        !previous?.body &&
+        revise(previous, validate({ ...record, importId: about.id }), importTime(about.at, previous));
+      if (version) versions.push(version);
+    }
+    await pause(0.3 + 0.7 * progress);
   }
 
-  // Compared again: a sync may have changed the diary since the preview.
-  await compare(diary, plan.entries, pause, (batch, stored) => {
-    const wanted = restoreDeleted ? [...batch.fresh, ...batch.deleted] : batch.fresh;
-    const records = wanted.flat();
-    for (const id of records.flatMap(namedBy)) named.add(id);
-    add(records, stored);
-    entries.push(...wanted);
-    extended.push(...batch.extended);
-  });
-  const needed = plan.definitions.filter(({ id }) => named.has(id)).map((definition): Entry => [definition]);
-  await compare(
-    diary,
-    needed,
-    () => pause(1),
-    ({ fresh, deleted }, stored) => add([...fresh, ...deleted].flat(), stored),
-  );
-
   const { dayStartHour } = (await diary.read((reader) => reader.profile())).settings;
-  const { total, span } = await runJob(tally(entries, dayStartHour), () => pause(1));
-  const done: PastImport = { ...about, count: total, span, extended };
-  return { done, packs: entries.length ? packs : null };
+  const { total, span } = tally(records, dayStartHour);
+  const done: PastImport = { ...about, count: total, span };
+  return { done, versions };
 }
 
 /**
- * Adds what the diary lacks. All is checked and packed first, while saves still get through, and then stored in one
- * transaction, so a failure or a cancellation changes nothing.
+ * Adds what the diary lacks. All is checked first, while saves still get through, and then stored in one transaction,
+ * so a failure or a cancellation changes nothing.
  */
 export const applyImport = (diary: Diary, plan: Plan, request: ImportRequest, pause: Pause): Promise<PastImport> =>
   writePrepared(
     diary,
     () => prepare(diary, plan, request, pause),
-    async (writer, { done, packs }) => {
-      if (!packs) return done;
-      await writer.putPacked(packs);
+    async (writer, { done, versions }) => {
+      if (!versions.length) return done;
+      await writer.merge(versions, { unsent: true });
       await remember(writer, done);
-      // Imported stamps do not tell the backup reminder when the diary began.
+      // Imported times do not tell the backup reminder when the diary began.
       if ((await writer.local(REMINDED_KEY)) === null) await writer.setLocal(REMINDED_KEY, done.at);
       return done;
     },

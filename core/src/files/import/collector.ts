@@ -1,5 +1,5 @@
-import { checkInId, type CheckIn } from '../../diary/records/checkIn';
-import { UNTIMED_NOTE, type GutEvent } from '../../diary/records/event';
+import { checkInId, mergeCheckIns, type CheckIn } from '../../diary/records/checkIn';
+import type { GutEvent } from '../../diary/records/event';
 import { InvalidRecordError, validate } from '../../diary/records/types';
 import type { Profile } from '../../diary/slice';
 import type { Job } from '../../job';
@@ -8,7 +8,6 @@ import type { When } from './cells/when';
 import { makeUpTotals, type DayTotal } from './dayTotals';
 import { Definitions } from './definitions';
 import { derivedId } from './ids';
-import { mergeCheckIns } from './mergeCheckIns';
 import { notices, reasons, type Source } from './messages';
 import { Unplaceable } from './problems';
 import type { Question } from './questions';
@@ -92,9 +91,8 @@ export class Collector {
   }
 
   event(when: When, fields: EventFields, id = this.eventId(when, fields)): void {
-    this.dated(when);
-    const note = [fields.note, when.approximate && UNTIMED_NOTE].filter(Boolean).join('\n');
-    this.add([validate({ ...fields, type: 'event', id, at: when.at, offset: when.offset, source: 'import', note })]);
+    const { at, offset, approximate: untimed } = this.dated(when);
+    this.add([validate({ ...fields, type: 'event', id, at, offset, untimed, source: 'import' })]);
     if (when.approximate) this.notices.add(notices.approximateEvents);
   }
 

@@ -1,70 +1,95 @@
-import type { CheckIn } from '../../diary/records/checkIn';
-import { between, partsOf, runJob, type Pause } from '../../job';
-import type { Diary } from '../../diary/store/diary';
+import { mergeCheckIns, type CheckIn } from '../../diary/records/checkIn';
+import { withDefaults, type TimedRecord } from '../../diary/records/types';
+import { stepwiseReader, type Diary } from '../../diary/store/diary';
+import { changedFields, wasDeleted } from '../../diary/store/revise';
 import type { Version } from '../../diary/store/version';
-import { mergeCheckIns } from './mergeCheckIns';
+import { digest } from '../../hash';
+import { partsOf, type Pause } from '../../job';
+import { addDays } from '../../time/day';
+import { tally, type Tally } from '../../diary/tally';
+import { likelyDoubles } from './doubles';
 import type { Entry } from './reading';
-import { tally, type Tally } from './tally';
 
-const BATCH_ENTRIES = 100;
+const BATCH_ENTRIES = 250;
+
+type Standing =
+  | 'fresh'
+  | 'present'
+  /** Once in the diary, and deleted since. */
+  | 'deleted'
+  /** New by its id, while the diary has the same thing at that time. */
+  | 'double';
 
 /** Entries of an import, by what the diary knows of them. */
-interface Comparison {
-  fresh: Entry[];
-  present: Entry[];
-  /** Once in the diary, and deleted since. */
-  deleted: Entry[];
-  /** The diary's own check-ins that fresh ones add to. */
-  extended: CheckIn[];
+export interface Comparison extends Record<Standing, Entry[]> {
+  stored: Map<string, Version>;
 }
 
-function sortOut(entries: readonly Entry[], stored: Map<string, Version>): Comparison {
-  const result: Comparison = { fresh: [], present: [], deleted: [], extended: [] };
-  for (const entry of entries) {
-    const [first] = entry;
-    const body = stored.get(first.id)?.body;
-    if (first.type === 'checkIn' && body) {
-      // What the diary says of a day stands. The file only fills its gaps.
-      const own = JSON.parse(body) as CheckIn;
-      const merged = mergeCheckIns(own, first, (kept) => kept);
-      const addsNothing = JSON.stringify(merged) === JSON.stringify(own);
-      result[addsNothing ? 'present' : 'fresh'].push([merged]);
-      if (!addsNothing) result.extended.push(own);
-    } else if (entry.some(({ id, type }) => type === first.type && stored.get(id)?.body)) result.present.push(entry);
-    else result[body === null ? 'deleted' : 'fresh'].push(entry);
-  }
-  return result;
+/** Where the diary has had a check-in for that day, the file's goes beside it: see `onePerDay`. */
+const beside = (checkIn: CheckIn): CheckIn => ({ ...checkIn, id: `${checkIn.id}:${digest(JSON.stringify(checkIn))}` });
+
+function sortOutCheckIn(checkIn: CheckIn, stored: Map<string, Version>): [Standing, Entry] {
+  const [own, added] = [stored.get(checkIn.id), beside(checkIn)];
+  if (stored.get(added.id)?.body) return ['present', [checkIn]];
+  if (!own?.body) return wasDeleted(own) ? ['deleted', [added]] : ['fresh', [checkIn]];
+  // What the diary says of a day stands. The file only fills its gaps.
+  const kept = withDefaults(JSON.parse(own.body) as CheckIn);
+  if (!changedFields(kept, mergeCheckIns(kept, checkIn)).length) return ['present', [checkIn]];
+  return [wasDeleted(stored.get(added.id)) ? 'deleted' : 'fresh', [added]];
 }
 
-/** Compares a batch at a time, so that saves get in between. */
-export async function compare(
-  diary: Diary,
-  entries: readonly Entry[],
-  pause: Pause,
-  visit: (comparison: Comparison, stored: Map<string, Version>) => void,
-): Promise<void> {
+function sortOut(entry: Entry, stored: Map<string, Version>): [Standing, Entry] {
+  const [first] = entry;
+  if (first.type === 'checkIn') return sortOutCheckIn(first, stored);
+  if (entry.some(({ id, type }) => type === first.type && stored.get(id)?.body)) return ['present', entry];
+  return [wasDeleted(stored.get(first.id)) ? 'deleted' : 'fresh', entry];
+}
+
+/** Reads a batch at a time, so that saves get in between. */
+export async function compare(diary: Diary, entries: readonly Entry[], pause: Pause): Promise<Comparison> {
+  const reader = stepwiseReader(diary);
+  const result: Comparison = { fresh: [], present: [], deleted: [], double: [], stored: new Map() };
   for (const [batch, progress] of partsOf(entries, BATCH_ENTRIES)) {
-    const stored = await diary.read((reader) => reader.versions(batch.flat().map(({ id }) => id)));
-    visit(sortOut(batch, stored), stored);
+    const ids = batch
+      .flat()
+      .flatMap((record) => (record.type === 'checkIn' ? [record.id, beside(record).id] : record.id));
+    for (const [id, version] of await reader.versions(ids)) result.stored.set(id, version);
+    for (const [standing, entry] of batch.map((entry) => sortOut(entry, result.stored))) result[standing].push(entry);
     await pause(progress);
   }
+
+  const { span } = tally(result.fresh.flat());
+  if (!span) return result;
+  const around = await reader.slice({ from: addDays(span.from, -1), to: span.to });
+  const doubles = likelyDoubles(result.fresh, new Set(result.stored.keys()), around);
+  return { ...result, fresh: result.fresh.filter((entry) => !doubles.has(entry)), double: [...doubles] };
 }
 
-/** `restored` is what is added if deleted entries come back too. */
-export type Forecast = Record<'fresh' | 'present' | 'deleted' | 'restored', Tally>;
+/** What the user may ask to have added as well. */
+export interface Choices {
+  restoreDeleted: boolean;
+  addDoubles: boolean;
+}
+
+export const chosen = ({ fresh, deleted, double }: Comparison, { restoreDeleted, addDoubles }: Choices): Entry[] =>
+  fresh.concat(restoreDeleted ? deleted : [], addDoubles ? double : []);
+
+export interface Forecast extends Record<Exclude<Standing, 'fresh'>, Tally> {
+  /** One record of each likely double. */
+  doubles: TimedRecord[];
+  toAdd(choices: Choices): Tally;
+}
 
 /** What importing these entries would do. */
 export async function forecast(diary: Diary, entries: readonly Entry[], pause: Pause): Promise<Forecast> {
-  const all: Omit<Comparison, 'extended'> = { fresh: [], present: [], deleted: [] };
-  await compare(diary, entries, between(0, 0.9, pause), (batch) => {
-    for (const kind of ['fresh', 'present', 'deleted'] as const) all[kind].push(...batch[kind]);
-  });
+  const comparison = await compare(diary, entries, pause);
   const { dayStartHour } = (await diary.read((reader) => reader.profile())).settings;
-  const count = (counted: Entry[]) => runJob(tally(counted, dayStartHour), () => pause(1));
+  const count = (counted: Entry[]) => tally(counted.flat(), dayStartHour);
   return {
-    fresh: await count(all.fresh),
-    present: await count(all.present),
-    deleted: await count(all.deleted),
-    restored: await count(all.fresh.concat(all.deleted)),
+    present: count(comparison.present),
+    deleted: count(comparison.deleted),
+    double: count(comparison.double),
+    doubles: comparison.double.flatMap(([first]) => ('at' in first ? first : [])),
+    toAdd: (choices) => count(chosen(comparison, choices)),
   };
 }

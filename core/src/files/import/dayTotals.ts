@@ -2,13 +2,11 @@ import type { GutEvent } from '../../diary/records/event';
 import { partsOf, type Job } from '../../job';
 import { dayNumberOf } from '../../time/day';
 import type { When } from './cells/when';
+import type { EventFields } from './collector';
 import { derivedId } from './ids';
 import type { Entry } from './reading';
 
 const STEP = { entries: 1000, days: 10 };
-
-/** Versions 0.1 and 0.2 hide a stool that has no type. This one is never shown or counted: see `isOnlyCounted`. */
-const STAND_IN = { kind: 'bowel', bristol: 4, assumed: true } as const;
 
 /** A day's number of stools, where a sheet does not give their types. */
 export interface DayTotal {
@@ -18,7 +16,7 @@ export interface DayTotal {
   details: Partial<GutEvent>;
 }
 
-type AddEvent = (when: When, fields: Partial<GutEvent> & typeof STAND_IN, id: string) => void;
+type AddEvent = (when: When, fields: EventFields, id: string) => void;
 
 /** Adds only the stools that `entries` lack: a sheet of totals may come with the diary that it sums up. */
 export function* makeUpTotals(totals: readonly DayTotal[], entries: readonly Entry[], add: AddEvent): Job<void> {
@@ -37,7 +35,7 @@ export function* makeUpTotals(totals: readonly DayTotal[], entries: readonly Ent
       const day = dayNumberOf(when, 0);
       for (let isFirst = true; stoolsOn(day) < count; isFirst = false) {
         const id = derivedId(`counted|${day}|${stoolsOn(day)}`);
-        add({ ...when, approximate: true }, { ...(isFirst && details), ...STAND_IN }, id);
+        add({ ...when, approximate: true }, { ...(isFirst && details), kind: 'bowel' }, id);
         countOne(day);
       }
     }

@@ -10,7 +10,6 @@ export class Definitions {
   readonly made: DiaryRecord[] = [];
   private readonly chips: Chip[];
   private readonly chipsByName = new Map<string, Chip>();
-  private readonly adopted = new Set<string>();
   private readonly medicineIds: Map<string, string>;
 
   constructor(profile: Profile) {
@@ -18,13 +17,10 @@ export class Definitions {
     this.medicineIds = new Map(profile.medicines.map(({ id, name }) => [plain(name), id]));
   }
 
-  /** A chip that a file defines. One with the name of another in the diary joins that one. */
+  /** A chip that a file defines. One with the name of another is read as that one. */
   adopt(chip: Chip): Chip {
-    if (this.withId(chip.id)) return chip;
-    const twin = this.chips.find(({ id, label }) => plain(label) === plain(chip.label) && !this.adopted.has(id));
-    this.adopted.add(chip.id);
-    this.chips.push(chip);
-    return twin && !isBuiltIn(twin.id) ? { ...chip, mergedInto: chip.mergedInto ?? twin.id } : chip;
+    if (!this.withId(chip.id)) this.chips.push(chip);
+    return chip;
   }
 
   withId(chipId: string): Chip | undefined {

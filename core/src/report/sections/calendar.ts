@@ -35,7 +35,7 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
   const [column, row] = [(monthWidth + GAP) / 7, across === 2 ? 28 : 23];
 
   flow.heading(text.title, { aside: text.aside, follows: MONTH_HEAD + 6 * row + 14 });
-  drawLegend(flow, summary.stools.assumed > 0);
+  drawLegend(flow, summary.stools.count > summary.bristol.observed);
   for (let start = 0; start < months.length; start += across) {
     const grids = months.slice(start, start + across).map((month) => ({ month, weeks: weeksOf(month, firstWeekday) }));
     const height = MONTH_HEAD + Math.max(...grids.map(({ weeks }) => weeks.length)) * row;

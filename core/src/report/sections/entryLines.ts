@@ -1,8 +1,9 @@
-import { observedBristol } from '../../diary/bristol';
+import { observedBristol, observedGasIntensity } from '../../diary/bristol';
 import type { CheckIn } from '../../diary/records/checkIn';
+import { chipName } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import { DETAIL_FLAGS, isUntimed, type GutEvent } from '../../diary/records/event';
+import { DETAIL_FLAGS, type GutEvent } from '../../diary/records/event';
 import type { Dose } from '../../diary/records/medicine';
 import type { Profile } from '../../diary/slice';
 import { clockText, type Moment } from '../../time/moment';
@@ -23,21 +24,21 @@ export interface EntryLine {
   note?: string;
 }
 
-type TimedLine = EntryLine & { at: number };
+const when = (moment: Moment) => ({ time: clockText(moment).slice(11) });
 
-const when = (moment: Moment) => ({ at: moment.at, time: clockText(moment).slice(11) });
-
-function eventLine(event: GutEvent): TimedLine {
+function eventLine(event: GutEvent): EntryLine {
   const [bristol, isStool] = [observedBristol(event), event.kind === 'bowel'];
   return {
     ...when(event),
-    ...(isUntimed(event) && { time: text.untimed }),
-    label: !isStool ? text.gas : bristol ? text.stool(bristol) : text.assumedStool,
+    ...(event.untimed && { time: text.untimed }),
+    label: { bowel: bristol ? text.stool(bristol) : text.assumedStool, gas: text.gas, blood: text.noStoolPassed }[
+      event.kind
+    ],
     bristol,
     isStool,
     isAlarm: event.blood !== null || event.black,
     details: listed([
-      event.assumed ? isStool && text.assumed : text.gasIntensity[(event.gasIntensity ?? 0) - 1],
+      isStool ? !bristol && text.assumed : text.gasIntensity[(observedGasIntensity(event) ?? 0) - 1],
       event.blood && text.blood(event.blood),
       ...DETAIL_FLAGS.map((flag) => event[flag] && text.flags[flag]),
       event.urgency && text.urgency,
@@ -48,20 +49,19 @@ function eventLine(event: GutEvent): TimedLine {
   };
 }
 
-function mealLines(consumptions: Consumption[], { chips }: Profile): TimedLine[] {
-  const meals = new Map<number, Consumption[]>();
-  for (const food of consumptions) meals.set(food.at, [...(meals.get(food.at) ?? []), food]);
-  const nameOf = (food: Consumption) => food.words || chips.find(({ id }) => id === food.chipId)?.label;
-  return [...meals.values()].map((foods) => {
-    const doubt = foods.every((food) => food.recalled)
-      ? text.recalled
-      : foods.some((food) => food.approximate) && text.approximate;
-    const names = listed([...new Set(foods.map(nameOf))]);
-    return { ...when(foods[0] as Consumption), label: text.food, details: doubt ? `${names} (${doubt})` : names };
-  });
+/** Foods that share a time are one meal, on the row of the first. */
+function mealLine(first: Consumption, consumptions: Consumption[], { chips }: Profile): EntryLine | [] {
+  const foods = consumptions.filter(({ at }) => at === first.at);
+  if (foods[0] !== first) return [];
+  const nameOf = (food: Consumption) => food.words || chips.filter(({ id }) => id === food.chipId).map(chipName)[0];
+  const doubt = foods.every((food) => food.recalled)
+    ? text.recalled
+    : foods.some((food) => food.approximate) && text.approximate;
+  const names = listed([...new Set(foods.map(nameOf))]);
+  return { ...when(first), label: text.food, details: doubt ? `${names} (${doubt})` : names };
 }
 
-function doseLine(dose: Dose, { medicines }: Profile): TimedLine {
+function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
   const medicine = medicines.find(({ id }) => id === dose.medicineId);
   return { ...when(dose), label: text.medicine, details: `${medicine?.name ?? ''} ${dose.amount}` };
 }
@@ -97,11 +97,16 @@ function gasLine(episodes: GutEvent[]): EntryLine {
 export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
   const plainGas = log.gas.filter(({ note, pain, urgency }) => !note && !pain && !urgency);
   const folded = new Set(plainGas.length > 1 ? plainGas : []);
-  const timed: EntryLine[] = [
-    ...mealLines(log.consumptions, profile),
-    ...log.doses.map((dose) => doseLine(dose, profile)),
-    ...[...log.stools, ...log.gas.filter((event) => !folded.has(event))].map(eventLine),
-  ].sort((a, b) => a.at - b.at);
+  const timed = log.timed.flatMap((record): EntryLine | [] => {
+    switch (record.type) {
+      case 'event':
+        return folded.has(record) ? [] : eventLine(record);
+      case 'consumption':
+        return mealLine(record, log.consumptions, profile);
+      case 'dose':
+        return doseLine(record, profile);
+    }
+  });
   if (folded.size) timed.push(gasLine(plainGas));
   if (log.checkIn) timed.push(checkInLine(log.checkIn, log));
   return timed;

@@ -1,4 +1,4 @@
-import type { DayLog } from '../../diary/days';
+import { passings, type DayLog } from '../../diary/days';
 import type { MedicineUse } from '../../figures/medicines';
 import { hadPain } from '../../figures/summary';
 import { dayNumber } from '../../time/day';
@@ -23,7 +23,7 @@ export interface Scale {
   xOf(day: number): number;
 }
 
-const hadNightStool = ({ stools }: DayLog) => stools.some(({ night }) => night);
+const hadNightStool = (log: DayLog) => passings(log).some(({ night }) => night);
 
 export const lanesHeight = ({ logs, summary }: Report): number =>
   LANE *
@@ -72,11 +72,11 @@ export function drawLanes(flow: Flow, { summary, logs }: Report, { bins, xOf }: 
   }
 }
 
-function describe({ medicine: { startDay, stopDay }, doses, days }: MedicineUse): string {
-  if (!startDay) return text.doses(doses, days);
+function describe({ medicine: { startDay, stopDay }, course: inRange, doses, days }: MedicineUse): string {
+  if (!startDay || !inRange) return text.doses(doses, days);
   const course = text.daily(date(startDay), stopDay && date(stopDay));
   return doses ? `${course}, ${text.extraDoses(doses)}` : course;
 }
 
 export const medicineSentences = ({ summary: { medicines } }: Report): string[] =>
-  medicines.map((use) => `${`${use.medicine.name} ${use.medicine.dose}`.trim()}: ${describe(use)}.`);
+  medicines.map((use) => `${`${use.medicine.name} ${use.dose}`.trim()}: ${describe(use)}.`);

@@ -1,9 +1,9 @@
 import { bristolColor } from '../../diary/bristolColors';
-import type { DayLog } from '../../diary/days';
+import { passings, type DayLog } from '../../diary/days';
 import type { Page } from '../pdf/page';
 import { INK } from '../pdf/style';
 
-export const hadBlood = ({ stools }: DayLog): boolean => stools.some(({ blood, black }) => blood !== null || black);
+export const hadBlood = (log: DayLog): boolean => passings(log).some(({ blood, black }) => blood !== null || black);
 
 /** Blood is a triangle everywhere, so that it needs no colour. */
 export function drawBloodMark(page: Page, x: number, y: number, size: number, fill: string = INK.blood): void {

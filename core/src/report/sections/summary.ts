@@ -27,9 +27,8 @@ export function drawSummary(flow: Flow, report: Report): void {
 function methodOf({ summary: { stools }, slice }: Report): string {
   const { dayStartHour } = slice.settings;
   const { rates, dayStart, form, assumed } = words.method;
-  return [rates, dayStartHour && dayStart(dayStartHour), form, stools.assumed && assumed(stools.assumed)]
-    .filter(Boolean)
-    .join(' ');
+  const unseen = stools.assumed + stools.untyped;
+  return [rates, dayStartHour && dayStart(dayStartHour), form, unseen && assumed(unseen)].filter(Boolean).join(' ');
 }
 
 export const methodFits = (flow: Flow, report: Report): boolean =>

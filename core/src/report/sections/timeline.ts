@@ -99,7 +99,7 @@ function drawLegend(flow: Flow, { slice, summary }: Report, hasUnlogged: boolean
       `${BAND_WORDS[band]} ${words.form.clinicalTypes[band]}`,
       LAYERS[band],
     ]),
-    [summary.stools.assumed > 0 && text.assumed, LAYERS.assumed],
+    [summary.stools.count > summary.bristol.observed && text.assumed, LAYERS.assumed],
     [hasUnlogged && text.unlogged, drawUnlogged],
     [slice.settings.usualStoolsADay !== null && text.usual, drawUsual],
   ];

@@ -4,7 +4,6 @@ import { toSlice } from '../../../../bench/triggers/records';
 import { MAIN } from '../../../../bench/triggers/scenarios';
 import { analyze, foodDetail } from '../../../src/evidence/triggers/analyze';
 import { comparisonSentence, findingSentence, nextStepSentence } from '../../../src/evidence/triggers/messages';
-import { UNTIMED_NOTE } from '../../../src/diary/records/event';
 import { validate } from '../../../src/diary/records/types';
 import { finish } from '../../../src/job';
 import { shareOf } from '../../../src/evidence/stats/proportions';
@@ -94,7 +93,7 @@ test('a stool with no clock time may have followed any meal of its day, and give
   const untimed = diaryOf(60, (at, random) => {
     const eaten = random.chance(0.4);
     const bristol = (eaten ? 5 : 3) + Math.floor(3 * random.unit());
-    return [eaten && food(at('13:00'), 'coffee'), stool(at('12:00'), bristol, { note: UNTIMED_NOTE })];
+    return [eaten && food(at('13:00'), 'coffee'), stool(at('12:00'), bristol, { untimed: true })];
   });
   const row = rowFor(untimed, 'coffee');
   expect(row).toMatchObject({ evidence: 'likely', link: { symptoms: ['looser'], delay: null } });

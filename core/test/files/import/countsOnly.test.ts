@@ -33,9 +33,9 @@ test.each(['BMs', 'Stools', 'No. of stools', 'Stool count', 'Bowel movements per
   },
 );
 
-test('the stools are stored as earlier versions know assumed ones, and survive an export', async () => {
+test('the stools have no type and no time, and survive an export', async () => {
   const { records } = await read(daily('BMs', 1));
-  expect(records).toMatchObject([{ kind: 'bowel', bristol: 4, assumed: true, source: 'import' }]);
+  expect(records).toMatchObject([{ kind: 'bowel', bristol: null, untimed: true, note: '', source: 'import' }]);
   expect((await read(file(finish(exportCsv(records))))).records).toEqual(records);
 });
 
@@ -44,7 +44,7 @@ test('an export leaves their type empty, and takes one that is then typed in', a
   expect(exported.match(/,bowel,\d?,/g)).toEqual([',bowel,,', ',bowel,,']);
   expect((await read(exported.replace(',bowel,,', ',bowel,6,'))).of('event')).toMatchObject([
     { bristol: 6, assumed: false },
-    { assumed: true },
+    { bristol: null },
   ]);
 });
 

@@ -6,7 +6,7 @@ import { BUILT_IN_CHIPS } from '../../../src/diary/records/chip';
 import { BLOOD_GRADES, DETAIL_FLAGS } from '../../../src/diary/records/event';
 import { validate } from '../../../src/diary/records/types';
 import { setting } from '../../../src/diary/records/settings';
-import { allRecords, exportCsv } from '../../../src/files/export/csv';
+import { exportCsv } from '../../../src/files/export/csv';
 import { finish } from '../../../src/job';
 import { sampleDiary } from '../../../src/sample/sampleDiary';
 import { food, stool, testDiary } from '../../support/diary';
@@ -46,7 +46,7 @@ const flags = (...names) => Object.fromEntries(names.map((flag) => [flag, fc.boo
 const drafts = (type, fields) => fc.record({ type: fc.constant(type), id: fc.uuid(), ...fields });
 const event = {
   ...moment,
-  ...flags('assumed', 'urgency', 'pain', ...DETAIL_FLAGS),
+  ...flags('assumed', 'untimed', 'urgency', 'pain', ...DETAIL_FLAGS),
   stress: level(0, 4),
   blood: fc.constantFrom(null, ...BLOOD_GRADES),
   note: text,
@@ -57,7 +57,8 @@ const event = {
 };
 const hours = fc.integer({ min: 1, max: 72 });
 const record = fc.oneof(
-  drafts('event', { ...event, kind: fc.constant('bowel'), bristol: fc.integer({ min: 1, max: 7 }) }),
+  drafts('event', { ...event, kind: fc.constant('bowel'), bristol: level(1, 7) }),
+  drafts('event', { ...event, kind: fc.constant('blood') }),
   drafts('event', { ...event, kind: fc.constant('gas'), gasIntensity: level(1, 3) }),
   drafts('consumption', {
     ...moment,
@@ -69,7 +70,7 @@ const record = fc.oneof(
   }),
   drafts('chip', {
     id: chipId,
-    label: name,
+    label: name.filter((label) => !/^(coffee|lactose|FODMAPs)$/.test(label)),
     digestionHours: hours,
     sortOrder: fc.nat(),
     archived: fc.boolean(),
@@ -107,12 +108,12 @@ test('export then import loses nothing, also after a spreadsheet program saves t
 test('a whole diary with a food test moves to a new device, and adds nothing to the one that made it', async () => {
   const records = sampleDiary(Date.UTC(2026, 5, 1));
   const [source, target] = [(await testDiary(records)).diary, (await testDiary()).diary];
-  const original = await source.read(allRecords);
+  const original = await source.read((reader) => reader.all());
   const exported = file(resaved(csvOf(original)));
   expect(original.map(({ type }) => type)).toEqual(expect.arrayContaining(['foodTest', 'foodTestDay']));
   expect((await importInto(source, exported)).count).toBe(0);
   await importInto(target, exported);
-  expect(byId(await target.read(allRecords))).toEqual(byId(original));
+  expect(byId(await target.read((reader) => reader.all()))).toEqual(byId(original));
 });
 
 test('the first nine columns read as documented, and a note is never a formula', () => {

@@ -2,11 +2,11 @@ import { describe, expect, test } from 'vitest';
 import { testDiary } from '../../support/diary';
 import { importInto, read } from './support';
 
-/** Like "02: 6 6? 6?", where a question mark is an assumed type. */
+/** Like "6 ? ?" for each day, where a question mark is a stool with no type. */
 async function byDay(text) {
   const days = {};
-  for (const { at, bristol, assumed } of (await read(text)).of('event'))
-    (days[new Date(at).getDate()] ??= []).push(`${bristol}${assumed ? '?' : ''}`);
+  for (const { at, bristol } of (await read(text)).of('event'))
+    (days[new Date(at).getDate()] ??= []).push(bristol ?? '?');
   return Object.values(days).map((types) => types.join(' '));
 }
 
@@ -15,7 +15,7 @@ describe('a column that counts stools', () => {
     '"%s" gives a day as many stools, with only one type taken as seen',
     async (name) => {
       const text = `Date,${name},Bristol\n2026-03-01,3,6\n2026-03-02,1,4\n2026-03-03,0,\n2026-03-04,,3`;
-      expect(await byDay(text)).toEqual(['6 6? 6?', '4', '3']);
+      expect(await byDay(text)).toEqual(['6 ? ?', '4', '3']);
       const diary = await read(text);
       expect(diary.of('checkIn')).toMatchObject([{ day: '2026-03-03', noStool: true }]);
       expect(diary.notices.join()).toContain(`“${name}” is read as the day’s number of stools`);

@@ -169,7 +169,7 @@ Total,,5,`);
 
   test('a diary with no times at all is kept, and says so', async () => {
     const diary = await read('Date,Bristol,Lunch\n2026-03-02,4,pizza\n2026-03-03,none,');
-    expect(diary.of('event')).toMatchObject([{ bristol: 4, note: 'Time not recorded' }]);
+    expect(diary.of('event')).toMatchObject([{ bristol: 4, untimed: true, note: '' }]);
     expect(diary.of('checkIn')).toMatchObject([{ day: '2026-03-03', noStool: true }]);
     expect(diary.of('consumption')[0]).toMatchObject({ approximate: true, recalled: false, words: 'pizza' });
     expect(diary.notices).toHaveLength(2);

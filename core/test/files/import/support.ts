@@ -39,13 +39,19 @@ export async function read(input, { answers = {}, profile = profileOf([]), revie
     records,
     of,
     /** Like "2026-03-02T08:10 4". */
-    stools: of('event').flatMap((event) => (event.bristol ? `${clockText(event)} ${event.bristol}` : [])),
+    stools: of('event').flatMap((event) =>
+      event.kind === 'bowel' ? `${clockText(event)} ${event.bristol ?? '?'}` : [],
+    ),
     skippedLines: reading.skipped.map(({ line }) => line),
   };
 }
 
-export async function importInto(diary, input, { at = 0, restoreDeleted = false, pause = noPause, ...options } = {}) {
+export async function importInto(
+  diary,
+  input,
+  { at = 0, restoreDeleted = false, addDoubles = false, pause = noPause, ...options } = {},
+) {
   const { plan, sources } = await read(input, { ...options, profile: await diary.read((reader) => reader.profile()) });
-  const request = { id: newId(), at, sources, files: ['diary.csv'], restoreDeleted };
+  const request = { id: newId(), at, sources, files: ['diary.csv'], restoreDeleted, addDoubles };
   return applyImport(diary, plan, request, pause);
 }

@@ -10,15 +10,17 @@ import { testDiary } from '../../support/diary';
 export const KEY = newKey(randomBytes);
 
 export const versionsOf = (diary) =>
-  diary.read(({ database }) => database.all('SELECT id, type, updatedAt, body FROM records ORDER BY id', []));
+  diary.read(({ database }) => database.all('SELECT id, type, updatedAt, body, history FROM records ORDER BY id', []));
 
 const opened = new WeakMap();
 
-/** Every version in every file of a memory cloud that opens with `KEY`. */
+/** Every version of a record in every file of a memory cloud that opens with `KEY`. */
 export const contentsOf = (cloud) =>
-  [...cloud.files.values()].flatMap(
-    ({ name, bytes }) => opened.get(bytes) ?? opened.set(bytes, finish(openBatch(KEY, name, bytes)) ?? []).get(bytes),
-  );
+  [...cloud.files.values()]
+    .filter(({ name }) => !name.endsWith('-deleted'))
+    .flatMap(
+      ({ name, bytes }) => opened.get(bytes) ?? opened.set(bytes, finish(openBatch(KEY, name, bytes)) ?? []).get(bytes),
+    );
 
 /** A diary on real SQLite, with sync turned on but not yet run. */
 export async function deviceOn(cloud, { records = [], key = KEY, database = undefined, ...overrides } = {}) {

@@ -2,24 +2,39 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
 import sqlite from 'node-sqlite3-wasm';
+import { answerCheckIn } from '../../../src/diary/edits/checkIn';
+import { blankCheckIn } from '../../../src/diary/records/checkIn';
 import { restore } from '../../../src/files/backup/restore';
+import { exportCsv } from '../../../src/files/export/csv';
+import { undoImport } from '../../../src/files/import/history';
+import { finish } from '../../../src/job';
 import { seededRandom } from '../../../src/random';
 import { SyncError } from '../../../src/sync/cloud';
+import { disconnect } from '../../../src/sync/connect';
 import { decide } from '../../../src/sync/generation';
-import { readSyncState } from '../../../src/sync/state';
 import { deleteAll } from '../../../src/sync/wipe';
-import { DAY_MS, HOUR_MS } from '../../../src/time/moment';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/time/moment';
+import { file, importInto } from '../../files/import/support';
 import { stool } from '../../support/diary';
 import { contentsOf, deviceOn } from './device';
 import { Crash, faultsFor } from './faults';
 import { memoryCloud } from './memoryCloud';
+import { createPromises } from './promises';
 
-const WEIGHTS = { edit: 50, remove: 25, sync: 40, together: 25, clock: 8, away: 3, backUp: 5, restore: 5, burst: 1 };
+const WEIGHTS = {
+  ...{ add: 15, editField: 25, editNote: 25, checkIn: 20, remove: 18 },
+  ...{ sync: 45, together: 20, clock: 8, away: 3, burst: 1, turnOff: 6, turnOn: 10 },
+  ...{ backUp: 4, restore: 4, export: 8, import: 14, undo: 12 },
+};
+
+const SPREADSHEET = 'Time,Type,Pain (0-10)\n2026-03-01 09:00,3,\n2026-03-03 09:00,5,2';
+
+const DAY = '2026-03-03';
 
 const step = fc.record({
   action: fc.oneof(...Object.entries(WEIGHTS).map(([action, weight]) => ({ arbitrary: fc.constant(action), weight }))),
   device: fc.nat(2),
-  entry: fc.nat(5),
+  pick: fc.nat(11),
 });
 
 export const histories = fc.record({
@@ -47,16 +62,6 @@ function quickDatabase() {
   };
 }
 
-/** The rule for conflicts, written apart from the product's. */
-const rank = ({ updatedAt, body }) => `${String(updatedAt).padStart(16, '0')}${body ?? '\uffff'}`;
-
-function winners(versions) {
-  const best = new Map();
-  for (const version of versions)
-    if (!best.has(version.id) || rank(version) > rank(best.get(version.id))) best.set(version.id, version);
-  return [...best.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
-}
-
 const survive = (work) => work.catch((error) => assert(error instanceof Crash || error instanceof SyncError, error));
 
 /** Throws where a guarantee is broken. Gives the names of what happened in it. */
@@ -67,47 +72,58 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
   const databases = Array.from({ length: 4 }, quickDatabase);
   const met = new Set();
   const devices = [];
-  let written = [];
-  let acknowledged = [];
-  let deleted = false;
+  const promises = createPromises();
+  let acknowledged = new Set();
   let backup = [];
-  let notes = 0;
+  let exported = SPREADSHEET;
+  let added = 0;
 
   /** Checked after every single deletion, since a device would soon make good a loss and hide it. */
   function checkNothingLost() {
-    const found = new Map(winners(contentsOf(cloud)).map((version) => [version.id, rank(version)]));
-    for (const version of acknowledged) assert(found.get(version.id) >= rank(version), `lost ${version.id}`);
+    const held = new Set(contentsOf(cloud).flatMap(({ id, body }) => (body ? id : [])));
+    for (const id of acknowledged) assert(held.has(id) || !promises.isOwed(id), `the cloud lost ${id}`);
   }
   const watched = { ...cloud, delete: (refs) => cloud.delete(refs).then(checkNothingLost) };
 
-  /** Notes the versions that `work` wrote, unless Delete all has doomed them already. */
-  async function write(device, ids, work) {
-    const versions = await device.diary.write(async (writer) => {
-      const before = await writer.versions(ids);
-      await work(writer);
-      const state = await readSyncState(writer);
-      const counts = ({ id }) =>
-        !deleted || device === devices[0] || (state.generation && !state.undecided.includes(id));
-      const changed = [...(await writer.versions(ids)).values()].filter(
-        (version) => !before.has(version.id) || rank(version) !== rank(before.get(version.id)),
-      );
-      for (const version of changed) assert(rank(version) > rank(before.get(version.id) ?? { updatedAt: 0 }));
-      return changed.filter(counts);
-    });
-    written.push(...versions);
-    device.unsent.push(...versions);
+  const recordsOn = ({ diary }) => diary.read((reader) => reader.all());
+
+  async function picked(reader, pick) {
+    const entries = await reader.where(`type = 'event' AND id NOT GLOB 'burst*' ORDER BY id`);
+    return entries[pick % entries.length];
   }
 
-  const edit = (device, id) =>
-    write(device, [id], (writer) => writer.put([stool('2026-03-02T08:00', 4, { id, note: `note ${++notes}` })]));
+  /** `work` gives the record as it was shown, and as it is to be. */
+  async function save({ diary }, work) {
+    const saved = await diary.write(async (writer) => {
+      const [before, after] = (await work(writer)) ?? [];
+      if (!after) return null;
+      if (after.type === 'event') await writer.put([after]);
+      return [before, after, (await writer.versions([after.id])).get(after.id)?.updatedAt];
+    });
+    if (saved) promises.saved(...saved);
+  }
+
+  const edit = (change) => (device, pick) =>
+    save(device, async (writer) => {
+      const entry = await picked(writer, pick);
+      return entry && [entry, { ...entry, ...change(entry) }];
+    });
+
+  function add(device, _, name = 'entry') {
+    const entry = stool('2026-03-02T08:00', 4, { id: `${name}-${++added}`, note: promises.newWord() });
+    return save(device, async () => [null, { ...entry, at: entry.at + added * MINUTE_MS }]);
+  }
 
   async function sync(device) {
     if (device.awayFor > 0) return;
     const before = await device.state();
-    const sending = [...device.unsent];
+    const sending = (await recordsOn(device)).flatMap(({ id, importId }) =>
+      !importId && promises.isOwed(id) ? id : [],
+    );
     await device.sync();
     const after = await device.state();
-    if (before?.mode === 'on' && !after.undecided.length) acknowledged = winners([...acknowledged, ...sending]);
+    const isCurrent = before?.mode === 'on' && (!met.has('deleteAll') || before.generation > 0);
+    if (isCurrent && !after.undecided.length) acknowledged = new Set([...acknowledged, ...sending]);
   }
 
   async function syncBadly(group, meanwhile = async () => undefined) {
@@ -119,68 +135,117 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
     await Promise.all([...group.map(sync), meanwhile()].map(survive));
     for (const device of group) {
       Object.assign(device.faults, { rate: 0, fuse: Infinity });
-      await carryOn(device);
+      if (random.chance(0.7)) await carryOn(device);
     }
   }
 
-  /** What the user does next: confirms a deletion, or turns sync on again after one. */
-  async function carryOn(device) {
-    await decide(device.diary, 'delete');
-    if (await device.state()) return;
+  async function turnOn(device) {
+    if ((await device.state())?.mode === 'deleting') return;
     cloud.catchUp();
     await device.connect();
   }
 
+  /** What the user does next: answers the question after a Delete all, or turns sync on again after their own. */
+  async function carryOn(device) {
+    const state = await device.state();
+    if (!state) return turnOn(device);
+    if (!state.undecided.length) return;
+    const answer = random.pick(['keep', 'delete']);
+    const asked = (await recordsOn(device)).filter(({ id }) => state.undecided.includes(id));
+    if (answer === 'keep') promises.wanted(state.undecided);
+    else promises.deleted(asked, false);
+    met.add(answer);
+    await decide(device.diary, answer);
+  }
+
   const actions = {
-    edit,
-    remove: (device, id) => write(device, [id], (writer) => writer.remove([id])),
+    add,
+    editField: edit(({ bristol, stress }) =>
+      random.chance(0.5) ? { bristol: (bristol % 7) + 1 } : { stress: ((stress ?? 0) + 1) % 5 },
+    ),
+    editNote: edit(({ note }) => ({ note: random.pick([note, '']) + promises.newWord() })),
+    checkIn: (device) =>
+      save(device, async (writer) => {
+        const [shown = blankCheckIn(DAY)] = (await writer.slice({ from: DAY, to: DAY })).checkIns;
+        const answers = random.pick([
+          { pain: 3 },
+          { pain: null },
+          { bloating: 1 },
+          { note: promises.newWord() },
+          { note: '' },
+        ]);
+        const own = (await writer.record('checkIn', blankCheckIn(DAY).id)) ?? blankCheckIn(DAY);
+        await answerCheckIn(writer, DAY, answers);
+        const isChange = Object.entries(answers).some(([field, value]) => shown[field] !== value);
+        const before = { ...own, note: shown.note };
+        return isChange ? [before, { ...before, ...answers }] : null;
+      }),
+    async remove({ diary }, pick) {
+      const removed = await diary.write(async (writer) => writer.remove([(await picked(writer, pick))?.id ?? '']));
+      promises.deleted(removed, !met.has('deleteAll'));
+    },
     sync: (device) => syncBadly([device]),
-    together: (device, id) => syncBadly(devices, () => edit(device, id)),
+    together: (device, pick) => syncBadly(devices, () => actions.editNote(device, pick)),
     clock: ({ clock }) => void (clock.now += random.pick([-400 * DAY_MS, -HOUR_MS, HOUR_MS, 400 * DAY_MS])),
     away(device) {
       device.awayFor = 12;
       for (const { clock } of devices) clock.now += 90 * DAY_MS;
     },
-    backUp: async (device) => void (backup = await device.versions()),
-    restore: (device) =>
-      write(
-        device,
-        backup.map(({ id }) => id),
-        (writer) =>
-          restore({ ...device.diary, read: (work) => work(writer), write: (work) => work(writer) }, backup, {
-            bringBackDeleted: true,
-            now: device.clock.now,
-          }),
-      ),
     /** Enough small files for all three to compact them at once. */
     async burst(device) {
       for (let count = 0; count < 31; count++) {
-        await edit(device, `burst-${count}`);
+        await add(device, 0, 'burst');
         await survive(sync(device));
       }
       await syncBadly(devices);
     },
+    turnOff: async (device) => (await device.state())?.mode === 'on' && disconnect(device.diary),
+    turnOn,
+    backUp: async (device) => void (backup = await device.versions()),
+    async restore({ diary, clock }) {
+      promises.wanted(backup.map(({ id }) => id));
+      await restore(diary, backup, { bringBackDeleted: true, now: clock.now });
+    },
+    export: async (device) => void (exported = file(finish(exportCsv(await recordsOn(device))))),
+    async import(device, pick) {
+      const before = await device.ids();
+      const options = { at: device.clock.now, restoreDeleted: pick % 3 === 0 };
+      const { id } = await importInto(device.diary, pick % 2 ? exported : SPREADSHEET, options);
+      const brought = (await recordsOn(device)).filter(({ id, type }) => type === 'event' && !before.includes(id));
+      promises.imported(
+        id,
+        brought.map(({ id }) => id),
+      );
+      device.imports.push(id);
+    },
+    async undo({ diary, imports }) {
+      const importId = imports.pop();
+      if (importId) await diary.write((writer) => undoImport(writer, importId));
+      promises.undone(importId);
+    },
   };
 
   try {
-    for (const [number, database] of databases.slice(0, 3).entries()) {
+    for (const database of databases.slice(0, 3)) {
       const faults = faultsFor(random);
       const device = await deviceOn(faults.cloud(watched), { database: faults.database(database), randomBytes });
-      devices.push(Object.assign(device, { faults: Object.assign(faults, { met }), unsent: [], awayFor: 0 }));
-      await edit(device, `entry-${number}`);
+      devices.push(Object.assign(device, { faults: Object.assign(faults, { met }), imports: [], awayFor: 0 }));
+      await add(device);
       await sync(device);
     }
     cloud.lag = () => (random.chance(0.2) ? (met.add('late listing'), random.between(1, 20)) : 0);
 
-    for (const [number, { action, device, entry }] of steps.entries()) {
+    for (const [number, { action, device, pick }] of steps.entries()) {
       if (number === deleteAllAt) {
-        await deleteAll(devices[0].diary);
-        [deleted, written, acknowledged] = [true, [], []];
-        for (const each of devices) each.unsent = [];
+        const [first] = devices;
+        await turnOn(first);
+        promises.deleted(await recordsOn(first), true);
+        await deleteAll(first.diary);
+        acknowledged = new Set();
         met.add('deleteAll');
       }
       met.add(action);
-      await actions[action](devices[device], `entry-${entry}`);
+      await actions[action](devices[device], pick);
       for (const each of devices) {
         each.awayFor--;
         // Clocks often agree to the millisecond, so that ties are met.
@@ -190,18 +255,21 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
 
     checkNothingLost();
     cloud.lag = () => 0;
-    cloud.catchUp();
-    for (let round = 0; round < (deleted ? 3 : 2); round++)
+    for (let round = 0; round < 5; round++)
       for (const device of devices) {
+        if ((await device.state())?.mode === 'off') await turnOn(device);
+        cloud.catchUp();
         await device.sync();
         await carryOn(device);
       }
     const newcomer = await deviceOn(cloud, { database: databases[3], randomBytes });
     await newcomer.sync();
 
-    const expected = winners(written);
-    for (const device of [...devices, newcomer]) assert.deepEqual(await device.versions(), expected);
-    const alive = new Set(expected.filter(({ body }) => body).map(({ id }) => id));
+    const records = await recordsOn(newcomer);
+    const inOrder = (list) => list.sort((a, b) => (a.id < b.id ? -1 : 1));
+    for (const device of devices) assert.deepEqual(inOrder(await recordsOn(device)), inOrder(records));
+    promises.check(records, met.has('deleteAll'));
+    const alive = new Set(records.map(({ id }) => id));
     for (const { id, body } of contentsOf(cloud)) assert(!body || alive.has(id), `the cloud still holds ${id}`);
     return met;
   } finally {

@@ -1,7 +1,9 @@
 import { CHIP_LABEL_LIMIT, DEFAULT_DIGESTION_HOURS } from '../../../diary/records/chip';
 import type { CheckIn } from '../../../diary/records/checkIn';
 import type { Consumption } from '../../../diary/records/consumption';
-import { validate, type DiaryRecord, type Draft, type RecordType } from '../../../diary/records/types';
+import type { GutEvent } from '../../../diary/records/event';
+import { upgraded } from '../../../diary/records/upgrade';
+import { rulesOf, validate, type DiaryRecord, type Draft, type RecordType } from '../../../diary/records/types';
 import { FIELDS, KINDS, NO_FOODS, unguardText } from './ownColumns';
 import { partsOf, stage, type Job } from '../../../job';
 import { dayOf } from '../../../time/day';
@@ -19,11 +21,7 @@ type Fields = Record<string, unknown>;
 
 const STEP_ROWS = 2000;
 
-const TYPES = new Map<string, RecordType>([
-  ['bowel', 'event'],
-  ['gas', 'event'],
-  ...Object.entries(KINDS).map(([type, kind]) => [keyOf(kind), type as RecordType] as const),
-]);
+const TYPES = new Map(KINDS.map(([kind, type]) => [keyOf(kind), type]));
 
 export function asOwn(table: Table): NamedTable | null {
   const named = withColumns(table, 'time', 'kind');
@@ -61,7 +59,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
       if (value !== undefined) fields[field] = value;
     }
     const more = parseMore(cell(row, 'more'));
-    // A type that was typed in takes the place of a counted stool's stand-in.
+    // A type that was typed in takes the place of the stand-in that version 0.3.1 gave a counted stool.
     if (fields.bristol && more.bristol) Object.assign(more, { bristol: fields.bristol, assumed: false });
     return Object.assign(fields, more);
   }
@@ -77,13 +75,13 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
 
   const foodsOf = (row: Row) => splitList(unguardText(cell(row, 'foods')), '|');
   const chipNamed = (name: string) => definitions.chip(name.slice(0, CHIP_LABEL_LIMIT).trim());
-  const build = (type: RecordType, id: string, fields: Fields) => validate({ ...fields, type, id } as Draft);
+  const build = (type: RecordType, id: string, fields: Fields) => validate(upgraded({ ...fields, type, id } as Draft));
 
   function readEvent(row: Row, when: When, ownId: string, fields: Fields & EventFields): void {
-    if (fields.kind === 'bowel' && !fields.bristol) throw new Unplaceable(reasons.noType);
     fields.source ??= ownId ? 'app' : 'import';
     const { at, offset } = when;
-    const event = validate({ ...fields, type: 'event', id: ownId || collect.eventId(when, fields), at, offset });
+    if (table.has('untimed')) fields.untimed ??= false;
+    const event = build('event', ownId || collect.eventId(when, fields), { ...fields, at, offset }) as GutEvent;
     if (fields.ticked) return collect.add([event]);
     const names = foodsOf(row);
     events.push({ event, selected: names.length ? names.filter((name) => name !== NO_FOODS).map(chipNamed) : null });
@@ -129,10 +127,11 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
         if (ownId && fields.medicineId) return add(build(type, ownId, { ...fields, at, offset }));
         return collect.dose(when(), name, String(fields.amount ?? ''));
       }
-      case 'foodTestDay':
-        return add(build(type, ownId, { ...fields, day: dayOf(when(), 0) }));
       default: {
-        const record = build(type, ownId || collect.idFor(`${type}|${name}`), fields);
+        const { place } = rulesOf(type);
+        const placed = place === 'moment' ? when() : place === 'day' ? { day: dayOf(when(), 0) } : {};
+        const id = ownId || collect.idFor(`${type}|${cell(row, 'time')}${name}`);
+        const record = build(type, id, { ...fields, ...placed });
         return add(record.type === 'chip' ? definitions.adopt(record) : record);
       }
     }
@@ -141,7 +140,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   // The file's chips first, since other rows name them.
   const [chipRows, otherRows] = [[] as Row[], [] as Row[]];
   for (const [part] of partsOf(table.rows, STEP_ROWS)) {
-    for (const row of part) (cell(row, 'kind').toLowerCase() === KINDS.chip ? chipRows : otherRows).push(row);
+    for (const row of part) (cell(row, 'kind').toLowerCase() === 'chip' ? chipRows : otherRows).push(row);
     yield 0;
   }
   const rows = chipRows.concat(otherRows);

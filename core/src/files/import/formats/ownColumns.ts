@@ -1,5 +1,5 @@
-import { DETAIL_FLAGS } from '../../../diary/records/event';
-import type { RecordType } from '../../../diary/records/types';
+import { DETAIL_FLAGS, EVENT_KINDS } from '../../../diary/records/event';
+import { RECORD_TYPES, rulesOf, type DiaryRecord, type RecordType } from '../../../diary/records/types';
 import { parseDate } from '../cells/date';
 import { isBlank, parseBristol, parseNumber, parseYesNo } from '../cells/values';
 import { whenAt } from '../cells/when';
@@ -53,6 +53,7 @@ export const FIELDS: Partial<Record<RecordType, readonly Field[]>> = {
     ['note', 'note', text],
     ['blood', 'blood', blood],
     ...[...DETAIL_FLAGS, 'assumed'].map((flag): Field => [flag, flag, yesOrEmpty]),
+    ['untimed', 'untimed', yesOrEmpty],
   ],
   consumption: [
     ['words', 'words', text],
@@ -81,24 +82,23 @@ export const FIELDS: Partial<Record<RecordType, readonly Field[]>> = {
   ],
 };
 
-const FIRST_NINE = ['time', 'kind', 'bristol', 'gas_intensity', 'stress', 'urgency', 'pain', 'foods', 'note'];
+/** The released columns keep their places, for those who read a file by position. New ones come after them. */
+const RELEASED =
+  'time kind bristol gas_intensity stress urgency pain foods note blood black mucus night straining incomplete accident assumed words hours ended recalled approximate no_stool worst_pain bloating nausea period left_out amount name id more';
 
 export const COLUMNS = [
-  ...new Set([...FIRST_NINE, ...Object.values(FIELDS).flatMap((fields) => fields.map(([, column]) => column))]),
-  'id',
-  'more',
+  ...new Set([
+    ...RELEASED.split(' '),
+    ...Object.values(FIELDS).flatMap((fields) => fields.map(([, column]) => column)),
+  ]),
 ];
 
-/** The `kind` of each type of record. An event's is its own: bowel or gas. */
-export const KINDS = {
-  consumption: 'food',
-  checkIn: 'day',
-  dose: 'dose',
-  medicine: 'medicine',
-  chip: 'chip',
-  foodTest: 'food_test',
-  foodTestDay: 'food_test_day',
-  setting: 'setting',
-} satisfies Record<Exclude<RecordType, 'event'>, string>;
+export const kindOf = (record: DiaryRecord): string =>
+  record.type === 'event' ? record.kind : (rulesOf(record.type).csvKind ?? record.type);
+
+/** The type of record that each `kind` stands for. */
+export const KINDS: readonly (readonly [kind: string, type: RecordType])[] = RECORD_TYPES.flatMap((type) =>
+  (type === 'event' ? EVENT_KINDS : [rulesOf(type).csvKind ?? type]).map((kind) => [kind, type] as const),
+);
 
 export const NO_FOODS = '-';

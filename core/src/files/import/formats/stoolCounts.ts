@@ -79,9 +79,13 @@ export function stoolCounts(column: Column, collect: Collector) {
     return counts.length > 1 && highest !== rows.length && (highest < rows.length || Math.min(...counts) < highest);
   }
 
-  function add({ when, bristol }: CountedRow, more: number, assumed: boolean): void {
-    for (let added = 0; added < more; added++)
-      collect.event({ ...when, approximate: true }, { kind: 'bowel', bristol, assumed });
+  /** The row's type is that of these stools only where it counts its own. Either way it is part of their ids. */
+  function add({ when, bristol }: CountedRow, more: number, shareType: boolean): void {
+    const untimed = { ...when, approximate: true };
+    for (let added = 0; added < more; added++) {
+      const id = collect.eventId(untimed, { kind: 'bowel', bristol });
+      collect.event(untimed, { kind: 'bowel', bristol: shareType ? bristol : null }, id);
+    }
   }
 
   function totalOf(midnight: number, untyped: DayTotal[], isPerRow: boolean): DayTotal {
@@ -116,8 +120,8 @@ export function stoolCounts(column: Column, collect: Collector) {
       collect.notices.add((isPerRow ? perRowNotice : notices.countPerDay)(column.name));
       for (const [index, rows] of [...days.values()].entries()) {
         if (index % STEP_DAYS === 0) yield 1;
-        if (isPerRow) for (const row of rows) add(row, (row.count ?? 1) - 1, false);
-        else if (rows[0]) add(rows[0], Math.max(...countsOf(rows)) - rows.length, true);
+        if (isPerRow) for (const row of rows) add(row, (row.count ?? 1) - 1, true);
+        else if (rows[0]) add(rows[0], Math.max(...countsOf(rows)) - rows.length, false);
       }
       for (const [index, [midnight, rows]] of [...untypedDays].entries()) {
         if (index % STEP_DAYS === 0) yield 1;
