@@ -5,17 +5,20 @@ import { button } from './app';
 
 const CORS = {
   'access-control-allow-origin': '*',
+  'access-control-expose-headers': 'retry-after',
   'access-control-allow-methods': 'GET, PUT, DELETE, MKCOL, PROPFIND',
   'access-control-allow-headers': 'authorization, content-type, depth',
 };
 
-/** rclone behind a proxy that adds the CORS headers which it lacks. Set `down` or `full` to make it fail. */
+/** rclone behind a proxy that adds the CORS headers which it lacks. Set `down`, `full` or `busy` to make it fail. */
 export async function startWebDav() {
   const rclone = await startRclone();
-  const proxy = createServer((request, response) => {
+  const proxy = createServer(async (request, response) => {
     const { method, headers, url } = request;
+    await webdav.held;
     if (webdav.down) return request.destroy();
     if (method === 'OPTIONS') return response.writeHead(204, CORS).end();
+    if (webdav.busy) return response.writeHead(429, { ...CORS, 'retry-after': '600' }).end();
     if (method === 'PUT' && webdav.full) return response.writeHead(507, CORS).end();
     const upstream = forward(rclone.address, { method, headers, path: url }, (reply) =>
       reply.pipe(response.writeHead(reply.statusCode, { ...reply.headers, ...CORS })),
@@ -26,6 +29,9 @@ export async function startWebDav() {
   const webdav = {
     down: false,
     full: false,
+    busy: false,
+    /** No request is answered before this promise is. */
+    held: null,
     address: `http://127.0.0.1:${proxy.address().port}/`,
     addressWithoutCors: rclone.address,
     files: rclone.files,

@@ -36,6 +36,7 @@ export function buildWeb() {
     'core/src',
     'app/src',
     'app/public',
+    'app/web',
     'app/assets',
     'app/app.config.ts',
     'app/babel.config.js',

@@ -3,3 +3,6 @@ export async function claimStorage(_onWait: () => void): Promise<void> {}
 
 /** A phone never evicts an app's files. */
 export function keepStorage(): void {}
+
+/** On a phone, opening the database again is enough. */
+export function resetStorage(): void {}

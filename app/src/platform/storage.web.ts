@@ -23,3 +23,6 @@ export function keepStorage(): void {
   void navigator.storage.persist();
   if (!__DEV__) navigator.serviceWorker?.register('/service-worker.js').catch(() => undefined);
 }
+
+/** SQLite's worker never recovers from a start that failed. */
+export const resetStorage = (): void => location.reload();

@@ -4,7 +4,7 @@ import { NewerDatabaseError } from '@gut-diary/core/diary/store/migrations';
 import { createStore, useStore } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
-import { claimStorage, keepStorage } from '@/platform/storage';
+import { claimStorage, keepStorage, resetStorage } from '@/platform/storage';
 
 export type Startup = 'opening' | 'inAnotherTab' | 'unreadable' | 'tooNew' | 'open';
 
@@ -38,6 +38,7 @@ async function refreshProfile(diary: Diary): Promise<void> {
 export const forgetDiary = (): void => store.setState({ startup: 'opening', open: null });
 
 export async function startDiary(): Promise<void> {
+  if (store.getState().startup === 'unreadable') resetStorage();
   forgetDiary();
   try {
     await claimStorage(() => store.setState({ startup: 'inAnotherTab' }));
