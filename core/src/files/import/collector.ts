@@ -9,7 +9,7 @@ import { makeUpTotals, type DayTotal } from './dayTotals';
 import { Definitions } from './definitions';
 import { derivedId } from './ids';
 import { notices, reasons, type Source } from './messages';
-import { Unplaceable } from './problems';
+import { checkEntries, Unplaceable } from './problems';
 import type { Question } from './questions';
 import type { Entry, Meal, Reading, Skipped } from './reading';
 import { strayDays } from './strayDays';
@@ -35,6 +35,7 @@ export class Collector {
   private readonly timesSeen = new Map<string, number>();
   private readonly firstRowOfDay = new Map<number, Omit<Skipped, 'reason'>>();
   private repeats = 0;
+  private found = 0;
   private place = { file: '', line: 0 };
 
   constructor(private readonly profile: Profile) {
@@ -63,6 +64,7 @@ export class Collector {
 
   /** Lists the row being read. */
   skip(reason: string): void {
+    checkEntries(++this.found);
     this.skipped.push({ ...this.place, reason });
   }
 
@@ -82,6 +84,9 @@ export class Collector {
 
   /** Of two with one id, the first stays. */
   add(entry: Entry): void {
+    // An event can list hundreds of foods that it goes without.
+    const lists = entry[0].type === 'event' ? entry[0].unticked.length / 20 : 0;
+    checkEntries((this.found += entry.length + lists));
     if (this.entries.has(entry[0].id)) this.repeats++;
     else this.entries.set(entry[0].id, entry);
   }
@@ -98,6 +103,7 @@ export class Collector {
 
   meal(when: When, foods: string[], { id = '', recalled = false } = {}): void {
     if (!foods.length) throw new Unplaceable(reasons.noFood);
+    checkEntries((this.found += foods.length));
     this.dated(when);
     id ||= this.idFor(`meal|${when.minute}|${plain(foods.join('|'))}`);
     if (this.meals.has(id)) this.repeats++;
@@ -117,6 +123,7 @@ export class Collector {
     const day = this.dayOf(this.dated(when));
     const found = validate({ ...fields, type: 'checkIn', id: checkInId(day), day });
     const earlier = this.checkIns.get(day);
+    if (!earlier) checkEntries(++this.found);
     this.checkIns.set(day, earlier ? mergeCheckIns(earlier, found, Math.max) : found);
   }
 

@@ -5,6 +5,7 @@ import type { Profile } from '../../diary/slice';
 import type { Job } from '../../job';
 import { chipsFor } from '../../food/chipsFor';
 import { Definitions } from './definitions';
+import { checkEntries } from './problems';
 import type { Entry, Meal, Reading } from './reading';
 import { plain } from './table';
 
@@ -80,8 +81,10 @@ export function* planImport(reading: Reading, matches: readonly FoodMatch[], pro
     chipsOf.set(plain(words), [...new Set(chips)]);
   }
   const entries = [...reading.entries];
+  let records = entries.length;
   for (const [index, meal] of reading.meals.entries()) {
     const [first, ...others] = consumptionsOf(meal, chipsOf);
+    checkEntries((records += 1 + others.length));
     if (first) entries.push([first, ...others]);
     if (index % STEP_MEALS === 0) yield index / reading.meals.length;
   }

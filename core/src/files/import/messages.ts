@@ -16,8 +16,8 @@ export type Source = keyof typeof sourceNames;
 export const refusals = {
   tooLarge: (megabytes: number) =>
     `The files hold more than ${megabytes} MB once unpacked, the most that one import takes. Export a shorter period.`,
-  tooManyRows: (file: string, thousands: number) =>
-    `${file} has more than ${thousands} thousand rows, the most that one file may have. Split it.`,
+  tooManyEntries: (thousands: number) =>
+    `The files hold more than ${thousands} thousand entries and foods, the most that one import takes. Export a shorter period.`,
   vast: (file: string) => `${file} has values in cells far outside its table. Delete them, or save the sheet as CSV.`,
   openQuotes: (file: string) => `${file} has many quotation marks that are never closed. Save it as CSV again.`,
   wrongKind: (file: string, kind: string) => `${file} is ${kind}. Choose a CSV, TSV or xlsx file.`,
@@ -72,6 +72,7 @@ export const reasons = {
 /** What the user should know of how a file was read. */
 export const notices = {
   intensityAsType: 'mySymptoms gives each bowel movement an “Intensity”. It is read as the Bristol type: check a few.',
+  windows1252: (file: string) => `${file} is not in UTF-8, and is read as Windows-1252. Check its accented letters.`,
   deviceZone: 'The file’s times are in UTC. They are shown in this device’s time zone.',
   approximateMeals: 'Meals with no clock time are kept as approximate.',
   approximateEvents:

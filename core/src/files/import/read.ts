@@ -2,6 +2,7 @@ import type { Profile } from '../../diary/slice';
 import { stage, type Job } from '../../job';
 import { Collector } from './collector';
 import type { Context } from './context';
+import type { OpenedTable } from './files/open';
 import { asBearable, readBearable } from './formats/bearable';
 import { asCaraCare, readCaraCare } from './formats/caraCare';
 import { findLayout } from './formats/layout';
@@ -32,11 +33,13 @@ function* recognise(table: Table, context: Context): Job<[Source, Job<void>]> {
  * read, and `Unanswered` where only the user can say how to read it.
  */
 export function* readTables(
-  tables: readonly Table[],
+  tables: readonly OpenedTable[],
   profile: Profile,
   answersFor: Context['answersFor'],
 ): Job<Reading> {
   const collect = new Collector(profile);
+  for (const { name, encoding } of tables)
+    if (encoding === 'windows-1252') collect.notices.add(notices.windows1252(name));
   const context = { collect, answersFor };
   const caraCare = tables.flatMap((table) => asCaraCare(table) ?? []);
   const jobs: [Source, Job<void>][] = caraCare.length ? [['caraCare', readCaraCare(caraCare, context)]] : [];
