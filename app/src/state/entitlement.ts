@@ -1,7 +1,16 @@
 import { SUBSCRIPTION_KEYS, type EntitlementProvider } from '@gut-diary/core/premium/provider';
 import { premiumUntil, subscriptionAt, type Subscription } from '@gut-diary/core/premium/subscription';
-import { startTrial, TRIAL_KEY, trialAt, type Trial } from '@gut-diary/core/premium/trial';
+import {
+  noteTrialClock,
+  startTrial,
+  TRIAL_KEY,
+  trialAt,
+  type StoredTrial,
+  type Trial,
+} from '@gut-diary/core/premium/trial';
 import type { Diary } from '@gut-diary/core/diary/store/diary';
+import { HOUR_MS } from '@gut-diary/core/time/moment';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import { loadProvider, seller } from '@/platform/seller';
 import { showErrorToast } from '@/platform/toast';
@@ -11,10 +20,10 @@ import { useIsSample, useOwnDiary } from './diary';
 
 const SUBSCRIPTION_KEY = SUBSCRIPTION_KEYS[seller];
 
-const useStored = create<{ known: boolean; subscription: Subscription | null; trialStartedAt: number | null }>(() => ({
+const useStored = create<{ known: boolean; subscription: Subscription | null; trial: StoredTrial | null }>(() => ({
   known: false,
   subscription: null,
-  trialStartedAt: null,
+  trial: null,
 }));
 
 const providers = new WeakMap<Diary, Promise<EntitlementProvider>>();
@@ -31,7 +40,7 @@ export function followEntitlement(ownDiary: Diary): () => void {
     ownDiary
       .read(async (reader) => ({
         subscription: await reader.local<Subscription>(SUBSCRIPTION_KEY),
-        trialStartedAt: await reader.local<number>(TRIAL_KEY),
+        trial: await reader.local<StoredTrial>(TRIAL_KEY),
       }))
       .then(
         (stored) => useStored.setState({ ...stored, known: true }),
@@ -49,6 +58,16 @@ export function followEntitlement(ownDiary: Diary): () => void {
     ),
   ];
   return () => stops.forEach((stop) => stop());
+}
+
+/** Keeps the trial's own count of time, at launch and in each hour of use. */
+export function useTrialClock(ownDiary: Diary): void {
+  const isStarted = useStored(({ trial }) => trial !== null);
+  const hour = Math.floor(useNow() / HOUR_MS);
+  useEffect(() => {
+    // After a failure, the next hour does as well.
+    if (isStarted) ownDiary.write((writer) => noteTrialClock(writer, Date.now())).catch(() => undefined);
+  }, [ownDiary, isStarted, hour]);
 }
 
 /** Undefined for the moment that it takes to read it. */
@@ -74,7 +93,7 @@ export function useInsightsAccess(): InsightsAccess {
   const ownDiary = useOwnDiary();
   const isSample = useIsSample();
   const isPremium = usePremiumUntil() !== null;
-  const trial = trialAt(useStored().trialStartedAt, useNow());
+  const trial = trialAt(useStored().trial, useNow());
   return {
     allowed: isSample || isPremium || trial.status === 'running',
     trial,

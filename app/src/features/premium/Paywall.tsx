@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Users from 'lucide-react-native/icons/users';
 import { showErrorToast } from '@/platform/toast';
@@ -17,11 +18,11 @@ import { Heading, Text } from '@/ui/Text';
 import { PremiumPicture } from './PremiumPicture';
 import { usePrice, usePurchase } from './usePurchase';
 
-const ICONS = { insights: Lightbulb, report: FileText, groups: Users };
+const ICONS = { insights: Lightbulb, foodTests: FlaskConical, report: FileText, groups: Users };
 const FEATURES = Object.keys(ICONS) as (keyof typeof ICONS)[];
 
 interface Props {
-  /** What the user was reaching for: "insights", "report" or "groups". */
+  /** What the user was reaching for: "insights", "foodTests", "report" or "groups". */
   feature?: string;
   tab?: boolean;
   /** Called once the sample diary is open, where that does not itself take the paywall away. */

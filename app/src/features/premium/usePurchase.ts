@@ -3,7 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { showToast } from '@/platform/toast';
 import { useOwnDiary } from '@/state/diary';
-import { providerFor } from '@/state/entitlement';
+import { providerFor, usePremiumUntil } from '@/state/entitlement';
 import { premiumText } from '@/text/premium';
 
 const PROBLEMS: Partial<Record<Outcome, string>> = premiumText.outcome;
@@ -12,6 +12,13 @@ const PROBLEMS: Partial<Record<Outcome, string>> = premiumText.outcome;
 export function usePurchase() {
   const ownDiary = useOwnDiary();
   const [problem, setProblem] = useState<string>();
+  // The sentence is out of date once the user has been elsewhere, or Premium has come or gone.
+  const situation = [useIsFocused(), usePremiumUntil() === null].join();
+  const [lastSituation, setLastSituation] = useState(situation);
+  if (situation !== lastSituation) {
+    setLastSituation(situation);
+    setProblem(undefined);
+  }
   const action = (ask: (provider: EntitlementProvider) => Promise<Outcome | void>) => async () => {
     setProblem(undefined);
     const outcome = await providerFor(ownDiary)
