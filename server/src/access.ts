@@ -26,6 +26,9 @@ export async function callerWith(db: Db, token: string, now: Date): Promise<Call
   return caller;
 }
 
+export const isSubscribed = ({ premium_until }: Pick<Caller, 'premium_until'>, now: Date): boolean =>
+  (premium_until ?? '') > now.toISOString();
+
 export const isMembership = (groupId: string | Placeholder, memberId: string | Placeholder) =>
   and(eq(memberships.group_id, groupId), eq(memberships.member_id, memberId));
 

@@ -10,7 +10,7 @@ import { nothing } from '@gut-diary/core/groups/requests';
 import { done, refusal } from '@gut-diary/core/groups/responses';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
-import { callerWith, lockGroup, requireMembership, tokenOf, type Caller } from './access';
+import { callerWith, isSubscribed, lockGroup, requireMembership, tokenOf, type Caller } from './access';
 import type { Db } from './db/store';
 import { handlers } from './handlers';
 import type { Context, Services } from './handlers/handler';
@@ -55,7 +55,7 @@ async function answer(name: EndpointName, services: Services, request: FastifyRe
   const context: Context = { ...services, db, now, network: networkOf(request.ip), repeated: () => reply.code(200) };
   const path = request.params as { id: string };
   const handle = (granted: object) => {
-    if (premium && (me?.premium_until ?? '') <= now.toISOString()) throw new Refusal('subscription_required');
+    if (premium && !(me && isSubscribed(me, now))) throw new Refusal('subscription_required');
     return handlers[name]({ ...context, me, path, body: request.body, query: request.query, ...granted } as never);
   };
   if (!me || access === 'token') return handle({});

@@ -1,21 +1,21 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { isAbusive } from '../src/abuse';
+import { abuseIn } from '../src/abuse';
 
-test.each([
-  'Anal fissure again, and the anus is so sore',
-  'They used to call it spastic colon',
-  'Started Pentasa retard and Colofac Retard',
-  'A shit week: pissing out of my arse, then one perfect turd',
-  'Finger prick test, rectovaginal fistula, pain during sex',
-  'A niggling pain; I had to snigger',
-  'Rapeseed oil, spotted dick, faggots and peas, cockles, shiitake',
-  'This flare is a bitch. Fucking Crohn’s',
-  'Don’t kill yourself over one slip in the diet',
-  'Seen at Scunthorpe General, born in Pakistan',
-  'Who reacts to onions? Is it the sky’s fault? Thank you',
-])('bowel talk passes: %s', (text) => expect(isAbusive(text)).toBe(false));
+const modelLabelled = (name) =>
+  readFileSync(new URL(`posts/${name}.txt`, import.meta.url), 'utf8')
+    .split('\n')
+    .filter((line) => line && !line.startsWith('#'));
 
-test.each(['Go kill yourself', 'KYS', 'fuuuck you', 'you stupid cunt', 'wh0re', 'you retard', 'free p0rn here'])(
-  'abuse does not: %s',
-  (text) => expect(isAbusive(text)).toBe(true),
-);
+test('ordinary posts about bowels, medicines and doctors pass, typos included', () => {
+  const posts = modelLabelled('ordinary');
+  expect(posts.length).toBeGreaterThan(300);
+  expect(posts.filter(abuseIn)).toEqual([]);
+});
+
+test('abuse is refused, and its words are named as they were typed', () => {
+  const posts = modelLabelled('abusive').map((line) => line.split(' => '));
+  expect(posts.map(([post]) => [post, abuseIn(post)])).toEqual(posts);
+});
+
+test('invisible characters hide nothing', () => expect(abuseIn('s\u200blu\u00adt')).toBe('slut'));

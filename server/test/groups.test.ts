@@ -122,6 +122,20 @@ describe('posts', () => {
     expect(await owner.feed(id)).toEqual([]);
   });
 
+  test('a post that is taken back stays away, whichever of the two calls arrives first', async () => {
+    const { id, owner, members } = await groupWith(origin, 'Fern');
+    const add = (post_id) => members[0].ok('addPost', { id, body: { id: post_id, body: 'Taken back' } });
+    const remove = (post_id) => members[0].ok('removePost', { id, post_id });
+    const overtaken = randomUUID();
+    await remove(overtaken);
+    expect(await add(overtaken)).toMatchObject({ removed: true, body: '' });
+    await Promise.all(
+      Array.from({ length: 10 }, () => randomUUID()).flatMap((post_id) => [add(post_id), remove(post_id)]),
+    );
+    expect(await owner.feed(id)).toEqual([]);
+    expect(await server.dump()).not.toContain('Taken back');
+  });
+
   test('pages give each post once, newest first, while more arrive', async () => {
     const { id, owner } = await groupWith(origin);
     for (const text of '123456') await owner.post(id, text);
@@ -155,14 +169,18 @@ describe('posts', () => {
     expect(await theirs.owner.feed(theirs.id)).toEqual(['Theirs']);
   });
 
-  test('abuse is refused in posts, nicknames and names', async () => {
+  test('abuse is refused in posts, nicknames and names, and its words are named', async () => {
     const { id, owner } = await groupWith(origin);
     const answers = [
       await owner.call('addPost', { id, body: { id: randomUUID(), body: 'Go kill yourself' } }),
       await owner.call('rename', { id, body: { nickname: 'wh0re' } }),
       await owner.call('createGroup', { body: { name: 'Free porn', nickname: 'Fern' } }),
     ];
-    expect(answers.map(({ status }) => status)).toEqual([422, 422, 422]);
+    expect(answers.map(({ status, body }) => [status, /“(.+)”/.exec(body.message)[1]])).toEqual([
+      [422, 'kill yourself'],
+      [422, 'wh0re'],
+      [422, 'porn'],
+    ]);
   });
 });
 
@@ -280,6 +298,14 @@ describe('ranking', () => {
     await members[0].ok('leaveRanking', { id });
     expect(await read()).toEqual({ entries: [], waiting: 1 });
     expect(await server.dump()).not.toContain('"bowel_count":7777');
+  });
+
+  test('a lapsed member keeps the counts that were given, and is not awaited for others', async () => {
+    const { id, owner, members } = await groupWith(origin, 'Fern');
+    await rank(members[0], id);
+    await members[0].ok('reportSubscription', { body: { premium_until: null } });
+    expect((await owner.ok('readRanking', { id, month })).entries).toHaveLength(1);
+    expect(await owner.ok('readRanking', { id, month: '2025-03' })).toEqual({ entries: [], waiting: 0 });
   });
 
   test('old months do not build up', async () => {

@@ -64,7 +64,7 @@ export const ENDPOINTS = {
     body: send.newPost, response: get.post,
     summary: 'Post; the same id again answers 200 with the first post' },
   removePost: { route: 'DELETE /groups/:id/posts/:post_id', access: 'member',
-    summary: "Remove my post or, as the owner, anyone's" },
+    summary: "Remove my post or, as the owner, anyone's; one that has not yet arrived will never appear" },
 
   report: { route: 'POST /groups/:id/reports', access: 'member', creates: true, body: send.newReport,
     summary: 'Report a post or a member to the operator' },

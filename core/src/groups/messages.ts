@@ -16,6 +16,9 @@ export const inputMessages = {
   controlCharacter: 'The text holds a character that cannot be shown.',
 };
 
+export const abuseMessage = (words: string): string =>
+  `The group rules do not allow “${words}”. Check the spelling, or put it another way.`;
+
 export const refusalMessages = {
   invalid: 'The request is not valid.',
   unauthorised: 'The server does not recognise this device.',

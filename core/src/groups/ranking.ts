@@ -17,9 +17,11 @@ export interface Standing extends RankingEntry {
   place: number;
 }
 
+/** A figure of nothing wins no place. */
 export function standings(entries: readonly RankingEntry[], figure: Figure): Standing[] {
   const ordered = entries
     .map((entry) => ({ ...entry, value: playfulFigures(entry)[figure] }))
+    .filter(({ value }) => value > 0)
     .sort((a, b) => b.value - a.value);
   return ordered.map((entry) => ({ ...entry, place: ordered.findIndex(({ value }) => value === entry.value) + 1 }));
 }

@@ -56,5 +56,5 @@ export type RankingEntry = z.output<typeof rankingEntry>;
 
 export const ranking = z.object({
   entries: z.array(rankingEntry),
-  waiting: z.int().describe('Members who take part, and whose counts for the month have not arrived'),
+  waiting: z.int().describe('Subscribers who take part, and whose counts for the month have not arrived'),
 });

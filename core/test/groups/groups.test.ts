@@ -8,13 +8,12 @@ test('thirty stools are 6 kg and 75 m, and four episodes of gas are 60 W', () =>
   expect(playfulFigures({ bowel_count: 30, gas_count: 4 })).toEqual({ kilograms: 6, metres: 75, watts: 60 });
 });
 
-test('equal figures share a place', () => {
+test('equal figures share a place, and nothing wins none', () => {
   const entries = [3, 9, 9, 0].map((gas_count) => ({ member_id: '', nickname: '', bowel_count: 0, gas_count }));
   expect(standings(entries, 'watts').map(({ place, value }) => [place, value])).toEqual([
     [1, 135],
     [1, 135],
     [3, 45],
-    [4, 0],
   ]);
 });
 

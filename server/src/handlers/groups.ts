@@ -4,7 +4,7 @@ import { inputMessages } from '@gut-diary/core/groups/messages';
 import { isRefusal, Refusal } from '@gut-diary/core/groups/refusal';
 import type { Group } from '@gut-diary/core/groups/responses';
 import { and, asc, eq, inArray, ne, sql } from 'drizzle-orm';
-import { isAbusive } from '../abuse';
+import { refuseAbuse } from '../abuse';
 import { findMembership, isMembership, lockMember, type Membership } from '../access';
 import { groups, memberships } from '../db/schema';
 import type { Db } from '../db/store';
@@ -47,7 +47,7 @@ async function freeNickname(tx: Db, { group_id, member_id }: Place, nickname: st
     .toUpperCase()
     .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
   if (!nickname_key) throw new Refusal('invalid', inputMessages.nickname);
-  if (isAbusive(nickname)) throw new Refusal('abusive_nickname');
+  refuseAbuse(nickname, 'abusive_nickname');
   const others = and(eq(memberships.group_id, group_id), ne(memberships.member_id, member_id));
   if (await tx.$count(memberships, and(others, eq(memberships.nickname_key, nickname_key))))
     throw new Refusal('nickname_taken');
@@ -79,7 +79,7 @@ export const groupHandlers = {
 
   createGroup: ({ db, me, body, now, repeated }) =>
     asMember(db, me.id, async (tx) => {
-      if (isAbusive(body.name)) throw new Refusal('abusive_text');
+      refuseAbuse(body.name, 'abusive_text');
       const place = { group_id: body.id ?? randomUUID(), member_id: me.id };
       const invite_code = await unusedInviteCode(tx);
       const [made] = await tx

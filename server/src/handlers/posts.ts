@@ -1,7 +1,7 @@
 import { Refusal } from '@gut-diary/core/groups/refusal';
 import type { Post } from '@gut-diary/core/groups/responses';
 import { and, desc, eq, getTableColumns, lt, notInArray, sql } from 'drizzle-orm';
-import { isAbusive } from '../abuse';
+import { refuseAbuse } from '../abuse';
 import { prepared } from '../db/prepared';
 import { memberships, posts } from '../db/schema';
 import type { Db } from '../db/store';
@@ -24,10 +24,11 @@ type StoredPost = Post & { seq: number };
 
 const announce = (db: Db, { seq, ...post }: StoredPost) => broadcast(db, post.group_id, { type: 'post', post });
 
+const ERASED = { body: '', summary: null, removed: true };
+
 export async function erasePost(tx: Db, post: StoredPost): Promise<void> {
-  const erased = { body: '', summary: null, removed: true };
-  await tx.update(posts).set(erased).where(eq(posts.id, post.id));
-  await announce(tx, { ...post, ...erased });
+  await tx.update(posts).set(ERASED).where(eq(posts.id, post.id));
+  await announce(tx, { ...post, ...ERASED });
 }
 
 const insertPost = prepared((db) =>
@@ -63,7 +64,7 @@ export const postHandlers = {
   },
 
   async addPost({ db, membership: { group_id, member_id, nickname }, body, now, repeated }) {
-    if (isAbusive(body.body)) throw new Refusal('abusive_text');
+    refuseAbuse(body.body, 'abusive_text');
     const row = { summary: null, ...body, group_id, member_id, created_at: now.toISOString() };
     const [added] = await insertPost(db).execute(row);
     const post = added ? { ...added, nickname } : await findPost(db, body.id);
@@ -75,7 +76,15 @@ export const postHandlers = {
     return post;
   },
 
-  async removePost({ db, me, membership, path }) {
+  async removePost({ db, me, membership, path, now }) {
+    // The author may be taking back a post that is still on its way. With its id used up, it can never appear.
+    const unsent = { id: path.post_id, group_id: path.id, member_id: me.id, created_at: now.toISOString() };
+    const [usedUp] = await db
+      .insert(posts)
+      .values({ ...unsent, ...ERASED })
+      .onConflictDoNothing()
+      .returning();
+    if (usedUp) return;
     const post = await findPost(db, path.post_id);
     if (post?.group_id !== path.id) throw new Refusal('not_found');
     if (post.member_id !== me.id && membership.role !== 'owner') throw new Refusal('owner_only');

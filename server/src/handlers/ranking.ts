@@ -1,8 +1,8 @@
 import { Refusal } from '@gut-diary/core/groups/refusal';
 import { addMonths } from '@gut-diary/core/time/month';
 import { and, asc, eq, notInArray } from 'drizzle-orm';
-import { isMembership, type Membership } from '../access';
-import { memberships, monthlyStats } from '../db/schema';
+import { isMembership, isSubscribed, type Membership } from '../access';
+import { members, memberships, monthlyStats } from '../db/schema';
 import { broadcast } from '../live/events';
 import type { Handlers } from './handler';
 import { blockedBy } from './safety';
@@ -34,10 +34,11 @@ export const rankingHandlers = {
     await broadcast(db, id, { type: 'ranking' });
   },
 
-  async readRanking({ db, me, path }) {
+  async readRanking({ db, me, path, now }) {
     const rows = await db
-      .select({ nickname: memberships.nickname, counts: monthlyStats })
+      .select({ nickname: memberships.nickname, counts: monthlyStats, premium_until: members.premium_until })
       .from(memberships)
+      .innerJoin(members, eq(members.id, memberships.member_id))
       .leftJoin(monthlyStats, and(countsOf(memberships), eq(monthlyStats.month, path.month)))
       .where(
         and(
@@ -48,6 +49,7 @@ export const rankingHandlers = {
       )
       .orderBy(asc(memberships.seq));
     const entries = rows.flatMap(({ nickname, counts }) => (counts ? { ...counts, nickname } : []));
-    return { entries, waiting: rows.length - entries.length };
+    // Without a subscription, no counts will come.
+    return { entries, waiting: rows.filter((row) => !row.counts && isSubscribed(row, now)).length };
   },
 } satisfies Partial<Handlers>;
