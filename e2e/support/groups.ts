@@ -37,6 +37,8 @@ async function enter(page, [opener, label, submit], value, nickname) {
   await button(sheet(page), submit).click();
 }
 
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
 export const composer = (page) => page.getByRole('textbox', { name: 'Write a post' });
 
 /** Ends in the new group, and gives its invite code. */

@@ -29,6 +29,11 @@ export const deleteAll = {
       'Nothing of it is left on this device. The copy in your cloud goes as soon as the cloud can be reached.',
     cloudDone:
       'Nothing of it is left on this device or in your cloud. Your other devices are emptied at their next sync.',
+    groupsPending: {
+      title: 'Your posts are still on the group server',
+      text: 'They are erased, with your nickname and counts, as soon as the app can reach it. Until then, members can read them, and the app must stay installed.',
+    },
+    groupsDone: 'Your nickname, posts and counts have been erased from the group server.',
     seeSync: 'See sync',
   },
 };

@@ -15,6 +15,11 @@ export const groups = {
     text: 'You may no longer be a member. Your diary is not affected.',
     back: 'Back to groups',
   },
+  banned: {
+    title: 'You have been banned from groups',
+    text: 'The operator found that the group rules were broken, and erased your posts and counts. If that is a mistake, write to them. Your diary is not affected.',
+    subscription: { title: 'Subscription', detail: 'It goes on until you cancel it' },
+  },
   notSetUp: { title: 'Groups are not set up', text: 'This build of the app has no group server.' },
 
   list: {
@@ -149,7 +154,8 @@ export const groups = {
   },
 
   settings: {
-    nicknameHint: 'Used in all your groups.',
+    nicknameHint: 'Offered when you create or join a group.',
+    nicknameIn: 'Use it in',
     nicknameSaved: 'Nickname saved',
     notRenamed: (groupName: string, reason: string) => `Not changed in ${groupName}. ${reason}`,
     yours: 'Your groups',
@@ -188,8 +194,9 @@ export const ranking = {
   countsErased: 'Your counts were erased',
   emptyTitle: 'The podium is empty',
   emptyText: 'Figures for last month appear here from day 1, for the members who take part.',
+  nothingLogged: (month: string) => `You logged no stool or gas in ${month}, so you have no place.`,
   waiting: (count: number) =>
-    counted(count, '# more member appears on next opening the app.', '# more members appear on next opening the app.'),
+    counted(count, '# more member appears if their figures arrive.', '# more members appear if their figures arrive.'),
   amount: (value: number, unit: string) => `${formatNumber(value)} ${unit}`,
   place: (place: number, nickname: string, amount: string) => `Place ${place}, ${nickname}, ${amount}`,
   awards: {

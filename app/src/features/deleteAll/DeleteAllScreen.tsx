@@ -6,6 +6,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useIsSample, useOwnDiary } from '@/state/diary';
+import { IN_USE_KEY } from '@/state/groups/device';
 import { useLocal } from '@/state/query';
 import { deleteEverything } from '@/state/wipe';
 import { common } from '@/text/common';
@@ -23,6 +24,9 @@ export function DeleteAllScreen() {
   const own = useOwnDiary();
   const isSample = useIsSample();
   const sync = useLocal<SyncState>(own, SYNC_KEY).data;
+  const isOnGroupServer = Boolean(useLocal<boolean>(own, IN_USE_KEY).data);
+  const [wasOnGroupServer, setWasOnGroupServer] = useState(false);
+  if (isOnGroupServer && !wasOnGroupServer) setWasOnGroupServer(true);
   const [typed, setTyped] = useState('');
   const [outcome, setOutcome] = useState<'failed' | 'deleted' | 'deletedWithCloud'>();
 
@@ -55,6 +59,11 @@ export function DeleteAllScreen() {
             <Button kind="secondary" label={text.done.seeSync} onPress={() => router.replace('/settings/sync')} />
           )}
         </EmptyState>
+        {isOnGroupServer ? (
+          <Notice announced tone="caution" {...text.done.groupsPending} />
+        ) : (
+          wasOnGroupServer && <Notice announced tone="good" text={text.done.groupsDone} />
+        )}
       </Screen>
     );
   }

@@ -1,5 +1,4 @@
-import { standings, type Figure, type Standing } from '@gut-diary/core/groups/ranking';
-import type { RankingEntry } from '@gut-diary/core/groups/responses';
+import type { Figure, Standing } from '@gut-diary/core/groups/ranking';
 import Crown from 'lucide-react-native/icons/crown';
 import Scroll from 'lucide-react-native/icons/scroll';
 import Weight from 'lucide-react-native/icons/weight';
@@ -27,11 +26,10 @@ const STEP_HEIGHTS = [76, 56, 40];
 
 const ROWS_AT_A_TIME = 20;
 
-export function AwardCard({ figure, entries, me }: { figure: Figure; entries: RankingEntry[]; me: string }) {
+export function AwardCard({ figure, all, me }: { figure: Figure; all: Standing[]; me: string }) {
   const colors = useColors();
   const [shown, setShown] = useState(5);
   const [{ icon, ink, wash }, award] = [LOOKS[figure], text.awards[figure]];
-  const all = standings(entries, figure);
   const isLarge = useLargeText();
   // Large text has no room on a podium, and everyone is listed instead.
   const podium = isLarge ? [] : PODIUM_ORDER;
@@ -47,7 +45,7 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
     }) as const;
 
   const step = (standing: Standing) => {
-    const isFirst = standing.place === 1 && standing.value > 0;
+    const isFirst = standing.place === 1;
     return (
       <Stack key={standing.member_id} {...spoken(standing)} gap="none" style={styles.column}>
         {isFirst && <Icon shape={Crown} size={22} color={ink} />}
@@ -101,11 +99,9 @@ export function AwardCard({ figure, entries, me }: { figure: Figure; entries: Ra
       {all.length > shown && (
         <Button kind="quiet" label={groups.about.more} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
-      {total > 0 && (
-        <Text variant="small" color="muted">
-          {award.likeness(total)}
-        </Text>
-      )}
+      <Text variant="small" color="muted">
+        {award.likeness(total)}
+      </Text>
     </Card>
   );
 }

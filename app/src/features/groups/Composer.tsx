@@ -10,7 +10,7 @@ import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
 import { monthSummary } from '@/state/groups/counts';
-import { changeOutbox, setTyped, useOutbox } from '@/state/groups/outbox';
+import { queueDraft, setAttached, setTyped, useOutbox } from '@/state/groups/outbox';
 import { useDiaryQuery } from '@/state/query';
 import { common } from '@/text/common';
 import { exampleGroup, groups } from '@/text/groups';
@@ -33,8 +33,11 @@ const WARN_WITHIN = 100;
 export function Composer({ group, onQueued }: { group: Group; onQueued: () => void }) {
   const [isSample, today] = [useIsSample(), useToday()];
   const body = useOutbox(({ typed }) => typed[group.id] ?? '');
-  const [isAttached, setAttached] = useState(false);
-  const [error, setError] = useState<string>();
+  const isAttached = useOutbox(({ attached }) => attached[group.id] ?? false);
+  const draftId = useOutbox(({ draft }) => draft?.post.id);
+  const [problem, setProblem] = useState<string>();
+  const [heldUpBy, setHeldUpBy] = useState<string>();
+  const error = draftId && draftId === heldUpBy ? text.oneAtATime : problem;
   const [awaitingRules, setAwaitingRules] = useState<NewPost | null>(null);
   const month = useDiaryQuery(
     async (reader) => monthSummary(await reader.slice({ from: `${monthOf(today)}-01`, to: today })),
@@ -44,22 +47,18 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
   const left = POST_LENGTH - body.length;
 
   async function queue(post: NewPost) {
-    setAttached(false);
     onQueued();
-    const isStored = await changeOutbox(({ typed }) => ({
-      draft: { groupId: group.id, groupName: group.name, post },
-      typed: { ...typed, [group.id]: undefined },
-      rulesAccepted: true,
-    }));
-    if (!isStored) setError(common.saveFailed);
+    if (!(await queueDraft({ groupId: group.id, groupName: group.name, post }))) setProblem(common.saveFailed);
   }
 
   async function submit() {
     const { draft, rulesAccepted } = useOutbox.getState();
     const { data: post, error: invalid } = newPost.safeParse({ id: newId(), body, summary });
-    const problem = isSample ? exampleGroup.readOnly : draft ? text.oneAtATime : invalid?.issues[0]?.message;
-    setError(problem);
-    if (problem || !post) return;
+    if (isSample) return setProblem(exampleGroup.readOnly);
+    // With the composer empty, this is a second tap for the post that is on its way.
+    if (draft) return setHeldUpBy(body.trim() || isAttached ? draft.post.id : undefined);
+    setProblem(invalid?.issues[0]?.message);
+    if (!post) return;
     if (rulesAccepted) await queue(post);
     else setAwaitingRules(post);
   }
@@ -75,7 +74,7 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
         placeholderTextColor={useColors().muted}
         value={body}
         onChangeText={(typed) => {
-          setError(undefined);
+          setProblem(undefined);
           void setTyped(group.id, typed);
         }}
         style={[useFieldStyles().input, styles.input]}
@@ -92,8 +91,11 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
           role="checkbox"
           label={text.attach}
           aria-checked={isAttached}
-          disabled={!month.data}
-          onPress={() => setAttached(!isAttached)}
+          disabled={!month.data && !isAttached}
+          onPress={() => {
+            setProblem(undefined);
+            void setAttached(group.id, !isAttached);
+          }}
           style={styles.attach}
         >
           <Icon shape={isAttached ? SquareCheck : Square} size={22} color="accent" />
@@ -101,7 +103,7 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
             {text.attach}
           </Text>
         </Tap>
-        <Button label={text.post} onPress={submit} />
+        <Button label={text.post} disabled={isAttached && !summary} onPress={submit} />
       </Inline>
       {awaitingRules && <RulesSheet onAccept={() => queue(awaitingRules)} onClose={() => setAwaitingRules(null)} />}
     </>

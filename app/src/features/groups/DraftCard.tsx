@@ -1,4 +1,6 @@
-import { changeOutbox, type Draft } from '@/state/groups/outbox';
+import type { Group } from '@gut-diary/core/groups/responses';
+import { router } from 'expo-router';
+import { discardDraft, editDraft, type Draft } from '@/state/groups/outbox';
 import { common } from '@/text/common';
 import { groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
@@ -11,15 +13,24 @@ import { SummaryFigures } from './SummaryFigures';
 
 const text = groups.draft;
 
+interface Props {
+  draft: Draft;
+  /** The group on screen. */
+  groupId: string;
+  joined: readonly Group[];
+  isOffline: boolean;
+}
+
 /** Shown in every group, since it holds up posting in all of them and its own may be gone. */
-export function DraftCard({ draft, groupId, isOffline }: { draft: Draft; groupId: string; isOffline: boolean }) {
+export function DraftCard({ draft, groupId, joined, isOffline }: Props) {
   const { post, refusal } = draft;
-  const edit = () =>
-    changeOutbox(({ typed }) => ({
-      draft: null,
-      typed: { ...typed, [groupId]: [post.body, typed[groupId]].filter(Boolean).join('\n') },
-    }));
-  const discard = () => changeOutbox(() => ({ draft: null }));
+  const isElsewhere = draft.groupId !== groupId;
+  const hasGroup = joined.some(({ id }) => id === draft.groupId);
+
+  function edit() {
+    void editDraft();
+    if (isElsewhere) router.replace(`/groups/${draft.groupId}`);
+  }
 
   return (
     <Card style={{ gap: space.s, paddingBottom: space.xs, borderStyle: 'dashed', borderColor: useColors().outline }}>
@@ -28,14 +39,14 @@ export function DraftCard({ draft, groupId, isOffline }: { draft: Draft; groupId
           tone={refusal ? 'danger' : 'caution'}
           text={refusal ? text.refused : isOffline ? text.waiting : text.sending}
         />
-        {draft.groupId !== groupId && <Badge text={text.elsewhere(draft.groupName)} />}
+        {isElsewhere && <Badge text={text.elsewhere(draft.groupName)} />}
       </Inline>
       {post.body ? <Text selectable>{post.body}</Text> : null}
       {post.summary && <SummaryFigures summary={post.summary} />}
       {refusal ? <ErrorText>{refusal}</ErrorText> : null}
       <Inline wrap style={{ justifyContent: 'flex-end' }}>
-        <Button kind="quiet" label={common.discard.confirm} spokenLabel={text.discard} onPress={discard} />
-        <Button kind="quiet" label={common.edit} spokenLabel={text.edit} onPress={edit} />
+        <Button kind="quiet" label={common.discard.confirm} spokenLabel={text.discard} onPress={discardDraft} />
+        {hasGroup && <Button kind="quiet" label={common.edit} spokenLabel={text.edit} onPress={edit} />}
       </Inline>
     </Card>
   );

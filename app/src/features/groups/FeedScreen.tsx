@@ -23,14 +23,14 @@ import { PostCard } from './PostCard';
 
 const text = groups.feed;
 
-export function FeedScreen({ group }: { group: Group }) {
+export function FeedScreen({ group, joined }: { group: Group; joined: Group[] }) {
   const { data: posts, problem, retry, readOlder } = useFeed(group.id);
   const isSample = useIsSample();
   const draft = useOutbox((outbox) => (isSample ? null : outbox.draft));
   const [chosen, setChosen] = useState<Post | null>(null);
   const list = useRef<FlatList<Post>>(null);
 
-  if (problem === 'unavailable') {
+  if (problem === 'unavailable' || problem === 'banned') {
     return (
       <Screen title={group.name}>
         <NoAnswer problem={problem} retry={retry} />
@@ -44,7 +44,7 @@ export function FeedScreen({ group }: { group: Group }) {
       <IconButton label={text.about} icon={Users} onPress={() => router.navigate(`/groups/${group.id}/about`)} />
     </>
   );
-  // The socket can bring the post before its sending is answered.
+  // The feed can have the post while the answer to its sending is lost.
   const isDraftShown = draft && !posts?.some(({ id }) => id === draft.post.id);
   const empty = posts ? (
     <>
@@ -75,7 +75,9 @@ export function FeedScreen({ group }: { group: Group }) {
           <PostCard post={item} isMine={item.member_id === group.member_id} onOptions={setChosen} />
         )}
         ListHeaderComponent={
-          isDraftShown ? <DraftCard draft={draft} groupId={group.id} isOffline={Boolean(problem)} /> : null
+          isDraftShown ? (
+            <DraftCard draft={draft} groupId={group.id} joined={joined} isOffline={Boolean(problem)} />
+          ) : null
         }
         ListEmptyComponent={isDraftShown ? null : <Stack>{empty}</Stack>}
         ListFooterComponent={readOlder && <Button kind="quiet" label={text.older} onPress={readOlder} />}

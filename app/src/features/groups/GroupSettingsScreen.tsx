@@ -1,19 +1,17 @@
 import type { Group } from '@gut-diary/core/groups/responses';
-import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { showErrorToast, showToast } from '@/platform/toast';
-import { useIsSample, useOwnDiary } from '@/state/diary';
+import { useIsSample } from '@/state/diary';
 import { setInRanking } from '@/state/groups/counts';
 import { useIsErasing } from '@/state/groups/errands';
-import { leaveAllGroups } from '@/state/groups/leaveAll';
 import { useAnswer, useChange } from '@/state/groups/queries';
 import { groups, ranking } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
-import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { List, Row, SwitchRow } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Banned } from './Banned';
+import { LeaveAll } from './LeaveAll';
 import { LeaveSheet } from './LeaveSheet';
 import { NicknameForm } from './NicknameForm';
 import { SourceNotice } from './Notices';
@@ -23,17 +21,19 @@ const text = groups.settings;
 
 /** Open without a subscription: leaving and erasing are always free. */
 export function GroupSettingsScreen() {
-  const [own, isSample, change, isErasing] = [useOwnDiary(), useIsSample(), useChange(), useIsErasing()];
+  const [isSample, change, isErasing] = [useIsSample(), useChange(), useIsErasing()];
   const { data, problem } = useAnswer('listGroups', {});
   const blocks = useAnswer('listBlocks', {}).data?.blocks ?? [];
-  const [leaving, setLeaving] = useState<Group | 'all' | null>(null);
+  const [leaving, setLeaving] = useState<Group | null>(null);
   const joined = data?.groups ?? [];
 
-  const leaveAll = () =>
-    leaveAllGroups(own).then(
-      () => showToast(text.leftAll),
-      () => showErrorToast(groups.failed),
+  if (problem === 'banned') {
+    return (
+      <Screen title={groups.title}>
+        <Banned />
+      </Screen>
     );
+  }
 
   return (
     <Screen title={groups.title}>
@@ -80,28 +80,8 @@ export function GroupSettingsScreen() {
         </Section>
       )}
       <RulesAndContact withContact={joined.length > 0} />
-      {!isSample && (
-        <List>
-          <Row
-            danger
-            icon={LogOut}
-            title={text.leaveAll}
-            detail={text.leaveAllDetail}
-            onPress={() => setLeaving('all')}
-          />
-        </List>
-      )}
-      {leaving === 'all' ? (
-        <ConfirmSheet
-          title={text.leaveAll}
-          text={text.leaveAllText}
-          confirm={text.leaveAllConfirm}
-          onConfirm={leaveAll}
-          onClose={() => setLeaving(null)}
-        />
-      ) : (
-        leaving && <LeaveSheet group={leaving} onClose={() => setLeaving(null)} />
-      )}
+      {!isSample && <LeaveAll />}
+      {leaving && <LeaveSheet group={leaving} onClose={() => setLeaving(null)} />}
     </Screen>
   );
 }

@@ -9,15 +9,16 @@ import { Screen } from '@/ui/Screen';
 import { NoAnswer } from './Notices';
 
 /** Draws a screen for the group in the route, and keeps it live while it is in front. */
-export function InGroup({ screen: Shown }: { screen: ComponentType<{ group: Group }> }) {
+export function InGroup({ screen: Shown }: { screen: ComponentType<{ group: Group; joined: Group[] }> }) {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, problem, retry } = useAnswer('listGroups', {});
-  const group = data?.groups.find((known) => known.id === id);
+  const joined = data?.groups ?? [];
+  const group = joined.find((known) => known.id === id);
   const [isFocused, isSample] = [useIsFocused(), useIsSample()];
   const isLive = Boolean(group) && isFocused && !isSample;
   useEffect(() => (isLive ? followGroup(id) : undefined), [id, isLive]);
 
-  if (group) return <Shown group={group} />;
+  if (group) return <Shown group={group} joined={joined} />;
   return (
     <Screen title={groups.title}>
       <NoAnswer problem={data ? 'unavailable' : problem} retry={retry} />

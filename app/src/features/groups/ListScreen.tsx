@@ -42,7 +42,7 @@ export function ListScreen() {
   );
 
   return (
-    <Screen tab title={groups.title} footer={!isSample && footer}>
+    <Screen tab title={groups.title} footer={!isSample && problem !== 'banned' && footer}>
       {!data ? (
         <NoAnswer inList problem={problem} retry={retry} />
       ) : data.groups.length ? (

@@ -8,6 +8,7 @@ import { exampleGroup, groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { EmptyState, Loading } from '@/ui/States';
+import { Banned } from './Banned';
 
 /** Says so when what is shown is saved, or an example. */
 export function SourceNotice({ problem }: Pick<Answer<unknown>, 'problem'>) {
@@ -21,6 +22,7 @@ export const openList = (): void => router.dismissTo('/groups');
 /** Stands in for an answer that has not come. */
 export function NoAnswer({ problem, retry, inList }: Omit<Answer<unknown>, 'data'> & { inList?: boolean }) {
   if (!problem) return <Loading />;
+  if (problem === 'banned') return <Banned />;
   const { title, text } = problem === 'offline' ? groups.nothingSaved : groups.unavailable;
   return (
     <EmptyState icon={problem === 'offline' ? CloudOff : DoorClosed} title={title} text={text}>

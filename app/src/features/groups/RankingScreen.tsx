@@ -1,3 +1,4 @@
+import { standings } from '@gut-diary/core/groups/ranking';
 import type { Group } from '@gut-diary/core/groups/responses';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useToday } from '@/state/clock';
@@ -6,6 +7,7 @@ import { useAnswer, useChange } from '@/state/groups/queries';
 import { formatMonthName } from '@/text/format';
 import { ranking as text } from '@/text/groups';
 import { List, SwitchRow } from '@/ui/List';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { EmptyState } from '@/ui/States';
@@ -19,6 +21,9 @@ export function RankingScreen({ group }: { group: Group }) {
   const month = rankedMonth(useToday());
   const { data, problem, retry } = useAnswer('readRanking', { id: group.id, month });
   const change = useChange();
+  const entries = data?.entries ?? [];
+  const awards = FIGURES.map((figure) => ({ figure, all: standings(entries, figure) })).filter(({ all }) => all.length);
+  const mine = entries.find(({ member_id }) => member_id === group.member_id);
 
   const optIn = (
     <List>
@@ -35,6 +40,7 @@ export function RankingScreen({ group }: { group: Group }) {
     <Screen title={text.title}>
       <SourceNotice problem={problem} />
       {optIn}
+      {mine && !mine.bowel_count && !mine.gas_count && <Notice text={text.nothingLogged(formatMonthName(month))} />}
       <Stack gap="xs">
         <Heading>{text.heading(formatMonthName(month))}</Heading>
         <Text variant="small" color="muted">
@@ -43,8 +49,8 @@ export function RankingScreen({ group }: { group: Group }) {
       </Stack>
       {!data ? (
         <NoAnswer problem={problem} retry={retry} />
-      ) : data.entries.length ? (
-        FIGURES.map((figure) => <AwardCard key={figure} figure={figure} entries={data.entries} me={group.member_id} />)
+      ) : awards.length ? (
+        awards.map((award) => <AwardCard key={award.figure} {...award} me={group.member_id} />)
       ) : (
         <EmptyState icon={Trophy} title={text.emptyTitle} text={text.emptyText} />
       )}

@@ -3,7 +3,7 @@ import { monthOf } from '@gut-diary/core/time/month';
 import { useEffect } from 'react';
 import { useToday } from '@/state/clock';
 import { useIsSample, useOwnDiary } from '@/state/diary';
-import { usePremiumUntil } from '@/state/entitlement';
+import { useSubscription } from '@/state/entitlement';
 import { startErrands } from '@/state/groups/errands';
 import { useGroupsStarted } from '@/state/groups/session';
 import { Loading } from '@/ui/States';
@@ -33,8 +33,10 @@ export function Page({ name }: { name: PageName }) {
 
 export function Errands() {
   const own = useOwnDiary();
-  const started = useGroupsStarted();
-  const isPremium = usePremiumUntil() !== null;
+  const subscription = useSubscription();
+  // A subscription that has not been read yet must not be reported as lapsed.
+  const started = useGroupsStarted() && subscription !== undefined;
+  const isPremium = subscription !== undefined && 'premiumUntil' in subscription;
   // A new month has counts to share.
   const month = monthOf(useToday());
   useEffect(() => (started ? startErrands(own, isPremium) : undefined), [own, started, isPremium, month]);

@@ -61,9 +61,9 @@ export async function restoreCache(): Promise<void> {
 export function keepCacheSaved(): void {
   cache.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated') return;
-    if (event.action.type === 'error' && isDenied(event.action.error)) forget(event.query);
-    if (event.action.type !== 'success') return;
-    save(event.query);
+    if (event.action.type === 'success') save(event.query);
+    else if (event.action.type === 'error' && isDenied(event.action.error)) forget(event.query);
+    else return;
     if (event.query.queryKey[0] === 'listGroups') forgetGroupsLeft();
   });
 }

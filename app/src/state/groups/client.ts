@@ -46,16 +46,12 @@ async function reportSubscription({ member_id, token }: Credentials): Promise<vo
   lastReported = state;
 }
 
-/** Calls as this device's member. On 401 or 403 it renews the token once, and tries again. */
-export const call: Call = async (name, input) => {
-  const { access, premium }: Endpoint = ENDPOINTS[name];
-  if (access === 'anyone') return send(name, input);
-
-  const attempt = async (member: Credentials | null, mayRenew: boolean): Promise<AnswerOf<typeof name>> => {
+/** Works as this device's member. On 401 or 403 it renews the token once, and tries again. */
+async function asMember<T>(work: (member: Credentials) => Promise<T>): Promise<T> {
+  const attempt = async (member: Credentials | null, mayRenew: boolean): Promise<T> => {
     if (!member) throw new Refusal('not_a_member');
     try {
-      if (premium) await reportSubscription(member);
-      return await send(name, input, member.token);
+      return await work(member);
     } catch (error) {
       if (!isDenied(error)) throw error;
       if (isRefusal(error, 'subscription_required')) lastReported = '';
@@ -71,7 +67,19 @@ export const call: Call = async (name, input) => {
     }
   };
   return attempt(await membership.read(), true);
+}
+
+export const call: Call = (name, input) => {
+  const { access, premium }: Endpoint = ENDPOINTS[name];
+  if (access === 'anyone') return send(name, input);
+  return asMember(async (member) => {
+    if (premium) await reportSubscription(member);
+    return send(name, input, member.token);
+  });
 };
+
+/** Sends nothing if the server has been told since launch. */
+export const tellSubscription = (): Promise<void> => asMember(reportSubscription);
 
 /** Creating or joining is the first use of groups, and so the moment to become a member. */
 export async function withMembership<T>(own: Diary, work: () => Promise<T>): Promise<T> {

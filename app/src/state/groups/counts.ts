@@ -8,7 +8,7 @@ import { localMoment } from '@gut-diary/core/time/moment';
 import { addMonths, monthOf, monthRange, type Month } from '@gut-diary/core/time/month';
 import pLimit from 'p-limit';
 import { knownGroups, refresh, takeGroup } from './cache';
-import { call, isDenied, type Call } from './client';
+import { call, isDenied, tellSubscription, type Call } from './client';
 import { changeOutbox, useOutbox } from './outbox';
 
 export function monthSummary(slice: DiarySlice): MonthSummary {
@@ -66,3 +66,11 @@ export const shareCounts = (own: Diary): Promise<void> =>
       }
     }
   });
+
+/** Otherwise the others in a ranking would wait for counts that will not come. */
+export async function reportLapse(): Promise<void> {
+  if (!knownGroups().some(({ in_ranking }) => in_ranking)) return;
+  await tellSubscription().catch((error: unknown) => {
+    if (!isDenied(error)) throw error;
+  });
+}

@@ -4,9 +4,9 @@ import { create } from 'zustand';
 import { onForeground } from '../clock';
 import { cache } from './cache';
 import { finishLeaving } from './client';
-import { shareCounts } from './counts';
+import { reportLapse, shareCounts } from './counts';
 import { onLeaveAll } from './device';
-import { sendDraft, useOutbox } from './outbox';
+import { sendDraft, sendWithdrawals, useOutbox } from './outbox';
 import { waitAfter } from './retry';
 
 /** Lets a run of edits, or an import, end before counting. */
@@ -21,7 +21,11 @@ export function startErrands(own: Diary, isPremium: boolean): () => void {
   let [failures, stopped] = [0, false];
 
   async function run(): Promise<void> {
-    const errands = [finishLeaving(own), ...(isPremium ? [sendDraft(), shareCounts(own)] : [])];
+    const errands = [
+      finishLeaving(own),
+      sendWithdrawals(),
+      ...(isPremium ? [sendDraft(), shareCounts(own)] : [reportLapse()]),
+    ];
     const failed = (await Promise.allSettled(errands)).map(({ status }) => status === 'rejected');
     useIsErasing.setState(failed[0] === true, true);
     if (failed.includes(true)) runIn(waitAfter(failures++));
@@ -39,7 +43,9 @@ export function startErrands(own: Diary, isPremium: boolean): () => void {
     onLeaveAll(() => runIn()),
     onlineManager.subscribe((online) => online && runIn()),
     own.subscribe(({ records }) => records && runIn(SETTLE_MS)),
-    useOutbox.subscribe(({ draft }, before) => draft && draft !== before.draft && runIn()),
+    useOutbox.subscribe(
+      ({ draft, withdrawn }, before) => (draft !== before.draft || withdrawn !== before.withdrawn) && runIn(),
+    ),
     // A fresh list shows that the server is back, and may hold a new opt-in.
     cache.getQueryCache().subscribe((event) => {
       if (event.type === 'updated' && event.action.type === 'success' && event.query.queryKey[0] === 'listGroups')

@@ -2,8 +2,9 @@ import { API_ROOT } from '@gut-diary/core/groups/endpoints';
 import { HEARTBEAT_MS, LIVE_PATH, liveFrame, REFUSED_CLOSE_BASE, type LiveFrame } from '@gut-diary/core/groups/live';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { groupServer } from '@/platform/groupServer';
-import { refresh, takePost } from './cache';
+import { refresh } from './cache';
 import { membership } from './device';
+import { receivePost } from './outbox';
 import { waitAfter } from './retry';
 
 const SILENCE_MS = 2.5 * HEARTBEAT_MS;
@@ -30,7 +31,7 @@ function refreshSoon(): void {
 }
 
 function takeFrame(frame: LiveFrame | undefined): void {
-  if (frame?.type === 'post') takePost(frame.post);
+  if (frame?.type === 'post') void receivePost(frame.post);
   // Reading the feed again is how missed posts and removals arrive.
   else if (frame?.type === 'ready') void refresh();
   else if (frame?.type === 'members' || frame?.type === 'ranking') refreshSoon();

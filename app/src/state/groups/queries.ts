@@ -1,6 +1,6 @@
 import type { AnswerOf, EndpointName, InputOf } from '@gut-diary/core/groups/endpoints';
 import { shownPosts } from '@gut-diary/core/groups/feed';
-import { Refusal } from '@gut-diary/core/groups/refusal';
+import { isRefusal, Refusal } from '@gut-diary/core/groups/refusal';
 import { onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState, useSyncExternalStore } from 'react';
@@ -9,6 +9,7 @@ import { groups as text } from '@/text/groups';
 import { useIsSample } from '../diary';
 import { feedKey, refresh } from './cache';
 import { isDenied, type Call } from './client';
+import { useOutbox } from './outbox';
 import { useSource } from './session';
 
 const RETRY_MS = 10_000;
@@ -17,7 +18,7 @@ export interface Answer<T> {
   /** The server's answer, or the saved one. */
   data: T | undefined;
   /** "unavailable": the server refuses, even with a new token. */
-  problem: 'offline' | 'unavailable' | null;
+  problem: 'offline' | 'unavailable' | 'banned' | null;
   retry: () => unknown;
 }
 
@@ -37,6 +38,7 @@ function useProblem({ error, isPending }: { error: unknown; isPending: boolean }
   const [lastError, setLastError] = useState(error);
   if (!isPending && error !== lastError) setLastError(error);
   if (isSample) return null;
+  if (isRefusal(lastError, 'banned')) return 'banned';
   if (isDenied(lastError)) return 'unavailable';
   return lastError || !isOnline ? 'offline' : null;
 }
@@ -59,8 +61,14 @@ export function useFeed(id: string) {
     },
     cache,
   );
+  const withdrawn = useOutbox((outbox) => outbox.withdrawn);
   return {
-    data: useMemo(() => query.data && shownPosts(query.data.pages), [query.data]),
+    data: useMemo(
+      () =>
+        query.data &&
+        shownPosts(query.data.pages).filter((post) => !withdrawn.some(({ postId }) => postId === post.id)),
+      [query.data, withdrawn],
+    ),
     problem: useProblem(query),
     retry: () => query.refetch(),
     readOlder: query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined,
