@@ -25,6 +25,7 @@ import {
 } from './support/groups';
 import { importCsv } from './support/import';
 import { buyPremium, endPremium } from './support/premium';
+import { secretsOf } from './support/secrets';
 
 // The embedded database is made at its first use.
 test.beforeAll(({ request }) => request.get('/v1/health', { timeout: 170_000 }));
@@ -214,11 +215,11 @@ test('offline, saved posts and one draft outlive a restart; on reconnecting it i
   await post(page, 'A second');
   await expect(shown(page, 'One post is waiting')).toBeVisible();
 
+  await other.post(group, 'Missed');
+  await other.call('DELETE', `/groups/${group.id}/posts/${regretted.id}`);
   isCut = true;
   await page.context().setOffline(false);
   await page.reload();
-  await other.post(group, 'Missed');
-  await other.call('DELETE', `/groups/${group.id}/posts/${regretted.id}`);
   for (const text of ['Offline — showing saved posts', 'Said in haste', 'Waiting to be sent'])
     await expect(shown(page, text)).toBeVisible();
   await expect(composer(page)).toHaveValue('A second');
@@ -244,7 +245,7 @@ test('an old token is renewed unseen, a refused post goes back to the composer, 
 }) => {
   await openGroups(page);
   await createGroup(page, 'Morning club', 'Fern');
-  const { renewal_secret } = await page.evaluate(() => JSON.parse(localStorage['secret.groups.member.v1']));
+  const { renewal_secret } = JSON.parse((await secretsOf(page))['groups.member.v1']);
   await expect(await request.post('/v1/tokens', { data: { renewal_secret } })).toBeOK();
 
   await post(page, 'Go kill yourself', { first: true });
@@ -259,7 +260,7 @@ test('an old token is renewed unseen, a refused post goes back to the composer, 
   await openSetting(page, 'Delete all');
   await page.getByLabel('Type DELETE to confirm').fill('delete');
   await button(page, 'Delete everything').click();
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('secret.groups');
+  await expect.poll(() => secretsOf(page)).toEqual({});
   expect((await request.post('/v1/tokens', { data: { renewal_secret } })).status()).toBe(401);
 });
 
@@ -286,7 +287,7 @@ test('leaving all groups needs no subscription, and is finished on the server la
 
   await page.goto('/');
   await page.unrouteAll();
-  await expect.poll(() => page.evaluate(() => Object.keys(localStorage).join())).not.toContain('secret.groups');
+  await expect.poll(() => secretsOf(page)).toEqual({});
   expect([await other.feed(group), (await other.members(group)).length]).toEqual([[], 1]);
 
   const requests = watchRequests(page, baseURL);
