@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
@@ -33,8 +34,17 @@ export default defineConfig(
   },
   {
     files: ['{core,app}/src/**/*.{ts,tsx}'],
-    // No logging: a log line is where health data leaks.
-    rules: { 'no-console': 'error', 'no-restricted-properties': ['error', ...missingOnHermes] },
+    plugins: { lingui },
+    rules: {
+      // A log line is where health data leaks.
+      'no-console': 'error',
+      'no-restricted-properties': ['error', ...missingOnHermes],
+      // A message made when its module loads would stay in the first language.
+      'lingui/t-call-in-function': 'error',
+      // A translator needs the name of each value.
+      'lingui/no-expression-in-message': 'error',
+      'lingui/no-single-variables-to-translate': 'error',
+    },
   },
   {
     files: ['app/src/**/*.{ts,tsx}'],

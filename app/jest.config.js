@@ -16,6 +16,7 @@ const TRANSFORMED = [
   'p-limit',
   'yocto-queue',
   'make-plural',
+  '@lingui',
   'saxen',
 ];
 

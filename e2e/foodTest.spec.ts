@@ -1,10 +1,12 @@
 import { expect, test } from '@playwright/test';
-import { exportCsv } from '../core/src/files/export/csv';
 import { finish } from '../core/src/job';
 import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../core/test/evidence/foodTests/fixtures';
 import { button, goBack, openApp, openSample, openSetting, sheet } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium } from './support/premium';
+import { importBundled } from './support/core';
+
+const { exportCsv } = await importBundled('core/src/files/export/csv.ts');
 
 const importRecords = (page, records) => importCsv(page, Buffer.from(finish(exportCsv(records))).toString());
 

@@ -11,8 +11,10 @@ export async function chooseFiles(page, files) {
 export const csvFile = (text, name = 'diary.csv') => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
 
 export async function confirmImport(page) {
-  await button(page, /^Import [\d,]+ entr/).click({ timeout: 60_000 });
-  await expect(page.getByRole('heading', { name: /^[\d,]+ entr(y|ies) added$/ })).toBeVisible({ timeout: 60_000 });
+  await button(page.getByRole('main', { name: 'Import' }), /^Import( [\d,]+ entr|$)/).click({ timeout: 60_000 });
+  await expect(page.getByRole('heading', { name: /^([\d,]+ entr(y|ies) added|Imported)$/ })).toBeVisible({
+    timeout: 60_000,
+  });
 }
 
 /** Loads a diary in our own CSV through the screens, from any tab, and ends on Home. */

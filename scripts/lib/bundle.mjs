@@ -1,4 +1,15 @@
+import { readFileSync } from 'node:fs';
+import { expandMacros } from './macros.mjs';
 import { ROOT } from './shell.mjs';
+
+const lingui = {
+  name: 'lingui',
+  setup: (build) =>
+    build.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
+      const contents = await expandMacros(readFileSync(path, 'utf8'), path);
+      return contents && { contents, loader: 'ts' };
+    }),
+};
 
 /** Bundles TypeScript for plain Node, which cannot load it, and under --jitless cannot run a loader either. */
 export async function bundle(entry, options) {
@@ -10,6 +21,7 @@ export async function bundle(entry, options) {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    plugins: [lingui],
     logLevel: 'warning',
     outExtension: { '.js': '.mjs' },
     // These find files of their own at run time.

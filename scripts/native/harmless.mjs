@@ -25,6 +25,9 @@ export const HARMLESS = [
   ...uses('d3-selection', 'document'),
   ...uses('d3-zoom', 'SVGElement'),
 
+  // app/src/platform/pluralRules.ts supplies it.
+  ...['@lingui/core', 'intl-pluralrules'].flatMap((owner) => uses(owner, 'Intl.PluralRules')),
+
   // Loaded only after app/src/platform/fullTextDecoder.ts has supplied it.
   ...['@cantoo/fontkit', '@cantoo/pdf-lib', 'restructure'].flatMap((owner) => uses(owner, 'TextDecoder(label)')),
 ];

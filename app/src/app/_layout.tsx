@@ -1,3 +1,4 @@
+import '@/text/language';
 import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
 import { FoodSheet } from '@/features/food/FoodSheet';
 import { GroupsService } from '@/features/groups/GroupsService';

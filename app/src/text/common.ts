@@ -1,6 +1,5 @@
 import { plural } from '@gut-diary/core/text/plural';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
-import { formatNumber } from './format';
+import { formatDuration, formatNumber } from './format';
 
 /** "1 day", "1,200 days": the form that fits, with the number as the locale writes it. */
 export const counted = (count: number, one: string, other: string): string =>
@@ -33,10 +32,5 @@ export const common = {
   hours: (count: number) => counted(count, '# hour', '# hours'),
   entries: (count: number) => counted(count, '# entry', '# entries'),
   stools: (count: number) => counted(count, '# stool', '# stools'),
-
-  /** "25 min", "3 h", "4 days". */
-  duration(ms: number): string {
-    if (ms < HOUR_MS - MINUTE_MS / 2) return `${formatNumber(Math.max(1, Math.round(ms / MINUTE_MS)))} min`;
-    return ms < 2 * DAY_MS ? `${formatNumber(Math.round(ms / HOUR_MS))} h` : common.days(Math.floor(ms / DAY_MS));
-  },
+  duration: formatDuration,
 };

@@ -93,7 +93,7 @@ export const importText = {
   },
   showMore: (count: number) => `Show ${formatNumber(count)} more`,
   done: {
-    heading: (count: number) => `${common.entries(count)} added`,
+    heading: (count: number) => (count ? `${common.entries(count)} added` : 'Imported'),
     see: 'See the calendar',
     undo: 'Undo this import',
   },

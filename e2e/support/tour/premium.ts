@@ -1,10 +1,12 @@
-import { exportCsv } from '../../../core/src/files/export/csv';
 import { finish } from '../../../core/src/job';
 import { lactoseTest, ordinary, stoolsOf } from '../../../core/test/evidence/foodTests/fixtures';
 import { button, openApp, openSample, openSetting, openTab } from '../app';
 import { chooseFiles, confirmImport, csvFile } from '../import';
 import { buyPremium } from '../premium';
 import { guide, heading, radio, shown } from './guide';
+import { importBundled } from '../core';
+
+const { exportCsv } = await importBundled('core/src/files/export/csv.ts');
 
 export async function sampleDiary({ page }, check) {
   const { stop, press, back, peek, setting } = guide(page, check);
