@@ -202,7 +202,9 @@ export async function live({ seed, feed, steps, deleteAllAt }) {
     turnOff: async (device) => (await device.state())?.mode === 'on' && disconnect(device.diary),
     turnOn,
     backUp: async (device) => void (backup = await device.versions()),
-    async restore({ diary, clock }) {
+    async restore({ diary, clock, versions }) {
+      const isInBackup = (id) => backup.some((version) => version.id === id && version.body);
+      promises.broughtBack((await versions()).flatMap(({ id, body }) => (!body && isInBackup(id) ? id : [])));
       promises.wanted(backup.map(({ id }) => id));
       await restore(diary, backup, { bringBackDeleted: true, now: clock.now });
     },

@@ -65,6 +65,9 @@ export function createPromises() {
     /** The user has asked for these back, or chosen to keep them. */
     wanted: (ids) => ids.forEach(contest),
 
+    /** The user has asked for an earlier state of these, in place of whatever was answered since. */
+    broughtBack: (ids) => answers.forEach(({ id }, key) => ids.includes(id) && answers.delete(key)),
+
     isOwed: (id) => owed.get(id)?.has('user'),
 
     /** Across a Delete all, what the user keeps may hold an answer that another device had taken back. */
