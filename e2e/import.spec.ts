@@ -80,6 +80,37 @@ test('a workbook that cannot tell its time column or its date order asks', async
   await expect(button(page, /^2 March, type 6/)).toBeVisible();
 });
 
+test('taps: answering a question again, or cancelling it, keeps what was chosen in the preview', async ({ page }) => {
+  await openApp(page, { now: NOW });
+  await importCsv(page, 'time,kind,bristol\n2026-03-02T09:00Z,bowel,4');
+  await openSetting(page, 'Import');
+  await chooseFiles(page, csvFile('Date,Time,Bristol,Food\n02/03/2026,08:00,,Onion\n02/03/2026,09:00,5,'));
+  await button(page, /^Day first/).click();
+  const doubles = page.getByRole('switch', { name: /^Add 1 likely double/ });
+  await doubles.click();
+  await button(page, 'Onion, FODMAPs · once').click();
+  await sheet(page).getByRole('checkbox', { name: 'FODMAPs' }).click();
+  await page.getByRole('switch', { name: /^Keep as its own chip/ }).click();
+  await button(sheet(page), 'Done').click();
+  await expect(sheet(page)).toBeHidden();
+
+  for (const [dates, answer] of [
+    ['Day first', /^Month first/],
+    ['Month first', 'Cancel'],
+    ['Month first', /^Day first/],
+  ]) {
+    await button(page, `Dates, ${dates}`).click();
+    await button(page, answer).click();
+    await expect(button(page, 'Onion, Its own chip · once')).toBeVisible();
+  }
+  await expect(doubles).toBeChecked();
+  await confirmImport(page);
+  await expect(heading(page, '2 entries added')).toBeVisible();
+  await button(page, 'See the calendar').click();
+  await button(page, 'Food').click();
+  await expect(sheet(page).getByText('Onion', { exact: true })).toBeVisible();
+});
+
 test('an export moves the diary to another device, and adds nothing to its own', async ({ page, browser, baseURL }) => {
   async function exported(device) {
     await openSetting(device, 'Export CSV');

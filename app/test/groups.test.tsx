@@ -85,6 +85,27 @@ test('creating a group again after a lost answer sends the same id', async () =>
   expect(groupIds).toEqual([expect.any(String), groupIds[0]]);
 });
 
+test('a refusal is worded from its code and fields, and by the server only where its code is unknown', async () => {
+  const answer = globalThis.fetch;
+  let refusal = { error: 'too_many_groups', message: 'No' };
+  globalThis.fetch = async (url, init) =>
+    url.endsWith('/groups') && init.method === 'POST'
+      ? { status: 409, headers: new Map(), json: async () => refusal }
+      : answer(url, init);
+  await createGroup();
+  await screen.findByText('You can be in 20 groups at most. Leave one first.');
+  for (const [sent, shown] of [
+    [{ error: 'abusive_text', message: 'No', words: 'club' }, /^The group rules do not allow “club”/],
+    [{ error: 'invalid', message: 'body/name Invalid input' }, 'The request is not valid.'],
+    [{ error: 'closed', message: 'No new groups today.' }, 'No new groups today.'],
+  ]) {
+    refusal = sent;
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await press('Create group');
+    await screen.findByText(shown);
+  }
+});
+
 test('a burst of changes by others costs one reading of the feed', async () => {
   await createGroup();
   await screen.findByText('K7M2PQ9X');

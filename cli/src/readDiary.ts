@@ -1,3 +1,4 @@
+import { columnName } from '@gut-diary/core/files/import/messages';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import type { DiaryRecord } from '@gut-diary/core/diary/records/types';
@@ -50,7 +51,9 @@ function ask(question: Question): string {
   }
   const [what, flag] =
     question.topic === 'timeColumn' ? ['when it happened', '--time-column'] : ['the Bristol type', '--bristol-column'];
-  const options = question.options.map(({ number, name, examples }) => `\n  ${number}  ${name} (${examples[0]})`);
+  const options = question.options.map(
+    (column) => `\n  ${column.number}  ${columnName(column)} (${column.examples[0]})`,
+  );
   if (question.mayBeNone) options.push(`\n  ${NO_COLUMN}  none of these`);
   return `${question.file}: which column holds ${what}? Say with ${flag} N.${options.join('')}`;
 }

@@ -1,6 +1,5 @@
 // Whole words only: parts of words are found in "tranylcypromine", "Ansporn" and a mistyped "consultant". Anatomy and
 // swearing are how people here describe their bodies and their day, and are not listed.
-import { abuseMessage } from '@gut-diary/core/groups/messages';
 import { Refusal } from '@gut-diary/core/groups/refusal';
 import {
   collapseDuplicatesTransformer,
@@ -98,5 +97,5 @@ export function abuseIn(typed: string): string | undefined {
 
 export function refuseAbuse(text: string, code: 'abusive_text' | 'abusive_nickname'): void {
   const words = abuseIn(text);
-  if (words) throw new Refusal(code, abuseMessage(words));
+  if (words) throw new Refusal(code, { words });
 }

@@ -14,6 +14,7 @@ import { callerWith, isSubscribed, lockGroup, requireMembership, tokenOf, type C
 import type { Db } from './db/store';
 import { handlers } from './handlers';
 import type { Context, Services } from './handlers/handler';
+import { faultMessage } from './messages';
 import { networkOf, spend, type LimitName } from './rateLimits';
 import { wrongSecretLimit } from './wrongSecrets';
 
@@ -49,7 +50,7 @@ async function answer(name: EndpointName, services: Services, request: FastifyRe
   const { access, premium, creates }: Endpoint = ENDPOINTS[name];
   const [db, now] = [await services.database(), services.now()];
   const me = access === 'anyone' ? null : await identify(name, request, db, now);
-  if (request.validationError) throw new Refusal('invalid', request.validationError.message);
+  if (request.validationError) throw new Refusal('invalid', { message: request.validationError.message });
 
   reply.code(creates ? 201 : 200);
   const context: Context = { ...services, db, now, network: networkOf(request.ip), repeated: () => reply.code(200) };
@@ -84,6 +85,10 @@ export function addRoutes(server: FastifyInstance, services: Services): void {
       url: path,
       schema: schemaOf(name, ENDPOINTS[name]),
       attachValidation: true,
+      schemaErrorFormatter: (faults, part) =>
+        new Error(
+          faults.map(({ instancePath, message = '' }) => `${part}${instancePath} ${faultMessage(message)}`).join(', '),
+        ),
       exposeHeadRoute: false,
       handler: async (request, reply) => (await answer(name, services, request, reply)) ?? {},
     });

@@ -181,6 +181,20 @@ describe('posts', () => {
       [422, 'wh0re'],
       [422, 'porn'],
     ]);
+    expect(answers.map(({ body }) => body.words)).toEqual(['kill yourself', 'wh0re', 'porn']);
+  });
+
+  test('a refusal says in English what is wrong', async () => {
+    const { id, owner } = await groupWith(origin);
+    for (const nickname of ['ab', '\u200b\u200b\u200b'])
+      expect((await owner.call('rename', { id, body: { nickname } })).body).toEqual({
+        error: 'invalid',
+        message: 'body/nickname A nickname has 3 to 20 characters.',
+      });
+    expect((await owner.call('leaveGroup', { id: randomUUID() })).body).toEqual({
+      error: 'not_a_member',
+      message: 'You are not in this group.',
+    });
   });
 });
 

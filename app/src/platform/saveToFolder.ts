@@ -1,19 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { Directory } from 'expo-file-system';
 import { Alert } from 'react-native';
-import { common } from '@/text/common';
-import { filesText as text } from '@/text/files';
 import type { Delivery, OutgoingFile } from './fileTypes';
 import { showToast } from './toast';
 
 export const askWhere = (): Promise<'folder' | 'share' | null> =>
   new Promise((choose) =>
     Alert.alert(
-      text.where,
-      text.folderHint,
+      t`Where should the file go?`,
+      t`To save it, choose a folder such as Documents. Android does not offer Download itself.`,
       [
-        { text: common.cancel, style: 'cancel', onPress: () => choose(null) },
-        { text: text.share, onPress: () => choose('share') },
-        { text: text.save, onPress: () => choose('folder') },
+        { text: t`Cancel`, style: 'cancel', onPress: () => choose(null) },
+        { text: t({ message: 'Share', context: 'verb' }), onPress: () => choose('share') },
+        { text: t`Save to a folder`, onPress: () => choose('folder') },
       ],
       { cancelable: true, onDismiss: () => choose(null) },
     ),
@@ -33,6 +32,6 @@ export async function saveToFolder({ name, mimeType, bytes }: OutgoingFile): Pro
     file.delete();
     throw error;
   }
-  showToast(text.saved);
+  showToast(t`Saved to the folder`);
   return 'saved';
 }

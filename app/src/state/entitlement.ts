@@ -10,11 +10,11 @@ import {
 } from '@gut-diary/core/premium/trial';
 import type { Diary } from '@gut-diary/core/diary/store/diary';
 import { HOUR_MS } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { loadProvider, seller } from '@/platform/seller';
 import { showErrorToast } from '@/platform/toast';
-import { common } from '@/text/common';
 import { onForeground, useNow } from './clock';
 import { useIsSample, useOwnDiary } from './diary';
 
@@ -100,7 +100,9 @@ export function useInsightsAccess(): InsightsAccess {
     isPremium,
     async startTrial() {
       if (isSample) return;
-      await ownDiary.write((writer) => startTrial(writer, Date.now())).catch(() => showErrorToast(common.saveFailed));
+      await ownDiary
+        .write((writer) => startTrial(writer, Date.now()))
+        .catch(() => showErrorToast(t`Not saved. Check that there is free storage, then try again.`));
     },
   };
 }

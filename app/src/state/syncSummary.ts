@@ -1,5 +1,6 @@
 import { isStuck, SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
-import { syncStatus } from '@/text/syncStatus';
+import { t } from '@lingui/core/macro';
+import { lastSynced, problemTitle } from '@/text/syncStatus';
 import { useNow } from './clock';
 import { useOwnDiary } from './diary';
 import { useLocal } from './query';
@@ -9,10 +10,10 @@ export function useSyncSummary(): string | undefined {
   const state = useLocal<SyncState>(useOwnDiary(), SYNC_KEY).data;
   const now = useNow();
   if (!state || state.mode === 'off') return undefined;
-  if (state.mode === 'deleting') return syncStatus.deleting;
-  if (state.problem) return syncStatus.problems[state.problem];
-  if (isStuck(state, now)) return syncStatus.stuck;
+  if (state.mode === 'deleting') return t`Deleting from your cloud`;
+  if (state.problem) return problemTitle(state.problem);
+  if (isStuck(state, now)) return t`Sync is not finishing`;
   const { damaged, tooNew, otherKeyIds } = state.findings;
-  if (damaged || tooNew || otherKeyIds.length || state.undecided.length) return syncStatus.needsAttention;
-  return syncStatus.lastSynced(state.syncedAt, now);
+  if (damaged || tooNew || otherKeyIds.length || state.undecided.length) return t`Needs your attention`;
+  return lastSynced(state.syncedAt, now);
 }

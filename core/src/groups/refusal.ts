@@ -1,8 +1,4 @@
-import { refusalMessages } from './messages';
-
-export type RefusalCode = keyof typeof refusalMessages;
-
-const REFUSAL_STATUS: Record<RefusalCode, number> = {
+const STATUSES = {
   invalid: 400,
   unauthorised: 401,
   banned: 403,
@@ -23,15 +19,29 @@ const REFUSAL_STATUS: Record<RefusalCode, number> = {
   unavailable: 503,
 };
 
+export type RefusalCode = keyof typeof STATUSES;
+
+interface Details {
+  /** In English, where there is more to say than the code does. */
+  message?: string;
+  status?: number;
+  /** What the group rules do not allow, as it was typed. */
+  words?: string;
+}
+
 /** Why a call was not carried out. The server throws it to answer, and the app throws it on hearing. */
 export class Refusal extends Error {
+  readonly status: number;
+  readonly words?: string;
+
   constructor(
     /** A newer server may send a code that this version does not know. */
     readonly code: RefusalCode | (string & {}),
-    message = refusalMessages[code as RefusalCode],
-    readonly status = REFUSAL_STATUS[code as RefusalCode],
+    { message, status = STATUSES[code as RefusalCode], words }: Details = {},
   ) {
     super(message);
+    this.status = status;
+    this.words = words;
   }
 }
 

@@ -8,7 +8,11 @@ import {
   PAGE_POSTS,
   POST_LENGTH,
 } from './limits';
-import { inputMessages } from './messages';
+
+/** What can be wrong with typed text. The rules give these in place of sentences, for the app and the server to word. */
+export type InputFault = 'nickname' | 'groupName' | 'inviteCode' | 'longPost' | 'emptyPost' | 'controlCharacter';
+
+const fault = (name: InputFault) => name;
 
 export const id = z.guid().toLowerCase();
 export const month = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
@@ -19,21 +23,23 @@ const count = z.int().min(0).max(MONTHLY_COUNT);
 // Direction overrides would let a name turn the text around it backwards.
 const isPlain = (text: string) => !/[\p{Cc}\u202a-\u202e]/u.test(text.replace(/[\t\n\r]/g, ''));
 
-const name = ({ min, max }: { min: number; max: number }, message: string) =>
+const isVisible = (text: string) => !/^[\s\p{Default_Ignorable_Code_Point}]+$/u.test(text);
+
+const name = ({ min, max }: { min: number; max: number }, wrongLength: InputFault) =>
   z
     .string()
     .overwrite((text) => text.normalize().replace(/\s+/g, ' ').trim())
-    .min(min, message)
-    .max(max, message)
-    .refine(isPlain, inputMessages.controlCharacter);
+    .min(min, wrongLength)
+    .max(max, wrongLength)
+    .refine(isPlain, fault('controlCharacter'));
 
-export const nickname = name(NICKNAME_LENGTH, inputMessages.nickname);
-export const groupName = name(GROUP_NAME_LENGTH, inputMessages.groupName);
+export const nickname = name(NICKNAME_LENGTH, 'nickname').refine(isVisible, fault('nickname'));
+export const groupName = name(GROUP_NAME_LENGTH, 'groupName');
 
 export const inviteCode = z
   .string()
   .overwrite((text) => text.replace(/[\s-]/g, '').toUpperCase())
-  .regex(new RegExp(`^[A-Za-z0-9]{${INVITE_CODE_LENGTH}}$`), inputMessages.inviteCode);
+  .regex(new RegExp(`^[A-Za-z0-9]{${INVITE_CODE_LENGTH}}$`), fault('inviteCode'));
 
 export const summary = z.strictObject({
   bowelCount: count,
@@ -54,10 +60,10 @@ export const counts = z.strictObject({ bowel_count: count, gas_count: count });
 export const newPost = z
   .strictObject({
     id,
-    body: z.string().trim().max(POST_LENGTH, inputMessages.longPost).refine(isPlain, inputMessages.controlCharacter),
+    body: z.string().trim().max(POST_LENGTH, fault('longPost')).refine(isPlain, fault('controlCharacter')),
     summary: summary.nullish(),
   })
-  .refine((post) => post.body !== '' || Boolean(post.summary), { path: ['body'], error: inputMessages.emptyPost });
+  .refine((post) => post.body !== '' || Boolean(post.summary), { path: ['body'], error: fault('emptyPost') });
 export type NewPost = z.output<typeof newPost>;
 
 export const REPORT_REASONS = ['abuse', 'dangerous', 'spam', 'other'] as const;

@@ -7,7 +7,11 @@ const instant = z.iso.datetime();
 const role = z.enum(['owner', 'member']);
 
 export const done = z.object({});
-export const refusal = z.object({ error: z.string(), message: z.string() });
+export const refusal = z.object({
+  error: z.string(),
+  message: z.string().describe('In English'),
+  words: z.string().optional().describe('What the group rules do not allow, as it was typed'),
+});
 export const about = z.object({ contact: z.string() });
 export const health = z.object({ status: z.literal('ok') });
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { GROUPS_PER_MEMBER, MEMBERS_PER_GROUP } from '@gut-diary/core/groups/limits';
-import { inputMessages } from '@gut-diary/core/groups/messages';
 import { isRefusal, Refusal } from '@gut-diary/core/groups/refusal';
 import type { Group } from '@gut-diary/core/groups/responses';
 import { and, asc, eq, inArray, ne, sql } from 'drizzle-orm';
@@ -46,7 +45,6 @@ async function freeNickname(tx: Db, { group_id, member_id }: Place, nickname: st
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[\s\p{Default_Ignorable_Code_Point}]/gu, '');
-  if (!nickname_key) throw new Refusal('invalid', inputMessages.nickname);
   refuseAbuse(nickname, 'abusive_nickname');
   const others = and(eq(memberships.group_id, group_id), ne(memberships.member_id, member_id));
   if (await tx.$count(memberships, and(others, eq(memberships.nickname_key, nickname_key))))

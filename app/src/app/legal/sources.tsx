@@ -1,1 +1,1 @@
-export { SourcesScreen as default } from '@/features/legal/SourcesScreen';
+export { SourcesScreen as default } from '@/features/legal/screens';

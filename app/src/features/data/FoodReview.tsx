@@ -1,9 +1,8 @@
 import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { FoodMatch } from '@gut-diary/core/files/import/foods';
+import { plural, t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
-import { common } from '@/text/common';
-import { importText } from '@/text/data';
 import { entryText } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled, Section } from '@/ui/Card';
@@ -11,8 +10,6 @@ import { Chip, ChipGroup } from '@/ui/Chip';
 import { List, Row, SwitchRow } from '@/ui/List';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { ShortList } from './ShortList';
-
-const text = importText.foods;
 
 type OnChange = (food: FoodMatch) => void;
 
@@ -23,18 +20,21 @@ export function FoodReview({ foods, onChange }: { foods: readonly FoodMatch[]; o
 
   function chipsOf({ chipIds, ownChip, unknown }: FoodMatch): string {
     const labels = chips.filter(({ id }) => chipIds.includes(id)).map((chip) => entryText.chip(chipName(chip)));
-    return [...labels, ...(ownChip ? [text.ownChip] : [])].join(', ') || (unknown ? text.unknown : text.none);
+    return [...labels, ...(ownChip ? [t`Its own chip`] : [])].join(', ') || (unknown ? t`Not recognised` : t`No chip`);
   }
 
   if (!foods.length) return null;
   return (
-    <Section title={text.title} note={text.note}>
+    <Section
+      title={t`Foods`}
+      note={t`Tap a food to change its chips, or to keep it as a chip of its own. Your words are kept either way.`}
+    >
       <ShortList items={foods}>
         {(food) => (
           <Row
             key={food.words}
             title={food.words}
-            detail={`${chipsOf(food)} · ${text.times(food.times)}`}
+            detail={`${chipsOf(food)} · ${plural({ count: food.times }, { one: 'once', other: '# times' })}`}
             onPress={() => setOpenWords(food.words)}
           />
         )}
@@ -55,10 +55,10 @@ function FoodMatchSheet({ food, onChange, onClose }: { food: FoodMatch; onChange
       ref={sheet}
       title={food.words}
       onClose={onClose}
-      footer={<Button large label={common.done} onPress={() => sheet.current?.close()} />}
+      footer={<Button large label={t`Done`} onPress={() => sheet.current?.close()} />}
     >
-      <Labelled label={text.countsAs}>
-        <ChipGroup label={text.countsAs}>
+      <Labelled label={t`Counts as`}>
+        <ChipGroup label={t`Counts as`}>
           {offeredChips(chips).map((chip) => (
             <Chip
               key={chip.id}
@@ -71,8 +71,8 @@ function FoodMatchSheet({ food, onChange, onClose }: { food: FoodMatch; onChange
       </Labelled>
       <List>
         <SwitchRow
-          title={text.keep}
-          detail={text.keepDetail}
+          title={t`Keep as its own chip`}
+          detail={t`Insights then rates this food by itself`}
           on={food.ownChip}
           onChange={(ownChip) => onChange({ ...food, ownChip })}
         />

@@ -1,21 +1,18 @@
 import { IMPORTS_KEY, undoImport, type PastImport } from '@gut-diary/core/files/import/history';
 import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { formatDate } from '@gut-diary/core/text/format';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { ANALYSIS_KEY } from '@/state/analysis';
 import { useDiary } from '@/state/diary';
 import { useLocal } from '@/state/query';
 import { useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { importText } from '@/text/data';
-import { formatDate } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { List, Row } from '@/ui/List';
-
-const text = importText.history;
 
 export function History() {
   const imports = useLocal<PastImport[]>(useDiary(), IMPORTS_KEY).data;
@@ -23,18 +20,18 @@ export function History() {
   return (
     <>
       {imports ? (
-        <Section title={text.title}>
+        <Section title={t`Earlier imports`}>
           <List>
             {imports.map((past) => (
               <Row
                 key={past.id}
                 title={past.files.join(', ')}
-                detail={`${common.entries(past.count)} · ${formatDate(dayOf(localMoment(past.at), 0))}`}
+                detail={`${plural({ count: past.count }, { one: '# entry', other: '# entries' })} · ${formatDate(dayOf(localMoment(past.at), 0))}`}
               >
                 <Button
                   kind="quiet"
-                  label={common.undo}
-                  spokenLabel={text.undo(past.files.join(', '))}
+                  label={t`Undo`}
+                  spokenLabel={t`Undo the import of ${{ files: past.files.join(', ') }}`}
                   onPress={() => setUndoing(past)}
                 />
               </Row>
@@ -62,10 +59,17 @@ export function UndoSheet({ past, onUndone, onClose }: UndoProps) {
   }
   return (
     <ConfirmSheet
-      title={text.question}
-      text={text.effect(past.count)}
-      confirm={text.confirm}
-      onConfirm={async () => (await save(undo, text.undone)) && onUndone?.()}
+      title={t`Undo this import?`}
+      text={plural(
+        { count: past.count },
+        {
+          one: 'This removes the # entry that it added. Any that you have edited since stay, as do all your other entries.',
+          other:
+            'This removes the # entries that it added. Any that you have edited since stay, as do all your other entries.',
+        },
+      )}
+      confirm={t`Undo import`}
+      onConfirm={async () => (await save(undo, t`Import undone`)) && onUndone?.()}
       onClose={onClose}
     />
   );

@@ -1,7 +1,9 @@
-import { sourceNames } from '@gut-diary/core/files/import/messages';
-import { useState } from 'react';
-import { importText, spanText } from '@/text/data';
-import { formatNumber } from '@/text/format';
+import type { TimedRecord } from '@gut-diary/core/diary/records/types';
+import type { Tally } from '@gut-diary/core/diary/tally';
+import { sourceName } from '@gut-diary/core/files/import/messages';
+import { formatDate, formatDates, formatNumber, formatTime } from '@gut-diary/core/text/format';
+import { dayOf } from '@gut-diary/core/time/day';
+import { plural, t } from '@lingui/core/macro';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row, SwitchRow } from '@/ui/List';
@@ -14,17 +16,39 @@ import { optionsOf } from './QuestionStep';
 import { SkippedRows } from './SkippedRows';
 import type { Import, Preview } from './useImport';
 
-const text = importText.preview;
-const KINDS = Object.keys(text.kinds) as (keyof typeof text.kinds)[];
+const DOUBLES_NAMED = 5;
+
+type Kind = Exclude<keyof Tally, 'total' | 'span'>;
+
+const kindNames = (): Record<Kind, string> => ({
+  bowel: t`Bowel movements`,
+  gas: t({ message: 'Gas', comment: 'Flatulence' }),
+  blood: t`Blood alone`,
+  meals: t`Meals and drinks`,
+  doses: t`Medicine doses`,
+  checkIns: t`Day check-ins`,
+  other: t`Also: your foods, medicines and settings`,
+});
+
+function doublesText(records: readonly TimedRecord[]): string {
+  const named = records.slice(0, DOUBLES_NAMED).map((record) => {
+    const date = formatDate(dayOf(record, 0));
+    return 'untimed' in record && record.untimed ? date : `${date}, ${formatTime(record)}`;
+  });
+  const [times, more] = [named.join('; '), records.length - named.length];
+  return plural(more, {
+    0: `Your diary already has the same kind of entry at that time: ${times}.`,
+    other: `Your diary already has the same kind of entry at that time: ${times} and # more.`,
+  });
+}
 
 export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview }) {
   const { reading, counts } = preview;
   const [present, deleted, double] = [counts.present.total, counts.deleted.total, counts.double.total];
   // A file that is nothing but deleted entries was chosen to get them back.
-  const [restoreDeleted, setRestore] = useState(
-    () => !present && !counts.toAdd({ restoreDeleted: false, addDoubles: true }).total,
-  );
-  const [addDoubles, setAddDoubles] = useState(false);
+  const restoreDeleted =
+    preview.choices.restoreDeleted ?? (!present && !counts.toAdd({ restoreDeleted: false, addDoubles: true }).total);
+  const addDoubles = preview.choices.addDoubles ?? false;
   const toAdd = counts.toAdd({ restoreDeleted, addDoubles });
   const addsAnything = toAdd.total + toAdd.other > 0;
 
@@ -33,42 +57,56 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
       {addsAnything && (
         <Button
           large
-          label={text.confirm(toAdd.total)}
+          label={plural({ count: toAdd.total }, { 0: 'Import', one: 'Import # entry', other: 'Import # entries' })}
           onPress={() => flow.confirm(preview, { restoreDeleted, addDoubles })}
         />
       )}
-      <Button kind={addsAnything ? 'quiet' : 'primary'} label={text.another} onPress={() => void flow.choose()} />
+      <Button
+        kind={addsAnything ? 'quiet' : 'primary'}
+        label={t`Choose other files`}
+        onPress={() => void flow.choose()}
+      />
     </>
   );
-  const about = [reading.sources.map((source) => sourceNames[source]).join(', '), toAdd.span && spanText(toAdd.span)];
+  const about = [reading.sources.map(sourceName).join(', '), toAdd.span && formatDates(toAdd.span)];
   return (
-    <Screen title={importText.title} footer={footer}>
-      {flow.problem ? <Notice tone="danger" title={importText.refused} text={flow.problem} /> : null}
+    <Screen title={t`Import`} footer={footer}>
+      {flow.problem ? <Notice tone="danger" title={t`Nothing was imported`} text={flow.problem} /> : null}
       <Stack gap="xs">
-        <Heading announced>{toAdd.total || !toAdd.other ? text.toAdd(toAdd.total) : text.noEntries}</Heading>
+        <Heading announced>
+          {toAdd.total || !toAdd.other
+            ? plural(
+                { count: toAdd.total },
+                { 0: 'Nothing new to add', one: '# entry to add', other: '# entries to add' },
+              )
+            : t`No new entries`}
+        </Heading>
         <Text color="muted">{about.filter(Boolean).join(' · ')}</Text>
       </Stack>
       {(addsAnything || present + deleted + double > 0) && (
         <List>
-          {KINDS.filter((kind) => toAdd[kind]).map((kind) => (
-            <Row key={kind} title={text.kinds[kind]} value={formatNumber(toAdd[kind])} />
-          ))}
-          {present > 0 && <Row title={text.present} value={formatNumber(present)} />}
-          {reading.repeats > 0 && <Row title={text.repeats} value={formatNumber(reading.repeats)} />}
+          {(Object.entries(kindNames()) as [Kind, string][]).map(
+            ([kind, name]) => toAdd[kind] > 0 && <Row key={kind} title={name} value={formatNumber(toAdd[kind])} />,
+          )}
+          {present > 0 && <Row title={t`Already in your diary`} value={formatNumber(present)} />}
+          {reading.repeats > 0 && <Row title={t`Repeated in these files`} value={formatNumber(reading.repeats)} />}
           {deleted > 0 && (
             <SwitchRow
-              title={text.restore(deleted)}
-              detail={text.restoreDetail}
+              title={plural(
+                { count: deleted },
+                { one: 'Bring back # deleted entry', other: 'Bring back # deleted entries' },
+              )}
+              detail={t`In this file, and deleted from your diary earlier`}
               on={restoreDeleted}
-              onChange={setRestore}
+              onChange={(on) => flow.changeChoices(preview, { restoreDeleted: on })}
             />
           )}
           {double > 0 && (
             <SwitchRow
-              title={text.addDoubles(double)}
-              detail={text.doubles(counts.doubles)}
+              title={plural({ count: double }, { one: 'Add # likely double too', other: 'Add # likely doubles too' })}
+              detail={doublesText(counts.doubles)}
               on={addDoubles}
-              onChange={setAddDoubles}
+              onChange={(on) => flow.changeChoices(preview, { addDoubles: on })}
             />
           )}
         </List>
@@ -85,16 +123,19 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
 function Answered({ flow, preview }: { flow: Import; preview: Preview }) {
   const questions = new Map(preview.reading.answered.map((it) => [`${it.topic} ${it.layout}`, it]));
   if (!questions.size) return null;
+  const topics = {
+    timeColumn: t({ message: 'Time', comment: 'Of day' }),
+    bristolColumn: t`Bristol type`,
+    dateOrder: t`Dates`,
+  };
   return (
-    <Section title={importText.question.howRead}>
+    <Section title={t`How it is read`}>
       <List>
         {[...questions].map(([key, question]) => (
           <Row
             key={key}
-            title={importText.question.settled[question.topic]}
-            detail={
-              optionsOf(question).find(({ value }) => value === question.answer)?.title ?? importText.question.noColumn
-            }
+            title={topics[question.topic]}
+            detail={optionsOf(question).find(({ value }) => value === question.answer)?.title ?? t`No column`}
             onPress={() => flow.reconsider(preview, question)}
           />
         ))}

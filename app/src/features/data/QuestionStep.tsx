@@ -1,7 +1,7 @@
+import { columnName } from '@gut-diary/core/files/import/messages';
 import { NO_COLUMN, type Question } from '@gut-diary/core/files/import/questions';
-import { common } from '@/text/common';
-import { importText } from '@/text/data';
-import { formatDate } from '@/text/format';
+import { formatDate } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
@@ -10,38 +10,44 @@ import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import type { Import } from './useImport';
 
-const text = importText.question;
-
 export const optionsOf = (question: Question) =>
   question.topic === 'dateOrder'
     ? (['dmy', 'mdy'] as const).map((value) => ({
         value,
-        title: text.orders[value],
+        title: value === 'dmy' ? t`Day first` : t`Month first`,
         detail: formatDate(question.readings[value]),
       }))
-    : question.options.map(({ number, name, examples }) => ({
-        value: number,
-        title: name,
-        detail: examples.slice(0, 2).join('\n'),
+    : question.options.map((column) => ({
+        value: column.number,
+        title: columnName(column),
+        detail: column.examples.slice(0, 2).join('\n'),
       }));
+
+function asking(question: Question): string {
+  if (question.topic === 'dateOrder') return t`Which day is ${{ example: question.example }}?`;
+  return question.topic === 'timeColumn'
+    ? t`Which column says when it happened?`
+    : t`Which column holds the Bristol type?`;
+}
 
 export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Import['step'], { name: 'question' }> }) {
   const { question } = step;
   return (
-    <Screen title={importText.title} footer={<Button kind="secondary" label={common.cancel} onPress={flow.restart} />}>
+    <Screen
+      title={t`Import`}
+      footer={<Button kind="secondary" label={t`Cancel`} onPress={() => flow.leaveQuestion(step)} />}
+    >
       {flow.problem ? <Notice tone="danger" text={flow.problem} /> : null}
       <Stack gap="xs">
-        <Heading announced>
-          {question.topic === 'dateOrder' ? text.dateOrder(question.example) : text[question.topic]}
-        </Heading>
+        <Heading announced>{asking(question)}</Heading>
         <Text color="muted">{question.file}</Text>
       </Stack>
       <List>
         {optionsOf(question).map(({ value, title, detail }) => (
-          <Row key={value} title={title} detail={detail} onPress={() => flow.answer(step, question, value)} />
+          <Row key={value} title={title} detail={detail} onPress={() => flow.answer(step, value)} />
         ))}
         {'mayBeNone' in question && question.mayBeNone && (
-          <Row title={text.none} onPress={() => flow.answer(step, question, NO_COLUMN)} />
+          <Row title={t`None of these`} onPress={() => flow.answer(step, NO_COLUMN)} />
         )}
       </List>
     </Screen>

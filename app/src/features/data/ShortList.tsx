@@ -1,5 +1,5 @@
+import { plural } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
-import { importText } from '@/text/data';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 
@@ -13,7 +13,13 @@ export function ShortList<T>({ items, children }: { items: readonly T[]; childre
   return (
     <List>
       {items.slice(0, shown).map(children)}
-      {next > 0 && <Button kind="quiet" label={importText.showMore(next)} onPress={() => setShown(shown + STEP)} />}
+      {next > 0 && (
+        <Button
+          kind="quiet"
+          label={plural({ count: next }, { one: 'Show # more', other: 'Show # more' })}
+          onPress={() => setShown(shown + STEP)}
+        />
+      )}
     </List>
   );
 }

@@ -1,11 +1,10 @@
 import type { Skipped } from '@gut-diary/core/files/import/reading';
+import { plural } from '@lingui/core/macro';
 import { useMemo, useState } from 'react';
-import { importText } from '@/text/data';
 import { Section } from '@/ui/Card';
 import { Row } from '@/ui/List';
 import { ShortList } from './ShortList';
 
-const text = importText.skipped;
 const FIRST_LINES = 8;
 const MORE_LINES = 200;
 
@@ -30,7 +29,7 @@ export function SkippedRows({ skipped, withFiles }: { skipped: readonly Skipped[
   const groups = useMemo(() => grouped(skipped), [skipped]);
   if (!groups.length) return null;
   return (
-    <Section title={text.title(skipped.length)}>
+    <Section title={plural({ count: skipped.length }, { one: 'Skipped: # row', other: 'Skipped: # rows' })}>
       <ShortList items={groups}>
         {(group) => <Reason key={group.file + group.reason} {...group} file={withFiles ? group.file : ''} />}
       </ShortList>
@@ -41,10 +40,14 @@ export function SkippedRows({ skipped, withFiles }: { skipped: readonly Skipped[
 function Reason({ file, reason, lines }: Group) {
   const [shown, setShown] = useState(FIRST_LINES);
   const more = Math.max(0, lines.length - shown);
+  const numbers = lines.slice(0, shown).join(', ');
+  const where = more
+    ? plural(more, { one: `Lines ${numbers} and # more`, other: `Lines ${numbers} and # more` })
+    : plural({ count: lines.length }, { one: `Line ${numbers}`, other: `Lines ${numbers}` });
   return (
     <Row
       title={reason}
-      detail={[file, text.lines(lines.slice(0, shown), more)].filter(Boolean).join(' · ')}
+      detail={[file, where].filter(Boolean).join(' · ')}
       onPress={more ? () => setShown(shown + MORE_LINES) : undefined}
     />
   );

@@ -7,20 +7,23 @@ import { Refusal } from '@gut-diary/core/files/import/problems';
 import { Unanswered, type Answers, type Question } from '@gut-diary/core/files/import/questions';
 import { readTables } from '@gut-diary/core/files/import/read';
 import type { Reading } from '@gut-diary/core/files/import/reading';
-import type { Table } from '@gut-diary/core/files/import/table';
+import { plain, type Table } from '@gut-diary/core/files/import/table';
 import { between, runJob, type Pause } from '@gut-diary/core/job';
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { pickFiles } from '@/platform/files';
 import { newId } from '@/platform/random';
 import { useDiary, useProfile } from '@/state/diary';
 import { CancelledError, pauseForScreen } from '@/state/pause';
-import { importText as text } from '@/text/data';
 
 interface Chosen {
   files: string[];
   tables: Table[];
   /** By layout. */
   answers: Record<string, Answers>;
+  /** What the user has changed in a preview, which outlasts reading the files again. Foods go by their plain words. */
+  changedFoods: ReadonlyMap<string, Pick<FoodMatch, 'chipIds' | 'ownChip'>>;
+  choices: Partial<Choices>;
 }
 
 export interface Preview extends Chosen {
@@ -29,11 +32,20 @@ export interface Preview extends Chosen {
   counts: Forecast;
 }
 
+interface Asked extends Chosen {
+  question: Question;
+  /** The preview from which the user came to answer again. */
+  earlier?: Preview;
+}
+
 type Step =
   | { name: 'start' }
-  | ({ name: 'question'; question: Question } & Chosen)
+  | ({ name: 'question' } & Asked)
   | ({ name: 'preview' } & Preview)
   | { name: 'done'; result: PastImport };
+
+const readingLabel = () => t({ message: 'Reading', comment: 'Files are being read' });
+const unreadable = () => t`The file could not be opened. If it is in a cloud folder, download it first.`;
 
 /** The steps from choosing files to having them in the diary. */
 export function useImport() {
@@ -59,16 +71,17 @@ export function useImport() {
     setWork(null);
   }
 
-  async function read(chosen: Chosen, pause: Pause): Promise<Step> {
+  async function read(chosen: Chosen, pause: Pause, earlier?: Preview): Promise<Step> {
     try {
       const job = readTables(chosen.tables, profile, (layout) => chosen.answers[layout] ?? {});
       const reading = await runJob(job, between(0.2, 0.6, pause));
-      const foods = await runJob(matchFoods(reading.meals, profile), between(0.6, 0.7, pause));
+      const suggested = await runJob(matchFoods(reading.meals, profile), between(0.6, 0.7, pause));
+      const foods = suggested.map((food) => ({ ...food, ...chosen.changedFoods.get(plain(food.words)) }));
       const { entries } = await runJob(planImport(reading, foods, profile), between(0.7, 0.8, pause));
       const counts = await forecast(diary, entries, between(0.8, 1, pause));
       return { ...chosen, name: 'preview', reading, foods, counts };
     } catch (error) {
-      if (error instanceof Unanswered) return { ...chosen, name: 'question', question: error.question };
+      if (error instanceof Unanswered) return { ...chosen, name: 'question', question: error.question, earlier };
       throw error;
     }
   }
@@ -81,36 +94,53 @@ export function useImport() {
     restart: () => setStep({ name: 'start' }),
 
     async choose() {
-      const picked = await pickFiles({ multiple: true }).catch(() => setProblem(text.unreadable));
+      const picked = await pickFiles({ multiple: true }).catch(() => setProblem(unreadable()));
       if (!picked?.length) return;
       setStep({ name: 'start' });
-      await run(text.reading, text.unreadable, async (pause) => {
+      await run(readingLabel(), unreadable(), async (pause) => {
         const tables = await openFiles(picked, between(0, 0.2, pause));
-        return read({ files: picked.map(({ name }) => name), tables, answers: {} }, pause);
+        return read(
+          { files: picked.map(({ name }) => name), tables, answers: {}, changedFoods: new Map(), choices: {} },
+          pause,
+        );
       });
     },
 
-    answer({ files, tables, answers }: Chosen, { layout, topic }: Question, value: Answers[keyof Answers]) {
-      const given = { ...answers, [layout]: { ...answers[layout], [topic]: value } };
-      return run(text.reading, text.unreadable, (pause) => read({ files, tables, answers: given }, pause));
+    answer({ question: { layout, topic }, earlier, ...chosen }: Asked, value: Answers[keyof Answers]) {
+      const answers = { ...chosen.answers, [layout]: { ...chosen.answers[layout], [topic]: value } };
+      return run(readingLabel(), unreadable(), (pause) => read({ ...chosen, answers }, pause, earlier));
     },
 
-    reconsider: (chosen: Chosen, question: Question) => setStep({ ...chosen, name: 'question', question }),
+    reconsider: (preview: Preview, question: Question) =>
+      setStep({ ...preview, name: 'question', question, earlier: preview }),
 
-    changeFood: (preview: Preview, food: FoodMatch) =>
+    leaveQuestion({ earlier }: Asked) {
+      setProblem('');
+      setStep(earlier ? { ...earlier, name: 'preview' } : { name: 'start' });
+    },
+
+    changeFood: (preview: Preview, { words, chipIds, ownChip }: FoodMatch) =>
       setStep({
         ...preview,
         name: 'preview',
-        foods: preview.foods.map((other) => (other.words === food.words ? food : other)),
+        foods: preview.foods.map((food) => (food.words === words ? { ...food, chipIds, ownChip } : food)),
+        changedFoods: new Map(preview.changedFoods).set(plain(words), { chipIds, ownChip }),
       }),
 
+    changeChoices: (preview: Preview, changed: Partial<Choices>) =>
+      setStep({ ...preview, name: 'preview', choices: { ...preview.choices, ...changed } }),
+
     confirm: ({ reading, foods, files }: Preview, choices: Choices) =>
-      run(text.adding, text.failed, async (pause) => {
-        const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
-        const request = { id: newId(), at: Date.now(), sources: reading.sources, files, ...choices };
-        const result = await applyImport(diary, plan, request, between(0.1, 0.9, pause));
-        return { name: 'done', result };
-      }),
+      run(
+        t`Adding to your diary`,
+        t`Your diary is as it was. Check that there is free storage, then try again.`,
+        async (pause) => {
+          const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
+          const request = { id: newId(), at: Date.now(), sources: reading.sources, files, ...choices };
+          const result = await applyImport(diary, plan, request, between(0.1, 0.9, pause));
+          return { name: 'done', result };
+        },
+      ),
   };
 }
 

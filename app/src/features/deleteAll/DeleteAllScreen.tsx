@@ -1,4 +1,5 @@
 import { SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Cloud from 'lucide-react-native/icons/cloud';
@@ -9,8 +10,6 @@ import { useIsSample, useOwnDiary } from '@/state/diary';
 import { IN_USE_KEY } from '@/state/groups/device';
 import { useLocal } from '@/state/query';
 import { deleteEverything } from '@/state/wipe';
-import { common } from '@/text/common';
-import { deleteAll as text } from '@/text/deleteAll';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Field } from '@/ui/Field';
@@ -40,65 +39,108 @@ export function DeleteAllScreen() {
 
   if (isSample)
     return (
-      <Screen title={text.title}>
-        <Notice {...text.inSample} />
+      <Screen title={t`Delete all`}>
+        <Notice
+          title={t`You are in the sample diary`}
+          text={t`Delete all removes your own diary, so leave the sample first.`}
+        />
       </Screen>
     );
 
   if (outcome === 'deleted' || outcome === 'deletedWithCloud') {
-    const cloudText = sync ? text.done.cloudPending : text.done.cloudDone;
+    const cloudText = sync
+      ? t`Nothing of it is left on this device. The copy in your cloud goes as soon as the cloud can be reached.`
+      : t`Nothing of it is left on this device or in your cloud. Your other devices are emptied at their next sync.`;
     return (
-      <Screen title={text.title} footer={<Button large label={common.done} onPress={goBack} />}>
+      <Screen title={t`Delete all`} footer={<Button large label={t`Done`} onPress={goBack} />}>
         <EmptyState
           announced
           icon={CircleCheck}
-          title={text.done.title}
-          text={outcome === 'deleted' ? text.done.text : cloudText}
+          title={t`Your diary has been deleted`}
+          text={outcome === 'deleted' ? t`Nothing of it is left on this device.` : cloudText}
         >
           {sync?.problem && (
-            <Button kind="secondary" label={text.done.seeSync} onPress={() => router.replace('/settings/sync')} />
+            <Button kind="secondary" label={t`See sync`} onPress={() => router.replace('/settings/sync')} />
           )}
         </EmptyState>
         {isOnGroupServer ? (
-          <Notice announced tone="caution" {...text.done.groupsPending} />
+          <Notice
+            announced
+            tone="caution"
+            title={t`Your posts are still on the group server`}
+            text={t`They are erased, with your nickname and counts, as soon as the app can reach it. Until then, members can read them, and the app must stay installed.`}
+          />
         ) : (
-          wasOnGroupServer && <Notice announced tone="good" text={text.done.groupsDone} />
+          wasOnGroupServer && (
+            <Notice
+              announced
+              tone="good"
+              text={t`Your nickname, posts and counts have been erased from the group server.`}
+            />
+          )
         )}
       </Screen>
     );
   }
 
+  const word = t({ message: 'DELETE', comment: 'Typed to confirm. It must be in capitals.' });
   const footer = (
     <>
       <Field
-        label={text.field}
+        label={t`Type ${word} to confirm`}
         value={typed}
         onChangeText={setTyped}
         autoCapitalize="characters"
         autoCorrect={false}
-        error={outcome && text.failed}
+        error={outcome && t`Not everything could be deleted. Check that there is free storage, then try again.`}
       />
       <Button
         large
         kind="danger"
-        label={text.confirm}
-        disabled={typed.trim().toUpperCase() !== text.word}
+        label={t`Delete everything`}
+        disabled={typed.trim().toUpperCase() !== word}
         onPress={confirm}
       />
     </>
   );
   return (
-    <Screen title={text.title} footer={footer}>
-      <Notice tone="caution" {...text.warning} />
-      <Section title={text.goes} note={text.stays}>
+    <Screen title={t`Delete all`} footer={footer}>
+      <Notice
+        tone="caution"
+        title={t`This cannot be undone`}
+        text={t`To keep a copy, make a backup first and keep its recovery code.`}
+      />
+      <Section
+        title={t`What is deleted`}
+        note={t`Backups, reports and CSV files that you saved elsewhere stay. A subscription goes on until you cancel it in the store.`}
+      >
         <List>
-          <Row icon={Smartphone} {...text.device} />
-          {sync && sync.mode !== 'off' && <Row icon={Cloud} {...text.cloud} />}
-          <Row icon={Users} {...text.groups} />
+          <Row
+            icon={Smartphone}
+            title={t`On this device`}
+            detail={t`Every entry, food, medicine, test and setting, and the recovery code`}
+          />
+          {sync && sync.mode !== 'off' && (
+            <Row
+              icon={Cloud}
+              title={t`In your cloud`}
+              detail={t`The synced copy. Your other devices are emptied at their next sync`}
+            />
+          )}
+          <Row
+            icon={Users}
+            title={t`In groups`}
+            detail={t`You leave every group, and your posts and counts are erased`}
+          />
         </List>
       </Section>
-      {sync?.mode === 'off' && <Notice {...text.syncOff} />}
-      <Button kind="secondary" label={text.makeBackup} onPress={() => router.navigate('/settings/backup')} />
+      {sync?.mode === 'off' && (
+        <Notice
+          title={t`Sync is off`}
+          text={t`The copy in your cloud and your other devices will stay as they are. To delete those too, turn sync on first.`}
+        />
+      )}
+      <Button kind="secondary" label={t`Make a backup`} onPress={() => router.navigate('/settings/backup')} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { REPORT_REASONS } from '@gut-diary/core/groups/requests';
 import type { Group, Member, Post } from '@gut-diary/core/groups/responses';
+import { t } from '@lingui/core/macro';
 import Ban from 'lucide-react-native/icons/ban';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,15 +8,11 @@ import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useRef, useState } from 'react';
 import type { Call } from '@/state/groups/client';
 import { useChange } from '@/state/groups/queries';
-import { common } from '@/text/common';
-import { groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import type { IconShape } from '@/ui/Icon';
 import { List, Row } from '@/ui/List';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { AlertText } from '@/ui/Text';
-
-const text = groups.actions;
 
 interface Action {
   icon: IconShape;
@@ -34,29 +31,51 @@ interface Subject {
 
 function actionsOn({ group: { id, role, member_id: me }, person: { member_id }, post }: Subject): Action[] {
   const [isMine, isOwner] = [member_id === me, role === 'owner'];
-  const confirmed = (icon: IconShape, words: typeof text.block, work: (call: Call) => Promise<unknown>): Action => ({
+  const confirmed = (
+    icon: IconShape,
+    words: Pick<Action, 'label' | 'text' | 'done'>,
+    work: (call: Call) => Promise<unknown>,
+  ): Action => ({
     icon,
     ...words,
     choices: [{ label: words.label, work }],
   });
+  const reasons = {
+    abuse: t`Abuse or harassment`,
+    dangerous: t`Dangerous advice`,
+    spam: t`Spam or selling`,
+    other: t`Something else`,
+  };
   const report: Action = {
-    ...text.report,
     icon: Flag,
-    label: post ? text.report.post : text.report.member,
+    label: post ? t`Report post` : t`Report member`,
+    text: t`What is wrong? The operator reviews every report, and the member is not told who made it.`,
+    done: t`Reported. Thank you`,
     choices: REPORT_REASONS.map((reason) => ({
-      label: text.report.reasons[reason],
+      label: reasons[reason],
       work: (call) => call('report', { id, body: { member_id, post_id: post?.id, reason } }),
     })),
   };
+  const erase = {
+    label: isMine ? t`Delete post` : t`Remove post`,
+    text: t`It will be erased for everyone.`,
+    done: isMine ? t`Post deleted` : t`Post removed`,
+  };
+  const block = {
+    label: t`Block member`,
+    text: t`You will no longer see their posts or figures in any group. They are not told. You can undo this in Settings, under Groups.`,
+    done: t({ message: 'Blocked', context: 'just done to a member' }),
+  };
+  const remove = {
+    label: t`Remove member`,
+    text: t`Their posts and counts in this group will be erased. The invite code changes, so that they cannot come back with it.`,
+    done: t`Member removed`,
+  };
   return [
-    post &&
-      (isMine || isOwner) &&
-      confirmed(Trash, isMine ? text.deletePost : text.removePost, (call) =>
-        call('removePost', { id, post_id: post.id }),
-      ),
+    post && (isMine || isOwner) && confirmed(Trash, erase, (call) => call('removePost', { id, post_id: post.id })),
     !isMine && report,
-    !isMine && confirmed(Ban, text.block, (call) => call('block', { id, member_id })),
-    !isMine && isOwner && confirmed(UserMinus, text.removeMember, (call) => call('removeMember', { id, member_id })),
+    !isMine && confirmed(Ban, block, (call) => call('block', { id, member_id })),
+    !isMine && isOwner && confirmed(UserMinus, remove, (call) => call('removeMember', { id, member_id })),
   ].flatMap((action) => action || []);
 }
 
@@ -80,12 +99,12 @@ export function ActionsSheet({ onClose, ...subject }: Subject & { onClose: () =>
           }}
         />
       ))}
-      <Button kind="quiet" label={common.cancel} onPress={() => sheet.current?.close()} />
+      <Button kind="quiet" label={t`Cancel`} onPress={() => sheet.current?.close()} />
     </>
   );
 
   return (
-    <Sheet ref={sheet} title={subject.post ? text.postTitle(nickname) : nickname} onClose={onClose} footer={footer}>
+    <Sheet ref={sheet} title={subject.post ? t`Post by ${nickname}` : nickname} onClose={onClose} footer={footer}>
       {chosen ? (
         <AlertText>{chosen.text}</AlertText>
       ) : (

@@ -1,11 +1,11 @@
 import type { Figure, Standing } from '@gut-diary/core/groups/ranking';
+import { t } from '@lingui/core/macro';
 import Crown from 'lucide-react-native/icons/crown';
 import Scroll from 'lucide-react-native/icons/scroll';
 import Weight from 'lucide-react-native/icons/weight';
 import Wind from 'lucide-react-native/icons/wind';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groups, ranking as text } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -13,6 +13,7 @@ import { Inline, Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 import { radius, space, useColors } from '@/ui/theme';
+import { awards } from './awards';
 
 const LOOKS = {
   kilograms: { icon: Weight, ink: 'caution', wash: 'cautionWash' },
@@ -29,19 +30,19 @@ const ROWS_AT_A_TIME = 20;
 export function AwardCard({ figure, all, me }: { figure: Figure; all: Standing[]; me: string }) {
   const colors = useColors();
   const [shown, setShown] = useState(5);
-  const [{ icon, ink, wash }, award] = [LOOKS[figure], text.awards[figure]];
+  const [{ icon, ink, wash }, award] = [LOOKS[figure], awards()[figure]];
   const isLarge = useLargeText();
   // Large text has no room on a podium, and everyone is listed instead.
   const podium = isLarge ? [] : PODIUM_ORDER;
   const rest = all.filter(({ member_id }, index) => index >= podium.length && (index < shown || member_id === me));
   const total = all.reduce((sum, { value }) => sum + value, 0);
-  const nameOf = ({ member_id, nickname }: Standing) => (member_id === me ? groups.feed.you(nickname) : nickname);
-  const amountOf = ({ value }: Standing) => text.amount(value, award.unit);
+  const nameOf = ({ member_id, nickname }: Standing) => (member_id === me ? t`${nickname} (you)` : nickname);
+  const amountOf = ({ value }: Standing) => award.amount(value);
   const spoken = (standing: Standing) =>
     ({
       accessible: true,
       role: 'img',
-      'aria-label': text.place(standing.place, nameOf(standing), amountOf(standing)),
+      'aria-label': t`Place ${{ place: standing.place }}, ${{ nickname: nameOf(standing) }}, ${{ amount: amountOf(standing) }}`,
     }) as const;
 
   const step = (standing: Standing) => {
@@ -97,7 +98,7 @@ export function AwardCard({ figure, all, me }: { figure: Figure; all: Standing[]
         </Inline>
       ))}
       {all.length > shown && (
-        <Button kind="quiet" label={groups.about.more} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
+        <Button kind="quiet" label={t`Show more members`} onPress={() => setShown(shown + ROWS_AT_A_TIME)} />
       )}
       <Text variant="small" color="muted">
         {award.likeness(total)}

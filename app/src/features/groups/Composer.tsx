@@ -2,6 +2,7 @@ import { POST_LENGTH } from '@gut-diary/core/groups/limits';
 import { newPost, type NewPost } from '@gut-diary/core/groups/requests';
 import type { Group } from '@gut-diary/core/groups/responses';
 import { monthOf } from '@gut-diary/core/time/month';
+import { plural, t } from '@lingui/core/macro';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
@@ -12,8 +13,7 @@ import { useIsSample } from '@/state/diary';
 import { monthSummary } from '@/state/groups/counts';
 import { queueDraft, setAttached, setTyped, useOutbox } from '@/state/groups/outbox';
 import { useDiaryQuery } from '@/state/query';
-import { common } from '@/text/common';
-import { exampleGroup, groups } from '@/text/groups';
+import { faultText, refusalText } from '@/text/groupProblems';
 import { Button } from '@/ui/Button';
 import { useFieldStyles } from '@/ui/Field';
 import { Icon } from '@/ui/Icon';
@@ -25,8 +25,6 @@ import { space, TOUCH, useColors } from '@/ui/theme';
 import { RulesSheet } from './Rules';
 import { SummaryFigures } from './SummaryFigures';
 
-const text = groups.composer;
-
 /** How near the limit the count appears. */
 const WARN_WITHIN = 100;
 
@@ -37,7 +35,10 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
   const draftId = useOutbox(({ draft }) => draft?.post.id);
   const [problem, setProblem] = useState<string>();
   const [heldUpBy, setHeldUpBy] = useState<string>();
-  const error = draftId && draftId === heldUpBy ? text.oneAtATime : problem;
+  const error =
+    draftId && draftId === heldUpBy
+      ? t`One post is waiting to be sent. Edit or discard it first, or wait until it has gone.`
+      : problem;
   const [awaitingRules, setAwaitingRules] = useState<NewPost | null>(null);
   const month = useDiaryQuery(
     async (reader) => monthSummary(await reader.slice({ from: `${monthOf(today)}-01`, to: today })),
@@ -48,16 +49,17 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
 
   async function queue(post: NewPost) {
     onQueued();
-    if (!(await queueDraft({ groupId: group.id, groupName: group.name, post }))) setProblem(common.saveFailed);
+    if (!(await queueDraft({ groupId: group.id, groupName: group.name, post })))
+      setProblem(t`Not saved. Check that there is free storage, then try again.`);
   }
 
   async function submit() {
     const { draft, rulesAccepted } = useOutbox.getState();
     const { data: post, error: invalid } = newPost.safeParse({ id: newId(), body, summary });
-    if (isSample) return setProblem(exampleGroup.readOnly);
+    if (isSample) return setProblem(refusalText('example'));
     // With the composer empty, this is a second tap for the post that is on its way.
     if (draft) return setHeldUpBy(body.trim() || isAttached ? draft.post.id : undefined);
-    setProblem(invalid?.issues[0]?.message);
+    setProblem(faultText(invalid));
     if (!post) return;
     if (rulesAccepted) await queue(post);
     else setAwaitingRules(post);
@@ -65,12 +67,12 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
 
   return (
     <>
-      {summary && <SummaryFigures label={text.preview} summary={summary} />}
+      {summary && <SummaryFigures label={t`Summary to attach`} summary={summary} />}
       <TextInput
         multiline
         maxFontSizeMultiplier={SCALE.pinned}
-        aria-label={text.label}
-        placeholder={text.label}
+        aria-label={t`Write a post`}
+        placeholder={t`Write a post`}
         placeholderTextColor={useColors().muted}
         value={body}
         onChangeText={(typed) => {
@@ -83,13 +85,15 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
         <ErrorText>{error}</ErrorText>
       ) : left <= WARN_WITHIN ? (
         <Text variant="small" color={left < 0 ? 'danger' : 'muted'}>
-          {left < 0 ? text.over(-left) : text.left(left)}
+          {left < 0
+            ? plural({ count: -left }, { one: '# character too many', other: '# characters too many' })
+            : plural({ count: left }, { one: '# character left', other: '# characters left' })}
         </Text>
       ) : null}
       <Inline spread>
         <Tap
           role="checkbox"
-          label={text.attach}
+          label={t`Attach my month summary`}
           aria-checked={isAttached}
           disabled={!month.data && !isAttached}
           onPress={() => {
@@ -100,10 +104,10 @@ export function Composer({ group, onQueued }: { group: Group; onQueued: () => vo
         >
           <Icon shape={isAttached ? SquareCheck : Square} size={22} color="accent" />
           <Text variant="small" style={styles.shrink}>
-            {text.attach}
+            {t`Attach my month summary`}
           </Text>
         </Tap>
-        <Button label={text.post} disabled={isAttached && !summary} onPress={submit} />
+        <Button label={t({ message: 'Post', context: 'verb' })} disabled={isAttached && !summary} onPress={submit} />
       </Inline>
       {awaitingRules && <RulesSheet onAccept={() => queue(awaitingRules)} onClose={() => setAwaitingRules(null)} />}
     </>

@@ -1,8 +1,8 @@
 import type { Group } from '@gut-diary/core/groups/responses';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { discardDraft, editDraft, type Draft } from '@/state/groups/outbox';
-import { common } from '@/text/common';
-import { groups } from '@/text/groups';
+import { refusalText } from '@/text/groupProblems';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Badge } from '@/ui/Notice';
@@ -10,8 +10,6 @@ import { Inline } from '@/ui/Stack';
 import { ErrorText, Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
 import { SummaryFigures } from './SummaryFigures';
-
-const text = groups.draft;
 
 interface Props {
   draft: Draft;
@@ -37,16 +35,22 @@ export function DraftCard({ draft, groupId, joined, isOffline }: Props) {
       <Inline wrap>
         <Badge
           tone={refusal ? 'danger' : 'caution'}
-          text={refusal ? text.refused : isOffline ? text.waiting : text.sending}
+          text={
+            refusal
+              ? t`Not posted`
+              : isOffline
+                ? t`Waiting to be sent`
+                : t({ message: 'Sending', comment: 'The post is on its way' })
+          }
         />
-        {isElsewhere && <Badge text={text.elsewhere(draft.groupName)} />}
+        {isElsewhere && <Badge text={t`For ${{ groupName: draft.groupName }}`} />}
       </Inline>
       {post.body ? <Text selectable>{post.body}</Text> : null}
       {post.summary && <SummaryFigures summary={post.summary} />}
-      {refusal ? <ErrorText>{refusal}</ErrorText> : null}
+      {refusal ? <ErrorText>{refusalText(refusal, { words: draft.refusedWords })}</ErrorText> : null}
       <Inline wrap style={{ justifyContent: 'flex-end' }}>
-        <Button kind="quiet" label={common.discard.confirm} spokenLabel={text.discard} onPress={discardDraft} />
-        {hasGroup && <Button kind="quiet" label={common.edit} spokenLabel={text.edit} onPress={edit} />}
+        <Button kind="quiet" label={t`Discard`} spokenLabel={t`Discard draft`} onPress={discardDraft} />
+        {hasGroup && <Button kind="quiet" label={t`Edit`} spokenLabel={t`Edit draft`} onPress={edit} />}
       </Inline>
     </Card>
   );

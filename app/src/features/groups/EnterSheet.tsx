@@ -1,15 +1,15 @@
 import { setting } from '@gut-diary/core/diary/records/settings';
 import { isRefusal } from '@gut-diary/core/groups/refusal';
 import * as rules from '@gut-diary/core/groups/requests';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useOwnDiary, useProfile } from '@/state/diary';
 import { takeGroup } from '@/state/groups/cache';
 import { call, withMembership } from '@/state/groups/client';
-import { messageFor } from '@/state/groups/queries';
 import { useSave } from '@/state/save';
-import { groups } from '@/text/groups';
+import { faultText, messageFor } from '@/text/groupProblems';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
@@ -18,11 +18,23 @@ import { ErrorText } from '@/ui/Text';
 const WAYS_IN = {
   create: {
     rule: rules.groupName,
+    words: () => ({
+      title: t`Create a group`,
+      label: t`Group name`,
+      hint: t`Members will see it.`,
+      submit: t`Create group`,
+    }),
     input: { autoCapitalize: 'sentences' },
     enter: (name: string, nickname: string, id: string) => call('createGroup', { body: { id, name, nickname } }),
   },
   join: {
     rule: rules.inviteCode,
+    words: () => ({
+      title: t`Join a group`,
+      label: t`Invite code`,
+      hint: t`8 letters and digits, from the owner.`,
+      submit: t({ message: 'Join', context: 'a group' }),
+    }),
     input: { autoCapitalize: 'characters', autoCorrect: false },
     enter: (invite_code: string, nickname: string) => call('joinGroup', { body: { invite_code, nickname } }),
   },
@@ -39,7 +51,8 @@ function placeOf(error: unknown): Place {
 
 /** Creates a group or joins one: each asks for one thing about the group, and a nickname. */
 export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => void }) {
-  const [{ rule, input, enter }, text] = [WAYS_IN[wayIn], groups.form[wayIn]];
+  const { rule, input, enter, words } = WAYS_IN[wayIn];
+  const text = words();
   const [own, save, { settings }] = [useOwnDiary(), useSave(), useProfile()];
   const sheet = useRef<SheetHandle>(null);
   const entered = useRef<string>(null);
@@ -52,7 +65,7 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
   async function submit() {
     if (entered.current) return;
     const [named, called] = [rule.safeParse(group), rules.nickname.safeParse(nickname)];
-    setErrors({ group: named.error?.issues[0]?.message, nickname: called.error?.issues[0]?.message });
+    setErrors({ group: faultText(named.error), nickname: faultText(called.error) });
     if (!named.success || !called.success) return;
     if (tried.current?.name !== named.data) tried.current = { name: named.data, id: newId() };
     const { id } = tried.current;
@@ -90,8 +103,8 @@ export function EnterSheet({ wayIn, onClose }: { wayIn: WayIn; onClose: () => vo
         onChangeText={setGroup}
       />
       <Field
-        label={groups.form.nickname}
-        hint={groups.form.nicknameHint}
+        label={t`Nickname`}
+        hint={t`All that the group knows you by. It need not be your name.`}
         error={errors.nickname}
         autoCorrect={false}
         value={nickname}

@@ -1,4 +1,5 @@
 import type { Group, Post } from '@gut-diary/core/groups/responses';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -8,7 +9,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useIsSample } from '@/state/diary';
 import { useOutbox } from '@/state/groups/outbox';
 import { useFeed } from '@/state/groups/queries';
-import { groups } from '@/text/groups';
 import { Button, IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
@@ -20,8 +20,6 @@ import { DraftCard } from './DraftCard';
 import { InviteCard } from './InviteCard';
 import { NoAnswer, SourceNotice } from './Notices';
 import { PostCard } from './PostCard';
-
-const text = groups.feed;
 
 export function FeedScreen({ group, joined }: { group: Group; joined: Group[] }) {
   const { data: posts, problem, retry, readOlder } = useFeed(group.id);
@@ -40,15 +38,23 @@ export function FeedScreen({ group, joined }: { group: Group; joined: Group[] })
 
   const links = (
     <>
-      <IconButton label={text.ranking} icon={Trophy} onPress={() => router.navigate(`/groups/${group.id}/ranking`)} />
-      <IconButton label={text.about} icon={Users} onPress={() => router.navigate(`/groups/${group.id}/about`)} />
+      <IconButton label={t`Ranking`} icon={Trophy} onPress={() => router.navigate(`/groups/${group.id}/ranking`)} />
+      <IconButton
+        label={t`Members and invite code`}
+        icon={Users}
+        onPress={() => router.navigate(`/groups/${group.id}/about`)}
+      />
     </>
   );
   // The feed can have the post while the answer to its sending is lost.
   const isDraftShown = draft && !posts?.some(({ id }) => id === draft.post.id);
   const empty = posts ? (
     <>
-      <EmptyState icon={MessagesSquare} title={text.emptyTitle} text={text.emptyText} />
+      <EmptyState
+        icon={MessagesSquare}
+        title={t`No posts yet`}
+        text={t`Say hello, or tell the group how your week has been.`}
+      />
       {group.member_count === 1 && <InviteCard group={group} />}
     </>
   ) : (
@@ -80,7 +86,7 @@ export function FeedScreen({ group, joined }: { group: Group; joined: Group[] })
           ) : null
         }
         ListEmptyComponent={isDraftShown ? null : <Stack>{empty}</Stack>}
-        ListFooterComponent={readOlder && <Button kind="quiet" label={text.older} onPress={readOlder} />}
+        ListFooterComponent={readOlder && <Button kind="quiet" label={t`Show older posts`} onPress={readOlder} />}
         onEndReached={problem ? undefined : () => void readOlder?.()}
         keyboardShouldPersistTaps="handled"
         tabIndex={process.env.EXPO_OS === 'web' ? 0 : undefined}

@@ -1,10 +1,10 @@
 import type { Group } from '@gut-diary/core/groups/responses';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useIsSample } from '@/state/diary';
 import { setInRanking } from '@/state/groups/counts';
 import { useIsErasing } from '@/state/groups/errands';
 import { useAnswer, useChange } from '@/state/groups/queries';
-import { groups, ranking } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row, SwitchRow } from '@/ui/List';
@@ -17,8 +17,6 @@ import { NicknameForm } from './NicknameForm';
 import { SourceNotice } from './Notices';
 import { RulesAndContact } from './Rules';
 
-const text = groups.settings;
-
 /** Open without a subscription: leaving and erasing are always free. */
 export function GroupSettingsScreen() {
   const [isSample, change, isErasing] = [useIsSample(), useChange(), useIsErasing()];
@@ -29,34 +27,39 @@ export function GroupSettingsScreen() {
 
   if (problem === 'banned') {
     return (
-      <Screen title={groups.title}>
+      <Screen title={t`Groups`}>
         <Banned />
       </Screen>
     );
   }
 
   return (
-    <Screen title={groups.title}>
+    <Screen title={t`Groups`}>
       {joined.length > 0 && <SourceNotice problem={problem} />}
-      {isErasing && <Notice tone="caution" text={text.erasing} />}
+      {isErasing && (
+        <Notice
+          tone="caution"
+          text={t`You have left. Your posts will be erased from the server as soon as it can be reached.`}
+        />
+      )}
       <NicknameForm joined={joined} />
       {joined.length > 0 && (
-        <Section title={text.yours}>
+        <Section title={t`Your groups`}>
           {joined.map((group) => (
             <List key={group.id}>
-              <Row title={group.name} detail={text.as(group.nickname)}>
+              <Row title={group.name} detail={t`As ${{ nickname: group.nickname }}`}>
                 <Button
                   kind="quiet"
-                  label={text.leave}
-                  spokenLabel={groups.about.leaveNamed(group.name)}
+                  label={t({ message: 'Leave', context: 'a group' })}
+                  spokenLabel={t`Leave ${{ groupName: group.name }}`}
                   onPress={() => setLeaving(group)}
                 />
               </Row>
               {group.in_ranking && (
                 <SwitchRow
                   on
-                  title={ranking.takePart}
-                  onChange={() => change((call) => setInRanking(call, group.id, false), ranking.countsErased)}
+                  title={t`Take part in the ranking`}
+                  onChange={() => change((call) => setInRanking(call, group.id, false), t`Your counts were erased`)}
                 />
               )}
             </List>
@@ -64,14 +67,14 @@ export function GroupSettingsScreen() {
         </Section>
       )}
       {blocks.length > 0 && (
-        <Section title={text.blocked}>
+        <Section title={t`Blocked members`}>
           <List>
             {blocks.map(({ member_id, nickname }) => (
               <Row key={member_id} title={nickname}>
                 <Button
                   kind="quiet"
-                  label={text.unblock}
-                  spokenLabel={text.unblockNamed(nickname)}
+                  label={t`Unblock`}
+                  spokenLabel={t`Unblock ${nickname}`}
                   onPress={() => change((call) => call('unblock', { member_id }))}
                 />
               </Row>

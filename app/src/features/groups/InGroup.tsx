@@ -1,10 +1,10 @@
 import type { Group } from '@gut-diary/core/groups/responses';
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ComponentType } from 'react';
 import { useIsSample } from '@/state/diary';
 import { followGroup } from '@/state/groups/live';
 import { useAnswer } from '@/state/groups/queries';
-import { groups } from '@/text/groups';
 import { Screen } from '@/ui/Screen';
 import { NoAnswer } from './Notices';
 
@@ -20,7 +20,7 @@ export function InGroup({ screen: Shown }: { screen: ComponentType<{ group: Grou
 
   if (group) return <Shown group={group} joined={joined} />;
   return (
-    <Screen title={groups.title}>
+    <Screen title={t`Groups`}>
       <NoAnswer problem={data ? 'unavailable' : problem} retry={retry} />
     </Screen>
   );

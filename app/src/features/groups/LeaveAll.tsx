@@ -1,32 +1,36 @@
+import { t } from '@lingui/core/macro';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { showErrorToast, showToast } from '@/platform/toast';
 import { useOwnDiary } from '@/state/diary';
 import { leaveAllGroups } from '@/state/groups/leaveAll';
-import { groups } from '@/text/groups';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { List, Row } from '@/ui/List';
-
-const text = groups.settings;
 
 export function LeaveAll() {
   const own = useOwnDiary();
   const [isAsking, setAsking] = useState(false);
   const leaveAll = () =>
     leaveAllGroups(own).then(
-      () => showToast(text.leftAll),
-      () => showErrorToast(groups.failed),
+      () => showToast(t`You left all groups`),
+      () => showErrorToast(t`That did not work. Try again.`),
     );
   return (
     <>
       <List>
-        <Row danger icon={LogOut} title={text.leaveAll} detail={text.leaveAllDetail} onPress={() => setAsking(true)} />
+        <Row
+          danger
+          icon={LogOut}
+          title={t`Leave all groups`}
+          detail={t`Erases your nickname, posts and counts from the server`}
+          onPress={() => setAsking(true)}
+        />
       </List>
       {isAsking && (
         <ConfirmSheet
-          title={text.leaveAll}
-          text={text.leaveAllText}
-          confirm={text.leaveAllConfirm}
+          title={t`Leave all groups`}
+          text={t`Your membership, posts and counts will be erased from the server. If you are offline, that happens when you are next connected. Your diary stays, and a subscription is not cancelled.`}
+          confirm={t`Leave and erase`}
           onConfirm={leaveAll}
           onClose={() => setAsking(false)}
         />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
@@ -8,7 +9,6 @@ import { useState } from 'react';
 import { groupServer } from '@/platform/groupServer';
 import { useIsSample } from '@/state/diary';
 import { useAnswer } from '@/state/groups/queries';
-import { groups } from '@/text/groups';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
@@ -18,8 +18,12 @@ import { EmptyState } from '@/ui/States';
 import { EnterSheet, type WayIn } from './EnterSheet';
 import { NoAnswer, SourceNotice } from './Notices';
 
-const text = groups.list;
 const GROW = { flexGrow: 1 };
+
+const detailOf = (count: number, isOwner: boolean) =>
+  isOwner
+    ? plural(count, { one: '# member · you are the owner', other: '# members · you are the owner' })
+    : plural(count, { one: '# member', other: '# members' });
 
 export function ListScreen() {
   const { data, problem, retry } = useAnswer('listGroups', {});
@@ -28,21 +32,32 @@ export function ListScreen() {
 
   if (!groupServer && !isSample) {
     return (
-      <Screen tab title={groups.title}>
-        <EmptyState icon={Users} {...groups.notSetUp} />
+      <Screen tab title={t`Groups`}>
+        <EmptyState
+          icon={Users}
+          title={t`Groups are not set up`}
+          text={t`This build of the app has no group server.`}
+        />
       </Screen>
     );
   }
 
   const footer = (
     <Inline wrap>
-      <Button large kind="secondary" icon={KeyRound} label={text.join} onPress={() => setWayIn('join')} style={GROW} />
-      <Button large icon={Plus} label={text.create} onPress={() => setWayIn('create')} style={GROW} />
+      <Button
+        large
+        kind="secondary"
+        icon={KeyRound}
+        label={t`Join by code`}
+        onPress={() => setWayIn('join')}
+        style={GROW}
+      />
+      <Button large icon={Plus} label={t`Create`} onPress={() => setWayIn('create')} style={GROW} />
     </Inline>
   );
 
   return (
-    <Screen tab title={groups.title} footer={!isSample && problem !== 'banned' && footer}>
+    <Screen tab title={t`Groups`} footer={!isSample && problem !== 'banned' && footer}>
       {!data ? (
         <NoAnswer inList problem={problem} retry={retry} />
       ) : data.groups.length ? (
@@ -54,7 +69,7 @@ export function ListScreen() {
                 key={id}
                 icon={MessagesSquare}
                 title={name}
-                detail={text.detail(member_count, role === 'owner')}
+                detail={detailOf(member_count, role === 'owner')}
                 onPress={() => router.navigate(`/groups/${id}`)}
               />
             ))}
@@ -62,8 +77,16 @@ export function ListScreen() {
         </>
       ) : (
         <>
-          <EmptyState icon={Users} title={text.emptyTitle} text={text.emptyText} />
-          <Notice icon={Lock} title={text.privacyTitle} text={text.privacy} />
+          <EmptyState
+            icon={Users}
+            title={t`People who understand`}
+            text={t`Start a private group, or join one with a code. You take part under a nickname, with no account.`}
+          />
+          <Notice
+            icon={Lock}
+            title={t`Your diary stays on this device`}
+            text={t`A group sees your nickname, your posts, and only the figures that you choose to share.`}
+          />
         </>
       )}
       {wayIn && <EnterSheet wayIn={wayIn} onClose={() => setWayIn(null)} />}

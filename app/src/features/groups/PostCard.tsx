@@ -1,12 +1,11 @@
 import type { Post } from '@gut-diary/core/groups/responses';
+import { formatDate, formatTime } from '@gut-diary/core/text/format';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { View } from 'react-native';
 import { useNow } from '@/state/clock';
-import { common } from '@/text/common';
-import { formatDate, formatTime } from '@/text/format';
-import { groups } from '@/text/groups';
 import { IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Inline, Stack } from '@/ui/Stack';
@@ -18,8 +17,9 @@ import { SummaryFigures } from './SummaryFigures';
 function whenOf(instant: string, now: number): string {
   const moment = localMoment(Date.parse(instant));
   const [day, today] = [dayOf(moment, 0), dayOf(localMoment(now), 0)];
-  const name = day === today ? common.today : day === addDays(today, -1) ? common.yesterday : formatDate(day);
-  return `${name}, ${formatTime(moment)}`;
+  const time = formatTime(moment);
+  if (day === today) return t`Today, ${time}`;
+  return day === addDays(today, -1) ? t`Yesterday, ${time}` : `${formatDate(day)}, ${time}`;
 }
 
 interface Props {
@@ -43,13 +43,13 @@ export function PostCard({ post, isMine, onOptions }: Props) {
           </View>
         )}
         <Stack gap="none" grow>
-          <Text variant="strong">{isMine ? groups.feed.you(nickname) : nickname}</Text>
+          <Text variant="strong">{isMine ? t`${nickname} (you)` : nickname}</Text>
           <Text variant="caption" color="muted">
             {whenOf(created_at, useNow())}
           </Text>
         </Stack>
         <IconButton
-          label={groups.feed.options(nickname)}
+          label={t`Options for post by ${nickname}`}
           icon={Ellipsis}
           color="muted"
           onPress={() => onOptions(post)}

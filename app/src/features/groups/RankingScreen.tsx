@@ -1,11 +1,11 @@
 import { standings } from '@gut-diary/core/groups/ranking';
 import type { Group } from '@gut-diary/core/groups/responses';
+import { formatMonthName } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useToday } from '@/state/clock';
 import { rankedMonth, setInRanking } from '@/state/groups/counts';
 import { useAnswer, useChange } from '@/state/groups/queries';
-import { formatMonthName } from '@/text/format';
-import { ranking as text } from '@/text/groups';
 import { List, SwitchRow } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
@@ -28,23 +28,27 @@ export function RankingScreen({ group }: { group: Group }) {
   const optIn = (
     <List>
       <SwitchRow
-        title={text.takePart}
-        detail={text.takePartDetail}
+        title={t`Take part in the ranking`}
+        detail={t`Shares two counts for each finished month, stools and gas, with this group. Turning it off erases them.`}
         on={group.in_ranking}
-        onChange={(on) => change((call) => setInRanking(call, group.id, on), on ? undefined : text.countsErased)}
+        onChange={(on) =>
+          change((call) => setInRanking(call, group.id, on), on ? undefined : t`Your counts were erased`)
+        }
       />
     </List>
   );
 
   return (
-    <Screen title={text.title}>
+    <Screen title={t`Ranking`}>
       <SourceNotice problem={problem} />
       {optIn}
-      {mine && !mine.bowel_count && !mine.gas_count && <Notice text={text.nothingLogged(formatMonthName(month))} />}
+      {mine && !mine.bowel_count && !mine.gas_count && (
+        <Notice text={t`You logged no stool or gas in ${{ month: formatMonthName(month) }}, so you have no place.`} />
+      )}
       <Stack gap="xs">
-        <Heading>{text.heading(formatMonthName(month))}</Heading>
+        <Heading>{t`The ${{ month: formatMonthName(month) }} Throne Awards`}</Heading>
         <Text variant="small" color="muted">
-          {text.joke}
+          {t`These figures are jokes, not measurements: 0.2 kg and 2.5 m of paper a stool, and 15 W an episode of gas. More is not better, and neither is less.`}
         </Text>
       </Stack>
       {!data ? (
@@ -52,11 +56,21 @@ export function RankingScreen({ group }: { group: Group }) {
       ) : awards.length ? (
         awards.map((award) => <AwardCard key={award.figure} {...award} me={group.member_id} />)
       ) : (
-        <EmptyState icon={Trophy} title={text.emptyTitle} text={text.emptyText} />
+        <EmptyState
+          icon={Trophy}
+          title={t`The podium is empty`}
+          text={t`Figures for last month appear here from day 1, for the members who take part.`}
+        />
       )}
       {data?.waiting ? (
         <Text variant="small" color="muted" center>
-          {text.waiting(data.waiting)}
+          {plural(
+            { count: data.waiting },
+            {
+              one: '# more member appears if their figures arrive.',
+              other: '# more members appear if their figures arrive.',
+            },
+          )}
         </Text>
       ) : null}
     </Screen>

@@ -1,25 +1,23 @@
 import type { MonthSummary } from '@gut-diary/core/groups/requests';
-import { formatNumber, formatPercent } from '@/text/format';
-import { groups } from '@/text/groups';
+import { formatNumber, formatPercent } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 
-const text = groups.summary;
-
 /** The composer's preview and the post both draw this, so what is seen is what is sent. */
-export function SummaryFigures({ summary, label = text.title }: { summary: MonthSummary; label?: string }) {
+export function SummaryFigures({ summary, label }: { summary: MonthSummary; label?: string }) {
   const styles = useStyles();
   const { bowelCount, gasCount, normalDaysPct } = summary;
   const figures = [
-    [formatNumber(bowelCount), text.stools(bowelCount)],
-    [formatNumber(gasCount), text.gas(gasCount)],
-    [normalDaysPct === null ? text.unknown : formatPercent(normalDaysPct / 100), text.normalDays],
+    [formatNumber(bowelCount), plural({ count: bowelCount }, { one: 'stool', other: 'stools' })],
+    [formatNumber(gasCount), plural({ count: gasCount }, { one: 'gas episode', other: 'gas episodes' })],
+    [normalDaysPct === null ? '–' : formatPercent(normalDaysPct / 100), t`normal days`],
   ];
   return (
-    <Stack role="group" aria-label={label} gap="xs" style={styles.well}>
+    <Stack role="group" aria-label={label ?? t`My month so far`} gap="xs" style={styles.well}>
       <Text variant="caption" color="muted">
-        {text.title}
+        {t`My month so far`}
       </Text>
       <Inline wrap spread>
         {figures.map(([figure, name]) => (

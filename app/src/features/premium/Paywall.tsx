@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -6,8 +7,6 @@ import Users from 'lucide-react-native/icons/users';
 import { showErrorToast } from '@/platform/toast';
 import { openSample } from '@/state/diary';
 import { useSubscription } from '@/state/entitlement';
-import { common } from '@/text/common';
-import { premiumText as text } from '@/text/premium';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
@@ -17,9 +16,34 @@ import { Loading } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
 import { PremiumPicture } from './PremiumPicture';
 import { usePrice, usePurchase } from './usePurchase';
+import { alwaysFree, isApple, pendingWords } from './words';
 
 const ICONS = { insights: Lightbulb, foodTests: FlaskConical, report: FileText, groups: Users };
 const FEATURES = Object.keys(ICONS) as (keyof typeof ICONS)[];
+
+const featureWords = () => ({
+  insights: {
+    lead: t`Insights are part of Premium`,
+    title: t`Possible triggers`,
+    detail: t`Your foods, ranked by the evidence`,
+  },
+  foodTests: {
+    lead: t`Food tests are part of Premium`,
+    title: t`Food tests`,
+    detail: t`Days with and without a food, compared`,
+  },
+  report: {
+    lead: t`Reports are part of Premium`,
+    title: t`A report for your doctor`,
+    detail: t`A PDF with what matters on page one`,
+  },
+  groups: { lead: t`Groups are part of Premium`, title: t`Support groups`, detail: t`Private, and under a nickname` },
+});
+
+const renewalTerms = () =>
+  isApple
+    ? t`Billed to your Apple Account. Renews monthly until you cancel in the App Store, at least 24 hours before the month ends.`
+    : t`Billed to your Google Play account. Renews monthly until you cancel in Google Play, at least 24 hours before the month ends.`;
 
 interface Props {
   /** What the user was reaching for: "insights", "foodTests", "report" or "groups". */
@@ -34,12 +58,20 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
   const { problem, purchase, restore } = usePurchase();
   const { price, failed, retry } = usePrice();
   const isPending = useSubscription()?.status === 'pending';
+  const words = featureWords();
   const benefits = [...FEATURES].sort((a, b) => Number(b === feature) - Number(a === feature));
 
   const offer = failed ? (
     <>
-      <Notice tone="caution" text={text.noPrice} />
-      <Button large kind="secondary" label={common.tryAgain} onPress={retry} />
+      <Notice
+        tone="caution"
+        text={
+          isApple
+            ? t`The price could not be fetched from the App Store. Check your connection.`
+            : t`The price could not be fetched from Google Play. Check your connection.`
+        }
+      />
+      <Button large kind="secondary" label={t`Try again`} onPress={retry} />
     </>
   ) : price === undefined ? (
     <Loading />
@@ -47,19 +79,21 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
     <>
       {price ? (
         <Text variant="figure" center>
-          {text.price(price)}
+          {t`${price} a month`}
         </Text>
       ) : null}
-      <Button large label={price ? text.subscribe : text.test.buy} onPress={purchase} />
+      <Button large label={price ? t`Subscribe` : t`Test purchase (no charge)`} onPress={purchase} />
       <Text variant="caption" color="muted" center>
-        {price ? text.renewal : text.test.terms}
+        {price
+          ? renewalTerms()
+          : t`There is no app store here. A test purchase takes no money, opens Premium for a month and does not renew.`}
       </Text>
     </>
   );
 
   return (
     <Screen
-      title={text.title}
+      title={t`Gut Diary Premium`}
       tab={tab}
       footer={
         <>
@@ -68,29 +102,29 @@ export function Paywall({ feature: wanted, tab, onSample }: Props) {
         </>
       }
     >
-      {isPending && <Notice {...text.pending} />}
+      {isPending && <Notice {...pendingWords()} />}
       <PremiumPicture />
-      <Heading>{text.lead[feature ?? 'any']}</Heading>
+      <Heading>{feature ? words[feature].lead : t`Get more from what you log`}</Heading>
       <List>
         {benefits.map((name) => (
-          <Row key={name} icon={ICONS[name]} {...text.benefits[name]} />
+          <Row key={name} icon={ICONS[name]} title={words[name].title} detail={words[name].detail} />
         ))}
       </List>
       <Stack gap="m">
         <Text variant="small" color="muted">
-          {text.alwaysFree}
+          {alwaysFree()}
         </Text>
         {feature && (
           <Button
             kind="secondary"
-            label={text.seeSample}
-            onPress={() => openSample().then(onSample, () => showErrorToast(text.sampleFailed))}
+            label={t`Try it in the sample diary`}
+            onPress={() => openSample().then(onSample, () => showErrorToast(t`The sample diary could not be opened.`))}
           />
         )}
         <Inline wrap gap="xs" style={{ justifyContent: 'center' }}>
-          <Button kind="quiet" label={text.restore} onPress={restore} />
-          <Button kind="quiet" label={text.terms} onPress={() => router.navigate('/legal/terms')} />
-          <Button kind="quiet" label={text.privacy} onPress={() => router.navigate('/legal/privacy')} />
+          <Button kind="quiet" label={t({ message: 'Restore', context: 'purchases' })} onPress={restore} />
+          <Button kind="quiet" label={t`Terms`} onPress={() => router.navigate('/legal/terms')} />
+          <Button kind="quiet" label={t`Privacy policy`} onPress={() => router.navigate('/legal/privacy')} />
         </Inline>
       </Stack>
     </Screen>

@@ -1,12 +1,22 @@
 import type { EntitlementProvider, Outcome } from '@gut-diary/core/premium/provider';
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { showToast } from '@/platform/toast';
 import { useOwnDiary } from '@/state/diary';
 import { providerFor, usePremiumUntil } from '@/state/entitlement';
-import { premiumText } from '@/text/premium';
+import { isApple } from './words';
 
-const PROBLEMS: Partial<Record<Outcome, string>> = premiumText.outcome;
+const problems = (): Partial<Record<Outcome, string>> => ({
+  nothingFound: t`No subscription was found to restore.`,
+  unreachable: isApple
+    ? t`Could not reach the App Store. Check your connection, then try again.`
+    : t`Could not reach Google Play. Check your connection, then try again.`,
+  notAllowed: isApple
+    ? t`Purchases are not available on this device. Check that you are signed in to the App Store.`
+    : t`Purchases are not available on this device. Check that you are signed in to Google Play.`,
+  failed: t`That did not go through. Try again, or use Restore if you have already paid.`,
+});
 
 /** The store's actions, with the sentence for the last one that came to nothing. */
 export function usePurchase() {
@@ -24,8 +34,8 @@ export function usePurchase() {
     const outcome = await providerFor(ownDiary)
       .then(ask)
       .catch(() => 'failed' as const);
-    if (outcome === 'subscribed') showToast(premiumText.subscribed);
-    else if (outcome) setProblem(PROBLEMS[outcome]);
+    if (outcome === 'subscribed') showToast(t`Premium is on`);
+    else if (outcome) setProblem(problems()[outcome]);
   };
   return {
     problem,

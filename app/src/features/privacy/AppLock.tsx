@@ -1,9 +1,9 @@
+import { t } from '@lingui/core/macro';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasDeviceLock } from '@/platform/deviceLock';
 import { TopLayer } from '@/platform/TopLayer';
-import { privacy } from '@/text/privacy';
 import { Button } from '@/ui/Button';
 import { Inert } from '@/ui/Inert';
 import { EmptyState, ReadFailed } from '@/ui/States';
@@ -46,8 +46,8 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
         <TopLayer>
           <View aria-modal style={[StyleSheet.absoluteFill, styles.cover]}>
             <View style={styles.message}>
-              <EmptyState icon={Lock} title={privacy.locked.title} text={privacy.locked.body}>
-                <Button large label={privacy.locked.unlock} onPress={unlock} />
+              <EmptyState icon={Lock} title={t`Gut Diary is locked`} text={t`Use your face, fingerprint or passcode.`}>
+                <Button large label={t`Unlock`} onPress={unlock} />
               </EmptyState>
             </View>
           </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -6,7 +7,6 @@ import { useState } from 'react';
 import { Linking } from 'react-native';
 import { askForOwner, hasDeviceLock } from '@/platform/deviceLock';
 import { askToRemind } from '@/platform/reminder';
-import { privacy } from '@/text/privacy';
 import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/Card';
 import { DateField } from '@/ui/DateField';
@@ -15,59 +15,74 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
 import { useLockPreference, useReminderTime } from './preferences';
+import { reminderWords } from './reminderWords';
 
 const EVENING = '20:00';
 
 export function PrivacyScreen() {
   return (
-    <Screen title={privacy.title}>
+    <Screen title={t`Lock and reminder`}>
       {hasDeviceLock ? (
         <>
           <LockSection />
           <ReminderSection />
-          <Section title={privacy.always.heading}>
+          <Section title={t`Always on`}>
             <List>
-              <Row icon={EyeOff} {...privacy.always.switcher} />
-              <Row icon={CloudOff} {...privacy.always.backups} onPress={() => router.navigate('/settings/backup')} />
+              <Row
+                icon={EyeOff}
+                title={t`Hidden in the app switcher`}
+                detail={t`The preview never shows your diary.`}
+              />
+              <Row
+                icon={CloudOff}
+                title={t`Left out of phone backups`}
+                detail={t`Those are not always encrypted end to end. Keep a copy with Sync or Backup.`}
+                onPress={() => router.navigate('/settings/backup')}
+              />
             </List>
           </Section>
         </>
       ) : (
-        <EmptyState icon={Smartphone} title={privacy.browser.title} text={privacy.browser.body} />
+        <EmptyState
+          icon={Smartphone}
+          title={t`These are in the phone app`}
+          text={t`A browser cannot lock the diary or remind you. Anyone who uses this browser profile can open it, so keep your device locked.`}
+        />
       )}
     </Screen>
   );
 }
 
 function LockSection() {
-  const text = privacy.lock;
   const lock = useLockPreference();
   const [needsPasscode, setNeedsPasscode] = useState(false);
 
   // Asks first, so that nobody turns on a lock that they cannot open.
   async function turnOn() {
-    const answer = await askForOwner(privacy.prompt);
+    const answer = await askForOwner(t`Unlock Gut Diary`);
     setNeedsPasscode(answer === 'noPasscode');
     if (answer === 'owner') await lock.set(true);
   }
 
   return (
-    <Section title={text.heading} note={text.note}>
+    <Section
+      title={t({ message: 'Lock', context: 'noun' })}
+      note={t`Quick logging still works while the app is locked.`}
+    >
       <List>
         <SwitchRow
-          title={text.row}
-          detail={text.detail}
+          title={t`Lock the app`}
+          detail={t`Asks for your face, fingerprint or passcode each time you come back.`}
           on={Boolean(lock.data)}
           onChange={(on) => (on ? turnOn() : lock.set(null))}
         />
       </List>
-      {needsPasscode && <Notice tone="danger" text={text.noPasscode} />}
+      {needsPasscode && <Notice tone="danger" text={t`Set a passcode in your phone’s settings first.`} />}
     </Section>
   );
 }
 
 function ReminderSection() {
-  const text = privacy.reminder;
   const time = useReminderTime();
   const [denied, setDenied] = useState(false);
 
@@ -78,18 +93,30 @@ function ReminderSection() {
   }
 
   return (
-    <Section title={text.heading} note={text.note(text.notification.body)}>
+    <Section
+      title={t`Reminder`}
+      note={t`Beside the app’s name it says only “${{ words: reminderWords().body }}” It follows local time when you travel.`}
+    >
       <List>
-        <SwitchRow title={text.row} on={Boolean(time.data)} onChange={(on) => (on ? turnOn() : time.set(null))} />
+        <SwitchRow
+          title={t`Daily reminder`}
+          on={Boolean(time.data)}
+          onChange={(on) => (on ? turnOn() : time.set(null))}
+        />
       </List>
       {time.data ? (
         <Card>
-          <DateField label={text.time} mode="time" value={time.data} onChange={time.set} />
+          <DateField
+            label={t({ message: 'Time', comment: 'Of day' })}
+            mode="time"
+            value={time.data}
+            onChange={time.set}
+          />
         </Card>
       ) : null}
       {denied && (
-        <Notice tone="danger" text={text.denied}>
-          <Button kind="secondary" label={text.openSettings} onPress={() => Linking.openSettings()} />
+        <Notice tone="danger" text={t`Notifications are turned off for Gut Diary, so the reminder cannot appear.`}>
+          <Button kind="secondary" label={t`Open phone settings`} onPress={() => Linking.openSettings()} />
         </Notice>
       )}
     </Section>

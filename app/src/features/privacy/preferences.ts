@@ -1,8 +1,8 @@
 import { KEPT_PREFIX } from '@gut-diary/core/diary/store/writer';
+import { t } from '@lingui/core/macro';
 import { showErrorToast } from '@/platform/toast';
 import { useOwnDiary } from '@/state/diary';
 import { useLocal } from '@/state/query';
-import { common } from '@/text/common';
 
 /** A choice made for this device, whichever diary is on screen. Null is off. */
 function usePreference<T>(key: string) {
@@ -10,7 +10,9 @@ function usePreference<T>(key: string) {
   return {
     ...useLocal<T>(diary, key),
     set: (value: T | null): Promise<void> =>
-      diary.write((writer) => writer.setLocal(key, value)).catch(() => showErrorToast(common.saveFailed)),
+      diary
+        .write((writer) => writer.setLocal(key, value))
+        .catch(() => showErrorToast(t`Not saved. Check that there is free storage, then try again.`)),
   };
 }
 

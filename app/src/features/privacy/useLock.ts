@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { AppState, Keyboard } from 'react-native';
 import { askForOwner } from '@/platform/deviceLock';
-import { privacy } from '@/text/privacy';
 
 /** While enabled, locks at launch and each time the app leaves the screen, and asks once on each return. */
 export function useLock(enabled: boolean): { locked: boolean; unlock: () => Promise<void> } {
@@ -14,7 +14,7 @@ export function useLock(enabled: boolean): { locked: boolean; unlock: () => Prom
     asking.current = true;
     shouldAsk.current = false;
     // Removing the phone's passcode took the passcode, and must not shut its owner out of the diary.
-    if ((await askForOwner(privacy.prompt)) !== 'refused') setLocked(false);
+    if ((await askForOwner(t`Unlock Gut Diary`)) !== 'refused') setLocked(false);
     asking.current = false;
   }, []);
 

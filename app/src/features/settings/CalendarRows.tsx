@@ -1,13 +1,12 @@
 import { setting, type Setting } from '@gut-diary/core/diary/records/settings';
+import { formatHour, formatWeekday } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Moon from 'lucide-react-native/icons/moon';
 import { useRef, useState, type ReactNode } from 'react';
 import { locale } from '@/platform/locale';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { formatHour, formatWeekday } from '@/text/format';
-import { settingsText } from '@/text/settings';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import type { IconShape } from '@/ui/Icon';
@@ -15,8 +14,6 @@ import { Row } from '@/ui/List';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
-
-const { week, dayStart } = settingsText;
 
 function useStore() {
   const save = useSave();
@@ -27,13 +24,17 @@ export function WeekStartRow() {
   const { firstWeekday } = useProfile().settings;
   const store = useStore();
   const options = [
-    { value: null, label: week.automatic(formatWeekday(locale.firstWeekday, 'long')) },
+    { value: null, label: t`Automatic (${{ weekday: formatWeekday(locale.firstWeekday, 'long') }})` },
     ...[1, 2, 3, 4, 5, 6, 0].map((value) => ({ value, label: formatWeekday(value, 'long') })),
   ];
   return (
-    <SheetRow icon={CalendarDays} title={week.title} value={formatWeekday(firstWeekday ?? locale.firstWeekday, 'long')}>
+    <SheetRow
+      icon={CalendarDays}
+      title={t`Week starts on`}
+      value={formatWeekday(firstWeekday ?? locale.firstWeekday, 'long')}
+    >
       <Choice
-        label={week.title}
+        label={t`Week starts on`}
         options={options}
         value={firstWeekday}
         onChange={(weekday) => void store(setting('firstWeekday', weekday))}
@@ -45,10 +46,10 @@ export function WeekStartRow() {
 export function DayStartRow() {
   const { dayStartHour } = useProfile().settings;
   return (
-    <SheetRow icon={Moon} title={dayStart.title} value={formatHour(dayStartHour)}>
+    <SheetRow icon={Moon} title={t`Day starts at`} value={formatHour(dayStartHour)}>
       <DayStartStepper stored={dayStartHour} />
       <Text variant="small" color="muted">
-        {dayStart.note}
+        {t`Entries before this hour count for the day before. It helps if you work nights or are often up late, and applies to past days too.`}
       </Text>
     </SheetRow>
   );
@@ -62,7 +63,16 @@ function DayStartStepper({ stored }: { stored: number }) {
     setHour(next);
     void store(setting('dayStartHour', next)).then((saved) => saved || setHour(stored));
   }
-  return <Stepper label={dayStart.spoken} value={hour} min={0} max={23} format={formatHour} onChange={change} />;
+  return (
+    <Stepper
+      label={t`the hour at which a day starts`}
+      value={hour}
+      min={0}
+      max={23}
+      format={formatHour}
+      onChange={change}
+    />
+  );
 }
 
 /** A row that opens its control in a sheet. */
@@ -77,7 +87,7 @@ function SheetRow({ children, ...row }: { icon: IconShape; title: string; value:
           ref={sheet}
           title={row.title}
           onClose={() => setOpen(false)}
-          footer={<Button large label={common.done} onPress={() => sheet.current?.close()} />}
+          footer={<Button large label={t`Done`} onPress={() => sheet.current?.close()} />}
         >
           {children}
         </Sheet>

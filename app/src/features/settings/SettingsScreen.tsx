@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import BookOpen from 'lucide-react-native/icons/book-open';
@@ -19,13 +20,10 @@ import Utensils from 'lucide-react-native/icons/utensils';
 import Zap from 'lucide-react-native/icons/zap';
 import { openSample } from '@/state/diary';
 import { useSyncSummary } from '@/state/syncSummary';
-import { settingsText } from '@/text/settings';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 import { DayStartRow, WeekStartRow } from './CalendarRows';
-
-const { sections, rows } = settingsText;
 
 const open = (path: string) => () => router.navigate(path);
 
@@ -36,49 +34,74 @@ async function showSample() {
 
 export function SettingsScreen() {
   return (
-    <Screen tab title={settingsText.title}>
-      <Section title={sections.diary}>
+    <Screen tab title={t`Settings`}>
+      <Section title={t`Diary`}>
         <List>
-          <Row icon={Utensils} title={rows.chips} onPress={open('/settings/chips')} />
+          <Row icon={Utensils} title={t`Food chips`} onPress={open('/settings/chips')} />
           <WeekStartRow />
           <DayStartRow />
-          <Row icon={BookOpen} {...settingsText.sample} onPress={showSample} />
+          <Row
+            icon={BookOpen}
+            title={t`Sample diary`}
+            detail={t`Invented entries on every screen. Yours stay as they are.`}
+            onPress={showSample}
+          />
         </List>
       </Section>
-      <Section title={sections.health}>
+      <Section title={t`Health`}>
         <List>
-          <Row icon={User} title={rows.about} onPress={open('/settings/about')} />
-          <Row icon={Pill} title={rows.medicines} onPress={open('/settings/medicines')} />
-          <Row icon={FlaskConical} title={rows.foodTests} onPress={open('/food-test')} />
-          <Row icon={FileText} title={rows.report} onPress={open('/report')} />
+          <Row icon={User} title={t`About me`} onPress={open('/settings/about')} />
+          <Row icon={Pill} title={t`Medicines`} onPress={open('/settings/medicines')} />
+          <Row icon={FlaskConical} title={t`Food tests`} onPress={open('/food-test')} />
+          <Row icon={FileText} title={t`Doctor’s report`} onPress={open('/report')} />
         </List>
       </Section>
-      <Section title={sections.phone}>
+      <Section title={t`This device`}>
         <List>
-          <Row icon={Zap} title={rows.shortcuts} onPress={open('/settings/shortcuts')} />
-          <Row icon={Lock} title={rows.lock} onPress={open('/settings/privacy')} />
+          <Row icon={Zap} title={t`Quick logging`} onPress={open('/settings/shortcuts')} />
+          <Row icon={Lock} title={t`Lock and reminder`} onPress={open('/settings/privacy')} />
         </List>
       </Section>
-      <Section title={sections.data} note={settingsText.dataNote}>
+      <Section
+        title={t`Your data`}
+        note={t`Always free. Your diary stays on this device unless you sync or export it.`}
+      >
         <List>
-          <Row icon={Cloud} title={rows.sync} detail={useSyncSummary()} onPress={open('/settings/sync')} />
-          <Row icon={Archive} title={rows.backup} onPress={open('/settings/backup')} />
-          <Row icon={FileDown} title={rows.import} onPress={open('/settings/import')} />
-          <Row icon={FileUp} title={rows.export} onPress={open('/settings/export')} />
-          <Row icon={Trash} title={rows.deleteAll} danger onPress={open('/settings/delete')} />
+          <Row
+            icon={Cloud}
+            title={t({ message: 'Sync', comment: 'A screen’s name' })}
+            detail={useSyncSummary()}
+            onPress={open('/settings/sync')}
+          />
+          <Row icon={Archive} title={t`Backup`} onPress={open('/settings/backup')} />
+          <Row
+            icon={FileDown}
+            title={t({ message: 'Import', comment: 'A screen’s name' })}
+            onPress={open('/settings/import')}
+          />
+          <Row icon={FileUp} title={t`Export CSV`} onPress={open('/settings/export')} />
+          <Row icon={Trash} title={t`Delete all`} danger onPress={open('/settings/delete')} />
         </List>
       </Section>
-      <Section title={sections.premium}>
+      <Section title={t`Premium`}>
         <List>
-          <Row icon={CreditCard} title={rows.subscription} onPress={open('/settings/subscription')} />
-          <Row icon={Users} title={rows.groups} detail={settingsText.groupsDetail} onPress={open('/settings/groups')} />
+          <Row icon={CreditCard} title={t`Subscription`} onPress={open('/settings/subscription')} />
+          <Row
+            icon={Users}
+            title={t`Groups`}
+            detail={t`Nickname, and leaving all groups`}
+            onPress={open('/settings/groups')}
+          />
         </List>
       </Section>
-      <Section title={sections.app} note={settingsText.disclaimer}>
+      <Section
+        title={t`About Gut Diary`}
+        note={t`Gut Diary is not a medical device. It does not diagnose, treat, cure or prevent any condition.`}
+      >
         <List>
-          <Row icon={Library} title={rows.sources} onPress={open('/legal/sources')} />
-          <Row icon={Shield} title={rows.privacy} onPress={open('/legal/privacy')} />
-          <Row icon={Scale} title={rows.terms} onPress={open('/legal/terms')} />
+          <Row icon={Library} title={t`Medical sources`} onPress={open('/legal/sources')} />
+          <Row icon={Shield} title={t`Privacy policy`} onPress={open('/legal/privacy')} />
+          <Row icon={Scale} title={t`Terms`} onPress={open('/legal/terms')} />
         </List>
       </Section>
     </Screen>

@@ -1,6 +1,6 @@
+import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useIsSample } from '@/state/diary';
-import { sync } from '@/text/sync';
 import { Card } from '@/ui/Card';
 import { Icon, type IconShape } from '@/ui/Icon';
 import { Live } from '@/ui/Live';
@@ -24,7 +24,7 @@ export function Intro({ icon, title, text, children }: Props) {
         <Text color="muted">{text}</Text>
       </Live>
       {children}
-      {useIsSample() && <Badge tone="caution" text={sync.ownDiary} />}
+      {useIsSample() && <Badge tone="caution" text={t`This is about your own diary, not the sample.`} />}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import { newKey, readCode, type Key } from '@gut-diary/core/sync/key';
+import { t } from '@lingui/core/macro';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -6,8 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { randomBytes } from '@/platform/random';
 import { showErrorToast, showToast } from '@/platform/toast';
-import { common } from '@/text/common';
-import { recoveryCode as text } from '@/text/recoveryCode';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Field } from '@/ui/Field';
@@ -19,13 +18,15 @@ import { currentKey } from './keys';
 
 function Code({ code }: { code: string }) {
   const copy = async () =>
-    (await setStringAsync(code).catch(() => false)) ? showToast(text.copied) : showErrorToast(text.notCopied);
+    (await setStringAsync(code).catch(() => false))
+      ? showToast(t`Code copied`)
+      : showErrorToast(t`The code could not be copied`);
   return (
     <Card>
       <Text selectable center style={styles.code}>
         {code}
       </Text>
-      <Button kind="secondary" icon={Copy} label={text.copy} onPress={copy} />
+      <Button kind="secondary" icon={Copy} label={t`Copy code`} onPress={copy} />
     </Card>
   );
 }
@@ -43,18 +44,18 @@ export function KeepCodeScreen({ title, onDone, onCancel, children }: StepProps)
   const [kept, setKept] = useState(false);
   const footer = (
     <>
-      <Button large label={text.keep.next} disabled={!kept} onPress={() => onDone(key)} />
-      <Button kind="quiet" label={common.cancel} onPress={onCancel} />
+      <Button large label={t`Continue`} disabled={!kept} onPress={() => onDone(key)} />
+      <Button kind="quiet" label={t`Cancel`} onPress={onCancel} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Heading announced>{text.keep.title}</Heading>
-      <Text>{text.keep.text}</Text>
+      <Heading announced>{t`Keep your recovery code`}</Heading>
+      <Text>{t`It unlocks your synced diary and your backups on a new device. Nobody else has it, not even us, so it cannot be reset.`}</Text>
       <Code code={key.code} />
-      <Text color="muted">{text.keep.advice}</Text>
+      <Text color="muted">{t`Write it down or put it in a password manager, somewhere other than this device.`}</Text>
       <List>
-        <SwitchRow title={text.keep.confirm} on={kept} onChange={setKept} />
+        <SwitchRow title={t`I have kept this code somewhere safe`} on={kept} onChange={setKept} />
       </List>
       {children}
     </Screen>
@@ -76,22 +77,27 @@ export function EnterCodeScreen({
   function unlock() {
     const key = readCode(typed);
     if (typeof key !== 'string' && keyIds.includes(key.id)) return onDone(key);
-    setError(text.enter[typeof key === 'string' ? key : 'otherKey']);
+    const faults = {
+      wrongLength: t`A recovery code has 32 letters and digits. Check that none is missing or doubled.`,
+      mistyped: t`There is a typing mistake in this code. Compare it group by group.`,
+      otherKey: t`This is a valid code, but for another diary. Nothing has been changed.`,
+    };
+    setError(faults[typeof key === 'string' ? key : 'otherKey']);
   }
 
   const footer = (
     <>
-      <Button large label={text.enter.unlock} onPress={unlock} />
-      <Button kind="quiet" label={common.cancel} onPress={onCancel} />
+      <Button large label={t`Unlock`} onPress={unlock} />
+      <Button kind="quiet" label={t`Cancel`} onPress={onCancel} />
     </>
   );
   return (
     <Screen title={title} footer={footer}>
-      <Heading announced>{text.enter.title}</Heading>
+      <Heading announced>{t`Enter your recovery code`}</Heading>
       <Text>{reason}</Text>
       <Field
-        label={text.title}
-        hint={text.enter.hint}
+        label={t`Recovery code`}
+        hint={t`32 letters and digits. Capitals and dashes do not matter.`}
         error={error}
         value={typed}
         onChangeText={(value) => {
@@ -114,14 +120,14 @@ export function ShowCodeRow() {
   async function show() {
     const found = await currentKey().catch(() => null);
     if (found) setKey(found);
-    else showErrorToast(text.missing);
+    else showErrorToast(t`This device does not have the code`);
   }
   return (
     <>
-      <Row icon={KeyRound} title={text.show} onPress={show} />
+      <Row icon={KeyRound} title={t`Show recovery code`} onPress={show} />
       {key && (
-        <Sheet title={text.title} onClose={() => setKey(null)}>
-          <Text>{text.shown}</Text>
+        <Sheet title={t`Recovery code`} onClose={() => setKey(null)}>
+          <Text>{t`Type it on another device to sync with this diary or to open a backup. Anyone who has both the code and the files can read them.`}</Text>
           <Code code={key.code} />
         </Sheet>
       )}

@@ -1,4 +1,5 @@
 import { SYNC_KEY, type SyncState } from '@gut-diary/core/sync/state';
+import { t } from '@lingui/core/macro';
 import Cloud from 'lucide-react-native/icons/cloud';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import Server from 'lucide-react-native/icons/server';
@@ -6,7 +7,7 @@ import { useState } from 'react';
 import { systemCloud } from '@/platform/systemCloud';
 import { useOwnDiary } from '@/state/diary';
 import { useLocal } from '@/state/query';
-import { sync as text } from '@/text/sync';
+import { problemTitle } from '@/text/syncStatus';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
@@ -16,6 +17,8 @@ import { Screen } from '@/ui/Screen';
 import { Loaded } from '@/ui/States';
 import { Intro } from './Intro';
 import { LoginScreen } from './LoginScreen';
+import { adviceFor } from './problems';
+import { PROVIDER_NAMES } from './providers';
 import { EnterCodeScreen, KeepCodeScreen } from './RecoveryCode';
 import { SyncStatus } from './SyncStatus';
 import { useSetup, type Setup } from './useSetup';
@@ -24,7 +27,9 @@ export function SyncScreen() {
   const query = useLocal<SyncState>(useOwnDiary(), SYNC_KEY);
   const setup = useSetup();
   const { step, failure, close } = setup;
-  const failed = failure && <Notice tone="danger" {...text.problem(failure.problem, failure.provider)} />;
+  const failed = failure && (
+    <Notice tone="danger" title={problemTitle(failure.problem)} text={adviceFor(failure.problem, failure.provider)} />
+  );
 
   if (step?.name === 'login')
     return (
@@ -34,15 +39,15 @@ export function SyncScreen() {
     );
   if (step?.name === 'newCode')
     return (
-      <KeepCodeScreen title={text.title} onDone={(key) => setup.finish(step, key)} onCancel={close}>
+      <KeepCodeScreen title={t`Sync`} onDone={(key) => setup.finish(step, key)} onCancel={close}>
         {failed}
       </KeepCodeScreen>
     );
   if (step?.name === 'enterCode')
     return (
       <EnterCodeScreen
-        title={text.title}
-        reason={text.join.text}
+        title={t`Sync`}
+        reason={t`This cloud already holds a diary. Its code is under Settings, Sync on a device that has it. That code then also opens the backups that you make here.`}
         keyIds={step.keyIds}
         onDone={(key) => setup.finish(step, key)}
         onCancel={close}
@@ -58,7 +63,7 @@ export function SyncScreen() {
       </SyncStatus>
     );
   return (
-    <Screen title={text.title}>
+    <Screen title={t`Sync`}>
       {failed}
       <Loaded query={query}>{() => <ChooseCloud setup={setup} />}</Loaded>
     </Screen>
@@ -66,17 +71,26 @@ export function SyncScreen() {
 }
 
 function ChooseCloud({ setup }: { setup: Setup }) {
+  const devices = {
+    icloud: t`Your iPhones and iPads`,
+    drive: t`Your Android devices`,
+    webdav: t`Nextcloud and others, on any device`,
+  };
   return (
     <>
-      <Intro icon={LockKeyhole} title={text.intro.title} text={text.intro.text} />
-      <Section title={text.intro.choose} note={text.intro.note}>
+      <Intro
+        icon={LockKeyhole}
+        title={t`Your diary, in your own cloud`}
+        text={t`Keep devices in step, and lose nothing with a lost phone. Entries are encrypted before they leave, so neither the cloud nor we can read them.`}
+      />
+      <Section title={t`Choose a cloud`} note={t`Entries that are already on each device are all kept.`}>
         <List>
           {[...(systemCloud ? [systemCloud.provider] : []), 'webdav' as const].map((provider) => (
             <Row
               key={provider}
               icon={provider === 'webdav' ? Server : Cloud}
-              title={text.providers[provider].name}
-              detail={text.providers[provider].detail}
+              title={PROVIDER_NAMES[provider]}
+              detail={devices[provider]}
               onPress={() => setup.begin(provider, { askLogin: true })}
             />
           ))}
@@ -90,12 +104,12 @@ function WithoutCode({ onConfirm }: { onConfirm: () => unknown }) {
   const [asking, setAsking] = useState(false);
   return (
     <>
-      <Button kind="quiet" label={text.join.afresh} onPress={() => setAsking(true)} />
+      <Button kind="quiet" label={t`I do not have the code`} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
-          title={text.join.afreshTitle}
-          text={text.join.afreshText}
-          confirm={text.join.afreshConfirm}
+          title={t`Sync as a separate diary?`}
+          text={t`The diary that is there cannot be opened without its code, and is left untouched. This device will sync beside it.`}
+          confirm={t`Sync separately`}
           onConfirm={onConfirm}
           onClose={() => setAsking(false)}
         />

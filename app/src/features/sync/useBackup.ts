@@ -1,4 +1,4 @@
-import { isTooLarge, makeBackup, openBackup, readHeader } from '@gut-diary/core/files/backup/file';
+import { isTooLarge, makeBackup, openBackup, readHeader, type BackupFault } from '@gut-diary/core/files/backup/file';
 import { BACKED_UP_KEY } from '@gut-diary/core/files/backup/reminder';
 import { previewRestore, restore, type RestorePreview } from '@gut-diary/core/files/backup/restore';
 import { between, runJob } from '@gut-diary/core/job';
@@ -6,13 +6,13 @@ import type { Version } from '@gut-diary/core/diary/store/version';
 import type { Key } from '@gut-diary/core/sync/key';
 import { dayOf } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { pickFiles, shareFile } from '@/platform/files';
 import { randomBytes } from '@/platform/random';
 import { useOwnDiary } from '@/state/diary';
 import { pauseForScreen } from '@/state/pause';
 import { storeKey } from '@/state/syncSecrets';
-import { backup as text } from '@/text/backup';
 import { currentKey, findKey } from './keys';
 
 export interface Opened {
@@ -21,13 +21,15 @@ export interface Opened {
   preview: RestorePreview;
 }
 
+export type Fault = BackupFault | 'tooLarge' | 'diaryTooLarge' | 'failed';
+
 type Step =
   | { name: 'idle' | 'newCode' | 'handedOver' }
   | { name: 'working'; label: string; progress: number }
   | { name: 'enterCode'; bytes: Uint8Array; keyId: string }
   | Opened
   | { name: 'restored'; count: number }
-  | { name: 'failed'; fault: keyof typeof text.faults };
+  | { name: 'failed'; fault: Fault };
 
 export function useBackup() {
   const own = useOwnDiary();
@@ -38,9 +40,9 @@ export function useBackup() {
   const showing = (label: string) => pauseForScreen((progress) => setStep({ name: 'working', label, progress }));
 
   async function make(key: Key): Promise<Step> {
-    const bytes = await makeBackup(own, key, randomBytes, showing(text.making));
+    const bytes = await makeBackup(own, key, randomBytes, showing(t`Making the backup`));
     if (!bytes) return { name: 'failed', fault: 'diaryTooLarge' };
-    const name = text.fileName(dayOf(localMoment(Date.now()), 0));
+    const name = `gut-diary-${dayOf(localMoment(Date.now()), 0)}.gutdiary`;
     const delivery = await shareFile({ name, mimeType: 'application/octet-stream', bytes });
     if (delivery === 'saved') return noteSaved();
     return { name: delivery === 'cancelled' ? 'idle' : 'handedOver' };
@@ -52,7 +54,7 @@ export function useBackup() {
   }
 
   async function open(bytes: Uint8Array, key: Key): Promise<Step> {
-    const pause = showing(text.opening);
+    const pause = showing(t`Opening the backup`);
     const versions = await runJob(openBackup(bytes, key), between(0, 0.8, pause));
     if (typeof versions === 'string') return { name: 'failed', fault: versions };
     return { name: 'preview', versions, preview: await previewRestore(own, versions, between(0.8, 1, pause)) };
@@ -97,8 +99,13 @@ export function useBackup() {
 
     restore: ({ versions, preview }: Opened, bringBackDeleted: boolean) =>
       attempt(async () => {
-        setStep({ name: 'working', label: text.restoring, progress: 0 });
-        await restore(own, versions, { bringBackDeleted, now: Date.now() }, between(0, 0.8, showing(text.restoring)));
+        setStep({ name: 'working', label: t`Restoring the backup`, progress: 0 });
+        await restore(
+          own,
+          versions,
+          { bringBackDeleted, now: Date.now() },
+          between(0, 0.8, showing(t`Restoring the backup`)),
+        );
         return { name: 'restored', count: preview.added + preview.updated + (bringBackDeleted ? preview.deleted : 0) };
       }),
   };

@@ -15,8 +15,9 @@ export interface Draft {
   groupName: string;
   /** Its id is made once, so that sending it again makes no second post. */
   post: NewPost;
-  /** Why the server would not take it. It then waits for the user. */
+  /** The code with which the server refused it (0.3.1 kept a sentence here). It then waits for the user. */
   refusal?: string;
+  refusedWords?: string;
 }
 
 interface Outbox {
@@ -108,7 +109,8 @@ export const sendDraft = (): Promise<void> =>
       if (isDraft(post.id)) await receivePost(post);
     } catch (error) {
       if (!(error instanceof Refusal) || isRefusal(error, 'unavailable')) throw error;
-      if (isDraft(draft.post.id)) await changeOutbox(() => ({ draft: { ...draft, refusal: error.message } }));
+      if (isDraft(draft.post.id))
+        await changeOutbox(() => ({ draft: { ...draft, refusal: error.code, refusedWords: error.words } }));
     }
   });
 

@@ -1,11 +1,11 @@
 import type { AnswerOf, EndpointName, InputOf } from '@gut-diary/core/groups/endpoints';
 import { shownPosts } from '@gut-diary/core/groups/feed';
-import { isRefusal, Refusal } from '@gut-diary/core/groups/refusal';
+import { isRefusal } from '@gut-diary/core/groups/refusal';
 import { onlineManager, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import { showErrorToast, showToast } from '@/platform/toast';
-import { groups as text } from '@/text/groups';
+import { messageFor } from '@/text/groupProblems';
 import { useIsSample } from '../diary';
 import { feedKey, refresh } from './cache';
 import { isDenied, type Call } from './client';
@@ -74,8 +74,6 @@ export function useFeed(id: string) {
     readOlder: query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined,
   };
 }
-
-export const messageFor = (error: unknown): string => (error instanceof Refusal ? error.message : text.failed);
 
 /** Changes something on the server, and reads what is on screen again. A failure is shown, and gives false. */
 export function useChange(): (work: (call: Call) => Promise<unknown>, toast?: string) => Promise<boolean> {

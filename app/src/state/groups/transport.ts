@@ -49,5 +49,7 @@ export async function send<Name extends EndpointName>(
   const accepted = answer.status < 300 ? response.safeParse(answer.json) : undefined;
   if (accepted?.success) return accepted.data as AnswerOf<Name>;
   const { data } = refusal.safeParse(answer.json);
-  throw data && answer.status < 500 ? new Refusal(data.error, data.message, answer.status) : new Refusal('unavailable');
+  throw data && answer.status < 500
+    ? new Refusal(data.error, { ...data, status: answer.status })
+    : new Refusal('unavailable');
 }

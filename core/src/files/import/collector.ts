@@ -18,6 +18,9 @@ import { plain, type Row, type Table } from './table';
 const STEP_ROWS = 10;
 const STRAYS_NAMED = 5;
 
+/** The first field at fault. The rest of the message is the validator's, and not for users. */
+const fieldOf = ({ message }: InvalidRecordError) => message.split(/\W/)[0] ?? '';
+
 export type EventFields = Partial<GutEvent> & Pick<GutEvent, 'kind'>;
 
 /** Gathers what the readers of each format find, and gives each entry the id by which it is known again. */
@@ -49,13 +52,13 @@ export class Collector {
     for (const row of table.rows) {
       this.place = { file: table.name, line: row.line };
       try {
-        if (row.broken) this.skip(reasons.openQuote);
+        if (row.broken) this.skip(reasons.openQuote());
         else if (table.header && row.cells.slice(table.header.cells.length).some(Boolean))
-          this.skip(reasons.extraCells);
+          this.skip(reasons.extraCells());
         else read(row);
       } catch (error) {
         if (error instanceof Unplaceable) this.skip(error.message);
-        else if (error instanceof InvalidRecordError) this.skip(reasons.invalid(error.message));
+        else if (error instanceof InvalidRecordError) this.skip(reasons.outOfRange(fieldOf(error)));
         else throw error;
       }
       if (++done % STEP_ROWS === 0) yield done / table.rows.length;
@@ -98,21 +101,21 @@ export class Collector {
   event(when: When, fields: EventFields, id = this.eventId(when, fields)): void {
     const { at, offset, approximate: untimed } = this.dated(when);
     this.add([validate({ ...fields, type: 'event', id, at, offset, untimed, source: 'import' })]);
-    if (when.approximate) this.notices.add(notices.approximateEvents);
+    if (when.approximate) this.notices.add(notices.approximateEvents());
   }
 
   meal(when: When, foods: string[], { id = '', recalled = false } = {}): void {
-    if (!foods.length) throw new Unplaceable(reasons.noFood);
+    if (!foods.length) throw new Unplaceable(reasons.noFood());
     checkEntries((this.found += foods.length));
     this.dated(when);
     id ||= this.idFor(`meal|${when.minute}|${plain(foods.join('|'))}`);
     if (this.meals.has(id)) this.repeats++;
     else this.meals.set(id, { id, when, foods, recalled });
-    if (when.approximate || recalled) this.notices.add(notices.approximateMeals);
+    if (when.approximate || recalled) this.notices.add(notices.approximateMeals());
   }
 
   dose(when: When, name: string, amount: string, id?: string): void {
-    if (!name) throw new Unplaceable(reasons.noMedicine);
+    if (!name) throw new Unplaceable(reasons.noMedicine());
     const { at, offset, minute } = this.dated(when);
     id ??= this.idFor(`dose|${minute}|${plain(name)}`);
     this.add([validate({ type: 'dose', id, at, offset, amount, medicineId: this.definitions.medicineId(name) })]);
@@ -161,7 +164,7 @@ export class Collector {
       if (++done % 250 === 0) yield 1;
     }
     const alone = [...unused.values()].flatMap(({ rows }) =>
-      rows.map((row) => ({ ...row, reason: reasons.stressAlone })),
+      rows.map((row) => ({ ...row, reason: reasons.stressAlone() })),
     );
     return {
       sources: [...this.sources],

@@ -17,5 +17,5 @@ export function checkSize(bytes: number): void {
 }
 
 export function checkEntries(count: number): void {
-  if (count > MAX_ENTRIES) throw new Refusal(refusals.tooManyEntries(MAX_ENTRIES / 1000));
+  if (count > MAX_ENTRIES) throw new Refusal(refusals.tooManyEntries(MAX_ENTRIES));
 }

@@ -12,6 +12,7 @@ export const NO_COLUMN = 0;
 
 export interface ColumnOption {
   number: number;
+  /** Empty where the table gives none. */
   name: string;
   examples: string[];
 }

@@ -49,7 +49,7 @@ export function parseBristol(cell: string, named = false): number | null {
 
 export function readBristol(cell: string): number {
   const bristol = parseBristol(cell);
-  if (bristol === null) throw new Unplaceable(isBlank(cell) ? reasons.noType : reasons.badType(cell));
+  if (bristol === null) throw new Unplaceable(isBlank(cell) ? reasons.noType() : reasons.badType(cell));
   return bristol;
 }
 

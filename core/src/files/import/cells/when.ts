@@ -24,7 +24,7 @@ export const inDeviceZone = (when: When): When => ({ ...when, ...localMoment(whe
 
 export function readDate(cell: string, order: DateOrder): WrittenDate {
   const date = parseDate(cell, order);
-  if (!date) throw new Unplaceable(cell ? reasons.badDate(cell) : reasons.noDate);
+  if (!date) throw new Unplaceable(cell ? reasons.badDate(cell) : reasons.noDate());
   return date;
 }
 
@@ -43,6 +43,6 @@ export function readWhen(dateCell: string, order: DateOrder, clockCell = ''): Wh
 
 /** For entries of a file that gives times: one without is listed, not placed by a guess. */
 export function exactly(when: When): When {
-  if (when.approximate) throw new Unplaceable(reasons.noTime);
+  if (when.approximate) throw new Unplaceable(reasons.noTime());
   return when;
 }

@@ -1,3 +1,4 @@
+import { refusals } from '../messages';
 import { MAX_ROWS, Refusal } from '../problems';
 
 /** In characters. A note of a thousand full lines takes a fifth. */
@@ -7,10 +8,7 @@ export const MAX_ROW_LENGTH = 500_000;
 export const MAX_CELLS = 8_000_000;
 
 export const rowTooLong = (file: string, line: number): Refusal =>
-  new Refusal(`Line ${line} of ${file} has more than ${MAX_ROW_LENGTH / 1000} thousand characters. Shorten it.`);
-
-const tooMany = (what: string) =>
-  new Refusal(`The files hold more than ${what}, the most that one import takes. Export a shorter period.`);
+  new Refusal(refusals.rowTooLong(file, line, MAX_ROW_LENGTH));
 
 export type CountRow = (cells: number) => void;
 
@@ -18,7 +16,7 @@ export type CountRow = (cells: number) => void;
 export function rowCounter(): CountRow {
   let [rows, allCells] = [0, 0];
   return (cells) => {
-    if (++rows > MAX_ROWS) throw tooMany(`${MAX_ROWS / 1000} thousand rows`);
-    if ((allCells += cells) > MAX_CELLS) throw tooMany(`${MAX_CELLS / 1e6} million cells`);
+    if (++rows > MAX_ROWS) throw new Refusal(refusals.tooManyRows(MAX_ROWS));
+    if ((allCells += cells) > MAX_CELLS) throw new Refusal(refusals.tooManyCells(MAX_CELLS));
   };
 }

@@ -1,7 +1,7 @@
 import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import isUtf8 from 'isutf8';
 import { between, runJob, stage, type Job, type Pause } from '../../../job';
-import { refusals } from '../messages';
+import { refusals, wrongKinds } from '../messages';
 import { checkSize, Refusal } from '../problems';
 import type { Table } from '../table';
 import { readCsv } from './csv';
@@ -20,14 +20,14 @@ export interface SourceFile {
 export const isTableName = (path: string): boolean => /(^|\/)[^./~][^/]*\.(csv|tsv)$/i.test(path);
 
 /** How the files that people pick by mistake begin. */
-const WRONG_KINDS: [RegExp, string][] = [
-  [/^%PDF/, refusals.kinds.pdf],
-  [/^(‰PNG|ÿØÿ|GIF8|RIFF|.{4}ftyp)/, refusals.kinds.picture],
-  [/^ÐÏ/, refusals.kinds.oldExcel],
-  [/^SQLite format/, refusals.kinds.database],
-  [/^\s*<[?!a-z]/i, refusals.kinds.markup],
-  [/^\s*(\[\s*)?\{\s*"/, refusals.kinds.json],
-  [/(\0[^\0]*){4}/, refusals.kinds.binary],
+const WRONG_KINDS: [RegExp, (file: string) => string][] = [
+  [/^%PDF/, wrongKinds.pdf],
+  [/^(‰PNG|ÿØÿ|GIF8|RIFF|.{4}ftyp)/, wrongKinds.picture],
+  [/^ÐÏ/, wrongKinds.oldExcel],
+  [/^SQLite format/, wrongKinds.database],
+  [/^\s*<[?!a-z]/i, wrongKinds.markup],
+  [/^\s*(\[\s*)?\{\s*"/, wrongKinds.json],
+  [/(\0[^\0]*){4}/, wrongKinds.binary],
 ];
 
 export interface OpenedTable extends Table {
@@ -39,8 +39,8 @@ function* readText(name: string, bytes: Uint8Array, packed: boolean, count: Coun
   const encoding = getBOMEncoding(bytes) ?? (isUtf8(bytes) ? 'utf-8' : 'windows-1252');
   const text = legacyHookDecode(bytes, encoding);
   if (text.startsWith('gut-diary-backup ')) throw new Refusal(refusals.backup(name));
-  const [, kind] = WRONG_KINDS.find(([start]) => start.test(text.slice(0, 1000))) ?? [];
-  if (kind) throw new Refusal(refusals.wrongKind(name, kind));
+  const [, wrongKind] = WRONG_KINDS.find(([start]) => start.test(text.slice(0, 1000))) ?? [];
+  if (wrongKind) throw new Refusal(wrongKind(name));
   return { name, packed, encoding, rows: yield* readCsv(name, text, count) };
 }
 
@@ -70,7 +70,7 @@ export async function openFiles(files: readonly SourceFile[], pause: Pause): Pro
     const listed = listZip(bytes);
     const isWorkbook = listed.has('xl/workbook.xml');
     const wanted = [...listed].filter(([path]) => (isWorkbook ? /^xl\/.*\.(xml|rels)$/.test(path) : isTableName(path)));
-    if (!wanted.length) throw new Refusal(refusals.wrongKind(name, refusals.kinds.archive));
+    if (!wanted.length) throw new Refusal(wrongKinds.archive(name));
     checkSize((size += total(wanted.map(([, unpacked]) => unpacked)) - bytes.length));
     const parts = await runJob(stage(0, 0.3, unzip(bytes, new Map(wanted))), pause);
     const later = between(0.3, 1, pause);

@@ -58,7 +58,7 @@ export function* readBearable(table: NamedTable, context: Context): Job<void> {
       // Bearable also counts things in its rating column, so a bare number is not taken for a type.
       const parts = [rating, ...splitList(detail, '|')];
       const [bristol] = parts.flatMap((part) => parseBristol(part, true) ?? []);
-      if (!bristol) return collect.skip(reasons.noType);
+      if (!bristol) return collect.skip(reasons.noType());
       const tags = parts.slice(1).filter((part) => !parseBristol(part, true));
       collect.event(when(), { kind: 'bowel', bristol, ...detailsOf(tags, note) });
     } else if (kind.startsWith('symptom')) {
@@ -74,6 +74,6 @@ export function* readBearable(table: NamedTable, context: Context): Job<void> {
       collect.dose(when(), name, rating && `${rating} ${unit}`.trim());
       keepNote();
     } else if (!rating && detail && !kind.startsWith('gratitude')) readFactors(collect, when(), category, detail);
-    else collect.skip(category ? reasons.noPlace(category) : reasons.noKind);
+    else collect.skip(category ? reasons.noPlace(category) : reasons.noKind());
   });
 }

@@ -23,7 +23,7 @@ export const asCaraCare = (table: Table): NamedTable | null =>
 /** An instant in UTC, given the offset that this device's zone had then. */
 function instantOf(text: string, order: DateOrder): When {
   const date = readDate(text, order);
-  if (!date.clock) throw new Unplaceable(reasons.noTime);
+  if (!date.clock) throw new Unplaceable(reasons.noTime());
   const when = whenAt(date, { offset: 0, ...date.clock });
   return when.offset ? when : inDeviceZone(when);
 }
@@ -40,9 +40,9 @@ function* readMeals(tables: NamedTable[], points: NamedTable[], { collect }: Con
   for (const table of tables.filter(({ has }) => has('trackingDataPoint')))
     yield* collect.eachRow(table, (row) => {
       const meal = meals.get(table.cell(row, 'trackingDataPoint'));
-      if (!meal) return collect.skip(reasons.orphanMeal);
+      if (!meal) return collect.skip(reasons.orphanMeal());
       const custom = splitList(table.cell(row, 'customFoodItems'), '★').map((id) => customFoods.get(id) ?? '');
-      if (custom.includes('')) collect.skip(reasons.unknownCustomFood);
+      if (custom.includes('')) collect.skip(reasons.unknownCustomFood());
       const foods = [...splitList(table.cell(row, 'foodItems'), '★'), ...custom].filter(Boolean);
       for (const food of foods.length ? foods : [table.cell(row, 'name')]) if (food) meal.add(food);
     });
@@ -53,7 +53,7 @@ function* readMeals(tables: NamedTable[], points: NamedTable[], { collect }: Con
 export function* readCaraCare(tables: NamedTable[], context: Context): Job<void> {
   const { collect } = context;
   const points = tables.filter(({ has }) => has(TIME));
-  if (!points.length) throw new Refusal(refusals.caraCarePoints);
+  if (!points.length) throw new Refusal(refusals.caraCarePoints());
   const hasMeals = tables.some(({ has }) => has('trackingDataPoint'));
   const meals = yield* stage(
     0,
@@ -64,7 +64,7 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
       context,
     ),
   );
-  collect.notices.add(notices.deviceZone);
+  collect.notices.add(notices.deviceZone());
 
   for (const table of points) {
     const { cell } = table;
@@ -79,13 +79,13 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
       switch (keyOf(type)) {
         case 'stool': {
           const bristol = STOOL_VALUES.findIndex((known) => value !== null && Math.abs(known - value) <= 1);
-          if (bristol < 0) return collect.skip(value === null ? reasons.noType : reasons.badType(String(value)));
+          if (bristol < 0) return collect.skip(value === null ? reasons.noType() : reasons.badType(String(value)));
           if (bristol === 0) return collect.checkIn(when, { noStool: true, note });
           return collect.event(when, { kind: 'bowel', bristol, ...detailsOf(tags, note) }, id);
         }
         case 'food': {
           const foods = [...(meals.get(cell(row, ID)) ?? []), ...splitList(note, '\n')];
-          return foods.length || hasMeals ? collect.meal(when, foods, { id }) : collect.skip(reasons.mealsMissing);
+          return foods.length || hasMeals ? collect.meal(when, foods, { id }) : collect.skip(reasons.mealsMissing());
         }
         case 'bloating': {
           const hasGas = tags.some((tag) => symptomNamed(tag) === 'gas');
@@ -102,7 +102,7 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
         case 'period':
           return collect.checkIn(when, { period: value !== 0, note });
         default:
-          return type ? rate(collect, when, { name: type, share, note }) : collect.skip(reasons.noKind);
+          return type ? rate(collect, when, { name: type, share, note }) : collect.skip(reasons.noKind());
       }
     });
     yield* stage(0.3, 1, rows);

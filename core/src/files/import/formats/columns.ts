@@ -1,6 +1,5 @@
 import { parseEitherOrder } from '../cells/date';
 import { isBlank, parseBristol } from '../cells/values';
-import { unnamedColumn } from '../messages';
 import type { ColumnOption } from '../questions';
 import { HEADER_SEARCH_ROWS, plain, type Row, type Table } from '../table';
 import { roleOf, roleWith, type Role } from './roles';
@@ -63,7 +62,7 @@ export function columnsOf(header: Row | null, rows: Row[]): Column[] {
     const name = header?.cells[index] ?? '';
     const number = index + 1;
     const role = roleWith(name, sample);
-    columns.push({ index, number, name: name || unnamedColumn(number), role, sample, examples: sample.slice(0, 3) });
+    columns.push({ index, number, name, role, sample, examples: sample.slice(0, 3) });
   }
   return columns;
 }

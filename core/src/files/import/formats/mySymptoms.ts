@@ -76,7 +76,7 @@ export function* readMySymptoms(table: Table, { collect, answersFor }: Context):
         note,
       );
       collect.event(when, { kind: 'bowel', bristol: readBristol(stool?.intensity ?? ''), ...details });
-      collect.notices.add(notices.intensityAsType);
+      collect.notices.add(notices.intensityAsType());
     } else if (kind === 'symptom' && items.length) {
       for (const item of items) rate(collect, when, { name: item.name, share: shareOf(item) });
       keepNote();
@@ -88,6 +88,6 @@ export function* readMySymptoms(table: Table, { collect, answersFor }: Context):
     } else if (MEDICINES.includes(kind) && items.length) {
       for (const { name, amount } of items) collect.dose(when, name, amount);
       keepNote();
-    } else collect.skip(category ? reasons.noPlace(category) : reasons.noKind);
+    } else collect.skip(category ? reasons.noPlace(category) : reasons.noKind());
   });
 }

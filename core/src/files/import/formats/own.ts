@@ -97,7 +97,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
       const draft = { chipId: chip?.id ?? null, hours, words, approximate, ...fields, at, offset };
       return validate({ ...draft, type: 'consumption', id });
     });
-    if (!first) throw new Unplaceable(reasons.noFood);
+    if (!first) throw new Unplaceable(reasons.noFood());
     for (const consumption of [first, ...others]) collect.add([consumption]);
     consumptions.push(first, ...others);
   }
@@ -105,7 +105,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   function readRow(row: Row): void {
     const kind = keyOf(cell(row, 'kind'));
     const type = TYPES.get(kind);
-    if (!type) return collect.skip(cell(row, 'kind') ? reasons.noPlace(cell(row, 'kind')) : reasons.noKind);
+    if (!type) return collect.skip(cell(row, 'kind') ? reasons.noPlace(cell(row, 'kind')) : reasons.noKind());
     const fields = fieldsOf(row, type);
     const ownId = ownIdOf(row);
     const when = () => collect.dated(readWhen(cell(row, 'time'), order));

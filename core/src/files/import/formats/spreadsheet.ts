@@ -4,7 +4,7 @@ import { parseEitherOrder, type WrittenDate } from '../cells/date';
 import { meansNoStool, readBristol } from '../cells/values';
 import { exactly, inDeviceZone, readClock, readDate, whenAt } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
-import { notes, notices, reasons } from '../messages';
+import { columnName, notes, notices, reasons } from '../messages';
 import type { Row } from '../table';
 import type { Layout } from './layout';
 import { scaleOf } from './roles';
@@ -19,8 +19,8 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   // Where every time is midnight, the column holds only dates.
   const hasTimes = sheet.clock !== null || stamps.some(({ sinceMidnight }) => sinceMidnight);
   const isUtc = hasTimes && stamps.length > 0 && stamps.every(({ offset }) => offset === 0);
-  if (isUtc) collect.notices.add(notices.deviceZone);
-  const unused = sheet.others.filter(({ role }) => !role).map(({ name }) => name);
+  if (isUtc) collect.notices.add(notices.deviceZone());
+  const unused = sheet.others.filter(({ role }) => !role).map(columnName);
   if (unused.length) collect.notices.add(notices.unusedColumns(unused));
   const columns: UsedColumn[] = [];
   for (const column of sheet.others) {
@@ -36,7 +36,7 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   function dateOf(row: Row): WrittenDate {
     const cell = cellOf(row, sheet.date);
     if (!cell && dateAbove && cellOf(row, sheet.clock)) {
-      collect.notices.add(notices.carriedDates);
+      collect.notices.add(notices.carriedDates());
       return dateAbove;
     }
     dateAbove = null;
@@ -54,10 +54,10 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
   }
 
   function skipEmpty(row: Row): void {
-    if (sheet.bristol) collect.skip(reasons.noType);
-    else if (!sheet.count) collect.skip(reasons.noFood);
+    if (sheet.bristol) collect.skip(reasons.noType());
+    else if (!sheet.count) collect.skip(reasons.noFood());
     // A count that cannot be read is listed already.
-    else if (!cellOf(row, sheet.count)) collect.skip(reasons.noCount);
+    else if (!cellOf(row, sheet.count)) collect.skip(reasons.noCount());
   }
 
   yield* collect.eachRow(sheet, (row) => {
@@ -82,8 +82,8 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     else if (!type && !gas && !meals.length && !medicines.length) {
       if (!period && !ratings.length) return skipEmpty(row);
       // It may be a stool whose type was forgotten.
-      if (sheet.bristol && (hasTimes || count)) collect.skip(reasons.onlyRatings);
-    } else if (!type && count && !saysGas) collect.skip(reasons.noType);
+      if (sheet.bristol && (hasTimes || count)) collect.skip(reasons.onlyRatings());
+    } else if (!type && count && !saysGas) collect.skip(reasons.noType());
     // The events first: if one cannot be read, the row is listed and leaves nothing behind.
     if (isStool) collect.event(timed(), { ...details, kind: 'bowel', bristol: readBristol(type), note });
     if (isStool) counts?.note(date.midnight, { when, bristol: readBristol(type), count });

@@ -1,3 +1,4 @@
+// The API's own English, which scripts and older apps show. The app words a refusal itself, from its code.
 import {
   GROUP_NAME_LENGTH,
   GROUPS_PER_MEMBER,
@@ -5,9 +6,11 @@ import {
   MEMBERS_PER_GROUP,
   NICKNAME_LENGTH,
   POST_LENGTH,
-} from './limits';
+} from '@gut-diary/core/groups/limits';
+import type { Refusal, RefusalCode } from '@gut-diary/core/groups/refusal';
+import type { InputFault } from '@gut-diary/core/groups/requests';
 
-export const inputMessages = {
+const FAULTS: Record<InputFault, string> = {
   nickname: `A nickname has ${NICKNAME_LENGTH.min} to ${NICKNAME_LENGTH.max} characters.`,
   groupName: `A group's name has ${GROUP_NAME_LENGTH.min} to ${GROUP_NAME_LENGTH.max} characters.`,
   inviteCode: `An invite code is ${INVITE_CODE_LENGTH} letters and digits.`,
@@ -16,10 +19,7 @@ export const inputMessages = {
   controlCharacter: 'The text holds a character that cannot be shown.',
 };
 
-export const abuseMessage = (words: string): string =>
-  `The group rules do not allow “${words}”. Check the spelling, or put it another way.`;
-
-export const refusalMessages = {
+const REFUSALS: Record<RefusalCode, string> = {
   invalid: 'The request is not valid.',
   unauthorised: 'The server does not recognise this device.',
   banned: 'You can no longer use groups, because the rules were broken.',
@@ -39,3 +39,11 @@ export const refusalMessages = {
   too_often: 'That is too many tries for now. Wait a while, then try again.',
   unavailable: 'The group server cannot be reached. Check your connection, then try again.',
 };
+
+/** Takes what a schema says of a field, which is a fault's name or Zod's own sentence. */
+export const faultMessage = (said: string): string => FAULTS[said as InputFault] ?? said;
+
+export function refusalMessage({ code, message, words }: Refusal): string {
+  if (words) return `The group rules do not allow “${words}”. Check the spelling, or put it another way.`;
+  return message || REFUSALS[code as RefusalCode];
+}

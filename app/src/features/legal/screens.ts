@@ -1,0 +1,1 @@
+export { PrivacyPolicyScreen, SourcesScreen, TermsScreen } from './lazy';
