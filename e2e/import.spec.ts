@@ -43,7 +43,7 @@ test('a mySymptoms export is previewed, its foods are reviewed, and the import c
   await button(page, 'Undo import').click();
   await expect(heading(page, 'Earlier imports')).toBeHidden();
   await chooseFiles(page, join(SAMPLES, 'mysymptoms.csv'));
-  await expect(page.getByRole('switch', { name: /^Bring back 7 deleted entries/ })).toBeChecked();
+  await expect(heading(page, '7 entries to add')).toBeVisible();
   expect(requests).toEqual([]);
 });
 
