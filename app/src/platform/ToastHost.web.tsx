@@ -4,6 +4,8 @@ import { createPortal } from 'react-dom';
 // Outside the app's root, which lies under any sheet. Not the body itself, where React would hear every event twice.
 const host = document.body.appendChild(document.createElement('div'));
 
+const BELOW_STATUS_BAR = { top: 'calc(env(safe-area-inset-top) + 16px)' };
+
 // Taps pass through, as they do on a phone.
 export const ToastHost = () =>
   createPortal(
@@ -11,6 +13,8 @@ export const ToastHost = () =>
       dir="ltr"
       position="top-center"
       theme="system"
+      offset={BELOW_STATUS_BAR}
+      mobileOffset={BELOW_STATUS_BAR}
       toastOptions={{
         style: { pointerEvents: 'none', fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif', fontSize: 15 },
       }}

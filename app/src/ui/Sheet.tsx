@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { common } from '@/text/common';
 import { Button } from './Button';
 import { Revealer, useRevealer } from './reveal';
-import { SheetBody, type SheetList } from './SheetBody';
+import { LIST_SHEET_HEIGHT, SheetBody, type SheetList } from './SheetBody';
 import { Backdrop, Background, Footer, FooterContent, Handle } from './SheetParts';
 import { Inline } from './Stack';
 import { TapShield } from './TapShield';
@@ -15,9 +15,6 @@ import { AlertText } from './Text';
 import { FRAME_WIDTH, space } from './theme';
 
 const SLIDE = { duration: 200, easing: Easing.out(Easing.cubic) };
-
-/** A list cannot tell its height without being drawn whole, so its sheet has this one, where there is room. */
-const LIST_SHEET_HEIGHT = 760;
 
 export interface SheetHandle {
   /** Slides the sheet away, and then calls `onClose`. */

@@ -11,6 +11,11 @@ import { Heading } from './Text';
 import { SCALE, TextScaleLimit } from './textScale';
 import { space } from './theme';
 
+/** A list cannot tell its height without being drawn whole, so its sheet has this one, where there is room. */
+export const LIST_SHEET_HEIGHT = 760;
+
+const ROWS_IN_VIEW = 6;
+
 /** Items without a bound on their number, under a sheet's children. Only those in view are drawn. */
 export interface SheetList<Item> extends Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'numColumns'> {
   /** The margin that each item has around itself. */
@@ -57,11 +62,14 @@ export function SheetBody<Item>({ title, list, footerHeight, onDismiss, children
       {list ? (
         <FlashList
           {...scrolling}
+          // Until the library has sized the sheet, the list would grow to hold every item.
+          style={{ maxHeight: LIST_SHEET_HEIGHT }}
           data={list.data}
           renderItem={list.renderItem}
           numColumns={list.numColumns}
           renderScrollComponent={renderScrollComponent}
-          overrideProps={{ style }}
+          overrideProps={{ style, initialDrawBatchSize: ROWS_IN_VIEW }}
+          drawDistance={250}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: inset }}
           ListHeaderComponent={<View style={{ marginHorizontal: -inset }}>{head}</View>}

@@ -1,5 +1,5 @@
 import { BottomSheetFooter, type BottomSheetBackgroundProps, type BottomSheetFooterProps } from '@gorhom/bottom-sheet';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,9 +35,13 @@ export function Backdrop({ index, onPress }: { index: SharedValue<number>; onPre
 export function Footer(props: BottomSheetFooterProps) {
   const styles = useStyles();
   const { footer, onHeight } = use(FooterContent);
+  const view = useRef<View>(null);
+  // Sooner than `onLayout`, so that the sheet is first measured with room for it.
+  useLayoutEffect(() => onHeight?.(view.current?.getBoundingClientRect().height ?? 0), [onHeight]);
   return (
     <BottomSheetFooter {...props}>
       <Stack
+        ref={view}
         gap="s"
         onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: Math.max(space.m, useSafeAreaInsets().bottom) }]}

@@ -1,5 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
-import { Alert, ScrollView } from 'react-native';
+import { Alert, ScrollView, View } from 'react-native';
 import { device, resetDevice } from './device';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -58,6 +58,7 @@ jest.mock('@exodus/bytes/encoding-lite.js', () => {
 // What a phone has and Jest's React Native lacks. Nothing is laid out here, so nothing needs scrolling into view.
 global.requestIdleCallback = (callback) => setTimeout(callback);
 ScrollView.prototype.getNativeScrollRef = () => null;
+View.prototype.getBoundingClientRect = () => ({ height: 0 });
 
 beforeEach(() => {
   resetDevice();
