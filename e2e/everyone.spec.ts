@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 import { button, newDevice, openApp, sheet } from './support/app';
 import { violations } from './support/axe';
-import { layoutFaults, settle } from './support/layout';
+import { isInView, layoutFaults, settle } from './support/layout';
 import { prepareText, setTextSize } from './support/textSize';
 import { TOUR } from './support/tour';
 import { GROUP_NAME } from './support/tour/groups';
@@ -96,13 +96,6 @@ test('the checks notice each kind of fault that is planted', async ({ page }) =>
   expect((await violations(page, ['color-contrast'])).join()).toContain('color-contrast');
   expect((await violations(page)).join()).toContain('label-content-name-mismatch');
 });
-
-/** Whether a control is what is drawn at both its top and its foot: in the window, and under nothing. */
-const isInView = (control) =>
-  control.evaluate((element) => {
-    const { left, width, top, bottom } = element.getBoundingClientRect();
-    return [top + 2, bottom - 2].every((y) => element.contains(document.elementFromPoint(left + width / 2, y)));
-  });
 
 test('by keyboard alone an entry is logged, deleted and brought back', async ({ page }) => {
   const focused = page.locator(':focus');

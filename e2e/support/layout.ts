@@ -8,6 +8,13 @@ export const settle = (page) =>
     observer.disconnect();
   });
 
+/** Whether a control is what is drawn at both its top and its foot: in the window, and under nothing. */
+export const isInView = (control) =>
+  control.evaluate((element) => {
+    const { left, width, top, bottom } = element.getBoundingClientRect();
+    return [top + 2, bottom - 2].every((y) => element.contains(document.elementFromPoint(left + width / 2, y)));
+  });
+
 /** What is wrong with the layout of the sheet in front, or else of the screen: one line for each fault. */
 export const layoutFaults = (page) => page.evaluate(findFaults);
 
