@@ -5,6 +5,8 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { PairedBars } from '@/ui/charts/PairedBars';
 
 jest.unmock('victory-native');
+// The chart's gestures would go on updating it after a test.
+jest.useFakeTimers();
 
 // The library rounds the scale up to 2.2, so a value of 2 is 100 points high.
 const HEIGHT = 110;

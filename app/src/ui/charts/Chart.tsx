@@ -7,6 +7,9 @@ import type * as Drawings from './drawings';
 type Name = keyof typeof Drawings;
 
 const Drawing = lazy(async () => {
+  // Skia would leave a blank, which reads as nothing logged.
+  if (typeof document !== 'undefined' && !document.createElement('canvas').getContext('webgl2'))
+    throw new Error('This browser has no WebGL');
   await loadSkia();
   const drawings = await import('./drawings');
   return {
