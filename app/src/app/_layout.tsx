@@ -35,7 +35,8 @@ export default function Root() {
 
 function OpenSheet() {
   const request = useOpenSheet(({ sheet }) => sheet);
-  switch (request?.name) {
+  if (!request) return null;
+  switch (request.name) {
     case 'event':
       return <EventSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'food':
