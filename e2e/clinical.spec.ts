@@ -59,9 +59,12 @@ test('Statistics offers the sample, draws its bars with no outside request, and 
   await expect.poll(async () => Math.max(...(await typeBars(page)).flat())).toBe(1);
 
   await button(page, /^Compare with/).click();
+  await button(sheet(page), 'Increase year').click();
+  await expect(radio(page, 'February 2027')).toBeDisabled();
+  await button(sheet(page), 'Decrease year').click();
   await button(sheet(page), 'Decrease year').click();
   await radio(page, 'January 2025').click();
-  await expect(figure(page, /^Type 4: \d+ in January 2027, not logged in January 2025$/)).toBeVisible();
+  await expect(figure(page, /^Type 4: \d+ in January 2027, Not logged in January 2025$/)).toBeVisible();
 
   await openTab(page, 'Diary');
   await expect(button(page, /^Daily insight: /)).toBeVisible();
@@ -95,7 +98,7 @@ test('the figures keep none, not logged and not recorded apart', async ({ page }
   await openTab(page, 'Statistics');
   await expect(figure(page, 'Type 6: 1 in January, 0 in December')).toBeVisible();
   await expect(figure(page, 'Mucus: None in January, 1 of 1 (100% of stools) in December')).toBeVisible();
-  await expect(page.getByText(/^Not recorded: blood, black stool, woke me at night.*, gas, stress\./)).toBeVisible();
+  await expect(page.getByText(/^Not recorded: Blood, Black stool, Night stools.*, Gas, Stress\./)).toBeVisible();
 });
 
 test('the focus returns from a check-in that was slow to open', async ({ page }) => {
@@ -190,7 +193,7 @@ test('an imported flare brings no warning, and Statistics opens on its month', a
   await importCsv(page, ['time,kind,bristol,blood,black', ...flare].join('\n'));
 
   await openTab(page, 'Statistics');
-  await expect(figure(page, 'Blood: 6 of 6 (last on 20 Nov) in November, Not logged in October')).toBeVisible();
+  await expect(figure(page, 'Blood: 6 of 6 (last on 20 Nov) in November, Not recorded in October')).toBeVisible();
   await openTab(page, 'Diary');
   await logStool(page, 4);
   await expect(button(page, /^Daily insight: 1 logged day/)).toBeVisible();

@@ -82,20 +82,35 @@ test('acceptance 7: a premium user exports the last 30 days with calendar, Brist
   expect(text).toContain('Crème brûlée, πόνος, боль');
   expect(requests).toEqual([]);
 
+  await button(page, 'Mark as sent').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await openApp(page, { now: '2026-03-30T23:00:00+01:00' });
+  await logStool(page, 7);
+  await openApp(page, { now: '2026-04-05T12:00:00+01:00' });
+  await logStool(page, 4);
+  await openApp(page, { path: '/report' });
+  expect((await exportPdf(page)).text).not.toContain('breath test');
+
+  // That one was a trial, and moved nothing.
   await openApp(page, { path: '/report', now: '2026-04-09T12:00:00+01:00' });
-  await expect(page.getByLabel('Your questions')).toHaveValue('Should I have a breath test?');
+  await button(page, 'Ask last time’s questions again').click();
   await page.getByRole('radio', { name: 'Since my last report' }).click();
   await page.getByRole('switch', { name: 'Every entry' }).click();
   const next = await exportPdf(page);
-  expect(next.name).toBe('gut-diary-2026-03-30-to-2026-04-09.pdf');
+  expect(next.name).toBe('gut-diary-2026-03-31-to-2026-04-09.pdf');
+  expect(next.text).toMatch(/not counted in this period: 1 stool\..*Days logged 1 of 10.*breath test/);
   expect(next.text).not.toContain('Stool, type');
 });
 
-test('an empty period is explained, and a lapse locks the report but keeps the diary', async ({ page }) => {
+test('a future or empty period is explained, and a lapse locks the report but keeps the diary', async ({ page }) => {
   await openApp(page, { now: NOW });
   await logStool(page, 6);
   await buyPremium(page);
   await openSetting(page, 'Doctor');
+  await page.getByLabel('To', { exact: true }).fill('2026-03-31');
+  await button(page, 'Export PDF').click();
+  await expect(page.getByText('A report cannot go past today.')).toBeInViewport();
+  await expect(page.getByText('Making your report')).toBeHidden();
   await page.getByLabel('To', { exact: true }).fill('2026-03-10');
   await expect(page.getByText('Your diary runs from 30 Mar 2026')).toBeVisible();
   await button(page, 'Export PDF').click();

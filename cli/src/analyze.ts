@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/evidence/triggers/analyze';
 import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
-import { dayLogs, isConfirmedEmpty, isLogged } from '@gut-diary/core/diary/days';
+import { dayLogs, isConfirmedEmpty, isLogged, passings } from '@gut-diary/core/diary/days';
 import { narrow, sliceOf } from '@gut-diary/core/diary/slice';
 import { finish } from '@gut-diary/core/job';
 import { READ_OPTIONS, readDiary, type ReadDiary } from './readDiary';
@@ -14,6 +14,7 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
   const logs = slice ? dayLogs(slice) : [];
   const logged = logs.filter(isLogged);
   const stools = logs.flatMap((log) => log.stools);
+  const passed = logs.flatMap(passings);
   const days = logged.map(({ day }) => day).filter((day) => span && day >= span.from && day <= span.to);
   const lastDay = days.at(-1) ?? null;
   const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)))) : null;
@@ -29,8 +30,8 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
     firstDay: days[0] ?? null,
     lastDay,
     bristol: BRISTOL_TYPES.map((type) => stools.filter((stool) => observedBristol(stool) === type).length),
-    urgent: stools.filter(({ urgency }) => urgency).length,
-    blood: stools.filter(({ blood }) => blood).length,
+    urgent: passed.filter(({ urgency }) => urgency).length,
+    blood: passed.filter(({ blood }) => blood).length,
     sources,
     notices,
     skipped,

@@ -2,10 +2,10 @@ import { writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { day as daySchema } from '@gut-diary/core/diary/records/fields';
-import { counted, dates } from '@gut-diary/core/report/format';
 import { recordsSource } from '@gut-diary/core/report/gather';
 import { makeReport } from '@gut-diary/core/report/makeReport';
 import { DEFAULT_DAYS, paperFor, SECTIONS } from '@gut-diary/core/report/options';
+import { formatDates } from '@gut-diary/core/text/format';
 import { dayOf, lastDays, type Day } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { READ_OPTIONS, readDiary } from './readDiary';
@@ -33,6 +33,8 @@ function checkedDay(flag: string, text: string | undefined): Day | undefined {
   throw new UsageError(`--${flag} takes a date as YYYY-MM-DD, which "${text}" is not.`);
 }
 
+const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 let shownPercent = -1;
 
 function showProgress(progress: number): void {
@@ -53,16 +55,18 @@ export default async function report(args: string[]): Promise<void> {
 
   const { records, span, skipped } = await readDiary(path, values);
   if (!span) throw new UsageError(`${path} holds no entries, so there is nothing to report.`);
-  const last = to ?? span.to;
-  const range = { from: from ?? lastDays(DEFAULT_DAYS, last).from, to: last };
   const today = dayOf(localMoment(Date.now()), 0);
+  // Days to come would count as days not logged.
+  const latest = span.to > today ? span.to : today;
+  const last = to && to > latest && (from ?? latest) <= latest ? latest : (to ?? span.to);
+  const range = { from: from ?? lastDays(DEFAULT_DAYS, last).from, to: last };
   const made = await makeReport(
     recordsSource(records),
     { range, sections: SECTIONS, paper, today, name, questions, isSample },
     reportFonts,
     process.stderr.isTTY ? showProgress : undefined,
   );
-  if (!made.ok) throw new UsageError(`${made.message} The diary covers ${dates(span)}.`);
+  if (!made.ok) throw new UsageError(`${made.message} The diary covers ${formatDates(span)}.`);
 
   try {
     writeFileSync(out, made.bytes);
@@ -75,5 +79,5 @@ export default async function report(args: string[]): Promise<void> {
     console.error(
       'Some characters are printed as �: the command line has fonts only for Latin, Greek and Cyrillic letters. Export the report from the app to print them.',
     );
-  console.log(`Wrote ${out}: ${dates(range)}, ${counted(made.pages, 'page')}.`);
+  console.log(`Wrote ${out}: ${formatDates(range)}, ${counted(made.pages, 'page')}.`);
 }

@@ -44,6 +44,11 @@ test('a food that keeps coming before loose stools heads the trigger list', asyn
   expect(triggers[0]).toMatchObject({ food: 'lactose', score: 1, eventsWith: 10, eventsWithout: 20 });
 });
 
+test('blood alone is blood, and no stool', async () => {
+  const rows = ['time,kind,bristol,blood', '2026-03-01T08:00Z,bowel,4,streaks', '2026-03-02T08:00Z,blood,,alone'];
+  expect(await run(written(rows.join('\n')))).toMatchObject([{ bowel: 1, blood: 2, loggedDays: 2 }]);
+});
+
 test('a mistyped year is named, and does not move the days that are analysed', async () => {
   const days = ['2026-03-01', '2062-03-02', '2026-03-03', '2026-03-04', '2006-03-05'];
   const [figures] = await run(written(['Time,Type', ...days.map((day) => `${day} 08:00,4`)].join('\n')));

@@ -48,6 +48,12 @@ test('without dates it takes the diary’s last 30 days', async () => {
   expect((await readPdf(readFileSync(out))).text).toContain('19 Feb 2026 to 20 Mar 2026');
 });
 
+test('days to come are not counted as days not logged', async () => {
+  vi.setSystemTime('2026-03-25T12:00Z');
+  await report([diary, '--from', '2026-03-01', '--to', '2026-03-31', '--out', out]).finally(vi.useRealTimers);
+  expect((await readPdf(readFileSync(out))).text).toMatch(/Days logged 2 of 2[56]/);
+});
+
 test.each([
   [['--from', '2025-01-01', '--to', '2025-01-31'], /Nothing is logged .* covers 10 Jan 2026 to 20 Mar 2026/],
   [['--from', '2026-02-30'], /--from takes a date/],

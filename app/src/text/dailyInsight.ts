@@ -1,47 +1,70 @@
 import { linkWords } from '@gut-diary/core/evidence/triggers/messages';
 import type { InsightTextProvider } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
 import type { ComparisonFact, StartFact, StreakFact, TriggerFact } from '@gut-diary/core/figures/dailyInsight/facts';
-import { common, counted } from './common';
-import { entryText } from './entry';
-import { formatNumber, formatPercent } from './format';
+import { daysText } from '@gut-diary/core/figures/messages';
+import { capitalised } from '@gut-diary/core/text/capitalised';
+import { formatNumber, formatPercent } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 
 function streak(fact: StreakFact | StartFact): string {
-  if (fact.of === 'start')
-    return `${counted(fact.days, '# logged day', '# logged days')} in the last four weeks. Patterns show here as they add up.`;
-  const days = `${fact.orMore ? 'at least ' : ''}${common.days(fact.days)} in a row`;
-  return fact.of === 'normal'
-    ? `Your main type has been 3 or 4, the normal range, for ${days}.`
-    : `You have kept your diary for ${days}.`;
+  if (fact.of === 'start') {
+    const count = fact.days;
+    return plural(count, {
+      one: '# logged day in the last four weeks. Patterns show here as they add up.',
+      other: '# logged days in the last four weeks. Patterns show here as they add up.',
+    });
+  }
+  const days = daysText(fact.days);
+  if (fact.of === 'logged')
+    return fact.orMore
+      ? t`You have kept your diary for at least ${days} in a row.`
+      : t`You have kept your diary for ${days} in a row.`;
+  return fact.orMore
+    ? t`Most of your stools have been type 3 or 4, the normal range, for at least ${days} in a row.`
+    : t`Most of your stools have been type 3 or 4, the normal range, for ${days} in a row.`;
 }
 
-const MEASURES = {
-  normalShare: { format: formatPercent, subject: (share: string) => `${share} of stools were type 3 or 4` },
-  stoolsADay: {
-    format: formatNumber,
-    subject: (rate: string) => `you logged ${rate} ${rate === formatNumber(1) ? 'stool' : 'stools'} a day`,
-  },
-  gasADay: {
-    format: formatNumber,
-    subject: (rate: string) => `you logged gas ${rate === formatNumber(1) ? 'once' : `${rate} times`} a day`,
-  },
-};
-
-function comparison({ of, recent, before }: ComparisonFact): string {
-  const { format, subject } = MEASURES[of];
-  const change =
-    format(recent) === format(before) ? 'as in' : `${recent > before ? 'up' : 'down'} from ${format(before)}`;
-  return `In the past week ${subject(format(recent))}, ${change} the week before.`;
+function pastWeek({ of, recent }: ComparisonFact): string {
+  const [share, rate] = [formatPercent(recent), Math.round(recent * 10) / 10];
+  switch (of) {
+    case 'normalShare':
+      return t`In the past week ${share} of stools were type 3 or 4.`;
+    case 'stoolsADay':
+      return plural(rate, {
+        one: 'In the past week you logged # stool a day.',
+        other: 'In the past week you logged # stools a day.',
+      });
+    case 'gasADay':
+      return plural(rate, {
+        one: 'In the past week you logged gas once a day.',
+        other: 'In the past week you logged gas # times a day.',
+      });
+  }
 }
 
-function trigger({ trigger: { chipId, food, link } }: TriggerFact): string {
-  const caution = chipId === 'gluten' ? 'Ask for a coeliac test before cutting it out.' : 'Not a diagnosis.';
-  return `${entryText.chip(food)} is likely linked to ${link ? linkWords(link) : 'your symptoms'}. ${caution}`;
+function weekBefore({ of, recent, before }: ComparisonFact): string {
+  const format = of === 'normalShare' ? formatPercent : formatNumber;
+  const other = format(before);
+  if (format(recent) === other) return t`That is the same as the week before.`;
+  return recent > before
+    ? t`That is up from ${other} the week before.`
+    : t`That is down from ${other} the week before.`;
+}
+
+function trigger({ trigger: { chipId, food: name, link } }: TriggerFact): string {
+  const [food, symptoms] = [capitalised(name), link && linkWords(link)];
+  const finding = symptoms
+    ? t`${food} is likely linked to ${symptoms}.`
+    : t`${food} is likely linked to your symptoms.`;
+  return `${finding} ${chipId === 'gluten' ? t`Ask for a coeliac test before cutting it out.` : t`Not a diagnosis.`}`;
 }
 
 /** Bundled sentences, filled in with the user's own figures. */
 export const templateInsights: InsightTextProvider = {
   textFor: (fact) =>
-    fact.kind === 'streak' ? streak(fact) : fact.kind === 'trigger' ? trigger(fact) : comparison(fact),
+    fact.kind === 'streak'
+      ? streak(fact)
+      : fact.kind === 'trigger'
+        ? trigger(fact)
+        : `${pastWeek(fact)} ${weekBefore(fact)}`,
 };
-
-export const dailyInsightText = { spoken: (insight: string) => `Daily insight: ${insight}` };

@@ -5,7 +5,7 @@ import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 
-interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint' | 'onPress' | 'style'> {
+interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint' | 'onPress' | 'style' | 'disabled'> {
   spokenLabel?: string;
   /** Given for a checkbox or radio, left out for a button. */
   checked?: boolean;
@@ -13,7 +13,7 @@ interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint
   detail?: string;
 }
 
-export function Chip({ label, detail, spokenLabel, checked, role, accessibilityHint, onPress, style }: ChipProps) {
+export function Chip({ label, detail, spokenLabel, checked, role, onPress, style, ...rest }: ChipProps) {
   const colors = useColors();
   function press() {
     tick();
@@ -24,7 +24,7 @@ export function Chip({ label, detail, spokenLabel, checked, role, accessibilityH
       label={spokenLabel ?? (detail ? `${label}, ${detail}` : label)}
       role={role ?? (checked === undefined ? 'button' : 'checkbox')}
       aria-checked={checked}
-      accessibilityHint={accessibilityHint}
+      {...rest}
       onPress={press}
       style={[styles.chip, { backgroundColor: checked ? colors.accent : colors.sunken }, style]}
     >

@@ -19,7 +19,7 @@ interface Props {
 
 const yearOf = (month: Month) => Number(month.slice(0, 4));
 
-/** Jumps to any month. */
+/** Jumps to any month that has begun. */
 export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: Props) {
   const sheet = useRef<SheetHandle>(null);
   const [year, setYear] = useState(yearOf(month));
@@ -46,7 +46,7 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
         label={homeText.year}
         value={year}
         min={1901}
-        max={yearOf(thisMonth) + 1}
+        max={yearOf(thisMonth)}
         format={String}
         onChange={setYear}
       />
@@ -58,6 +58,7 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
             label={formatShortMonth(option)}
             spokenLabel={formatMonth(option)}
             checked={option === month}
+            disabled={option > thisMonth}
             onPress={() => choose(option)}
             style={{ flexGrow: 1, flexBasis: '22%' }}
           />

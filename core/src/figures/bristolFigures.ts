@@ -1,13 +1,17 @@
-import { bandOf, BRISTOL_TYPES, dominantType, observedBristol, type Band } from '../diary/bristol';
-import type { DayLog } from '../diary/days';
+import { bandOf, BRISTOL_TYPES, observedBristol, type Band } from '../diary/bristol';
+import { areMostKnown, type DayLog } from '../diary/days';
 import { ratio, sumOf } from './finding';
 
-/** Doctors count type 5 as normal. */
-export const clinicalBandOf = (bristol: number): Band => (bristol <= 2 ? 'hard' : bristol <= 5 ? 'normal' : 'loose');
+/** Doctors count type 5 with 3 and 4. These are shown as numbers alone, so that "loose" has one meaning. */
+export const CLINICAL_GROUPS = ['1–2', '3–5', '6–7'] as const;
+export type ClinicalGroup = (typeof CLINICAL_GROUPS)[number];
+
+export const clinicalGroupOf = (bristol: number): ClinicalGroup =>
+  bristol <= 2 ? '1–2' : bristol <= 5 ? '3–5' : '6–7';
 
 export interface Portion {
   count: number;
-  /** From 0 to 1, or null where there is nothing to take a share of. */
+  /** From 0 to 1, or null where the diary cannot give it. */
   share: number | null;
 }
 
@@ -18,34 +22,44 @@ export interface BristolFigures {
   types: (Portion & { type: number })[];
   /** 1-2, 3-4 and 5-7, as on the calendar. */
   bands: Record<Band, Portion>;
-  /** 1-2, 3-5 and 6-7. */
-  clinicalBands: Record<Band, Portion>;
-  /** The most frequent type; a tie goes to the latest. */
+  clinical: Record<ClinicalGroup, Portion>;
+  /** Null on a tie too. */
   commonest: number | null;
-  /** Days whose dominant type is 3 or 4, out of the days with an observed type. */
-  normalDays: Portion & { outOf: number };
 }
 
+export const typesOn = ({ stools }: DayLog): number[] => stools.flatMap((stool) => observedBristol(stool) ?? []);
+
 export function bristolFigures(logs: readonly DayLog[]): BristolFigures {
-  const byDay = logs.map(({ stools }) => stools.filter((stool) => observedBristol(stool) !== null));
-  const stools = byDay.flat();
-  const portion = (count: number, outOf = stools.length) => ({ count, share: ratio(count, outOf) });
-  const types = BRISTOL_TYPES.map((type) => ({
-    type,
-    ...portion(stools.filter(({ bristol }) => bristol === type).length),
-  }));
-  const split = (bandOfType: typeof bandOf) => {
-    const of = (band: Band) => portion(sumOf(types, ({ type, count }) => (bandOfType(type) === band ? count : 0)));
-    return { hard: of('hard'), normal: of('normal'), loose: of('loose') };
-  };
-  const dayTypes = byDay.flatMap((day) => dominantType(day) ?? []);
-  const normalDays = dayTypes.filter((type) => bandOf(type) === 'normal').length;
+  const observed = logs.flatMap(typesOn);
+  const portion = (count: number) => ({ count, share: ratio(count, observed.length) });
+  const types = BRISTOL_TYPES.map((type) => ({ type, ...portion(observed.filter((each) => each === type).length) }));
+  const split = <Name extends string>(nameOf: (type: number) => Name) =>
+    Object.fromEntries(
+      BRISTOL_TYPES.map(nameOf).map((name) => [
+        name,
+        portion(sumOf(types, ({ type, count }) => (nameOf(type) === name ? count : 0))),
+      ]),
+    ) as Record<Name, Portion>;
+  const [first, second] = [...types].sort((a, b) => b.count - a.count);
   return {
-    observed: stools.length,
+    observed: observed.length,
     types,
     bands: split(bandOf),
-    clinicalBands: split(clinicalBandOf),
-    commonest: dominantType(stools),
-    normalDays: { ...portion(normalDays, dayTypes.length), outOf: dayTypes.length },
+    clinical: split(clinicalGroupOf),
+    commonest: first && first.count !== second?.count ? first.type : null,
   };
+}
+
+/** More than half of its observed stools are type 3 or 4. A day with no stool is not normal. */
+export function isNormalDay(log: DayLog): boolean {
+  const types = typesOn(log);
+  return types.filter((type) => bandOf(type) === 'normal').length > types.length / 2;
+}
+
+/** Takes the days whose stools are known. Those with stools but no observed type cannot be judged. */
+export function normalDaysOf(known: readonly DayLog[], isPatchy: boolean): Portion & { outOf: number } {
+  const [typed, empty] = [known.filter((log) => typesOn(log).length), known.filter(({ stools }) => !stools.length)];
+  const [count, outOf] = [typed.filter(isNormalDay).length, typed.length + empty.length];
+  const isSupported = !isPatchy && areMostKnown(outOf, known.length) && (typed.length > 0 || outOf === known.length);
+  return { count, outOf, share: isSupported ? ratio(count, outOf) : null };
 }

@@ -1,9 +1,8 @@
 import type { DayLog } from '../diary/days';
 import type { Day } from '../time/day';
-import type { Scale } from './details';
 
 /**
- * - notRecorded: the user has never used this detail, so its absence says nothing.
+ * - notRecorded: the user had not yet used this detail, so its absence says nothing.
  * - notLogged: they use it, but nothing in the range could have carried it.
  * - none: it could have been noted, and was not.
  */
@@ -15,14 +14,16 @@ export interface Finding {
   count: number;
   /** How many stools, or days, could have carried it. */
   outOf: number;
-  /** `count` over `outOf`. */
+  /** Its first use, where that came partway through the range. Nothing before it is in `outOf`. */
+  since: Day | null;
+  /** `count` over `outOf`. Null too in its first days, when the first use itself would make it high. */
   share: number | null;
   /** On how many days. */
   days: number;
   lastDay: Day | null;
 }
 
-/** A check-in's scale: `count` is the days above 0, out of the days on which it was answered. */
+/** Something given as a level: `count` is the days above 0, out of the days on which it was given. */
 export interface ScaleFinding extends Finding {
   mean: number | null;
   worst: number | null;
@@ -35,25 +36,42 @@ export const sumOf = <T>(items: readonly T[], valueOf: (item: T) => number): num
 
 export const meanOf = (values: readonly number[]): number | null => ratio(sumOf(values, Number), values.length);
 
-/** Takes the days that could have carried the detail, in order. */
+const FIRST_DAYS = 7;
+
+type Count = (log: DayLog) => number | boolean;
+
+/** For each day, how often the detail was noted and how often it could have been. */
 export function findingOf(
   logs: readonly DayLog[],
-  isUsed: boolean,
-  countOn: (log: DayLog) => number,
-  outOf = logs.length,
+  firstUse: Day | undefined,
+  seenOn: Count,
+  chancesOn: Count,
 ): Finding {
-  const seen = logs.filter(countOn);
-  const count = sumOf(seen, countOn);
-  const status = count ? 'seen' : !isUsed ? 'notRecorded' : logs.length ? 'none' : 'notLogged';
-  return { status, count, outOf, share: ratio(count, outOf), days: seen.length, lastDay: seen.at(-1)?.day ?? null };
+  const able = logs.filter(chancesOn);
+  const tracked = able.filter(({ day }) => firstUse && day >= firstUse);
+  const seen = tracked.filter(seenOn);
+  const [count, outOf] = [sumOf(seen, (log) => Number(seenOn(log))), sumOf(tracked, (log) => Number(chancesOn(log)))];
+  const since = firstUse && tracked.length < able.length ? firstUse : null;
+  return {
+    status: count ? 'seen' : !firstUse ? 'notRecorded' : outOf ? 'none' : 'notLogged',
+    count,
+    outOf,
+    since,
+    share: since && tracked.length < FIRST_DAYS ? null : ratio(count, outOf),
+    days: seen.length,
+    lastDay: seen.at(-1)?.day ?? null,
+  };
 }
 
-export function scaleFindingOf(logs: readonly DayLog[], isUsed: boolean, scale: Scale): ScaleFinding {
-  const levelOn = (log: DayLog) => log.checkIn?.[scale] ?? null;
-  const answered = logs.filter((log) => levelOn(log) !== null);
-  const levels = answered.flatMap((log) => levelOn(log) ?? []);
+export function scaleFindingOf(
+  logs: readonly DayLog[],
+  firstUse: Day | undefined,
+  levelOn: (log: DayLog) => number | null | undefined,
+): ScaleFinding {
+  const levels = logs.flatMap((log) => levelOn(log) ?? []);
+  const isGiven = (log: DayLog) => typeof levelOn(log) === 'number';
   return {
-    ...findingOf(answered, isUsed, (log) => (levelOn(log) ? 1 : 0)),
+    ...findingOf(logs, firstUse, (log) => Boolean(levelOn(log)), isGiven),
     mean: meanOf(levels),
     worst: levels.length ? Math.max(...levels) : null,
   };

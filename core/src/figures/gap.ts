@@ -1,4 +1,4 @@
-import { countsForRates, isConfirmedEmpty, type DayLog } from '../diary/days';
+import type { DayLog } from '../diary/days';
 import { dayNumber } from '../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/moment';
 
@@ -8,11 +8,10 @@ export interface Gap {
   atLeast: boolean;
 }
 
-/** Runs of days in a row whose stools are known. */
 function unbrokenRuns(logs: readonly DayLog[]): DayLog[][] {
   const runs: DayLog[][] = [];
   let previous = -Infinity;
-  for (const log of logs.filter(countsForRates)) {
+  for (const log of logs) {
     const number = dayNumber(log.day);
     if (number > previous + 1) runs.push([]);
     runs.at(-1)?.push(log);
@@ -21,7 +20,7 @@ function unbrokenRuns(logs: readonly DayLog[]): DayLog[][] {
   return runs;
 }
 
-/** The longest known time without a stool. It never spans an unlogged day, on which there may have been one. */
+/** The longest time without a stool among the days whose stools are known. It never spans any other day. */
 export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap | null {
   let longest: Gap = { hours: 0, atLeast: false };
   const consider = (from: number, to: number, atLeast: boolean) => {
@@ -41,7 +40,7 @@ export function longestGap(logs: readonly DayLog[], dayStartHour: number): Gap |
     const stools = run.flatMap(timesOf);
     stools.forEach(({ earliest }, index) => consider(stools[index - 1]?.latest ?? earliest, earliest, false));
 
-    const empty = run.filter(isConfirmedEmpty);
+    const empty = run.filter((log) => !log.stools.length);
     const [firstEmpty, lastEmpty, first, last] = [empty[0], empty.at(-1), stools[0], stools.at(-1)];
     if (!firstEmpty || !lastEmpty) continue;
     const [start, end] = [startOf(firstEmpty, first?.offset), startOf(lastEmpty, last?.offset) + DAY_MS];

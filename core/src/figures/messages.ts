@@ -1,18 +1,74 @@
+// The words that Statistics and the report share.
+import { plural, t } from '@lingui/core/macro';
 import type { Diagnosis } from '../diary/records/settings';
+import { formatDuration, formatNumber, formatTenths } from '../text/format';
+import { HOUR_MS } from '../time/moment';
 import type { Status } from './finding';
+import type { Gap } from './gap';
+import type { SignId } from './signs';
 
-export const STATUS_WORDS = {
-  notRecorded: 'Not recorded',
-  notLogged: 'Not logged',
-  none: 'None',
-} satisfies Record<Exclude<Status, 'seen'>, string>;
+export const statusWord = (status: Exclude<Status, 'seen'>): string =>
+  ({
+    notRecorded: t({ message: 'Not recorded', comment: 'The user had not yet used this item' }),
+    notLogged: t({ message: 'Not logged', comment: 'The diary has no entries for that time' }),
+    none: t({ message: 'None', context: 'did not occur' }),
+  })[status];
 
-export const DIAGNOSIS_NAMES = {
-  ibs: 'IBS',
-  crohns: 'Crohn’s disease',
-  colitis: 'Ulcerative colitis',
-  coeliac: 'Coeliac disease',
-  sibo: 'SIBO',
-  intolerance: 'Food intolerance',
-  other: 'Another condition',
-} satisfies Record<Diagnosis, string>;
+export const diagnosisName = (diagnosis: Diagnosis): string =>
+  ({
+    ibs: t`IBS`,
+    crohns: t`Crohn’s disease`,
+    colitis: t`Ulcerative colitis`,
+    coeliac: t`Coeliac disease`,
+    sibo: t`SIBO`,
+    intolerance: t`Food intolerance`,
+    other: t`Another condition`,
+  })[diagnosis];
+
+export const signName = (sign: SignId): string =>
+  ({
+    blood: t`Blood`,
+    black: t`Black stool`,
+    night: t`Night stools`,
+    urgency: t`Urgency`,
+    accident: t`Accidents`,
+    mucus: t`Mucus`,
+    straining: t`Straining`,
+    incomplete: t`Not fully emptied`,
+    pain: t`Pain`,
+    painScore: t`Worst daily pain`,
+    bloating: t`Bloating`,
+    nausea: t`Nausea`,
+    period: t`Menstruation`,
+  })[sign];
+
+export const daysText = (count: number): string => plural(count, { one: '# day', other: '# days' });
+
+export const stoolsText = (count: number): string => plural(count, { one: '# stool', other: '# stools' });
+
+export function outOfText(part: number, whole: number): string {
+  const [count, total] = [formatNumber(part), formatNumber(whole)];
+  return t`${count} of ${total}`;
+}
+
+export function ofDaysText(part: number, days: number): string {
+  const count = formatNumber(part);
+  return plural(days, { one: `${count} of # day`, other: `${count} of # days` });
+}
+
+export function gapText({ hours, atLeast }: Gap): string {
+  const duration = formatDuration(hours * HOUR_MS);
+  return atLeast ? t`${duration} or more` : duration;
+}
+
+/** A rate a day. Something rare must not read as 0. */
+export const rateText = (rate: number, format = formatTenths): string =>
+  rate && rate < 0.05 ? `<${format(0.1)}` : format(rate);
+
+/** The usual that the user gave in About me. */
+export function usualText(perDay: number): string {
+  const days = Math.round(1 / perDay);
+  return days > 1
+    ? plural(days, { one: '1 stool every day', other: '1 stool every # days' })
+    : plural(perDay, { one: '# stool a day', other: '# stools a day' });
+}

@@ -1,14 +1,11 @@
+import { storedFirstUses } from '../diary/store/firstUses';
 import type { Reader } from '../diary/store/reader';
-import { addDays, type Day, type DayRange } from '../time/day';
+import type { Day, DayRange } from '../time/day';
 import { addMonths, monthOf, monthRange, type Month } from '../time/month';
-import { detailsEverUsed } from './details';
-import { daysInDoubt } from './patchy';
 import { summarise, type Summary } from './summary';
 
 export interface MonthSummary extends Summary {
   month: Month;
-  /** It has rates a day, but too few known days for them to stand for the month. */
-  isPatchy: boolean;
 }
 
 export interface ChosenMonths {
@@ -23,19 +20,13 @@ export interface MonthComparison {
   span: DayRange;
 }
 
-/** Days to come count for nothing: this month stops at today, and a later one has no days at all. */
-function monthSoFar(month: Month, today: Day): DayRange {
-  const { from, to } = monthRange(month);
-  return { from, to: today < from ? addDays(from, -1) : today < to ? today : to };
-}
-
 /** This month, unless nothing has been recorded since before last month: then the last month with a record. */
 function usualMonth(span: DayRange, today: Day): Month {
   const [current, latest] = [monthOf(today), monthOf(span.to)];
   return latest < addMonths(current, -1) ? latest : current;
 }
 
-/** Reads the two months and nothing between them. Null for an empty diary. */
+/** Reads the two months and nothing between them, nor any day to come. Null for an empty diary. */
 export async function compareMonths(
   reader: Reader,
   today: Day,
@@ -43,12 +34,13 @@ export async function compareMonths(
 ): Promise<MonthComparison | null> {
   const span = await reader.span();
   if (!span) return null;
-  const everUsed = await detailsEverUsed(reader);
+  const firstUses = await storedFirstUses(reader);
   const read = async (month: Month) => {
-    const summary = summarise(await reader.slice(monthSoFar(month, today)), everUsed);
-    return { ...summary, month, isPatchy: daysInDoubt(summary, span.from) > 0 };
+    const { from, to } = monthRange(month);
+    return { ...summarise(await reader.slice({ from, to: today < to ? today : to }), firstUses, today), month };
   };
-  const month = chosen.month ?? usualMonth(span, today);
-  const against = chosen.against && chosen.against !== month ? chosen.against : addMonths(month, -1);
+  const hasBegun = (month?: Month): month is Month => month !== undefined && month <= monthOf(today);
+  const month = hasBegun(chosen.month) ? chosen.month : usualMonth(span, today);
+  const against = hasBegun(chosen.against) && chosen.against !== month ? chosen.against : addMonths(month, -1);
   return { months: [await read(month), await read(against)], span };
 }

@@ -1,30 +1,36 @@
 import type { Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
 import type { DiaryRecord } from '../diary/records/types';
-import { profileOf, sliceOf, type DiarySlice } from '../diary/slice';
-import { detailsEverUsed, detailsIn, type Detail } from '../figures/details';
+import { profileOf, sliceOf, timedRecords, type DiarySlice } from '../diary/slice';
+import { firstUsesIn, type FirstUses } from '../diary/details';
+import { storedFirstUses } from '../diary/store/firstUses';
 import { summarise, type Summary } from '../figures/summary';
 import { verdictForDoctor } from '../evidence/foodTests/messages';
 import { endedTests, rangeOf } from '../evidence/foodTests/plan';
 import { runJob, stage, type Pause } from '../job';
 import type { Diary } from '../diary/store/diary';
-import { addDays, dayCount, lastDays, type Day, type DayRange } from '../time/day';
+import { inVoice } from '../text/i18n';
+import { addDays, dayCount, lastDays, type DayRange } from '../time/day';
 import type { ReportOptions } from './options';
+import { voiced, voiceOf } from './voice';
 
 /** Where a report's records come from. */
 export interface Source {
   slice(range: DayRange): Promise<DiarySlice>;
-  detailsEverUsed(): Promise<Detail[]>;
+  firstUses(): Promise<FirstUses>;
 }
 
 export const storedSource = (diary: Diary): Source => ({
   slice: (range) => diary.read((reader) => reader.slice(range)),
-  detailsEverUsed: () => diary.read(detailsEverUsed),
+  firstUses: () => diary.read(storedFirstUses),
 });
 
 export function recordsSource(records: readonly DiaryRecord[]): Source {
   const profile = profileOf(records);
-  return { slice: async (range) => sliceOf(records, range, profile), detailsEverUsed: async () => detailsIn(records) };
+  return {
+    slice: async (range) => sliceOf(records, range, profile),
+    firstUses: async () => firstUsesIn(records, profile.settings.dayStartHour),
+  };
 }
 
 export interface TestResult {
@@ -41,9 +47,19 @@ export interface Report {
   summary: Summary;
   /** The period of the same length just before. */
   before: Summary;
+  /** What the last report could not hold of its own last day, where this one starts on the next. */
+  late: DayLog | null;
   /** Null when its section is left out. */
   analysis: Analysis | null;
   tests: TestResult[];
+}
+
+/** Takes the period before. */
+function lateIn(earlier: DiarySlice): DayLog | null {
+  const { lastReportDay: day, lastReportAt: madeAt } = earlier.settings;
+  if (day !== earlier.range.to || madeAt === null) return null;
+  const isLate = ({ at, createdAt = at }: { at: number; createdAt?: number }) => Math.max(at, createdAt) > madeAt;
+  return dayLogs(sliceOf(timedRecords(earlier).filter(isLate), { from: day, to: day }, earlier))[0] ?? null;
 }
 
 /** Null for a range in which nothing is logged. */
@@ -53,27 +69,33 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   const logs = dayLogs(slice);
   if (!logs.some(isLogged)) return null;
 
-  const used = await source.detailsEverUsed();
-  const summary = summarise(slice, used);
+  const firstUses = await source.firstUses();
+  const summary = summarise(slice, firstUses, options.today);
   await pause(0.1);
   const earlier = await source.slice(lastDays(dayCount(range), addDays(range.from, -1)));
-  const report: Report = { options, slice, logs, summary, before: summarise(earlier, used), analysis: null, tests: [] };
+  const before = summarise(earlier, firstUses, options.today);
+  const report: Report = { options, slice, logs, summary, before, late: lateIn(earlier), analysis: null, tests: [] };
   if (!sections.includes('triggers')) return report;
 
   // Loaded on demand, as Insights loads it, which keeps the model out of the web app's first download.
   const { analyze } = await import('../evidence/triggers/analyze');
-  const analysis = await runJob(stage(0.2, 0.9, analyze(slice)), pause);
-  return { ...report, analysis, tests: await testResults(source, slice, options.today, () => pause(0.95)) };
+  const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(slice))), pause);
+  return { ...report, analysis, tests: await testResults(source, slice, options, () => pause(0.95)) };
 }
 
 /** A verdict stays true after its test, so earlier tests are listed too, each judged on its own days. */
-async function testResults(source: Source, slice: DiarySlice, today: Day, pause: Pause): Promise<TestResult[]> {
+async function testResults(
+  source: Source,
+  slice: DiarySlice,
+  options: ReportOptions,
+  pause: Pause,
+): Promise<TestResult[]> {
   const results: TestResult[] = [];
-  for (const test of endedTests(slice.foodTests, today).filter(({ startDay }) => startDay <= slice.range.to)) {
+  for (const test of endedTests(slice.foodTests, options.today).filter(({ startDay }) => startDay <= slice.range.to)) {
     const { judge } = await import('../evidence/foodTests/verdict');
     const range = rangeOf(test);
-    const verdict = await runJob(judge(test, await source.slice(range)), pause);
-    results.push({ food: test.food, range, account: verdictForDoctor(test, verdict) });
+    const verdict = await runJob(voiced(options, judge(test, await source.slice(range))), pause);
+    results.push({ food: test.food, range, account: inVoice(voiceOf(options), () => verdictForDoctor(test, verdict)) });
   }
   return results;
 }

@@ -1,4 +1,7 @@
-import { dayCount, type Day, type DayRange } from '../time/day';
+import { t } from '@lingui/core/macro';
+import { formatNumber } from '../text/format';
+import type { Voice } from '../text/i18n';
+import { addDays, dayCount, type Day, type DayRange } from '../time/day';
 
 /** In the order printed. "notes" are those beside the entries. */
 export const SECTIONS = ['summary', 'calendar', 'triggers', 'entries', 'notes'] as const;
@@ -16,6 +19,8 @@ export interface ReportOptions {
   sections: readonly Section[];
   paper: Paper;
   today: Day;
+  /** The doctor's language and formats, which need not be those of the screens. British English by default. */
+  voice?: Voice;
   /** The locale's, for a diary that has not set its own. 0 is Sunday. */
   firstWeekday?: number;
   name?: string;
@@ -34,13 +39,16 @@ export function problemWith({ range, sections, name = '', questions = '' }: Repo
   return questions.length > QUESTIONS_LIMIT ? 'longQuestions' : null;
 }
 
-export const PROBLEMS: Record<Problem, string> = {
-  reversed: 'The first day comes after the last day.',
-  tooLong: `A report covers at most ${MAX_YEARS} years.`,
-  noSections: 'Choose at least one section.',
-  longName: `The name can have at most ${NAME_LIMIT} characters.`,
-  longQuestions: `The questions can have at most ${QUESTIONS_LIMIT} characters.`,
-};
+export function problemText(problem: Problem): string {
+  const limit = formatNumber(problem === 'longName' ? NAME_LIMIT : QUESTIONS_LIMIT);
+  return {
+    reversed: t`The first day comes after the last day.`,
+    tooLong: t`A report covers at most ${MAX_YEARS} years.`,
+    noSections: t`Choose at least one section.`,
+    longName: t`The name can have at most ${limit} characters.`,
+    longQuestions: t`The questions can have at most ${limit} characters.`,
+  }[problem];
+}
 
 /** From the Unicode locale data (CLDR). */
 const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'PH', 'PR', 'SV', 'US', 'VE'];
@@ -48,12 +56,10 @@ const LETTER_REGIONS = ['BZ', 'CA', 'CL', 'CO', 'CR', 'GT', 'MX', 'NI', 'PA', 'P
 export const paperFor = (region: string | null | undefined): Paper =>
   LETTER_REGIONS.includes(region ?? '') ? 'letter' : 'a4';
 
-/** Starts on the last report's last day, since the rest of that day was still to come. */
-export const sinceLastReport = (lastReportDay: Day, today: Day): DayRange => ({
-  from: lastReportDay < today ? lastReportDay : today,
-  to: today,
-});
+/** Null while no day has followed it. */
+export const sinceLastReport = (lastReportDay: Day | null, today: Day): DayRange | null =>
+  lastReportDay && lastReportDay < today ? { from: addDays(lastReportDay, 1), to: today } : null;
 
-/** Whether some of the time after the last report would be in neither it nor a report of this range. */
+/** Whether some days after the last report would be in neither it nor a report of this range. */
 export const skipsDays = (lastReportDay: Day | null, range: DayRange): boolean =>
-  lastReportDay !== null && range.from > lastReportDay;
+  lastReportDay !== null && range.from > addDays(lastReportDay, 1);

@@ -1,15 +1,17 @@
 import { between, runJob, stage, type Job, type Pause } from '../job';
+import { inVoice } from '../text/i18n';
 import type { Report } from './gather';
-import { words } from './messages';
 import { finishDocument, startDocument } from './pdf/document';
 import type { Flow } from './pdf/flow';
 import type { FontFiles } from './pdf/style';
 import type { SystemType } from './pdf/systemType';
 import { drawCalendar } from './sections/calendar';
 import { drawEntries } from './sections/entries';
-import { drawMargins, drawQuestions, drawTitle } from './sections/frame';
+import { drawMargins, drawQuestions, drawTitle, reportTitle } from './sections/frame';
+import { drawMedicines } from './sections/medicines';
 import { drawMethod, drawSummary, methodFits } from './sections/summary';
 import { drawFoodTests, drawTriggers } from './sections/triggers';
+import { voiced, voiceOf } from './voice';
 
 export interface Printed {
   bytes: Uint8Array;
@@ -25,8 +27,11 @@ export async function printReport(
   pause: Pause,
   system?: SystemType,
 ): Promise<Printed> {
-  const { file, flow } = await startDocument(words.title, report.options.paper, fonts, system);
-  await runJob(stage(0, 0.35, draw(flow, report)), pause);
+  const { options } = report;
+  const voice = voiceOf(options);
+  const about = { title: inVoice(voice, reportTitle), locale: voice.locale, paper: options.paper };
+  const { file, flow } = await startDocument(about, fonts, system);
+  await runJob(stage(0, 0.35, voiced(options, draw(flow, report))), pause);
   const bytes = await finishDocument(file, flow, between(0.35, 0.95, pause));
   return { bytes, pages: flow.pages.length, hasMissingCharacters: flow.pages.some((page) => page.hasMissing) };
 }
@@ -36,6 +41,7 @@ function* draw(flow: Flow, report: Report): Job<void> {
   const hasSummary = sections.includes('summary');
   drawTitle(flow, report);
   if (hasSummary) drawSummary(flow, report);
+  else drawMedicines(flow, report);
   drawQuestions(flow, report);
   const isMethodEarly = hasSummary && methodFits(flow, report);
   if (isMethodEarly) drawMethod(flow, report);

@@ -1,7 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { between, type Pause } from '../job';
+import { formatDates } from '../text/format';
 import { gather, type Source } from './gather';
-import { words } from './messages';
-import { PROBLEMS, problemWith, type ReportOptions } from './options';
+import { problemText, problemWith, type ReportOptions } from './options';
 import type { FontFiles } from './pdf/style';
 import type { Printed, printReport } from './printReport';
 
@@ -12,8 +13,9 @@ export const reportMaker =
   (print: typeof printReport) =>
   async (source: Source, options: ReportOptions, fonts: FontFiles, pause: Pause = () => undefined): Promise<Made> => {
     const problem = problemWith(options);
-    if (problem) return { ok: false, message: PROBLEMS[problem] };
+    if (problem) return { ok: false, message: problemText(problem) };
     const report = await gather(source, options, between(0, 0.4, pause));
-    if (!report) return { ok: false, message: words.empty(options.range) };
+    const dates = formatDates(options.range);
+    if (!report) return { ok: false, message: t`Nothing is logged for ${dates}, so there is nothing to report.` };
     return { ok: true, ...(await print(report, fonts, between(0.4, 1, pause))) };
   };

@@ -37,6 +37,17 @@ export const formatDay: (day: Day) => string = dates({ day: 'numeric', month: 's
 /** 6 Jan 2027 */
 export const formatDate: (day: Day) => string = dates({ day: 'numeric', month: 'short', year: 'numeric' });
 
+/** 6 Jan 27 */
+export const formatShortDate: (day: Day) => string = dates({ day: 'numeric', month: 'short', year: '2-digit' });
+
+/** Wed, 6 Jan 2027 */
+export const formatWeekdayDate: (day: Day) => string = dates({
+  weekday: 'short',
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+});
+
 /** 6 Jan 2027 to 9 Jan 2027 */
 export function formatDates(range: DayRange): string {
   const [from, to] = [formatDate(range.from), formatDate(range.to)];

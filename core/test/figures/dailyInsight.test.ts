@@ -3,7 +3,7 @@ import { dailyInsight, insightRange } from '../../src/figures/dailyInsight/daily
 import { comparisonFacts, streakFacts } from '../../src/figures/dailyInsight/facts';
 import { sliceOf } from '../../src/diary/slice';
 import { addDays } from '../../src/time/day';
-import { gas, stool } from '../support/diary';
+import { bloodAlone, gas, stool } from '../support/diary';
 
 const TODAY = '2026-06-30';
 const ago = (days) => `${addDays(TODAY, -days)}T08:00`;
@@ -23,7 +23,25 @@ test('a streak survives a day that has only begun, and ends at an unlogged or ab
 
 test('neither blood nor an assumed type is ever part of a normal streak', () => {
   expect(streaks([stool(ago(0), 4, { blood: 'streaks' }), ...back([4, 4, 4])])).toEqual({ logged: 4 });
+  expect(streaks([bloodAlone(ago(0)), ...back([4, 4, 4])])).toEqual({ logged: 4 });
+  expect(streaks([bloodAlone(ago(2)), ...back([4, 4, 4])])).toEqual({ logged: 3 });
   expect(streaks([stool(ago(2), 4, { assumed: true }), ...back([4, null, 4, 4])])).toEqual({ logged: 4 });
+});
+
+test('a tie that ends on a normal stool is no normal day', () => {
+  expect(streaks([...back([7, 7, 7]), ...back([4, 4, 4])])).toEqual({ logged: 3 });
+});
+
+test('gas is not up from 0 in the week after it was first logged', () => {
+  const kinds = (...days) =>
+    comparisonFacts(slice([...back(Array(20).fill(4)), ...days.map((day) => gas(ago(day), 1))]), TODAY).map(
+      ({ of }) => of,
+    );
+  expect([kinds(1, 7), kinds(1, 9), kinds(1, 14)].map((each) => each.includes('gasADay'))).toEqual([
+    false,
+    false,
+    true,
+  ]);
 });
 
 test('a streak that began before the days read says so', () => {
@@ -33,7 +51,9 @@ test('a streak that began before the days read says so', () => {
 
 test('weeks are compared per logged day', () => {
   const weeks = back([4, 4, 3, 6, 6, 6, null, 6, 6, 6, 6, 6, 6, 6]);
-  expect(comparisonFacts(slice([...weeks, gas(ago(1), 1), stool(ago(0), 7)]), TODAY)).toMatchObject([
+  expect(
+    comparisonFacts(slice([...weeks, stool(ago(20), 4), gas(ago(20), 1), gas(ago(1), 1), stool(ago(0), 7)]), TODAY),
+  ).toMatchObject([
     { of: 'normalShare', recent: 0.5, before: 0 },
     { of: 'stoolsADay', recent: 1, before: 1 },
     { of: 'gasADay', recent: 1 / 6, before: 0 },

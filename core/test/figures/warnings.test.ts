@@ -3,7 +3,7 @@ import { setting } from '../../src/diary/records/settings';
 import { sliceOf } from '../../src/diary/slice';
 import { addDays } from '../../src/time/day';
 import { warningRange, warningsFor } from '../../src/figures/warnings/warnings';
-import { checkIn, food, gas, moment, stool } from '../support/diary';
+import { bloodAlone, checkIn, food, gas, moment, stool } from '../support/diary';
 
 /** Day 0 is 1 June 2026. */
 const day = (number) => addDays('2026-06-01', number);
@@ -13,9 +13,11 @@ const IMPORTED = { source: 'import', importId: 'file' };
 /** A user who logs, looks at the cards at some time, and puts them away. */
 function user(...records) {
   let dismissed = {};
-  const warnings = (now) => warningsFor(sliceOf(records, warningRange(now.slice(0, 10))), dismissed, moment(now));
+  const warnings = (now) =>
+    warningsFor(sliceOf(records, warningRange(now.slice(0, 10), dismissed)), dismissed, moment(now));
   const self = {
     logs: (...more) => void records.push(...more),
+    deletes: (...gone) => void (records = records.filter((record) => !gone.includes(record))),
     sees: (now) => warnings(now).map(({ seen }) => seen),
     signs: (now) => self.sees(now).map(({ sign }) => sign),
     dismisses(now) {
@@ -45,9 +47,42 @@ describe('blood', () => {
     ['ungraded', 4, 'blood'],
     ['streaks', 6, 'bloodyDiarrhoea'],
     ['obvious', 7, 'bloodyDiarrhoea'],
-    ['alone', 4, 'bloodyDiarrhoea'],
   ])('%s with type %i is %s', (grade, type, sign) => {
     expect(user(bloody(on(0), grade, type)).signs(NOON)).toEqual([sign]);
+  });
+
+  test('alone it warns like bloody diarrhoea, and with a stool of no type like any blood', () => {
+    expect(user(bloodAlone(on(0))).sees(NOON)).toEqual([{ sign: 'bloodyDiarrhoea', day: day(0), bloodAlone: true }]);
+    expect(user(bloody(on(0), 'ungraded', null)).signs(NOON)).toEqual(['blood']);
+  });
+
+  test.each([4, 7])('logged by mistake with type %i, put away and deleted, it silences nothing', (type) => {
+    const mistake = bloody(on(0), 'obvious', type);
+    const me = user(mistake);
+    me.dismisses(NOON);
+    me.deletes(mistake);
+    me.logs(bloody(on(10)));
+    expect(me.signs(on(10, '12:00'))).toEqual(['blood']);
+  });
+
+  test('corrected after it was put away, it silences only what it now is', () => {
+    const entry = bloody(on(0), 'obvious', 7);
+    const me = user(entry);
+    me.dismisses(NOON);
+    Object.assign(entry, { blood: 'streaks', bristol: 4 });
+    me.logs(bloody(on(1)));
+    expect(me.signs(on(1, '12:00'))).toEqual([]);
+    me.logs(bloody(on(2), 'obvious'));
+    expect(me.signs(on(2, '12:00'))).toEqual(['blood']);
+    me.logs(bloody(on(3), 'streaks', 7));
+    expect(me.signs(on(3, '12:00'))).toEqual(['bloodyDiarrhoea']);
+  });
+
+  test('a dismissal that version 0.3.1 stored holds while its entry does', () => {
+    const [first, second] = [bloody(on(0)), bloody(on(18))];
+    const dismissed = { blood: { at: moment(NOON).at, grade: 1, keys: [`${first.id} 1`] } };
+    const cards = (...records) => warningsFor(sliceOf(records, warningRange(day(18))), dismissed, second).length;
+    expect([cards(first, second), cards(second)]).toEqual([0, 1]);
   });
 
   test('with an assumed type it warns, but not of diarrhoea', () => {
@@ -192,6 +227,19 @@ describe('a long gap with pain', () => {
     expect(gap(pain(), stool(on(1, '07:00'), 4, { assumed: true })).signs(on(1))).toEqual([]);
   });
 
+  test('blood alone does not end it', () => {
+    expect(gap(pain(), bloodAlone(on(0))).signs(NOON)).toEqual(['bloodyDiarrhoea', 'gapWithPain']);
+  });
+
+  test('pain that was logged by mistake and deleted silences nothing', () => {
+    const mistake = pain();
+    const me = gap(mistake);
+    me.dismisses(NOON);
+    me.deletes(mistake);
+    me.logs(none(0), none(1, { pain: 3 }));
+    expect(me.signs(on(1))).toEqual(['gapWithPain']);
+  });
+
   test('once dismissed it returns only for severe pain, or after a week', () => {
     const [worse, same] = [gap(pain()), gap(pain())];
     for (const me of [worse, same]) me.dismisses(NOON);
@@ -291,6 +339,20 @@ describe('a lasting change', () => {
   test('holds frequency against the usual that the user gave, with no earlier diary', () => {
     expect(changeOf(setting('usualStoolsADay', 1), since(4, 4, 4))).toBe('moreOften');
     expect(changeOf(setting('usualStoolsADay', 3), since(4, 4, 4))).toBeUndefined();
+  });
+
+  test('is not logging only gas', () => {
+    const wind = habit(-21, -1, () => [4]).map((_, back) => gas(on(-1 - back), 1));
+    expect(changeOf(setting('usualStoolsADay', 1), wind)).toBeUndefined();
+  });
+
+  test('stays quiet as its weeks pass out of the last eleven, unless they were a mistake', () => {
+    const [first, second] = [since(6), habit(20, 40, () => [1])];
+    const me = user(...before(4), ...first, ...habit(0, 19, () => [4]), ...second);
+    me.dismisses(NOON);
+    expect(me.signs(on(41))).toEqual([]);
+    me.deletes(...first);
+    expect(me.signs(on(41))).toEqual(['lastingChange']);
   });
 
   test('is quiet for eight weeks once dismissed', () => {

@@ -1,13 +1,15 @@
 import { getDocumentProxy } from 'unpdf';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { DIAGNOSES, setting } from '../../src/diary/records/settings';
 import { validate } from '../../src/diary/records/types';
 import { recordsSource } from '../../src/report/gather';
 import { makeReport } from '../../src/report/makeReport';
 import { paperFor, sinceLastReport, skipsDays } from '../../src/report/options';
+import { currentVoice, ENGLISH } from '../../src/text/i18n';
 import { daysIn, lastDays } from '../../src/time/day';
-import { checkIn, stool } from '../support/diary';
+import { checkIn, food, stool } from '../support/diary';
 import { readPdf } from '../support/pdf';
+import { readTags } from './readTags';
 import { fonts, make, MARCH, OPTIONS, print } from './support';
 
 const noted = (note) => [stool('2026-03-05T09:00', 4, { note })];
@@ -152,7 +154,7 @@ test.each([
   [{ range: { from: '2026-03-30', to: '2026-03-01' } }, 'The first day comes after the last day'],
   [{ range: { from: '1026-03-01', to: '2026-03-30' } }, 'at most 10 years'],
   [{ sections: ['notes'] }, 'at least one section'],
-  [{ questions: '?'.repeat(1001) }, 'at most 1000 characters'],
+  [{ questions: '?'.repeat(1001) }, 'at most 1,000 characters'],
 ])('a report that cannot be made says why: %#', async (options, reason) => {
   expect(await make(noted(''), options)).toEqual({ ok: false, message: expect.stringContaining(reason) });
 });
@@ -177,11 +179,49 @@ test('progress only moves forward', async () => {
   expect(steps.at(-1)).toBeGreaterThan(0.9);
 });
 
-test('"since my last report" leaves out no part of a day', () => {
-  expect(sinceLastReport('2026-03-05', '2026-04-01')).toEqual({ from: '2026-03-05', to: '2026-04-01' });
+test('"since my last report" repeats no day, and skips none', () => {
+  expect(sinceLastReport('2026-03-05', '2026-04-01')).toEqual({ from: '2026-03-06', to: '2026-04-01' });
+  expect([null, '2026-04-01'].map((day) => sinceLastReport(day, '2026-04-01'))).toEqual([null, null]);
+  const ends = [null, '2026-03-10', '2026-02-28', '2026-02-27'];
+  expect(ends.map((day) => skipsDays(day, MARCH))).toEqual([false, false, false, true]);
 });
 
-test('a report skips days when it starts after the last one’s last day, whose evening was still to come', () => {
-  const ends = [null, '2026-03-10', '2026-03-01', '2026-02-28'];
-  expect(ends.map((day) => skipsDays(day, MARCH))).toEqual([false, false, false, true]);
+test('a long food name is printed whole', async () => {
+  const label = 'Wurstsalatkräuterwürzung';
+  const records = daysIn(MARCH).flatMap((day, index) => [
+    stool(`${day}T09:00`, 4),
+    ...(index % 3 ? [] : [food(`${day}T08:00`, 'c')]),
+  ]);
+  const { text, pages } = await print([validate({ type: 'chip', id: 'c', label }), ...records], {
+    sections: ['triggers'],
+  });
+  expect(text).toContain(label);
+  expectTidy(pages);
+});
+
+describe('in a voice of its own', () => {
+  const every = (translation) => new Proxy({}, { get: () => translation });
+  const sections = ['summary', 'calendar', 'entries'];
+
+  test('no word or date is that of the screens, which keep theirs between its steps', async () => {
+    const voice = { ...ENGLISH, locale: 'ru-RU', messages: every('ж') };
+    const records = crowded(MARCH).filter(({ type }) => type !== 'medicine');
+    const between = new Set();
+    const made = await makeReport(
+      recordsSource(records),
+      { ...OPTIONS, sections, voice },
+      fonts,
+      () => void between.add(currentVoice()),
+    );
+    const { text } = await readPdf(made.bytes);
+    expect(text).toContain('март');
+    expect(text + (await readTags(made.bytes)).withRole('Figure').map(({ alt }) => alt)).not.toMatch(/[a-z]/i);
+    expect([...between]).toEqual([ENGLISH]);
+  });
+
+  test('another region’s dates and times fit', async () => {
+    const { pages, text } = await print(crowded(MARCH), { sections, voice: { ...ENGLISH, locale: 'en-US' } });
+    expect(text).toMatch(/Mon, Mar 2, 2026 1:00\sAM/);
+    expectTidy(pages);
+  });
 });

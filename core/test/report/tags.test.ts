@@ -38,8 +38,8 @@ test('all text is reached through the tags, except margins, keys and repeats', a
   const { artifacts, unreached } = await tagsOf(DIARY, FOUR_DAYS);
   expect(unreached).toEqual([]);
   expect(artifacts).toEqual([
-    'Before Patient-reported diary. Not a diagnosis. Page 1 of 2',
-    '×2 stools that day blood or black gas no stool not logged type not seen 4 6 6 Bowel diary report 1 Mar 2026 to 4 Mar 2026 Page 2 of 2',
+    'Before types 1–2 types 3–5 types 6–7 type not seen not logged Patient-reported diary. Not a diagnosis. Page 1 of 2',
+    '×2 stools that day blood or black gas type not seen not logged 4 6 6 Bowel diary report 1 Mar 2026 to 4 Mar 2026 Page 2 of 2',
   ]);
 });
 
@@ -52,13 +52,13 @@ test('what only the footer says is read once', async () => {
 test('tables have header cells for their columns and rows', async () => {
   const rows = (await tagsOf(DIARY, FOUR_DAYS)).withRole('TR').map(cellsOf);
   for (const row of [
-    ['TH Clinical split', 'TH Hard 1–2', 'TH Normal 3–5', 'TH Loose 6–7'],
+    ['TH The app’s split', 'TH Hard 1–2', 'TH Normal 3–4', 'TH Loose 5–7'],
     ['TH This period', 'TD 0%', 'TD 33%', 'TD 67%'],
     ['TD', 'TH This period', 'TH Last', 'TH Before'],
-    ['TH Mucus', 'TD Not recorded', 'TD', 'TD –'],
+    ['TH Mucus', 'TD Not recorded', 'TD', 'TD'],
     ['TH Day', 'TH Time', 'TH Entry', 'TH Details'],
-    ['TH Sun 1 Mar 2026', 'TD 09:00', 'TD Stool, type 4', 'TD'],
-    ['TH Tue 3 Mar 2026', 'TD 08:00', 'TD Stool, type 6', 'TD Blood (streaks)'],
+    ['TH Sun, 1 Mar 2026', 'TD 9:00', 'TD Stool, type 4', 'TD'],
+    ['TH Tue, 3 Mar 2026', 'TD 8:00', 'TD Stool, type 6', 'TD Blood (streaks)'],
     ['TD 19:30', 'TD Stool, type 6', 'TD “Cramps”'],
   ])
     expect(rows).toContainEqual(row);
@@ -83,7 +83,7 @@ test('a cell that runs over pages is read in full', async () => {
 });
 
 test('a space keeps the last word of a line apart from the first of the next', async () => {
-  const { flow } = await startDocument('Title', 'a4', fonts);
+  const { flow } = await startDocument({ title: 'Title', locale: 'en-GB', paper: 'a4' }, fonts);
   flow.paragraph('First\nsecond');
   const glyphs = flow.page.takeContent().match(/\w+(?=> Tj)/g);
   expect(glyphs.join('')).toContain(flow.type.faces.regular.shape('First second').hex);
@@ -95,7 +95,7 @@ test('each chart and month is a figure whose alternative text gives what it show
     expect.stringMatching(
       /^Bar chart of Bristol types\. Type 1: 0 stools, 0%, before 100%\. .* Type 6: 2 stools, 67%, before 0%\./,
     ),
-    'Bar chart of stools by day, 1 Mar 2026 to 4 Mar 2026. Highest: 2, for 3 Mar 2026. The bars in order: 1, not logged, 2, 1.',
+    'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. Highest: 2, for 3 Mar 2026. The bars in order: 1; not logged; 2; 1.',
     'Blood or black on 1 day, 3 Mar 2026.',
     'March 2026. 1 Mar: 1 stool, type 4. 2 Mar: not logged. 3 Mar: 2 stools, type 6, blood or black. 4 Mar: 1 stool, type not seen.',
   ]);
@@ -104,7 +104,7 @@ test('each chart and month is a figure whose alternative text gives what it show
 test('the charts of a period without stools say so', async () => {
   const { withRole } = await tagsOf([checkIn('2026-03-02', { bloating: 1 })], { ...FOUR_DAYS, sections: ['summary'] });
   expect(withRole('Figure').map(({ alt }) => alt)).toEqual([
-    'Bar chart of Bristol types. No stool with an observed type.',
-    'Bar chart of stools by day, 1 Mar 2026 to 4 Mar 2026. The bars in order: not logged, not logged, not logged, not logged.',
+    'Bar chart of Bristol types. No stool has an observed type.',
+    'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. The bars in order: not logged; logged, stools not known; not logged; not logged.',
   ]);
 });

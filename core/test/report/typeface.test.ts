@@ -6,7 +6,7 @@ import { fonts } from './support';
 test.each(Object.keys(fonts))(
   '%s: each letter, digit and sign is set as a glyph of its own, at its width',
   async (face) => {
-    const { flow } = await startDocument('Title', 'a4', fonts);
+    const { flow } = await startDocument({ title: 'Title', locale: 'en-GB', paper: 'a4' }, fonts);
     const font = create(fonts[face]);
     const drawn = font.characterSet
       .map((codePoint) => ({ character: String.fromCodePoint(codePoint), glyph: font.glyphForCodePoint(codePoint) }))

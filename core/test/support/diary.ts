@@ -18,6 +18,9 @@ export const stool = (time, bristol, fields) =>
 export const gas = (time, gasIntensity, fields) =>
   validate({ type: 'event', id: newId(), kind: 'gas', ...moment(time), gasIntensity, ...fields });
 
+export const bloodAlone = (time, fields) =>
+  validate({ type: 'event', id: newId(), kind: 'blood', blood: 'alone', ...moment(time), ...fields });
+
 export const food = (time, chipId, hours = 8, fields) =>
   validate({ type: 'consumption', id: newId(), chipId, ...moment(time), hours, ...fields });
 

@@ -1,19 +1,22 @@
 import { DIAGNOSES, setting, type Diagnosis } from '@gut-diary/core/diary/records/settings';
-import { DIAGNOSIS_NAMES } from '@gut-diary/core/figures/messages';
+import { diagnosisName, usualText } from '@gut-diary/core/figures/messages';
+import { formatNumber } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
-import { aboutMeText as text } from '@/text/aboutMe';
 import { Section } from '@/ui/Card';
 import { Chip, ChipGroup, Choice } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 
-const USUAL_RATES = [0.33, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10].map((value) => ({
-  value,
-  label: text.usualOption(value),
-  spokenLabel: text.usualRate(value),
-}));
+const USUAL_RATES = [0.33, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10];
+
+function usualOption(value: number) {
+  const days = Math.round(1 / value);
+  const label = days > 1 ? plural(days, { one: 'Every day', other: 'Every # days' }) : formatNumber(value);
+  return { value, label, spokenLabel: usualText(value) };
+}
 
 export function AboutMeScreen({ children }: { children?: ReactNode }) {
   const save = useSave();
@@ -28,25 +31,33 @@ export function AboutMeScreen({ children }: { children?: ReactNode }) {
       await writer.put([setting('diagnoses', toggled)]);
     });
 
+  const diagnosesNote = diagnoses.includes('coeliac')
+    ? t`With coeliac disease, gluten is never rated or offered as a test: it does harm even without symptoms.`
+    : t`Only those that a doctor has given you.`;
+  const usual = t`Usual stools a day, when well`;
+
   return (
-    <Screen title={text.title}>
-      <Text color="muted">{text.intro}</Text>
-      <Section title={text.diagnoses} note={diagnoses.includes('coeliac') ? text.coeliacNote : text.diagnosesNote}>
-        <ChipGroup label={text.diagnoses}>
+    <Screen title={t`About me`}>
+      <Text color="muted">{t`Optional, and saved as you tap. The doctor’s report prints both answers as reported by you.`}</Text>
+      <Section title={t`Diagnoses`} note={diagnosesNote}>
+        <ChipGroup label={t`Diagnoses`}>
           {DIAGNOSES.map((diagnosis) => (
             <Chip
               key={diagnosis}
-              label={DIAGNOSIS_NAMES[diagnosis]}
+              label={diagnosisName(diagnosis)}
               checked={diagnoses.includes(diagnosis)}
               onPress={() => toggle(diagnosis)}
             />
           ))}
         </ChipGroup>
       </Section>
-      <Section title={text.usual} note={text.usualNote}>
+      <Section
+        title={usual}
+        note={t`Statistics and the warning about a lasting change compare against this. Tap it again to clear it.`}
+      >
         <Choice
-          label={text.usual}
-          options={USUAL_RATES}
+          label={usual}
+          options={USUAL_RATES.map(usualOption)}
           value={usualStoolsADay}
           onChange={setUsual}
           onClear={() => setUsual(null)}

@@ -1,4 +1,5 @@
 import { dailyInsight, insightRange } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
@@ -7,7 +8,7 @@ import { useMemo } from 'react';
 import { useLikelyTriggers } from '@/state/analysis';
 import { useToday } from '@/state/clock';
 import { useSlice } from '@/state/query';
-import { dailyInsightText, templateInsights } from '@/text/dailyInsight';
+import { templateInsights } from '@/text/dailyInsight';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
@@ -21,15 +22,16 @@ export function DailyInsightCard() {
   const triggers = useLikelyTriggers();
   const insight = useMemo(() => slice && dailyInsight(slice, triggers, templateInsights), [slice, triggers]);
   if (!insight) return null;
+  const { text } = insight;
   return (
     <Tap
-      label={dailyInsightText.spoken(insight.text)}
+      label={t`Daily insight: ${text}`}
       onPress={() => router.navigate(insight.kind === 'trigger' ? '/insights' : '/statistics')}
     >
       <Card style={{ flexDirection: 'row', alignItems: 'center', padding: space.m }}>
         <Icon shape={ICONS[insight.kind]} color="accent" />
         <Text variant="small" style={{ flex: 1 }}>
-          {insight.text}
+          {text}
         </Text>
       </Card>
     </Tap>

@@ -1,9 +1,17 @@
 import { dayLogs, isLogged } from '@gut-diary/core/diary/days';
+import { ofDaysText } from '@gut-diary/core/figures/messages';
+import { formatDate } from '@gut-diary/core/text/format';
 import { dayCount, type DayRange } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import { useDiaryQuery } from '@/state/query';
-import { reportText as text } from '@/text/report';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+
+function adviceFor(span: DayRange | null): string {
+  if (!span) return t`Log a few days first, then come back for your report.`;
+  const [from, to] = [formatDate(span.from), formatDate(span.to)];
+  return t`Choose other dates. Your diary runs from ${from} to ${to}.`;
+}
 
 /** How much of the period is logged, so that an empty one is known before exporting. */
 export function Coverage({ range: { from, to } }: { range: DayRange }) {
@@ -15,13 +23,12 @@ export function Coverage({ range: { from, to } }: { range: DayRange }) {
     }),
     [from, to],
   );
-  if (data?.logged === 0) {
-    const advice = data.span ? text.empty.diaryRuns(data.span) : text.empty.noDiary;
-    return <Notice tone="caution" title={text.empty.title} text={advice} />;
-  }
+  if (data?.logged === 0)
+    return <Notice tone="caution" title={t`Nothing is logged in this period`} text={adviceFor(data.span)} />;
+  const someDays = data && ofDaysText(data.logged, data.inRange);
   return (
     <Text variant="small" color="muted">
-      {data ? text.logged(data.logged, data.inRange) : ' '}
+      {someDays ? t`Logged on ${someDays}.` : ' '}
     </Text>
   );
 }

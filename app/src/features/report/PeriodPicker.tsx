@@ -1,7 +1,7 @@
 import { DEFAULT_DAYS, sinceLastReport } from '@gut-diary/core/report/options';
 import { lastDays, type Day, type DayRange } from '@gut-diary/core/time/day';
+import { plural, t } from '@lingui/core/macro';
 import { useProfile } from '@/state/diary';
-import { reportText as text } from '@/text/report';
 import { Choice } from '@/ui/Chip';
 import { DateField } from '@/ui/DateField';
 import { Inline, Stack } from '@/ui/Stack';
@@ -14,22 +14,35 @@ interface Props {
 }
 
 export function PeriodPicker({ range, today, onChange }: Props) {
-  const { lastReportDay } = useProfile().settings;
+  const sinceLast = sinceLastReport(useProfile().settings.lastReportDay, today);
   const presets = [
-    ...[DEFAULT_DAYS, 90].map((count) => ({ label: text.lastDays(count), value: lastDays(count, today) })),
-    { label: text.lastYear, value: lastDays(365, today) },
-    ...(lastReportDay ? [{ label: text.sinceLastReport, value: sinceLastReport(lastReportDay, today) }] : []),
+    ...[DEFAULT_DAYS, 90].map((count) => ({
+      label: plural(count, { one: 'Last # day', other: 'Last # days' }),
+      value: lastDays(count, today),
+    })),
+    { label: t`Past year`, value: lastDays(365, today) },
+    ...(sinceLast ? [{ label: t`Since my last report`, value: sinceLast }] : []),
   ];
   const isLarge = useLargeText();
   const chosen = presets.find(({ value }) => value.from === range.from && value.to === range.to);
   return (
     <Stack>
-      <Choice label={text.period} options={presets} value={chosen?.value ?? null} onChange={onChange} fill />
+      <Choice
+        label={t({ message: 'Period', context: 'of time' })}
+        options={presets}
+        value={chosen?.value ?? null}
+        onChange={onChange}
+        fill
+      />
       <Inline wrap>
         {(['from', 'to'] as const).map((end) => (
           <Stack key={end} style={{ flexGrow: 1, flexBasis: isLarge ? '100%' : 150 }}>
             <DateField
-              label={text[end]}
+              label={
+                end === 'from'
+                  ? t({ message: 'From', context: 'first day' })
+                  : t({ message: 'To', context: 'last day' })
+              }
               mode="date"
               value={range[end]}
               latest={today}

@@ -2,7 +2,7 @@ import {
   DEFAULT_DAYS,
   NAME_LIMIT,
   paperFor,
-  PROBLEMS,
+  problemText,
   problemWith,
   QUESTIONS_LIMIT,
   SECTIONS,
@@ -10,13 +10,13 @@ import {
   type Section as SectionName,
 } from '@gut-diary/core/report/options';
 import { lastDays, type DayRange } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { locale } from '@/platform/locale';
 import { useToday } from '@/state/clock';
 import { useIsSample, useProfile } from '@/state/diary';
-import { useSave } from '@/state/save';
-import { reportText as text } from '@/text/report';
+import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { List, Row, SwitchRow } from '@/ui/List';
@@ -26,26 +26,25 @@ import { Text } from '@/ui/Text';
 import { Coverage } from './Coverage';
 import { ExportFooter } from './ExportFooter';
 import { PeriodPicker } from './PeriodPicker';
+import { useDraft, type Draft } from './useDraft';
 
-/** Kept on this device as it is typed, so that questions can be collected between appointments. */
-export const DRAFT_KEY = 'report.draft.v1';
-
-export interface Draft {
-  name: string;
-  questions: string;
-  leftOut: SectionName[];
-}
+const sectionWords = (section: SectionName) =>
+  ({
+    summary: { title: t`Summary`, detail: t`Key figures, Bristol chart and timeline` },
+    calendar: { title: t`Calendar` },
+    triggers: { title: t`Possible triggers`, detail: t`With any finished food tests` },
+    entries: { title: t`Every entry` },
+    notes: { title: t`My notes`, detail: t`Printed beside their entries` },
+  })[section];
 
 export function ReportForm({ stored }: { stored: Draft | null }) {
   const today = useToday();
   const isSample = useIsSample();
   const { diagnoses, usualStoolsADay } = useProfile().settings;
-  const save = useSave();
   const [chosenRange, setRange] = useState<DayRange>();
-  const [draft, setDraft] = useState<Draft>(stored ?? { name: '', questions: '', leftOut: [] });
+  const [{ name, questions, leftOut, printed }, change] = useDraft(stored);
 
   const range = chosenRange ?? lastDays(DEFAULT_DAYS, today);
-  const { name, questions, leftOut } = draft;
   const sections = SECTIONS.filter((section) => !leftOut.includes(section));
   const { firstWeekday, region } = locale;
   const options: ReportOptions = {
@@ -59,32 +58,35 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
     paper: paperFor(region),
   };
   const problem = problemWith(options);
-
-  function change(fields: Partial<Draft>): void {
-    setDraft({ ...draft, ...fields });
-    void save((writer) => writer.setLocal(DRAFT_KEY, { ...draft, ...fields }));
-  }
+  // A browser lets any date be typed.
+  const datesProblem =
+    range.from > today || range.to > today
+      ? t`A report cannot go past today.`
+      : (problem === 'reversed' || problem === 'tooLong') && problemText(problem);
 
   // Any change stops a report in the making, and clears what was said of the last one.
-  const footer = <ExportFooter key={JSON.stringify(options)} options={options} />;
+  const footer = (
+    <ExportFooter
+      key={JSON.stringify(options)}
+      options={options}
+      isRefused={Boolean(datesProblem)}
+      onMade={() => questions.trim() && change({ printed: questions })}
+    />
+  );
 
   return (
-    <Screen title={text.title} footer={footer}>
-      <Text color="muted">{text.intro}</Text>
-      <Section title={text.period}>
+    <Screen title={t`Doctor’s report`} footer={footer}>
+      <Text color="muted">{t`A PDF to hand over or send. It is made on this device, and goes only where you share it.`}</Text>
+      <Section title={t({ message: 'Period', context: 'of time' })}>
         <PeriodPicker range={range} today={today} onChange={setRange} />
-        {problem === 'reversed' || problem === 'tooLong' ? (
-          <Notice tone="danger" text={PROBLEMS[problem]} />
-        ) : (
-          <Coverage range={range} />
-        )}
+        {datesProblem ? <Notice tone="danger" text={datesProblem} /> : <Coverage range={range} />}
       </Section>
-      <Section title={text.include}>
+      <Section title={t`Include`}>
         <List>
           {SECTIONS.filter((section) => section !== 'notes' || sections.includes('entries')).map((section) => (
             <SwitchRow
               key={section}
-              {...text.sections[section]}
+              {...sectionWords(section)}
               on={sections.includes(section)}
               onChange={(on) =>
                 change({ leftOut: on ? leftOut.filter((other) => other !== section) : [...leftOut, section] })
@@ -93,9 +95,9 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
           ))}
         </List>
       </Section>
-      <Section title={text.forDoctor}>
+      <Section title={t`For your doctor`}>
         <Field
-          label={text.name}
+          label={t`Your name (optional)`}
           value={name}
           maxLength={NAME_LIMIT}
           autoComplete="name"
@@ -103,16 +105,27 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
           onChangeText={(typed) => change({ name: typed })}
         />
         <Field
-          label={text.questions}
-          hint={text.questionsHint}
-          error={questions.length > QUESTIONS_LIMIT ? PROBLEMS.longQuestions : null}
+          label={t`Your questions (optional)`}
+          hint={t`Printed on page one, so that they are not forgotten.`}
+          error={questions.length > QUESTIONS_LIMIT ? problemText('longQuestions') : null}
           value={questions}
           multiline
           onChangeText={(typed) => change({ questions: typed })}
         />
+        {printed && !questions.trim() ? (
+          <Button
+            kind="secondary"
+            label={t`Ask last time’s questions again`}
+            onPress={() => change({ questions: printed, printed: undefined })}
+          />
+        ) : null}
         {!diagnoses.length && usualStoolsADay === null && (
           <List>
-            <Row {...text.aboutMe} onPress={() => router.navigate('/settings/about')} />
+            <Row
+              title={t`About me`}
+              detail={t`Add your diagnosis and your usual stools a day to page one`}
+              onPress={() => router.navigate('/settings/about')}
+            />
           </List>
         )}
       </Section>

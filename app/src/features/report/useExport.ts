@@ -1,27 +1,28 @@
 import type { ReportOptions } from '@gut-diary/core/report/options';
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { shareFile } from '@/platform/files';
 import { useDiary } from '@/state/diary';
 import { CancelledError, pauseForScreen } from '@/state/pause';
-import { reportText as text } from '@/text/report';
-import { useLastReport } from './useLastReport';
 
 export type ExportState =
   | { name: 'idle' }
   | { name: 'making'; progress: number }
   | { name: 'failed'; message: string }
-  | { name: 'made'; pages: number };
+  | { name: 'made'; pages: number; at: number };
+
+const fileName = ({ range: { from, to }, isSample }: ReportOptions) =>
+  `${isSample ? 'sample-' : ''}gut-diary-${from}-to-${to}.pdf`;
 
 /** Makes the PDF and hands it over. Leaving the screen cancels it. */
-export function useExport(options: ReportOptions) {
+export function useExport(options: ReportOptions, onMade: () => void) {
   const diary = useDiary();
-  const lastReport = useLastReport();
   const [state, setState] = useState<ExportState>({ name: 'idle' });
   const running = useRef<AbortController>(undefined);
   useEffect(() => () => running.current?.abort(), [diary]);
 
   async function start(): Promise<void> {
-    const { range, isSample = false } = options;
+    const at = Date.now();
     const { signal } = (running.current = new AbortController());
     const show = (next: ExportState) => signal.aborted || setState(next);
     show({ name: 'making', progress: 0 });
@@ -31,13 +32,16 @@ export function useExport(options: ReportOptions) {
       const made = await writeReport(diary, options, pause);
       if (signal.aborted) return;
       if (!made.ok) return setState({ name: 'failed', message: made.message });
-      const file = { name: text.fileName(range, isSample), mimeType: 'application/pdf', bytes: made.bytes };
+      const file = { name: fileName(options), mimeType: 'application/pdf', bytes: made.bytes };
       if ((await shareFile(file)) === 'cancelled') return setState({ name: 'idle' });
-      // A download is in the user's hands. A phone does not say whether its share sheet was cancelled, so the user does.
-      if (process.env.EXPO_OS === 'web' && !lastReport.skipsDays(options)) await lastReport.moveTo(options);
-      show({ name: 'made', pages: made.pages });
+      onMade();
+      show({ name: 'made', pages: made.pages, at });
     } catch (error) {
-      if (!(error instanceof CancelledError)) show({ name: 'failed', message: text.failed });
+      if (!(error instanceof CancelledError))
+        show({
+          name: 'failed',
+          message: t`The report could not be made or shared. Check that there is free storage, then try again.`,
+        });
     }
   }
 

@@ -1,17 +1,20 @@
+import { statusWord } from '@gut-diary/core/figures/messages';
+import { formatNumber, formatShortMonth } from '@gut-diary/core/text/format';
 import { StyleSheet, View } from 'react-native';
-import { formatNumber, formatShortMonth } from '@/text/format';
-import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/statistics';
 import { Chart } from '@/ui/charts/Chart';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space, useColors, useScheme } from '@/ui/theme';
 import { otherMonthColor } from './Meters';
+import { inMonths, type MonthPair, type NamedMonth } from './pair';
+
+type Missing = 'notLogged' | 'notRecorded';
 
 interface Props {
   pair: MonthPair;
   groups: { label: string; spokenLabel: string; color?: string }[];
-  /** A count for each group, and what makes them fair to compare. Null where the month has no figures. */
-  countsOf: (month: NamedMonth) => { counts: number[]; per: number } | null;
+  /** A count for each group, and what makes them fair to compare; or why the month has none. */
+  countsOf: (month: NamedMonth) => { counts: number[]; per: number } | Missing;
 }
 
 /** Two months' bars side by side, over a table that says the same in text. */
@@ -19,9 +22,12 @@ export function BarChart({ pair, groups, countsOf }: Props) {
   const colors = useColors();
   const edgeColor = useScheme() === 'dark' ? colors.outline : 'transparent';
   const series = pair.map(countsOf);
-  const height = (month: number, place: number) => (series[month]?.counts[place] ?? 0) / (series[month]?.per || 1);
-  const totals = (place: number, missing: string) =>
-    series.map((month) => (month ? formatNumber(month.counts[place] ?? 0) : missing));
+  const height = (month: number, place: number) => {
+    const own = series[month];
+    return typeof own === 'object' ? (own.counts[place] ?? 0) / (own.per || 1) : 0;
+  };
+  const totals = (place: number, missing: (why: Missing) => string) =>
+    series.map((own) => (typeof own === 'object' ? formatNumber(own.counts[place] ?? 0) : missing(own)));
   const bars = groups.map(({ color }, place) => ({
     value: height(0, place),
     other: height(1, place),
@@ -48,13 +54,13 @@ export function BarChart({ pair, groups, countsOf }: Props) {
               key={label}
               accessible
               role="img"
-              aria-label={text.inMonths(spokenLabel, pair, totals(place, text.cells.notLogged.figure.toLowerCase()))}
+              aria-label={inMonths(spokenLabel, pair, totals(place, statusWord))}
               style={styles.column}
             >
               <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.1} style={styles.label}>
                 {label}
               </Text>
-              {totals(place, '–').map((total, index) => (
+              {totals(place, () => '–').map((total, index) => (
                 <Figure key={index} isOther={index > 0}>
                   {total}
                 </Figure>

@@ -1,8 +1,9 @@
+import { statusWord } from '@gut-diary/core/figures/messages';
 import { View } from 'react-native';
-import { statisticsText as text, type MonthPair, type NamedMonth } from '@/text/statistics';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, useColors, type Colors } from '@/ui/theme';
+import type { MonthPair, NamedMonth } from './pair';
 
 /** Half see-through, so that the month held against stays in the background. */
 export const otherMonthColor = (colors: Colors): string => `${colors.outline}80`;
@@ -28,7 +29,7 @@ export function Meters({ pair, valueOf, figureOf, full, color }: Props) {
       <Stack key={index} accessible gap="xs">
         <Inline spread wrap>
           <Text {...words}>{month.name}</Text>
-          <Text {...words}>{value === null ? text.cells.notLogged.figure : figureOf(month)}</Text>
+          <Text {...words}>{value === null ? statusWord('notLogged') : figureOf(month)}</Text>
         </Inline>
         <View style={[BAR, { backgroundColor: colors.sunken }]}>
           <View

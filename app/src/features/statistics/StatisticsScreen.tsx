@@ -1,5 +1,6 @@
-import { compareMonths, type ChosenMonths, type MonthComparison } from '@gut-diary/core/figures/months';
-import { monthOf, type Month } from '@gut-diary/core/time/month';
+import { compareMonths, type ChosenMonths } from '@gut-diary/core/figures/months';
+import { monthOf } from '@gut-diary/core/time/month';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Share from 'lucide-react-native/icons/share';
@@ -8,34 +9,34 @@ import { showErrorToast } from '@/platform/toast';
 import { useToday } from '@/state/clock';
 import { openSample, useIsSample } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
-import { monthName, statisticsText as text, type MonthPair } from '@/text/statistics';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/States';
 import { Charts } from './Charts';
-import { Medicines, Symptoms } from './Details';
+import { Medicines } from './Medicines';
 import { MonthChoice } from './MonthChoice';
+import { named } from './pair';
+import { Symptoms } from './Symptoms';
 
 export function StatisticsScreen() {
   return (
     <Screen
       tab
-      title={text.title}
-      action={<Button kind="quiet" icon={Share} label={text.export} onPress={() => router.navigate('/report')} />}
+      title={t`Statistics`}
+      action={
+        <Button
+          kind="quiet"
+          icon={Share}
+          label={t({ message: 'Export', comment: 'A button that opens the doctor’s report' })}
+          onPress={() => router.navigate('/report')}
+        />
+      }
     >
       {/* Months chosen in one diary mean nothing in the other. */}
       <Comparison key={String(useIsSample())} />
     </Screen>
   );
-}
-
-function named({ months: [month, against] }: MonthComparison): MonthPair {
-  const nameOf = (own: Month, other: Month) => ({ name: monthName(own, other) });
-  return [
-    { ...month, ...nameOf(month.month, against.month) },
-    { ...against, ...nameOf(against.month, month.month) },
-  ];
 }
 
 function Comparison() {
@@ -47,6 +48,7 @@ function Comparison() {
       {(comparison) => {
         if (!comparison) return <NothingYet />;
         const pair = named(comparison);
+        const [{ name: month }, { name: against }] = pair;
         return (
           <>
             <MonthChoice
@@ -60,7 +62,7 @@ function Comparison() {
                 <Symptoms pair={pair} />
               </>
             ) : (
-              <Notice text={text.nothingLogged(pair)} />
+              <Notice text={t`Nothing was logged in ${month} or ${against}. Tap a month to choose another.`} />
             )}
             <Medicines pair={pair} />
           </>
@@ -71,11 +73,15 @@ function Comparison() {
 }
 
 const NothingYet = () => (
-  <EmptyState icon={ChartColumn} title={text.empty.title} text={text.empty.body}>
+  <EmptyState
+    icon={ChartColumn}
+    title={t`Nothing to count yet`}
+    text={t`Log a few days, and this page compares each month with the last.`}
+  >
     <Button
       kind="secondary"
-      label={text.empty.sample}
-      onPress={() => openSample().catch(() => showErrorToast(text.empty.sampleFailed))}
+      label={t`See a sample diary`}
+      onPress={() => openSample().catch(() => showErrorToast(t`The sample diary could not be opened.`))}
     />
   </EmptyState>
 );

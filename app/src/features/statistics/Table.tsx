@@ -1,12 +1,29 @@
+import type { Status } from '@gut-diary/core/figures/finding';
+import { statusWord } from '@gut-diary/core/figures/messages';
 import { StyleSheet } from 'react-native';
-import { statisticsText as text, type Cell, type MonthPair } from '@/text/statistics';
 import { List } from '@/ui/List';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
+import { inMonths, type MonthPair } from './pair';
 
-export interface TableRow {
+/** One month's entry in a table. */
+export interface Cell {
+  figure: string;
+  detail?: string;
+  /** There is no figure, only the reason why not. */
+  isMissing?: boolean;
+  status?: Status;
+}
+
+export const statusCell = (status: Exclude<Status, 'seen'>): Cell => ({
+  figure: statusWord(status),
+  isMissing: status !== 'none',
+  status,
+});
+
+interface TableRow {
   label: string;
   /** One for each month. */
   cells: Cell[];
@@ -33,7 +50,7 @@ export function Table({ pair, rows }: { pair: MonthPair; rows: TableRow[] }) {
           wrap={isLarge}
           accessible
           role="img"
-          aria-label={text.inMonths(label, pair, cells.map(spoken))}
+          aria-label={inMonths(label, pair, cells.map(spoken))}
           style={styles.row}
         >
           <Text variant="small" style={isLarge ? styles.labelAbove : styles.label}>

@@ -7,35 +7,41 @@ import {
   type Dismissals,
   type Warning,
 } from '@gut-diary/core/figures/warnings/warnings';
+import { t } from '@lingui/core/macro';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useMemo } from 'react';
 import { useNow, useToday } from '@/state/clock';
 import { useDiary } from '@/state/diary';
 import { useLocal, useSlice } from '@/state/query';
 import { offerUndo, useSave } from '@/state/save';
-import { warningText as text } from '@/text/warnings';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { SourcesLink } from '@/ui/SourcesLink';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { adviceFor, seenText } from './advice';
 
 export function WarningCards() {
-  const { data: slice } = useSlice(warningRange(useToday()));
   const { data, failed } = useLocal<Dismissals>(useDiary(), DISMISSALS_KEY);
   // Better to warn twice than not at all.
   const dismissed = failed ? null : data;
+  const range = warningRange(useToday(), dismissed ?? {});
+  const { data: slice } = useSlice(range);
   const now = useNow();
   const warnings = useMemo(
     () => (slice && dismissed !== undefined ? warningsFor(slice, dismissed ?? {}, localMoment(now)) : []),
     [slice, dismissed, now],
   );
-  return warnings.map((warning) => <WarningCard key={warning.seen.sign} warning={warning} />);
+  // A lasting change that was put away would come back while its earlier weeks are being read.
+  const isWhole = slice && slice.range.from <= range.from;
+  return warnings
+    .filter(({ seen }) => isWhole || seen.sign !== 'lastingChange')
+    .map((warning) => <WarningCard key={warning.seen.sign} warning={warning} />);
 }
 
 function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
   const save = useSave();
-  const { name, title, advice, emergency, source } = text.signs[seen.sign];
+  const { name, title, advice, emergency, source } = adviceFor(seen.sign);
   const canWait = seen.sign === 'blood' || seen.sign === 'lastingChange';
 
   async function dismiss() {
@@ -45,7 +51,7 @@ function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
       await writer.setLocal(DISMISSALS_KEY, { ...before, ...dismissals });
     });
     const restore = (writer: Writer) => writer.setLocal(DISMISSALS_KEY, before);
-    if (saved) offerUndo(text.dismissed, () => save(restore));
+    if (saved) offerUndo(t`Warning put away`, () => save(restore));
   }
 
   return (
@@ -54,15 +60,15 @@ function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
       announced
       icon={Stethoscope}
       title={title}
-      text={`${text.seen(seen)} ${advice}`}
+      text={`${seenText(seen)} ${advice}`}
     >
-      {emergency ? <Text variant="label">{text.emergency(emergency)}</Text> : null}
+      {emergency ? <Text variant="label">{emergency}</Text> : null}
       <Text variant="caption" color="muted">
-        {text.source(source)}
+        {`${source} ${t`Not a diagnosis.`}`}
       </Text>
       <Inline wrap spread style={{ marginBottom: -8 }}>
         <SourcesLink />
-        <Button kind="quiet" label={text.dismiss} spokenLabel={text.dismissNamed(name)} onPress={dismiss} />
+        <Button kind="quiet" label={t`I have read this`} spokenLabel={t`I have read this: ${name}`} onPress={dismiss} />
       </Inline>
     </Notice>
   );

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { day, level, record } from './fields';
+import { day, instant, level, record } from './fields';
 
 export const DIAGNOSES = ['ibs', 'crohns', 'colitis', 'coeliac', 'sibo', 'intolerance', 'other'] as const;
 export type Diagnosis = (typeof DIAGNOSES)[number];
@@ -17,6 +17,8 @@ const settingsSchema = z.object({
   usualStoolsADay: z.number().positive().max(30).nullable().default(null),
   /** The last day that the latest report covered. */
   lastReportDay: day.nullable().default(null),
+  /** When it was made. What came later that day is not in it. */
+  lastReportAt: instant.nullable().default(null),
 });
 
 export type Settings = z.output<typeof settingsSchema>;

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { readableAgain } from './admit';
 import { inTransaction, type Database } from './database';
+import { indexUses } from './firstUses';
 import { migrate } from './migrations';
 import { createReader, type Reader } from './reader';
 import { createWriter, type Change, type Writer } from './writer';
@@ -18,6 +19,7 @@ export async function openDiary(database: Database, now: () => number): Promise<
   // Deleted content is overwritten, not left in free pages. Emptying the journal is quicker than deleting it.
   await database.exec('PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE');
   await migrate(database);
+  await indexUses(database);
 
   const inTurn = pLimit(1);
   // Every slice needs the profile, which only a write can change.

@@ -29,7 +29,7 @@ const MIGRATIONS = [
      PRIMARY KEY (id, file)
    ) WITHOUT ROWID;
    CREATE INDEX cloud_contents_by_file ON cloud_contents (file);`,
-  // The optional details that each record uses, so that "never recorded" is known without reading the diary.
+  // These two are undone by the next: firstUses.ts keeps indexes of its own.
   `ALTER TABLE records ADD COLUMN details TEXT GENERATED ALWAYS AS (CASE type
      WHEN 'event' THEN iif(body ->> 'kind' = 'gas', 'gas ', '') || iif(body ->> 'blood' IS NOT NULL, 'blood ', '')
        || iif(body ->> 'black', 'black ', '') || iif(body ->> 'mucus', 'mucus ', '')
@@ -43,7 +43,9 @@ const MIGRATIONS = [
   `CREATE INDEX records_with_stress ON records (type) WHERE type = 'event' AND body ->> 'stress' IS NOT NULL;
    CREATE INDEX records_with_pain ON records (type) WHERE type = 'checkIn' AND body ->> 'pain' IS NOT NULL;`,
   // What may hold a stand-in is set aside, and so takes today's form when the diary opens.
-  `ALTER TABLE records ADD COLUMN history TEXT;
+  `DROP INDEX records_by_details; DROP INDEX records_with_stress; DROP INDEX records_with_pain;
+   ALTER TABLE records DROP COLUMN details;
+   ALTER TABLE records ADD COLUMN history TEXT;
    UPDATE records SET type = '!' || type WHERE body IS NOT NULL AND (type IN ('checkIn', 'chip') OR type = 'event'
      AND (body ->> 'blood' = 'alone' OR body ->> 'source' = 'import' AND (body ->> 'assumed' OR body GLOB '*Time not recorded*')));`,
 ];

@@ -1,8 +1,10 @@
 import type { RatedFood } from '../../evidence/triggers/result';
-import { bandOf, dominantType } from '../../diary/bristol';
 import { areMostKnown, dayLogs, isLogged, type DayLog } from '../../diary/days';
+import { firstUsesIn } from '../../diary/details';
 import { narrow, type DiarySlice } from '../../diary/slice';
+import { isNormalDay, typesOn } from '../bristolFigures';
 import { runEndingOn } from '../runs';
+import { hadBlood } from '../signs';
 import { summarise, type Summary } from '../summary';
 import { addDays, lastDays, type Day } from '../../time/day';
 
@@ -31,10 +33,7 @@ const MEASURES = {
 };
 
 /** A day with blood or a black stool is never part of good news. */
-function isNormal({ stools }: DayLog): boolean {
-  const type = dominantType(stools.filter(({ assumed }) => !assumed));
-  return type !== null && bandOf(type) === 'normal' && !stools.some(({ blood, black }) => blood || black);
-}
+const isNormal = (log: DayLog) => isNormalDay(log) && !hadBlood(log);
 
 export function streakFacts(slice: DiarySlice, today: Day): StreakFact[] {
   const logs = dayLogs(slice);
@@ -44,15 +43,16 @@ export function streakFacts(slice: DiarySlice, today: Day): StreakFact[] {
     return { kind: 'streak', of, days: run.length, orMore: run[0]?.day === slice.range.from };
   };
   // A day that has only begun breaks no streak.
-  const hasStool = todayLog?.stools.some(({ assumed, blood, black }) => !assumed || blood || black) ?? false;
+  const isTodayJudged = todayLog !== undefined && (typesOn(todayLog).length > 0 || hadBlood(todayLog));
   return [
-    streak('normal', isNormal, hasStool),
+    streak('normal', isNormal, isTodayJudged),
     streak('logged', isLogged, todayLog ? isLogged(todayLog) : false),
   ].filter(({ days }) => days >= LEAST_STREAK);
 }
 
 export function comparisonFacts(slice: DiarySlice, today: Day): ComparisonFact[] {
-  const week = (daysBack: number) => summarise(narrow(slice, lastDays(7, addDays(today, -daysBack))), ['gas']);
+  const firstUses = firstUsesIn([...slice.events, ...slice.checkIns], slice.settings.dayStartHour);
+  const week = (daysBack: number) => summarise(narrow(slice, lastDays(7, addDays(today, -daysBack))), firstUses);
   const [last, previous] = [week(1), week(8)];
   if (Math.min(last.days.forRates, previous.days.forRates) < LEAST_SAMPLE) return [];
   return (Object.keys(MEASURES) as ComparisonFact['of'][]).flatMap((of) => {

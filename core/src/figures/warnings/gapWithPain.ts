@@ -1,6 +1,6 @@
 import { isConfirmedEmpty, isLogged, type DayLog } from '../../diary/days';
 import { runEndingOn } from '../runs';
-import { hadPain } from '../summary';
+import { hadPain } from '../signs';
 import { addDays, type Day } from '../../time/day';
 import { DAY_MS } from '../../time/moment';
 import type { Occurrence } from './signs';

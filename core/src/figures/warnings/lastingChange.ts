@@ -1,5 +1,5 @@
-import { observedBristol } from '../../diary/bristol';
-import { areMostKnown, countsForRates, type DayLog } from '../../diary/days';
+import { areMostKnown, countsForRates, isConfirmedEmpty, type DayLog } from '../../diary/days';
+import { typesOn } from '../bristolFigures';
 import { meanOf, sumOf } from '../finding';
 import { addDays, dayCount, lastDays, type Day, type DayRange } from '../../time/day';
 import { isImported, type Change, type Occurrence } from './signs';
@@ -34,7 +34,7 @@ function habitOf(logs: readonly DayLog[], least: { days: number; stools: number 
   if (!first || !last || logs.length < least.days) return { type: NaN, rate: NaN, lowestRate: NaN, margin: NaN };
   const days = dayCount({ from: first.day, to: last.day });
   const count = sumOf(logs, ({ stools }) => stools.length);
-  const types = logs.flatMap(({ stools }) => stools.flatMap((stool) => observedBristol(stool) ?? []));
+  const types = logs.flatMap(typesOn);
   const type = meanOf(types.length < least.stools ? [] : types) ?? NaN;
   return {
     type,
@@ -44,8 +44,8 @@ function habitOf(logs: readonly DayLog[], least: { days: number; stools: number 
   };
 }
 
-const hasOwnEntry = ({ stools, gas, checkIn }: DayLog) =>
-  [...stools, ...gas, ...(checkIn ? [checkIn] : [])].some((record) => !isImported(record));
+const hasOwnEntry = ({ stools, gas, bloodAlone, checkIn }: DayLog) =>
+  [...stools, ...gas, ...bloodAlone, ...(checkIn ? [checkIn] : [])].some((record) => !isImported(record));
 
 /** Three full weeks that each differ in the same way from the eight before, or from the usual that the user gave. */
 export function lastingChange(
@@ -57,7 +57,9 @@ export function lastingChange(
   const known = ({ from, to }: DayRange) =>
     logs.filter((log) => log.day >= from && log.day <= to && countsForRates(log));
   const weeks = Array.from({ length: WEEKS }, (_, back) => known(lastDays(7, addDays(today, -1 - 7 * back))));
-  if (!weeks[0]?.some(hasOwnEntry)) return [];
+  // Someone who logs only gas would seem never to go.
+  const logsStools = logs.some((log) => log.stools.length || isConfirmedEmpty(log));
+  if (!logsStools || !weeks[0]?.some(hasOwnEntry)) return [];
 
   const baseline = habitOf(known(lastDays(BASELINE_DAYS, addDays(today, -1 - 7 * WEEKS))), LEAST.baseline);
   const usual = usualRate === null ? baseline : { ...baseline, rate: usualRate, lowestRate: usualRate };

@@ -15,6 +15,8 @@ interface Dismissal {
   grade: number;
   /** The occurrences that the user has been told of. */
   keys: string[];
+  /** The ids of those that brought the card. Version 0.3.1 did not keep them. */
+  causes?: string[];
 }
 
 export type Dismissals = Partial<Record<Sign, Dismissal>>;
@@ -38,44 +40,72 @@ const QUIET_DAYS: Record<Sign, number | null> = {
 /** Milder signs whose advice a card includes: they wait behind it, and are dismissed with it. */
 const COVERS: Partial<Record<Sign, Sign[]>> = { manyBloody: ['bloodyDiarrhoea', 'blood'], bloodyDiarrhoea: ['blood'] };
 
-/** Runs to tomorrow, since after a flight west the latest entries lie there. */
-export const warningRange = (today: Day): DayRange => ({
-  from: addDays(today, -CHANGE_LOOKBACK_DAYS),
-  to: addDays(today, 1),
-});
+const quietUntil = (sign: Sign, { at }: Dismissal) => at + (QUIET_DAYS[sign] ?? 0) * DAY_MS;
 
-const keyOf = ({ id, grade }: Occurrence) => `${id} ${grade}`;
+/** A day's margin for time zones, and one for the hour at which the day starts. */
+const MARGIN_DAYS = 2;
 
-const worstOf = (occurrences: Occurrence[]) => Math.max(1, ...occurrences.map(({ grade }) => grade));
-
-function isNews(occurrence: Occurrence, dismissal: Dismissal | undefined, now: number): boolean {
-  if (!dismissal) return true;
-  if (dismissal.keys.includes(keyOf(occurrence))) return false;
-  const quietDays = QUIET_DAYS[occurrence.seen.sign];
-  // A dismissal dated in the future came from a wrong clock, and must not silence anything.
-  if (quietDays === null || dismissal.at > now + DAY_MS) return true;
-  return occurrence.grade > dismissal.grade || occurrence.at >= dismissal.at + quietDays * DAY_MS;
+/**
+ * Runs to tomorrow, since after a flight west the latest entries lie there. While a lasting change is quiet, it goes
+ * back to the weeks that showed it.
+ */
+export function warningRange(today: Day, { lastingChange: change }: Dismissals = {}): DayRange {
+  const dayAt = (at: number, days: number) => addDays(dayOf({ at, offset: 0 }, 0), days);
+  const isQuiet = change && today <= dayAt(quietUntil('lastingChange', change), MARGIN_DAYS);
+  const shownOn = isQuiet ? dayAt(change.at, -MARGIN_DAYS) : today;
+  return { from: addDays(shownOn < today ? shownOn : today, -CHANGE_LOOKBACK_DAYS), to: addDays(today, 1) };
 }
 
-/** The cards to show, the most urgent first. Takes the slice for `warningRange`. */
-export function warningsFor(slice: DiarySlice, dismissed: Dismissals, moment: Moment): Warning[] {
+function occurrencesIn(slice: DiarySlice, moment: Moment): Occurrence[] {
   const { dayStartHour, usualStoolsADay } = slice.settings;
   const [logs, today, now] = [dayLogs(slice), dayOf(moment, dayStartHour), moment.at];
-  const occurrences = [
+  return [
     ...bleeding(slice, now),
     ...gapWithPain(logs, today, now),
     ...lastingChange(logs, usualStoolsADay, today, now),
   ];
+}
+
+const keyOf = ({ id, grade }: Occurrence) => `${id} ${grade}`;
+
+const worstOf = (occurrences: Occurrence[]) => Math.max(0, ...occurrences.map(({ grade }) => grade));
+
+/**
+ * The grade that a dismissal keeps quiet: that of its causes as the diary has them now. It is 0 once they have been
+ * deleted or corrected, so that a mistake never silences the real thing.
+ */
+function quietGrade(sign: Sign, { at, grade, causes }: Dismissal, slice: DiarySlice, offset: number): number {
+  const events = slice.events.filter((event) => event.at <= at || causes?.includes(event.id));
+  const standing = occurrencesIn({ ...slice, events }, { at, offset }).filter(
+    ({ id, seen }) => (seen.sign === sign || COVERS[seen.sign]?.includes(sign)) && (causes?.includes(id) ?? true),
+  );
+  return Math.min(grade, worstOf(standing));
+}
+
+/** The cards to show, the most urgent first. Takes the slice for `warningRange`. */
+export function warningsFor(slice: DiarySlice, dismissed: Dismissals, moment: Moment): Warning[] {
+  const occurrences = occurrencesIn(slice, moment);
   const all = (sign: Sign) => occurrences.filter(({ seen }) => seen.sign === sign);
-  const news = (sign: Sign) => all(sign).filter((occurrence) => isNews(occurrence, dismissed[sign], now));
-  const dismissal = (sign: Sign, graded: Occurrence[]) =>
-    [sign, { at: now, grade: worstOf(graded), keys: all(sign).map(keyOf) }] as const;
+
+  function news(sign: Sign): Occurrence[] {
+    const dismissal = dismissed[sign];
+    const untold = all(sign).filter((occurrence) => !dismissal?.keys.includes(keyOf(occurrence)));
+    // A dismissal dated in the future came from a wrong clock, and must not silence anything.
+    if (!dismissal || !untold.length || QUIET_DAYS[sign] === null || dismissal.at > moment.at + DAY_MS) return untold;
+    const quiet = quietGrade(sign, dismissal, slice, moment.offset);
+    return untold.filter(({ at, grade }) => grade > quiet || at >= quietUntil(sign, dismissal));
+  }
+
+  const dismissal = (sign: Sign, causes: Occurrence[]): [Sign, Dismissal] => [
+    sign,
+    { at: moment.at, grade: worstOf(causes), keys: all(sign).map(keyOf), causes: causes.map(({ id }) => id) },
+  ];
 
   const covered = new Set<Sign>();
   return SIGNS.flatMap((sign) => {
-    const fresh = news(sign);
+    const fresh = covered.has(sign) ? [] : news(sign);
     const latest = fresh.at(-1);
-    if (!latest || covered.has(sign)) return [];
+    if (!latest) return [];
     const milder = COVERS[sign] ?? [];
     for (const other of milder) covered.add(other);
     // Blood no heavier than that in the diarrhoea is not news either.

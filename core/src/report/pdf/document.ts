@@ -13,13 +13,19 @@ import { createTypesetter } from './typesetter';
 /** pdf-lib lets the screen draw after writing this many. */
 const OBJECTS_A_STEP = 2000;
 
+interface About {
+  title: string;
+  locale: string;
+  paper: Paper;
+}
+
 /** An empty PDF: draw on `flow`, then call `finishDocument`. */
-export async function startDocument(title: string, paper: Paper, fonts: FontFiles, system?: SystemType) {
+export async function startDocument({ title, locale, paper }: About, fonts: FontFiles, system?: SystemType) {
   // With pdf-lib's own metadata, the bytes would depend on the clock.
   const file = await PDFDocument.create({ updateMetadata: false });
   file.setTitle(title, { showInWindowTitleBar: true });
   file.setCreator('Gut Diary');
-  file.setLanguage('en-GB');
+  file.setLanguage(locale);
   file.registerFontkit(fontkit);
 
   const embed = (face: Face) => embedTypeface(file, fonts[face]);

@@ -1,6 +1,6 @@
 import type { Paper } from '../options';
 import { Page } from './page';
-import { flushRight, INK, lineHeight, TYPE, type TextStyle } from './style';
+import { flushRight, INK, lineHeight, TYPE, within, type TextStyle } from './style';
 import { Tag } from './tag';
 import type { Typesetter } from './typesetter';
 
@@ -57,7 +57,8 @@ export class Flow {
     if (this.y > MARGIN.top) this.y += ABOVE_HEADING;
     this.need(HEADING + follows);
     this.page.heading(title, this.left, this.y, this.tags);
-    if (aside) this.page.text(aside, this.right, this.y + 11, flushRight(TYPE.small), this.tags.add('P'));
+    const asideStyle = within(this.width - this.type.widthOf(title, TYPE.heading) - 12, flushRight(TYPE.small));
+    if (aside) this.page.text(aside, this.right, this.y + 11, asideStyle, this.tags.add('P'));
     this.y += HEADING;
   }
 

@@ -70,8 +70,9 @@ export class Page {
 
   /** `y` is the baseline. Returns the width. */
   text(text: string, x: number, y: number, style: TextStyle, tag?: Tag): number {
-    const { face, size, color, align } = style;
+    const { face, color, align, maxWidth = Infinity } = style;
     const pieces = this.type.set(text, face);
+    const size = Math.min(style.size, maxWidth / totalWidth(pieces));
     const width = totalWidth(pieces) * size;
     const space = this.type.faces[face].shape(' ');
     let left = x - (align === 'right' ? width : align === 'center' ? width / 2 : 0);
@@ -87,7 +88,10 @@ export class Page {
         // Searching, copying and screen readers take the words from the span, and their place from a stretched space.
         const words = PDFHexString.fromText(piece.system.text + (isSpaced ? ' ' : ''));
         const blank = `q ${round((100 * piece.width) / space.width)} Tz ${show(space.hex)} Q`;
-        this.add(`/Span <</ActualText ${words}>> BDC ${this.picture(piece, left, y, style)} ${blank} EMC`, tag);
+        this.add(
+          `/Span <</ActualText ${words}>> BDC ${this.picture(piece, left, y, { ...style, size })} ${blank} EMC`,
+          tag,
+        );
       }
       left += piece.width * size;
     }

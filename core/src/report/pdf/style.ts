@@ -9,6 +9,8 @@ export interface TextStyle {
   size: number;
   color: string;
   align?: 'center' | 'right';
+  /** A line that would be wider, as a translation may be, is set smaller. */
+  maxWidth?: number;
 }
 
 /** All hold their contrast on an office printer. */
@@ -19,6 +21,7 @@ export const INK = {
   rule: '#CFC8BA',
   wash: '#F1EEE7',
   accent: '#2A4178',
+  tint: '#DCE2F1',
   blood: '#A5301F',
   paper: '#FFFFFF',
 } as const;
@@ -39,5 +42,6 @@ export const TYPE = {
 
 export const centred = (style: TextStyle): TextStyle => ({ ...style, align: 'center' });
 export const flushRight = (style: TextStyle): TextStyle => ({ ...style, align: 'right' });
+export const within = (maxWidth: number, style: TextStyle): TextStyle => ({ ...style, maxWidth });
 
 export const lineHeight = ({ size }: TextStyle): number => size * 1.36;

@@ -7,6 +7,8 @@ export interface Column {
   /** The column without one takes the rest. */
   width?: number;
   align?: 'right';
+  /** The column widens until no word of these, nor of its title, has to be broken. */
+  holds?: string[];
 }
 
 /** Pieces of text, one under another. */
@@ -28,8 +30,18 @@ const BLANK = { line: '', style: TYPE.body };
 /** A row taller than this may run over the end of a page. */
 const UNBROKEN_LINES = 6;
 
+/** Enough for the longest name that a food can have. */
+const WIDEST = 135;
+
+function widened({ type }: Flow, { title, width, holds = [] }: Column): number | undefined {
+  const words = holds.flatMap((text) => text.split(' ')).map((word) => type.widthOf(word, TYPE.strong));
+  const needed = Math.ceil(Math.max(type.widthOf(title, TYPE.label), ...words) + GUTTER);
+  return width && Math.max(width, Math.min(needed, WIDEST));
+}
+
 /** A table across the page. Its head is repeated on every page that it reaches, and each row's first cell heads the row. */
-export function startTable(flow: Flow, columns: Column[], padding: number) {
+export function startTable(flow: Flow, wanted: Column[], padding: number) {
+  const columns = wanted.map((column) => ({ ...column, width: widened(flow, column) }));
   const rest = flow.width - columns.reduce((sum, { width = 0 }) => sum + width, 0);
   let edge = flow.left;
   const places = columns.map(({ title, width = rest, align }, index) => {

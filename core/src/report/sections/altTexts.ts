@@ -1,47 +1,53 @@
+// What a screen reader says in place of each chart.
+import { plural, t } from '@lingui/core/macro';
 import type { DayLog } from '../../diary/days';
-import { capitalised } from '../../text/capitalised';
-import { addDays, type Day, type DayRange } from '../../time/day';
+import { stoolsText } from '../../figures/messages';
+import { formatDates, formatDay, formatMonth, formatNumber, formatPercent } from '../../text/format';
+import { addDays, type DayRange } from '../../time/day';
 import type { Month } from '../../time/month';
-import { decimal, listed, monthTitle, percent, shortDay } from '../format';
 import type { Report } from '../gather';
-import { stools, words } from '../messages';
-import { binDaysFor, totalOf, type Bin } from './bins';
-import { tileOf } from './tile';
-
-const text = words.alt;
-const { legend } = words.calendar;
-
-const sentences = (...parts: string[]) => parts.map((part) => `${capitalised(part)}.`).join(' ');
+import { totalOf, type Bin } from './bins';
+import { listed, sentences } from './phrases';
+import { kindWords, type Tile } from './tile';
 
 export function stoolFormAlt({ summary: { bristol }, before }: Report): string {
-  if (!bristol.observed) return sentences(text.form, words.form.none);
+  if (!bristol.observed) return t`Bar chart of Bristol types. No stool has an observed type.`;
   const bars = bristol.types.map(({ type, count, share }, index) => {
-    const earlier = before.bristol.types[index]?.share ?? null;
-    return `${text.type(type)}: ${listed([stools(count), percent(share ?? 0), earlier !== null && text.earlier(percent(earlier))])}`;
+    const [stools, percent] = [stoolsText(count), formatPercent(share ?? 0)];
+    const earlier = formatPercent(before.bristol.types[index]?.share ?? 0);
+    return before.bristol.observed
+      ? t`Type ${type}: ${stools}, ${percent}, before ${earlier}.`
+      : t`Type ${type}: ${stools}, ${percent}.`;
   });
-  return sentences(text.form, ...bars);
+  return sentences([t`Bar chart of Bristol types.`, ...bars]);
 }
 
-export function timelineAlt(bins: Bin[], range: DayRange): string {
-  const heightOf = (bin: Bin) => (bin.rates ? decimal(totalOf(bin)).replace('.0', '') : legend.unlogged);
-  const highest = bins.reduce((best, bin) => (totalOf(bin) > totalOf(best) ? bin : best));
-  const when = { from: addDays(range.from, highest.start), to: addDays(range.from, highest.end - 1) };
-  return sentences(
-    text.timeline(words.timeline.title(binDaysFor(range)), range),
-    ...(totalOf(highest) ? [text.highest(heightOf(highest), when)] : []),
-    text.bars(listed(bins.map(heightOf))),
-  );
+export function timelineAlt(title: string, bins: Bin[], range: DayRange): string {
+  const words = kindWords();
+  const heightOf = (bin: Bin) =>
+    bin.rates ? formatNumber(totalOf(bin)) : words[bin.isLogged ? 'unknown' : 'unlogged'];
+  const top = bins.reduce((best, bin) => (totalOf(bin) > totalOf(best) ? bin : best));
+  const [dates, highest, heights] = [formatDates(range), heightOf(top), bins.map(heightOf).join('; ')];
+  const when = formatDates({ from: addDays(range.from, top.start), to: addDays(range.from, top.end - 1) });
+  return sentences([
+    t`Bar chart: ${title}, ${dates}.`,
+    totalOf(top) > 0 && t`Highest: ${highest}, for ${when}.`,
+    t`The bars in order: ${heights}.`,
+  ]);
 }
 
 /** `logs` are the days on which it happened. */
-export const laneAlt = (label: string, logs: DayLog[]): string =>
-  sentences(text.lane(label, logs.length, { from: logs[0]?.day ?? '', to: logs.at(-1)?.day ?? '' }));
+export function laneAlt(sign: string, logs: DayLog[]): string {
+  const [days, dates] = [logs.length, formatDates({ from: logs[0]?.day ?? '', to: logs.at(-1)?.day ?? '' })];
+  return plural(days, { one: `${sign} on # day, ${dates}.`, other: `${sign} on # days, ${dates}.` });
+}
 
-export function monthAlt(month: Month, days: Day[], logs: Map<Day, DayLog>): string {
-  const tiles = days.map((day) => {
-    const { type, kind, count, hasBlood, hasGas } = tileOf(logs.get(day));
-    const form = type ? text.type(type) : legend[kind];
-    return `${shortDay(day)}: ${listed([count > 0 && stools(count), form, hasBlood && legend.blood, hasGas && legend.gas])}`;
+export function monthAlt(month: Month, tiles: Tile[]): string {
+  const words = kindWords();
+  const days = tiles.map(({ day, type, kind, count, hasBlood, hasGas }) => {
+    const form = type ? t`type ${type}` : words[kind];
+    const marks = [hasBlood && t`blood or black`, hasGas && t({ message: 'gas', comment: 'Flatulence' })];
+    return `${formatDay(day)}: ${listed([count > 0 && stoolsText(count), form, ...marks])}.`;
   });
-  return sentences(monthTitle(month), ...tiles);
+  return sentences([`${formatMonth(month)}.`, ...days]);
 }

@@ -1,7 +1,11 @@
-import { countsForRates, type DayLog } from '../../diary/days';
-import { bristolFigures } from '../../figures/bristolFigures';
+import { isLogged, type DayLog } from '../../diary/days';
+import { bristolFigures, type ClinicalGroup } from '../../figures/bristolFigures';
 import { sumOf } from '../../figures/finding';
+import { knownAmong } from '../../figures/knownDays';
 import { dayCount, dayNumber, type DayRange } from '../../time/day';
+import type { Report } from '../gather';
+
+export type Layer = ClinicalGroup | 'untyped';
 
 /** One bar of the timeline. */
 export interface Bin {
@@ -9,8 +13,9 @@ export interface Bin {
   start: number;
   end: number;
   logs: DayLog[];
-  /** Stools a day by the clinical split, or null when no day's stools are known. */
-  rates: Record<'hard' | 'normal' | 'loose' | 'assumed', number> | null;
+  isLogged: boolean;
+  /** Stools a day, or a week: see `isByWeek`. Null when no day's stools are known. */
+  rates: Record<Layer, number> | null;
 }
 
 export const totalOf = ({ rates }: Bin): number => (rates ? sumOf(Object.values(rates), Number) : 0);
@@ -20,23 +25,29 @@ export function binDaysFor(range: DayRange): 1 | 7 | 28 {
   return count <= 93 ? 1 : count <= 731 ? 7 : 28;
 }
 
+/** A patchy diary has no rate a day, so its longer bars show only what was logged. */
+export const isByWeek = ({ summary: { days, range } }: Report): boolean => days.isPatchy && binDaysFor(range) > 1;
+
 /** Counted back from the last day, with the odd days in the first bar. */
-export function binsOf(logs: readonly DayLog[], range: DayRange): Bin[] {
+export function binsOf(report: Report): Bin[] {
+  const { range, days } = report.summary;
   const [size, count, first] = [binDaysFor(range), dayCount(range), dayNumber(range.from)];
   const odd = count % size;
   const grouped = Array.from({ length: Math.floor(count / size) }, (): DayLog[] => []);
-  for (const log of logs) grouped[Math.max(0, Math.floor((dayNumber(log.day) - first - odd) / size))]?.push(log);
+  for (const log of report.logs) grouped[Math.max(0, Math.floor((dayNumber(log.day) - first - odd) / size))]?.push(log);
 
-  return grouped.map((inBin, index) => {
-    const rated = inBin.filter(countsForRates);
-    const { clinicalBands: bands, observed } = bristolFigures(rated);
-    const rates = {
-      hard: bands.hard.count / rated.length,
-      normal: bands.normal.count / rated.length,
-      loose: bands.loose.count / rated.length,
-      assumed: (sumOf(rated, ({ stools }) => stools.length) - observed) / rated.length,
-    };
+  return grouped.map((logs, index) => {
     const end = (index + 1) * size + odd;
-    return { start: index ? end - size : 0, end, logs: inBin, rates: rated.length ? rates : null };
+    const start = index ? end - size : 0;
+    const known = knownAmong(logs, days);
+    const per = isByWeek(report) ? (end - start) / 7 : known.length;
+    const { clinical, observed } = bristolFigures(known);
+    const rates = {
+      '1–2': clinical['1–2'].count / per,
+      '3–5': clinical['3–5'].count / per,
+      '6–7': clinical['6–7'].count / per,
+      untyped: (sumOf(known, ({ stools }) => stools.length) - observed) / per,
+    };
+    return { start, end, logs, isLogged: logs.some(isLogged), rates: known.length ? rates : null };
   });
 }

@@ -1,41 +1,45 @@
+import { t } from '@lingui/core/macro';
 import { bristolColor } from '../../diary/bristolColors';
-import type { DayLog } from '../../diary/days';
 import type { Job } from '../../job';
-import type { Day } from '../../time/day';
+import { formatMonth, formatWeekday } from '../../text/format';
+import { daysIn } from '../../time/day';
 import { addMonths, monthOf, weeksOf, type Month } from '../../time/month';
-import { monthTitle, WEEKDAYS } from '../format';
 import type { Report } from '../gather';
-import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { monthAlt } from './altTexts';
+import { drawKeys, type Key } from './keys';
 import { drawBloodMark } from './marks';
-import { tileOf } from './tile';
+import { kindWords, tileOf, type Tile, type TileKind } from './tile';
 
-const text = words.calendar;
 const GUTTER = 16;
 const GAP = 1.6;
 const MONTH_HEAD = 24;
 
+/** A day that shows no type. */
 const TILES = {
-  none: { fill: INK.paper, stroke: INK.muted },
-  unlogged: { fill: INK.wash },
-  assumed: { fill: INK.paper, stroke: INK.muted, dashed: true },
+  stools: { sign: '?', fill: INK.paper, stroke: INK.muted, dashed: true },
+  noStool: { sign: '–', fill: INK.paper, stroke: INK.muted },
+  unknown: { sign: '', fill: INK.paper, stroke: INK.rule },
+  unlogged: { sign: '', fill: INK.wash },
 };
 
-export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, options, summary }: Report): Job<void> {
+export function* drawCalendar(flow: Flow, report: Report): Job<void> {
+  const { range, settings } = report.slice;
   const months: Month[] = [];
   for (let month = monthOf(range.from); month <= monthOf(range.to); month = addMonths(month, 1)) months.push(month);
-  const byDay = new Map(logs.map((log) => [log.day, log]));
-  const isInRange = (day: Day) => day >= range.from && day <= range.to;
-  const firstWeekday = settings.firstWeekday ?? options.firstWeekday ?? 1;
+  const logs = new Map(report.logs.map((log) => [log.day, log]));
+  const tiles = new Map(daysIn(range).map((day) => [day, tileOf(report, day, logs.get(day))]));
+  const firstWeekday = settings.firstWeekday ?? report.options.firstWeekday ?? 1;
   const across = months.length <= 2 || months.length === 4 ? 2 : 3;
   const monthWidth = (flow.width - GUTTER * (across - 1)) / across;
   const [column, row] = [(monthWidth + GAP) / 7, across === 2 ? 28 : 23];
 
-  flow.heading(text.title, { aside: text.aside, follows: MONTH_HEAD + 6 * row + 14 });
-  drawLegend(flow, summary.stools.count > summary.bristol.observed);
+  const aside = t`The large digit is the day’s main Bristol type; on a tie, the latest`;
+  flow.heading(t`Calendar`, { aside, follows: MONTH_HEAD + 6 * row + 14 });
+  drawKeys(flow, keysFor([...tiles.values()]));
+  flow.y += 4;
   for (let start = 0; start < months.length; start += across) {
     const grids = months.slice(start, start + across).map((month) => ({ month, weeks: weeksOf(month, firstWeekday) }));
     const height = MONTH_HEAD + Math.max(...grids.map(({ weeks }) => weeks.length)) * row;
@@ -43,18 +47,19 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
     for (const [index, { month, weeks }] of grids.entries()) {
       const { page, y } = flow;
       const left = flow.left + index * (monthWidth + GUTTER);
-      const days = weeks.flat().flatMap((day) => (day && isInRange(day) ? day : []));
-      page.startFigure(flow.tags, monthAlt(month, days, byDay), { x: left, y, width: monthWidth, height });
-      page.text(monthTitle(month), left, y + 9, TYPE.strong);
+      const shown = weeks.flat().flatMap((day) => tiles.get(day ?? '') ?? []);
+      page.startFigure(flow.tags, monthAlt(month, shown), { x: left, y, width: monthWidth, height });
+      page.text(formatMonth(month), left, y + 9, TYPE.strong);
       for (let place = 0; place < 7; place++) {
         const x = left + place * column + (column - GAP) / 2;
-        page.text(WEEKDAYS[(firstWeekday + place) % 7] ?? '', x, y + 20, centred(TYPE.tiny));
+        page.text(formatWeekday((firstWeekday + place) % 7, 'short'), x, y + 20, centred(TYPE.tiny));
       }
       weeks.flat().forEach((day, cell) => {
         if (!day) return;
         const [x, top] = [left + (cell % 7) * column, y + MONTH_HEAD + Math.floor(cell / 7) * row];
         const box = { x, y: top, width: column - GAP, height: row - GAP };
-        const ink = isInRange(day) ? drawTile(page, box, byDay.get(day)) : INK.faint;
+        const tile = tiles.get(day);
+        const ink = tile ? drawTile(page, box, tile) : INK.faint;
         page.text(String(Number(day.slice(8))), x + 2.4, top + 7, { ...TYPE.tiny, size: row / 4.4, color: ink });
       });
       page.endFigure();
@@ -66,39 +71,35 @@ export function* drawCalendar(flow: Flow, { logs, slice: { range, settings }, op
 }
 
 /** Returns the colour in which text can be read on it. */
-function drawTile(page: Page, box: Box, log: DayLog | undefined): string {
-  const { type, kind, count, hasGas, hasBlood } = tileOf(log);
+function drawTile(page: Page, box: Box, { type, kind, count, hasGas, hasBlood }: Tile): string {
   const color = type ? bristolColor(type).text : INK.muted;
   const [right, bottom] = [box.x + box.width, box.y + box.height];
   page.box(box, type ? { fill: bristolColor(type).fill } : TILES[kind], 3);
 
-  const digit = type ? String(type) : { assumed: '?', none: '–', unlogged: '' }[kind];
+  const digit = type ? String(type) : TILES[kind].sign;
   const size = box.height * 0.44;
   if (digit) page.text(digit, box.x + box.width / 2, box.y + box.height * 0.69, centred({ face: 'bold', size, color }));
   if (count > 1)
-    page.text(text.count(count), right - 1.6, bottom - 2.2, flushRight({ ...TYPE.tiny, size: size * 0.54, color }));
+    page.text(`×${count}`, right - 1.6, bottom - 2.2, flushRight({ ...TYPE.tiny, size: size * 0.54, color }));
   if (hasGas) page.dot(box.x + 4, bottom - 4, 1.4, { fill: color });
   if (hasBlood) drawBloodMark(page, right - 4.8, box.y + 5, 2.8, color);
   return color;
 }
 
-function drawLegend(flow: Flow, hasAssumed: boolean): void {
-  const { page } = flow;
-  const y = flow.y + 4;
-  const tile = (kind: keyof typeof TILES) => (x: number) =>
-    page.box({ x, y: y - 4, width: 9, height: 8 }, TILES[kind], 2);
-  const keys: [string, (x: number) => void][] = [
-    [text.legend.count, (x) => page.text(text.count(2), x, y + 2.6, { ...TYPE.small, color: INK.text })],
-    [text.legend.blood, (x) => drawBloodMark(page, x + 6, y, 2.8, INK.text)],
-    [text.legend.gas, (x) => page.dot(x + 7, y, 1.4, { fill: INK.text })],
-    [text.legend.none, tile('none')],
-    [text.legend.unlogged, tile('unlogged')],
+function keysFor(tiles: Tile[]): (Key | false)[] {
+  const words = kindWords();
+  const keyOf = (kind: TileKind): Key | false =>
+    tiles.some((tile) => tile.kind === kind && !tile.type) && [
+      words[kind],
+      (page, box) => page.box(box, TILES[kind], 2),
+    ];
+  return [
+    [t`stools that day`, (page, { x, y }) => page.text('×2', x + 1, y + 6.2, { ...TYPE.small, color: INK.text })],
+    [t`blood or black`, (page, { x, y }) => drawBloodMark(page, x + 6, y + 3.8, 2.8, INK.text)],
+    [
+      t({ message: 'gas', comment: 'Flatulence' }),
+      (page, { x, y }) => page.dot(x + 7, y + 3.8, 1.4, { fill: INK.text }),
+    ],
+    ...(['noStool', 'stools', 'unknown', 'unlogged'] as const).map(keyOf),
   ];
-  if (hasAssumed) keys.push([text.legend.assumed, tile('assumed')]);
-  let x = flow.left;
-  for (const [label, draw] of keys) {
-    draw(x);
-    x += page.text(label, x + 12, y + 2.6, TYPE.small) + 24;
-  }
-  flow.y += 15;
 }

@@ -1,16 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { observedBristol, observedGasIntensity } from '../../diary/bristol';
 import type { CheckIn } from '../../diary/records/checkIn';
 import { chipName } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import { DETAIL_FLAGS, type GutEvent } from '../../diary/records/event';
+import type { GutEvent } from '../../diary/records/event';
 import type { Dose } from '../../diary/records/medicine';
 import type { Profile } from '../../diary/slice';
-import { clockText, type Moment } from '../../time/moment';
-import { listed } from '../format';
-import { words } from '../messages';
-
-const text = words.entries;
+import { formatTime } from '../../text/format';
+import { bloodGradeWords } from './marks';
+import { listed } from './phrases';
 
 /** One row of the list of entries. */
 export interface EntryLine {
@@ -24,26 +23,51 @@ export interface EntryLine {
   note?: string;
 }
 
-const when = (moment: Moment) => ({ time: clockText(moment).slice(11) });
+const gasWord = () => t({ message: 'Gas', comment: 'Flatulence' });
+
+function labelOf(event: GutEvent, type: number | null): string {
+  switch (event.kind) {
+    case 'bowel':
+      return type ? t`Stool, type ${type}` : t`Stool`;
+    case 'gas':
+      return gasWord();
+    case 'blood':
+      return t`No stool`;
+  }
+}
+
+function strengthOf(event: GutEvent): string | false {
+  const intensity = observedGasIntensity(event);
+  if (intensity === 1) return t({ message: 'mild', context: 'strength of gas' });
+  if (intensity === 2) return t({ message: 'moderate', context: 'strength of gas' });
+  return intensity === 3 && t({ message: 'strong', context: 'strength of gas' });
+}
+
+function bloodOf({ blood }: GutEvent): string | null {
+  const grade = blood && bloodGradeWords()[blood];
+  return grade && blood !== 'alone' ? t`blood (${grade})` : grade;
+}
 
 function eventLine(event: GutEvent): EntryLine {
-  const [bristol, isStool] = [observedBristol(event), event.kind === 'bowel'];
+  const [bristol, { stress, kind }] = [observedBristol(event), event];
   return {
-    ...when(event),
-    ...(event.untimed && { time: text.untimed }),
-    label: { bowel: bristol ? text.stool(bristol) : text.assumedStool, gas: text.gas, blood: text.noStoolPassed }[
-      event.kind
-    ],
+    time: event.untimed ? t`No time` : formatTime(event),
+    label: labelOf(event, bristol),
     bristol,
-    isStool,
+    isStool: kind !== 'gas',
     isAlarm: event.blood !== null || event.black,
     details: listed([
-      isStool ? !bristol && text.assumed : text.gasIntensity[(observedGasIntensity(event) ?? 0) - 1],
-      event.blood && text.blood(event.blood),
-      ...DETAIL_FLAGS.map((flag) => event[flag] && text.flags[flag]),
-      event.urgency && text.urgency,
-      event.pain && text.pain,
-      event.stress !== null && text.stress(event.stress),
+      kind === 'bowel' ? !bristol && t`type not seen` : strengthOf(event),
+      bloodOf(event),
+      event.black && t`black stool`,
+      event.mucus && t`mucus`,
+      event.night && t`woke at night`,
+      event.straining && t`straining`,
+      event.incomplete && t`not fully emptied`,
+      event.accident && t({ message: 'accident', comment: 'Did not reach a toilet in time' }),
+      event.urgency && t`urgency`,
+      event.pain && t`pain`,
+      stress !== null && t`stress ${stress}/4`,
     ]),
     note: event.note,
   };
@@ -55,32 +79,35 @@ function mealLine(first: Consumption, consumptions: Consumption[], { chips }: Pr
   if (foods[0] !== first) return [];
   const nameOf = (food: Consumption) => food.words || chips.filter(({ id }) => id === food.chipId).map(chipName)[0];
   const doubt = foods.every((food) => food.recalled)
-    ? text.recalled
-    : foods.some((food) => food.approximate) && text.approximate;
+    ? t`recalled afterwards`
+    : foods.some((food) => food.approximate) && t`time approximate`;
   const names = listed([...new Set(foods.map(nameOf))]);
-  return { ...when(first), label: text.food, details: doubt ? `${names} (${doubt})` : names };
+  return { time: formatTime(first), label: t`Food`, details: doubt ? `${names} (${doubt})` : names };
 }
 
 function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
   const medicine = medicines.find(({ id }) => id === dose.medicineId);
-  return { ...when(dose), label: text.medicine, details: `${medicine?.name ?? ''} ${dose.amount}` };
+  return { time: formatTime(dose), label: t`Medicine`, details: `${medicine?.name ?? ''} ${dose.amount}` };
 }
 
-function checkInLine(checkIn: CheckIn, log: DayLog): EntryLine {
-  const graded = (scale: 'bloating' | 'nausea', level = checkIn[scale]) =>
-    level !== null && `${text.severity[level]} ${text[scale]}`;
+function checkInLine({ pain, bloating, nausea, period, leftOut, note }: CheckIn, log: DayLog): EntryLine {
   return {
     time: '',
-    label: text.checkIn,
+    label: t`Check-in`,
     details: listed([
-      isConfirmedEmpty(log) && text.noStool,
-      checkIn.pain !== null && text.worstPain(checkIn.pain),
-      graded('bloating'),
-      graded('nausea'),
-      checkIn.period && text.period,
-      checkIn.leftOut && text.leftOut(checkIn.leftOut),
+      isConfirmedEmpty(log) && t`no stool`,
+      pain !== null && t`worst pain ${pain}/10`,
+      bloating !== null && [t`no bloating`, t`mild bloating`, t`moderate bloating`, t`severe bloating`][bloating],
+      nausea !== null && [t`no nausea`, t`mild nausea`, t`moderate nausea`, t`severe nausea`][nausea],
+      period && t`menstruation`,
+      leftOut &&
+        {
+          illness: t`left out of the food analysis (illness)`,
+          travel: t`left out of the food analysis (travel)`,
+          other: t`left out of the food analysis`,
+        }[leftOut],
     ]),
-    note: checkIn.note,
+    note,
   };
 }
 
@@ -90,7 +117,7 @@ function gasLine(episodes: GutEvent[]): EntryLine {
     .map(eventLine)
     .map(({ time, details }) => `${time}\u00A0${details}`.trim())
     .join('; ');
-  return { time: '', label: text.episodes(episodes.length), details };
+  return { time: '', label: `${gasWord()} ×${episodes.length}`, details };
 }
 
 /** In time order, with the rows about the whole day last. */

@@ -1,17 +1,18 @@
+import { t } from '@lingui/core/macro';
 import { passings, type DayLog } from '../../diary/days';
+import { sumOf } from '../../figures/finding';
 import type { MedicineUse } from '../../figures/medicines';
-import { hadPain } from '../../figures/summary';
+import { signName } from '../../figures/messages';
+import { hadBlood, hadPain } from '../../figures/signs';
 import { dayNumber } from '../../time/day';
-import { date } from '../format';
 import type { Report } from '../gather';
-import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
 import { laneAlt } from './altTexts';
 import type { Bin } from './bins';
-import { drawBloodMark, hadBlood } from './marks';
+import { drawBloodMark } from './marks';
 
-const text = words.timeline;
+const DOSE = { ...TYPE.tiny, size: 5.5, color: INK.accent };
 const LANE = 10;
 
 /** More would push the patient's questions off page one. The sentences underneath name them all. */
@@ -25,13 +26,23 @@ export interface Scale {
 
 const hadNightStool = (log: DayLog) => passings(log).some(({ night }) => night);
 
-export const lanesHeight = ({ logs, summary }: Report): number =>
+/** The most used medicines, each with all its doses. */
+function treatmentsOf({ summary: { medicines } }: Report): MedicineUse[][] {
+  const daysOf = (uses: MedicineUse[]) => sumOf(uses, ({ days }) => days);
+  return [...new Set(medicines.map(({ treatmentId }) => treatmentId))]
+    .map((id) => medicines.filter(({ treatmentId }) => treatmentId === id))
+    .sort((a, b) => daysOf(b) - daysOf(a))
+    .slice(0, MOST_MEDICINES);
+}
+
+export const lanesHeight = (report: Report): number =>
   LANE *
-  ([hadBlood, hadNightStool, hadPain].filter((happened) => logs.some(happened)).length +
-    Math.min(summary.medicines.length, MOST_MEDICINES));
+  ([hadBlood, hadNightStool, hadPain].filter((happened) => report.logs.some(happened)).length +
+    treatmentsOf(report).length);
 
 /** The rows under the timeline: when there was blood, pain or a night stool, and when each medicine was taken. */
-export function drawLanes(flow: Flow, { summary, logs }: Report, { bins, xOf }: Scale): void {
+export function drawLanes(flow: Flow, report: Report, { bins, xOf }: Scale): void {
+  const { summary, logs } = report;
   const centresOf = (happened: (log: DayLog) => boolean) =>
     bins.filter((bin) => bin.logs.some(happened)).map(({ start, end }) => xOf((start + end) / 2));
   const radius = Math.min(2.2, ((flow.right - xOf(0)) / bins.length) * 0.4);
@@ -49,9 +60,9 @@ export function drawLanes(flow: Flow, { summary, logs }: Report, { bins, xOf }: 
   }
 
   const signs: [string, (log: DayLog) => boolean, (x: number, y: number) => void][] = [
-    [text.blood, hadBlood, (x, y) => drawBloodMark(flow.page, x, y, radius * 1.3)],
-    [text.night, hadNightStool, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
-    [text.pain, hadPain, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
+    [t`Blood or black`, hadBlood, (x, y) => drawBloodMark(flow.page, x, y, radius * 1.3)],
+    [signName('night'), hadNightStool, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
+    [signName('pain'), hadPain, (x, y) => flow.page.dot(x, y, radius, { fill: INK.text })],
   ];
   for (const [label, happened, mark] of signs) {
     const centres = centresOf(happened);
@@ -59,24 +70,19 @@ export function drawLanes(flow: Flow, { summary, logs }: Report, { bins, xOf }: 
   }
 
   const first = dayNumber(summary.range.from);
-  for (const { medicine, course } of [...summary.medicines].sort((a, b) => b.days - a.days).slice(0, MOST_MEDICINES)) {
+  for (const uses of treatmentsOf(report)) {
     // Not spoken, as the sentences underneath say the same.
-    lane(medicine.name, null, (y) => {
-      if (course) {
-        const [x, end] = [xOf(dayNumber(course.from) - first), xOf(dayNumber(course.to) + 1 - first)];
-        flow.page.box({ x, y: y - 1.5, width: Math.max(1, end - x), height: 3 }, { fill: INK.accent });
+    lane(uses[0]?.medicine.name ?? '', null, (y) => {
+      for (const { course, dose } of uses) {
+        if (!course) continue;
+        const x = xOf(dayNumber(course.from) - first);
+        const width = Math.max(1, xOf(dayNumber(course.to) + 1 - first) - x);
+        flow.page.box({ x, y: y - 3.6, width, height: 7.2 }, { fill: INK.tint, stroke: INK.accent });
+        if (flow.type.widthOf(dose, DOSE) < width - 4) flow.page.text(dose, x + 2, y + 1.9, DOSE);
       }
-      for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => medicineId === medicine.id)))
+      const ids = uses.map(({ medicine }) => medicine.id);
+      for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => ids.includes(medicineId))))
         flow.page.box({ x: x - 1, y: y - 3, width: 2, height: 6 }, { fill: INK.accent });
     });
   }
 }
-
-function describe({ medicine: { startDay, stopDay }, course: inRange, doses, days }: MedicineUse): string {
-  if (!startDay || !inRange) return text.doses(doses, days);
-  const course = text.daily(date(startDay), stopDay && date(stopDay));
-  return doses ? `${course}, ${text.extraDoses(doses)}` : course;
-}
-
-export const medicineSentences = ({ summary: { medicines } }: Report): string[] =>
-  medicines.map((use) => `${`${use.medicine.name} ${use.dose}`.trim()}: ${describe(use)}.`);

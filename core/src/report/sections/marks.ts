@@ -1,9 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { bristolColor } from '../../diary/bristolColors';
-import { passings, type DayLog } from '../../diary/days';
+import type { BloodGrade } from '../../diary/records/event';
 import type { Page } from '../pdf/page';
 import { INK } from '../pdf/style';
 
-export const hadBlood = (log: DayLog): boolean => passings(log).some(({ blood, black }) => blood !== null || black);
+export const bloodGradeWords = (): Record<BloodGrade, string> => ({
+  streaks: t({ message: 'streaks', comment: 'How much blood' }),
+  obvious: t({ message: 'obvious', comment: 'How much blood' }),
+  alone: t({ message: 'blood alone', comment: 'Passed with no stool' }),
+  ungraded: t({ message: 'not graded', comment: 'How much blood' }),
+});
 
 /** Blood is a triangle everywhere, so that it needs no colour. */
 export function drawBloodMark(page: Page, x: number, y: number, size: number, fill: string = INK.blood): void {

@@ -1,100 +1,104 @@
-import type { StoolDetail } from '../../figures/details';
+import { plural, t } from '@lingui/core/macro';
 import type { Finding } from '../../figures/finding';
-import { STATUS_WORDS } from '../../figures/messages';
+import { daysText, ofDaysText, outOfText, rateText, signName, statusWord } from '../../figures/messages';
+import { isStoolSign, type SignId } from '../../figures/signs';
 import type { Summary } from '../../figures/summary';
-import type { Day } from '../../time/day';
-import { date, decimal, percent, shortDay, whole } from '../format';
+import { formatNumber, formatPercent, formatTenths } from '../../text/format';
 import type { Report } from '../gather';
-import { days, stools, words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box } from '../pdf/page';
-import { flushRight, INK, TYPE } from '../pdf/style';
+import { flushRight, INK, TYPE, within } from '../pdf/style';
+import { dayIn, listed } from './phrases';
 
-const text = words.signs;
 const ROW = 12.6;
+const WIDTHS = { label: 77, last: 42, before: 60 };
 
 /** Printed in bold when seen. */
-const ALARMS: readonly StoolDetail[] = ['blood', 'black', 'night'];
+const ALARMS: readonly string[] = ['blood', 'black', 'night'] satisfies SignId[];
 
-interface Sign {
+interface Sign extends Pick<Finding, 'status'>, Partial<Pick<Finding, 'since' | 'lastDay'>> {
+  id: SignId | 'gas' | 'stress';
   label: string;
+  /** What was seen. */
   value: string;
-  /** The value as the column for the period before gives it. */
+  /** The same, as the column for the period before gives it. */
   brief: string;
-  isSeen: boolean;
-  isAlarm?: boolean;
-  lastDay?: Day | null;
 }
 
-function signOf(label: string, finding: Finding, value: string, brief: string): Sign {
-  const { status, lastDay } = finding;
-  if (status === 'seen') return { label, value, brief, lastDay, isSeen: true };
-  return { label, value: STATUS_WORDS[status], brief: status === 'none' ? STATUS_WORDS.none : '–', isSeen: false };
+function outOfPassings({ count: part, outOf }: Finding, { bloodAlone }: Summary): string {
+  const count = formatNumber(part);
+  return bloodAlone
+    ? plural(outOf, { one: `${count} of # visit`, other: `${count} of # visits` })
+    : plural(outOf, { one: `${count} of # stool`, other: `${count} of # stools` });
 }
 
-function shareSign(label: string, finding: Finding, unit: (count: number) => string): Sign {
-  const share = percent(finding.share ?? 0);
-  return signOf(label, finding, text.share(whole(finding.count), unit(finding.outOf), share), share);
+function signOf(id: SignId, summary: Summary): Sign {
+  const finding = summary.signs[id];
+  const { count, outOf, share } = finding;
+  const sign = { ...finding, id, label: signName(id) };
+  if (id === 'period') return { ...sign, since: null, value: daysText(count), brief: daysText(count) };
+  if (id === 'painScore') {
+    const [mean, worst] = [formatTenths(summary.signs[id].mean ?? 0), formatNumber(summary.signs[id].worst ?? 0)];
+    return { ...sign, lastDay: null, value: t`mean ${mean} of 10, highest ${worst}`, brief: mean };
+  }
+  const part = isStoolSign(id) ? outOfPassings(finding, summary) : ofDaysText(count, outOf);
+  return share === null
+    ? { ...sign, value: part, brief: outOfText(count, outOf) }
+    : { ...sign, value: `${part} (${formatPercent(share)})`, brief: formatPercent(share) };
 }
 
-function signsOf({ details, painDays, painScore, bloating, nausea, gas, stress, period }: Summary): Sign[] {
-  const [meanPain, gasRate] = [decimal(painScore.mean ?? 0), decimal(gas.perDay ?? 0)];
-  const meanStress = decimal(stress.mean ?? 0);
+function signsOf(summary: Summary): Sign[] {
+  const { signs, gas, stress } = summary;
+  const [{ count }, rate, mean] = [gas, rateText(gas.perDay ?? 0), formatTenths(stress.mean ?? 0)];
+  const gasValue = gas.perDay === null ? plural(count, { one: '# time', other: '# times' }) : t`${rate} a day`;
   return [
-    ...(Object.keys(text.stool) as StoolDetail[]).map((detail) => ({
-      ...shareSign(text.stool[detail], details[detail], stools),
-      isAlarm: ALARMS.includes(detail),
-    })),
-    shareSign(text.painDays, painDays, days),
-    {
-      ...signOf(text.painScore, painScore, text.meanAndWorst(meanPain, painScore.worst ?? 0), meanPain),
-      lastDay: null,
-    },
-    shareSign(text.bloating, bloating, days),
-    shareSign(text.nausea, nausea, days),
-    signOf(text.gas, gas, text.aDay(gasRate), gasRate),
-    {
-      label: text.stress,
-      value: stress.status === 'seen' ? text.mean(meanStress) : STATUS_WORDS[stress.status],
-      brief: stress.status === 'seen' ? meanStress : '–',
-      isSeen: stress.status === 'seen',
-    },
-    signOf(text.period, period, days(period.count), days(period.count)),
+    ...(Object.keys(signs) as SignId[]).map((id) => signOf(id, summary)),
+    { ...gas, id: 'gas', label: t({ message: 'Gas', comment: 'Flatulence' }), value: gasValue, brief: gasValue },
+    { ...stress, id: 'stress', label: t`Stress`, value: t`mean ${mean} of 4`, brief: mean },
   ];
 }
 
-/** Returns where it ends. */
-export function drawSigns(
-  { page, tags }: Flow,
-  { x, y, width }: Omit<Box, 'height'>,
-  { summary, before }: Report,
-): number {
-  const right = x + width;
-  // Within a year, a day and month can mean only one date.
-  const isLong = summary.days.inRange > 365;
-  const [valueX, lastX] = [x + 77, right - (isLong ? 44 : 35)];
-  const dayOf = isLong ? (day: Day) => date(day).replace(/\d\d(\d\d)$/, '$1') : shortDay;
-  const earlier = signsOf(before);
+/** The footnote to the figures that carry a star. */
+export function firstUsesNote(report: Report): string | false {
+  const firstUses = listed(
+    signsOf(report.summary).map(({ label, since }) => since && `${label} ${dayIn(report, since)}`),
+  );
+  return firstUses !== '' && t`* Counted from when the patient first used it: ${firstUses}.`;
+}
 
-  page.heading(text.title, x, y, tags);
+/** Returns where it ends. */
+export function drawSigns({ page, tags }: Flow, { x, y, width }: Omit<Box, 'height'>, report: Report): number {
+  const { summary, before } = report;
+  const earlier = before.days.logged ? signsOf(before) : null;
+  const [valueX, right] = [x + WIDTHS.label, x + width];
+  const lastX = right - (earlier ? WIDTHS.before : 0);
+  const valueWidth = lastX - valueX - (summary.days.inRange > 365 ? WIDTHS.last : 32);
+
+  page.heading(t`Signs and symptoms`, x, y, tags);
   let top = y + 28;
   const table = tags.add('Table');
   const head = table.add('TR');
+  const last = t({ message: 'Last', comment: 'Heads the dates on which each sign was last seen' });
   page.text('', x, top - 4, TYPE.label, head.add('TD'));
-  page.text(words.thisPeriod, valueX, top - 4, TYPE.label, head.addHeader('Column'));
-  page.text(text.last, lastX, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
-  page.text(words.before, right, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
+  page.text(t`This period`, valueX, top - 4, TYPE.label, head.addHeader('Column'));
+  page.text(last, lastX, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
+  if (earlier) page.text(t`Before`, right, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
 
-  signsOf(summary).forEach(({ label, value, isSeen, isAlarm, lastDay }, index) => {
-    if (label === text.period && summary.period.status === 'notRecorded') return;
+  signsOf(summary).forEach(({ id, label, status, value, since, lastDay }, index) => {
+    if (id === 'period' && status === 'notRecorded') return;
     const base = top + 9.3;
-    const style = { ...(!isSeen ? TYPE.quiet : isAlarm ? TYPE.strong : TYPE.body), size: 8 };
+    const style = { ...(status !== 'seen' ? TYPE.quiet : ALARMS.includes(id) ? TYPE.strong : TYPE.body), size: 8 };
     page.line(x, top, right, top, index ? { stroke: INK.rule, thickness: 0.3 } : { stroke: INK.text });
     const row = table.add('TR');
-    page.text(label, x, base, { ...style, color: INK.text }, row.addHeader('Row'));
-    page.text(value, valueX, base, style, row.add('TD'));
-    page.text(lastDay ? dayOf(lastDay) : '', lastX, base, flushRight(style), row.add('TD'));
-    page.text(earlier[index]?.brief ?? '', right, base, flushRight({ ...TYPE.quiet, size: 8 }), row.add('TD'));
+    page.text(label, x, base, within(WIDTHS.label - 4, { ...style, color: INK.text }), row.addHeader('Row'));
+    const shown = (status === 'seen' ? value : statusWord(status)) + (since ? ' *' : '');
+    page.text(shown, valueX, base, within(valueWidth, style), row.add('TD'));
+    page.text(lastDay ? dayIn(report, lastDay) : '', lastX, base, flushRight(style), row.add('TD'));
+    const then = earlier?.[index];
+    if (then) {
+      const brief = then.status === 'seen' ? then.brief : status === 'notRecorded' ? '' : statusWord(then.status);
+      page.text(brief, right, base, within(WIDTHS.before - 5, flushRight({ ...TYPE.quiet, size: 8 })), row.add('TD'));
+    }
     top += ROW;
   });
   return top;

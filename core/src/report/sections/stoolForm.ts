@@ -1,18 +1,23 @@
-import type { Band } from '../../diary/bristol';
+import { plural, t } from '@lingui/core/macro';
 import { bristolColor } from '../../diary/bristolColors';
-import { bristolFigures, clinicalBandOf, type Portion } from '../../figures/bristolFigures';
-import { percent, whole } from '../format';
+import {
+  bristolFigures,
+  CLINICAL_GROUPS,
+  clinicalGroupOf,
+  typesOn,
+  type BristolFigures,
+  type Portion,
+} from '../../figures/bristolFigures';
+import { formatNumber, formatPercent } from '../../text/format';
 import type { Report } from '../gather';
-import { BAND_WORDS, words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
-import { centred, flushRight, INK, TYPE, type TextStyle } from '../pdf/style';
+import { centred, flushRight, INK, TYPE, within, type TextStyle } from '../pdf/style';
 import type { Tag } from '../pdf/tag';
 import { stoolFormAlt } from './altTexts';
 import { drawTypeMark } from './marks';
 
-const text = words.form;
-const BANDS = ['hard', 'normal', 'loose'] as const;
+const COLUMN = 43;
 const TALLEST_BAR = 56;
 const ROW = 12.6;
 
@@ -21,14 +26,17 @@ type Area = Omit<Box, 'height'>;
 /** The Bristol chart and the shares under it. Returns where it ends. */
 export function drawStoolForm(flow: Flow, area: Area, report: Report): number {
   const { page, tags } = flow;
-  page.heading(text.title, area.x, area.y, tags);
+  const [title, { observed }] = [t`Stool form`, report.summary.bristol];
+  page.heading(title, area.x, area.y, tags);
   let right = area.x + area.width;
   if (report.before.bristol.observed) {
-    right -= page.text(words.before, right, area.y + 11, flushRight(TYPE.small)) + 6;
+    right -= page.text(t`Before`, right, area.y + 11, flushRight(TYPE.small)) + 6;
     page.box({ x: right, y: area.y + 4.5, width: 3, height: 7 }, { fill: INK.faint });
     right -= 8;
   }
-  page.text(text.aside(report.summary.bristol.observed), right, area.y + 11, flushRight(TYPE.small), tags.add('P'));
+  const aside = plural(observed, { one: 'Bristol type, # stool', other: 'Bristol type, # stools' });
+  const room = right - area.x - flow.type.widthOf(title, TYPE.heading) - 6;
+  page.text(aside, right, area.y + 11, within(room, flushRight(TYPE.small)), tags.add('P'));
   const baseline = area.y + 42 + TALLEST_BAR;
   page.startFigure(tags, stoolFormAlt(report), { ...area, y: baseline - TALLEST_BAR - 20, height: TALLEST_BAR + 38 });
   drawChart(page, { ...area, y: baseline }, report);
@@ -48,55 +56,61 @@ function drawChart(page: Page, { x, y, width }: Area, { summary: { bristol }, be
     if (height) page.box({ x: centre - 9, y: y - height, width: 18, height }, { fill });
     if (earlier) page.box({ x: centre + 10.5, y: y - earlier, width: 3, height: earlier }, { fill: INK.faint });
     if (portion.share !== null) {
-      page.text(percent(portion.share), centre, y - height - 11.5, centred({ ...TYPE.label, color: INK.text }));
-      page.text(whole(portion.count), centre, y - height - 3, centred(TYPE.tiny));
+      page.text(formatPercent(portion.share), centre, y - height - 11.5, centred({ ...TYPE.label, color: INK.text }));
+      page.text(formatNumber(portion.count), centre, y - height - 3, centred(TYPE.tiny));
     }
     drawTypeMark(page, portion.type, centre, y + 10, 12);
   });
   page.line(x, y, x + width, y, { stroke: INK.text });
-  if (!bristol.observed) page.text(text.none, x + width / 2, y - TALLEST_BAR - 8, centred(TYPE.quiet));
+  if (!bristol.observed)
+    page.text(t`No stool with an observed type`, x + width / 2, y - TALLEST_BAR - 8, centred(TYPE.quiet));
 }
 
-function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, before, logs }: Report): number {
-  const abnormalDays = logs.filter(({ stools }) =>
-    stools.some(({ bristol, assumed }) => !assumed && bristol !== null && clinicalBandOf(bristol) !== 'normal'),
-  );
-  let top = y;
-  const line = (label: string, cell: (band: Band) => string, style: TextStyle, [first, ...rest]: Tag[]) => {
-    page.text(label, x, top + 9, style, first);
-    BANDS.forEach((band, index) =>
-      page.text(cell(band), x + width - (2 - index) * 43, top + 9, flushRight(style), rest[index]),
-    );
-    top += ROW;
-  };
-  const rule = (stroke: string) => page.line(x, top, x + width, top, { stroke });
-  const shares = (bands: Record<Band, Portion>) => (band: Band) => {
-    const { share } = bands[band];
-    return share === null ? '–' : percent(share);
-  };
+const sharesOf = (portions: Portion[]) => portions.map(({ share }) => (share === null ? '–' : formatPercent(share)));
 
-  const [clinical, inApp] = [tags.add('Table'), tags.add('Table')];
-  const clinicalHead = headOf(clinical);
-  line('', (band) => BAND_WORDS[band], TYPE.label, clinicalHead);
-  top -= 3;
-  line(text.clinical, (band) => text.clinicalTypes[band], TYPE.label, clinicalHead);
+const clinicalShares = ({ clinical }: BristolFigures) => sharesOf(CLINICAL_GROUPS.map((group) => clinical[group]));
+
+function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, before, logs }: Report): number {
+  let top = y;
+  function line([label = '', ...cells]: string[], style: TextStyle, [first, ...rest]: Tag[]): void {
+    page.text(label, x, top + 9, within(width - 2 * COLUMN - 26, style), first);
+    for (const [index, cell] of cells.entries())
+      page.text(cell, x + width - (2 - index) * COLUMN, top + 9, within(COLUMN - 3, flushRight(style)), rest[index]);
+    top += ROW;
+  }
+  const rule = (stroke: string) => page.line(x, top, x + width, top, { stroke });
+
+  // As the Rome criteria count it.
+  const outerDays = logs.filter((log) => typesOn(log).some((type) => clinicalGroupOf(type) !== '3–5'));
+  const clinical = tags.add('Table');
+  line([t`Clinical split, types`, ...CLINICAL_GROUPS], TYPE.label, headOf(clinical));
   rule(INK.text);
-  line(words.thisPeriod, shares(summary.bristol.clinicalBands), TYPE.strong, rowOf(clinical));
-  line(text.abnormalDays, shares(bristolFigures(abnormalDays).clinicalBands), TYPE.body, rowOf(clinical));
-  line(words.before, shares(before.bristol.clinicalBands), TYPE.quiet, rowOf(clinical));
+  line([t`This period`, ...clinicalShares(summary.bristol)], TYPE.strong, rowOf(clinical));
+  line([t`Days with 1–2 or 6–7`, ...clinicalShares(bristolFigures(outerDays))], TYPE.body, rowOf(clinical));
+  line([t`Before`, ...clinicalShares(before.bristol)], TYPE.quiet, rowOf(clinical));
+
+  const { hard, normal, loose } = summary.bristol.bands;
+  const inApp = tags.add('Table');
+  const head = headOf(inApp);
   top += 3;
-  line(text.inApp, (band) => text.appTypes[band], TYPE.label, headOf(inApp));
+  line(
+    ['', t({ message: 'Hard', comment: 'Of stools' }), t`Normal`, t({ message: 'Loose', comment: 'Of stools' })],
+    TYPE.label,
+    head,
+  );
+  top -= 3;
+  line([t`The app’s split`, '1–2', '3–4', '5–7'], TYPE.label, head);
   rule(INK.rule);
-  line(words.thisPeriod, shares(summary.bristol.bands), TYPE.body, rowOf(inApp));
+  line([t`This period`, ...sharesOf([hard, normal, loose])], TYPE.body, rowOf(inApp));
   return top;
 }
 
 function headOf(table: Tag): Tag[] {
   const row = table.add('TR');
-  return [row.addHeader('Column'), ...BANDS.map(() => row.addHeader('Column'))];
+  return Array.from({ length: 4 }, () => row.addHeader('Column'));
 }
 
 function rowOf(table: Tag): Tag[] {
   const row = table.add('TR');
-  return [row.addHeader('Row'), ...BANDS.map(() => row.add('TD'))];
+  return [row.addHeader('Row'), ...Array.from({ length: 3 }, () => row.add('TD'))];
 }

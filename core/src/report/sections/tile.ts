@@ -1,15 +1,32 @@
+import { t } from '@lingui/core/macro';
 import { dominantType } from '../../diary/bristol';
-import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import { hadBlood } from './marks';
+import type { DayLog } from '../../diary/days';
+import type { DayState } from '../../figures/knownDays';
+import { hadBlood } from '../../figures/signs';
+import type { Day } from '../../time/day';
+import type { Report } from '../gather';
 
-/** What the calendar shows and says for a day. `kind` tells days without a type apart. */
-export function tileOf(log: DayLog | undefined) {
+export type TileKind = DayState | 'unlogged';
+
+/** For a day, or a bar, that shows no type. */
+export const kindWords = (): Record<TileKind, string> => ({
+  stools: t`type not seen`,
+  noStool: t`no stool`,
+  unknown: t`logged, stools not known`,
+  unlogged: t`not logged`,
+});
+
+/** What the calendar shows and says for a day. */
+export function tileOf({ summary }: Report, day: Day, log: DayLog | undefined) {
   const stools = log?.stools ?? [];
   return {
+    day,
     type: dominantType(stools.filter(({ assumed }) => !assumed)),
-    kind: stools.length ? 'assumed' : log && isConfirmedEmpty(log) ? 'none' : 'unlogged',
+    kind: summary.days.states[day] ?? 'unlogged',
     count: stools.length,
     hasGas: Boolean(log?.gas.length),
     hasBlood: Boolean(log && hadBlood(log)),
   } as const;
 }
+
+export type Tile = ReturnType<typeof tileOf>;

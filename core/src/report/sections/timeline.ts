@@ -1,65 +1,72 @@
+import { t } from '@lingui/core/macro';
 import { bristolColor } from '../../diary/bristolColors';
+import { CLINICAL_GROUPS } from '../../figures/bristolFigures';
+import { formatDay, formatShortMonth } from '../../text/format';
 import { dayCount, daysIn, weekdayOf, type DayRange } from '../../time/day';
-import { shortDay, shortMonth, yearOf } from '../format';
 import type { Report } from '../gather';
-import { BAND_WORDS, words } from '../messages';
 import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { timelineAlt } from './altTexts';
-import { binDaysFor, binsOf, totalOf } from './bins';
-import { drawLanes, lanesHeight, medicineSentences, type Scale } from './lanes';
+import { binDaysFor, binsOf, isByWeek, totalOf, type Bin, type Layer } from './bins';
+import { drawKeys, type Key } from './keys';
+import { drawLanes, lanesHeight, type Scale } from './lanes';
+import { medicinesParagraph } from './medicines';
+import { kindWords } from './tile';
 
-const text = words.timeline;
 const LABEL_WIDTH = 74;
 const AXIS_WIDTH = 13;
 const HEIGHT = { least: 52, most: 120 };
 
 /** Dark, light and striped, which is how they differ in greyscale. */
-const LAYERS = {
-  hard: (page: Page, box: Box) => page.box(box, { fill: bristolColor(1).fill }),
-  normal: (page: Page, box: Box) => page.box(box, { fill: bristolColor(4).fill }),
-  loose(page: Page, box: Box) {
+const LAYERS: Record<Layer, Key[1]> = {
+  '1–2': (page, box) => page.box(box, { fill: bristolColor(1).fill }),
+  '3–5': (page, box) => page.box(box, { fill: bristolColor(4).fill }),
+  '6–7'(page, box) {
     page.box(box, { fill: bristolColor(7).fill });
     page.hatch(box, INK.paper);
   },
-  assumed: (page: Page, box: Box) => page.box(box, { fill: INK.paper, stroke: INK.muted }),
+  untyped: (page, box) => page.box(box, { fill: INK.paper, stroke: INK.muted }),
 };
-const STACK = Object.keys(LAYERS) as (keyof typeof LAYERS)[];
+const STACK = [...CLINICAL_GROUPS, 'untyped'] as const;
 
 const drawUnlogged = (page: Page, box: Box) => page.box(box, { fill: INK.wash });
+const drawUnknown = (page: Page, box: Box) => page.box(box, { fill: INK.paper, stroke: INK.rule });
 const drawUsual = (page: Page, { x, y, width, height }: Box) =>
   page.line(x, y + height / 2, x + width, y + height / 2, { stroke: INK.text, thickness: 0.7, dashed: true });
+
+function titleOf(report: Report): string {
+  const size = binDaysFor(report.summary.range);
+  if (size === 1) return t`Stools by day`;
+  if (isByWeek(report)) return size === 7 ? t`Stools logged each week` : t`Stools logged a week, by four weeks`;
+  return size === 7 ? t`Stools a day, by week` : t`Stools a day, by four weeks`;
+}
 
 /** As tall as page one allows, with `reserved` points left for what follows. */
 export function drawTimeline(flow: Flow, report: Report, reserved: number): void {
   const { range, settings } = report.slice;
-  const bins = binsOf(report.logs, range);
-  flow.heading(text.title(binDaysFor(range)), { follows: HEIGHT.least + 60 });
-  const medicines = medicineSentences(report).join(report.summary.medicines.length > 3 ? ' ' : '\n');
+  const [title, bins, medicines] = [titleOf(report), binsOf(report), medicinesParagraph(report)];
+  const usual = settings.usualStoolsADay && settings.usualStoolsADay * (isByWeek(report) ? 7 : 1);
+  flow.heading(title, { follows: HEIGHT.least + 60 });
+  drawKeys(flow, keysFor(bins, usual));
   const below = 24 + lanesHeight(report) + flow.heightOf(medicines) + reserved;
   const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, flow.bottom - flow.y - below));
   const { page } = flow;
   const left = flow.left + (lanesHeight(report) ? LABEL_WIDTH : AXIS_WIDTH);
   const scale: Scale = { bins, xOf: (day) => left + ((flow.right - left) * day) / dayCount(range) };
-  const usual = settings.usualStoolsADay;
   const most = Math.max(2, usual ?? 0, ...bins.map(totalOf));
   const step = Math.ceil(most / 5 - 1e-9);
   const ceiling = Math.ceil(most / step - 1e-9) * step;
   const floor = flow.y + 5 + height;
   const yOf = (count: number) => floor - (count / ceiling) * height;
 
-  const box = { x: flow.left, y: flow.y - 14, width: flow.width, height: height + 33 };
-  page.startFigure(flow.tags, timelineAlt(bins, range), box);
-  drawLegend(
-    flow,
-    report,
-    bins.some(({ rates }) => !rates),
-  );
-  for (const { start, end, rates } of bins) {
+  const box = { x: flow.left, y: flow.y, width: flow.width, height: height + 19 };
+  page.startFigure(flow.tags, timelineAlt(title, bins, range), box);
+  for (const { start, end, rates, isLogged } of bins) {
     const x = scale.xOf(start);
     // A little wider, so that neighbours show no seam.
-    if (!rates) drawUnlogged(page, { x, y: yOf(ceiling), width: scale.xOf(end) - x + 0.2, height });
+    const slot = { x, y: yOf(ceiling), width: scale.xOf(end) - x + 0.2, height };
+    if (!rates) (isLogged ? drawUnknown : drawUnlogged)(page, slot);
   }
   for (let count = 0; count <= ceiling; count += step) {
     if (count) page.line(left, yOf(count), flow.right, yOf(count), { stroke: INK.rule, thickness: 0.3 });
@@ -92,33 +99,24 @@ export function drawTimeline(flow: Flow, report: Report, reserved: number): void
   flow.paragraph(medicines, TYPE.body, 0);
 }
 
-/** Beside the heading, from the right. */
-function drawLegend(flow: Flow, { slice, summary }: Report, hasUnlogged: boolean): void {
-  const keys: [label: string | false, draw: (page: Page, box: Box) => void][] = [
-    ...(['hard', 'normal', 'loose'] as const).map((band): [string, typeof drawUsual] => [
-      `${BAND_WORDS[band]} ${words.form.clinicalTypes[band]}`,
-      LAYERS[band],
-    ]),
-    [summary.stools.count > summary.bristol.observed && text.assumed, LAYERS.assumed],
-    [hasUnlogged && text.unlogged, drawUnlogged],
-    [slice.settings.usualStoolsADay !== null && text.usual, drawUsual],
+function keysFor(bins: Bin[], usual: number | null): (Key | false)[] {
+  const words = kindWords();
+  return [
+    ...CLINICAL_GROUPS.map((types): Key => [t`types ${types}`, LAYERS[types]]),
+    bins.some(({ rates }) => rates?.untyped) && [words.stools, LAYERS.untyped],
+    bins.some(({ rates, isLogged }) => isLogged && !rates) && [words.unknown, drawUnknown],
+    bins.some(({ isLogged }) => !isLogged) && [words.unlogged, drawUnlogged],
+    usual !== null && [t`usual when well`, drawUsual],
   ];
-  let right = flow.right;
-  for (const [label, draw] of keys.reverse()) {
-    if (!label) continue;
-    right -= flow.page.text(label, right, flow.y - 7, flushRight(TYPE.tiny)) + 13;
-    draw(flow.page, { x: right, y: flow.y - 13, width: 10, height: 7 });
-    right -= 8;
-  }
 }
 
 /** Days, Mondays, months or years: whichever gives a dozen or so. */
 function ticksOf(range: DayRange): { day: number; label: string }[] {
   const count = dayCount(range);
   const labelOf = (day: string) => {
-    if (count <= 93) return (count <= 12 || weekdayOf(day) === 1) && shortDay(day);
-    if (day.endsWith('-01-01')) return yearOf(day);
-    return (count <= 460 ? /-01$/ : /-(04|07|10)-01$/).test(day) && count <= 1400 && shortMonth(day);
+    if (count <= 93) return (count <= 12 || weekdayOf(day) === 1) && formatDay(day);
+    if (day.endsWith('-01-01')) return day.slice(0, 4);
+    return (count <= 460 ? /-01$/ : /-(04|07|10)-01$/).test(day) && count <= 1400 && formatShortMonth(day);
   };
   return daysIn(range).flatMap((day, index) => {
     const label = labelOf(day);

@@ -54,7 +54,8 @@ export function* drawTriggers(flow: Flow, { analysis }: Report): Job<void> {
 }
 
 function* drawTable(flow: Flow, foods: RatedFood[]): Job<void> {
-  const columns = text.columns.map((title, index) => ({ title, ...LAYOUT[index] }));
+  const names = foods.map(({ food }) => capitalised(food));
+  const columns = text.columns.map((title, index) => ({ title, ...LAYOUT[index], holds: index ? [] : names }));
   const table = startTable(flow, columns, 2.5);
   for (const [index, food] of foods.entries()) {
     yield index / foods.length;
@@ -87,7 +88,12 @@ function remarks({ triggers, unrated, stress, leftOutDays }: Analysis): string[]
 export function drawFoodTests(flow: Flow, { tests }: Report): void {
   if (!tests.length) return;
   flow.heading(words.foodTests.title, { follows: 70 });
-  const columns = words.foodTests.columns.map((title, index) => ({ title, width: [70, 76][index] }));
+  const names = tests.map(({ food }) => capitalised(food));
+  const columns = words.foodTests.columns.map((title, index) => ({
+    title,
+    width: [70, 76][index],
+    holds: index ? [] : names,
+  }));
   const table = startTable(flow, columns, 2.5);
   for (const { food, range, account } of tests)
     table.row([

@@ -1,0 +1,104 @@
+import type { Change, Seen, Sign } from '@gut-diary/core/figures/warnings/signs';
+import { formatDay } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
+
+interface Advice {
+  /** The sign in general, for the list of them all. */
+  name: string;
+  /** How soon to seek care. */
+  title: string;
+  advice: string;
+  emergency: string | null;
+  source: string;
+}
+
+export function adviceFor(sign: Sign): Advice {
+  const today = {
+    title: t`Get medical advice today`,
+    advice: t`Call your doctor, your IBD team or an urgent advice line.`,
+  };
+  const bleeding = {
+    emergency: t`Call your emergency number if the bleeding does not stop, there is a lot of blood or large clots, or you feel faint.`,
+    source: t`Source: NHS, “Bleeding from the bottom”.`,
+  };
+  switch (sign) {
+    case 'manyBloody':
+      return {
+        ...bleeding,
+        name: t`Six or more bloody stools in 24 hours`,
+        title: t`Get hospital care today`,
+        advice: t`This many needs checking in hospital. Call your IBD team now, or go to an emergency department.`,
+        source: t`Source: Truelove and Witts’s criteria for severe colitis.`,
+      };
+    case 'black':
+      return {
+        ...today,
+        name: t`A black stool`,
+        advice: t`It can mean bleeding higher in the gut. Call your doctor, your IBD team or an urgent advice line, even if you take iron or bismuth, which also darken stool.`,
+        emergency: t`Call your emergency number if it is sticky like tar, you vomit blood, or you feel faint.`,
+        source: t`Source: NHS, “Bleeding from the bottom”, and University College London Hospitals.`,
+      };
+    case 'bloodyDiarrhoea':
+      return { ...today, ...bleeding, name: t`Bloody diarrhoea, or blood alone` };
+    case 'gapWithPain':
+      return {
+        ...today,
+        name: t`Three days without a bowel movement, with pain`,
+        emergency: t`Call your emergency number if the pain is sudden or severe, you are vomiting, or you cannot pass wind.`,
+        source: t`Source: the Royal Free London’s IBD guide, and Health and Care Portsmouth.`,
+      };
+    case 'blood':
+      return {
+        ...bleeding,
+        name: t`Blood with a stool`,
+        title: t`Book a doctor’s appointment this week`,
+        advice: t`A little blood often has a simple cause, and a doctor or your IBD team can check. Ask today if it is dark red.`,
+      };
+    case 'lastingChange':
+      return {
+        ...bleeding,
+        name: t`A change from your usual that lasts three weeks`,
+        title: t`Book a doctor’s appointment in the next two weeks`,
+        advice: t`A change that lasts is worth checking, unless your doctor expects it.`,
+        emergency: null,
+      };
+  }
+}
+
+const changeText = (change: Change) =>
+  ({
+    looser: t`For three weeks your stools have been looser than is usual for you.`,
+    harder: t`For three weeks your stools have been harder than is usual for you.`,
+    moreOften: t`For three weeks you have gone more often than is usual for you.`,
+    lessOften: t`For three weeks you have gone less often than is usual for you.`,
+  })[change];
+
+export function seenText(seen: Seen): string {
+  const date = 'day' in seen ? formatDay(seen.day) : '';
+  switch (seen.sign) {
+    case 'manyBloody': {
+      const { count } = seen;
+      return plural(count, {
+        one: `You logged blood # time within 24 hours, the last on ${date}.`,
+        other: `You logged blood # times within 24 hours, the last on ${date}.`,
+      });
+    }
+    case 'black':
+      return t`You logged a black stool on ${date}.`;
+    case 'bloodyDiarrhoea':
+      return seen.bloodAlone
+        ? t`You logged blood with no stool on ${date}.`
+        : t`You logged bloody diarrhoea on ${date}.`;
+    case 'gapWithPain': {
+      const { days } = seen;
+      return plural(days, {
+        one: 'You have logged pain, and no bowel movement for # day.',
+        other: 'You have logged pain, and no bowel movement for # days.',
+      });
+    }
+    case 'blood':
+      return t`You logged blood on ${date}.`;
+    case 'lastingChange':
+      return changeText(seen.change);
+  }
+}

@@ -1,0 +1,14 @@
+import { formatDay, formatShortDate } from '../../text/format';
+import type { Day } from '../../time/day';
+import type { Report } from '../gather';
+
+type Part = string | false | null | undefined;
+
+/** Items that each stand alone. */
+export const listed = (parts: Part[]): string => parts.filter(Boolean).join(', ');
+
+export const sentences = (parts: Part[]): string => parts.filter(Boolean).join(' ');
+
+/** A day of the period. Within a year, a day and month can mean only one date. */
+export const dayIn = ({ summary }: Report, day: Day): string =>
+  summary.days.inRange > 365 ? formatShortDate(day) : formatDay(day);
