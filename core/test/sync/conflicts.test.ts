@@ -76,6 +76,15 @@ describe('an entry', () => {
     expect((await apart([ENTRY], change({ note: 'unread' }), remove)).events).toMatchObject([{ note: 'unread' }]);
   });
 
+  test('keeps a new type though version 0.3.1 later restates the old one with its note', async () => {
+    const body = JSON.stringify({ ...ENTRY, note: 'first, and more' });
+    const older = (writer) =>
+      writer.merge([{ id: ENTRY.id, type: 'event', updatedAt: 2e12, body, history: null }], { unsent: true });
+    expect((await apart([ENTRY], change({ bristol: 6 }), older)).events).toMatchObject([
+      { bristol: 6, note: 'first, and more' },
+    ]);
+  });
+
   test('keeps a note that arrives while its sheet is open', async () => {
     const both = (writer) => change({ note: 'synced' })(writer).then(() => change({ note: 'typed' })(writer));
     expect((await apart([ENTRY], both, put())).events).toMatchObject([{ note: 'synced\ntyped' }]);

@@ -1,5 +1,5 @@
 // How two versions of one record become one. The result is the same in either order.
-import { isFromImport, isPlain, type Stamp } from './stamp';
+import { isFromImport, isPlain, rankOf, type Stamp } from './stamp';
 import { closed, deletion, joinWordings, opened, stampOf, wordingsOf, type State, type Wording } from './state';
 import { isSameVersion, type Version } from './version';
 
@@ -36,7 +36,7 @@ const fieldsIn = ({ values, fields }: State) => [...Object.keys(values ?? {}), .
 const rank = (state: State, field: string) =>
   state.values?.[field] === undefined && !state.fields[field]
     ? ''
-    : `${stampOf(state, field)} ${JSON.stringify(state.values?.[field]) ?? ''}`;
+    : `${rankOf(stampOf(state, field))} ${JSON.stringify(state.values?.[field]) ?? ''}`;
 
 function joinFields(a: State, b: State): State {
   const values: State['values'] = {};
@@ -44,7 +44,7 @@ function joinFields(a: State, b: State): State {
     ...a,
     updatedAt: Math.max(a.updatedAt, b.updatedAt),
     values,
-    base: a.base > b.base ? a.base : b.base,
+    base: rankOf(a.base) > rankOf(b.base) ? a.base : b.base,
     fields: {},
     texts: {},
     replaced: [...a.replaced, ...b.replaced],

@@ -25,7 +25,11 @@ export function revise(previous: Version | undefined, record: DiaryRecord, time:
   const { text, blank } = isRecordType(record.type) ? rulesOf(record.type) : { text: null, blank: null };
   const start = blank?.(record);
   const from = stored?.values ? stored : start && written(start, previous?.updatedAt ?? 0, stored);
-  if (!from) return closed(written(record, time, stored));
+  if (!from) {
+    const whole = written(record, time, stored);
+    // What is brought back must outrank the edits from before its deletion.
+    return closed(wasDeleted(previous) ? { ...whole, base: editStamp(time, JSON.stringify(record)) } : whole);
+  }
 
   const before = withDefaults({ ...start, ...from.values } as DiaryRecord);
   const changed = changedFields(before, record).filter((field) => field !== 'importId');
