@@ -28,9 +28,10 @@ const ENOUGH_DAYS = 7;
 const SURELY_DAILY = 1.5;
 
 /** Someone who logs only their rare stools has one on every known day. Days before the diary began are not missing. */
-function isPatchy(known: readonly DayLog[], range: DayRange, { stool, gas }: FirstUses, today?: Day): boolean {
-  const [first, last] = [known[0]?.day, known.at(-1)?.day];
-  if (!first || !last) return false;
+function isPatchy(logged: readonly DayLog[], range: DayRange, { stool, gas }: FirstUses, today?: Day): boolean {
+  const known = logged.filter(countsForRates);
+  const [first, last] = [logged[0]?.day, logged.at(-1)?.day];
+  if (!first || !last || !known.length) return false;
   const hadBegun = [stool, gas].some((day) => day && day < range.from);
   const days = dayCount(
     known.length >= ENOUGH_DAYS
@@ -48,7 +49,8 @@ export function daysOf(logs: readonly DayLog[], range: DayRange, firstUses: Firs
     // Today's may still come, and someone who logs only gas says nothing of theirs.
     return countsForRates(log) && log.day !== today && firstUses.stool ? 'noStool' : 'unknown';
   }
-  const states = logs.filter(isLogged).map((log) => [log.day, stateOf(log)] as const);
+  const logged = logs.filter(isLogged);
+  const states = logged.map((log) => [log.day, stateOf(log)] as const);
   const count = (wanted: DayState) => states.filter(([, state]) => state === wanted).length;
   return {
     states: Object.fromEntries(states),
@@ -57,7 +59,7 @@ export function daysOf(logs: readonly DayLog[], range: DayRange, firstUses: Firs
     forRates: count('stools') + count('noStool'),
     noStool: count('noStool'),
     confirmedEmpty: logs.filter(isConfirmedEmpty).length,
-    isPatchy: isPatchy(logs.filter(countsForRates), range, firstUses, today),
+    isPatchy: isPatchy(logged, range, firstUses, today),
   };
 }
 

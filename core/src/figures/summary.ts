@@ -82,7 +82,8 @@ export function summarise(slice: DiarySlice, inDiary: FirstUses = {}, today?: Da
       days: days.forRates - days.noStool,
       perDay: days.isPatchy ? null : ratio(stools.length, known.length),
       daily: days.isPatchy ? null : spread(known.map((log) => log.stools.length)),
-      longestGap: longestGap(known, slice.settings.dayStartHour),
+      // Else the only gaps seen would be the shortest.
+      longestGap: days.isPatchy && !days.noStool ? null : longestGap(known, slice.settings.dayStartHour),
     },
     bloodAlone: sumOf(logs, (log) => log.bloodAlone.length),
     bloodGrades: Object.fromEntries(

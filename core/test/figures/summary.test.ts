@@ -66,6 +66,13 @@ describe('days and rates', () => {
     expect([stools.perDay, bristol.normalDays.share, gas.perDay]).toEqual(rate ? [rate, 1, 0] : [null, null, null]);
   });
 
+  test('days with only food are missing from a rate, even after the last stool', () => {
+    const { stools, bristol } = march(
+      daily((day, date) => (date <= 20 ? stool(`${day}T08:00`, 4) : food(`${day}T08:00`, 'coffee'))),
+    );
+    expect([stools.perDay, bristol.normalDays.share]).toEqual([null, null]);
+  });
+
   test('a range with nothing logged has no figures, not zeros', () => {
     const { stools, bristol, stress, gas } = march([stool('2026-02-28T23:59', 4)], used('gas'));
     expect([stools.perDay, stools.daily, stools.longestGap, stress.mean, gas.perDay]).toEqual(Array(5).fill(null));
@@ -129,7 +136,7 @@ describe('Bristol figures', () => {
 });
 
 describe('the longest gap', () => {
-  const gap = (...records) => march(records).stools.longestGap;
+  const gap = (...records) => summarise(sliceOf(records, MARCH)).stools.longestGap;
   const [first, later] = [stool('2026-03-02T08:00', 4), stool('2026-03-05T10:00', 4)];
 
   test('spans confirmed days', () => {
@@ -137,7 +144,9 @@ describe('the longest gap', () => {
   });
 
   test('never spans an unlogged day, and is a lower bound where such days could hide a longer one', () => {
-    expect(gap(first, later, stool('2026-03-06T09:00', 4))).toEqual({ hours: 23, atLeast: true });
+    const next = stool('2026-03-06T09:00', 4);
+    expect(gap(first, stool('2026-03-03T06:00', 4), later, next)).toEqual({ hours: 23, atLeast: true });
+    expect(gap(first, later, next)).toBeNull();
     const known = [first, none('2026-03-03'), none('2026-03-04'), later];
     expect(gap(...known, stool('2026-03-07T09:00', 4))).toEqual({ hours: 74, atLeast: false });
   });

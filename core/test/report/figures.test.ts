@@ -42,7 +42,7 @@ test('page one gives the figures of the period and of the one before', async () 
   for (const expected of [
     '1 Mar 2026 to 10 Mar 2026, 10 days',
     'Diagnosis (patient-reported): Crohn’s disease. Usual when well (patient-reported): 1.5 stools a day.',
-    'Days logged 8 of 10 2 days confirmed with no stool 1 day with stools not known Before: 2 of 10',
+    'Days logged 8 of 10 2 days with no stool 1 day with stools not known Before: 2 of 10',
     'Stools a day Not known 9 stools on 5 of 10 days 3 days not known Before: Not known',
     'Longest gap 2 days',
     'Blood 3 stools last on 5 Mar 2026 streaks 2, obvious 1 Before: Not recorded',
@@ -100,7 +100,9 @@ test('page one, the timeline and the calendar count the same days', async () => 
     stool('2026-03-07T08:00', null),
   ];
   const { text, made } = await print(records, { range: TEN_DAYS });
-  expect(text).toContain('Days logged 7 of 10 3 days with no stool (1 confirmed) 2 days with stools not known');
+  expect(text).toContain(
+    'Days logged 7 of 10 3 days with no stool 1 confirmed by the patient 2 days with stools not known',
+  );
   const alts = (await readTags(made.bytes)).withRole('Figure').map(({ alt }) => alt);
   const counts = (start, ...phrases) =>
     phrases.map((phrase) => alts.find((alt) => alt.includes(start)).split(phrase).length - 1);

@@ -1,4 +1,5 @@
 // The sentence above each chart.
+import { areMostKnown } from '@gut-diary/core/diary/days';
 import { ofDaysText, rateText } from '@gut-diary/core/figures/messages';
 import { formatDay, formatNumber, formatPercent } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
@@ -34,7 +35,9 @@ export function normalDaysSentence(pair: MonthPair): string {
   const { count, outOf, share: value } = bristol.normalDays;
   if (value !== null) {
     const share = formatPercent(value);
-    const sentence = t`${share} of days were in the normal range in ${month}.`;
+    const sentence = areMostKnown(outOf, days.inRange)
+      ? t`${share} of days were in the normal range in ${month}.`
+      : t`${share} of logged days were in the normal range in ${month}.`;
     return compared(sentence, pair, (each) => each.bristol.normalDays.share, formatPercent);
   }
   if (!bristol.observed) return t`No days with a stool type in ${month}.`;

@@ -33,13 +33,8 @@ function loggedFigure({ days: { logged, inRange, forRates, noStool, confirmedEmp
     label: t`Days logged`,
     value: outOfText(logged, inRange),
     details: [
-      noStool > 0 &&
-        (noStool === confirmedEmpty
-          ? plural(noStool, { one: '# day confirmed with no stool', other: '# days confirmed with no stool' })
-          : plural(noStool, {
-              one: `# day with no stool (${confirmed} confirmed)`,
-              other: `# days with no stool (${confirmed} confirmed)`,
-            })),
+      noStool > 0 && plural(noStool, { one: '# day with no stool', other: '# days with no stool' }),
+      noStool > confirmedEmpty && t`${confirmed} confirmed by the patient`,
       unknown > 0 && plural(unknown, { one: '# day with stools not known', other: '# days with stools not known' }),
     ],
   };
