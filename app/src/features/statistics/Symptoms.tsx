@@ -20,7 +20,8 @@ function gapCell({ stools: { longestGap }, days }: NamedMonth): Cell {
 function noStoolCell({ days: { noStool, forRates, inRange, isPatchy } }: NamedMonth): Cell {
   if (!forRates) return statusCell('notLogged');
   if (!isPatchy) return { figure: outOfText(noStool, forRates) };
-  const detail = plural(inRange - forRates, { one: '# day not known', other: '# days not known' });
+  const missing = inRange - forRates;
+  const detail = plural(missing, { one: '# day not known', other: '# days not known' });
   return noStool ? { figure: formatNumber(noStool), detail } : notKnown();
 }
 

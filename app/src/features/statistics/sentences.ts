@@ -41,28 +41,30 @@ export function normalDaysSentence(pair: MonthPair): string {
     return compared(sentence, pair, (each) => each.bristol.normalDays.share, formatPercent);
   }
   if (!bristol.observed) return t`No days with a stool type in ${month}.`;
+  const unknown = days.inRange - outOf;
   return [
     plural(count, {
       one: `# day was in the normal range in ${month}.`,
       other: `# days were in the normal range in ${month}.`,
     }),
-    plural(days.inRange - outOf, { one: '# day is not known.', other: '# days are not known.' }),
+    plural(unknown, { one: '# day is not known.', other: '# days are not known.' }),
   ].join(' ');
 }
 
 export function stoolsSentence(pair: MonthPair): string {
   const [{ stools, days, name: month }] = pair;
+  const { count } = stools;
   if (stools.perDay !== null) {
-    const rate = formatRate(stools.perDay);
-    const sentence = plural(rounded(stools.perDay), {
+    const [rate, shown] = [formatRate(stools.perDay), rounded(stools.perDay)];
+    const sentence = plural(shown, {
       one: `${rate} stool a day in ${month}.`,
       other: `${rate} stools a day in ${month}.`,
     });
     return compared(sentence, pair, (each) => each.stools.perDay, formatRate);
   }
-  if (!stools.count) return t`No stools logged in ${month}.`;
+  if (!count) return t`No stools logged in ${month}.`;
   const someDays = ofDaysText(stools.days, days.inRange);
-  return plural(stools.count, {
+  return plural(count, {
     one: `# stool logged in ${month}, on ${someDays}.`,
     other: `# stools logged in ${month}, on ${someDays}.`,
   });
@@ -70,6 +72,7 @@ export function stoolsSentence(pair: MonthPair): string {
 
 export function gasSentence(pair: MonthPair): string {
   const [{ gas, days, name: month }] = pair;
+  const { count } = gas;
   const firstDay = gas.since && formatDay(gas.since);
   if (gas.perDay !== null) {
     const [rate, shown] = [formatRate(gas.perDay), rounded(gas.perDay)];
@@ -84,15 +87,15 @@ export function gasSentence(pair: MonthPair): string {
         });
     return compared(sentence, pair, (each) => each.gas.perDay, formatRate);
   }
-  if (!gas.count)
+  if (!count)
     return gas.status === 'notRecorded' ? t`Gas was not yet recorded in ${month}.` : t`No gas logged in ${month}.`;
   if (firstDay)
-    return plural(gas.count, {
+    return plural(count, {
       one: `# episode of gas logged since ${firstDay}.`,
       other: `# episodes of gas logged since ${firstDay}.`,
     });
   const someDays = ofDaysText(gas.days, days.inRange);
-  return plural(gas.count, {
+  return plural(count, {
     one: `# episode of gas logged in ${month}, on ${someDays}.`,
     other: `# episodes of gas logged in ${month}, on ${someDays}.`,
   });

@@ -6,7 +6,7 @@ import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
 import { startTable } from '../pdf/table';
-import { entryLines } from './entryLines';
+import { entryLines, stoolLabel } from './entryLines';
 import { drawBloodMark, drawTypeMark } from './marks';
 
 const ALARM = { ...TYPE.strong, color: INK.blood };
@@ -22,7 +22,7 @@ export function* drawEntries(flow: Flow, { logs: inPeriod, late, slice, options 
   const columns = [
     { title: t`Day`, width: 92 },
     { title: t({ message: 'Time', comment: 'On the clock' }), width: 50 },
-    { title: t`Entry`, width: 76 },
+    { title: t`Entry`, width: Math.max(76, flow.type.widthOf(stoolLabel(4), TYPE.body) + 24) },
     { title: t`Details` },
   ];
   const table = startTable(flow, columns, 0.7);

@@ -25,10 +25,12 @@ export interface EntryLine {
 
 const gasWord = () => t({ message: 'Gas', comment: 'Flatulence' });
 
+export const stoolLabel = (type: number | null): string => (type ? t`Stool, type ${type}` : t`Stool`);
+
 function labelOf(event: GutEvent, type: number | null): string {
   switch (event.kind) {
     case 'bowel':
-      return type ? t`Stool, type ${type}` : t`Stool`;
+      return stoolLabel(type);
     case 'gas':
       return gasWord();
     case 'blood':

@@ -11,7 +11,7 @@ import { flushRight, INK, TYPE, within } from '../pdf/style';
 import { dayIn, listed } from './phrases';
 
 const ROW = 12.6;
-const WIDTHS = { label: 77, last: 42, before: 60 };
+const WIDTHS = { label: 77, before: 60 };
 
 /** Printed in bold when seen. */
 const ALARMS: readonly string[] = ['blood', 'black', 'night'] satisfies SignId[];
@@ -67,12 +67,11 @@ export function firstUsesNote(report: Report): string | false {
 }
 
 /** Returns where it ends. */
-export function drawSigns({ page, tags }: Flow, { x, y, width }: Omit<Box, 'height'>, report: Report): number {
+export function drawSigns({ page, tags, type }: Flow, { x, y, width }: Omit<Box, 'height'>, report: Report): number {
   const { summary, before } = report;
   const earlier = before.days.logged ? signsOf(before) : null;
   const [valueX, right] = [x + WIDTHS.label, x + width];
   const lastX = right - (earlier ? WIDTHS.before : 0);
-  const valueWidth = lastX - valueX - (summary.days.inRange > 365 ? WIDTHS.last : 32);
 
   page.heading(t`Signs and symptoms`, x, y, tags);
   let top = y + 28;
@@ -92,8 +91,9 @@ export function drawSigns({ page, tags }: Flow, { x, y, width }: Omit<Box, 'heig
     const row = table.add('TR');
     page.text(label, x, base, within(WIDTHS.label - 4, { ...style, color: INK.text }), row.addHeader('Row'));
     const shown = (status === 'seen' ? value : statusWord(status)) + (since ? ' *' : '');
-    page.text(shown, valueX, base, within(valueWidth, style), row.add('TD'));
-    page.text(lastDay ? dayIn(report, lastDay) : '', lastX, base, flushRight(style), row.add('TD'));
+    const date = lastDay ? dayIn(report, lastDay) : '';
+    page.text(shown, valueX, base, within(lastX - valueX - type.widthOf(date, style) - 5, style), row.add('TD'));
+    page.text(date, lastX, base, flushRight(style), row.add('TD'));
     const then = earlier?.[index];
     if (then) {
       const brief = then.status === 'seen' ? then.brief : status === 'notRecorded' ? '' : statusWord(then.status);

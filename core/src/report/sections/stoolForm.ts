@@ -8,6 +8,7 @@ import {
   type BristolFigures,
   type Portion,
 } from '../../figures/bristolFigures';
+import { stoolsText } from '../../figures/messages';
 import { formatNumber, formatPercent } from '../../text/format';
 import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
@@ -36,7 +37,8 @@ export function drawStoolForm(flow: Flow, area: Area, report: Report): number {
   }
   const aside = plural(observed, { one: 'Bristol type, # stool', other: 'Bristol type, # stools' });
   const room = right - area.x - flow.type.widthOf(title, TYPE.heading) - 6;
-  page.text(aside, right, area.y + 11, within(room, flushRight(TYPE.small)), tags.add('P'));
+  const shown = flow.type.widthOf(aside, TYPE.tiny) < room ? aside : stoolsText(observed);
+  page.text(shown, right, area.y + 11, within(room, flushRight(TYPE.small)), tags.add('P'));
   const baseline = area.y + 42 + TALLEST_BAR;
   page.startFigure(tags, stoolFormAlt(report), { ...area, y: baseline - TALLEST_BAR - 20, height: TALLEST_BAR + 38 });
   drawChart(page, { ...area, y: baseline }, report);
