@@ -1,14 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { exportCsv } from '../core/src/files/export/csv';
 import { finish } from '../core/src/job';
 import { lactoseTest } from '../core/test/evidence/foodTests/fixtures';
 import { checkIn, stool } from '../core/test/support/diary';
 import { button, openApp, saveSheet, sheet } from './support/app';
+import { importBundled } from './support/core';
 import { doubleTap } from './support/doubleTap';
 import { composer, createGroup, openGroups, peer, post, posted } from './support/groups';
 import { importCsv } from './support/import';
 import { isInView, settle } from './support/layout';
 import { buyPremium } from './support/premium';
+
+const { exportCsv } = await importBundled('core/src/files/export/csv.ts');
 
 const NOW = '2027-01-08T12:00Z';
 

@@ -130,6 +130,44 @@ test('a failed save says so and keeps the sheet as it was filled in', async () =
   expect(await storedEvents()).toMatchObject([{ bristol: 6, note: 'after lunch' }]);
 });
 
+test('a draft outlives a failed save and a kill, and goes in the transaction that saves it', async () => {
+  const draft = async () => (await storedDiary()).read((reader) => reader.local('draft.1'));
+  const entry = stool('2027-01-05T09:00', 3);
+  await launch({ path: '/day/2027-01-05', records: [entry] });
+  await press(/^Edit Type 3/);
+  fireEvent.changeText(await screen.findByLabelText('Note'), 'after lunch');
+  await waitFor(async () => expect(await draft()).not.toBeNull());
+  device.failSql = /^DELETE FROM local/;
+  await press('Save');
+  await waitFor(() => expect(device.toasts).toEqual([expect.stringMatching(/^Not saved/)]));
+  device.failSql = null;
+  expect(await storedEvents()).toEqual([entry]);
+
+  screen.unmount();
+  await launch({ records: [{ ...entry, pain: true, note: 'from the tablet' }] });
+  await screen.findByText('This was not saved before the app closed.');
+  await press('Save');
+  await sheetClosed();
+  expect(await storedEvents()).toMatchObject([{ pain: true, note: 'from the tablet\nafter lunch' }]);
+  expect(device.toasts).toContain('Saved to 5 Jan: type 3');
+  expect(await draft()).toBeNull();
+
+  await press(/^5 January/);
+  await press(/^Edit Type 3/);
+  await press(/^Type 4,/, 'radio');
+  await press('Delete');
+  await sheetClosed();
+  expect([await storedEvents(), await draft()]).toEqual([[], null]);
+});
+
+test('Home goes no further than this month, unless an entry lies there', async () => {
+  await launch({ records: [stool('2027-02-05T09:00', 3)] });
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Next month' })).toBeEnabled());
+  await press('Next month');
+  await screen.findByRole('button', { name: /^5 February, type 3/ });
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+});
+
 test('a failed read is shown as an error, never as an empty diary', async () => {
   device.failSql = /^SELECT/;
   await launch({ records: [stool('2027-01-05T09:00', 3)] });

@@ -21,7 +21,7 @@ test('the back button closes a sheet, and asks first where text was typed', asyn
   fireEvent.changeText(await screen.findByLabelText('Note'), 'after lunch');
   await pressBack();
   await screen.findByRole('button', { name: 'Keep editing' });
-  expect(said()).toEqual(['Close without saving what you typed?']);
+  expect(said()).toEqual(['Close without saving?']);
 });
 
 test('VoiceOver’s escape gesture closes a sheet', async () => {

@@ -1,29 +1,36 @@
+import { amend } from '@gut-diary/core/diary/edits/amend';
+import { removeWhole, type Undo } from '@gut-diary/core/diary/edits/ticks';
 import type { DiaryRecord } from '@gut-diary/core/diary/records/types';
 import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { t } from '@lingui/core/macro';
 import { useCallback } from 'react';
 import { create } from 'zustand';
 import { showErrorToast, showToast } from '@/platform/toast';
-import { common } from '@/text/common';
 import { useDiary, useIsSample } from './diary';
 
 type Work = (writer: Writer) => Promise<unknown>;
 
+/** Confirms a change, and in the sample diary says that it is not kept. */
+export function useSavedToast(): (toast: string) => void {
+  const isSample = useIsSample();
+  return useCallback((toast) => showToast(isSample ? t`Changed in the sample only` : toast), [isSample]);
+}
+
 /** Writes to the diary on screen. The toast follows the commit; a failure is shown, and gives false. */
 export function useSave(): (work: Work, toast?: string) => Promise<boolean> {
-  const diary = useDiary();
-  const isSample = useIsSample();
+  const [diary, toastSaved] = [useDiary(), useSavedToast()];
   return useCallback(
     async (work, toast) => {
       try {
         await diary.write(work);
       } catch {
-        showErrorToast(common.saveFailed);
+        showErrorToast(t`Not saved. Check that there is free storage, then try again.`);
         return false;
       }
-      if (toast) showToast(isSample ? common.savedInSample : toast);
+      if (toast) toastSaved(toast);
       return true;
     },
-    [diary, isSample],
+    [diary, toastSaved],
   );
 }
 
@@ -46,13 +53,30 @@ export async function takeUndo(offer: UndoOffer): Promise<void> {
 
 export const withdrawUndo = (): void => useUndoOffers.setState([], true);
 
-/** Deletes records and offers Undo. */
-export function useRemove(): (ids: readonly string[], message: string) => Promise<boolean> {
+/** Saves work that gives the way to take it back, and offers that. */
+export function useWithUndo(): (work: (writer: Writer) => Promise<Undo | null>, message: string) => Promise<boolean> {
   const save = useSave();
-  return async (ids, message) => {
-    let removed: DiaryRecord[] = [];
-    const done = await save(async (writer) => (removed = await writer.remove(ids)));
-    if (done && removed.length) offerUndo(message, () => save((writer) => writer.put(removed)));
+  return async (work, message) => {
+    const result: { undo?: Undo | null } = {};
+    const done = await save(async (writer) => (result.undo = await work(writer)));
+    const { undo } = result;
+    if (done && undo) offerUndo(message, () => save(undo));
     return done;
   };
+}
+
+/** Deletes records and offers Undo. */
+export function useRemove(): (ids: readonly string[], message: string) => Promise<boolean> {
+  const withUndo = useWithUndo();
+  return (ids, message) => withUndo((writer) => removeWhole(writer, ids), message);
+}
+
+/** For a deletion that only marks its record. */
+export function useAmendWithUndo(): (seen: DiaryRecord, edited: DiaryRecord, message: string) => Promise<boolean> {
+  const withUndo = useWithUndo();
+  return (seen, edited, message) =>
+    withUndo(async (writer) => {
+      await amend(writer, seen, edited);
+      return (later) => amend(later, edited, seen);
+    }, message);
 }

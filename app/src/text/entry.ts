@@ -1,43 +1,78 @@
-import type { Band } from '@gut-diary/core/diary/bristol';
-import type { BloodGrade, DetailFlag } from '@gut-diary/core/diary/records/event';
+// The words for what an entry holds, wherever it is shown.
+import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
+import { DETAIL_FLAGS, type BloodGrade, type DetailFlag } from '@gut-diary/core/diary/records/event';
 import { capitalised } from '@gut-diary/core/text/capitalised';
+import { t } from '@lingui/core/macro';
 
-const BRISTOL = [
-  'hard pellets',
-  'firm and knobbly',
-  'formed, with creases',
-  'smooth and soft',
-  'soft pieces',
-  'mushy and ragged',
-  'all liquid',
-];
-const GAS = ['Mild', 'Moderate', 'Strong'];
-const STRESS = ['None', 'Low', 'Some', 'High', 'Severe'];
+/** Type 4, smooth and soft */
+export const typeTitle = (bristol: number): string =>
+  [
+    t`Type 1, hard pellets`,
+    t`Type 2, firm and knobbly`,
+    t`Type 3, formed, with creases`,
+    t`Type 4, smooth and soft`,
+    t`Type 5, soft pieces`,
+    t`Type 6, mushy and ragged`,
+    t`Type 7, all liquid`,
+  ][bristol - 1] ?? '';
 
-/** The words for what an entry holds, wherever it is shown. */
+export const gasName = (): string => t({ message: 'Gas', comment: 'Flatulence' });
+
+/** Gas, mild */
+export const gasTitle = (intensity: number | null): string =>
+  [t`Gas, mild`, t`Gas, moderate`, t`Gas, strong`][(intensity ?? 0) - 1] ?? gasName();
+
+export const gasIntensityName = (intensity: number): string =>
+  [
+    t({ message: 'Mild', context: 'gas' }),
+    t({ message: 'Moderate', context: 'gas' }),
+    t({ message: 'Strong', context: 'gas' }),
+  ][intensity - 1] ?? '';
+
+export const stressLevelName = (level: number): string =>
+  [
+    t({ message: 'None', context: 'stress' }),
+    t({ message: 'Low', context: 'stress' }),
+    t({ message: 'Some', context: 'stress' }),
+    t({ message: 'High', context: 'stress' }),
+    t({ message: 'Severe', context: 'stress' }),
+  ][level] ?? '';
+
+export const bloodGradeName = (grade: BloodGrade): string =>
+  ({
+    streaks: t({ message: 'Streaks', context: 'blood' }),
+    obvious: t({ message: 'Obvious', context: 'blood' }),
+    alone: t`Blood alone`,
+    ungraded: t({ message: 'Seen', context: 'blood' }),
+  })[grade];
+
+export const flagName = (flag: DetailFlag | 'urgency' | 'pain'): string =>
+  ({
+    urgency: t`Urgency`,
+    pain: t`Pain`,
+    black: t`Black stool`,
+    mucus: t`Mucus`,
+    night: t`Woke me at night`,
+    straining: t`Straining`,
+    incomplete: t`Not fully emptied`,
+    accident: t({ message: 'Accident', comment: 'Not reaching the toilet in time' }),
+  })[flag];
+
+/** A food's name where it stands alone. */
+export const foodLabel = (chip: Chip): string => capitalised(chipName(chip));
+
+/** For the screens whose text is not in Lingui yet. It goes with the last of them. */
 export const entryText = {
-  type: (bristol: number) => `Type ${bristol}`,
-  typeLook: (bristol: number) => BRISTOL[bristol - 1] ?? '',
-  band: { hard: 'Hard', normal: 'Normal', loose: 'Loose' } satisfies Record<Band, string>,
-  gas: 'Gas',
-  gasIntensity: (intensity: number) => GAS[intensity - 1] ?? '',
-  stress: 'Stress',
-  stressLevel: (level: number) => STRESS[level] ?? '',
-  urgency: 'Urgency',
-  pain: 'Pain',
-  blood: 'Blood',
-  bloodGrade: { streaks: 'Streaks', obvious: 'Obvious', alone: 'Blood alone', ungraded: 'Seen' } satisfies Record<
-    BloodGrade,
-    string
-  >,
-  detail: {
-    black: 'Black stool',
-    mucus: 'Mucus',
-    night: 'Woke me at night',
-    straining: 'Straining',
-    incomplete: 'Not fully emptied',
-    accident: 'Accident',
-  } satisfies Record<DetailFlag, string>,
-  /** Built-in chips are stored in lower case, as they read inside a sentence. */
   chip: capitalised,
+  type: (bristol: number) => `Type ${bristol}`,
+  gas: 'Gas',
+  gasIntensity: gasIntensityName,
+  stress: 'Stress',
+  stressLevel: stressLevelName,
+  urgency: 'Urgency',
+  blood: 'Blood',
+  bloodGrade: { alone: 'Blood alone' },
+  get detail() {
+    return Object.fromEntries(DETAIL_FLAGS.map((flag) => [flag, flagName(flag)])) as Record<DetailFlag, string>;
+  },
 };

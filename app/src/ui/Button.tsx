@@ -31,9 +31,10 @@ export function Button({ label, spokenLabel = label, onPress, kind = 'primary', 
   const colors = useColors();
   const revealer = use(Revealer);
   const [press, busy] = useBusy(() => {
+    if (kind !== 'primary' || !revealer) return onPress();
     // An error that is already there is why this will be refused, and it may have been scrolled away.
-    if (kind === 'primary') revealer?.showError();
-    return onPress();
+    revealer.showError();
+    return !revealer.refusals.size && onPress();
   });
   const { fill, text } = KINDS[kind];
   return (

@@ -1,5 +1,5 @@
+import { t } from '@lingui/core/macro';
 import { useRef } from 'react';
-import { common } from '@/text/common';
 import { Button } from './Button';
 import { Sheet, type SheetHandle } from './Sheet';
 import { Text } from './Text';
@@ -27,7 +27,7 @@ export function ConfirmSheet({ title, text, confirm, onConfirm, onClose }: Props
           sheet.current?.close();
         }}
       />
-      <Button kind="quiet" label={common.cancel} onPress={() => sheet.current?.close()} />
+      <Button kind="quiet" label={t`Cancel`} onPress={() => sheet.current?.close()} />
     </>
   );
   return (

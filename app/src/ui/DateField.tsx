@@ -1,6 +1,8 @@
+import { formatDate, formatTime } from '@gut-diary/core/text/format';
+import { currentVoice } from '@gut-diary/core/text/i18n';
+import { FIRST_DAY, LAST_DAY } from '@gut-diary/core/time/day';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { locale } from '@/platform/locale';
-import { formatDate, formatTime } from '@/text/format';
 import { Labelled } from './Card';
 import type { DateFieldProps } from './dateFieldProps';
 import { useFieldStyles } from './Field';
@@ -9,7 +11,7 @@ import { Text } from './Text';
 import { useColors } from './theme';
 
 /** The system's picker, run in UTC so that it shows and returns exactly the reading that it is given. */
-export function DateField({ label, mode, value, onChange, latest }: DateFieldProps) {
+export function DateField({ label, mode, value, onChange, latest = LAST_DAY }: DateFieldProps) {
   const styles = useFieldStyles();
   const colors = useColors();
   const date = new Date(mode === 'date' ? `${value}T12:00Z` : `2000-01-01T${value}Z`);
@@ -17,7 +19,7 @@ export function DateField({ label, mode, value, onChange, latest }: DateFieldPro
     mode,
     value: date,
     timeZoneName: 'UTC',
-    maximumDate: latest ? new Date(`${latest}T23:59Z`) : undefined,
+    ...(mode === 'date' && { minimumDate: new Date(`${FIRST_DAY}T00:00Z`), maximumDate: new Date(`${latest}T23:59Z`) }),
     onValueChange: (_: unknown, picked: Date) =>
       onChange(mode === 'date' ? picked.toISOString().slice(0, 10) : picked.toISOString().slice(11, 16)),
   };
@@ -28,6 +30,8 @@ export function DateField({ label, mode, value, onChange, latest }: DateFieldPro
         <DateTimePicker
           {...picker}
           display="compact"
+          // The diary's days are Gregorian. A time keeps the device's locale, which holds its choice of 12 or 24 hours.
+          locale={mode === 'date' ? `${currentVoice().locale.replaceAll('-', '_')}@calendar=gregorian` : undefined}
           accessibilityLabel={label}
           accentColor={colors.accent}
           style={{ alignSelf: 'flex-start' }}

@@ -1,27 +1,36 @@
+import { formatDate } from '@gut-diary/core/text/format';
+import { FIRST_DAY, LAST_DAY } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { Labelled } from './Card';
 import type { DateFieldProps } from './dateFieldProps';
+import { useRefusal } from './reveal';
+import { ErrorText } from './Text';
 import { radius, space, TOUCH, useColors } from './theme';
 
-/** Leaves out what a year looks like while it is being typed. */
-const COMPLETE = /^((19|2\d)\d\d-\d\d-\d\d|\d\d:\d\d)$/;
-
-export function DateField({ label, mode, value, onChange, latest }: DateFieldProps) {
+export function DateField({ label, mode, value, onChange, latest = LAST_DAY }: DateFieldProps) {
   const colors = useColors();
-  const [partial, setPartial] = useState<string | null>(null);
+  // What is half typed, or out of range, stays in the field until it is put right or another value is given.
+  const [typed, setTyped] = useState<{ text: string; over: string } | null>(null);
+  if (typed && typed.over !== value) setTyped(null);
+  useRefusal(typed !== null);
+
+  function change(text: string) {
+    const isUsable = mode === 'time' ? text !== '' : text.length === 10 && text >= FIRST_DAY && text <= LAST_DAY;
+    setTyped(isUsable ? null : { text, over: value });
+    if (isUsable) onChange(text);
+  }
+
+  const [first, last] = [formatDate(FIRST_DAY), formatDate(latest)];
   return (
     <Labelled label={label}>
       <input
         type={mode}
         aria-label={label}
-        value={partial ?? value}
-        max={latest}
-        onBlur={() => setPartial(null)}
-        onChange={({ target }) => {
-          const complete = COMPLETE.test(target.value);
-          setPartial(complete ? null : target.value);
-          if (complete) onChange(target.value);
-        }}
+        aria-invalid={typed !== null}
+        value={typed?.text ?? value}
+        {...(mode === 'date' && { min: FIRST_DAY, max: latest })}
+        onChange={({ target }) => change(target.value)}
         style={{
           boxSizing: 'border-box',
           width: '100%',
@@ -34,6 +43,7 @@ export function DateField({ label, mode, value, onChange, latest }: DateFieldPro
           font: '16px -apple-system, BlinkMacSystemFont, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
         }}
       />
+      {typed && <ErrorText>{mode === 'time' ? t`Enter a time.` : t`Enter a date from ${first} to ${last}.`}</ErrorText>}
     </Labelled>
   );
 }

@@ -1,7 +1,7 @@
+import { formatMonth, formatShortMonth } from '@gut-diary/core/text/format';
 import { addMonths, type Month } from '@gut-diary/core/time/month';
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
-import { formatMonth, formatShortMonth } from '@/text/format';
-import { homeText } from '@/text/home';
 import { Button } from './Button';
 import { Chip, ChipGroup } from './Chip';
 import { Sheet, type SheetHandle } from './Sheet';
@@ -27,30 +27,31 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
     onChange(chosen);
     sheet.current?.close();
   };
+  const first = formatMonth(firstMonth ?? thisMonth);
   const shortcuts = (
     <Inline wrap>
       {firstMonth && firstMonth < thisMonth && (
         <Button
           kind="secondary"
-          label={homeText.firstEntry(formatMonth(firstMonth))}
+          label={t`First entry: ${first}`}
           onPress={() => choose(firstMonth)}
           style={{ flexGrow: 1 }}
         />
       )}
-      <Button label={homeText.thisMonth} onPress={() => choose(thisMonth)} style={{ flexGrow: 1 }} />
+      <Button label={t`This month`} onPress={() => choose(thisMonth)} style={{ flexGrow: 1 }} />
     </Inline>
   );
   return (
-    <Sheet ref={sheet} title={homeText.chooseMonth} footer={shortcuts} onClose={onClose}>
+    <Sheet ref={sheet} title={t`Choose a month`} footer={shortcuts} onClose={onClose}>
       <Stepper
-        label={homeText.year}
+        label={t({ message: 'year', comment: 'After "Increase" or "Decrease"' })}
         value={year}
         min={1901}
         max={yearOf(thisMonth)}
         format={String}
         onChange={setYear}
       />
-      <ChipGroup role="radiogroup" label={homeText.chooseMonth}>
+      <ChipGroup role="radiogroup" label={t`Choose a month`}>
         {Array.from({ length: 12 }, (_, index) => addMonths(`${year}-01`, index)).map((option) => (
           <Chip
             key={option}

@@ -1,10 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { common } from '@/text/common';
 import { IconButton } from './Button';
 import { useAnnouncement } from './Live';
 import { goBack } from './navigation';
@@ -52,7 +52,7 @@ export function Screen({ title, tab, header, action, footer, fixed, children }: 
           <Pinned>
             {header ?? (
               <Inline gap="none" wrap={tab} style={[styles.header, !tab && styles.afterBack]}>
-                {!tab && <IconButton label={common.back} icon={ChevronLeft} onPress={goBack} />}
+                {!tab && <IconButton label={t`Back`} icon={ChevronLeft} onPress={goBack} />}
                 <Heading level={1} numberOfLines={2} style={tab ? styles.title : styles.smallTitle}>
                   {title}
                 </Heading>

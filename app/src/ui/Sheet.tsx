@@ -1,11 +1,12 @@
 import BottomSheet from '@gorhom/bottom-sheet';
+import { t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Keyboard, Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { common } from '@/text/common';
 import { Button } from './Button';
+import { Notice } from './Notice';
 import { Revealer, useRevealer } from './reveal';
 import { LIST_SHEET_HEIGHT, SheetBody, type SheetList } from './SheetBody';
 import { Backdrop, Background, Footer, FooterContent, Handle } from './SheetParts';
@@ -29,12 +30,26 @@ interface Props<Item> {
   footer?: ReactNode;
   /** There is something to lose, so closing asks first. */
   unsaved?: boolean;
+  /** The user has chosen to lose it. */
+  onDiscard?: () => void;
+  /** It has opened by itself, with what was left unsaved. */
+  reopened?: boolean;
   list?: SheetList<Item>;
   ref?: Ref<SheetHandle>;
   children: ReactNode;
 }
 
-export function Sheet<Item>({ title, onClose, footer, unsaved, list, ref, children }: Props<Item>) {
+export function Sheet<Item>({
+  title,
+  onClose,
+  footer,
+  unsaved,
+  onDiscard,
+  reopened,
+  list,
+  ref,
+  children,
+}: Props<Item>) {
   const top = useSafeAreaInsets().top + space.s;
   // A point short of the top, a position that the library will not move to after the window is resized.
   const room = useWindowDimensions().height - top - 1;
@@ -63,14 +78,20 @@ export function Sheet<Item>({ title, onClose, footer, unsaved, list, ref, childr
   const dismiss = () => (unsaved ? setAsking(true) : close());
   useImperativeHandle(ref, () => ({ close }));
 
+  function discard() {
+    onDiscard?.();
+    close();
+  }
+
+  // No error in the form stands in the way of these.
   const question = (
-    <>
-      <AlertText center>{common.discard.question}</AlertText>
+    <Revealer value={null}>
+      <AlertText center>{t`Close without saving?`}</AlertText>
       <Inline>
-        <Button kind="danger" label={common.discard.confirm} onPress={close} style={styles.fill} />
-        <Button label={common.discard.keep} onPress={() => setAsking(false)} style={styles.fill} />
+        <Button kind="danger" label={t`Discard`} onPress={discard} style={styles.fill} />
+        <Button label={t`Keep editing`} onPress={() => setAsking(false)} style={styles.fill} />
       </Inline>
-    </>
+    </Revealer>
   );
 
   return (
@@ -112,6 +133,7 @@ export function Sheet<Item>({ title, onClose, footer, unsaved, list, ref, childr
                 footerComponent={Footer}
               >
                 <SheetBody title={title} list={list} footerHeight={footerHeight} onDismiss={dismiss}>
+                  {reopened && <Notice text={t`This was not saved before the app closed.`} />}
                   {children}
                 </SheetBody>
               </BottomSheet>

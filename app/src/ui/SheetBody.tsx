@@ -1,9 +1,9 @@
 import { BottomSheetScrollView, useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
+import { t } from '@lingui/core/macro';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import X from 'lucide-react-native/icons/x';
 import { use, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { common } from '@/text/common';
 import { IconButton } from './Button';
 import { Revealer } from './reveal';
 import { Inline, Stack } from './Stack';
@@ -49,7 +49,7 @@ export function SheetBody<Item>({ title, list, footerHeight, onDismiss, children
         <Heading maxFontSizeMultiplier={SCALE.pinned} style={styles.fill}>
           {title}
         </Heading>
-        <IconButton label={common.close} icon={X} color="muted" onPress={onDismiss} />
+        <IconButton label={t`Close`} icon={X} color="muted" onPress={onDismiss} />
       </Inline>
       <Stack style={styles.content}>{children}</Stack>
     </>

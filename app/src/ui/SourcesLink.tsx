@@ -1,5 +1,5 @@
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import { sourcesText } from '@/text/sources';
 import { Button } from './Button';
 import { space } from './theme';
 
@@ -7,7 +7,7 @@ import { space } from './theme';
 export const SourcesLink = () => (
   <Button
     kind="quiet"
-    label={sourcesText.link}
+    label={t`See the sources`}
     onPress={() => router.navigate('/legal/sources')}
     style={{ alignSelf: 'flex-start', marginLeft: -space.s }}
   />

@@ -1,7 +1,7 @@
+import { t } from '@lingui/core/macro';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { common } from '@/text/common';
 import { Button } from './Button';
 import { Icon, type IconShape } from './Icon';
 import { Stack } from './Stack';
@@ -48,12 +48,7 @@ export function EmptyState({
 
 export function Loading() {
   return (
-    <ActivityIndicator
-      accessible
-      aria-label={common.loading}
-      color={useColors().muted}
-      style={{ padding: space.xxl }}
-    />
+    <ActivityIndicator accessible aria-label={t`Loading`} color={useColors().muted} style={{ padding: space.xxl }} />
   );
 }
 
@@ -63,10 +58,10 @@ export function ReadFailed({ retry, level }: { retry: () => unknown; level?: 1 |
       announced
       level={level}
       icon={TriangleAlert}
-      title={common.readFailed.title}
-      text={common.readFailed.body}
+      title={t`Your diary could not be read`}
+      text={t`Nothing has been changed or deleted.`}
     >
-      <Button label={common.tryAgain} onPress={retry} />
+      <Button label={t`Try again`} onPress={retry} />
     </EmptyState>
   );
 }

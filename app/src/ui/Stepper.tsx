@@ -1,6 +1,6 @@
+import { t } from '@lingui/core/macro';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { common } from '@/text/common';
 import { IconButton } from './Button';
 import { Live } from './Live';
 import { Inline } from './Stack';
@@ -22,7 +22,7 @@ export function Stepper({ label, value, min, max, format, onChange }: Props) {
     <Inline gap="none" spread style={{ borderRadius: radius.m, backgroundColor: useColors().sunken }}>
       <IconButton
         repeats
-        label={common.decrease(label)}
+        label={t`Decrease ${label}`}
         icon={Minus}
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
@@ -34,7 +34,7 @@ export function Stepper({ label, value, min, max, format, onChange }: Props) {
       </Live>
       <IconButton
         repeats
-        label={common.increase(label)}
+        label={t`Increase ${label}`}
         icon={Plus}
         disabled={value >= max}
         onPress={() => onChange(value + 1)}

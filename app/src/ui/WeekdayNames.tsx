@@ -1,5 +1,5 @@
+import { formatWeekday } from '@gut-diary/core/text/format';
 import type { TextStyle } from 'react-native';
-import { formatWeekday } from '@/text/format';
 import { Text } from './Text';
 
 /** The seven column heads of a grid of days, from `first` (0 is Sunday). `style` sizes each like a day's cell. */

@@ -28,6 +28,8 @@ function createRevealer() {
 
   return {
     errors,
+    /** Fields that show something which their form does not hold. While there is one, the main action is refused. */
+    refusals: new Set<symbol>(),
     keep,
     reveal,
     attach: (view: object | null) => void (scrollable = view),
@@ -57,4 +59,15 @@ export function useErrorInView<Element extends HostInstance>(isError = true): Re
     return () => void revealer.errors.delete(element);
   }, [revealer, isError]);
   return ref;
+}
+
+/** For a field that cannot pass on what it shows, so that Save does not take the value from before. */
+export function useRefusal(isRefusing: boolean): void {
+  const revealer = use(Revealer);
+  useEffect(() => {
+    if (!revealer || !isRefusing) return;
+    const field = Symbol();
+    revealer.refusals.add(field);
+    return () => void revealer.refusals.delete(field);
+  }, [revealer, isRefusing]);
 }

@@ -2,7 +2,17 @@ import { dayNumber, dayNumberOf, type DayRange } from '../time/day';
 import { onePerDay } from './records/checkIn';
 import { mergeTargets, withBuiltIns } from './records/chip';
 import { settingsFrom, type Settings } from './records/settings';
-import { rulesOf, typesIn, type DiaryRecord, type Lists, type Place, type TimedRecord } from './records/types';
+import {
+  rulesOf,
+  typesIn,
+  type DiaryRecord,
+  type Lists,
+  type Place,
+  type RecordOf,
+  type TimedRecord,
+  type TypeIn,
+} from './records/types';
+import { withTickedIntakes } from './ticks';
 import { twinChips, withoutTwinMedicines, type Twins } from './twins';
 
 /** The few records that belong to no day. `chips` has archived and merged ones too, in the user's order. */
@@ -71,24 +81,43 @@ function withShownIds(records: TimedRecord[], profile: Profile): TimedRecord[] {
   });
 }
 
-/** Picks a range out of records, with the history of merged chips and of twins given to those that they joined. */
-export function sliceOf(records: readonly DiaryRecord[], range: DayRange, profile = profileOf(records)): DiarySlice {
+/** The day after a range can hold a tick that was eaten within it, and the days before can hold what explains one. */
+const TICK_MARGIN = { before: 2 * FOOD_LOOKBACK_DAYS, after: 1 };
+
+/** Picks a range out of records that are in the form of a slice. */
+function picked(records: readonly DiaryRecord[], range: DayRange, profile: Profile): DiarySlice {
   const [first, last] = [dayNumber(range.from), dayNumber(range.to)];
-  const timed = records
-    .filter((record): record is TimedRecord => {
-      if (!('at' in record)) return false;
-      const day = dayNumberOf(record, profile.settings.dayStartHour);
-      return day <= last && day >= first - (rulesOf(record.type).lingers ? FOOD_LOOKBACK_DAYS : 0);
-    })
-    .sort((a, b) => a.at - b.at);
+  const timed = records.filter((record) => {
+    if (!('at' in record)) return false;
+    const day = dayNumberOf(record, profile.settings.dayStartHour);
+    return day <= last && day >= first - (rulesOf(record.type).lingers ? FOOD_LOOKBACK_DAYS : 0);
+  });
   const dated = records
-    .flatMap((record) => ('day' in record && record.day >= range.from && record.day <= range.to ? record : []))
+    .filter((record): record is RecordOf<TypeIn<'day'>> => 'day' in record)
+    .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((a, b) => (a.day < b.day ? -1 : 1));
   const days = listsOf('day', dated);
-  const moments = listsOf('moment', withShownIds(timed, profile));
-  return { ...profile, range, ...moments, ...days, checkIns: onePerDay(days.checkIns) };
+  return { ...profile, range, ...listsOf('moment', timed), ...days, checkIns: onePerDay(days.checkIns) };
+}
+
+/**
+ * Picks a range out of stored records, with the intakes of ticked foods, and with the history of merged chips and of
+ * twins given to those that they joined.
+ */
+export function sliceOf(records: readonly DiaryRecord[], range: DayRange, profile = profileOf(records)): DiarySlice {
+  const [first, last] = [dayNumber(range.from) - TICK_MARGIN.before, dayNumber(range.to) + TICK_MARGIN.after];
+  const near = records
+    .filter((record): record is TimedRecord => {
+      const day = 'at' in record ? dayNumberOf(record, profile.settings.dayStartHour) : NaN;
+      return day >= first && day <= last;
+    })
+    .sort((a, b) => a.at - b.at);
+  const stored = listsOf('moment', near);
+  const timed = Object.values({ ...stored, ...withTickedIntakes(stored, profile.chips, shownIds(profile)) }).flat();
+  const dated: DiaryRecord[] = records.filter((record) => 'day' in record);
+  return picked(dated.concat(withShownIds(timed, profile)), range, profile);
 }
 
 /** A shorter range out of a slice that has been read already. */
 export const narrow = (slice: DiarySlice, range: DayRange): DiarySlice =>
-  sliceOf(recordsIn(slice, 'moment', 'day'), range, slice);
+  picked(recordsIn(slice, 'moment', 'day'), range, slice);

@@ -1,12 +1,11 @@
 // Two devices can each add the same food or medicine. Both records stay, and are read as one.
 import { addDays } from '../time/day';
-import { chipName, isBuiltIn, type Chip } from './records/chip';
+import { englishName, isBuiltIn, nameKey as plain, type Chip } from './records/chip';
 import type { Medicine } from './records/medicine';
 
 /** The id of each record that is left out, with the id of the one that stands for it. */
 export type Twins = Partial<Record<string, string>>;
 
-const plain = (text: string) => text.normalize().toLowerCase().replace(/\s+/g, '');
 const byId = (a: { id: string }, b: { id: string }) => (a.id < b.id ? -1 : 1);
 
 /** A built-in chip stands for its twins, and one that is offered for those that were deleted. */
@@ -14,7 +13,7 @@ export function twinChips(chips: readonly Chip[]): Twins {
   const rank = ({ id, archived }: Chip) => (isBuiltIn(id) ? 0 : archived ? 2 : 1);
   const [twins, firstNamed] = [{} as Twins, new Map<string, string>()];
   for (const chip of chips.filter(({ mergedInto }) => !mergedInto).sort((a, b) => rank(a) - rank(b) || byId(a, b))) {
-    const name = plain(chipName(chip));
+    const name = plain(englishName(chip));
     if (firstNamed.has(name)) twins[chip.id] = firstNamed.get(name);
     else firstNamed.set(name, chip.id);
   }

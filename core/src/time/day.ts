@@ -3,6 +3,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Moment } from './moment';
 /** A calendar day, "YYYY-MM-DD". Days sort as text. */
 export type Day = string;
 
+/** The days that a user can choose. Files and wrong clocks can bring entries beyond them. */
+export const [FIRST_DAY, LAST_DAY] = ['1901-01-01', '2099-12-31'] as const;
+
 /** Both ends included. */
 export interface DayRange {
   from: Day;

@@ -3,7 +3,7 @@ import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { addDays, dayCount, dayOf, weekdayOf } from '../../src/time/day';
 import { clockText, localMoment, momentAtClock, takeOffsetsFrom } from '../../src/time/moment';
 import { addMonths, monthRange, weeksOf } from '../../src/time/month';
-import { defaultWhen, momentOf, withClock } from '../../src/time/when';
+import { clockOn, defaultWhen, isTooLate, momentOf, timeText, withClock } from '../../src/time/when';
 import { moment } from '../support/diary';
 
 const ZONES = ['Europe/London', 'America/Los_Angeles', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'Pacific/Kiritimati'];
@@ -76,6 +76,29 @@ test('logging from a past day lands on that day, in any zone and with any day st
     }),
     seeded,
   );
+});
+
+test('a time chosen within a day is in that day, whenever days start', () => {
+  // Not the small hours, some of which a change of the clocks skips.
+  const times = fc.constantFrom('00:00', '03:59', '04:00', '12:00', '20:00', '23:59');
+  fc.assert(
+    fc.property(fc.constantFrom(...ZONES), minutes, times, fc.nat(23), (zone, now, time, dayStartHour) => {
+      inZone(zone);
+      const day = dayOf(localMoment(now), dayStartHour);
+      const chosen = withClock(localMoment(now), clockOn(day, time, dayStartHour));
+      expect([dayOf(chosen, dayStartHour), timeText(chosen)]).toEqual([day, time]);
+    }),
+    seeded,
+  );
+});
+
+test('a sheet takes times up to five minutes ahead, and any that its entry came with', () => {
+  const [now, soon, later] = ['09:00', '09:05', '09:06'].map((time) => moment(`2026-03-02T${time}`));
+  expect([isTooLate(soon, now.at), isTooLate(later, now.at), isTooLate(later, now.at, later)]).toEqual([
+    false,
+    true,
+    false,
+  ]);
 });
 
 test('a month grid holds each day once, under its weekday', () => {

@@ -1,20 +1,10 @@
 import type { CheckIn } from '@gut-diary/core/diary/records/checkIn';
-import { NOTE_LIMIT } from '@gut-diary/core/diary/edits/logEvent';
-import { checkInText as text } from '@/text/checkIn';
-import { formatNumber } from '@/text/format';
+import { formatNumber } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import { Labelled } from '@/ui/Card';
 import { Chip, Choice } from '@/ui/Chip';
-import { Field } from '@/ui/Field';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-
-const PAIN = Array.from({ length: 11 }, (_, value) => ({
-  value,
-  label: formatNumber(value),
-  spokenLabel: text.painLevel(value),
-}));
-const SEVERITIES = text.severities.map((label, value) => ({ value, label }));
-const REASONS = (['illness', 'travel', 'other'] as const).map((value) => ({ value, label: text.reasons[value] }));
 
 interface Props {
   checkIn: CheckIn;
@@ -23,14 +13,27 @@ interface Props {
 }
 
 export function CheckInFields({ checkIn, hasStools, onChange }: Props) {
+  const pains = Array.from({ length: 11 }, (_, pain) => ({
+    value: pain,
+    label: formatNumber(pain),
+    spokenLabel: t`Pain ${pain} of 10`,
+  }));
+  const severities = [
+    t({ message: 'None', context: 'symptom' }),
+    t({ message: 'Mild', context: 'symptom' }),
+    t({ message: 'Moderate', context: 'symptom' }),
+    t({ message: 'Severe', context: 'symptom' }),
+  ].map((label, value) => ({ value, label }));
+
   const question = <Key extends 'pain' | 'bloating' | 'nausea' | 'leftOut'>(
     key: Key,
+    label: string,
     options: { value: NonNullable<CheckIn[Key]>; label: string }[],
   ) => (
-    <Labelled label={text[key]}>
+    <Labelled label={label}>
       <Choice
         fill={key !== 'pain'}
-        label={text[key]}
+        label={label}
         options={options}
         value={checkIn[key] ?? null}
         onChange={(value) => onChange({ [key]: value })}
@@ -42,30 +45,30 @@ export function CheckInFields({ checkIn, hasStools, onChange }: Props) {
   return (
     <>
       <Text variant="small" color="muted">
-        {text.intro}
+        {t`All of this is optional. Tap an answer again to clear it.`}
       </Text>
       <Inline wrap>
         {!hasStools && (
           <Chip
-            label={text.noStool}
+            label={t`No bowel movement`}
             checked={checkIn.noStool}
             onPress={() => onChange({ noStool: !checkIn.noStool })}
           />
         )}
-        <Chip label={text.period} checked={checkIn.period} onPress={() => onChange({ period: !checkIn.period })} />
+        <Chip
+          label={t({ message: 'Period', context: 'menstruation' })}
+          checked={checkIn.period}
+          onPress={() => onChange({ period: !checkIn.period })}
+        />
       </Inline>
-      {question('pain', PAIN)}
-      {question('bloating', SEVERITIES)}
-      {question('nausea', SEVERITIES)}
-      {question('leftOut', REASONS)}
-      <Field
-        label={text.note}
-        value={checkIn.note}
-        // A longer note from a file is never cut.
-        maxLength={Math.max(NOTE_LIMIT, checkIn.note.length)}
-        multiline
-        onChangeText={(note) => onChange({ note })}
-      />
+      {question('pain', t`Worst pain, 0 (none) to 10 (worst imaginable)`, pains)}
+      {question('bloating', t`Bloating`, severities)}
+      {question('nausea', t`Nausea`, severities)}
+      {question('leftOut', t`Leave this day out of the trigger analysis`, [
+        { value: 'illness', label: t`Illness` },
+        { value: 'travel', label: t`Travel` },
+        { value: 'other', label: t`Other reason` },
+      ])}
     </>
   );
 }

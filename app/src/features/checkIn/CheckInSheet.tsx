@@ -1,67 +1,54 @@
 import { answerCheckIn } from '@gut-diary/core/diary/edits/checkIn';
-import { blankCheckIn, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
-import type { Day } from '@gut-diary/core/time/day';
-import { useRef, useState } from 'react';
+import { isNoteTooLong } from '@gut-diary/core/diary/edits/note';
+import { blankCheckIn } from '@gut-diary/core/diary/records/checkIn';
+import { formatDay } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
+import { useRef } from 'react';
+import { useDraft } from '@/state/draft';
 import { useSlice } from '@/state/query';
-import { useSave } from '@/state/save';
-import { checkInText as text } from '@/text/checkIn';
-import { common } from '@/text/common';
+import type { Opened } from '@/state/sheets';
 import { Button } from '@/ui/Button';
+import { NoteField } from '@/ui/NoteField';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { ReadFailed } from '@/ui/States';
 import { CheckInFields } from './CheckInFields';
 
-interface Props {
-  request: { day: Day };
-  onClose: () => void;
-}
-
-export function CheckInSheet({ request: { day }, onClose }: Props) {
-  const save = useSave();
+export function CheckInSheet({ request, onClose }: { request: Opened<'checkIn'>; onClose: () => void }) {
+  const { day } = request;
   const sheet = useRef<SheetHandle>(null);
   const { data: slice, failed, retry } = useSlice({ from: day, to: day });
-  const [changes, setChanges] = useState<Partial<CheckIn>>({});
-  // As it was when typing began, so that a note which arrives meanwhile is kept too.
-  const [seen, setSeen] = useState<CheckIn>();
+  const draft = useDraft(request, slice?.checkIns[0] ?? blankCheckIn(day));
+  const { value: checkIn, seen } = draft;
+  const date = formatDay(day);
+  const title = t`Check in, ${date}`;
 
   if (failed)
     return (
-      <Sheet title={text.title(day)} onClose={onClose}>
+      <Sheet title={title} onClose={onClose} {...draft.guard}>
         <ReadFailed retry={retry} />
       </Sheet>
     );
-  if (slice?.range.from !== day) return null;
-
-  const stored = slice.checkIns[0] ?? blankCheckIn(day);
-  const checkIn = { ...stored, ...changes };
+  if (!slice) return null;
   const hasStools = slice.events.some(({ kind }) => kind === 'bowel');
 
   async function submit() {
-    const answers = {
-      ...changes,
-      ...(hasStools && { noStool: false }),
-      ...(changes.note && { note: changes.note.trim() }),
-    };
-    if (await save((writer) => answerCheckIn(writer, day, answers, seen && { ...stored, note: seen.note }), text.saved))
+    if (isNoteTooLong(checkIn.note, seen.note)) return;
+    const note = checkIn.note === seen.note ? seen.note : checkIn.note.trim();
+    const answers = { ...checkIn, note, noStool: checkIn.noStool && !hasStools };
+    if (await draft.save((writer) => answerCheckIn(writer, day, answers, seen), t`Check-in saved`))
       sheet.current?.close();
   }
 
   return (
     <Sheet
       ref={sheet}
-      title={text.title(day)}
+      title={title}
       onClose={onClose}
-      unsaved={checkIn.note.trim() !== stored.note.trim()}
-      footer={<Button large label={common.save} onPress={submit} />}
+      {...draft.guard}
+      footer={<Button large label={t`Save`} onPress={submit} />}
     >
-      <CheckInFields
-        checkIn={checkIn}
-        hasStools={hasStools}
-        onChange={(change) => {
-          if ('note' in change) setSeen(seen ?? stored);
-          setChanges((earlier) => ({ ...earlier, ...change }));
-        }}
-      />
+      <CheckInFields checkIn={checkIn} hasStools={hasStools} onChange={draft.change} />
+      <NoteField value={checkIn.note} original={seen.note} onChange={(note) => draft.change({ note })} />
     </Sheet>
   );
 }

@@ -1,94 +1,127 @@
 import { dayLogs, emptyDayLog } from '@gut-diary/core/diary/days';
 import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { addDays, type Day } from '@gut-diary/core/time/day';
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { formatDate, formatDay, formatLongDay } from '@gut-diary/core/text/format';
+import { addDays, dayOf, FIRST_DAY, LAST_DAY, type Day } from '@gut-diary/core/time/day';
+import { localMoment } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
+import { Redirect, router, useLocalSearchParams, useNavigation } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
+import { useProfile } from '@/state/diary';
 import { useSlice } from '@/state/query';
-import { openSheet } from '@/state/sheets';
-import { checkInSummary } from '@/text/checkIn';
-import { dayText } from '@/text/day';
-import { formatDate, formatLongDay, formatDay } from '@/text/format';
+import { openSheet, type SheetRequest } from '@/state/sheets';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { LogButtons } from '@/ui/LogButtons';
 import { Screen } from '@/ui/Screen';
 import { Inline } from '@/ui/Stack';
 import { EmptyState, Loaded } from '@/ui/States';
+import { IntakeSheet, type IntakeRequest } from './IntakeSheet';
 import { Timeline } from './Timeline';
+import { checkInFacts } from './words';
 
 /** `urgent` goes above the entries. */
 export function DayScreen({ urgent }: { urgent: ReactNode }) {
   const { data: day } = daySchema.safeParse(useLocalSearchParams().day);
-  return day ? <DayPage day={day} urgent={urgent} /> : <Redirect href="/" />;
+  // No record can be older.
+  return day && day >= '1900-01-01' ? <DayPage day={day} urgent={urgent} /> : <Redirect href="/" />;
+}
+
+/** On any other day, what a wrong clock or a file has put there can still be corrected. */
+const takesEntries = (day: Day, today: Day) => day >= FIRST_DAY && day <= today;
+
+/** Today's page stays today's when midnight passes, as Home does. */
+function useFollowToday(day: Day, today: Day): void {
+  const navigation = useNavigation<{ setParams(params: { day: Day }): void }>();
+  const wasToday = useRef(today);
+  useEffect(() => {
+    if (day === wasToday.current && day !== today) navigation.setParams({ day: today });
+    wasToday.current = today;
+  }, [day, today, navigation]);
 }
 
 function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
   const today = useToday();
-  const query = useSlice({ from: day, to: day });
+  const { dayStartHour } = useProfile().settings;
   const [previous, next] = [addDays(day, -1), addDays(day, 1)];
-  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  // A food of this day can be a tick on an entry of the next.
+  const query = useSlice({ from: day, to: day < LAST_DAY ? next : day });
+  const [editing, setEditing] = useState<IntakeRequest | null>(null);
+  const [previousDay, nextDay] = [formatDay(previous), day < today ? formatDay(next) : null];
+  useFollowToday(day, today);
+
+  // `today` can be a minute behind.
+  const add = (request: SheetRequest) =>
+    openSheet({ ...request, day: day === today ? dayOf(localMoment(Date.now()), dayStartHour) : day });
 
   return (
     <Screen
-      title={isThisYear ? formatLongDay(day) : formatDate(day)}
+      title={day.slice(0, 4) === today.slice(0, 4) ? formatLongDay(day) : formatDate(day)}
       footer={
-        <LogButtons
-          onEvent={(kind) => openSheet({ name: 'event', kind, day })}
-          onFood={() => openSheet({ name: 'food', day })}
-        />
+        takesEntries(day, today) && (
+          <LogButtons onEvent={(kind) => add({ name: 'event', kind })} onFood={() => add({ name: 'food' })} />
+        )
       }
     >
       {urgent}
-      <Loaded query={query}>{(slice) => <Entries slice={slice} />}</Loaded>
+      <Loaded query={query}>{(slice) => <Entries slice={slice} onEditIntake={setEditing} />}</Loaded>
       <Inline spread wrap>
-        <Button
-          kind="quiet"
-          icon={ChevronLeft}
-          label={formatDay(previous)}
-          spokenLabel={dayText.previous(formatDay(previous))}
-          onPress={() => router.setParams({ day: previous })}
-        />
-        {day < today && (
+        {day > FIRST_DAY && (
+          <Button
+            kind="quiet"
+            icon={ChevronLeft}
+            label={previousDay}
+            spokenLabel={t`Previous day, ${previousDay}`}
+            onPress={() => router.setParams({ day: previous })}
+          />
+        )}
+        {nextDay && (
           <Button
             kind="quiet"
             icon={ChevronRight}
-            label={formatDay(next)}
-            spokenLabel={dayText.next(formatDay(next))}
+            label={nextDay}
+            spokenLabel={t`Next day, ${nextDay}`}
             onPress={() => router.setParams({ day: next })}
             style={{ flexDirection: 'row-reverse' }}
           />
         )}
       </Inline>
+      {editing && <IntakeSheet {...editing} onClose={() => setEditing(null)} />}
     </Screen>
   );
 }
 
-function Entries({ slice }: { slice: DiarySlice }) {
+function Entries({ slice, onEditIntake }: { slice: DiarySlice; onEditIntake: (request: IntakeRequest) => void }) {
   const day = slice.range.from;
-  const log = dayLogs(slice)[0] ?? emptyDayLog(day);
+  const isOpen = takesEntries(day, useToday());
+  const log = dayLogs(slice).find((logged) => logged.day === day) ?? emptyDayLog(day);
   const { checkIn } = log;
-  const summary = checkIn && [checkInSummary(checkIn, log.stools.length > 0), checkIn.note].filter(Boolean).join('\n');
-  const hasEntries = slice.events.length + log.consumptions.length + log.doses.length > 0;
+  const summary = checkIn && [checkInFacts(checkIn, log.stools.length > 0), checkIn.note].filter(Boolean).join('\n');
   return (
     <>
-      {hasEntries && <Timeline slice={slice} log={log} />}
-      {!hasEntries && !summary && (
-        <EmptyState icon={NotebookPen} title={dayText.empty.title} text={dayText.empty.body} />
-      )}
-      <List>
-        <Row
-          icon={ClipboardCheck}
-          title={summary ? dayText.checkedIn : dayText.checkIn}
-          detail={summary || dayText.checkInHint}
-          onPress={() => openSheet({ name: 'checkIn', day })}
+      {log.timed.length > 0 && <Timeline slice={slice} log={log} onEditIntake={onEditIntake} />}
+      {!log.timed.length && !summary && (
+        <EmptyState
+          icon={NotebookPen}
+          title={t`Nothing logged`}
+          text={isOpen ? t`Whatever you add here is saved to this day.` : t`Nothing can be added to this day.`}
         />
-      </List>
+      )}
+      {(summary || isOpen) && (
+        <List>
+          <Row
+            icon={ClipboardCheck}
+            title={summary ? t`Check-in` : t`Check in`}
+            detail={summary || t`Pain, bloating, or no bowel movement`}
+            onPress={() => openSheet({ name: 'checkIn', day })}
+          />
+        </List>
+      )}
     </>
   );
 }

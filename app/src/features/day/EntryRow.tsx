@@ -1,9 +1,8 @@
+import { t } from '@lingui/core/macro';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { common } from '@/text/common';
-import { dayText } from '@/text/day';
 import { IconButton } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
@@ -28,7 +27,7 @@ interface Props {
 export function EntryRow({ time, picture, title, lines, note, prominent, onEdit, onDelete }: Props) {
   const styles = useStyles();
   const shownLines = lines.filter(Boolean);
-  const name = `${title}, ${time}`;
+  const labels = { edit: t`Edit`, delete: t`Delete` };
 
   const row = useRef<SwipeableMethods>(null);
   // Until then the actions are out of a keyboard's and a screen reader's way. A tap on an open row only shuts it.
@@ -38,7 +37,7 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
   const actions = (['edit', 'delete'] as const).map((kind) => (
     <Tap
       key={kind}
-      label={common[kind]}
+      label={labels[kind]}
       onPress={() => {
         row.current?.close();
         (kind === 'edit' ? onEdit : onDelete)();
@@ -46,7 +45,7 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
       style={[styles.action, styles[kind]]}
     >
       <Text variant="label" color="onAccent">
-        {common[kind]}
+        {labels[kind]}
       </Text>
     </Tap>
   ));
@@ -61,7 +60,7 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
     >
       <View style={styles.row}>
         <Tap
-          label={[dayText.editSpoken(name), ...shownLines, note].filter(Boolean).join('. ')}
+          label={[t`Edit ${title}, ${time}`, ...shownLines, note].filter(Boolean).join('. ')}
           onPress={() => !isSwiped && onEdit()}
           style={styles.entry}
         >
@@ -79,7 +78,7 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
           </Stack>
         </Tap>
         <IconButton
-          label={dayText.deleteSpoken(name)}
+          label={t`Delete ${title}, ${time}`}
           icon={Trash}
           color="outline"
           onPress={() => !isSwiped && onDelete()}

@@ -1,16 +1,18 @@
-import { chipName, offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
-import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import { amend } from '@gut-diary/core/diary/edits/amend';
+import { retimed } from '@gut-diary/core/diary/edits/intakes';
+import { offeredChips, type Chip } from '@gut-diary/core/diary/records/chip';
+import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { Dose } from '@gut-diary/core/diary/records/medicine';
-import type { Moment } from '@gut-diary/core/time/moment';
+import { changedFields } from '@gut-diary/core/diary/store/revise';
+import { dayOf } from '@gut-diary/core/time/day';
 import { isTooLate } from '@gut-diary/core/time/when';
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
-import { useNow } from '@/state/clock';
+import { useNow, useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useRemove, useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { dayText } from '@/text/day';
-import { entryText } from '@/text/entry';
+import { foodLabel } from '@/text/entry';
+import { savedText } from '@/text/when';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Choice } from '@/ui/Chip';
@@ -19,66 +21,68 @@ import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
 import { MomentFields } from '@/ui/WhenPicker';
 
-type Intake = Consumption | Dose;
-
-/** A time that the user sets is no longer a guess, and an early stop belonged to the old time. */
-const retimed = (intake: Intake, moment: Moment): Intake =>
-  intake.type === 'dose' ? { ...intake, ...moment } : { ...intake, ...moment, approximate: false, stoppedAt: null };
+export interface IntakeRequest {
+  intake: Consumption | Dose;
+  title: string;
+}
 
 /** Edits a food or a dose of medicine. */
-export function IntakeSheet({
-  intake: original,
-  title,
-  onClose,
-}: {
-  intake: Intake;
-  title: string;
-  onClose: () => void;
-}) {
-  const { chips } = useProfile();
-  const now = useNow();
-  const save = useSave();
-  const remove = useRemove();
+export function IntakeSheet({ intake: original, title, onClose }: IntakeRequest & { onClose: () => void }) {
+  const { chips, settings } = useProfile();
+  const { dayStartHour } = settings;
+  const [now, today, save, remove] = [useNow(), useToday(), useSave(), useRemove()];
   const sheet = useRef<SheetHandle>(null);
   const [intake, setIntake] = useState(original);
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
-  const isFuture = intake.at !== original.at && isTooLate(intake, now);
+  const isFuture = isTooLate(intake, now, original);
+  const chip = chips.find(({ id }) => intake.type === 'consumption' && id === intake.chipId);
+
+  function submit() {
+    if (isFuture) return;
+    const isRetimed = intake.type === 'consumption' && intake.at !== original.at;
+    const edited = isRetimed ? retimed(intake, Date.now()) : intake;
+    const day = dayOf(intake, dayStartHour);
+    const toast =
+      day === dayOf(original, dayStartHour)
+        ? t`Changes saved`
+        : savedText(chip ? foodLabel(chip) : title, { day, today });
+    return closeAfter(save((writer) => amend(writer, original, edited), toast));
+  }
 
   const footer = (
     <Inline>
-      <Button
-        large
-        kind="danger"
-        label={common.delete}
-        onPress={() => closeAfter(remove([intake.id], dayText.deleted))}
-      />
-      <Button
-        large
-        label={common.save}
-        disabled={isFuture}
-        onPress={() => closeAfter(save((writer) => amend(writer, original, intake), dayText.saved))}
-        style={{ flex: 1 }}
-      />
+      <Button large kind="danger" label={t`Delete`} onPress={() => closeAfter(remove([intake.id], t`Entry deleted`))} />
+      <Button large label={t`Save`} onPress={submit} style={{ flex: 1 }} />
     </Inline>
   );
 
   return (
-    <Sheet ref={sheet} title={title} footer={footer} onClose={onClose}>
-      <MomentFields value={intake} now={now} onChange={(moment) => setIntake(retimed(intake, moment))} />
+    <Sheet
+      ref={sheet}
+      title={title}
+      footer={footer}
+      unsaved={changedFields(original, intake).length > 0}
+      onClose={onClose}
+    >
+      <MomentFields
+        onPage
+        {...{ moment: intake, now, isFuture, dayStartHour }}
+        onChange={(moment) => setIntake({ ...intake, ...moment })}
+      />
       {intake.type === 'dose' ? (
         <Field
-          label={dayText.amount}
+          label={t({ message: 'Amount', comment: 'Of a medicine' })}
           value={intake.amount}
-          maxLength={60}
+          maxLength={Math.max(60, intake.amount.length)}
           onChangeText={(amount) => setIntake({ ...intake, amount })}
         />
       ) : (
-        <Labelled label={dayText.food}>
+        <Labelled label={t`Food`}>
           <Choice<Chip>
-            label={dayText.food}
-            options={offeredChips(chips).map((chip) => ({ value: chip, label: entryText.chip(chipName(chip)) }))}
-            value={chips.find(({ id }) => id === intake.chipId) ?? null}
-            onChange={(chip) => setIntake({ ...intake, chipId: chip.id, hours: chip.digestionHours })}
+            label={t`Food`}
+            options={offeredChips(chips).map((option) => ({ value: option, label: foodLabel(option) }))}
+            value={chip ?? null}
+            onChange={({ id, digestionHours }) => setIntake({ ...intake, chipId: id, hours: digestionHours })}
           />
         </Labelled>
       )}

@@ -1,27 +1,28 @@
-import { chipName } from '@gut-diary/core/diary/records/chip';
-import type { Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { DayLog } from '@gut-diary/core/diary/days';
+import { amendTick } from '@gut-diary/core/diary/edits/ticks';
+import { foodsOf } from '@gut-diary/core/diary/foods';
+import { chipName } from '@gut-diary/core/diary/records/chip';
+import { activeUntil, type Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import type { TimedRecord } from '@gut-diary/core/diary/records/types';
-import { foodsOf } from '@gut-diary/core/diary/foods';
-import type { Dose } from '@gut-diary/core/diary/records/medicine';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { capitalised } from '@gut-diary/core/text/capitalised';
+import { formatTime } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pill from 'lucide-react-native/icons/pill';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wind from 'lucide-react-native/icons/wind';
-import { useState, type ComponentProps } from 'react';
-import { useRemove } from '@/state/save';
+import type { ComponentProps } from 'react';
+import { useRemove, useWithUndo } from '@/state/save';
 import { openSheet } from '@/state/sheets';
-import { dayText } from '@/text/day';
-import { entryText } from '@/text/entry';
-import { formatTime } from '@/text/format';
 import { BristolPicture } from '@/ui/BristolPicture';
 import { Icon } from '@/ui/Icon';
 import { List } from '@/ui/List';
 import { EntryRow, PICTURE_SIZE } from './EntryRow';
-import { IntakeSheet } from './IntakeSheet';
+import type { IntakeRequest } from './IntakeSheet';
+import { eventFacts, eventTitle, facts } from './words';
 
 type Row = Pick<ComponentProps<typeof EntryRow>, 'time' | 'title' | 'picture' | 'lines'>;
 
@@ -42,58 +43,74 @@ function rowOf(record: TimedRecord, slice: DiarySlice): Row {
   const time = formatTime(record);
   switch (record.type) {
     case 'event': {
-      const foods = namesOf(foodsOf(record, slice.consumptions));
+      const foods = namesOf(foodsOf(record, slice.consumptions)).join(', ');
       return {
-        time: record.untimed ? dayText.untimed : time,
-        title: dayText.eventTitle(record),
+        time: record.untimed ? t`Time not recorded` : time,
+        title: eventTitle(record),
         picture: pictureOf(record),
-        lines: [dayText.eventFacts(record), foods.length ? dayText.withFoods(foods) : ''],
+        lines: [eventFacts(record), foods && t`After ${foods}`],
       };
     }
     case 'consumption': {
-      const [title = record.words || dayText.unknownFood] = namesOf([record.chipId]);
+      const [title = record.words || t`Food`] = namesOf([record.chipId]);
+      const isStopped = activeUntil(record) === record.stoppedAt;
       return {
-        time: record.approximate ? dayText.about(time) : time,
-        title: entryText.chip(title),
+        time: record.approximate ? `~${time}` : time,
+        title: capitalised(title),
         picture: <Icon shape={Utensils} color="muted" />,
-        lines: [record.words.toLowerCase() === title.toLowerCase() ? '' : record.words, dayText.foodFacts(record)],
+        lines: [
+          record.words.toLowerCase() === title.toLowerCase() ? '' : record.words,
+          facts(record.recalled && t`Ticked while logging`, isStopped && t`Stopped early`),
+        ],
       };
     }
     case 'dose':
       return {
         time,
-        title: slice.medicines.find(({ id }) => id === record.medicineId)?.name ?? dayText.unknownMedicine,
+        title: slice.medicines.find(({ id }) => id === record.medicineId)?.name ?? t`Medicine`,
         picture: <Icon shape={Pill} color="muted" />,
         lines: [record.amount],
       };
   }
 }
 
-export function Timeline({ slice, log }: { slice: DiarySlice; log: DayLog }) {
-  const remove = useRemove();
-  const [editing, setEditing] = useState<{ intake: Consumption | Dose; title: string } | null>(null);
+const isTick = (record: TimedRecord): record is Consumption & { tickedOn: string } => 'tickedOn' in record;
+
+interface Props {
+  slice: DiarySlice;
+  log: DayLog;
+  onEditIntake: (request: IntakeRequest) => void;
+}
+
+export function Timeline({ slice, log, onEditIntake }: Props) {
+  const [remove, withUndo] = [useRemove(), useWithUndo()];
+
+  // A ticked food is part of its entry, and is corrected there.
+  function edit(record: TimedRecord, title: string) {
+    const owner = isTick(record) ? slice.events.find(({ id }) => id === record.tickedOn) : record;
+    if (owner?.type === 'event') openSheet({ name: 'event', kind: owner.kind, event: owner });
+    else if (owner) onEditIntake({ intake: owner, title });
+  }
+
   return (
-    <>
-      <List>
-        {log.timed.map((record) => {
-          const row = rowOf(record, slice);
-          return (
-            <EntryRow
-              key={record.id}
-              {...row}
-              note={record.type === 'event' ? record.note : ''}
-              prominent={record.type === 'event'}
-              onEdit={() =>
-                record.type === 'event'
-                  ? openSheet({ name: 'event', kind: record.kind, event: record })
-                  : setEditing({ intake: record, title: row.title })
-              }
-              onDelete={() => remove([record.id], dayText.deleted)}
-            />
-          );
-        })}
-      </List>
-      {editing && <IntakeSheet {...editing} onClose={() => setEditing(null)} />}
-    </>
+    <List>
+      {log.timed.map((record) => {
+        const row = rowOf(record, slice);
+        return (
+          <EntryRow
+            key={record.id}
+            {...row}
+            note={record.type === 'event' ? record.note : ''}
+            prominent={record.type === 'event'}
+            onEdit={() => edit(record, row.title)}
+            onDelete={() =>
+              isTick(record)
+                ? withUndo((writer) => amendTick(writer, record, null), t`Food unticked`)
+                : remove([record.id], t`Entry deleted`)
+            }
+          />
+        );
+      })}
+    </List>
   );
 }

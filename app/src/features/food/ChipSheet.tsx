@@ -1,4 +1,7 @@
+import { amend } from '@gut-diary/core/diary/edits/amend';
+import { labelProblem, newChip, separateChip, type LabelProblem } from '@gut-diary/core/diary/edits/chips';
 import {
+  CHIP_LABEL_LIMIT,
   chipName,
   DEFAULT_DIGESTION_HOURS,
   isBuiltIn,
@@ -6,8 +9,8 @@ import {
   offeredChips,
   type Chip,
 } from '@gut-diary/core/diary/records/chip';
-import { labelProblem, newChip } from '@gut-diary/core/diary/edits/chips';
-import { amend } from '@gut-diary/core/diary/edits/amend';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Merge from 'lucide-react-native/icons/merge';
@@ -15,10 +18,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useProfile } from '@/state/diary';
-import { useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { entryText } from '@/text/entry';
-import { foodText } from '@/text/food';
+import { useAmendWithUndo, useSave } from '@/state/save';
+import { foodLabel } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Choice } from '@/ui/Chip';
@@ -26,11 +27,9 @@ import { Field } from '@/ui/Field';
 import { List, Row } from '@/ui/List';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
-import { Text } from '@/ui/Text';
+import { ErrorText, Text } from '@/ui/Text';
 
-const text = foodText.chips;
-
-/** A chip to edit, or the name to start a new one with. */
+/** A chip to edit, a merged one to separate under another name, or the name to start a new one with. */
 export type ChipRequest = { chip: Chip; label?: never } | { chip?: never; label: string };
 
 interface Props {
@@ -40,42 +39,51 @@ interface Props {
   onLeave: () => void;
 }
 
+const problemText = (problem: LabelProblem) =>
+  ({
+    empty: t`Give the chip a name.`,
+    tooLong: t`A name can have ${CHIP_LABEL_LIMIT} characters.`,
+    taken: t`Another chip has that name.`,
+  })[problem];
+
 export function ChipSheet({ request, onClose, onLeave }: Props) {
   const { chip } = request;
   const { chips } = useProfile();
-  const save = useSave();
+  const [save, amendWithUndo] = [useSave(), useAmendWithUndo()];
   const sheet = useRef<SheetHandle>(null);
   const [id] = useState(newId);
-  const firstLabel = chip ? chipName(chip) : request.label;
-  const [label, setLabel] = useState(firstLabel);
-  const [digestionHours, setDigestionHours] = useState(chip?.digestionHours ?? DEFAULT_DIGESTION_HOURS);
-  const [merge, setMerge] = useState<{ into: string | null } | null>(null);
-  const [error, setError] = useState<string | null>(null);
+  const [food, firstHours] = chip ? [chipName(chip), chip.digestionHours] : [request.label, DEFAULT_DIGESTION_HOURS];
+  const [label, setLabel] = useState(food);
+  const [digestionHours, setDigestionHours] = useState(firstHours);
+  const [merge, setMerge] = useState<{ into: string | null; refused?: boolean } | null>(null);
+  const [problem, setProblem] = useState<LabelProblem | null>(null);
   const isCustom = !chip || !isBuiltIn(chip.id);
+  const isSeparating = Boolean(chip?.mergedInto);
+  const isChanged = label !== food || digestionHours !== firstHours;
+  const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
 
-  const store = async (changed: Chip, toast: string) =>
-    (await save((writer) => (chip ? amend(writer, chip, changed) : writer.put([changed])), toast)) &&
-    sheet.current?.close();
-
-  function submit() {
-    if (chip && merge?.into) return store({ ...chip, mergedInto: merge.into }, text.merged);
-    const problem =
-      chip && label === chipName(chip)
-        ? null
-        : labelProblem(
-            chips.filter((other) => other.id !== id),
-            label,
-            chip?.id,
-          );
-    setError(problem && text.problem[problem]);
-    if (!problem)
-      return store(
-        chip ? { ...chip, ...(isCustom && { label }), digestionHours } : newChip(chips, id, label, digestionHours),
-        text.saved,
-      );
+  function store(writer: Writer) {
+    if (!chip) return writer.put([newChip(chips, id, label, digestionHours)]);
+    if (isSeparating) return separateChip(writer, chip, label);
+    return amend(writer, chip, { ...chip, ...(isCustom && { label }), digestionHours });
   }
 
-  function startTest(chipId: string) {
+  /** True once it is stored. */
+  async function saveChip(): Promise<boolean> {
+    const others = chips.filter((other) => other.id !== id);
+    const found = chip && !isSeparating && label === food ? null : labelProblem(others, label, chip?.id);
+    setProblem(found);
+    return !found && save(store, isSeparating ? t`Chip separated` : t`Chip saved`);
+  }
+
+  function submit() {
+    if (!chip || !merge) return closeAfter(saveChip());
+    if (!merge.into) return setMerge({ into: null, refused: true });
+    return closeAfter(save((writer) => amend(writer, chip, { ...chip, mergedInto: merge.into }), t`Chips merged`));
+  }
+
+  async function startTest(chipId: string) {
+    if (isChanged && !(await saveChip())) return;
     onLeave();
     router.navigate(`/food-test/new?chip=${encodeURIComponent(chipId)}`);
   }
@@ -83,59 +91,65 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   return (
     <Sheet
       ref={sheet}
-      title={chip ? entryText.chip(chipName(chip)) : text.add}
-      unsaved={label !== firstLabel}
+      title={chip ? foodLabel(chip) : t`New chip`}
+      unsaved={isChanged || Boolean(merge?.into)}
       onClose={onClose}
-      footer={<Button large label={common.save} onPress={submit} />}
+      footer={<Button large label={t`Save`} onPress={submit} />}
     >
-      {chip && merge ? (
-        <Labelled label={text.mergeNote(chipName(chip))}>
+      {merge ? (
+        <Labelled label={t`Everything recorded as ${food} will count as the chip that you choose.`}>
           <Choice
-            label={text.mergeInto}
+            label={t`Merge into`}
             options={offeredChips(chips).flatMap((other) =>
-              other.id === chip.id ? [] : { value: other.id, label: entryText.chip(chipName(other)) },
+              other.id === chip?.id ? [] : { value: other.id, label: foodLabel(other) },
             )}
             value={merge.into}
             onChange={(into) => setMerge({ into })}
           />
+          {merge.refused && <ErrorText>{t`Choose the chip to merge it into.`}</ErrorText>}
         </Labelled>
       ) : (
         <>
           {isCustom && (
             <Field
-              label={text.name}
+              label={t`Name`}
+              hint={isSeparating ? t`Another chip now has this name. Choose a new one to separate it.` : undefined}
               value={label}
               onChangeText={setLabel}
-              error={error}
+              error={problem && problemText(problem)}
               onSubmitEditing={() => void submit()}
             />
           )}
-          <Labelled label={text.hours}>
-            <Stepper
-              label={text.hoursSpoken}
-              value={digestionHours}
-              min={1}
-              max={MAX_DIGESTION_HOURS}
-              format={common.hours}
-              onChange={setDigestionHours}
-            />
-            {chip && (
-              <Text variant="small" color="muted">
-                {text.hoursNote}
-              </Text>
-            )}
-          </Labelled>
-          {chip && (
+          {!isSeparating && (
+            <Labelled label={t`Stays active for`}>
+              <Stepper
+                label={t({ message: 'digestion hours', comment: 'After "Increase" or "Decrease"' })}
+                value={digestionHours}
+                min={1}
+                max={MAX_DIGESTION_HOURS}
+                format={(hours) => plural(hours, { one: '# hour', other: '# hours' })}
+                onChange={setDigestionHours}
+              />
+              {chip && (
+                <Text variant="small" color="muted">
+                  {t`Applies to what you record from now on.`}
+                </Text>
+              )}
+            </Labelled>
+          )}
+          {chip && !isSeparating && (
             <List>
-              <Row icon={FlaskConical} title={text.test} onPress={() => startTest(chip.id)} />
-              {isCustom && <Row icon={Merge} title={text.merge} onPress={() => setMerge({ into: null })} />}
+              <Row icon={FlaskConical} title={t`Test this food`} onPress={() => startTest(chip.id)} />
+              {isCustom && (
+                <Row icon={Merge} title={t`Merge into another chip`} onPress={() => setMerge({ into: null })} />
+              )}
               {isCustom && (
                 <Row
                   icon={Trash}
-                  title={text.delete}
-                  detail={text.deleteNote}
+                  title={t`Delete chip`}
+                  detail={t`Past entries keep it`}
                   danger
-                  onPress={() => store({ ...chip, archived: true }, text.deleted)}
+                  onPress={() => closeAfter(amendWithUndo(chip, { ...chip, archived: true }, t`Chip deleted`))}
                 />
               )}
             </List>

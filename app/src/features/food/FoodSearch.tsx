@@ -1,7 +1,7 @@
-import { chipNamed, isBuiltIn, offeredChips } from '@gut-diary/core/diary/records/chip';
+import { chipNamed, offeredChips } from '@gut-diary/core/diary/records/chip';
+import { t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { useProfile } from '@/state/diary';
-import { foodText } from '@/text/food';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
@@ -30,17 +30,20 @@ export function FoodSearch({ meal, onKeep }: { meal: Meal; onKeep: (label: strin
   const [typed, setTyped] = useState('');
   const words = typed.trim();
   const chipIds = useChipsFor(words);
-  const isOwnMatch = ({ id, label }: (typeof offered)[number]) =>
-    !isBuiltIn(id) && label?.toLowerCase() === words.toLowerCase();
-  const items = offered.filter((chip) => chipIds?.includes(chip.id) || isOwnMatch(chip)).map(foodItem);
-  const { record, none, unknown } = foodText.search;
-  const answer = items.length ? record(items.map(({ label }) => label)) : chipIds ? none : unknown;
+  const named = chipNamed(offered, words);
+  const items = offered.filter((chip) => chipIds?.includes(chip.id) || chip === named).map(foodItem);
+  const foods = items.map(({ label }) => label).join(' + ');
+  const answer = foods
+    ? t`Record ${foods}`
+    : chipIds
+      ? t`That usually belongs to none of the built-in chips.`
+      : t`That is not a food that Gut Diary knows.`;
 
   return (
     <Stack gap="none">
       <Field
-        label={foodText.search.label}
-        placeholder={foodText.search.placeholder}
+        label={t`Which chip is this?`}
+        placeholder={t`Such as latte or hummus`}
         value={typed}
         onChangeText={setTyped}
         maxLength={100}
@@ -54,9 +57,7 @@ export function FoodSearch({ meal, onKeep }: { meal: Meal; onKeep: (label: strin
             ) : (
               <Text variant="small">{answer}</Text>
             )}
-            {!chipNamed(offered, words) && (
-              <Button kind="quiet" label={foodText.search.keep} onPress={() => onKeep(words)} />
-            )}
+            {!named && <Button kind="quiet" label={t`Make it a chip of my own`} onPress={() => onKeep(words)} />}
           </Inline>
         )}
       </Live>

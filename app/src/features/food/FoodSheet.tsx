@@ -1,10 +1,9 @@
 import { offeredChips } from '@gut-diary/core/diary/records/chip';
-import type { Day } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
-import { common } from '@/text/common';
-import { foodText } from '@/text/food';
+import type { Opened } from '@/state/sheets';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
@@ -18,16 +17,17 @@ import { ChipSheet, type ChipRequest } from './ChipSheet';
 import { FoodSearch } from './FoodSearch';
 import { FoodTile, TILE_MARGIN } from './FoodTile';
 import { foodItem, medicineItem } from './items';
+import { Recorded } from './Recorded';
 import { Repeats } from './Repeats';
 import { useMeal, type Meal } from './useMeal';
 
 interface Props {
-  request: { day?: Day; openedAt: number };
+  request: Opened<'food'>;
   onClose: () => void;
 }
 
 export function FoodSheet({ request, onClose }: Props) {
-  const meal = useMeal(request.day, request.openedAt);
+  const meal = useMeal(request);
   const offered = offeredChips(useProfile().chips);
   const columns = useLargeText() ? 1 : 2;
   const sheet = useRef<SheetHandle>(null);
@@ -39,17 +39,23 @@ export function FoodSheet({ request, onClose }: Props) {
     sheet.current?.close();
   }
 
+  // With a future time chosen, what was tapped still has the one before, which the user did not mean.
+  const finish = () => (meal.when.isFuture && meal.recorded.items.length ? undefined : sheet.current?.close());
+
   const footer = (
-    <Inline>
-      <Button large kind="secondary" icon={Plus} label={foodText.chips.add} onPress={() => setEditing({ label: '' })} />
-      <Button large label={common.done} onPress={() => sheet.current?.close()} style={{ flex: 1 }} />
-    </Inline>
+    <>
+      <Recorded meal={meal} />
+      <Inline>
+        <Button large kind="secondary" icon={Plus} label={t`New chip`} onPress={() => setEditing({ label: '' })} />
+        <Button large label={t`Done`} onPress={finish} style={{ flex: 1 }} />
+      </Inline>
+    </>
   );
 
   return (
     <Sheet
       ref={sheet}
-      title={foodText.title}
+      title={t`Food and drink`}
       footer={footer}
       onClose={onClose}
       list={{
@@ -67,11 +73,11 @@ export function FoodSheet({ request, onClose }: Props) {
         after: <Medicines meal={meal} />,
       }}
     >
-      <WhenPicker value={meal.when} now={meal.now} onChange={meal.setWhen} />
+      <WhenPicker {...meal.picker} />
       <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
       <Repeats meal={meal} />
       <Text variant="label" color="muted" style={{ marginBottom: -space.xs }}>
-        {foodText.hint}
+        {t`Tap to record, or hold to edit`}
       </Text>
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
@@ -82,8 +88,8 @@ function Medicines({ meal }: { meal: Meal }) {
   const asNeeded = useProfile().medicines.filter(({ archived, startDay }) => !archived && !startDay);
   if (!asNeeded.length) return null;
   return (
-    <Labelled label={foodText.medicines}>
-      <ChipGroup label={foodText.medicines}>
+    <Labelled label={t`Medicines`}>
+      <ChipGroup label={t`Medicines`}>
         {asNeeded.map((medicine) => {
           const items = [medicineItem(medicine)];
           return (

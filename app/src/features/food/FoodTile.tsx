@@ -1,11 +1,26 @@
-import { chipName, isBuiltIn, type Chip } from '@gut-diary/core/diary/records/chip';
-import { entryText } from '@/text/entry';
-import { foodText } from '@/text/food';
+import { isBuiltIn, type BuiltInChipId, type Chip } from '@gut-diary/core/diary/records/chip';
+import { plural, t } from '@lingui/core/macro';
+import { foodLabel } from '@/text/entry';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 
 export const TILE_MARGIN = 3;
+
+export const activeFor = ({ digestionHours: hours }: Chip): string =>
+  plural(hours, { one: 'Active for # hour', other: 'Active for # hours' });
+
+const examplesOf = (chipId: BuiltInChipId) =>
+  ({
+    gluten: t`Bread, pasta, cereal`,
+    lactose: t`Milk, ice cream`,
+    fodmaps: t`Onion, garlic, beans`,
+    alcohol: t`Beer, wine, spirits`,
+    coffee: t`Espresso, latte, decaf`,
+    spicy: t`Chilli, curry`,
+    fried: t`Chips, battered food`,
+    sugar: t`Sweets, cake, cola`,
+  })[chipId];
 
 interface Props {
   chip: Chip;
@@ -16,9 +31,9 @@ interface Props {
 
 export function FoodTile({ chip, added, onPress, onEdit }: Props) {
   const styles = useStyles();
-  const name = entryText.chip(chipName(chip));
-  const about = isBuiltIn(chip.id) ? foodText.examples[chip.id] : foodText.activeFor(chip.digestionHours);
-  const detail = added ? foodText.justAdded : about;
+  const name = foodLabel(chip);
+  const about = isBuiltIn(chip.id) ? examplesOf(chip.id) : activeFor(chip);
+  const detail = added ? t`Recorded. Tap to undo` : about;
   return (
     <Tap
       label={`${name}, ${detail}`}

@@ -1,12 +1,13 @@
-import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import { usualCombinations } from '@gut-diary/core/diary/edits/intakes';
+import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { capitalised } from '@gut-diary/core/text/capitalised';
 import { lastDays } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useSlice } from '@/state/query';
-import { foodText } from '@/text/food';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { foodItem } from './items';
@@ -19,7 +20,7 @@ const COMBINATIONS_SHOWN = 3;
 /** One-tap ways to record what was eaten on the days before the meal's. */
 export function Repeats({ meal }: { meal: Meal }) {
   const today = useToday();
-  const day = meal.day < today ? meal.day : today;
+  const day = meal.when.day < today ? meal.when.day : today;
   const latest = useSlice(lastDays(RECENT_DAYS, day)).data;
   // Held while the sheet is open: a list that changed with each tap would move the chips from under the thumb.
   const [recent, setRecent] = useState<DiarySlice>();
@@ -28,7 +29,7 @@ export function Repeats({ meal }: { meal: Meal }) {
   if (!recent) return null;
   return (
     <>
-      <SameAsYesterday key={recent.range.to} recent={recent} />
+      <SameAsYesterday key={recent.range.to} recent={recent} meal={meal} />
       <Combinations recent={recent} meal={meal} />
     </>
   );
@@ -39,14 +40,14 @@ function Combinations({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
   const combinations = usualCombinations(recent.consumptions, new Set(offered.map(({ id }) => id)));
   if (!combinations.length) return null;
   return (
-    <Labelled label={foodText.usual}>
-      <ChipGroup label={foodText.usual}>
+    <Labelled label={t`Recent combinations`}>
+      <ChipGroup label={t`Recent combinations`}>
         {combinations.slice(0, COMBINATIONS_SHOWN).map((chipIds) => {
           const items = offered.filter(({ id }) => chipIds.includes(id)).map(foodItem);
           return (
             <Chip
               key={chipIds.join()}
-              label={foodText.together(items.map(({ label }) => label))}
+              label={capitalised(items.map(({ label }) => label).join(' + '))}
               checked={meal.has(items)}
               onPress={() => void meal.toggle(items)}
             />

@@ -1,33 +1,29 @@
-import { chipName } from '@gut-diary/core/diary/records/chip';
 import { mealsOf, sameAsDayBefore, type Intake } from '@gut-diary/core/diary/edits/intakes';
+import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { formatTime } from '@gut-diary/core/text/format';
 import { lastDays } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
-import { showToast } from '@/platform/toast';
 import { useNow, useToday } from '@/state/clock';
-import { useIsSample } from '@/state/diary';
-import { useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { foodText } from '@/text/food';
-import { formatTime } from '@/text/format';
+import { useSave, useSavedToast } from '@/state/save';
 import { Icon } from '@/ui/Icon';
 import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 import { useBusy } from '@/ui/useBusy';
-
-const text = foodText.same;
+import { listed, removedText, type Meal } from './useMeal';
 
 /** Records the meals of the day before on the last day of `recent`. A second tap takes them back. */
-export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
+export function SameAsYesterday({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
   const styles = useStyles();
-  const [save, isSample] = [useSave(), useIsSample()];
+  const [save, toastSaved] = [useSave(), useSavedToast()];
   const day = recent.range.to;
-  const title = text.title(day === useToday());
+  const title = day === useToday() ? t`Same as yesterday` : t`Same as the day before`;
   const offered = sameAsDayBefore(recent, useNow(), () => 'preview');
   const [added, setAdded] = useState<Intake[]>([]);
   const labelsOf = (chipIds: ReadonlySet<string>) => recent.chips.filter(({ id }) => chipIds.has(id)).map(chipName);
@@ -42,20 +38,20 @@ export function SameAsYesterday({ recent }: { recent: DiarySlice }) {
     });
     if (!done) return;
     setAdded(foods);
-    showToast(!foods.length ? text.nothingLeft : isSample ? common.savedInSample : foodText.saved(names(foods)));
+    toastSaved(foods.length ? meal.when.saved(listed(names(foods)), foods[0]) : t`Those foods are recorded already`);
   }
 
   async function takeBack() {
-    if (await save((writer) => writer.remove(added.map(({ id }) => id)), foodText.removed(names(added)))) setAdded([]);
+    if (await save((writer) => writer.remove(added.map(({ id }) => id)), removedText(names(added)))) setAdded([]);
   }
 
   const isAdded = added.length > 0;
   const [press] = useBusy(isAdded ? takeBack : record);
 
   if (!offered.length) return null;
-  const name = isAdded ? foodText.justAdded : title;
+  const name = isAdded ? t`Recorded. Tap to undo` : title;
   const meals = mealsOf(isAdded ? added : offered)
-    .map(({ first, chipIds }) => text.meal(formatTime(first), labelsOf(chipIds)))
+    .map(({ first, chipIds }) => `${formatTime(first)}\u00a0${labelsOf(chipIds).join(' + ')}`)
     .join(' · ');
   return (
     <Tap label={`${name}, ${meals}`} onPress={press} style={[styles.tile, isAdded && styles.added]}>

@@ -1,13 +1,18 @@
+import { moveMeal } from '@gut-diary/core/diary/edits/intakes';
 import type { Draft } from '@gut-diary/core/diary/records/types';
-import { dayOf, type Day } from '@gut-diary/core/time/day';
+import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { dayOf } from '@gut-diary/core/time/day';
 import type { Moment } from '@gut-diary/core/time/moment';
-import { defaultWhen, hasLapsed, isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
+import { isTooLate, momentOf, type When } from '@gut-diary/core/time/when';
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
-import { useNow } from '@/state/clock';
-import { useProfile } from '@/state/diary';
-import { useSave } from '@/state/save';
-import { foodText } from '@/text/food';
+import { showErrorToast } from '@/platform/toast';
+import { useToday } from '@/state/clock';
+import { useSave, useSavedToast } from '@/state/save';
+import { touchSheet, type SheetState } from '@/state/sheets';
+import { useWhen } from '@/state/when';
+import { futureText, shortDay } from '@/text/when';
 
 /** A food or a medicine that one tap records. */
 export interface Item {
@@ -18,48 +23,73 @@ export interface Item {
 
 export type Meal = ReturnType<typeof useMeal>;
 
-const start = (when: When, chosenAt: number) => ({ id: newId(), when, chosenAt, itemIds: [] as string[] });
+/** As it is stored. */
+interface Recorded {
+  id: string;
+  items: readonly Item[];
+  moment?: Moment;
+}
 
-/** What is tapped at one chosen time is one meal. Choosing another time, or coming back later, starts the next. */
-export function useMeal(day: Day | undefined, openedAt: number) {
-  const { dayStartHour } = useProfile().settings;
-  const save = useSave();
-  const now = useNow();
-  const [meal, setMeal] = useState(() => start(defaultWhen(day, openedAt, dayStartHour), openedAt));
-  if (hasLapsed(meal.when, meal.chosenAt, now)) setMeal(start(meal.when, now));
-  const moment = momentOf(meal.when, meal.chosenAt);
-  const present = Math.max(now, meal.chosenAt);
+const nextMeal = (): Recorded => ({ id: newId(), items: [] });
 
-  const has = (items: readonly Item[]) => items.every(({ id }) => meal.itemIds.includes(id));
+export const listed = (labels: readonly string[]): string => labels.join(', ');
+
+export function removedText(labels: readonly string[]): string {
+  const foods = listed(labels);
+  return t`Removed: ${foods}`;
+}
+
+/** What is tapped on the sheet is one meal, which takes the sheet's time, whichever of the two is chosen first. */
+export function useMeal(request: SheetState) {
+  const when = useWhen(request);
+  const [save, toastSaved, today] = [useSave(), useSavedToast(), useToday()];
+  const [meal, setMeal] = useState(nextMeal);
+  // Whoever comes back to the sheet later means another meal.
+  if (when.isStale && meal.items.length) setMeal(nextMeal());
+
+  const update = (change: (current: Recorded) => Partial<Recorded>) =>
+    setMeal((current) => (current.id === meal.id ? { ...current, ...change(current) } : current));
+  const isAmong = (items: readonly Item[], { id }: Item) => items.some((item) => item.id === id);
+  const has = (items: readonly Item[]) => items.every((item) => isAmong(meal.items, item));
   const recordId = (item: Item) => `${meal.id}:${item.id}`.slice(0, 100);
 
   /** Records the items, or takes them back if this meal has them all. */
   async function toggle(items: readonly Item[]): Promise<void> {
-    const ids = items.map(({ id }) => id);
-    if (isTooLate(moment, present)) return;
-
+    const { moment, isFuture } = when;
     const labels = items.map(({ label }) => label);
-    const undoing = has(items);
-    const done = undoing
-      ? await save((writer) => writer.remove(items.map(recordId)), foodText.removed(labels))
-      : await save(
-          (writer) => writer.put(items.map((item) => item.record(recordId(item), moment))),
-          foodText.saved(labels),
-        );
-    if (!done) return;
-    const tapped = (current: typeof meal) => ({
-      ...current,
-      itemIds: undoing ? current.itemIds.filter((id) => !ids.includes(id)) : [...current.itemIds, ...ids],
-    });
-    setMeal((current) => (current.id === meal.id ? tapped(current) : current));
+    const others = (current: Recorded) => current.items.filter((item) => !isAmong(items, item));
+    touchSheet();
+    if (has(items)) {
+      if (await save((writer) => writer.remove(items.map(recordId)), removedText(labels)))
+        update((current) => ({ items: others(current) }));
+    } else if (isFuture) showErrorToast(futureText());
+    else {
+      const records = items.map((item) => item.record(recordId(item), moment));
+      if (await save((writer) => writer.put(records), when.saved(listed(labels))))
+        update((current) => ({ items: [...others(current), ...items], moment }));
+    }
+  }
+
+  async function choose(chosen: When): Promise<void> {
+    when.picker.onChange(chosen);
+    const moment = momentOf(chosen, Date.now());
+    let before: Moment | undefined;
+    // Asked of the diary, which knows of a tap that is still being saved.
+    const move = async (writer: Writer) => (before = await moveMeal(writer, meal.id, moment));
+    if (isTooLate(moment, Date.now()) || !(await save(move)) || !before) return;
+    update(() => ({ moment }));
+    const { dayStartHour } = when.picker;
+    const day = shortDay(dayOf(moment, dayStartHour), today);
+    if (dayOf(before, dayStartHour) !== dayOf(moment, dayStartHour)) toastSaved(t`Moved to ${day}`);
   }
 
   return {
-    when: meal.when,
-    now: present,
-    day: dayOf(moment, dayStartHour),
-    setWhen: (chosen: When) => setMeal(start(chosen, Date.now())),
+    when,
+    picker: { ...when.picker, onChange: (chosen: When) => void choose(chosen) },
+    recorded: meal,
     has,
     toggle,
+    /** Leaves what is recorded as it is, so that another time can be chosen. */
+    next: () => setMeal(nextMeal()),
   };
 }

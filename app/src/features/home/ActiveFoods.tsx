@@ -1,29 +1,31 @@
+import { stopChip } from '@gut-diary/core/diary/edits/intakes';
+import { activeChips } from '@gut-diary/core/diary/foods';
 import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { Chip as FoodChip } from '@gut-diary/core/diary/records/chip';
 import { consume, type Consumption } from '@gut-diary/core/diary/records/consumption';
-import { activeChips } from '@gut-diary/core/diary/foods';
-import { stopChip } from '@gut-diary/core/diary/edits/intakes';
 import type { Writer } from '@gut-diary/core/diary/store/writer';
+import { formatDuration } from '@gut-diary/core/text/format';
 import { localMoment } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
-import { entryText } from '@/text/entry';
-import { foodText } from '@/text/food';
-import { homeText } from '@/text/home';
+import { foodLabel } from '@/text/entry';
+import { savedText } from '@/text/when';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
-const text = homeText.active;
-
 interface Active {
   chip: FoodChip;
-  msLeft: number;
+  /** How long it stays active. */
+  time: string;
 }
+
+const timeLeft = ({ time }: Active) => t`${time} left`;
 
 export function ActiveFoods({ consumptions, now }: { consumptions: Consumption[]; now: number }) {
   const { chips } = useProfile();
@@ -31,18 +33,18 @@ export function ActiveFoods({ consumptions, now }: { consumptions: Consumption[]
   const ends = activeChips(consumptions, now);
   const active = chips.flatMap((chip) => {
     const end = ends.get(chip.id);
-    return end ? { chip, msLeft: end - now } : [];
+    return end ? { chip, time: formatDuration(end - now) } : [];
   });
 
   return (
     <>
       {active.length > 0 && (
-        <ChipGroup label={text.label}>
+        <ChipGroup label={t`Active foods`}>
           {active.map((food) => (
             <Chip
               key={food.chip.id}
-              label={entryText.chip(chipName(food.chip))}
-              detail={text.left(food.msLeft)}
+              label={foodLabel(food.chip)}
+              detail={timeLeft(food)}
               onPress={() => setChosen(food)}
             />
           ))}
@@ -55,13 +57,14 @@ export function ActiveFoods({ consumptions, now }: { consumptions: Consumption[]
 
 function ActiveFoodSheet({
   chip,
-  msLeft,
+  time,
   consumptions,
   onClose,
 }: Active & { consumptions: Consumption[]; onClose: () => void }) {
   const save = useSave();
   const sheet = useRef<SheetHandle>(null);
   const [id] = useState(newId);
+  const food = chipName(chip);
   const store = async (work: (writer: Writer) => Promise<void>, toast: string) =>
     (await save(work, toast)) && sheet.current?.close();
 
@@ -70,25 +73,21 @@ function ActiveFoodSheet({
       <Button
         large
         kind="secondary"
-        label={text.stop}
-        onPress={() =>
-          store((writer) => stopChip(writer, consumptions, chip.id, Date.now()), text.stopped(chipName(chip)))
-        }
+        label={t({ message: 'Stop', comment: 'Stop counting a food as active' })}
+        onPress={() => store((writer) => stopChip(writer, consumptions, chip.id, Date.now()), t`Stopped: ${food}`)}
         style={{ flex: 1 }}
       />
       <Button
         large
-        label={text.again}
-        onPress={() =>
-          store((writer) => writer.put([consume(id, chip, localMoment(Date.now()))]), foodText.saved([chipName(chip)]))
-        }
+        label={t`Had it again`}
+        onPress={() => store((writer) => writer.put([consume(id, chip, localMoment(Date.now()))]), savedText(food))}
         style={{ flex: 2 }}
       />
     </Inline>
   );
   return (
-    <Sheet ref={sheet} title={entryText.chip(chipName(chip))} footer={footer} onClose={onClose}>
-      <Text color="muted">{text.about(msLeft)}</Text>
+    <Sheet ref={sheet} title={foodLabel(chip)} footer={footer} onClose={onClose}>
+      <Text color="muted">{t`It is added to what you log for another ${time}.`}</Text>
     </Sheet>
   );
 }

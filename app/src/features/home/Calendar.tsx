@@ -1,5 +1,4 @@
 import type { Day } from '@gut-diary/core/time/day';
-import { addMonths } from '@gut-diary/core/time/month';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -25,9 +24,9 @@ const swipeGesture = (onSwipe: (step: number) => void) =>
     .onEnd(({ translationX }) => Math.abs(translationX) > SWIPE_POINTS && onSwipe(translationX < 0 ? 1 : -1));
 
 export function Calendar() {
-  const { month, onChange } = useShownMonth();
+  const { month, step } = useShownMonth();
   const firstWeekday = useProfile().settings.firstWeekday ?? locale.firstWeekday;
-  const swipe = swipeGesture((step) => onChange(addMonths(month, step)));
+  const swipe = swipeGesture(step);
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">

@@ -1,11 +1,10 @@
 import { dominantType } from '@gut-diary/core/diary/bristol';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
 import { isConfirmedEmpty, isLogged, passings, type DayLog } from '@gut-diary/core/diary/days';
+import { formatSpokenDay } from '@gut-diary/core/text/format';
 import type { Day } from '@gut-diary/core/time/day';
+import { plural, t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
-import { common } from '@/text/common';
-import { formatSpokenDay } from '@/text/format';
-import { homeText } from '@/text/home';
 import { Tap } from '@/ui/Tap';
 import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
 import { BloodDrop, GasDot, Strokes } from './Marks';
@@ -23,18 +22,25 @@ export const tileFacts = (log: DayLog) => ({
 
 type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day; onOpen: (day: Day) => void };
 
+const typeInWords = (bristol: number) => t`type ${bristol}`;
+
 function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }: Props): string {
-  const { tile } = homeText;
   const state = stools
-    ? [type && tile.type(type), common.stools(stools)]
+    ? [type && typeInWords(type), plural(stools, { one: '# stool', other: '# stools' })]
     : none
-      ? [tile.none]
+      ? [t`no bowel movement`]
       : logged
-        ? [tile.other]
+        ? [t`no stool logged`]
         : day <= today
-          ? [tile.missed]
+          ? [t`nothing logged`]
           : [];
-  return [formatSpokenDay(day), ...state, gas && tile.gas, blood && tile.blood, day === today && tile.today]
+  return [
+    formatSpokenDay(day),
+    ...state,
+    gas && t({ message: 'gas', comment: 'Flatulence' }),
+    blood && t`blood`,
+    day === today && t`today`,
+  ]
     .filter(Boolean)
     .join(', ');
 }

@@ -1,10 +1,10 @@
 import { monthOf } from '@gut-diary/core/time/month';
+import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
 import { openSheet, type SheetRequest } from '@/state/sheets';
-import { homeText } from '@/text/home';
 import { LogButtons } from '@/ui/LogButtons';
 import { Screen } from '@/ui/Screen';
 import { Calendar } from './Calendar';
@@ -37,7 +37,7 @@ export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: 
   return (
     <Screen
       tab
-      title={homeText.title}
+      title={t`Diary`}
       header={<MonthHeader />}
       footer={
         <LogButtons onEvent={(kind) => logToday({ name: 'event', kind })} onFood={() => logToday({ name: 'food' })} />

@@ -1,18 +1,16 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { t } from '@lingui/core/macro';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { homeText } from '@/text/home';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space, useColors } from '@/ui/theme';
 import { BloodDrop, GasDot, Strokes } from './Marks';
 
-const text = homeText.legend;
-
-const BANDS = [
-  { label: text.hard, types: [1, 2] },
-  { label: text.normal, types: [3, 4] },
-  { label: text.loose, types: [5, 6, 7] },
+const bands = () => [
+  { label: t`1–2 hard`, types: [1, 2] },
+  { label: t`3–4 normal`, types: [3, 4] },
+  { label: t`5–7 loose`, types: [5, 6, 7] },
 ];
 
 const Key = ({ label, children }: { label: string; children: ReactNode }) => (
@@ -29,7 +27,7 @@ export function Legend() {
   return (
     <Stack aria-hidden gap="xs" style={styles.legend}>
       <Inline wrap style={styles.row}>
-        {BANDS.map(({ label, types }) => (
+        {bands().map(({ label, types }) => (
           <Key key={label} label={label}>
             <View style={styles.swatches}>
               {types.map((type) => (
@@ -40,16 +38,16 @@ export function Legend() {
         ))}
       </Inline>
       <Inline wrap style={styles.row}>
-        <Key label={text.stools}>
+        <Key label={t`stools`}>
           <Strokes count={2} ink={muted} />
         </Key>
-        <Key label={text.none}>
+        <Key label={t`no stool`}>
           <View style={[styles.dash, { backgroundColor: muted }]} />
         </Key>
-        <Key label={text.gas}>
+        <Key label={t({ message: 'gas', comment: 'Flatulence' })}>
           <GasDot ink={muted} />
         </Key>
-        <Key label={text.blood}>
+        <Key label={t`blood`}>
           <BloodDrop />
         </Key>
       </Inline>

@@ -1,12 +1,10 @@
-import { addMonths } from '@gut-diary/core/time/month';
+import { formatMonth } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDiaryQuery } from '@/state/query';
-import { formatMonth } from '@/text/format';
-import { homeText } from '@/text/home';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Live } from '@/ui/Live';
@@ -18,38 +16,30 @@ import { space, TOUCH } from '@/ui/theme';
 import { useShownMonth } from './shownMonth';
 
 export function MonthHeader() {
-  const { month, onChange } = useShownMonth();
+  const { step, canStep, ...shown } = useShownMonth();
+  const month = formatMonth(shown.month);
   const [choosing, setChoosing] = useState(false);
   return (
     <Inline gap="none" style={styles.header}>
-      <Live says={formatMonth(month)} role="heading" aria-level={1} style={styles.heading}>
-        <Tap label={homeText.monthButton(formatMonth(month))} onPress={() => setChoosing(true)} style={styles.month}>
+      <Live says={month} role="heading" aria-level={1} style={styles.heading}>
+        <Tap label={t`${month}, choose a month`} onPress={() => setChoosing(true)} style={styles.month}>
           <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
-            {formatMonth(month)}
+            {month}
           </Text>
           <Icon shape={ChevronDown} color="muted" />
         </Tap>
       </Live>
       <IconButton
         repeats
-        label={homeText.previousMonth}
+        label={t`Previous month`}
         icon={ChevronLeft}
-        onPress={() => onChange(addMonths(month, -1))}
+        disabled={!canStep(-1)}
+        onPress={() => step(-1)}
       />
-      <IconButton
-        repeats
-        label={homeText.nextMonth}
-        icon={ChevronRight}
-        onPress={() => onChange(addMonths(month, 1))}
-      />
-      {choosing && <JumpSheet onClose={() => setChoosing(false)} />}
+      <IconButton repeats label={t`Next month`} icon={ChevronRight} disabled={!canStep(1)} onPress={() => step(1)} />
+      {choosing && <MonthSheet {...shown} onClose={() => setChoosing(false)} />}
     </Inline>
   );
-}
-
-function JumpSheet({ onClose }: { onClose: () => void }) {
-  const span = useDiaryQuery((reader) => reader.span(), []).data;
-  return <MonthSheet {...useShownMonth()} firstMonth={span?.from.slice(0, 7)} onClose={onClose} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,15 @@
 import { dayLogs, emptyDayLog, isConfirmedEmpty } from '@gut-diary/core/diary/days';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { formatDate, formatDuration } from '@gut-diary/core/text/format';
 import { addDays, dayOf } from '@gut-diary/core/time/day';
-import { DAY_MS } from '@gut-diary/core/time/moment';
+import { DAY_MS, MINUTE_MS } from '@gut-diary/core/time/moment';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useNow, useToday } from '@/state/clock';
 import { openSample, useProfile } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
-import { homeText } from '@/text/home';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
@@ -16,6 +18,14 @@ import { Tap } from '@/ui/Tap';
 import { Heading, Text } from '@/ui/Text';
 import { TOUCH } from '@/ui/theme';
 import { ActiveFoods } from './ActiveFoods';
+
+function lastStoolText(stool: GutEvent, now: number, dayStartHour: number): string {
+  const ms = now - stool.at;
+  const [date, time] = [formatDate(dayOf(stool, dayStartHour)), formatDuration(ms)];
+  if (stool.untimed) return t`Last logged stool on ${date}`;
+  if (ms < MINUTE_MS) return t`Last stool just now`;
+  return ms < DAY_MS ? t`Last stool ${time} ago` : t`Last logged stool ${time} ago`;
+}
 
 export function Today() {
   const now = useNow();
@@ -36,12 +46,13 @@ export function Today() {
   if (data.isNew) return <Welcome />;
 
   const { log, lastStool } = data;
-  const text = homeText.today;
-  const count = isConfirmedEmpty(log) ? text.confirmedNone : text.stools(log.stools.length);
+  const [stools, episodes] = [log.stools.length, log.gas.length];
+  const count = isConfirmedEmpty(log)
+    ? t`No bowel movement today`
+    : plural(stools, { 0: 'No stool logged today', one: '# stool today', other: '# stools today' });
   const details = [
-    lastStool &&
-      (lastStool.untimed ? text.lastStoolOn(dayOf(lastStool, dayStartHour)) : text.lastStool(now - lastStool.at)),
-    log.gas.length > 0 && text.gas(log.gas.length),
+    lastStool && lastStoolText(lastStool, now, dayStartHour),
+    episodes > 0 && plural(episodes, { one: '# episode of gas', other: '# episodes of gas' }),
   ].filter(Boolean);
   return (
     <Stack gap="s">
@@ -66,19 +77,18 @@ export function Today() {
 }
 
 function Welcome() {
-  const text = homeText.welcome;
   return (
     <Card>
-      <Heading>{text.title}</Heading>
+      <Heading>{t`Tap Log to make your first entry`}</Heading>
       <Inline>
         <Icon shape={Lock} size={16} color="muted" />
         <Text variant="small" color="muted" style={{ flex: 1 }}>
-          {text.privacy}
+          {t`No account. Your diary stays on this device.`}
         </Text>
       </Inline>
       <Inline wrap>
-        <Button kind="secondary" label={text.sample} onPress={openSample} style={{ flexGrow: 1 }} />
-        <Button kind="secondary" label={text.import} onPress={() => router.navigate('/settings/import')} />
+        <Button kind="secondary" label={t`See a sample diary`} onPress={openSample} style={{ flexGrow: 1 }} />
+        <Button kind="secondary" label={t`Import`} onPress={() => router.navigate('/settings/import')} />
       </Inline>
     </Card>
   );

@@ -1,13 +1,14 @@
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { select, t } from '@lingui/core/macro';
 import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
-import { common } from '@/text/common';
-import { entryText } from '@/text/entry';
-import { logText } from '@/text/log';
+import type { Opened } from '@/state/sheets';
+import { gasIntensityName, gasName, stressLevelName } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Choice } from '@/ui/Chip';
-import { Field } from '@/ui/Field';
+import { NoteField } from '@/ui/NoteField';
 import { Notice } from '@/ui/Notice';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
@@ -17,25 +18,30 @@ import { WhenPicker } from '@/ui/WhenPicker';
 import { FoodTicks } from './FoodTicks';
 import { Symptoms } from './Symptoms';
 import { TypePicker } from './TypePicker';
-import { useEventForm, type EventRequest } from './useEventForm';
+import { useEventForm } from './useEventForm';
 
-const STRESS = [0, 1, 2, 3, 4].map((value) => ({
-  value,
-  label: entryText.stressLevel(value),
-  spokenLabel: logText.stressName(value),
-}));
+const stressOptions = () =>
+  [t`Stress 0, none`, t`Stress 1, low`, t`Stress 2, some`, t`Stress 3, high`, t`Stress 4, severe`].map(
+    (spokenLabel, value) => ({ value, label: stressLevelName(value), spokenLabel }),
+  );
 
-const INTENSITIES = [1, 2, 3].map((value) => ({
-  value,
-  label: entryText.gasIntensity(value),
-  spokenLabel: logText.intensityName(value),
-}));
+const intensityOptions = () =>
+  [t`Intensity 1, mild`, t`Intensity 2, moderate`, t`Intensity 3, strong`].map((spokenLabel, index) => ({
+    value: index + 1,
+    label: gasIntensityName(index + 1),
+    spokenLabel,
+  }));
+
+const titleOf = ({ kind }: GutEvent, isEdit: boolean) =>
+  isEdit
+    ? select(kind, { gas: 'Edit gas', blood: 'Edit blood alone', other: 'Edit bowel movement' })
+    : { bowel: t`Bowel movement`, gas: gasName(), blood: t`Blood alone` }[kind];
 
 /** More than a phone on its side has. */
 const ROOMY_HEIGHT = 480;
 
 interface Props {
-  request: EventRequest;
+  request: Opened<'event'>;
   onClose: () => void;
 }
 
@@ -45,14 +51,19 @@ export function EventSheet({ request, onClose }: Props) {
   const styles = useStyles();
   const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
   const sheet = useRef<SheetHandle>(null);
-  const { event, change } = form;
+  const { event, change, draft } = form;
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
+
+  function deleteEntry() {
+    draft.discard();
+    return closeAfter(remove([event.id], t`Entry deleted`));
+  }
 
   const { assumed, untimed, kind, bristol } = request.event ?? {};
   const unknowns = [
-    assumed && logText.assumed,
-    kind === 'bowel' && !bristol && logText.untyped,
-    untimed && logText.untimed,
+    assumed && t`A shortcut assumed this. Save confirms it.`,
+    kind === 'bowel' && !bristol && t`This was imported without a type. Choose one if you know it.`,
+    untimed && t`Its time was not recorded. Set one if you know it.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -61,15 +72,19 @@ export function EventSheet({ request, onClose }: Props) {
     event.kind !== 'gas' ? (
       <TypePicker
         value={event.bristol}
-        hint={event.kind === 'blood' ? logText.bloodAlone : logText.typeHint}
+        hint={
+          event.kind === 'blood'
+            ? t`Blood alone, with no stool. Choose a type if there was one.`
+            : t`Choose a type, from 1 (hardest) to 7 (liquid)`
+        }
         missing={hasRoom && form.lacksType}
         onChange={(bristol) => change({ bristol })}
       />
     ) : (
-      <Labelled label={logText.intensity}>
+      <Labelled label={t`Intensity`}>
         <Choice
-          label={logText.intensity}
-          options={INTENSITIES}
+          label={t`Intensity`}
+          options={intensityOptions()}
           value={event.gasIntensity}
           onChange={(gasIntensity) => change({ gasIntensity })}
           fill
@@ -83,18 +98,11 @@ export function EventSheet({ request, onClose }: Props) {
       {hasRoom ? (
         <View style={styles.answer}>{answer}</View>
       ) : (
-        form.lacksType && <ErrorText>{logText.noType}</ErrorText>
+        form.lacksType && <ErrorText>{t`Choose a type to save this.`}</ErrorText>
       )}
       <Inline>
-        {request.event && (
-          <Button
-            large
-            kind="danger"
-            label={common.delete}
-            onPress={() => closeAfter(remove([event.id], logText.deleted))}
-          />
-        )}
-        <Button large label={common.save} onPress={() => closeAfter(form.save())} style={{ flex: 1 }} />
+        {request.event && <Button large kind="danger" label={t`Delete`} onPress={deleteEntry} />}
+        <Button large label={t`Save`} onPress={() => closeAfter(form.save())} style={{ flex: 1 }} />
       </Inline>
     </>
   );
@@ -102,19 +110,19 @@ export function EventSheet({ request, onClose }: Props) {
   return (
     <Sheet
       ref={sheet}
-      title={(request.event ? logText.editTitle : logText.title)[event.kind]}
+      title={titleOf(event, Boolean(request.event))}
       footer={footer}
-      unsaved={form.hasTypedText}
+      {...draft.guard}
       onClose={onClose}
     >
       {unknowns ? <Notice text={unknowns} /> : null}
       {!hasRoom && answer}
-      <WhenPicker value={form.when} now={form.now} onChange={form.setWhen} />
-      <FoodTicks {...form.foods} />
-      <Labelled label={entryText.stress}>
+      <WhenPicker {...form.when.picker} />
+      <FoodTicks form={form} />
+      <Labelled label={t`Stress`}>
         <Choice
-          label={entryText.stress}
-          options={STRESS}
+          label={t`Stress`}
+          options={stressOptions()}
           value={event.stress}
           onChange={(stress) => change({ stress })}
           onClear={() => change({ stress: null })}
@@ -122,16 +130,7 @@ export function EventSheet({ request, onClose }: Props) {
         />
       </Labelled>
       <Symptoms form={form} />
-      <Field
-        label={logText.note}
-        placeholder={logText.notePlaceholder}
-        value={event.note}
-        onChangeText={(note) => change({ note })}
-        error={form.noteTooLong ? logText.longNote(event.note.length) : null}
-        multiline
-        numberOfLines={event.note.length > 30 || event.note.includes('\n') ? 3 : 1}
-        style={{ minHeight: 44 }}
-      />
+      <NoteField value={event.note} original={request.event?.note} onChange={(note) => change({ note })} />
     </Sheet>
   );
 }

@@ -1,10 +1,11 @@
-import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
+import { withFood, withTick } from '@gut-diary/core/diary/edits/ticks';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
-import { withFood } from '@gut-diary/core/diary/edits/logEvent';
+import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
+import { MAX_HOURS_BEFORE } from '@gut-diary/core/diary/records/event';
+import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useProfile } from '@/state/diary';
-import { entryText } from '@/text/entry';
-import { logText } from '@/text/log';
+import { foodLabel } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup, Choice } from '@/ui/Chip';
@@ -13,65 +14,64 @@ import type { EventForm } from './useEventForm';
 /** With more chips than this the sheet would have to scroll. */
 const SHOWN_AT_FIRST = 10;
 
-const HOURS_BEFORE = [1, 3, 6, 12].map((value) => ({ value, label: logText.hoursBefore(value) }));
-
-export function FoodTicks({
-  tickedBefore,
-  consumptions,
-  hoursBefore,
-  setHoursBefore,
-  change,
-  ...event
-}: EventForm['foods']) {
+export function FoodTicks({ form: { event, change, eaten } }: { form: EventForm }) {
   const { chips } = useProfile();
+  const hoursBefore = (id: string) => event.ticks?.find(({ chipId }) => chipId === id)?.hoursBefore ?? null;
   const [showAll, setShowAll] = useState(false);
   // Asked for, since a row that appeared by itself would move the chips from under the thumb.
-  const [askWhen, setAskWhen] = useState(false);
-  const active = activeChips(consumptions, event.at);
-  const selected = foodsOf(event, consumptions);
+  const [askWhen, setAskWhen] = useState(event.ticked.some((id) => hoursBefore(id) !== null));
+  const active = activeChips(eaten, event.at);
+  const selected = foodsOf(event, eaten);
   const offered = offeredChips(chips);
   const atHand = showAll ? offered : offered.slice(0, SHOWN_AT_FIRST);
   const shown = chips.filter(
     (chip) => atHand.includes(chip) || selected.includes(chip.id) || event.unticked.includes(chip.id),
   );
   const hidden = offered.filter((chip) => !shown.includes(chip)).length;
-  const newFoods = chips.filter(({ id }) => event.ticked.includes(id) && !active.has(id) && !tickedBefore.includes(id));
+  const ticked = chips.filter(({ id }) => event.ticked.includes(id));
+  const label = t`Recent food and drink`;
 
   return (
     <>
-      <Labelled label={logText.foods}>
-        <ChipGroup label={logText.foods}>
+      <Labelled label={label}>
+        <ChipGroup label={label}>
           {shown.map((chip) => {
-            const { id } = chip;
-            const checked = selected.includes(id);
+            const checked = selected.includes(chip.id);
             return (
               <Chip
-                key={id}
-                label={entryText.chip(chipName(chip))}
+                key={chip.id}
+                label={foodLabel(chip)}
                 checked={checked}
-                onPress={() => change(withFood(event, id, !checked, active.has(id)))}
+                onPress={() => change(withFood(event, chip, !checked, active.has(chip.id)))}
               />
             );
           })}
-          {hidden > 0 && <Chip label={logText.moreFoods(hidden)} onPress={() => setShowAll(true)} />}
-          {newFoods.length > 0 && !askWhen && (
-            <Button kind="quiet" label={logText.askWhen} onPress={() => setAskWhen(true)} />
+          {hidden > 0 && (
+            <Chip
+              label={plural(hidden, { one: '# more food', other: '# more foods' })}
+              onPress={() => setShowAll(true)}
+            />
           )}
+          {ticked.length > 0 && !askWhen && <Button kind="quiet" label={t`When?`} onPress={() => setAskWhen(true)} />}
         </ChipGroup>
       </Labelled>
       {askWhen &&
-        newFoods.map((chip) => (
-          <Labelled key={chip.id} label={logText.eatenWhen(chipName(chip))}>
-            <Choice
-              label={logText.eatenWhen(chipName(chip))}
-              options={HOURS_BEFORE}
-              value={hoursBefore[chip.id] ?? null}
-              onChange={(hours) => setHoursBefore({ ...hoursBefore, [chip.id]: hours })}
-              onClear={() => setHoursBefore({ ...hoursBefore, [chip.id]: undefined })}
-              fill
-            />
-          </Labelled>
-        ))}
+        ticked.map((chip) => {
+          const food = chipName(chip);
+          const question = t`When did you have ${food}?`;
+          return (
+            <Labelled key={chip.id} label={question}>
+              <Choice
+                label={question}
+                options={[1, 3, 6, MAX_HOURS_BEFORE].map((hours) => ({ value: hours, label: t`${hours} h before` }))}
+                value={hoursBefore(chip.id)}
+                onChange={(hours) => change(withTick(event, chip, { hoursBefore: hours }))}
+                onClear={() => change(withTick(event, chip, { hoursBefore: null }))}
+                fill
+              />
+            </Labelled>
+          );
+        })}
     </>
   );
 }

@@ -1,39 +1,39 @@
 import { BLOOD_GRADES, DETAIL_FLAGS, type DetailFlag } from '@gut-diary/core/diary/records/event';
+import { t } from '@lingui/core/macro';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
-import { entryText } from '@/text/entry';
-import { logText } from '@/text/log';
+import { bloodGradeName, flagName } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup, Choice } from '@/ui/Chip';
-import type { EventForm } from './useEventForm';
+import { hasDetails, type EventForm } from './useEventForm';
 
 export function Symptoms({ form: { event, change, detailsInUse } }: { form: EventForm }) {
-  const [asked, setAsked] = useState(false);
+  const [asked, setAsked] = useState(hasDetails(event));
   const isBowel = event.kind !== 'gas';
   const unfolded = isBowel && (asked || detailsInUse);
-  const toggle = (flag: DetailFlag | 'urgency' | 'pain', label: string) => (
-    <Chip key={flag} label={label} checked={event[flag]} onPress={() => change({ [flag]: !event[flag] })} />
+  const toggle = (flag: DetailFlag | 'urgency' | 'pain') => (
+    <Chip key={flag} label={flagName(flag)} checked={event[flag]} onPress={() => change({ [flag]: !event[flag] })} />
   );
   const grades = BLOOD_GRADES.filter((grade) => grade !== 'ungraded' || event.blood === grade);
 
   return (
     <>
-      <Labelled label={logText.symptoms}>
-        <ChipGroup label={logText.symptoms}>
-          {isBowel && toggle('urgency', entryText.urgency)}
-          {toggle('pain', entryText.pain)}
-          {unfolded && DETAIL_FLAGS.map((flag) => toggle(flag, entryText.detail[flag]))}
+      <Labelled label={t`Symptoms`}>
+        <ChipGroup label={t`Symptoms`}>
+          {isBowel && toggle('urgency')}
+          {toggle('pain')}
+          {unfolded && DETAIL_FLAGS.map(toggle)}
           {isBowel && !unfolded && (
-            <Button kind="quiet" icon={ChevronDown} label={logText.more} onPress={() => setAsked(true)} />
+            <Button kind="quiet" icon={ChevronDown} label={t`More`} onPress={() => setAsked(true)} />
           )}
         </ChipGroup>
       </Labelled>
       {unfolded && (
-        <Labelled label={entryText.blood}>
+        <Labelled label={t`Blood`}>
           <Choice
-            label={entryText.blood}
-            options={grades.map((value) => ({ value, label: entryText.bloodGrade[value] }))}
+            label={t`Blood`}
+            options={grades.map((value) => ({ value, label: bloodGradeName(value) }))}
             value={event.blood}
             onChange={(blood) => change({ blood })}
             onClear={() => change({ blood: null })}

@@ -1,7 +1,8 @@
 import { BRISTOL_TYPES } from '@gut-diary/core/diary/bristol';
+import { t } from '@lingui/core/macro';
 import { useWindowDimensions, View } from 'react-native';
 import { tick } from '@/platform/haptics';
-import { logText } from '@/text/log';
+import { typeTitle } from '@/text/entry';
 import { BristolPicture } from '@/ui/BristolPicture';
 import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
@@ -32,18 +33,18 @@ export function TypePicker({ value, hint, missing, onChange }: Props) {
   return (
     <Stack gap="xs">
       {missing ? (
-        <ErrorText>{logText.noType}</ErrorText>
+        <ErrorText>{t`Choose a type to save this.`}</ErrorText>
       ) : (
         <Text variant="label" color={value ? 'text' : 'muted'}>
-          {value ? logText.typeName(value) : hint}
+          {value ? typeTitle(value) : hint}
         </Text>
       )}
-      <View role="radiogroup" aria-label={logText.type} style={[styles.row, { width: rowWidth }]}>
+      <View role="radiogroup" aria-label={t`Bristol type`} style={[styles.row, { width: rowWidth }]}>
         {BRISTOL_TYPES.map((type) => (
           <Tap
             key={type}
             role="radio"
-            label={logText.typeName(type)}
+            label={typeTitle(type)}
             aria-checked={type === value}
             onPress={() => choose(type)}
             style={[styles.type, type === value && styles.chosen]}

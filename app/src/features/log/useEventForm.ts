@@ -1,96 +1,67 @@
-import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/records/event';
 import { logEvent, problemsWith, stressEarlierThatDay, withKind } from '@gut-diary/core/diary/edits/logEvent';
+import type { Consumption } from '@gut-diary/core/diary/records/consumption';
+import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/records/event';
 import { validate } from '@gut-diary/core/diary/records/types';
-import { addDays, dayOf } from '@gut-diary/core/time/day';
-import { defaultWhen, hasLapsed, momentOf, type When } from '@gut-diary/core/time/when';
+import { addDays } from '@gut-diary/core/time/day';
+import { select, t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { newId } from '@/platform/random';
-import { useNow } from '@/state/clock';
 import { useProfile } from '@/state/diary';
+import { useDraft } from '@/state/draft';
 import { useSlice } from '@/state/query';
-import { useSave } from '@/state/save';
-import type { Opened, SheetRequest } from '@/state/sheets';
-import { logText } from '@/text/log';
+import type { Opened } from '@/state/sheets';
+import { useWhen } from '@/state/when';
 
 /** Details used within this many days stay unfolded. */
 const RECENT_DAYS = 3;
 
-export type EventRequest = Opened<Extract<SheetRequest, { name: 'event' }>>;
 export type EventForm = ReturnType<typeof useEventForm>;
 
-const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);
+export const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);
 
-/** The id is fixed for as long as the sheet is, so saving twice makes one entry. */
-const blankEvent = (): GutEvent =>
-  validate({ type: 'event', id: newId(), kind: 'gas', at: 0, offset: 0, createdAt: 0 });
+const savedAs = ({ kind, bristol }: GutEvent) =>
+  bristol ? t`type ${bristol}` : select(kind, { gas: 'gas', blood: 'blood alone', other: 'stool' });
 
-export function useEventForm({ kind, day, event: original, openedAt }: EventRequest) {
+export function useEventForm(request: Opened<'event'>) {
+  const { id, kind, openedAt, event: original } = request;
   const { settings } = useProfile();
-  const write = useSave();
-  const [blank] = useState(blankEvent);
-  const [chosenAt, setChosenAt] = useState(openedAt);
-  const now = Math.max(useNow(), chosenAt);
-  const [when, setWhen] = useState<When>(original ?? defaultWhen(day, openedAt, settings.dayStartHour));
-  const [edits, setEdits] = useState<Partial<GutEvent>>({});
-  const [hoursBefore, setHoursBefore] = useState<Partial<Record<string, number>>>({});
   const [triedToSave, setTriedToSave] = useState(false);
+  const when = useWhen(request, original);
+  const { moment, day } = when;
+  const { events = [], consumptions = [] } = useSlice({ from: addDays(day, -RECENT_DAYS), to: day }).data ?? {};
 
-  const gasIntensity = kind === 'gas' ? settings.lastGasIntensity : null;
-  const start = original ?? { ...blank, kind, gasIntensity, createdAt: openedAt };
-  const moment = momentOf(when, chosenAt);
-  // A sheet that was left half filled in keeps its time, and shows it. An untouched one moves on with the clock.
-  if (hasLapsed(when, chosenAt, now)) {
-    if (Object.keys(edits).length) setWhen(moment);
-    else setChosenAt(now);
-  }
-  const eventDay = dayOf(moment, settings.dayStartHour);
-  const recent = useSlice({ from: addDays(eventDay, -RECENT_DAYS), to: eventDay }).data;
-  const { events = [], consumptions = [] } = recent ?? {};
-
-  const stress = original ? original.stress : stressEarlierThatDay(events, moment, settings.dayStartHour);
-  const event: GutEvent = {
-    ...start,
-    stress,
-    ...edits,
-    ...moment,
-    untimed: start.untimed && moment.at === start.at,
-    assumed: false,
-  };
-  const change = (fields: Partial<GutEvent>) =>
-    setEdits((earlier) => ({ ...earlier, ...withKind({ ...start, ...earlier }, fields) }));
-  const problems = problemsWith(event, now, original);
+  const start =
+    original ??
+    validate({
+      type: 'event',
+      id,
+      kind,
+      at: openedAt,
+      offset: 0,
+      createdAt: openedAt,
+      gasIntensity: kind === 'gas' ? settings.lastGasIntensity : null,
+      stress: stressEarlierThatDay(events, moment, settings.dayStartHour),
+    });
+  const draft = useDraft(request, start);
+  const event = { ...draft.value, ...moment, untimed: start.untimed && moment.at === start.at, assumed: false };
+  const problems = problemsWith(event, original);
 
   return {
     event,
-    change,
     when,
-    now,
-    setWhen(chosen: When) {
-      setWhen(chosen);
-      setChosenAt(Date.now());
-    },
-    foods: {
-      at: event.at,
-      ticked: event.ticked,
-      unticked: event.unticked,
-      tickedBefore: start.ticked,
-      consumptions,
-      hoursBefore,
-      setHoursBefore,
-      change,
-    },
-    detailsInUse: [start, ...events].some(hasDetails),
+    draft,
+    change: (fields: Partial<GutEvent>) => draft.change(withKind(event, fields)),
+    /** What was eaten, apart from this entry's own ticks. */
+    eaten: consumptions.filter(({ tickedOn }: Consumption) => tickedOn !== event.id),
+    detailsInUse: events.some(hasDetails),
     lacksType: triedToSave && problems.includes('noType'),
-    noteTooLong: problems.includes('longNote'),
-    hasTypedText: event.note !== start.note,
 
     /** True once it is stored. */
     async save(): Promise<boolean> {
-      if (problemsWith(event, Date.now(), original).length) {
+      if (problems.length || when.isFuture) {
         setTriedToSave(true);
         return false;
       }
-      return write((writer) => logEvent(writer, event, hoursBefore, original), logText.saved(event));
+      return draft.save((writer) => logEvent(writer, event, original), when.saved(savedAs(event)));
     },
   };
 }

@@ -1,5 +1,3 @@
-import { amend } from '@gut-diary/core/diary/edits/amend';
-import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/records/medicine';
 import {
   coursesAfter,
   deleted,
@@ -9,12 +7,13 @@ import {
   regimenOf,
   saveMedicine,
 } from '@gut-diary/core/diary/edits/medicines';
+import { MEDICINE_NAME_LIMIT, type Medicine } from '@gut-diary/core/diary/records/medicine';
+import { changedFields } from '@gut-diary/core/diary/store/revise';
+import { t } from '@lingui/core/macro';
 import { useRef, useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { offerUndo, useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { medicineText as text } from '@/text/medicines';
+import { useAmendWithUndo, useSave } from '@/state/save';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, Choice } from '@/ui/Chip';
@@ -23,10 +22,8 @@ import { Field } from '@/ui/Field';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { ErrorText, Text } from '@/ui/Text';
 
-const REGIMENS = (['asNeeded', 'daily'] as const).map((value) => ({ value, label: text.regimens[value] }));
-
 export function MedicineSheet({ original, onClose }: { original: Medicine; onClose: () => void }) {
-  const [save, today, { medicines }] = [useSave(), useToday(), useProfile()];
+  const [save, amendWithUndo, today, { medicines }] = [useSave(), useAmendWithUndo(), useToday(), useProfile()];
   const sheet = useRef<SheetHandle>(null);
   const [medicine, setMedicine] = useState(original);
   const [tried, setTried] = useState(false);
@@ -44,46 +41,52 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
 
   async function submit() {
     setTried(true);
-    if (!problem && (await save((writer) => saveMedicine(writer, original, medicine, from), text.saved)))
+    if (!problem && (await save((writer) => saveMedicine(writer, original, medicine, from), t`Medicine saved`)))
       sheet.current?.close();
   }
 
   async function remove() {
-    const store = (seen: Medicine, edited: Medicine) => save((writer) => amend(writer, seen, edited));
-    if (!(await store(original, deleted(original)))) return;
-    offerUndo(text.deleted, () => store(deleted(original), original));
-    sheet.current?.close();
+    if (await amendWithUndo(original, deleted(original), t`Medicine deleted`)) sheet.current?.close();
   }
+
+  const nameProblems = {
+    noName: t`Enter the medicine’s name.`,
+    duplicate: t`This medicine is already listed with that dose.`,
+  };
+  const taken = t({ message: 'Taken', comment: 'How often a medicine is taken' });
 
   return (
     <Sheet
       ref={sheet}
-      title={isNew ? text.add : text.edit}
+      title={isNew ? t`Add a medicine` : t`Edit medicine`}
       onClose={onClose}
-      unsaved={name !== original.name || dose !== original.dose}
-      footer={<Button large label={common.save} onPress={submit} />}
+      unsaved={changedFields(original, medicine).length > 0}
+      footer={<Button large label={t`Save`} onPress={submit} />}
     >
       <Field
-        label={text.name}
+        label={t`Name`}
         value={name}
         maxLength={MEDICINE_NAME_LIMIT}
         autoCorrect={false}
-        error={tried && problem && problem !== 'stopsBeforeStart' ? text.problems[problem] : null}
+        error={tried && problem && problem !== 'stopsBeforeStart' ? nameProblems[problem] : null}
         onChangeText={(name) => change({ name })}
       />
       <Field
-        label={text.dose}
-        placeholder={text.doseExample}
+        label={t`Dose (optional)`}
+        placeholder={t`Such as 2 mg`}
         value={dose}
         maxLength={Math.max(DOSE_LIMIT, original.dose.length)}
         autoCapitalize="none"
         onChangeText={(dose) => change({ dose })}
       />
-      <Labelled label={text.taken}>
+      <Labelled label={taken}>
         <Choice
           fill
-          label={text.taken}
-          options={REGIMENS}
+          label={taken}
+          options={[
+            { value: 'asNeeded', label: t`As needed` },
+            { value: 'daily', label: t`Every day` },
+          ]}
           value={startDay ? 'daily' : 'asNeeded'}
           onChange={(regimen) =>
             change(
@@ -96,17 +99,24 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
       </Labelled>
       {isDated && (
         <>
-          <DateField label={text.changeDay} mode="date" value={chosenFrom} onChange={setFrom} />
+          <DateField
+            label={t({ message: 'Changed from', comment: 'Before a date' })}
+            mode="date"
+            value={chosenFrom}
+            onChange={setFrom}
+          />
           <Text variant="small" color="muted">
-            {next ? text.pastStays : text.corrects}
+            {next
+              ? t`The days before this stay as they were. To correct a mistake, choose the first day.`
+              : t`This corrects the whole course, in past reports too.`}
           </Text>
         </>
       )}
       {startDay !== null && (
         <>
-          <DateField label={text.startDay} mode="date" value={startDay} onChange={(startDay) => change({ startDay })} />
+          <DateField label={t`First day`} mode="date" value={startDay} onChange={(startDay) => change({ startDay })} />
           <Chip
-            label={text.hasStopDay}
+            label={t`Has a stop date`}
             checked={stopDay !== null}
             onPress={() => change({ stopDay: stopDay ? null : today > startDay ? today : startDay })}
             style={{ alignSelf: 'flex-start' }}
@@ -114,13 +124,13 @@ export function MedicineSheet({ original, onClose }: { original: Medicine; onClo
         </>
       )}
       {stopDay !== null && (
-        <DateField label={text.stopDay} mode="date" value={stopDay} onChange={(stopDay) => change({ stopDay })} />
+        <DateField label={t`Last day`} mode="date" value={stopDay} onChange={(stopDay) => change({ stopDay })} />
       )}
-      {problem === 'stopsBeforeStart' && <ErrorText>{text.problems[problem]}</ErrorText>}
-      {!isNew && <Button kind="danger" label={common.delete} onPress={remove} />}
+      {problem === 'stopsBeforeStart' && <ErrorText>{t`The last day is before the first.`}</ErrorText>}
+      {!isNew && <Button kind="danger" label={t`Delete`} onPress={remove} />}
       {original.startDay !== null && (
         <Text variant="small" color="muted">
-          {text.deleteCourse}
+          {t`Deleting takes it out of past reports too. If you have stopped it, give it a stop date instead.`}
         </Text>
       )}
     </Sheet>

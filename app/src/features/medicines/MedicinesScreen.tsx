@@ -1,12 +1,13 @@
-import type { Medicine } from '@gut-diary/core/diary/records/medicine';
 import { regimenOf } from '@gut-diary/core/diary/edits/medicines';
+import type { Medicine } from '@gut-diary/core/diary/records/medicine';
+import { formatDate, formatDates } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { medicineText as text } from '@/text/medicines';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
@@ -25,6 +26,22 @@ const blank = (): Medicine => ({
   archived: false,
 });
 
+function courseOf({ startDay, stopDay }: Medicine): string | null {
+  if (!startDay) return null;
+  const from = formatDate(startDay);
+  return stopDay ? formatDates({ from: startDay, to: stopDay }) : t({ message: `from ${from}`, comment: 'A date' });
+}
+
+const sections = () => [
+  { regimen: 'daily', title: t`Every day`, note: t`Counted for each day from its start date, with nothing to tap.` },
+  { regimen: 'asNeeded', title: t`As needed`, note: t`Log a dose with one tap, under Food in the diary.` },
+  {
+    regimen: 'stopped',
+    title: t({ message: 'Stopped', context: 'medicines' }),
+    note: t`Kept for reports that cover those dates.`,
+  },
+];
+
 export function MedicinesScreen() {
   const today = useToday();
   const [editing, setEditing] = useState<Medicine | null>(null);
@@ -34,20 +51,26 @@ export function MedicinesScreen() {
 
   return (
     <Screen
-      title={text.title}
-      footer={<Button large icon={Plus} label={text.add} onPress={() => setEditing(blank())} />}
+      title={t`Medicines`}
+      footer={<Button large icon={Plus} label={t`Add a medicine`} onPress={() => setEditing(blank())} />}
     >
-      {!medicines.length && <EmptyState icon={Pill} title={text.empty.title} text={text.empty.body} />}
-      {(['daily', 'asNeeded', 'stopped'] as const).map((regimen) => {
+      {!medicines.length && (
+        <EmptyState
+          icon={Pill}
+          title={t`No medicines yet`}
+          text={t`Add what you take, every day or as needed. Medicines show in Statistics and in the doctor’s report, and are never ranked as foods.`}
+        />
+      )}
+      {sections().map(({ regimen, title, note }) => {
         const listed = medicines.filter((medicine) => regimenOf(medicine, today) === regimen);
         return listed.length ? (
-          <Section key={regimen} title={text.regimens[regimen]} note={text.notes[regimen]}>
+          <Section key={regimen} title={title} note={note}>
             <List>
               {listed.map((medicine) => (
                 <Row
                   key={medicine.id}
                   title={medicine.name}
-                  detail={[medicine.dose, text.course(medicine)].filter(Boolean).join(', ')}
+                  detail={[medicine.dose, courseOf(medicine)].filter(Boolean).join(', ')}
                   onPress={() => setEditing(medicine)}
                 />
               ))}

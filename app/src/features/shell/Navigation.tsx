@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Stack } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -9,7 +10,7 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useClockAfterWrites } from '@/state/clock';
-import { shell } from '@/text/shell';
+import { useReopenedDraft } from '@/state/draft';
 import { Icon } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
@@ -23,6 +24,7 @@ type TabsProps = Pick<BottomTabBarProps, 'navigation'>;
 
 export function RootStack() {
   useClockAfterWrites();
+  useReopenedDraft();
   const animation = useReducedMotion() ? 'none' : 'default';
   return (
     <Stack screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: useColors().page } }} />
@@ -57,12 +59,19 @@ function TabBar({ current, navigation }: TabsProps & { current: string | undefin
 
 function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected: boolean }) {
   const styles = useStyles();
+  const label = {
+    index: t`Diary`,
+    statistics: t`Statistics`,
+    insights: t`Insights`,
+    groups: t`Groups`,
+    settings: t`Settings`,
+  }[name];
   const color = selected ? 'accent' : 'muted';
   return (
     <Tap
       // VoiceOver has no tab, and would read it as plain text.
       role={process.env.EXPO_OS === 'ios' ? 'button' : 'tab'}
-      label={shell.tabs[name]}
+      label={label}
       aria-selected={selected}
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
@@ -71,7 +80,7 @@ function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected:
         <Icon shape={ICONS[name]} color={color} />
       </View>
       <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {shell.tabs[name]}
+        {label}
       </Text>
     </Tap>
   );

@@ -1,8 +1,7 @@
+import { t } from '@lingui/core/macro';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { common } from '@/text/common';
-import { shell } from '@/text/shell';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
@@ -12,8 +11,8 @@ import { Frame } from './Frame';
 export function Crashed({ retry }: ErrorBoundaryProps) {
   return (
     <Frame centred>
-      <EmptyState level={1} icon={TriangleAlert} title={shell.crashed.title} text={shell.crashed.body}>
-        <Button label={common.tryAgain} onPress={retry} />
+      <EmptyState level={1} icon={TriangleAlert} title={t`Something went wrong`} text={t`Your saved entries are safe.`}>
+        <Button label={t`Try again`} onPress={retry} />
       </EmptyState>
     </Frame>
   );
@@ -21,9 +20,9 @@ export function Crashed({ retry }: ErrorBoundaryProps) {
 
 export function NotFound() {
   return (
-    <Screen title={shell.notFound.title}>
-      <EmptyState icon={Compass} title={shell.notFound.heading} text={shell.notFound.body}>
-        <Button label={shell.notFound.home} onPress={() => router.replace('/')} />
+    <Screen title={t`Nothing here`}>
+      <EmptyState icon={Compass} title={t`This page does not exist`} text={t`The link may be out of date.`}>
+        <Button label={t`Go to the diary`} onPress={() => router.replace('/')} />
       </EmptyState>
     </Screen>
   );

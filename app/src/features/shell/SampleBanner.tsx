@@ -1,11 +1,11 @@
 import { MINUTE_MS } from '@gut-diary/core/time/moment';
+import { t } from '@lingui/core/macro';
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { leaveSample, useIsSample } from '@/state/diary';
 import { withdrawUndo } from '@/state/save';
 import { closeSheet } from '@/state/sheets';
-import { shell } from '@/text/shell';
 import { Button } from '@/ui/Button';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -52,9 +52,9 @@ function Banner() {
   return (
     <Inline role="banner" style={{ paddingLeft: space.l, paddingRight: space.s, backgroundColor: colors.cautionWash }}>
       <Text variant="small" style={{ flex: 1 }}>
-        {isLarge ? shell.sample.short : shell.sample.banner}
+        {isLarge ? t`Sample diary` : t`Sample diary. Nothing here is yours.`}
       </Text>
-      <Button kind="quiet" label={shell.sample.leave} onPress={leave} />
+      <Button kind="quiet" label={t`Leave sample`} onPress={leave} />
     </Inline>
   );
 }

@@ -1,4 +1,5 @@
 import { SourceSerif4_600SemiBold } from '@expo-google-fonts/source-serif-4/600SemiBold';
+import { t } from '@lingui/core/macro';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import AppWindow from 'lucide-react-native/icons/app-window';
@@ -9,7 +10,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/platform/ToastHost';
 import { startClock } from '@/state/clock';
 import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
-import { shell } from '@/text/shell';
 import { EmptyState, ReadFailed } from '@/ui/States';
 import { TapShield } from '@/ui/TapShield';
 import { SERIF } from '@/ui/theme';
@@ -45,12 +45,19 @@ export function Shell({ children }: { children: ReactNode }) {
 
 function NotOpen({ reason }: { reason: Exclude<Startup, 'open' | 'opening'> }) {
   if (reason === 'unreadable') return <ReadFailed level={1} retry={startDiary} />;
-  return (
+  return reason === 'tooNew' ? (
     <EmptyState
       level={1}
-      icon={reason === 'tooNew' ? CircleArrowUp : AppWindow}
-      title={shell[reason].title}
-      text={shell[reason].body}
+      icon={CircleArrowUp}
+      title={t`This diary needs a newer Gut Diary`}
+      text={t`Update the app to open it. Nothing has been changed or deleted.`}
+    />
+  ) : (
+    <EmptyState
+      level={1}
+      icon={AppWindow}
+      title={t`Gut Diary is open in another tab`}
+      text={t`Close that tab and the diary opens here.`}
     />
   );
 }

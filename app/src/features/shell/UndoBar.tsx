@@ -1,9 +1,9 @@
+import { plural, t } from '@lingui/core/macro';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { announce } from '@/platform/announce';
 import { takeUndo, useUndoOffers, withdrawUndo } from '@/state/save';
-import { common } from '@/text/common';
 import { Button, IconButton } from '@/ui/Button';
 import { Live } from '@/ui/Live';
 import { Inline, Stack } from '@/ui/Stack';
@@ -15,11 +15,14 @@ const OFFER_MS = 12_000;
 export function UndoBar() {
   const styles = useStyles();
   const offers = useUndoOffers();
-  const offer = offers.at(-1);
+  const [offer, earlier] = [offers.at(-1), offers.length - 1];
 
   // Each offer is said, even one in the same words as the last.
   useEffect(
-    () => useUndoOffers.subscribe((all) => all.slice(-1).forEach(({ message }) => announce(common.canUndo(message)))),
+    () =>
+      useUndoOffers.subscribe((all) =>
+        all.slice(-1).forEach(({ message }) => announce(t`${message}. Undo is near the foot of the screen.`)),
+      ),
     [],
   );
 
@@ -38,14 +41,14 @@ export function UndoBar() {
         <Inline gap="none" style={styles.bar}>
           <Stack gap="none" grow>
             <Text>{offer.message}</Text>
-            {offers.length > 1 && (
+            {earlier > 0 && (
               <Text variant="caption" color="muted">
-                {common.earlierUndos(offers.length - 1)}
+                {plural(earlier, { one: '# more can be undone', other: '# more can be undone' })}
               </Text>
             )}
           </Stack>
-          <Button kind="quiet" label={common.undo} onPress={() => takeUndo(offer)} />
-          <IconButton label={common.close} icon={X} color="muted" onPress={withdrawUndo} />
+          <Button kind="quiet" label={t`Undo`} onPress={() => takeUndo(offer)} />
+          <IconButton label={t`Close`} icon={X} color="muted" onPress={withdrawUndo} />
         </Inline>
       )}
     </Live>

@@ -1,15 +1,14 @@
-import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { amend } from '@gut-diary/core/diary/edits/amend';
 import { eventsToConfirm } from '@gut-diary/core/diary/inbox/assumed';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { formatDay, formatTime } from '@gut-diary/core/text/format';
 import { dayOf } from '@gut-diary/core/time/day';
+import { plural, t } from '@lingui/core/macro';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useDiaryQuery } from '@/state/query';
 import { useSave } from '@/state/save';
 import { openSheet } from '@/state/sheets';
-import { assumed } from '@/text/assumed';
-import { common } from '@/text/common';
-import { entryText } from '@/text/entry';
-import { formatDay, formatTime } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Live } from '@/ui/Live';
@@ -18,7 +17,9 @@ import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 
 const question = ({ bristol, gasIntensity }: GutEvent) =>
-  bristol === null ? assumed.gasQuestion(entryText.gasIntensity(gasIntensity ?? 0)) : assumed.stoolQuestion(bristol);
+  bristol
+    ? t`Was it type ${bristol}?`
+    : [t`Was the gas mild?`, t`Was the gas moderate?`, t`Was the gas strong?`][(gasIntensity ?? 2) - 1];
 
 /** Asks about one quick log at a time, newest first, while it is still remembered. */
 export function AssumedCard() {
@@ -29,27 +30,28 @@ export function AssumedCard() {
   const [event] = waiting;
   if (!event) return null;
 
-  const confirm = () => save((writer) => writer.put([{ ...event, assumed: false }]), assumed.confirmed);
+  const confirm = () => save((writer) => amend(writer, event, { ...event, assumed: false }), t`Confirmed`);
 
-  const day = dayOf(event, dayStartHour);
-  const dayName = day === today ? common.today.toLowerCase() : formatDay(day);
+  const logged = dayOf(event, dayStartHour);
+  const [day, time, others] = [formatDay(logged), formatTime(event), waiting.length - 1];
+  const when = logged === today ? t`Quick log, today ${time}` : t`Quick log, ${day} ${time}`;
   return (
     <Card style={{ paddingVertical: space.s, paddingRight: space.s }}>
       <Inline wrap gap="xs" style={{ justifyContent: 'flex-end' }}>
         <Live says={question(event)} style={{ flexGrow: 1, flexBasis: 160 }}>
           <Text variant="strong">{question(event)}</Text>
           <Text variant="small" color="muted">
-            {assumed.when(dayName, formatTime(event), waiting.length)}
+            {others ? `${when} · ${plural(others, { one: '# more', other: '# more' })}` : when}
           </Text>
         </Live>
         <Inline gap="xs">
           <Button
             kind="quiet"
-            label={assumed.change}
-            spokenLabel={assumed.spokenChange}
+            label={t({ message: 'Change', comment: 'A button' })}
+            spokenLabel={t`Change this quick log`}
             onPress={() => openSheet({ name: 'event', kind: event.kind, event })}
           />
-          <Button kind="secondary" label={assumed.yes} spokenLabel={assumed.spokenYes} onPress={confirm} />
+          <Button kind="secondary" label={t`Yes`} spokenLabel={t`Yes, confirm this quick log`} onPress={confirm} />
         </Inline>
       </Inline>
     </Card>

@@ -1,11 +1,11 @@
 import { mergeInbox } from '@gut-diary/core/diary/inbox/merge';
+import { t } from '@lingui/core/macro';
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
 import { inbox } from '@/platform/inbox';
 import { showErrorToast } from '@/platform/toast';
 import { onForeground, useNow } from '@/state/clock';
 import { useOwnDiary } from '@/state/diary';
-import { assumed } from '@/text/assumed';
 
 /** Takes in quick logs at launch, on each return, and each minute for those that a watch sends meanwhile. */
 export function InboxService() {
@@ -17,7 +17,7 @@ export function InboxService() {
     mergeInbox(inbox, diary, Date.now()).then(
       () => (warned.current = false),
       () => {
-        if (!warned.current) showErrorToast(assumed.mergeFailed);
+        if (!warned.current) showErrorToast(t`Quick logs are waiting to be added. Check that there is free storage.`);
         warned.current = true;
       },
     );

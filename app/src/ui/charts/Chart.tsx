@@ -1,6 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { Component, lazy, Suspense, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 import { loadSkia } from '@/platform/skia';
-import { common } from '@/text/common';
 import { Text } from '../Text';
 import type * as Drawings from './drawings';
 
@@ -38,7 +38,7 @@ class Boundary extends Component<{ children: ReactNode }> {
   override render = () =>
     this.state.failed ? (
       <Text variant="small" color="muted" center style={{ marginVertical: 'auto' }}>
-        {common.noChart}
+        {t`The chart could not be drawn. The figures below are complete.`}
       </Text>
     ) : (
       this.props.children

@@ -1,4 +1,14 @@
-import { CHIP_LABEL_LIMIT, chipNamed, chipSchema, offeredChips, type Chip } from '../records/chip';
+import {
+  CHIP_LABEL_LIMIT,
+  chipNamed,
+  chipSchema,
+  englishName,
+  nameKey,
+  offeredChips,
+  type Chip,
+} from '../records/chip';
+import type { Writer } from '../store/writer';
+import { amend } from './amend';
 
 export type LabelProblem = 'empty' | 'tooLong' | 'taken';
 
@@ -28,4 +38,19 @@ export function moveChip(chips: readonly Chip[], chipId: string, step: -1 | 1): 
   const from = order.findIndex(({ id }) => id === chipId);
   order.splice(Math.max(0, from + step), 0, ...order.splice(from, 1));
   return order.flatMap((chip, sortOrder) => (chip.sortOrder === sortOrder ? [] : { ...chip, sortOrder }));
+}
+
+/** A merged chip's twins were merged with it. */
+const isSameMerged = (a: Chip, b: Chip) =>
+  a.mergedInto === b.mergedInto && nameKey(englishName(a)) === nameKey(englishName(b));
+
+export function mergedChips(chips: readonly Chip[]): Chip[] {
+  const merged = chips.filter(({ mergedInto }) => mergedInto);
+  return merged.filter((chip) => merged.find((other) => isSameMerged(chip, other)) === chip);
+}
+
+/** Gives a merged chip its history back. Check `label` first: under a name that is taken, it would be a twin. */
+export async function separateChip(writer: Writer, chip: Chip, label = chip.label): Promise<void> {
+  for (const merged of (await writer.profile()).chips.filter((other) => isSameMerged(chip, other)))
+    await amend(writer, merged, { ...merged, label, mergedInto: null });
 }

@@ -1,9 +1,11 @@
 import type { Writer } from '../store/writer';
 import { addDays, dayOf } from '../../time/day';
-import { clockText, HOUR_MS, localMoment, MINUTE_MS, momentAtClock } from '../../time/moment';
+import { clockText, HOUR_MS, localMoment, MINUTE_MS, momentAtClock, type Moment } from '../../time/moment';
 import { offeredChips } from '../records/chip';
 import { activeUntil, consume, type Consumption } from '../records/consumption';
+import type { TimedRecord } from '../records/types';
 import { amend } from './amend';
+import { amendTick } from './ticks';
 import type { DiarySlice } from '../slice';
 
 /** Foods logged this close together were one meal. */
@@ -74,7 +76,24 @@ export async function stopChip(
   chipId: string,
   now: number,
 ): Promise<void> {
+  const stop = { stoppedAt: now };
   for (const food of consumptions)
     if (food.chipId === chipId && food.at <= now && now < activeUntil(food))
-      await amend(writer, food, { ...food, stoppedAt: now });
+      await (food.tickedOn ? amendTick(writer, food, stop) : amend(writer, food, { ...food, ...stop }));
+}
+
+/** For a food whose time the user has set, which is then no guess. If stopped it stays off: past its stop, it stops now. */
+export function retimed(food: Consumption, now: number): Consumption {
+  const stoppedAt = food.stoppedAt !== null && food.stoppedAt <= food.at ? now : food.stoppedAt;
+  return { ...food, approximate: false, stoppedAt };
+}
+
+/**
+ * Gives another time to the foods and doses of one meal on the food sheet, whose ids start with "`mealId`:". Returns
+ * the time that they had, if there are any.
+ */
+export async function moveMeal(writer: Writer, mealId: string, { at, offset }: Moment): Promise<Moment | undefined> {
+  const records = await writer.where<TimedRecord>(`id > ?1 || ':' AND id < ?1 || ';'`, [mealId]);
+  await writer.put(records.map((record) => ({ ...record, at, offset })));
+  return records[0];
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { i18n } from '../../text/i18n';
 import { flag, id, record } from './fields';
 
 export const CHIP_LABEL_LIMIT = 24;
@@ -18,15 +19,16 @@ export const chipSchema = record('chip', {
 
 export type Chip = z.output<typeof chipSchema>;
 
+// Messages without Lingui's macros, which tools that only read records cannot expand.
 const BUILT_IN = {
-  gluten: ['gluten', 24],
-  lactose: ['lactose', 8],
-  fodmaps: ['FODMAPs', 12],
-  alcohol: ['alcohol', 12],
-  coffee: ['coffee', 6],
-  spicy: ['spicy', 12],
-  fried: ['fried', 12],
-  sugar: ['sugar', 6],
+  gluten: [/* i18n */ { id: 'food.gluten', message: 'gluten' }, 24],
+  lactose: [/* i18n */ { id: 'food.lactose', message: 'lactose' }, 8],
+  fodmaps: [/* i18n */ { id: 'food.fodmaps', message: 'FODMAPs' }, 12],
+  alcohol: [/* i18n */ { id: 'food.alcohol', message: 'alcohol' }, 12],
+  coffee: [/* i18n */ { id: 'food.coffee', message: 'coffee' }, 6],
+  spicy: [/* i18n */ { id: 'food.spicy', message: 'spicy' }, 12],
+  fried: [/* i18n */ { id: 'food.fried', message: 'fried' }, 12],
+  sugar: [/* i18n */ { id: 'food.sugar', message: 'sugar' }, 6],
 } as const;
 
 export type BuiltInChipId = keyof typeof BUILT_IN;
@@ -42,8 +44,14 @@ export const BUILT_IN_CHIPS: readonly Chip[] = Object.entries(BUILT_IN).map(([id
 
 export const builtInChip = (chipId: string): Chip | undefined => BUILT_IN_CHIPS.find(({ id }) => id === chipId);
 
-/** As it reads inside a sentence. */
-export const chipName = ({ id, label }: Chip): string => label ?? (isBuiltIn(id) ? BUILT_IN[id][0] : id);
+/** For showing, in the current language and as it reads inside a sentence. */
+export const chipName = ({ id, label }: Chip): string => label ?? (isBuiltIn(id) ? i18n._(BUILT_IN[id][0]) : id);
+
+/** For files and for whatever devices must agree on: a built-in chip's name is the English one. */
+export const englishName = ({ id, label }: Chip): string => label ?? (isBuiltIn(id) ? BUILT_IN[id][0].message : id);
+
+/** Names that differ only in case or spacing are one name. */
+export const nameKey = (name: string): string => name.normalize().toLowerCase().replace(/\s+/g, '');
 
 /** The stored chips together with the unedited built-in ones, in the user's order. */
 export function withBuiltIns(stored: readonly Chip[]): Chip[] {
@@ -55,9 +63,12 @@ export function withBuiltIns(stored: readonly Chip[]): Chip[] {
 export const offeredChips = (chips: readonly Chip[]): Chip[] =>
   chips.filter((chip) => !chip.archived && !chip.mergedInto);
 
+/** A built-in chip answers to its English name too. */
 export function chipNamed(chips: readonly Chip[], label: string): Chip | undefined {
-  const wanted = label.trim().toLowerCase();
-  return chips.find((chip) => chipName(chip).toLowerCase() === wanted);
+  const wanted = nameKey(label);
+  return chips.find(
+    (chip) => nameKey(englishName(chip)) === wanted || (!chip.label && nameKey(chipName(chip)) === wanted),
+  );
 }
 
 /** For each merged chip, the chip that its history now belongs to. */

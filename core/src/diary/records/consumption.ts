@@ -20,7 +20,10 @@ export const consumptionSchema = record('consumption', {
   words: z.string().default(''),
 });
 
-export type Consumption = z.output<typeof consumptionSchema>;
+export type Consumption = z.output<typeof consumptionSchema> & {
+  /** Only in a slice: the entry that this food was ticked on, through which alone it is changed. */
+  tickedOn?: string;
+};
 
 export const activeUntil = ({ at, hours, stoppedAt }: Consumption): number =>
   Math.min(at + hours * HOUR_MS, stoppedAt ?? Infinity);

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { MAX_DIGESTION_HOURS } from './chip';
 import { flag, id, instant, level, moment, record } from './fields';
 
 export const BLOOD_GRADES = ['streaks', 'obvious', 'alone', 'ungraded'] as const;
@@ -10,6 +11,20 @@ export type DetailFlag = (typeof DETAIL_FLAGS)[number];
 
 /** "blood" is blood passed with no stool. */
 export const EVENT_KINDS = ['bowel', 'gas', 'blood'] as const;
+
+export const MAX_HOURS_BEFORE = 12;
+
+/** What is known of a food that was ticked on an entry. */
+const tickSchema = z.object({
+  chipId: id,
+  /** The chip's digestion hours when it was ticked. */
+  hours: z.int().min(1).max(MAX_DIGESTION_HOURS),
+  /** The answer to "When?". */
+  hoursBefore: z.number().min(0).max(MAX_HOURS_BEFORE).nullable(),
+  stoppedAt: instant.nullable(),
+});
+
+export type Tick = z.output<typeof tickSchema>;
 
 /** A bowel movement, an episode of gas, or blood alone. */
 export const eventSchema = record('event', {
@@ -37,6 +52,8 @@ export const eventSchema = record('event', {
   /** Chips added to, and taken from, those active at the time: see `foodsOf`. */
   ticked: z.array(id).default([]),
   unticked: z.array(id).default([]),
+  /** Unless this is null, as up to version 0.3.1, each ticked food is read as an intake: see `withTickedIntakes`. */
+  ticks: z.array(tickSchema).nullable().default(null),
   source: z.enum(['app', 'shortcut', 'import']).default('app'),
   createdAt: instant.optional(),
   /** The type that version 0.3.1 demanded with blood alone. It is kept, and never shown or counted. */

@@ -1,12 +1,15 @@
 import * as z from 'zod';
+import { i18n } from '../../text/i18n';
 
 export const id = z.string().min(1).max(100);
 
 /** Years 1900 to 9999, so that every instant has a four-digit year. */
 export const instant = z
   .int()
-  .min(Date.UTC(1900, 0, 2))
-  .max(Date.UTC(9999, 11, 30));
+  .min(Date.UTC(1900, 0, 2), { error: () => i18n._({ id: 'instant.tooEarly', message: 'The date is too long ago' }) })
+  .max(Date.UTC(9999, 11, 30), {
+    error: () => i18n._({ id: 'instant.tooLate', message: 'The date is too far ahead' }),
+  });
 
 export const day = z.iso.date();
 

@@ -1,5 +1,5 @@
 // Up to version 0.3.1, some facts were stored as stand-ins. Databases, backups, clouds and CSV files still hold those.
-import { builtInChip, chipName } from './chip';
+import { builtInChip, englishName } from './chip';
 import type { GutEvent } from './event';
 import type { Draft } from './types';
 
@@ -22,5 +22,5 @@ function upgradedEvent(event: EventDraft): EventDraft {
 export function upgraded(draft: Draft): Draft {
   if (draft.type === 'event' && draft.untimed === undefined) return upgradedEvent(draft);
   const builtIn = draft.type === 'chip' && builtInChip(draft.id);
-  return builtIn && draft.label === chipName(builtIn) ? { ...draft, label: null } : draft;
+  return builtIn && draft.label === englishName(builtIn) ? { ...draft, label: null } : draft;
 }

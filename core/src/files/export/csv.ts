@@ -1,11 +1,12 @@
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import Papa from 'papaparse';
 import { onePerDay } from '../../diary/records/checkIn';
-import { chipName, isBuiltIn } from '../../diary/records/chip';
+import { englishName, isBuiltIn } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { foodsOf } from '../../diary/foods';
 import type { DiaryRecord } from '../../diary/records/types';
 import { profileOf } from '../../diary/slice';
+import { withTickedIntakes } from '../../diary/ticks';
 import { partsOf, type Job } from '../../job';
 import { wallClock, type Moment } from '../../time/moment';
 import { COLUMNS, FIELDS, guardText, kindOf, NO_FOODS } from '../import/formats/ownColumns';
@@ -54,13 +55,14 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   const names = (ids: (string | null)[]) => guardText(ids.map(nameOf).join('|'));
   if (record.type === 'event') {
     if (record.source === 'app') delete more.source;
+    if (!record.ticks) delete more.ticks;
     if (record.ticked.length || record.unticked.length) cells.foods = names(foodsOf(record, consumptions)) || NO_FOODS;
     else for (const field of ['ticked', 'unticked']) delete more[field];
   } else if (record.type === 'consumption') {
     cells.foods = names([record.chipId]);
     if (record.chipId && isBuiltIn(record.chipId) && cells.foods.toLowerCase() === record.chipId) delete more.chipId;
   } else if (record.type === 'dose') cells.name = names([record.medicineId]);
-  else if (record.type === 'chip') cells.name = guardText(chipName(record));
+  else if (record.type === 'chip') cells.name = guardText(englishName(record));
 
   if (Object.keys(more).length) cells.more = JSON.stringify(more);
   return COLUMNS.map((column) => cells[column] ?? '');
@@ -77,11 +79,15 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     .sort((a, b) => a.at - b.at)
     .map(({ record }) => record);
   const known = new Map([
-    ...chips.map((chip) => [chip.id, chipName(chip)] as const),
+    ...chips.map((chip) => [chip.id, englishName(chip)] as const),
     ...medicines.map(({ id, name }) => [id, name] as const),
   ]);
-  const names: Names = {
+  const entries = {
+    events: sorted.filter((record) => record.type === 'event'),
     consumptions: sorted.filter((record) => record.type === 'consumption'),
+  };
+  const names: Names = {
+    consumptions: withTickedIntakes(entries, chips, (id) => id).consumptions,
     nameOf: (id) => id && (known.get(twins[id] ?? id) ?? id),
   };
   const parts = [lines(BYTE_ORDER_MARK + COLUMNS.join())];

@@ -1,6 +1,7 @@
 import { zipSync } from 'fflate';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { foodsOf } from '../../../src/diary/foods';
+import { sliceOf } from '../../../src/diary/slice';
 import { dayOf } from '../../../src/time/day';
 import { clockText } from '../../../src/time/moment';
 import { file, read, sample } from './support';
@@ -25,7 +26,7 @@ describe('our nine columns', () => {
 2026-03-02T08:00Z,bowel,4,,,,,coffee|Onion,
 2026-03-02T09:00Z,bowel,4,,,,,,
 2026-03-02T10:00Z,gas,,2,,,,-,`);
-    const intakes = diary.of('consumption').sort((a, b) => a.at - b.at);
+    const intakes = sliceOf(diary.records, { from: '2026-03-02', to: '2026-03-02' }).consumptions;
     const [onion] = diary.of('chip');
     expect(diary.of('event').map((event) => foodsOf(event, intakes))).toEqual([
       ['coffee', onion.id],

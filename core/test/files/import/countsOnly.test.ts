@@ -51,7 +51,7 @@ test('an export leaves their type empty, and takes one that is then typed in', a
 test('choosing a type for one does not change what the next quick log assumes', async () => {
   const [counted] = (await read(daily('BMs', 1))).records;
   const { diary } = await testDiary([counted]);
-  await diary.write((writer) => logEvent(writer, { ...counted, bristol: 7, assumed: false }, {}, counted));
+  await diary.write((writer) => logEvent(writer, { ...counted, bristol: 7, assumed: false }, counted));
   expect(await diary.read((reader) => reader.record('event', counted.id))).toMatchObject({ bristol: 7 });
   expect((await diary.read((reader) => reader.profile())).settings.lastBristol).toBe(4);
 });

@@ -1,9 +1,10 @@
 import type { Chip } from '../../../diary/records/chip';
-import { consume, type Consumption } from '../../../diary/records/consumption';
+import type { Consumption } from '../../../diary/records/consumption';
 import type { GutEvent } from '../../../diary/records/event';
 import { activeChips } from '../../../diary/foods';
+import { intakeOf, newTick } from '../../../diary/ticks';
 import type { Job } from '../../../job';
-import { derivedId } from '../ids';
+import { checkEntries } from '../problems';
 import type { Entry } from '../reading';
 
 const STEP_EVENTS = 100;
@@ -35,14 +36,10 @@ export function* withSelectedFoods(
     const timed = [...activeChips(eaten, event.at).keys()];
     const active = new Set([...timed, ...stillRecalled]);
     const wanted = selected?.map(({ id }) => id) ?? timed;
-    const fresh = [...new Set(selected)].filter(({ id }) => !active.has(id));
-    const intakes = fresh.map((chip) => ({
-      ...consume(derivedId(`${event.id}|${chip.id}`), chip, event),
-      recalled: true,
-      approximate: true,
-    }));
-    recalled.push(...intakes);
+    const ticks = [...new Set(selected)].filter(({ id }) => !active.has(id)).map(newTick);
+    recalled.push(...ticks.map((tick) => intakeOf(event, tick)));
+    checkEntries(events.length + eaten.length + recalled.length);
     const unticked = [...active].filter((id) => !wanted.includes(id));
-    add([{ ...event, ticked: fresh.map(({ id }) => id), unticked }, ...intakes]);
+    add([{ ...event, ticked: ticks.map(({ chipId }) => chipId), unticked, ticks: ticks.length ? ticks : null }]);
   }
 }

@@ -1,1 +1,0 @@
-export const sourcesText = { link: 'See the sources' };
