@@ -20,9 +20,12 @@ import { TOUCH } from '@/ui/theme';
 import { ActiveFoods } from './ActiveFoods';
 
 function lastStoolText(stool: GutEvent, now: number, dayStartHour: number): string {
+  if (stool.untimed) {
+    const date = formatDate(dayOf(stool, dayStartHour));
+    return t`Last logged stool on ${date}`;
+  }
   const ms = now - stool.at;
-  const [date, time] = [formatDate(dayOf(stool, dayStartHour)), formatDuration(ms)];
-  if (stool.untimed) return t`Last logged stool on ${date}`;
+  const time = formatDuration(ms);
   if (ms < MINUTE_MS) return t`Last stool just now`;
   return ms < DAY_MS ? t`Last stool ${time} ago` : t`Last logged stool ${time} ago`;
 }
