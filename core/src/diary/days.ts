@@ -2,7 +2,9 @@ import { dayFromNumber, dayNumber, dayNumberOf, type Day } from '../time/day';
 import { saysSomething, type CheckIn } from './records/checkIn';
 import type { Consumption } from './records/consumption';
 import type { GutEvent } from './records/event';
+import type { Meal } from './records/meal';
 import type { Dose } from './records/medicine';
+import type { Symptom } from './records/symptom';
 import type { TimedRecord } from './records/types';
 import { timedRecords, type DiarySlice } from './slice';
 
@@ -16,6 +18,8 @@ export interface DayLog {
   /** Blood passed with no stool. */
   bloodAlone: GutEvent[];
   consumptions: Consumption[];
+  meals: Meal[];
+  symptoms: Symptom[];
   doses: Dose[];
   checkIn: CheckIn | null;
 }
@@ -27,6 +31,8 @@ export const emptyDayLog = (day: Day): DayLog => ({
   gas: [],
   bloodAlone: [],
   consumptions: [],
+  meals: [],
+  symptoms: [],
   doses: [],
   checkIn: null,
 });
@@ -39,6 +45,10 @@ function listFor(log: DayLog, record: TimedRecord): TimedRecord[] {
       return log[EVENT_LISTS[record.kind]];
     case 'consumption':
       return log.consumptions;
+    case 'meal':
+      return log.meals;
+    case 'symptom':
+      return log.symptoms;
     case 'dose':
       return log.doses;
   }
@@ -77,6 +87,8 @@ export const countsForRates = (log: DayLog): boolean =>
  */
 export const areMostKnown = (knownDays: number, days: number): boolean => days - knownDays <= Math.max(1, days / 5);
 
-/** A logged day has any event, food or check-in. */
+/** A logged day has any event, symptom, food or check-in. */
 export const isLogged = (log: DayLog): boolean =>
-  countsForRates(log) || log.consumptions.length > 0 || (log.checkIn !== null && saysSomething(log.checkIn));
+  countsForRates(log) ||
+  log.consumptions.length + log.meals.length + log.symptoms.length > 0 ||
+  (log.checkIn !== null && saysSomething(log.checkIn));

@@ -7,6 +7,7 @@ export interface Tally {
   blood: number;
   /** Foods that share a time are one meal. */
   meals: number;
+  symptoms: number;
   doses: number;
   checkIns: number;
   /** All of those: what every screen means by a number of entries. */
@@ -27,11 +28,16 @@ function countedAs(record: DiaryRecord): [kind: Kind, key: string | number] {
     case 'consumption':
       // A food that was ticked is part of the entry that it was ticked on.
       return record.recalled && !record.words ? ['other', ''] : ['meals', record.at];
+    case 'meal':
+      return ['meals', record.id];
+    case 'symptom':
+      return ['symptoms', record.id];
     case 'dose':
       return ['doses', record.id];
     case 'checkIn':
       return ['checkIns', record.day];
     case 'chip':
+    case 'correction':
     case 'medicine':
     case 'foodTest':
     case 'foodTestDay':
@@ -57,6 +63,7 @@ export function tally(records: Iterable<DiaryRecord>, dayStartHour = 0): Tally {
     gas: count('gas'),
     blood: count('blood'),
     meals: count('meals'),
+    symptoms: count('symptoms'),
     doses: count('doses'),
     checkIns: count('checkIns'),
     total: [...keys.keys()].reduce((sum, kind) => (kind === 'other' ? sum : sum + count(kind)), 0),

@@ -26,6 +26,7 @@ const kindNames = (): Record<Kind, string> => ({
   blood: t`Blood alone`,
   meals: t`Meals and drinks`,
   doses: t`Medicine doses`,
+  symptoms: t`Symptoms`,
   checkIns: t`Day check-ins`,
   other: t`Also: your foods, medicines and settings`,
 });

@@ -4,8 +4,10 @@ import { builtInChip, chipSchema } from './chip';
 import { consumptionSchema } from './consumption';
 import { eventSchema } from './event';
 import { foodTestDaySchema, foodTestSchema } from './foodTest';
+import { correctionSchema, mealSchema } from './meal';
 import { doseSchema, medicineSchema } from './medicine';
 import { settingSchema } from './settings';
+import { symptomSchema } from './symptom';
 
 /** Where a record lies: at a moment (`at` and `offset`), on a `day`, or in the profile, which belongs to no day. */
 export type Place = 'moment' | 'day' | 'profile';
@@ -59,6 +61,19 @@ const TABLE = {
     ],
     refersTo: ['chipId'],
   }),
+  meal: type(mealSchema, {
+    list: 'meals',
+    place: 'moment',
+    lingers: true,
+    text: 'words',
+    together: [['at', 'offset', 'approximate']],
+  }),
+  symptom: type(symptomSchema, {
+    list: 'symptoms',
+    place: 'moment',
+    text: 'note',
+    together: [['at', 'offset', 'untimed']],
+  }),
   dose: type(doseSchema, {
     list: 'doses',
     place: 'moment',
@@ -85,6 +100,7 @@ const TABLE = {
     refersTo: ['mergedInto'],
     blank: ({ id }) => builtInChip(id),
   }),
+  correction: type(correctionSchema, { list: 'corrections', place: 'profile', refersTo: ['foodId'] }),
   medicine: type(medicineSchema, { list: 'medicines', place: 'profile' }),
   foodTest: type(foodTestSchema, {
     list: 'foodTests',

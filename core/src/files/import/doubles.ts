@@ -1,4 +1,5 @@
 // An entry that was corrected in the file, or was also logged in the app, has another id than the diary's.
+import { symptomKey } from '../../diary/records/symptom';
 import type { DiaryRecord, TimedRecord } from '../../diary/records/types';
 import { shownIds, timedRecords, type DiarySlice } from '../../diary/slice';
 import { dayNumberOf } from '../../time/day';
@@ -11,6 +12,10 @@ function subjectOf(record: TimedRecord, shown: (id: string) => string): string {
       return record.kind;
     case 'consumption':
       return `food ${record.chipId && shown(record.chipId)}`;
+    case 'meal':
+      return 'meal';
+    case 'symptom':
+      return `symptom ${symptomKey(record.name)}`;
     case 'dose':
       return `dose ${shown(record.medicineId)}`;
   }

@@ -5,9 +5,12 @@ import { chipName } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
 import type { GutEvent } from '../../diary/records/event';
+import type { Meal } from '../../diary/records/meal';
 import type { Dose } from '../../diary/records/medicine';
+import { symptomName, type Symptom } from '../../diary/records/symptom';
 import type { Profile } from '../../diary/slice';
-import { formatTime } from '../../text/format';
+import { formatDuration, formatTime } from '../../text/format';
+import { MINUTE_MS } from '../../time/moment';
 import { bloodGradeWords } from './marks';
 import { listed } from './phrases';
 
@@ -76,7 +79,7 @@ function eventLine(event: GutEvent): EntryLine {
 }
 
 /** Foods that share a time are one meal, on the row of the first. */
-function mealLine(first: Consumption, consumptions: Consumption[], { chips }: Profile): EntryLine | [] {
+function chipsLine(first: Consumption, consumptions: Consumption[], { chips }: Profile): EntryLine | [] {
   const foods = consumptions.filter(({ at }) => at === first.at);
   if (foods[0] !== first) return [];
   const nameOf = (food: Consumption) => food.words || chips.filter(({ id }) => id === food.chipId).map(chipName)[0];
@@ -85,6 +88,24 @@ function mealLine(first: Consumption, consumptions: Consumption[], { chips }: Pr
     : foods.some((food) => food.approximate) && t`time approximate`;
   const names = listed([...new Set(foods.map(nameOf))]);
   return { time: formatTime(first), label: t`Food`, details: doubt ? `${names} (${doubt})` : names };
+}
+
+function mealLine(meal: Meal): EntryLine {
+  const facts = listed([
+    meal.size && { small: t`small portion`, large: t`large portion` }[meal.size],
+    meal.recalled ? t`recalled afterwards` : meal.approximate && t`time approximate`,
+  ]);
+  return { time: formatTime(meal), label: t`Food`, details: facts ? `${meal.words} (${facts})` : meal.words };
+}
+
+function symptomLine(symptom: Symptom): EntryLine {
+  const { name, severity, minutes, untimed, note } = symptom;
+  const details = listed([
+    symptomName(name),
+    severity !== null && `${severity}/10`,
+    minutes !== null && formatDuration(minutes * MINUTE_MS),
+  ]);
+  return { time: untimed ? t`No time` : formatTime(symptom), label: t`Symptom`, details, note };
 }
 
 function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
@@ -131,7 +152,11 @@ export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
       case 'event':
         return folded.has(record) ? [] : eventLine(record);
       case 'consumption':
-        return mealLine(record, log.consumptions, profile);
+        return chipsLine(record, log.consumptions, profile);
+      case 'meal':
+        return mealLine(record);
+      case 'symptom':
+        return symptomLine(record);
       case 'dose':
         return doseLine(record, profile);
     }

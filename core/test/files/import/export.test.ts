@@ -68,6 +68,21 @@ const record = fc.oneof(
     stoppedAt: fc.option(instant),
     words: text,
   }),
+  drafts('meal', {
+    ...moment,
+    ...flags('recalled', 'approximate', 'isOneFood'),
+    words: text.filter((it) => it.trim()),
+    size: fc.constantFrom(null, 'large'),
+  }),
+  drafts('symptom', {
+    ...moment,
+    ...flags('untimed'),
+    name,
+    severity: level(1, 10),
+    minutes: level(1, 90),
+    note: text,
+  }),
+  drafts('correction', { dish: fc.constant('curry'), foodId: chipId, ...flags('holds'), from: fc.option(instant) }),
   drafts('chip', {
     id: chipId,
     label: name.filter((label) => !/^(coffee|lactose|FODMAPs)$/.test(label)),

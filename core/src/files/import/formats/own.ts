@@ -13,7 +13,7 @@ import { settleDateOrder, type Context } from '../context';
 import { notes, reasons } from '../messages';
 import { Unplaceable } from '../problems';
 import type { Entry } from '../reading';
-import { keyOf, withColumns, type NamedTable, type Row, type Table } from '../table';
+import { keyOf, plain, withColumns, type NamedTable, type Row, type Table } from '../table';
 import { withSelectedFoods, type LoggedEvent } from './selectedFoods';
 import { splitList } from './symptoms';
 
@@ -129,9 +129,13 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
       }
       default: {
         const { place } = rulesOf(type);
-        const placed = place === 'moment' ? when() : place === 'day' ? { day: dayOf(when(), 0) } : {};
-        const id = ownId || collect.idFor(`${type}|${cell(row, 'time')}${name}`);
-        const record = build(type, id, { ...fields, ...placed });
+        if (place === 'moment') {
+          const { at, offset, minute, approximate } = when();
+          const id = ownId || collect.idFor(`${type}|${minute}|${plain(cell(row, 'words') || name)}`);
+          return add(build(type, id, { approximate, untimed: approximate, ...fields, at, offset }));
+        }
+        const day = place === 'day' ? dayOf(when(), 0) : '';
+        const record = build(type, ownId || collect.idFor(`${type}|${day}${name}`), { ...fields, ...(day && { day }) });
         return add(record.type === 'chip' ? definitions.adopt(record) : record);
       }
     }

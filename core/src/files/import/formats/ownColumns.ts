@@ -62,6 +62,19 @@ export const FIELDS: Partial<Record<RecordType, readonly Field[]>> = {
     ['recalled', 'recalled', yesOrEmpty],
     ['approximate', 'approximate', yesOrEmpty],
   ],
+  meal: [
+    ['words', 'words', text],
+    ['size', 'size', word],
+    ['recalled', 'recalled', yesOrEmpty],
+    ['approximate', 'approximate', yesOrEmpty],
+  ],
+  symptom: [
+    ['name', 'name', text],
+    ['severity', 'severity', number],
+    ['minutes', 'minutes', number],
+    ['note', 'note', text],
+    ['untimed', 'untimed', yesOrEmpty],
+  ],
   checkIn: [
     ['noStool', 'no_stool', yesOrEmpty],
     ['pain', 'worst_pain', number],

@@ -1,0 +1,32 @@
+import * as z from 'zod';
+import { flag, id, instant, moment, record } from './fields';
+
+export const MEAL_SIZES = ['small', 'large'] as const;
+
+/** A meal or drink in the user's words. What it holds is worked out on reading, so a better catalogue helps old ones. */
+export const mealSchema = record('meal', {
+  words: z.string().regex(/\S/),
+  ...moment,
+  /** Only its part of the day, or only its day, is known. */
+  approximate: flag,
+  /** Written down beside a symptom, and so after it. */
+  recalled: flag,
+  size: z.enum(MEAL_SIZES).nullable().default(null),
+  /** The words are a food logger's name for one food, so their commas part nothing. */
+  isOneFood: flag,
+});
+
+export type Meal = z.output<typeof mealSchema>;
+
+/** The user's word that a dish does, or does not, hold a food. A record each, so that two devices never collide. */
+export const correctionSchema = record('correction', {
+  /** As the reader of meals names it. */
+  dish: z.string().min(1),
+  /** Of the catalogue, or one of the user's own. */
+  foodId: id,
+  holds: z.boolean(),
+  /** It is true of meals from this instant on. Null for all of them. */
+  from: instant.nullable().default(null),
+});
+
+export type DishCorrection = z.output<typeof correctionSchema>;
