@@ -1,4 +1,5 @@
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import type { Meal } from '@gut-diary/core/diary/records/meal';
 import type { Day } from '@gut-diary/core/time/day';
 import { hasLapsed, type When } from '@gut-diary/core/time/when';
 import { create } from 'zustand';
@@ -7,7 +8,7 @@ import { newId } from '@/platform/random';
 /** The sheets that several screens open. `day` is that of the page that asks. A request is stored with its draft. */
 export type SheetRequest =
   | { name: 'event'; kind: GutEvent['kind']; day?: Day; event?: GutEvent }
-  | { name: 'food'; day?: Day }
+  | { name: 'food'; day?: Day; meal?: Meal }
   | { name: 'checkIn'; day: Day };
 
 /** What an open sheet holds. `useWhen` and `useDraft` read and change it. */

@@ -38,10 +38,12 @@ function listsOf<P extends Place>(place: P, records: readonly DiaryRecord[]): Li
 const recordsIn = (slice: DiarySlice, ...places: Place[]): DiaryRecord[] =>
   typesIn(...places).flatMap((type) => slice[rulesOf(type).list as keyof DiarySlice] as DiaryRecord[]);
 
+const isOutcome = ({ type }: TimedRecord) => type === 'event' || type === 'symptom';
+
 /** Everything that has a time, in order. Food comes before an event of the same instant, which it may have caused. */
 export const timedRecords = (slice: DiarySlice): TimedRecord[] =>
   (recordsIn(slice, 'moment') as TimedRecord[]).sort(
-    (a, b) => a.at - b.at || Number(a.type === 'event') - Number(b.type === 'event'),
+    (a, b) => a.at - b.at || Number(isOutcome(a)) - Number(isOutcome(b)),
   );
 
 export function profileOf(records: readonly DiaryRecord[]): Profile {

@@ -4,11 +4,13 @@ import { foodsOf } from '@gut-diary/core/diary/foods';
 import { chipName } from '@gut-diary/core/diary/records/chip';
 import { activeUntil, type Consumption } from '@gut-diary/core/diary/records/consumption';
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { symptomName } from '@gut-diary/core/diary/records/symptom';
 import type { TimedRecord } from '@gut-diary/core/diary/records/types';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { capitalised } from '@gut-diary/core/text/capitalised';
 import { formatTime } from '@gut-diary/core/text/format';
 import { t } from '@lingui/core/macro';
+import Activity from 'lucide-react-native/icons/activity';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Pill from 'lucide-react-native/icons/pill';
@@ -64,6 +66,20 @@ function rowOf(record: TimedRecord, slice: DiarySlice): Row {
         ],
       };
     }
+    case 'meal':
+      return {
+        time: record.approximate ? `~${time}` : time,
+        title: record.words,
+        picture: <Icon shape={Utensils} color="muted" />,
+        lines: [],
+      };
+    case 'symptom':
+      return {
+        time: record.untimed ? t`Time not recorded` : time,
+        title: capitalised(symptomName(record.name)),
+        picture: <Icon shape={Activity} size={24} />,
+        lines: record.severity ? [`${record.severity}/10`] : [],
+      };
     case 'dose':
       return {
         time,
@@ -89,7 +105,8 @@ export function Timeline({ slice, log, onEditIntake }: Props) {
   function edit(record: TimedRecord, title: string) {
     const owner = isTick(record) ? slice.events.find(({ id }) => id === record.tickedOn) : record;
     if (owner?.type === 'event') openSheet({ name: 'event', kind: owner.kind, event: owner });
-    else if (owner) onEditIntake({ intake: owner, title });
+    else if (owner?.type === 'meal') openSheet({ name: 'food', meal: owner });
+    else if (owner && owner.type !== 'symptom') onEditIntake({ intake: owner, title });
   }
 
   return (
