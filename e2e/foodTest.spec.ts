@@ -1,12 +1,15 @@
 import { expect, test } from '@playwright/test';
 import { finish } from '../core/src/job';
-import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../core/test/evidence/foodTests/fixtures';
 import { button, goBack, openApp, openSample, openSetting, sheet } from './support/app';
 import { importCsv } from './support/import';
 import { buyPremium } from './support/premium';
 import { importBundled } from './support/core';
 
 const { exportCsv } = await importBundled('core/src/files/export/csv.ts');
+
+const { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } = await importBundled(
+  'core/test/evidence/foodTests/fixtures.ts',
+);
 
 const importRecords = (page, records) => importCsv(page, Buffer.from(finish(exportCsv(records))).toString());
 
@@ -22,7 +25,7 @@ async function answerAllNo(page) {
 
 test('food test: a food that upsets is confirmed, though the subscription ends on the way', async ({ page }) => {
   await openApp(page, { now: '2026-12-20T12:00Z', path: '/food-test/new?chip=lactose' });
-  await expect(heading(page, 'Food tests come with Premium')).toBeVisible();
+  await expect(button(page, 'Start 7-day trial')).toBeVisible();
   await buyPremium(page);
   await openApp(page, { now: '2027-01-06T12:00Z' });
   await importRecords(page, stoolsOf(lactoseTest({ startDay: '2026-12-09' }), ordinary));
@@ -60,25 +63,33 @@ test('food test: a food that upsets is confirmed, though the subscription ends o
   await expect(heading(page, 'Lactose affected you in this test.')).toBeVisible();
   await expect(page.getByRole('img', { name: /^14 of the 14 periods with the food had more symptoms/ })).toBeVisible();
   await expect(page.getByText(/^Of 28 days: 1 done, 1 not done and 26 not marked/)).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: /^Stools of type 5 to 7, .* hours later: 42 of 42 with/ }),
+  ).toBeVisible();
   await button(page, 'Test it again').click();
-  await expect(heading(page, 'Food tests come with Premium')).toBeVisible();
+  await expect(button(page, 'See Premium')).toBeVisible();
 });
 
 test('food test: too little to go on is called unclear, never cleared', async ({ page }) => {
   const planned = lactoseTest();
-  await openApp(page, { now: '2027-02-05T12:00Z' });
+  const ill = () => sheet(page).getByRole('switch', { name: /^I was ill/ });
+  await openApp(page, { now: '2027-02-03T12:00Z' });
   await importRecords(page, [planned, ...allDone(planned), ...stoolsOf(planned, ordinary, [7])]);
-  await openApp(page);
+  await openApp(page, { path: '/food-test/test' });
+  await button(page, /^8 January, Without, done/).click();
+  await ill().click();
+  await expect(ill()).toBeChecked();
+
+  await openApp(page, { now: '2027-02-05T12:00Z' });
   await button(page, 'See the result').click();
   await expect(heading(page, 'It is still unclear whether you react to lactose.')).toBeVisible();
   await expect(page.getByText(/too close to tell/)).toBeVisible();
-
-  await button(page, /^8 January, Without, done/).click();
-  await sheet(page)
-    .getByRole('switch', { name: /^I was ill/ })
-    .click();
-  await button(sheet(page), 'Close').click();
   await expect(page.getByText(/1 day left out/)).toBeVisible();
+
+  await button(page, /^9 January, Without, done/).click();
+  await expect(sheet(page).getByText(/days can no longer be left out/)).toBeVisible();
+  await expect(ill()).toBeHidden();
+  await button(sheet(page), 'Close').click();
   await goBack(page);
   await expect(button(page, 'Log')).toBeVisible();
   await expect(card(page)).toBeHidden();

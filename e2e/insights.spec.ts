@@ -63,7 +63,7 @@ test('a simulated trigger leads the list, its evidence can be read, and days can
   await expect(gluten).toContainText('coeliac test');
 
   await gluten.click();
-  await expect(page.getByRole('img', { name: /4 to 8 hours: \d+ of \d+.*Your usual level/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /4 to 8 hours later: \d+ of \d+.*Your usual level/ })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Each time, and what followed' })).toBeVisible();
   await expect(button(page, 'Test this food')).toBeVisible();
   await goBack(page);

@@ -20,3 +20,10 @@ test('Home stops asking for gluten once coeliac disease is recorded', async () =
   await screen.findByText('Do not go on with the test of gluten');
   expect(screen.queryByText(/^Have gluten/)).toBeNull();
 });
+
+test('an unused trial opens a food test, which warns of an earlier one stopped for strong symptoms', async () => {
+  const stopped = lactoseTest({ startDay: '2026-11-01', stoppedDay: '2026-11-03', stopReason: 'symptoms' });
+  await launch({ path: '/food-test/new?chip=lactose', records: [stopped] });
+  await press('Start 7-day trial');
+  await screen.findByText('This food gave you strong symptoms');
+});

@@ -2,12 +2,27 @@ import { parseArgs } from 'node:util';
 import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/evidence/triggers/analyze';
 import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
 import { dayLogs, isConfirmedEmpty, isLogged, passings } from '@gut-diary/core/diary/days';
-import { narrow, sliceOf } from '@gut-diary/core/diary/slice';
+import { narrow, sliceOf, type DiarySlice } from '@gut-diary/core/diary/slice';
+import { hasEnded, newestFirst } from '@gut-diary/core/evidence/foodTests/plan';
+import { judge } from '@gut-diary/core/evidence/foodTests/verdict';
 import { finish } from '@gut-diary/core/job';
+import type { Day } from '@gut-diary/core/time/day';
 import { READ_OPTIONS, readDiary, type ReadDiary } from './readDiary';
 import { UsageError } from './usageError';
 
 const USAGE = 'Usage: gut-diary analyze [--time-column N] [--bristol-column N] [--date-order dmy|mdy] PATH...';
+
+const VERDICTS = { affects: 'affects', noEffect: 'cleared', unclear: 'unclear' };
+
+/** The newest first. */
+const foodTestsOf = (slice: DiarySlice, today: Day) =>
+  newestFirst(slice.foodTests).map((test) => {
+    const { food, startDay } = test;
+    if (!hasEnded(test, today)) return { food, startDay, verdict: 'running' };
+    const verdict = finish(judge(test, slice));
+    const doubt = verdict.answer === 'unclear' ? verdict.doubt : undefined;
+    return { food, startDay, verdict: VERDICTS[verdict.answer], doubt, figures: verdict.figures };
+  });
 
 function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDiary) {
   const slice = counts.span && sliceOf(records, counts.span);
@@ -37,6 +52,7 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
     skipped,
     triggers: analysis?.triggers ?? [],
     unrated: analysis?.unrated ?? [],
+    foodTests: slice ? foodTestsOf(slice, lastDay ?? slice.range.to) : [],
   };
 }
 

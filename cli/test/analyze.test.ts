@@ -2,6 +2,9 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { exportCsv } from '@gut-diary/core/files/export/csv';
+import { finish } from '@gut-diary/core/job';
+import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../../core/test/evidence/foodTests/fixtures';
 import analyze from '../src/analyze';
 import { UsageError } from '../src/usageError';
 
@@ -47,6 +50,23 @@ test('a food that keeps coming before loose stools heads the trigger list', asyn
 test('blood alone is blood, and no stool', async () => {
   const rows = ['time,kind,bristol,blood', '2026-03-01T08:00Z,bowel,4,streaks', '2026-03-02T08:00Z,blood,,alone'];
   expect(await run(written(rows.join('\n')))).toMatchObject([{ bowel: 1, blood: 2, loggedDays: 2 }]);
+});
+
+test('food tests are given with their verdicts as of the diary’s last day', async () => {
+  const tests = [
+    lactoseTest({ id: 'a', startDay: '2026-01-01' }),
+    lactoseTest({ id: 'b', startDay: '2026-02-01', chipId: 'sugar', food: 'sugar' }),
+    lactoseTest({ id: 'c', startDay: '2026-03-01', chipId: 'fried', food: 'fried' }),
+    lactoseTest({ id: 'd', startDay: '2026-04-01', chipId: 'spicy', food: 'spicy' }),
+  ];
+  const stools = tests.flatMap((each, index) => stoolsOf(each, index ? ordinary : upsetBy({ bristol: 7 })));
+  const [{ foodTests }] = await run(written(finish(exportCsv([...tests, ...stools, ...allDone(tests[1])]))));
+  expect(foodTests).toMatchObject([
+    { food: 'spicy', verdict: 'running' },
+    { food: 'fried', verdict: 'unclear' },
+    { food: 'sugar', verdict: 'cleared' },
+    { food: 'lactose', verdict: 'affects' },
+  ]);
 });
 
 test('a mistyped year is named, and does not move the days that are analysed', async () => {

@@ -7,10 +7,13 @@ import { useDiary, useProfile } from './diary';
 import { useInsightsAccess } from './entitlement';
 import { useLocal, type Query } from './query';
 
-/** The number is the format's version: a result of another version is simply computed again. */
 export const ANALYSIS_KEY = 'analysis.1';
 
+/** Raised when the model or the shape of its result changes. A result of another version is simply computed again. */
+export const ANALYSIS_VERSION = 2;
+
 export interface StoredAnalysis {
+  version: number;
   analysis: Analysis;
   computedAt: number;
   /** Tells whether the diary has changed since. */
@@ -18,7 +21,10 @@ export interface StoredAnalysis {
 }
 
 /** The last result for the diary on screen, or null before the first. */
-export const useStoredAnalysis = (): Query<StoredAnalysis | null> => useLocal<StoredAnalysis>(useDiary(), ANALYSIS_KEY);
+export function useStoredAnalysis(): Query<StoredAnalysis | null> {
+  const query = useLocal<StoredAnalysis>(useDiary(), ANALYSIS_KEY);
+  return query.data && query.data.version !== ANALYSIS_VERSION ? { ...query, data: null } : query;
+}
 
 /** Only Insights computes a result, so an older one may no longer be what the diary shows. */
 const FRESH_DAYS = 28;

@@ -1,13 +1,15 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
-import type { DiarySlice, Profile } from '@gut-diary/core/diary/slice';
+import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { verdictLabel } from '@gut-diary/core/evidence/foodTests/messages';
-import { endedTests, hasEnded, newestFirst, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
+import { endedTests, hasEnded, latestTests, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
+import { sealTests, unsealedTests } from '@gut-diary/core/evidence/foodTests/sealed';
 import { judge, type Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import { analysisRange } from '@gut-diary/core/evidence/triggers/result';
 import { runJob, type Job } from '@gut-diary/core/job';
 import { useEffect, useMemo, useState } from 'react';
 import { foodTestLinks } from '@/text/foodTestCard';
 import { useToday } from './clock';
-import { useProfile } from './diary';
+import { useDiary, useProfile } from './diary';
 import { pauseForScreen } from './pause';
 import { useDiaryQuery, type Query } from './query';
 
@@ -37,23 +39,20 @@ function* judgeAll(read: { test: FoodTest; slice: DiarySlice }[]): Job<Map<strin
 
 /** By test id, for those that have ended. A verdict is never stored: it follows from entries, which sync. */
 export function useVerdicts(tests: readonly FoodTest[]): Query<Map<string, Verdict>> {
+  const diary = useDiary();
   const today = useToday();
+  const isUnsealed = unsealedTests(tests, today).length > 0;
+  useEffect(() => {
+    // After a failure it is tried again the next time that a verdict is shown.
+    if (isUnsealed) diary.write((writer) => sealTests(writer, today)).catch(() => undefined);
+  }, [diary, today, isUnsealed]);
+
   const read = useDiaryQuery(
     (reader) =>
       Promise.all(endedTests(tests, today).map(async (test) => ({ test, slice: await reader.slice(rangeOf(test)) }))),
     [tests, today],
   );
   return useWorkedOut(read, judgeAll);
-}
-
-/** The latest test of each chip. A merged chip's tests go to the chip that it joined. */
-function latestTests({ chips, foodTests }: Profile): Map<string, FoodTest> {
-  const chipOf = ({ chipId }: FoodTest) => chips.find(({ id }) => id === chipId)?.mergedInto ?? chipId;
-  return new Map(
-    newestFirst(foodTests)
-      .reverse()
-      .map((test) => [chipOf(test), test]),
-  );
 }
 
 /** A few words for the row of each chip that has been tested. */
@@ -66,7 +65,11 @@ export function useFoodTestNotes(): Map<string, string> {
     [...latest].flatMap(([chipId, test]) => {
       const verdict = verdicts?.get(test.id);
       if (!hasEnded(test, today)) return [[chipId, foodTestLinks.note(foodTestLinks.underWay)]];
-      return verdict ? [[chipId, foodTestLinks.note(verdictLabel(verdict))]] : [];
+      if (!verdict) return [];
+      // The list does not reach back that far, and people change.
+      const isOld = test.startDay < analysisRange(today).from;
+      const label = verdictLabel(verdict);
+      return [[chipId, isOld ? foodTestLinks.oldNote(label, test.startDay) : foodTestLinks.note(label)]];
     }),
   );
 }

@@ -1,3 +1,4 @@
+import { delaySentence } from '@gut-diary/core/evidence/counts/messages';
 import { linkWords } from '@gut-diary/core/evidence/triggers/messages';
 import type { InsightTextProvider } from '@gut-diary/core/figures/dailyInsight/dailyInsight';
 import type { ComparisonFact, StartFact, StreakFact, TriggerFact } from '@gut-diary/core/figures/dailyInsight/facts';
@@ -52,9 +53,9 @@ function weekBefore({ of, recent, before }: ComparisonFact): string {
 }
 
 function trigger({ trigger: { chipId, food: name, link } }: TriggerFact): string {
-  const [food, symptoms] = [capitalised(name), link && linkWords(link)];
-  const finding = symptoms
-    ? t`${food} is likely linked to ${symptoms}.`
+  const [food, symptoms] = [capitalised(name), link ? linkWords(link) : ''];
+  const finding = link
+    ? [t`${food} is likely linked to ${symptoms}.`, delaySentence(link[0].delay)].join(' ')
     : t`${food} is likely linked to your symptoms.`;
   return `${finding} ${chipId === 'gluten' ? t`Ask for a coeliac test before cutting it out.` : t`Not a diagnosis.`}`;
 }

@@ -2,7 +2,9 @@ import type { Outcome } from '@gut-diary/core/diary/records/foodTest';
 import type { Attendance } from '@gut-diary/core/evidence/foodTests/attendance';
 import type { Shape } from '@gut-diary/core/evidence/foodTests/plan';
 import type { Barrier, Question } from '@gut-diary/core/evidence/foodTests/safety';
+import type { Tally } from '@gut-diary/core/evidence/stats/proportions';
 import { common, counted } from './common';
+import { formatNumber } from './format';
 
 /** Chances are too rough for percentages. */
 function inTen(share: number): string {
@@ -21,6 +23,10 @@ export const foodTest = {
     title: 'Food tests come with Premium',
     text: 'A diary can only suggest. A test plans days with and without one food, drawn at random, to settle it.',
     action: 'See Premium',
+    trialTitle: 'Try a food test free',
+    trial:
+      'Start it within the 7-day trial, and you can finish it afterwards. The trial comes once, and covers Insights too. Nothing is charged when it ends.',
+    startTrial: 'Start 7-day trial',
   },
   busy: {
     title: 'One test at a time',
@@ -51,6 +57,11 @@ export const foodTest = {
       eating: 'Have you ever had an eating disorder, or are you underweight?',
       bleeding: 'Do you have blood in your stool, or weight loss, that a doctor has not looked into?',
     } satisfies Record<Question, string>,
+    strongSymptoms: {
+      title: 'This food gave you strong symptoms',
+      text: (date: string) =>
+        `You stopped a test of it on ${date}. The next reaction could be worse, so see your doctor before you test it again.`,
+    },
     barred: 'This test is not for you',
     change: 'Change my answers',
     leave: 'Close',
@@ -112,7 +123,7 @@ export const foodTest = {
       text: 'With swelling, wheezing or faintness after eating, call the emergency number.',
     },
     result: (date: string) =>
-      `The result comes after ${date}. It is not shown sooner, since looking early makes a test unfair.`,
+      `The result comes after ${date}. It is not shown sooner, since looking early makes a test unfair. Days of illness can be left out until then.`,
     stop: 'Stop the test',
     cancel: 'Cancel the test',
     cancelled: 'Test cancelled',
@@ -135,6 +146,8 @@ export const foodTest = {
     marks: { done: 'done', notDone: 'not done', leftOut: 'left out', unanswered: 'not marked' },
     ill: 'I was ill: leave this day out',
     illDetail: 'For a bug or fever, not for a reaction to food',
+    sealed: 'The result has been shown, so days can no longer be left out of this test or put back.',
+    sealedLeftOut: 'This day is left out.',
   },
 
   result: {
@@ -145,14 +158,12 @@ export const foodTest = {
     worse: 'More symptoms',
     figures: 'Side by side',
     with: 'With',
-    rows: {
-      days: 'Days logged',
-      stoolsADay: 'Stools a day',
-      averageType: 'Average type',
-      painShare: 'Stools with pain',
-      gasADay: 'Gas a day',
-    },
-    none: '–',
+    atDelay:
+      'Each row counts from the portions, against the same hours on the days without, or all other times if those hold few entries.',
+    overPeriods: 'Each row counts whole days, on the side that they were drawn for.',
+    countsNote: 'Single numbers cover as many hours on both sides.',
+    figure: ({ count, of }: Tally, isCount: boolean) =>
+      !of ? '–' : isCount ? formatNumber(count) : `${formatNumber(count)} of ${formatNumber(of)}`,
     rowSpoken: (name: string, withFood: string, without: string) => `${name}: ${withFood} with, ${without} without`,
     attendance: ({ days, followed, slipped, leftOut }: Attendance) =>
       `Of ${common.days(days)}: ${followed} done, ${slipped} not done and ${days - followed - slipped} not marked.` +
@@ -163,9 +174,11 @@ export const foodTest = {
       affects:
         'Smaller portions may still suit you. Talk to your doctor or a dietitian before cutting it out for good.',
       noEffect: 'If your symptoms go on, talk to your doctor.',
+      void: 'A new test could still settle it.',
       unclear: 'Unclear does not mean guilty. A longer test, or a dietitian, may settle it.',
       wheat:
         'Wheat also holds fructans, a FODMAP, which are more often the cause than gluten. This test cannot tell the two apart.',
+      blood: 'You logged blood or a black stool during the test. Food does not explain bleeding: tell your doctor.',
       strongSymptoms: 'You stopped for strong symptoms. See your doctor before you have this food again.',
     },
     notBlinded: 'The test was not blinded, and is not a diagnosis.',

@@ -1,10 +1,12 @@
 import type { LeftOutReason } from '@gut-diary/core/evidence/triggers/leftOut';
 import { DAYS_NEEDED, ENTRIES_NEEDED, type RatedFood } from '@gut-diary/core/evidence/triggers/result';
+import type { Window } from '@gut-diary/core/evidence/counts/observations';
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import { shareOf, type Interval, type Tally } from '@gut-diary/core/evidence/stats/proportions';
-import type { DayRange } from '@gut-diary/core/time/day';
+import type { Day, DayRange } from '@gut-diary/core/time/day';
 import { localMoment, wallClock } from '@gut-diary/core/time/moment';
 import { common, counted } from './common';
+import { delayLabel } from './delay';
 import { entryText } from './entry';
 import { formatDate, formatDay, formatDecimal, formatNumber, formatPercent, formatTime } from './format';
 
@@ -40,6 +42,15 @@ export const insights = {
     body: 'Log foods when you have them, on good days too. The foods that go with your symptoms will be listed here, from your last 12 months.',
     progress: (days: number) => `${formatNumber(days)} of ${DAYS_NEEDED} days logged`,
     sample: 'See a sample diary',
+    leftOut: (days: number) =>
+      counted(
+        days,
+        '# more logged day is left out, and does not count.',
+        '# more logged days are left out, and do not count.',
+      ),
+    leftOutTitle: 'Too many days are left out',
+    leftOutBody: `Insights needs ${DAYS_NEEDED} logged days that are not left out. Put some back, or keep logging.`,
+    putBack: 'Put days back',
   },
   locked: {
     ready: 'Your first results are ready',
@@ -60,13 +71,20 @@ export const insights = {
       `${names(foods)} cannot be judged yet: there are too few days without ${foods.length > 1 ? 'them' : 'it'}.`,
     noneNote: 'That is a normal answer: symptoms often have causes other than food.',
     nothingRated: 'No food can be rated yet.',
-    nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without, and a stool needs its type. Log foods with the Food button when you have them.`,
+    nothingRatedNote: `A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without. Log foods with the Food button when you have them.`,
   },
   basis: (days: number, at: number) => `From ${counted(days, '# logged day', '# logged days')}. Updated ${when(at)}.`,
   sampleSizes,
   score: (food: RatedFood) => `Score ${signed(food.score)} · ${sampleSizes(food)}`,
-  sides: { after: 'After it', other: 'Other times', higher: 'Higher stress', lower: 'Lower stress' },
+  sides: {
+    after: 'After it',
+    other: (isCount: boolean) => (isCount ? 'Without it' : 'Other times'),
+    higher: 'Higher stress',
+    lower: 'Lower stress',
+  },
   share: (tally: Tally) => (tally.of ? formatPercent(shareOf(tally)) : '–'),
+  count: ({ count }: Tally) => formatNumber(count),
+  rate: (tally: Tally) => (tally.of ? formatDecimal(shareOf(tally)) : '–'),
   showAll: (count: number) => `Show all ${formatNumber(count)}`,
   stress: 'Stress',
   unrated: 'Not rated',
@@ -75,23 +93,38 @@ export const insights = {
     missing: { title: 'Nothing on this food yet', body: 'It has not been logged in the last 12 months.' },
     toList: 'Go to Insights',
     seldomActive: (hours: number) =>
-      `Only a stool or gas within ${common.hours(hours)} of this food counts, and yours mostly come later. To count them from now on, give it more hours in Settings, Food chips.`,
+      `Most of your entries come more than ${common.hours(hours)} after this food, and no later reaction has shown. To have it rated all the same, give it more hours in Settings, Food chips.`,
     next: 'What to try next',
     coeliacTest: 'Before cutting out gluten',
-    course: 'Hours after eating',
-    courseNote: (measure: string) => `How many ${measure}. The thin lines show how far chance could move each bar.`,
-    usual: (tally: Tally) => `Your usual level: ${formatPercent(shareOf(tally))}`,
-    hours: (from: number, to: number) => `${formatNumber(from)}–${formatNumber(to)}`,
-    step: (from: number, to: number, { count, of }: Tally) => `${from} to ${to} hours: ${count} of ${of}`,
+    course: { hours: 'Hours after eating', days: 'Days after eating' },
+    abnormal: 'Abnormal entries',
+    courseNote: (counted: string, isCount: boolean) =>
+      isCount
+        ? `${counted}, as a number an hour. The thin lines show how far chance could move each bar.`
+        : `${counted}, as a share of all. The thin lines show how far chance could move each bar.`,
+    usual: (level: string) => `Your usual level: ${level}`,
+    step: (step: Window) =>
+      step.unit === 'hours' ? `${formatNumber(step.from)}–${formatNumber(step.to)}` : delayLabel(step),
+    stepSpoken: (step: Window & Tally, isCount: boolean) =>
+      isCount
+        ? `${delayLabel(step)}: ${formatNumber(step.count)} in ${common.hours(step.of)}`
+        : `${delayLabel(step)}: ${formatNumber(step.count)} of ${formatNumber(step.of)}`,
     scoreTitle: 'Score',
     scoreRange: (score: number, { low, high }: Interval) =>
       `${signed(score)}, plausibly ${signed(low)} to ${signed(high)}`,
-    scoreNote:
-      'The share of abnormal entries while the food was active, minus the share when it was not. It takes no account of delay, time of day or other foods, so it can differ from the rating.',
+    scoreNotes: {
+      events:
+        'The share of abnormal entries while the food was active, minus the share when it was not. It takes no account of delay, time of day or other foods, so it can differ from the rating.',
+      delay:
+        'The share of abnormal entries and check-ins in the delay that was found, minus the share at other times. Too few entries fall in the food’s own hours to go by those.',
+      anyKind:
+        'The share of abnormal entries and check-ins while the food was active, minus the share when it was not. It takes no account of delay, time of day or other foods, so it can differ from the rating.',
+    } satisfies Record<RatedFood['scoredOn'], string>,
     occasions: 'Each time, and what followed',
     occasionsNote: (hours: number) => `Entries in the ${common.hours(hours)} after each time. Tap one to open its day.`,
     recalled: 'ticked with an entry',
     about: (time: string) => `about ${time}`,
+    checkIn: (day: Day, summary: string) => `Check-in of ${formatDay(day)}: ${summary}`,
     nothingFollowed: 'Nothing logged',
     more: 'Show earlier times',
     followed: (event: GutEvent, afterMs: number) =>
@@ -103,7 +136,7 @@ export const insights = {
     title: 'Days left out',
     count: (days: number) => (days ? common.days(days) : 'None'),
     intro:
-      'A stomach bug or a trip can make an innocent food look guilty. Days left out stay in your diary and statistics; only Insights skips them.',
+      'A stomach bug or a trip can make an innocent food look guilty. Days left out stay in your diary and statistics; only Insights and food tests skip them. A test whose result you have seen stays as it was.',
     from: 'First day',
     to: 'Last day',
     why: 'Reason',
@@ -125,7 +158,7 @@ export const insights = {
     parts: [
       {
         title: 'It compares you with yourself',
-        text: 'For each food, it looks at your stools, pain and gas in the two days after you had it, and compares them with other times. It uses your last 12 months, and runs on this device.',
+        text: 'For each food, it looks at your stools, gas and check-ins in the two days after you had it, and compares them with other times. Any one sign is enough. It uses your last 12 months, and runs on this device.',
       },
       {
         title: 'It allows for what misleads',

@@ -1,4 +1,4 @@
-import type { Analysis } from '../evidence/triggers/result';
+import { analysisRange, type Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
 import type { DiaryRecord } from '../diary/records/types';
 import { profileOf, sliceOf, timedRecords, type DiarySlice } from '../diary/slice';
@@ -7,10 +7,11 @@ import { storedFirstUses } from '../diary/store/firstUses';
 import { summarise, type Summary } from '../figures/summary';
 import { verdictForDoctor } from '../evidence/foodTests/messages';
 import { endedTests, rangeOf } from '../evidence/foodTests/plan';
+import { sealTests, unsealedTests } from '../evidence/foodTests/sealed';
 import { runJob, stage, type Pause } from '../job';
 import type { Diary } from '../diary/store/diary';
 import { inVoice } from '../text/i18n';
-import { addDays, dayCount, lastDays, type DayRange } from '../time/day';
+import { addDays, dayCount, lastDays, type Day, type DayRange } from '../time/day';
 import type { ReportOptions } from './options';
 import { voiced, voiceOf } from './voice';
 
@@ -18,11 +19,14 @@ import { voiced, voiceOf } from './voice';
 export interface Source {
   slice(range: DayRange): Promise<DiarySlice>;
   firstUses(): Promise<FirstUses>;
+  /** Fixes the days that ended food tests leave out, as their verdicts are about to be seen. */
+  sealTests?(today: Day): Promise<void>;
 }
 
 export const storedSource = (diary: Diary): Source => ({
   slice: (range) => diary.read((reader) => reader.slice(range)),
   firstUses: () => diary.read(storedFirstUses),
+  sealTests: (today) => diary.write((writer) => sealTests(writer, today)),
 });
 
 export function recordsSource(records: readonly DiaryRecord[]): Source {
@@ -49,7 +53,7 @@ export interface Report {
   before: Summary;
   /** What the last report could not hold of its own last day, where this one starts on the next. */
   late: DayLog | null;
-  /** Null when its section is left out. */
+  /** Of the same history as Insights, up to the report's last day. Null when its section is left out. */
   analysis: Analysis | null;
   tests: TestResult[];
 }
@@ -77,9 +81,11 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   const report: Report = { options, slice, logs, summary, before, late: lateIn(earlier), analysis: null, tests: [] };
   if (!sections.includes('triggers')) return report;
 
-  // Loaded on demand, as Insights loads it, which keeps the model out of the web app's first download.
+  // Loaded on demand, as Insights loads it, which keeps it out of the web app's first download.
   const { analyze } = await import('../evidence/triggers/analyze');
-  const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(slice))), pause);
+  if (unsealedTests(slice.foodTests, options.today).length) await source.sealTests?.(options.today);
+  const history = await source.slice(analysisRange(range.to));
+  const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(history))), pause);
   return { ...report, analysis, tests: await testResults(source, slice, options, () => pause(0.95)) };
 }
 

@@ -5,17 +5,25 @@ import { daysText as days } from '../figures/messages';
 export const words = {
   triggers: {
     title: 'Possible food triggers',
-    aside: (count: number) =>
-      plural(count, { one: 'From # logged day in this period', other: 'From # logged days in this period' }),
+    aside: (count: number, lastDay: string) =>
+      plural(count, {
+        one: `From # logged day in the 12 months to ${lastDay}`,
+        other: `From # logged days in the 12 months to ${lastDay}`,
+      }),
     columns: ['Food', 'Evidence', 'Score', '95% interval', 'With', 'Without', 'What the diary shows'],
     interval: (low: string, high: string) => `${low} to ${high}`,
     tooFewDays: (have: number, needed: number) =>
-      `Foods are rated from ${needed} logged days, and this period has ${have}.`,
+      `Foods are rated from ${needed} logged days, and these months have ${have}.`,
     noFoods: 'No food was logged often enough to be rated.',
     noSign: 'No sign of a link.',
     noLink: 'No clear link.',
     smallShift: 'The model finds a link that no single count shows.',
     weakHint: (link: string) => `Only a weak hint of ${link}.`,
+    linked: (link: string) => `Linked to ${link}.`,
+    scoredOn: {
+      delay: 'The score counts entries and check-ins in the delay that was found.',
+      anyKind: 'The score counts check-ins and stools with no type too.',
+    },
     unrated: {
       fewWith: 'Too few entries after the food to rate',
       fewWithout: 'Active at nearly every entry, so not rated',

@@ -235,18 +235,19 @@ test('the printed counts and shares are those of any diary', async () => {
   );
 });
 
-test('the trigger table is worked out on the report’s own days', async () => {
+test('the trigger table is worked out on the same history as Insights, up to the report’s last day', async () => {
   const records = Array.from({ length: 30 }, (_, index) => index).flatMap((index) => {
     const hadMilk = [0, 3, 4].includes(index % 6) && index < 24;
     const stools = [stool(march(index, '11:00'), hadMilk ? 6 : 4), stool(march(index, '21:00'), 4)];
     return hadMilk ? [food(march(index, '08:00'), 'lactose'), ...stools] : stools;
   });
   expect((await print(records)).text).toMatch(
-    /Lactose (Likely|Possible) \+1\.00 \+0\.\d\d to \+1\.00 12 48 Looser stools/,
+    /Lactose (Likely|Possible) \+1\.00 \+0\.\d\d to \+1\.00 12 48 Linked to looser stools/,
   );
-  expect((await print(records, { range: TEN_DAYS })).text).toContain(
-    'rated from 14 logged days, and this period has 10',
+  expect((await print(records, { range: { from: '2026-03-21', to: '2026-03-25' } })).text).toMatch(
+    /From 25 logged days in the 12 months to 25 Mar 2026 .* Lactose Likely \+1\.00 .* 12 38 /,
   );
+  expect((await print(records, { range: TEN_DAYS })).text).toContain('14 logged days, and these months have 10');
 });
 
 test('a food that stands out is never said to have no clear link, even if no count shows the link', async () => {
@@ -265,7 +266,7 @@ test('days left out are named when too few remain to rate foods', async () => {
   const records = Array.from({ length: 15 }, (_, index) => stool(march(index, '08:00'), 4));
   const ill = ['2026-03-01', '2026-03-02'].map((day) => checkIn(day, { leftOut: 'illness' }));
   const { text } = await print([...records, ...ill], { sections: ['triggers'] });
-  expect(text).toContain('this period has 13. The patient left 2 days out');
+  expect(text).toContain('these months have 13. The patient left 2 days out');
 });
 
 test('a finished food test is judged on its own days, even before the period', async () => {

@@ -35,14 +35,7 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
         </EmptyState>
       </Screen>
     );
-  if (!allowed)
-    return (
-      <Screen title={text.pick.title}>
-        <EmptyState icon={FlaskConical} title={text.locked.title} text={text.locked.text}>
-          <Button label={text.locked.action} onPress={() => router.navigate('/paywall?feature=insights')} />
-        </EmptyState>
-      </Screen>
-    );
+  if (!allowed) return <Locked />;
   // Answers given for one food, or under one name, must never carry over to another.
   if (chip) return <Steps key={`${chip.id} ${chipName(chip)}`} chip={chip} testId={testId} />;
   return (
@@ -58,6 +51,26 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
           ))}
         </ChipGroup>
       </Section>
+    </Screen>
+  );
+}
+
+function Locked() {
+  const { trial, startTrial } = useInsightsAccess();
+  const { locked } = text;
+  const toPaywall = () => router.navigate('/paywall?feature=insights');
+  return (
+    <Screen title={text.pick.title}>
+      {trial.status === 'unused' ? (
+        <EmptyState icon={FlaskConical} title={locked.trialTitle} text={locked.trial}>
+          <Button large label={locked.startTrial} onPress={startTrial} />
+          <Button kind="quiet" label={locked.action} onPress={toPaywall} />
+        </EmptyState>
+      ) : (
+        <EmptyState icon={FlaskConical} title={locked.title} text={locked.text}>
+          <Button label={locked.action} onPress={toPaywall} />
+        </EmptyState>
+      )}
     </Screen>
   );
 }

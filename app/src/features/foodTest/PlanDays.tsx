@@ -1,6 +1,7 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { instructionOn, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
+import { daysLeftOut } from '@gut-diary/core/evidence/foodTests/sealed';
 import { daysIn, weekdayOf, type Day } from '@gut-diary/core/time/day';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
@@ -27,7 +28,7 @@ const text = foodTest.days;
 const ICONS = { done: Check, notDone: X, leftOut: Minus, unanswered: null };
 
 function markOf(test: FoodTest, slice: DiarySlice, day: Day): keyof typeof ICONS {
-  if (slice.checkIns.some((checkIn) => checkIn.day === day && checkIn.leftOut)) return 'leftOut';
+  if (daysLeftOut(test, slice).includes(day)) return 'leftOut';
   const followed = followedOn(slice.foodTestDays, test, day);
   return followed === null ? 'unanswered' : followed ? 'done' : 'notDone';
 }

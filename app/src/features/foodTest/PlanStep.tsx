@@ -40,9 +40,9 @@ const text = foodTest.plan;
 
 const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[value] }));
 
-function useSensitivity(delayHours: number) {
+function useSensitivity(chipId: string, delayHours: number) {
   const history = useSlice(forecastRange(useToday()));
-  const work = useCallback((slice: DiarySlice) => sensitivityOf(slice, delayHours), [delayHours]);
+  const work = useCallback((slice: DiarySlice) => sensitivityOf(slice, { chipId, delayHours }), [chipId, delayHours]);
   return useWorkedOut(history, work);
 }
 
@@ -54,7 +54,7 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0] ?? 56);
   const [outcome, setOutcome] = useState<Outcome>('any');
-  const sensitivity = useSensitivity(delayHours);
+  const sensitivity = useSensitivity(chip.id, delayHours);
 
   const shape = shapeFor(delayHours);
   const daysOf = (nominal: Length) => periodsIn(nominal, shape) * cycleDays(shape);

@@ -2,7 +2,7 @@ import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import { idsOf } from '@gut-diary/core/evidence/foodTests/actions';
 import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/evidence/foodTests/messages';
 import { barrierToContinuing } from '@gut-diary/core/evidence/foodTests/safety';
-import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import { isVoid, type Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useDiary, useProfile } from '@/state/diary';
@@ -53,8 +53,12 @@ export function Result({ test }: { test: FoodTest }) {
 
 function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
   const barrier = barrierToContinuing(test, useProfile().settings.diagnoses);
-  const hadStrongSymptoms = test.stopReason === 'symptoms';
-  const warning = barrier ? foodTest.safety.barriers[barrier] : hadStrongSymptoms && text.advice.strongSymptoms;
+  const warnings = [
+    barrier && foodTest.safety.barriers[barrier],
+    test.stopReason === 'symptoms' && text.advice.strongSymptoms,
+    verdict.figures.some(({ change }) => change === 'blood') && text.advice.blood,
+  ];
+  const warning = warnings.filter(Boolean).join(' ');
   return (
     <>
       <Card>
@@ -65,10 +69,10 @@ function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
       {warning ? (
         <Notice tone="caution" text={warning} />
       ) : (
-        <Notice text={`${text.advice[verdict.answer]} ${text.notBlinded}`} />
+        <Notice text={isVoid(verdict) ? text.advice.void : `${text.advice[verdict.answer]} ${text.notBlinded}`} />
       )}
       {test.hasGluten && verdict.answer === 'affects' && !warning && <Notice text={text.advice.wheat} />}
-      <SideBySide verdict={verdict} note={text.watched(OUTCOME_WORDS[test.outcome])} />
+      <SideBySide figures={verdict.figures} watched={text.watched(OUTCOME_WORDS[test.outcome])} />
       <PlanDays test={test} note={text.attendance(verdict.attendance)} />
       {!warning && (
         <Button

@@ -4,12 +4,14 @@ import {
   contentsOf,
   hasGluten,
   questionsFor,
+  stoppedForSymptoms,
   type Answers,
   type Barrier,
 } from '@gut-diary/core/evidence/foodTests/safety';
 import { useEffect, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { foodTest } from '@/text/foodTest';
+import { formatDate } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { List } from '@/ui/List';
@@ -42,7 +44,9 @@ function useRecognised(label: string): readonly string[] | undefined {
 }
 
 export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { hasGluten: boolean }) => void }) {
-  const { diagnoses } = useProfile().settings;
+  const profile = useProfile();
+  const { diagnoses } = profile.settings;
+  const stoppedDay = stoppedForSymptoms(chip, profile)?.stoppedDay;
   const recognised = useRecognised(chipName(chip));
   const [answers, setAnswers] = useState<Answers>({});
   const [submitted, setSubmitted] = useState(false);
@@ -69,6 +73,13 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
       title={title}
       footer={<Button large label={left ? text.left(left) : text.next} disabled={left > 0} onPress={next} />}
     >
+      {stoppedDay ? (
+        <Notice
+          tone="danger"
+          title={text.strongSymptoms.title}
+          text={text.strongSymptoms.text(formatDate(stoppedDay))}
+        />
+      ) : null}
       <Heading>{text.title}</Heading>
       <Text color="muted">{text.intro}</Text>
       <List>

@@ -1,27 +1,27 @@
-import type { Side } from '@gut-diary/core/evidence/foodTests/sides';
-import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import type { Comparison } from '@gut-diary/core/evidence/counts/compare';
+import { countedWords } from '@gut-diary/core/evidence/signs/words';
 import { StyleSheet } from 'react-native';
+import { delayLabel } from '@/text/delay';
 import { foodTest } from '@/text/foodTest';
-import { formatNumber, formatPercent } from '@/text/format';
 import { Card, Section } from '@/ui/Card';
-import { Inline } from '@/ui/Stack';
+import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 
 const text = foodTest.result;
 
-const FIGURES = Object.keys(text.rows) as (keyof Side)[];
-
-function shown(side: Side, figure: keyof Side): string {
-  const value = side[figure];
-  return value === null ? text.none : figure === 'painShare' ? formatPercent(value) : formatNumber(value);
-}
-
-export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }) {
+/** The counts that a verdict rests on. */
+export function SideBySide({ figures, watched }: { figures: Comparison[]; watched: string }) {
   const isLarge = useLargeText();
+  if (!figures.length) return null;
   const column = [styles.figure, isLarge && styles.half];
+  const notes = [
+    figures.some(({ delay }) => delay) ? text.atDelay : text.overPeriods,
+    figures.some(({ isCount }) => isCount) && text.countsNote,
+    watched,
+  ];
   return (
-    <Section title={text.figures} note={note}>
+    <Section title={text.figures} note={notes.filter(Boolean).join(' ')}>
       <Card>
         <Inline aria-hidden style={styles.head}>
           {[text.with, foodTest.days.without].map((name) => (
@@ -30,17 +30,26 @@ export function SideBySide({ verdict, note }: { verdict: Verdict; note: string }
             </Text>
           ))}
         </Inline>
-        {FIGURES.map((figure) => {
-          const [withFood, without] = [shown(verdict.withFood, figure), shown(verdict.without, figure)];
+        {figures.map((figure) => {
+          const { change, delay, isCount } = figure;
+          const [name, when] = [countedWords(figure), delay && delayLabel(delay)];
+          const [withFood, without] = [text.figure(figure.withIt, isCount), text.figure(figure.without, isCount)];
           return (
             <Inline
-              key={figure}
+              key={change}
               wrap={isLarge}
               accessible
               role="group"
-              aria-label={text.rowSpoken(text.rows[figure], withFood, without)}
+              aria-label={text.rowSpoken([name, when].filter(Boolean).join(', '), withFood, without)}
             >
-              <Text style={isLarge ? styles.nameAbove : styles.name}>{text.rows[figure]}</Text>
+              <Stack gap="none" style={isLarge ? styles.nameAbove : styles.name}>
+                <Text>{name}</Text>
+                {when ? (
+                  <Text variant="small" color="muted">
+                    {when}
+                  </Text>
+                ) : null}
+              </Stack>
               <Text variant="strong" style={column}>
                 {withFood}
               </Text>

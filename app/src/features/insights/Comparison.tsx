@@ -7,9 +7,17 @@ import { radius, themed } from '@/ui/theme';
 
 type Side = [label: string, tally: Tally];
 
+interface Props {
+  sentence: string;
+  sides: [Side, Side];
+  /** The tallies are numbers of entries, and not shares. */
+  isCount?: boolean;
+}
+
 /** Two shares as bars, under the sentence that gives them in full. Screen readers get the sentence. */
-export function Comparison({ sentence, sides }: { sentence: string; sides: [Side, Side] }) {
+export function Comparison({ sentence, sides, isCount }: Props) {
   const styles = useStyles();
+  const full = (isCount && Math.max(...sides.map(([, tally]) => shareOf(tally)))) || 1;
   return (
     <Stack gap="s">
       <Text variant="small" color="muted">
@@ -22,10 +30,10 @@ export function Comparison({ sentence, sides }: { sentence: string; sides: [Side
               {label}
             </Text>
             <View style={styles.track}>
-              <View style={[styles.bar, index > 0 && styles.other, { width: `${shareOf(tally) * 100}%` }]} />
+              <View style={[styles.bar, index > 0 && styles.other, { width: `${(100 * shareOf(tally)) / full}%` }]} />
             </View>
             <Text variant="label" style={styles.share}>
-              {insights.share(tally)}
+              {isCount ? insights.count(tally) : insights.share(tally)}
             </Text>
           </Inline>
         ))}

@@ -1,5 +1,5 @@
-import type { FoodDetail } from '@gut-diary/core/evidence/triggers/detail';
-import { shareOf, wilson } from '@gut-diary/core/evidence/stats/proportions';
+import type { Course } from '@gut-diary/core/evidence/triggers/detail';
+import { rateRange, shareOf, wilson } from '@gut-diary/core/evidence/stats/proportions';
 import { View } from 'react-native';
 import { insights } from '@/text/insights';
 import { Inline, Stack } from '@/ui/Stack';
@@ -8,20 +8,21 @@ import { themed } from '@/ui/theme';
 
 const HEIGHT = 140;
 
-/** A symptom by hours since eating, against a line at the usual level. */
-export function CourseChart({ course: { steps, usual } }: { course: NonNullable<FoodDetail['course']> }) {
+/** A symptom by the time since eating, against a line at the usual level. */
+export function CourseChart({ course: { steps, usual, isCount } }: { course: Course }) {
   const styles = useStyles();
   const text = insights.food;
-  const top = Math.max(shareOf(usual), 0.2, ...steps.map((step) => (step.of ? wilson(step).high : 0)));
+  const [rangeOf, figure] = isCount ? [rateRange, insights.rate] : [wilson, insights.share];
+  const top = Math.max(shareOf(usual), 0.2, ...steps.map((step) => (step.of ? rangeOf(step).high : 0)));
   const height = (share: number) => (share / top) * HEIGHT;
-  const spoken = [...steps.map((step) => text.step(step.fromHours, step.toHours, step)), text.usual(usual)];
+  const spoken = [...steps.map((step) => text.stepSpoken(step, isCount)), text.usual(figure(usual))];
   return (
     <Stack gap="s" accessible role="img" aria-label={spoken.join('. ')}>
       <View style={styles.plot}>
         {steps.map((step) => {
-          const { low, high } = wilson(step);
+          const { low, high } = rangeOf(step);
           return (
-            <View key={step.fromHours} style={styles.column}>
+            <View key={step.from} style={styles.column}>
               {/* Solid only where chance alone would not explain the rise. */}
               <View style={[styles.bar, low > shareOf(usual) && styles.raised, { height: height(shareOf(step)) }]} />
               {step.of > 0 && <View style={[styles.whisker, { bottom: height(low), height: height(high - low) }]} />}
@@ -32,12 +33,12 @@ export function CourseChart({ course: { steps, usual } }: { course: NonNullable<
       </View>
       <Inline gap="none">
         {steps.map((step) => (
-          <Stack key={step.fromHours} gap="none" grow>
+          <Stack key={step.from} gap="none" grow>
             <Text variant="label" center maxFontSizeMultiplier={1.1}>
-              {insights.share(step)}
+              {figure(step)}
             </Text>
             <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.1}>
-              {text.hours(step.fromHours, step.toHours)}
+              {text.step(step)}
             </Text>
           </Stack>
         ))}
@@ -45,7 +46,7 @@ export function CourseChart({ course: { steps, usual } }: { course: NonNullable<
       <Inline>
         <View style={[styles.usual, styles.key]} />
         <Text variant="small" color="muted" style={{ flexShrink: 1 }}>
-          {text.usual(usual)}
+          {text.usual(figure(usual))}
         </Text>
       </Inline>
     </Stack>

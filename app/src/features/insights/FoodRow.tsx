@@ -1,12 +1,13 @@
+import type { Link } from '@gut-diary/core/evidence/counts/link';
+import { comparisonSentence } from '@gut-diary/core/evidence/counts/messages';
 import {
   COELIAC_TEST_ADVICE,
-  comparisonSentence,
   doubtSentence,
   EVIDENCE_WORDS,
   findingSentence,
   nextStepSentence,
 } from '@gut-diary/core/evidence/triggers/messages';
-import type { Link, RatedFood } from '@gut-diary/core/evidence/triggers/result';
+import type { RatedFood } from '@gut-diary/core/evidence/triggers/result';
 import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { entryText } from '@/text/entry';
@@ -22,19 +23,23 @@ import { Rating, standsOut } from './Rating';
 export const openFood = (chipId: string): void =>
   router.navigate({ pathname: '/insights/food', params: { chip: chipId } });
 
-export const LinkComparison = ({ link }: { link: Link }) => (
+export const LinkComparison = ({ link: [first] }: { link: Link }) => (
   <Comparison
-    sentence={comparisonSentence(link)}
+    sentence={comparisonSentence(first)}
+    isCount={first.isCount}
     sides={[
-      [insights.sides.after, link.withIt],
-      [insights.sides.other, link.without],
+      [insights.sides.after, first.withIt],
+      [insights.sides.other(first.isCount), first.without],
     ]}
   />
 );
 
 /** A button's name has to hold all the words that it shows, for those who use voice control. */
-const spokenLink = (link: Link) =>
-  `${comparisonSentence(link)} ${insights.sides.after} ${insights.share(link.withIt)}, ${insights.sides.other} ${insights.share(link.without)}.`;
+function spokenLink([first]: Link): string {
+  const figure = first.isCount ? insights.count : insights.share;
+  const { after, other } = insights.sides;
+  return `${comparisonSentence(first)} ${after} ${figure(first.withIt)}, ${other(first.isCount)} ${figure(first.without)}.`;
+}
 
 export function FoodRow({ food, testNote }: { food: RatedFood; testNote: string | undefined }) {
   const name = entryText.chip(food.food);

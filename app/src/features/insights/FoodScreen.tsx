@@ -1,11 +1,11 @@
 import { chipName } from '@gut-diary/core/diary/records/chip';
+import { countedWords } from '@gut-diary/core/evidence/signs/words';
 import type { Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import {
   COELIAC_TEST_ADVICE,
   DISCLAIMER,
   doubtSentence,
   findingSentence,
-  MEASURE_WORDS,
   nextStepSentence,
   unratedSentence,
 } from '@gut-diary/core/evidence/triggers/messages';
@@ -68,7 +68,8 @@ const Missing = () => (
 );
 
 const isSeldomFollowed = (occasions: Occasion[]) =>
-  occasions.length >= ENTRIES_NEEDED && occasions.flatMap(({ events }) => events).length < ENTRIES_NEEDED;
+  occasions.length >= ENTRIES_NEEDED &&
+  occasions.flatMap(({ events, checkIns }) => [...events, ...checkIns]).length < ENTRIES_NEEDED;
 
 function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | UnratedFood }) {
   const detail = useFoodDetail(analysis, food.chipId);
@@ -86,14 +87,17 @@ function Food({ analysis, food }: { analysis: Analysis; food: RatedFood | Unrate
         <Notice tone="caution" title={text.coeliacTest} text={COELIAC_TEST_ADVICE} />
       )}
       {course ? (
-        <Section title={text.course} note={text.courseNote(MEASURE_WORDS[course.counted])}>
+        <Section
+          title={text.course[course.unit]}
+          note={text.courseNote(course.measure ? countedWords(course.measure) : text.abnormal, course.isCount)}
+        >
           <Card>
             <CourseChart course={course} />
           </Card>
         </Section>
       ) : null}
       {isRated && (
-        <Section title={text.scoreTitle} note={text.scoreNote}>
+        <Section title={text.scoreTitle} note={text.scoreNotes[food.scoredOn]}>
           <Text>{`${text.scoreRange(food.score, food.scoreRange)}. ${insights.sampleSizes(food)}.`}</Text>
         </Section>
       )}

@@ -1,5 +1,6 @@
-import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
+import { DAYS_NEEDED, type Analysis } from '@gut-diary/core/evidence/triggers/result';
 import { router } from 'expo-router';
+import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -24,7 +25,7 @@ export function Gate({ state, children }: { state: AnalysisState; children: (sto
   if (!stored && failed) return <ReadFailed retry={recompute} />;
   if (!stored) return progress === null ? <Loading /> : <Working progress={progress} />;
   const { loggedDays, triggers } = stored.analysis;
-  if (loggedDays < DAYS_NEEDED) return <TooEarly loggedDays={loggedDays} />;
+  if (loggedDays < DAYS_NEEDED) return <TooEarly analysis={stored.analysis} />;
   return allowed ? children(stored) : <Locked loggedDays={loggedDays} hasResults={triggers.length > 0} />;
 }
 
@@ -39,16 +40,27 @@ function Working({ progress }: { progress: number }) {
   );
 }
 
-function TooEarly({ loggedDays }: { loggedDays: number }) {
+function TooEarly({ analysis: { loggedDays, leftOutLoggedDays } }: { analysis: Analysis }) {
   const text = insights.tooEarly;
   const isSample = useIsSample();
+  const hasEnough = loggedDays + leftOutLoggedDays >= DAYS_NEEDED;
   return (
-    <EmptyState icon={Sprout} title={text.title} text={text.body}>
+    <EmptyState
+      icon={hasEnough ? CalendarOff : Sprout}
+      title={hasEnough ? text.leftOutTitle : text.title}
+      text={hasEnough ? text.leftOutBody : text.body}
+    >
       <ProgressBar label={text.progress(loggedDays)} value={loggedDays / DAYS_NEEDED} />
       <Text variant="label" center>
         {text.progress(loggedDays)}
       </Text>
-      {!isSample && (
+      {leftOutLoggedDays > 0 && (
+        <Text variant="small" color="muted" center>
+          {text.leftOut(leftOutLoggedDays)}
+        </Text>
+      )}
+      {hasEnough && <Button label={text.putBack} onPress={() => router.navigate('/insights/left-out')} />}
+      {!isSample && !hasEnough && (
         <Button
           kind="secondary"
           label={text.sample}

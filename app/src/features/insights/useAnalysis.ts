@@ -5,7 +5,7 @@ import type { Diary } from '@gut-diary/core/diary/store/diary';
 import type { DayRange } from '@gut-diary/core/time/day';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { ANALYSIS_KEY, useStoredAnalysis, type StoredAnalysis } from '@/state/analysis';
+import { ANALYSIS_KEY, ANALYSIS_VERSION, useStoredAnalysis, type StoredAnalysis } from '@/state/analysis';
 import { useToday } from '@/state/clock';
 import { useDiary, useProfile } from '@/state/diary';
 import { pauseForScreen } from '@/state/pause';
@@ -16,7 +16,8 @@ export const loadModel = () => import('@gut-diary/core/evidence/triggers/analyze
 async function refresh(diary: Diary, range: DayRange, force: boolean, pause: Pause): Promise<void> {
   const input = await diary.read(async (reader) => {
     const fingerprint = await fingerprintOf(reader, range);
-    const isCurrent = (await reader.local<StoredAnalysis>(ANALYSIS_KEY))?.fingerprint === fingerprint;
+    const last = await reader.local<StoredAnalysis>(ANALYSIS_KEY);
+    const isCurrent = last?.version === ANALYSIS_VERSION && last.fingerprint === fingerprint;
     return isCurrent && !force ? null : { fingerprint, slice: await reader.slice(range) };
   });
   if (!input) return;
@@ -25,7 +26,12 @@ async function refresh(diary: Diary, range: DayRange, force: boolean, pause: Pau
   await diary.write(async (writer) => {
     // The diary may have changed, or been deleted, while the model ran.
     if ((await fingerprintOf(writer, range)) !== fingerprint) return;
-    await writer.setLocal(ANALYSIS_KEY, { analysis, fingerprint, computedAt: Date.now() } satisfies StoredAnalysis);
+    await writer.setLocal(ANALYSIS_KEY, {
+      version: ANALYSIS_VERSION,
+      analysis,
+      fingerprint,
+      computedAt: Date.now(),
+    } satisfies StoredAnalysis);
   });
 }
 

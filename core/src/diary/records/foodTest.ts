@@ -10,14 +10,14 @@ export type Outcome = (typeof OUTCOMES)[number];
 const STOP_REASONS = ['symptoms', 'other'] as const;
 export type StopReason = (typeof STOP_REASONS)[number];
 
-/** A planned experiment with one food. Only `stoppedDay` and `stopReason` change once it is made. */
+/** A planned experiment with one food. Only its last three fields change once it is made. */
 export const foodTestSchema = record('foodTest', {
   chipId: id,
   /** The chip's name when the safety questions were answered, so that renaming it changes no instruction. */
   food: z.string().trim().min(1).max(CHIP_LABEL_LIMIT),
   /** The portions contain wheat, barley or rye. */
   hasGluten: flag,
-  /** The version of the analysis, which like the outcome is fixed beforehand. */
+  /** The version of the design. A corrected analysis keeps the number, and judges finished tests too. */
   method: z.int().min(1).default(1),
   outcome: z.enum(OUTCOMES).default('any'),
   startDay: day,
@@ -34,6 +34,8 @@ export const foodTestSchema = record('foodTest', {
   /** The last day of a test that was stopped early. */
   stoppedDay: day.nullable().default(null),
   stopReason: z.enum(STOP_REASONS).nullable().default(null),
+  /** The days left out when the verdict was first shown. From then on the check-ins have no say. */
+  leftOutDays: z.array(day).max(1400).nullable().default(null),
 });
 
 export type FoodTest = z.output<typeof foodTestSchema>;

@@ -1,4 +1,4 @@
-import { blankCheckIn, checkInId } from '../../diary/records/checkIn';
+import { answerCheckIn } from '../../diary/edits/checkIn';
 import { foodTestDay, type FoodTest, type StopReason } from '../../diary/records/foodTest';
 import type { Writer } from '../../diary/store/writer';
 import { daysIn, type Day } from '../../time/day';
@@ -25,8 +25,7 @@ export async function keepOnly(writer: Writer, kept: FoodTest, today: Day): Prom
 
 /** Uses the day's check-in, so that the trigger analysis leaves the day out too. */
 export async function markIll(writer: Writer, day: Day, ill: boolean): Promise<void> {
-  const checkIn = (await writer.record('checkIn', checkInId(day))) ?? blankCheckIn(day);
-  await writer.put([{ ...checkIn, leftOut: ill ? 'illness' : null }]);
+  await answerCheckIn(writer, day, { leftOut: ill ? 'illness' : null });
 }
 
 /** The ids of a test and of every answer that it can have. */

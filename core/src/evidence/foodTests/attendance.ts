@@ -1,7 +1,9 @@
+import { countsForRates } from '../../diary/days';
 import type { FoodTest } from '../../diary/records/foodTest';
-import type { DiarySlice } from '../../diary/slice';
-import { dayCount } from '../../time/day';
-import { usableLogs } from './readings';
+import { daysIn } from '../../time/day';
+import { hasAnswers } from '../signs/signs';
+import type { Study, StudyDay } from '../study';
+import { instructionOn } from './plan';
 
 /** How the days of a test went. */
 export interface Attendance {
@@ -11,18 +13,26 @@ export interface Attendance {
   /** With symptoms on record, and not left out. */
   logged: number;
   leftOut: number;
+  /** Most of the days with the food, or of those without, were marked as not done. */
+  isAbandoned: boolean;
 }
 
-/** Takes the slice of the test's own days. */
-export function attendanceOf(test: FoodTest, slice: DiarySlice): Attendance {
+export const hasSigns = (log: StudyDay): boolean => log.used && (countsForRates(log) || hasAnswers(log));
+
+/** Takes the study of the test's own days. */
+export function attendanceOf(test: FoodTest, { slice, days }: Study): Attendance {
   const answers = slice.foodTestDays.filter(({ testId }) => testId === test.id);
-  const followed = answers.filter((answer) => answer.followed).length;
+  const slips = answers.filter(({ followed }) => !followed).map(({ day }) => instructionOn(test, day));
+  const planned = daysIn(slice.range).map((day) => instructionOn(test, day));
   return {
-    days: Math.max(0, dayCount(slice.range)),
-    followed,
-    slipped: answers.length - followed,
-    logged: usableLogs(slice).length,
+    days: planned.length,
+    followed: answers.length - slips.length,
+    slipped: slips.length,
+    logged: days.filter(hasSigns).length,
     leftOut: slice.checkIns.filter(({ leftOut }) => leftOut).length,
+    isAbandoned: ['eat', 'avoid'].some(
+      (side) => slips.filter((each) => each === side).length > planned.filter((each) => each === side).length / 2,
+    ),
   };
 }
 

@@ -1,4 +1,6 @@
+import type { Chip } from '../../diary/records/chip';
 import type { FoodTest } from '../../diary/records/foodTest';
+import type { Profile } from '../../diary/slice';
 import { addDays, dayNumber, type Day, type DayRange } from '../../time/day';
 
 /** A rest is spent without the food too, and lets the period before it run its course. */
@@ -28,16 +30,17 @@ export function rangeOf(test: FoodTest): DayRange {
 /** Counts from 0. */
 export const dayIndex = (plan: Plan, day: Day): number => dayNumber(day) - dayNumber(plan.startDay);
 
+export const periodOn = (plan: Plan, day: Day): number => Math.floor(dayIndex(plan, day) / cycleDays(plan));
+
 /** Breakfast and lunch, so that most of a reaction falls in the waking hours of the same day. */
 export const portionHours = (dayStartHour: number): number[] =>
   [0, 5].map((later) => Math.max(8, dayStartHour + 2) + later);
 
 /** Null outside the plan. */
 export function instructionOn(plan: Plan, day: Day): Instruction | null {
-  const index = dayIndex(plan, day);
-  const letter = plan.order[Math.floor(index / cycleDays(plan))];
+  const letter = plan.order[periodOn(plan, day)];
   if (!letter) return null;
-  if (index % cycleDays(plan) >= plan.periodDays) return 'rest';
+  if (dayIndex(plan, day) % cycleDays(plan) >= plan.periodDays) return 'rest';
   return letter === 'F' ? 'eat' : 'avoid';
 }
 
@@ -59,3 +62,15 @@ export const openTests = (tests: readonly FoodTest[], today: Day): FoodTest[] =>
 /** Those that have a verdict, newest first. */
 export const endedTests = (tests: readonly FoodTest[], today: Day): FoodTest[] =>
   newestFirst(tests).filter((test) => hasEnded(test, today));
+
+/** The chip that a test now belongs to: a merged chip's tests go to the chip that it joined. */
+export const chipIdOf = ({ chipId }: FoodTest, chips: readonly Chip[]): string =>
+  chips.find(({ id }) => id === chipId)?.mergedInto ?? chipId;
+
+/** The latest test of each chip. */
+export const latestTests = ({ chips, foodTests }: Profile): Map<string, FoodTest> =>
+  new Map(
+    newestFirst(foodTests)
+      .reverse()
+      .map((test) => [chipIdOf(test, chips), test]),
+  );

@@ -3,7 +3,7 @@ import { countUpTo } from '../../diary/foods';
 import type { DiarySlice } from '../../diary/slice';
 import { dayNumber, dayNumberOf } from '../../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/moment';
-import { instructionOn, portionHours } from './plan';
+import { chipIdOf, instructionOn, portionHours } from './plan';
 
 /**
  * The slice with the two portions of each test day that is marked done and has no log of the food. Without them, a
@@ -14,7 +14,7 @@ export function withTestPortions(slice: DiarySlice): DiarySlice {
   const portions = foodTestDays.flatMap(({ id, testId, day, followed }): Consumption[] => {
     const test = foodTests.find((each) => each.id === testId);
     if (!test || !followed || instructionOn(test, day) !== 'eat') return [];
-    const chipId = chips.find((each) => each.id === test.chipId)?.mergedInto ?? test.chipId;
+    const chipId = chipIdOf(test, chips);
     const chip = chips.find((each) => each.id === chipId);
     const number = dayNumber(day);
     const midnight = number * DAY_MS;

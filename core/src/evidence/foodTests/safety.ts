@@ -1,6 +1,8 @@
 import { BUILT_IN_CHIPS, chipName, type Chip } from '../../diary/records/chip';
 import type { FoodTest } from '../../diary/records/foodTest';
 import type { Diagnosis } from '../../diary/records/settings';
+import type { Profile } from '../../diary/slice';
+import { chipIdOf, newestFirst } from './plan';
 
 /** A yes to any of these rules a test out. */
 const RISKS = ['allergy', 'flare', 'pregnant', 'child', 'eating', 'bleeding'] as const;
@@ -51,3 +53,7 @@ export const barrierToContinuing = (test: FoodTest, diagnoses: readonly Diagnosi
     {},
     diagnoses,
   )[0];
+
+/** The latest test of this food that was stopped for strong symptoms. */
+export const stoppedForSymptoms = (chip: Chip, { chips, foodTests }: Profile): FoodTest | undefined =>
+  newestFirst(foodTests).find((test) => test.stopReason === 'symptoms' && chipIdOf(test, chips) === chip.id);

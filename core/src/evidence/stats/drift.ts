@@ -1,4 +1,3 @@
-import type { Job } from '../../job';
 import type { Factored } from './cholesky';
 import { dot, zeros, type Vector } from './vectors';
 
@@ -67,13 +66,14 @@ export function factorDrift({ size, memory }: Drift, weights: Vector): FactoredD
 const SIZES = [0.12, 0.2, 0.32, 0.5, 0.75, 1.1, 1.6];
 const MEMORIES = [0.3, 0.6, 0.8, 0.93];
 
-/** The drift that fits best. With little data it stays near `usualSize` and a memory of some days. */
-export function* chooseDrift(weights: Vector, sums: Vector, usualSize: number): Job<Drift> {
-  let best = { drift: { size: usualSize, memory: 0.8 }, support: -Infinity };
-  for (const [index, size] of SIZES.entries()) {
-    yield index / SIZES.length;
+const USUAL: Drift = { size: 0.4, memory: 0.75 };
+
+/** The drift that fits best. With little data it stays near the usual. */
+export function chooseDrift(weights: Vector, sums: Vector): Drift {
+  let best = { drift: USUAL, support: -Infinity };
+  for (const size of SIZES) {
     for (const memory of MEMORIES) {
-      const surprise = (Math.log(size / usualSize) / 0.6) ** 2 + ((memory - 0.75) / 0.25) ** 2;
+      const surprise = (Math.log(size / USUAL.size) / 0.6) ** 2 + ((memory - USUAL.memory) / 0.25) ** 2;
       const support = factorDrift({ size, memory }, weights).support(sums) - surprise / 2;
       if (support > best.support) best = { drift: { size, memory }, support };
     }

@@ -27,6 +27,12 @@ export function wilson({ count, of }: Tally): Interval {
   return { low: Math.max(0, centre - half), high: Math.min(1, centre + half) };
 }
 
+/** The same for a rate, where the count is of events in so many hours and may exceed them. */
+export function rateRange({ count, of }: Tally): Interval {
+  const [centre, half] = [count + Z ** 2 / 2, Z * Math.sqrt(count + Z ** 2 / 4)];
+  return { low: Math.max(0, centre - half) / of, high: (centre + half) / of };
+}
+
 /** The 95% interval of the first share minus the second (Newcombe 1998, method 10). */
 export function newcombe(first: Tally, second: Tally): Interval {
   const [a, b] = [shareOf(first), shareOf(second)];

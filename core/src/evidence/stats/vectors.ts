@@ -8,14 +8,13 @@ export interface Sparse {
 
 export const zeros = (length: number): Vector => new Float64Array(length);
 
-/** Values above `most` are cut to it. */
-export function sparse(dense: ArrayLike<number>, most = Infinity): Sparse {
+export function sparse(dense: ArrayLike<number>): Sparse {
   const result: Sparse = { places: [], values: [] };
   for (let place = 0, end = dense.length; place < end; place++) {
     const value = dense[place];
     if (!value) continue;
     result.places.push(place);
-    result.values.push(value < most ? value : most);
+    result.values.push(value);
   }
   return result;
 }
@@ -49,3 +48,5 @@ export function addSparse(target: Vector, { places, values }: Sparse, scale: num
 export function addAt(target: Vector, place: number, amount: number): void {
   target[place] = (target[place] ?? 0) + amount;
 }
+
+export const sumOf = (values: Vector | number[]): number => (values as number[]).reduce((sum, value) => sum + value, 0);

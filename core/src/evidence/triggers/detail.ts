@@ -1,15 +1,23 @@
-import type { GutEvent } from '../../diary/records/event';
+import { observedBristol, observedGasIntensity } from '../../diary/bristol';
 import { countUpTo } from '../../diary/foods';
+import type { CheckIn } from '../../diary/records/checkIn';
+import type { GutEvent } from '../../diary/records/event';
 import type { DiarySlice } from '../../diary/slice';
 import { stage, type Job } from '../../job';
-import { tally, type Tally } from '../stats/proportions';
 import { dayOf, type Day } from '../../time/day';
 import { HOUR_MS, type Moment } from '../../time/moment';
-import { asMeals, loggedWhenEaten, showsDelay } from './intakes';
-import { follows, observationsOf } from './measures';
-import { outcomesOf } from './outcomes';
-import type { Link, Measure } from './result';
-import { studyOf, UNTIMED_HOURS } from './study';
+import type { Link } from '../counts/link';
+import { follows, observationsOf, type Measure, type Window } from '../counts/observations';
+import { readSigns } from '../signs/read';
+import { hasAnswers } from '../signs/signs';
+import { UNTIMED_HOURS } from '../signs/sources';
+import type { Tally } from '../stats/proportions';
+import { sumOf } from '../stats/vectors';
+import { hasClockTimes, whenOf } from '../study';
+import { foodStudyOf, type FoodStudy } from './entries';
+import { asMeals, isTimed } from './intakes';
+import { isAbnormal, observed } from './score';
+import { mealsOf } from './suspects';
 
 /** One time that a food was eaten, and the entries that followed. */
 export interface Occasion extends Moment {
@@ -19,56 +27,100 @@ export interface Occasion extends Moment {
   approximate: boolean;
   /** A type or intensity that nobody observed is null. */
   events: GutEvent[];
+  /** Of the days that the hours after it reach. `noStool` is false where a stool overrules it. */
+  checkIns: CheckIn[];
+}
+
+/** A change by the time since eating, beside its level over the whole diary. */
+export interface Course {
+  /** Null counts abnormal entries. */
+  measure: Measure | null;
+  /** The tallies are entries in so many hours, and not shares. */
+  isCount: boolean;
+  unit: Window['unit'];
+  usual: Tally;
+  steps: (Tally & Window)[];
 }
 
 /** What lies behind one food's row. */
 export interface FoodDetail {
-  /** A symptom by hours since eating, beside its level over the whole diary. Null when the times are unknown. */
-  course: { counted: Measure; usual: Tally; steps: (Tally & { fromHours: number; toHours: number })[] } | null;
+  /** Null when the times are unknown. */
+  course: Course | null;
   /** How long after each occasion its entries are listed. */
   hours: number;
   /** The latest first. */
   occasions: Occasion[];
 }
 
-const STEPS = [0, 2, 4, 8, 12, 24, 48];
+const HOURS = [0, 2, 4, 8, 12, 24, 48];
+const STEPS: Record<Window['unit'], Window[]> = {
+  hours: HOURS.slice(1).map((to, index) => ({ unit: 'hours', from: HOURS[index] ?? 0, to })),
+  days: [0, 1, 2].map((day) => ({ unit: 'days', from: day, to: day })),
+};
 
 export function* foodDetail(slice: DiarySlice, chipId: string, link: Link | null): Job<FoodDetail> {
-  const study = yield* stage(0, 0.7, studyOf(slice));
-  const all = study.byChip.get(chipId) ?? [];
-  const { dayStartHour } = slice.settings;
-
+  const study = yield* stage(0, 0.5, foodStudyOf(slice));
   const digestionHours = slice.chips.find(({ id }) => id === chipId)?.digestionHours ?? 0;
-  const hours = Math.max(digestionHours, link?.delay?.toHours ?? 0);
-  const events = study.entries.map(({ event }) =>
-    event.assumed ? { ...event, bristol: null, gasIntensity: null } : event,
-  );
-  const used = new Set(study.days.flatMap(({ day, used }) => (used ? [day] : [])));
-  const occasions = asMeals(all)
-    .map(({ at, offset, recalled, approximate }) => ({
-      at,
-      offset,
-      recalled,
-      approximate,
-      day: dayOf({ at, offset }, dayStartHour),
-      events: events
-        .slice(countUpTo(events, at - (UNTIMED_HOURS / 2) * HOUR_MS - 1), countUpTo(events, at + hours * HOUR_MS - 1))
-        .filter((event) => event.at >= at || event.untimed),
-    }))
-    .filter(({ day }) => used.has(day))
-    .reverse();
-  if (!showsDelay(study, chipId)) return { course: null, hours, occasions };
+  const delays = link?.flatMap(({ delay }) => delay ?? []) ?? [];
+  const hours = Math.max(digestionHours, ...delays.map(({ unit, to }) => (unit === 'days' ? 24 * to : to)));
+  const course = isTimed(study, chipId) ? yield* stage(0.5, 1, courseOf(study, chipId, link)) : null;
+  return { course, hours, occasions: occasionsOf(study, chipId, hours) };
+}
 
-  yield 0.8;
-  const counted = link?.counted ?? 'abnormal';
-  const observations = observationsOf(study, yield* stage(0.8, 0.9, outcomesOf(study)), counted);
-  const meals = loggedWhenEaten(all);
-  const steps = [];
-  for (const [index, toHours] of STEPS.slice(1).entries()) {
-    yield 0.9;
-    const fromHours = STEPS[index] ?? 0;
-    const within = observations.filter(({ at }) => follows(meals, at, fromHours, toHours));
-    steps.push({ fromHours, toHours, ...tally(within, ({ hit }) => hit) });
+function occasionsOf(study: FoodStudy, chipId: string, hours: number): Occasion[] {
+  const events = study.entries.map(({ event }) => ({
+    ...event,
+    bristol: observedBristol(event),
+    gasIntensity: observedGasIntensity(event),
+  }));
+  return asMeals(study.byChip.get(chipId) ?? [])
+    .filter((meal) => study.days[whenOf(study, meal).day]?.used)
+    .map(({ at, offset, recalled, approximate }) => {
+      const [first, last] = [at, at + hours * HOUR_MS].map((at) => whenOf(study, { at, offset }).day);
+      return {
+        at,
+        offset,
+        recalled,
+        approximate,
+        day: dayOf({ at, offset }, study.slice.settings.dayStartHour),
+        events: events
+          .slice(countUpTo(events, at - (UNTIMED_HOURS / 2) * HOUR_MS - 1), countUpTo(events, at + hours * HOUR_MS))
+          .filter((event) => event.at >= at || event.untimed),
+        checkIns: study.days
+          .slice(first, (last ?? 0) + 1)
+          .filter((log) => log.used && hasAnswers(log))
+          .flatMap(({ checkIn, stools }) =>
+            checkIn ? { ...checkIn, noStool: checkIn.noStool && !stools.length } : [],
+          ),
+      };
+    })
+    .reverse();
+}
+
+function* courseOf(study: FoodStudy, chipId: string, link: Link | null): Job<Course> {
+  const lead = link?.[0];
+  const signs = lead ? yield* stage(0, 0.5, readSigns(study)) : [];
+  const series = signs.find(({ sign }) => sign.rise === lead?.change || sign.fall === lead?.change);
+  const measure = lead && series ? { change: lead.change, cut: lead.cut } : null;
+  const observations =
+    series && measure
+      ? observationsOf(series, measure)
+      : observed(study.entries).map(({ event }) => ({
+          ...whenOf(study, event),
+          hits: Number(isAbnormal(event)),
+          chances: 1,
+        }));
+  const tallyOf = (some: { hits: number; chances: number }[]): Tally => ({
+    count: sumOf(some.map(({ hits }) => hits)),
+    of: sumOf(some.map(({ chances }) => chances)),
+  });
+
+  const meals = mealsOf(study, chipId);
+  const steps: Course['steps'] = [];
+  const unit = lead?.delay?.unit ?? (hasClockTimes(study) ? 'hours' : 'days');
+  for (const step of STEPS[unit]) {
+    yield 0.5 + steps.length / 12;
+    steps.push({ ...step, ...tallyOf(observations.filter(follows(step, meals))) });
   }
-  return { course: { counted, usual: tally(observations, ({ hit }) => hit), steps }, hours, occasions };
+  return { measure, isCount: series?.timeline.kind === 'slots', unit, usual: tallyOf(observations), steps };
 }

@@ -1,21 +1,18 @@
 import type { Consumption } from '../../diary/records/consumption';
 import { addAt, zeros } from '../stats/vectors';
-import type { Intake } from './delays';
-import { hoursAt, type Study } from './study';
+import type { Intake } from '../model/delays';
+import { hoursAt, type Study } from '../study';
+import type { FoodStudy } from './entries';
 
 /** Foods that come to mind after a bad event would make any of them look guilty, so only the rest are used. */
 export const loggedWhenEaten = (consumptions: readonly Consumption[] = []): Consumption[] =>
   consumptions.filter(({ recalled }) => !recalled);
 
 /** Whether a food is logged when eaten often enough to go by that alone. Otherwise the ticks have to do. */
-export function isTimed({ byChip }: Study, chipId: string): boolean {
+export function isTimed({ byChip }: FoodStudy, chipId: string): boolean {
   const all = byChip.get(chipId) ?? [];
   return all.length > 0 && loggedWhenEaten(all).length >= all.length / 3;
 }
-
-/** Hours since eating mean something only where both the food and most of the events have times. */
-export const showsDelay = (study: Study, chipId: string): boolean =>
-  isTimed(study, chipId) && study.untimedEntries < study.entries.length / 2;
 
 /** Foods logged within half an hour of the first are one meal, and so is one food logged twice. */
 export function asMeals(consumptions: readonly Consumption[]): Consumption[] {

@@ -1,14 +1,13 @@
-import { shareOf, wilson, type Tally } from '../stats/proportions';
 import { plural } from '../../text/plural';
+import type { Link } from '../counts/link';
+import { delaySentence, shareWithRange } from '../counts/messages';
+import { changeWords } from '../signs/words';
 import {
   ENTRIES_NEEDED,
   type Doubt,
   type Evidence,
-  type Link,
-  type Measure,
   type RatedFood,
   type StressFactor,
-  type Symptom,
   type UnratedFood,
 } from './result';
 
@@ -25,50 +24,8 @@ export const DISCLAIMER =
 export const COELIAC_TEST_ADVICE =
   'Ask a doctor for a coeliac test before cutting out gluten. The test works only while you are still eating it.';
 
-const SYMPTOMS: Record<Symptom, string> = {
-  looser: 'looser stools',
-  harder: 'harder stools',
-  moreStools: 'more frequent stools',
-  urgency: 'urgency',
-  gas: 'more gas',
-  bloating: 'bloating',
-  pain: 'pain',
-};
-
-/** Each completes "12 of 20 …". */
-export const MEASURE_WORDS: Record<Measure, string> = {
-  looser: 'stools were loose',
-  harder: 'stools were hard',
-  gas: 'entries were moderate or strong gas',
-  pain: 'stools were painful',
-  veryLoose: 'stools were type 6 or 7',
-  moreStools: 'two-hour spells had a stool',
-  urgency: 'stools were urgent',
-  bloating: 'check-ins had moderate or severe bloating',
-  abnormal: 'entries were abnormal',
-};
-
-const listed = (words: string[]) => [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
-
-const percent = (share: number) => Math.round(share * 100);
-
-/** "60%, plausibly 39 to 78%" */
-function shareWithRange(counts: Tally): string {
-  const { low, high } = wilson(counts);
-  return `${percent(shareOf(counts))}%, plausibly ${percent(low)} to ${percent(high)}%`;
-}
-
-function delayWords({ delay }: Link): string {
-  if (!delay) return 'while it is being digested';
-  const { fromHours, toHours } = delay;
-  return fromHours
-    ? `about ${fromHours} to ${toHours} hours later`
-    : `within about ${plural(toHours, { one: 'an hour', other: '# hours' })}`;
-}
-
-/** "looser stools and pain about 2 to 8 hours later" */
-export const linkWords = (link: Link): string =>
-  `${listed(link.symptoms.map((symptom) => SYMPTOMS[symptom]))} ${delayWords(link)}`;
+/** "looser stools and pain" */
+export const linkWords = (link: Link): string => changeWords(link.map(({ change }) => change));
 
 /** "No clear link" would sound like an answer, where the diary has nothing to compare the food with. */
 export const cannotBeJudged = ({ evidence, link, doubt }: RatedFood): boolean =>
@@ -83,14 +40,11 @@ export function findingSentence(food: RatedFood): string {
   if (evidence === 'unlikely') return 'No sign that it brings on symptoms, in the amounts that you usually have.';
   if (evidence === 'unclear')
     return link ? `No clear link. There is only a weak hint of ${linkWords(link)}.` : 'No clear link so far.';
-  const words = link ? linkWords(link) : 'symptoms';
-  return evidence === 'likely' ? `Likely linked to ${words}.` : `Possibly linked to ${words}.`;
+  if (!link) return evidence === 'likely' ? 'Likely linked to symptoms.' : 'Possibly linked to symptoms.';
+  const finding =
+    evidence === 'likely' ? `Likely linked to ${linkWords(link)}.` : `Possibly linked to ${linkWords(link)}.`;
+  return `${finding} ${delaySentence(link[0].delay)}`;
 }
-
-/** How often with it against without it, with the uncertainty of both. */
-export const comparisonSentence = ({ counted, withIt, without }: Link): string =>
-  `In that time ${withIt.count} of ${withIt.of} ${MEASURE_WORDS[counted]} (${shareWithRange(withIt)}), ` +
-  `against ${without.count} of ${without.of} at other times (${shareWithRange(without)}).`;
 
 export function doubtSentence(doubt: Doubt): string {
   switch (doubt.kind) {
@@ -101,7 +55,11 @@ export function doubtSentence(doubt: Doubt): string {
     case 'onlyRecalled':
       return 'Mostly ticked after the event, and foods come to mind more easily after a bad one.';
     case 'fewTimes':
-      return `Logged on only ${plural(doubt.times, { one: '# day', other: '# days' })}.`;
+      return plural(doubt.times, { one: 'Logged on only # day.', other: 'Logged on only # days.' });
+    case 'testConfirmed':
+      return 'The rating and its figures come from the food test, which shows more than the rest of the diary.';
+    case 'testCleared':
+      return 'The food test found no effect at two portions a day. Larger portions, or something eaten with it, may explain the rest of the diary.';
   }
 }
 
@@ -119,6 +77,9 @@ export function nextStepSentence({ chipId, food, doubt, evidence }: RatedFood): 
       return `Log ${food} with the Food button when you have it, on good days too.`;
     case 'fewTimes':
       return `Keep logging ${food} each time you have it.`;
+    case 'testConfirmed':
+    case 'testCleared':
+      return null;
     default:
       if (evidence === 'unlikely' || chipId === 'gluten') return null;
       return evidence === 'unclear'
@@ -130,14 +91,19 @@ export function nextStepSentence({ chipId, food, doubt, evidence }: RatedFood): 
 }
 
 export function unratedSentence({ reason, eventsWith, eventsWithout }: UnratedFood): string {
-  const more = (have: number) => plural(ENTRIES_NEEDED - have, { one: '# more entry', other: '# more entries' });
   switch (reason) {
     case 'coeliac':
       return 'Never rated with coeliac disease: gluten does harm even when no symptoms follow.';
     case 'fewWith':
-      return `Needs ${more(eventsWith)} after eating it.`;
+      return plural(ENTRIES_NEEDED - eventsWith, {
+        one: 'Needs # more entry after eating it.',
+        other: 'Needs # more entries after eating it.',
+      });
     case 'fewWithout':
-      return `Active at nearly every entry, so there is nothing to compare. Needs ${more(eventsWithout)} without it.`;
+      return plural(ENTRIES_NEEDED - eventsWithout, {
+        one: 'Active at nearly every entry, so there is nothing to compare. Needs # more entry without it.',
+        other: 'Active at nearly every entry, so there is nothing to compare. Needs # more entries without it.',
+      });
   }
 }
 

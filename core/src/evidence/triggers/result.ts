@@ -1,3 +1,4 @@
+import type { Link } from '../counts/link';
 import type { Interval, Tally } from '../stats/proportions';
 import { lastDays, type Day, type DayRange } from '../../time/day';
 
@@ -12,30 +13,14 @@ export const analysisRange = (lastDay: Day): DayRange => lastDays(365, lastDay);
 
 export type Evidence = 'likely' | 'possible' | 'unclear' | 'unlikely';
 
-export type Symptom = 'looser' | 'harder' | 'moreStools' | 'urgency' | 'gas' | 'bloating' | 'pain';
-
-/** What a food seems to do. */
-export interface Link {
-  /** The clearest first. */
-  symptoms: Symptom[];
-  /** Null when the food was only ever ticked on the log sheet, so that nobody knows when it was eaten. */
-  delay: { fromHours: number; toHours: number } | null;
-  /** What the two tallies count. */
-  counted: Measure;
-  /** Those within the delay after the food, and all others. */
-  withIt: Tally;
-  without: Tally;
-}
-
-/** A symptom as something that can be counted: see measures.ts. */
-export type Measure = Symptom | 'veryLoose' | 'abnormal';
-
 /** Why the diary cannot say more about a food. */
 export type Doubt =
   | { kind: 'eatenTogether'; other: string }
   | { kind: 'eatenDaily' }
   | { kind: 'onlyRecalled' }
-  | { kind: 'fewTimes'; times: number };
+  | { kind: 'fewTimes'; times: number }
+  /** Its food test outweighs the rest of the diary. */
+  | { kind: 'testConfirmed' | 'testCleared' };
 
 interface Food {
   chipId: string;
@@ -52,6 +37,8 @@ export interface RatedFood extends Food {
   /** The share of abnormal entries with the food active, minus the share without: from -1 to 1. */
   score: number;
   scoreRange: Interval;
+  /** Where too few events fall in its digestion hours, the score takes entries of any kind, in the delay found or those hours. */
+  scoredOn: 'events' | 'delay' | 'anyKind';
   /** Null where nothing points to one. */
   link: Link | null;
   doubt: Doubt | null;
@@ -75,6 +62,8 @@ export interface Analysis {
   /** Not counting those left out. Under `DAYS_NEEDED` the lists are empty. */
   loggedDays: number;
   leftOutDays: number;
+  /** Those of them that would count as logged. */
+  leftOutLoggedDays: number;
   /** The strongest evidence first. */
   triggers: RatedFood[];
   unrated: UnratedFood[];

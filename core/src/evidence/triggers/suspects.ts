@@ -1,65 +1,29 @@
 import type { Chip } from '../../diary/records/chip';
-import { stage, type Job } from '../../job';
-import { sparse, type Sparse } from '../stats/vectors';
-import type { Baseline } from './baseline';
-import { delayChances, DELAYS, loadOn } from './delays';
-import { isTimed, timedIntakes } from './intakes';
-import type { Timeline } from './outcomes';
-import type { Study } from './study';
+import type { Sides } from '../counts/link';
+import type { When } from '../counts/observations';
+import type { Suspect } from '../model/claim';
+import { hasClockTimes, whenOf } from '../study';
+import { usualHoursOf } from '../usualHours';
+import type { FoodStudy } from './entries';
+import { asMeals, isTimed, loggedWhenEaten, timedIntakes } from './intakes';
 import { intakesFromTicks } from './ticks';
 
-/** A food acting with one delay. */
-export interface Exposure {
-  delay: number;
-  /** How probable this delay is for the food, before the diary is read. */
-  chance: number;
-  /** For each outcome, how strongly the food would be acting at each of its points. */
-  columns: Sparse[];
-  /** For each outcome, how much the diary could reveal: little for a food eaten at the same hour every day. */
-  information: number[];
+/** A chip as the model sees it. `unlogged` is each day's chance that food was eaten and not logged. */
+export function suspectOf(study: FoodStudy, chip: Chip, unlogged: number[]): Suspect {
+  const isRecalled = !isTimed(study, chip.id);
+  return {
+    intakes: isRecalled
+      ? intakesFromTicks(study, chip)
+      : timedIntakes(study, study.byChip.get(chip.id) ?? [], unlogged),
+    usualHours: usualHoursOf(chip.id, chip.digestionHours),
+    isRecalled,
+  };
 }
 
-export interface Suspect {
-  /** Scales the odds that it is a trigger. */
-  trust: number;
-  exposures: Exposure[];
-}
+export const mealsOf = (study: FoodStudy, chipId: string): When[] =>
+  asMeals(loggedWhenEaten(study.byChip.get(chipId))).map((meal) => whenOf(study, meal));
 
-/** Helpings add up, as far as this many. */
-const FULL_LOAD = 2;
-
-/** Memory favours bad events in ways that cannot all be allowed for, so ticks alone need more evidence. */
-const TRUST_IN_TICKS = 0.6;
-
-const NOTHING: Sparse = { places: [], values: [] };
-
-export function* suspectsOf(study: Study, chips: Chip[], baselines: Baseline[], unlogged: number[]): Job<Suspect[]> {
-  const suspects: Suspect[] = [];
-  for (const chip of chips) {
-    const progress = suspects.length / chips.length;
-    yield progress;
-    const timed = isTimed(study, chip.id);
-    const intakes = timed
-      ? timedIntakes(study, study.byChip.get(chip.id) ?? [], unlogged)
-      : yield* stage(progress, progress, intakesFromTicks(study, chip));
-    const exposures: Exposure[] = [];
-    for (const [index, chance] of delayChances(chip).entries()) {
-      const delay = DELAYS[index] ?? 0;
-      const made = new Map<Timeline, Sparse>();
-      const columnOn = (timeline: Timeline) =>
-        // Ticks exist only where there are events, so they would always seem to bring events on.
-        !timed && timeline.width ? NOTHING : sparse(loadOn(timeline, intakes, delay), FULL_LOAD);
-      const exposure: Exposure = { delay, chance, columns: [], information: [] };
-      for (const { outcome, adjustment } of baselines) {
-        yield (suspects.length + index / DELAYS.length) / chips.length;
-        const column = made.get(outcome.timeline) ?? columnOn(outcome.timeline);
-        made.set(outcome.timeline, column);
-        exposure.columns.push(column);
-        exposure.information.push(adjustment.information(column));
-      }
-      exposures.push(exposure);
-    }
-    suspects.push({ trust: timed ? 1 : TRUST_IN_TICKS, exposures });
-  }
-  return suspects;
-}
+export const sidesOf = (study: FoodStudy, chipId: string): Sides =>
+  isTimed(study, chipId)
+    ? { meals: mealsOf(study, chipId), hasClockTimes: hasClockTimes(study) }
+    : { ticked: new Set(study.entries.flatMap(({ event, foods }) => (foods.includes(chipId) ? event.id : []))) };

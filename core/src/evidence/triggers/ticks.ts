@@ -1,8 +1,8 @@
 import type { Chip } from '../../diary/records/chip';
-import type { Job } from '../../job';
 import { addAt, zeros, type Vector } from '../stats/vectors';
-import type { Intake } from './delays';
-import { hoursAt, type Study } from './study';
+import type { Intake } from '../model/delays';
+import { hoursAt } from '../study';
+import type { FoodStudy } from './entries';
 
 /** A food that was not ticked may still have been eaten, and forgotten. */
 const FORGOTTEN = 0.1;
@@ -12,14 +12,13 @@ const ROUNDS = 3;
  * Guesses when a food was eaten from the log sheet alone. A tick says "some time within its digestion hours",
  * and no tick says "not then". The hours at which this person tends to eat it are learnt along the way.
  */
-export function* intakesFromTicks({ days, entries, slice }: Study, chip: Chip): Job<Intake[]> {
+export function intakesFromTicks({ days, entries, slice }: FoodStudy, chip: Chip): Intake[] {
   const origin = (days[0]?.start ?? 0) - 24;
   const open = zeros((days.length + 1) * 24).fill(1);
   const clockHours = open.map((_, hour) => {
     const start = days[Math.max(0, Math.floor(hour / 24) - 1)]?.start ?? 0;
     return Math.floor(origin + hour - start + slice.settings.dayStartHour + 72) % 24;
   });
-  yield 0;
   const ticks: [from: number, to: number][] = [];
   for (const { event, foods } of entries) {
     if (event.assumed) continue;
@@ -32,7 +31,6 @@ export function* intakesFromTicks({ days, entries, slice }: Study, chip: Chip): 
   const anHour = Math.min(0.1, ticks.length / entries.length / chip.digestionHours);
   let habit: Vector = zeros(24).map((_, clockHour) => (clockHour >= 7 && clockHour < 23 ? 1.5 : 0.1) * anHour);
   for (let round = 1; ; round++) {
-    yield round / ROUNDS;
     const amounts = expectedAmounts(open, clockHours, habit, ticks);
     if (round === ROUNDS) return inTwoHourSteps(amounts, origin);
     habit = zeros(24);

@@ -1,7 +1,7 @@
+import { comparisonSentence, delaySentence } from '../../evidence/counts/messages';
 import {
   CANNOT_BE_JUDGED,
   cannotBeJudged,
-  comparisonSentence,
   doubtSentence,
   EVIDENCE_WORDS,
   linkWords,
@@ -10,7 +10,7 @@ import {
 import { DAYS_NEEDED, type Analysis, type RatedFood, type UnratedFood } from '../../evidence/triggers/result';
 import type { Job } from '../../job';
 import { capitalised } from '../../text/capitalised';
-import { date, signed, whole } from '../format';
+import { formatDate, formatNumber, formatSigned } from '../../text/format';
 import type { Report } from '../gather';
 import { words } from '../messages';
 import type { Flow } from '../pdf/flow';
@@ -32,19 +32,22 @@ const LAYOUT: Omit<Column, 'title'>[] = [
 const standsOut = ({ evidence }: RatedFood) => evidence === 'likely' || evidence === 'possible';
 
 function finding(food: RatedFood): Cell {
-  const { evidence, link, doubt } = food;
-  const doubts: Cell = doubt ? [[doubtSentence(doubt), TYPE.small]] : [];
-  if (evidence === 'unlikely') return [[text.noSign, TYPE.quiet]];
+  const { evidence, link, doubt, scoredOn } = food;
+  const doubts: Cell = [doubt && doubtSentence(doubt), scoredOn !== 'events' && text.scoredOn[scoredOn]].flatMap(
+    (sentence): Cell => (sentence ? [[sentence, TYPE.small]] : []),
+  );
+  if (evidence === 'unlikely') return [[text.noSign, TYPE.quiet], ...doubts];
   if (cannotBeJudged(food)) return [[CANNOT_BE_JUDGED, TYPE.quiet], ...doubts];
   if (!link) return [standsOut(food) ? [text.smallShift, TYPE.body] : [text.noLink, TYPE.quiet], ...doubts];
   if (!standsOut(food)) return [[text.weakHint(linkWords(link)), TYPE.quiet], ...doubts];
-  return [[`${capitalised(linkWords(link))}.`, TYPE.body], [comparisonSentence(link), TYPE.small], ...doubts];
+  const linked = `${text.linked(linkWords(link))} ${delaySentence(link[0].delay)}`;
+  return [[linked, TYPE.body], [comparisonSentence(link[0]), TYPE.small], ...doubts];
 }
 
 export function* drawTriggers(flow: Flow, { analysis }: Report): Job<void> {
   if (!analysis) return;
-  const { loggedDays, triggers } = analysis;
-  flow.heading(text.title, { aside: text.aside(loggedDays), follows: 80 });
+  const { loggedDays, triggers, range } = analysis;
+  flow.heading(text.title, { aside: text.aside(loggedDays, formatDate(range.to)), follows: 80 });
   if (loggedDays < DAYS_NEEDED) flow.paragraph(text.tooFewDays(loggedDays, DAYS_NEEDED));
   else if (triggers.length) yield* drawTable(flow, triggers);
   else flow.paragraph(text.noFoods);
@@ -63,10 +66,10 @@ function* drawTable(flow: Flow, foods: RatedFood[]): Job<void> {
     table.row([
       [[capitalised(food.food), style]],
       [[EVIDENCE_WORDS[food.evidence], style]],
-      [[signed(food.score), style]],
-      [[text.interval(signed(food.scoreRange.low), signed(food.scoreRange.high)), TYPE.small]],
-      [[whole(food.eventsWith), TYPE.body]],
-      [[whole(food.eventsWithout), TYPE.body]],
+      [[formatSigned(food.score), style]],
+      [[text.interval(formatSigned(food.scoreRange.low), formatSigned(food.scoreRange.high)), TYPE.small]],
+      [[formatNumber(food.eventsWith), TYPE.body]],
+      [[formatNumber(food.eventsWithout), TYPE.body]],
       finding(food),
     ]);
   }
@@ -98,7 +101,7 @@ export function drawFoodTests(flow: Flow, { tests }: Report): void {
   for (const { food, range, account } of tests)
     table.row([
       [[capitalised(food), TYPE.strong]],
-      [[words.foodTests.dates(date(range.from), date(range.to)), TYPE.body]],
+      [[words.foodTests.dates(formatDate(range.from), formatDate(range.to)), TYPE.body]],
       [[account, TYPE.body]],
     ]);
 }

@@ -92,7 +92,7 @@ test('marking a day ill keeps the rest of its check-in, and deleting a test take
 });
 
 test('the stated chance rises with length and logging, and falls with day-to-day variation', () => {
-  const sensitivity = (records) => finish(sensitivityOf(sliceOf(records, forecastRange('2027-02-04')), 8));
+  const sensitivity = (records) => finish(sensitivityOf(sliceOf(records, forecastRange('2027-02-04')), lactoseTest()));
   const confirm = (records, periods = 28) => chancesOf(sensitivity(records), periods).confirm;
   const steady = stoolsOf(lactoseTest(), ordinary);
   expect(confirm(steady, 56)).toBeGreaterThan(confirm(steady));

@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { BUILT_IN_CHIPS, chipNamed } from '../../../src/diary/records/chip';
-import { barriersTo, barrierToContinuing, contentsOf, questionsFor } from '../../../src/evidence/foodTests/safety';
+import {
+  barriersTo,
+  barrierToContinuing,
+  contentsOf,
+  questionsFor,
+  stoppedForSymptoms,
+} from '../../../src/evidence/foodTests/safety';
 import { chipsFor } from '../../../src/food/chipsFor';
 import { lactoseTest } from './fixtures';
 
@@ -37,4 +43,14 @@ test('a running test is halted by a later diagnosis of coeliac disease, and an i
   expect(barrierToContinuing(lactoseTest({ hasGluten: true }), ['coeliac'])).toBe('coeliac');
   expect(barrierToContinuing(lactoseTest({ chipId: 'alcohol' }), [])).toBe('alcohol');
   expect(barrierToContinuing(lactoseTest(), ['coeliac'])).toBeUndefined();
+});
+
+test('a test stopped for strong symptoms is remembered for its food, through later tests and a merge', () => {
+  const stopped = lactoseTest({ chipId: 'milk', stoppedDay: '2027-01-09', stopReason: 'symptoms' });
+  const profile = {
+    chips: [{ id: 'milk', mergedInto: 'lactose' }],
+    foodTests: [stopped, lactoseTest({ id: 'later', startDay: '2027-03-01' })],
+  };
+  expect(stoppedForSymptoms({ id: 'lactose' }, profile)).toBe(stopped);
+  expect(stoppedForSymptoms({ id: 'coffee' }, profile)).toBeUndefined();
 });

@@ -1,5 +1,4 @@
 import fc from 'fast-check';
-import { evidenceOf } from '../../../src/evidence/triggers/evidence';
 import { describe, expect, test } from 'vitest';
 import { analyze, foodDetail } from '../../../src/evidence/triggers/analyze';
 import { fingerprintOf } from '../../../src/evidence/triggers/fingerprint';
@@ -10,7 +9,7 @@ import { validate } from '../../../src/diary/records/types';
 import { setting } from '../../../src/diary/records/settings';
 import { finish } from '../../../src/job';
 import { clockText } from '../../../src/time/moment';
-import { allDone, lactoseTest, stoolsOf, upsetBy } from '../foodTests/fixtures';
+import { allDone, lactoseTest, ordinary, stoolsOf, upsetBy } from '../foodTests/fixtures';
 import { checkIn, food, gas, moment, stool, testDiary } from '../../support/diary';
 import { analysisOf, day, diaryOf, rowFor, sliceFor } from './diaries';
 
@@ -49,10 +48,13 @@ test('a food active at every entry is unrated', () => {
   expect(rowFor(records, 'coffee')).toMatchObject({ reason: 'fewWithout', eventsWithout: 0 });
 });
 
-test('a food eaten every morning before a loose stool is not said to have no link', () => {
-  const records = diaryOf(40, (at) => [food(at('08:00'), 'lactose'), stool(at('11:00'), 6), stool(at('20:00'), 4)]);
-  expect(findingSentence(rowFor(records, 'lactose'))).toBe('Cannot be judged yet.');
-});
+test.each([14, 20, 40, 200])(
+  'a food eaten on all %i mornings before a loose stool is neither blamed nor excused',
+  (days) => {
+    const records = diaryOf(days, (at) => [food(at('08:00'), 'lactose'), stool(at('11:00'), 6), stool(at('20:00'), 4)]);
+    expect(findingSentence(rowFor(records, 'lactose'))).toBe('Cannot be judged yet.');
+  },
+);
 
 test('a type that a shortcut assumed enters no score', () => {
   const assumed = diaryOf(20, (at) => stool(at('12:00'), 4, { assumed: true }));
@@ -75,6 +77,26 @@ describe('the portions of a food test', () => {
 
   test('count as eaten on the days marked done, so that the list agrees with the test', () => {
     expect(rowFor([...records, ...allDone(planned)], 'lactose')).toMatchObject({ evidence: 'likely', eventsWith: 42 });
+  });
+
+  test('and its verdict outweigh the rest of the diary, either way', () => {
+    const later = (bristol) =>
+      diaryOf(250, (at, random, index) => {
+        const eaten = random.chance(0.4);
+        const stools = ['11:00', '15:00'].map((clock) =>
+          stool(at(clock), (eaten && bristol) || random.pick([2, 3, 4, 5, 6])),
+        );
+        return index > 30 && [eaten && food(at('08:00'), 'lactose'), stools];
+      });
+    const slight = stoolsOf(planned, ({ afterFood, hour }) => ({ bristol: afterFood && hour === 11 ? 5 : 4 }));
+    const confirmed = rowFor([planned, ...slight, ...allDone(planned), ...later(null)], 'lactose');
+    expect(confirmed).toMatchObject({
+      evidence: 'likely',
+      doubt: { kind: 'testConfirmed' },
+      link: [{ change: 'looser' }],
+    });
+    const cleared = rowFor([planned, ...stoolsOf(planned, ordinary), ...allDone(planned), ...later(7)], 'lactose');
+    expect(cleared).toMatchObject({ evidence: 'possible', doubt: { kind: 'testCleared' } });
   });
 
   test('are not assumed on a day without the food, not done, or on which the user logged it', () => {
@@ -111,7 +133,12 @@ test('days left out count for nothing, keep their check-ins, and can be put back
   const ill = { from: day(0), to: day(2) };
 
   await diary.write((writer) => setLeftOut(writer, ill, 'illness'));
-  expect(await analysis()).toMatchObject({ loggedDays: 23, leftOutDays: 3, triggers: [{ eventsWith: 5 }] });
+  expect(await analysis()).toMatchObject({
+    loggedDays: 23,
+    leftOutDays: 3,
+    leftOutLoggedDays: 3,
+    triggers: [{ eventsWith: 5 }],
+  });
   expect(leftOutRuns((await slice()).checkIns)).toEqual([{ ...ill, reason: 'illness' }]);
 
   await diary.write((writer) => setLeftOut(writer, ill, null));
@@ -156,9 +183,4 @@ test('any diary gives a result of finite numbers, with progress that only moves 
     expect(JSON.parse(JSON.stringify(step.value))).toEqual(step.value);
   });
   fc.assert(property, { seed: 1, numRuns: 40 });
-});
-
-test('a long diary needs more for "likely", and none gets it under an even chance', () => {
-  expect([14, 60, 360].map((days) => evidenceOf(0.55, 2, days))).toEqual(['likely', 'likely', 'possible']);
-  expect(evidenceOf(0.49, 2, 14)).toBe('possible');
 });

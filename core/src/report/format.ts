@@ -1,1 +1,0 @@
-export { formatDate as date, formatNumber as whole, formatSigned as signed } from '../text/format';
