@@ -76,3 +76,5 @@ export const entryText = {
     return Object.fromEntries(DETAIL_FLAGS.map((flag) => [flag, flagName(flag)])) as Record<DetailFlag, string>;
   },
 };
+
+export const fodmapsText = (): string => t`FODMAPs are sugars that ferment in the gut, as in onion, wheat and beans.`;

@@ -38,7 +38,7 @@ export function Labelled({ label, ref, children }: { label: string; ref?: Ref<Vi
 const useStyles = themed((colors) => ({
   card: {
     padding: space.l,
-    borderRadius: radius.m,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.card,

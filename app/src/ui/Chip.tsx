@@ -1,9 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { tick } from '@/platform/haptics';
+import { Segments, type Option } from './Segments';
 import { Inline } from './Stack';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
-import { radius, space, TOUCH, useColors } from './theme';
+import { space, themed, TOUCH } from './theme';
 
 interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint' | 'onPress' | 'style' | 'disabled'> {
   spokenLabel?: string;
@@ -14,7 +14,7 @@ interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint
 }
 
 export function Chip({ label, detail, spokenLabel, checked, role, onPress, style, ...rest }: ChipProps) {
-  const colors = useColors();
+  const styles = useStyles();
   function press() {
     tick();
     onPress();
@@ -26,9 +26,9 @@ export function Chip({ label, detail, spokenLabel, checked, role, onPress, style
       aria-checked={checked}
       {...rest}
       onPress={press}
-      style={[styles.chip, { backgroundColor: checked ? colors.accent : colors.sunken }, style]}
+      style={[styles.chip, checked && styles.checked, style]}
     >
-      <Text variant="label" color={checked ? 'onAccent' : 'text'} center style={styles.label}>
+      <Text variant="control" color={checked ? 'onAccent' : 'text'} center style={styles.label}>
         {label}
       </Text>
       {detail ? (
@@ -43,19 +43,24 @@ export function Chip({ label, detail, spokenLabel, checked, role, onPress, style
 interface ChoiceProps<T> {
   /** Names the group for screen readers. */
   label: string;
-  options: readonly { value: T; label: string; spokenLabel?: string }[];
+  options: readonly Option<T>[];
   value: T | null;
   onChange: (value: T) => void;
   /** Where no answer is allowed: tapping the chosen option again calls this. */
   onClear?: () => void;
-  /** Stretches the options across the width. */
+  /** Stretches the options across the width: up to five as one track of segments. */
   fill?: boolean;
 }
 
+const MOST_SEGMENTS = 5;
+
 /** One of a few options. */
 export function Choice<T>({ label, options, value, onChange, onClear, fill }: ChoiceProps<T>) {
+  const choose = (chosen: T) => (chosen === value && onClear ? onClear() : onChange(chosen));
+  if (fill && options.length <= MOST_SEGMENTS)
+    return <Segments label={label} options={options} value={value} onPress={choose} />;
   return (
-    <Inline role="radiogroup" aria-label={label} wrap style={styles.group}>
+    <ChipGroup role="radiogroup" label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -65,11 +70,11 @@ export function Choice<T>({ label, options, value, onChange, onClear, fill }: Ch
           // Phones do not read out the group's name.
           accessibilityHint={label}
           checked={option.value === value}
-          onPress={() => (option.value === value && onClear ? onClear() : onChange(option.value))}
-          style={fill && styles.fill}
+          onPress={() => choose(option.value)}
+          style={fill && { flexGrow: 1 }}
         />
       ))}
-    </Inline>
+    </ChipGroup>
   );
 }
 
@@ -83,12 +88,12 @@ export const ChipGroup = ({
   role?: 'group' | 'radiogroup';
   children: React.ReactNode;
 }) => (
-  <Inline role={role} aria-label={label} wrap style={styles.group}>
+  <Inline role={role} aria-label={label} wrap style={{ gap: 6 }}>
     {children}
   </Inline>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themed((colors) => ({
   chip: {
     minHeight: TOUCH,
     minWidth: TOUCH,
@@ -98,9 +103,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.m,
-    borderRadius: radius.m,
+    borderRadius: TOUCH / 2,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.card,
   },
+  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flexShrink: 1 },
-  fill: { flexGrow: 1, paddingHorizontal: space.s },
-  group: { gap: 6 },
-});
+}));

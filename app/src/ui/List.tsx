@@ -117,7 +117,7 @@ export function SwitchRow({
 
 const useStyles = themed((colors) => ({
   list: {
-    borderRadius: radius.m,
+    borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.card,

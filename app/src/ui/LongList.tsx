@@ -35,7 +35,7 @@ export function LongList<Item>({ items, draw, children }: Props<Item>) {
 const useStyles = themed((colors) => ({
   content: { paddingHorizontal: space.l, paddingTop: space.xs, paddingBottom: space.xl },
   row: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.rule, backgroundColor: colors.card },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.m, borderTopRightRadius: radius.m },
-  last: { borderBottomLeftRadius: radius.m, borderBottomRightRadius: radius.m },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   after: { marginTop: space.l },
 }));

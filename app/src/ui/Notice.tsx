@@ -42,7 +42,12 @@ export function Notice({ tone = 'info', icon, title, text, announced, children }
       ref={ref}
       role={role}
       gap="m"
-      style={{ alignItems: 'flex-start', padding: space.m, borderRadius: radius.m, backgroundColor: useColors()[wash] }}
+      style={{
+        alignItems: 'flex-start',
+        padding: space.m,
+        borderRadius: radius.card,
+        backgroundColor: useColors()[wash],
+      }}
     >
       <Icon shape={icon ?? usualIcon} color={ink} />
       <Stack gap="xs" grow>

@@ -15,6 +15,8 @@ const variants = StyleSheet.create({
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 19 },
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
+  /** On a pill or a segment. */
+  control: { fontSize: 14, lineHeight: 19, fontWeight: '500' },
   caption: { fontSize: 12, lineHeight: 16 },
 });
 

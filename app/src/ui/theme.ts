@@ -7,6 +7,7 @@ const palette = {
     50: '#F6F1E7',
     100: '#EDE6D7',
     200: '#DFD6C3',
+    300: '#CDC2AB',
     400: '#8D8270',
     600: '#665C4E',
     900: '#26211A',
@@ -15,6 +16,7 @@ const palette = {
     50: '#F2EBDD',
     300: '#B0A593',
     500: '#7D7465',
+    600: '#524B41',
     700: '#3A352E',
     750: '#302C26',
     800: '#24211D',
@@ -31,9 +33,11 @@ const { paper, night, ink, red, amber, green } = palette;
 const light = {
   page: paper[50],
   card: paper[0],
-  /** Wells, tracks and unselected chips. */
+  /** Wells and tracks. */
   sunken: paper[100],
   rule: paper[200],
+  /** The edge of a pill, which its word identifies. */
+  edge: paper[300],
   /** The edge of a control: 3 to 1 against the page. */
   outline: paper[400],
   text: paper[900],
@@ -56,6 +60,7 @@ const dark: Colors = {
   card: night[800],
   sunken: night[750],
   rule: night[700],
+  edge: night[600],
   outline: night[500],
   text: night[50],
   muted: night[300],
@@ -73,7 +78,7 @@ const dark: Colors = {
 export const schemes = { light, dark };
 
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 } as const;
-export const radius = { s: 8, m: 12, l: 20, round: 999 } as const;
+export const radius = { s: 8, m: 12, card: 16, l: 24, round: 999 } as const;
 
 /** The least size of anything that can be tapped. */
 export const TOUCH = 44;
