@@ -11,6 +11,7 @@ import { Shell } from '@/features/shell/Shell';
 import { Stage } from '@/features/shell/Stage';
 import { InboxService } from '@/features/shortcuts/InboxService';
 import { SyncService } from '@/features/sync/SyncService';
+import { MealService } from '@/state/meals';
 import { closeSheet, useOpenSheet } from '@/state/sheets';
 
 export { Crashed as ErrorBoundary } from '@/features/shell/Problems';
@@ -20,6 +21,7 @@ export default function Root() {
     <Shell>
       <PremiumService />
       <InboxService />
+      <MealService />
       <SyncService />
       <GroupsService />
       <PrivacyService />

@@ -38,6 +38,7 @@ function countedAs(record: DiaryRecord): [kind: Kind, key: string | number] {
       return ['checkIns', record.day];
     case 'chip':
     case 'correction':
+    case 'favourite':
     case 'medicine':
     case 'foodTest':
     case 'foodTestDay':

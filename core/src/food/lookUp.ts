@@ -4,6 +4,7 @@ import { languages } from './catalogue/vocabulary';
 import type { Component } from './components';
 import type { LanguageCode } from './data/languages';
 import { PORTIONS } from './data/portions';
+import { ownWord } from './meal';
 
 export const MEASURES = [
   'whole',
@@ -30,13 +31,15 @@ export interface TestFood {
   hasGluten: boolean;
 }
 
-/** Undefined for an id that the catalogue lacks, such as an own food's. */
+/** Undefined for an id that the catalogue lacks, such as an own chip's. */
 export function foodName(id: string, language: LanguageCode = 'en'): string | undefined {
   const [english] = languages();
   return (
     languages()
       .find(({ code }) => code === language)
-      ?.shown.get(id) ?? english?.shown.get(id)
+      ?.shown.get(id) ??
+    english?.shown.get(id) ??
+    ownWord(id)
   );
 }
 

@@ -1,5 +1,5 @@
 // What the reader takes and gives. Nothing here loads the catalogue.
-import type { BuiltInChipId } from '../diary/records/chip';
+import { CHIP_LABEL_LIMIT, type BuiltInChipId } from '../diary/records/chip';
 import type { Component } from './components';
 
 /** The reader looks at no more characters than this. */
@@ -64,6 +64,8 @@ export interface MealContents {
   ingredients: MealIngredient[];
   components: MealComponent[];
   chips: BuiltInChipId[];
+  /** The ids of the `ownFoods` that it holds. */
+  ownChips: string[];
   /** The text went on past `MEAL_LIMIT`. */
   isCut: boolean;
 }
@@ -73,6 +75,25 @@ export interface OwnFood {
   id: string;
   name: string;
 }
+
+const OWN_WORD = 'own:';
+
+/** An unknown word is a food of the user's own. Its id is the word, so it needs no record, and devices agree on it. */
+export const ownWordId = (words: string): string =>
+  OWN_WORD +
+  words
+    .normalize()
+    .toLowerCase()
+    .replace(/[’´`]/g, "'")
+    .replace(/[\s+-]+/g, ' ')
+    .trim();
+
+/** The name of such a food. Undefined for any other id. */
+export const ownWord = (id: string): string | undefined =>
+  id.startsWith(OWN_WORD) ? id.slice(OWN_WORD.length) : undefined;
+
+/** Anything longer is a remark. */
+export const canBeOwnWord = (words: string): boolean => words.length > 0 && words.length <= CHIP_LABEL_LIMIT;
 
 export interface Correction {
   removed: readonly string[];

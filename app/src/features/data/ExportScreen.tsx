@@ -1,5 +1,6 @@
 import { exportCsv } from '@gut-diary/core/files/export/csv';
 import { runJob } from '@gut-diary/core/job';
+import { profileOf } from '@gut-diary/core/diary/slice';
 import { stepwiseReader } from '@gut-diary/core/diary/store/diary';
 import { formatDates } from '@gut-diary/core/text/format';
 import { t } from '@lingui/core/macro';
@@ -8,6 +9,7 @@ import { useState } from 'react';
 import { shareFile } from '@/platform/files';
 import { useToday } from '@/state/clock';
 import { useDiary, useIsSample } from '@/state/diary';
+import { loadMealReader } from '@/state/meals';
 import { pauseForScreen } from '@/state/pause';
 import { useDiaryQuery } from '@/state/query';
 import { Button } from '@/ui/Button';
@@ -31,7 +33,9 @@ export function ExportScreen() {
     setFailed(false);
     setProgress(0);
     try {
-      const bytes = await runJob(exportCsv(await stepwiseReader(diary).all()), pauseForScreen(setProgress));
+      const records = await stepwiseReader(diary).all();
+      const read = await loadMealReader({ ...profileOf(records), meals: records.filter((one) => one.type === 'meal') });
+      const bytes = await runJob(exportCsv(records, read), pauseForScreen(setProgress));
       await shareFile({ name, mimeType: 'text/csv', bytes });
     } catch {
       setFailed(true);

@@ -17,6 +17,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Utensils from 'lucide-react-native/icons/utensils';
 import Wind from 'lucide-react-native/icons/wind';
 import type { ComponentProps } from 'react';
+import { useWithMeals } from '@/state/meals';
 import { useRemove, useWithUndo } from '@/state/save';
 import { openSheet } from '@/state/sheets';
 import { BristolPicture } from '@/ui/BristolPicture';
@@ -100,6 +101,7 @@ interface Props {
 
 export function Timeline({ slice, log, onEditIntake }: Props) {
   const [remove, withUndo] = [useRemove(), useWithUndo()];
+  const withMeals = useWithMeals(slice) ?? slice;
 
   // A ticked food is part of its entry, and is corrected there.
   function edit(record: TimedRecord, title: string) {
@@ -112,7 +114,7 @@ export function Timeline({ slice, log, onEditIntake }: Props) {
   return (
     <List>
       {log.timed.map((record) => {
-        const row = rowOf(record, slice);
+        const row = rowOf(record, withMeals);
         return (
           <EntryRow
             key={record.id}

@@ -1,5 +1,5 @@
 import { amend } from '@gut-diary/core/diary/edits/amend';
-import { labelProblem, newChip, separateChip, type LabelProblem } from '@gut-diary/core/diary/edits/chips';
+import { labelProblem, newChip, separateChip, withHours, type LabelProblem } from '@gut-diary/core/diary/edits/chips';
 import {
   CHIP_LABEL_LIMIT,
   chipName,
@@ -65,7 +65,7 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   function store(writer: Writer) {
     if (!chip) return writer.put([newChip(chips, id, label, digestionHours)]);
     if (isSeparating) return separateChip(writer, chip, label);
-    return amend(writer, chip, { ...chip, ...(isCustom && { label }), digestionHours });
+    return amend(writer, chip, { ...withHours(chip, digestionHours, Date.now()), ...(isCustom && { label }) });
   }
 
   /** True once it is stored. */

@@ -9,6 +9,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import { useNow, useToday } from '@/state/clock';
 import { openSample, useProfile } from '@/state/diary';
+import { useWithMeals } from '@/state/meals';
 import { useDiaryQuery } from '@/state/query';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -40,10 +41,11 @@ export function Today() {
       const slice = await reader.slice({ from: today, to: addDays(today, 1) });
       const lastStool = await reader.lastStool(Date.now() + DAY_MS);
       const log = dayLogs(slice).find(({ day }) => day === today) ?? emptyDayLog(today);
-      return { log, lastStool, consumptions: slice.consumptions, isNew: !lastStool && !(await reader.span()) };
+      return { log, lastStool, slice, isNew: !lastStool && !(await reader.span()) };
     },
     [today],
   );
+  const eaten = useWithMeals(data?.slice)?.consumptions ?? [];
 
   if (!data) return null;
   if (data.isNew) return <Welcome />;
@@ -74,7 +76,7 @@ export function Today() {
         </Stack>
         <Icon shape={ChevronRight} color="outline" />
       </Tap>
-      <ActiveFoods consumptions={data.consumptions} now={now} />
+      <ActiveFoods consumptions={eaten} now={now} />
     </Stack>
   );
 }

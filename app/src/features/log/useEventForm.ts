@@ -7,7 +7,7 @@ import { select, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { useDraft } from '@/state/draft';
-import { useSlice } from '@/state/query';
+import { useSliceWithMeals } from '@/state/meals';
 import type { Opened } from '@/state/sheets';
 import { useWhen } from '@/state/when';
 
@@ -27,7 +27,8 @@ export function useEventForm(request: Opened<'event'>) {
   const [triedToSave, setTriedToSave] = useState(false);
   const when = useWhen(request, original);
   const { moment, day } = when;
-  const { events = [], consumptions = [] } = useSlice({ from: addDays(day, -RECENT_DAYS), to: day }).data ?? {};
+  const { events = [], consumptions = [] } =
+    useSliceWithMeals({ from: addDays(day, -RECENT_DAYS), to: day }).data ?? {};
 
   const start =
     original ??

@@ -32,6 +32,13 @@ export function newChip(chips: readonly Chip[], id: string, label: string, diges
   return chipSchema.parse({ type: 'chip', id: deleted?.id ?? id, label, digestionHours, sortOrder });
 }
 
+/** Meals from before `now` keep the hours that they had. */
+export function withHours(chip: Chip, digestionHours: number, now: number): Chip {
+  if (digestionHours === chip.digestionHours) return chip;
+  const formerHours = [...(chip.formerHours ?? []), { hours: chip.digestionHours, until: now }];
+  return { ...chip, digestionHours, formerHours };
+}
+
 /** The chips whose place changes when one moves up (-1) or down (1) among those on offer. */
 export function moveChip(chips: readonly Chip[], chipId: string, step: -1 | 1): Chip[] {
   const order = offeredChips(chips);

@@ -69,6 +69,11 @@ export function sameAsDayBefore(slice: DiarySlice, now: number, newId: () => str
     .map((copy) => ({ ...copy, ...localMoment(Math.min(copy.at, now)), approximate: copy.at < now - USUAL_TIME_MS }));
 }
 
+async function stopInMeal(writer: Writer, mealId: string, chipId: string, now: number): Promise<void> {
+  const meal = await writer.record('meal', mealId);
+  if (meal) await writer.put([{ ...meal, stops: { ...meal.stops, [chipId]: now } }]);
+}
+
 /** Switches off, from now on, the intakes that keep a chip active. */
 export async function stopChip(
   writer: Writer,
@@ -77,9 +82,11 @@ export async function stopChip(
   now: number,
 ): Promise<void> {
   const stop = { stoppedAt: now };
-  for (const food of consumptions)
-    if (food.chipId === chipId && food.at <= now && now < activeUntil(food))
-      await (food.tickedOn ? amendTick(writer, food, stop) : amend(writer, food, { ...food, ...stop }));
+  for (const food of consumptions) {
+    if (food.chipId !== chipId || food.at > now || now >= activeUntil(food)) continue;
+    if (food.inMeal) await stopInMeal(writer, food.inMeal, chipId, now);
+    else await (food.tickedOn ? amendTick(writer, food, stop) : amend(writer, food, { ...food, ...stop }));
+  }
 }
 
 /** For a food whose time the user has set, which is then no guess. If stopped it stays off: past its stop, it stops now. */

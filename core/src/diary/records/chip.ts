@@ -1,15 +1,22 @@
 import * as z from 'zod';
 import { i18n } from '../../text/i18n';
-import { flag, id, record } from './fields';
+import { flag, id, instant, record } from './fields';
 
 export const CHIP_LABEL_LIMIT = 24;
 export const MAX_DIGESTION_HOURS = 72;
 export const DEFAULT_DIGESTION_HOURS = 12;
 
+const hours = z.int().min(1).max(MAX_DIGESTION_HOURS);
+
 export const chipSchema = record('chip', {
   /** Null for a built-in chip, whose name follows the language: see `chipName`. */
   label: z.string().trim().min(1).max(CHIP_LABEL_LIMIT).nullable().default(null),
-  digestionHours: z.int().min(1).max(MAX_DIGESTION_HOURS).default(DEFAULT_DIGESTION_HOURS),
+  digestionHours: hours.default(DEFAULT_DIGESTION_HOURS),
+  /** What they were before each change, the earliest first. An intake keeps its own hours, but a meal has none. */
+  formerHours: z
+    .array(z.object({ hours, until: instant }))
+    .nullable()
+    .default(null),
   sortOrder: z.number().default(1000),
   /** Deleted by the user: no longer offered, while its history keeps its name. */
   archived: flag,
@@ -18,6 +25,9 @@ export const chipSchema = record('chip', {
 }).refine(({ id, label }) => label !== null || isBuiltIn(id), { path: ['label'], error: 'A food needs a name' });
 
 export type Chip = z.output<typeof chipSchema>;
+
+export const hoursAt = ({ formerHours, digestionHours }: Chip, at: number): number =>
+  formerHours?.find(({ until }) => at < until)?.hours ?? digestionHours;
 
 // Messages without Lingui's macros, which tools that only read records cannot expand.
 const BUILT_IN = {

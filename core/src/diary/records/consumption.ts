@@ -3,7 +3,7 @@ import { HOUR_MS, type Moment } from '../../time/moment';
 import { MAX_DIGESTION_HOURS, type Chip } from './chip';
 import { flag, id, instant, moment, record } from './fields';
 
-/** One intake of one food. A meal is the consumptions that share a time. */
+/** One intake of one food. */
 export const consumptionSchema = record('consumption', {
   /** Null for imported words that match no chip. */
   chipId: id.nullable(),
@@ -23,6 +23,8 @@ export const consumptionSchema = record('consumption', {
 export type Consumption = z.output<typeof consumptionSchema> & {
   /** Only in a slice: the entry that this food was ticked on, through which alone it is changed. */
   tickedOn?: string;
+  /** Only after `withMealIntakes`: the meal that implies it. Lists and counts take that meal, and skip this. */
+  inMeal?: string;
 };
 
 export const activeUntil = ({ at, hours, stoppedAt }: Consumption): number =>

@@ -14,6 +14,10 @@ export const mealSchema = record('meal', {
   size: z.enum(MEAL_SIZES).nullable().default(null),
   /** The words are a food logger's name for one food, so their commas part nothing. */
   isOneFood: flag,
+  /** The corrections made up to this instant hold for it, even if it is backdated. Null for those up to its time. */
+  asOf: instant.nullable().default(null),
+  /** When the user switched off a chip that it holds, by the chip's id. */
+  stops: z.record(id, instant).nullable().default(null),
 });
 
 export type Meal = z.output<typeof mealSchema>;
@@ -25,8 +29,13 @@ export const correctionSchema = record('correction', {
   /** Of the catalogue, or one of the user's own. */
   foodId: id,
   holds: z.boolean(),
-  /** It is true of meals from this instant on. Null for all of them. */
+  /** It is true of meals recorded from this instant on. Null for all of them. */
   from: instant.nullable().default(null),
 });
 
 export type DishCorrection = z.output<typeof correctionSchema>;
+
+/** A meal that the food sheet always offers. It outlives the meal that it was made from. */
+export const favouriteSchema = record('favourite', { words: mealSchema.shape.words, isOneFood: flag });
+
+export type Favourite = z.output<typeof favouriteSchema>;

@@ -4,7 +4,7 @@ import { builtInChip, chipSchema } from './chip';
 import { consumptionSchema } from './consumption';
 import { eventSchema } from './event';
 import { foodTestDaySchema, foodTestSchema } from './foodTest';
-import { correctionSchema, mealSchema } from './meal';
+import { correctionSchema, favouriteSchema, mealSchema } from './meal';
 import { doseSchema, medicineSchema } from './medicine';
 import { settingSchema } from './settings';
 import { symptomSchema } from './symptom';
@@ -97,10 +97,12 @@ const TABLE = {
   chip: type(chipSchema, {
     list: 'chips',
     place: 'profile',
+    together: [['digestionHours', 'formerHours']],
     refersTo: ['mergedInto'],
     blank: ({ id }) => builtInChip(id),
   }),
   correction: type(correctionSchema, { list: 'corrections', place: 'profile', refersTo: ['foodId'] }),
+  favourite: type(favouriteSchema, { list: 'favourites', place: 'profile' }),
   medicine: type(medicineSchema, { list: 'medicines', place: 'profile' }),
   foodTest: type(foodTestSchema, {
     list: 'foodTests',

@@ -4,6 +4,8 @@ import { onePerDay } from '../../diary/records/checkIn';
 import { englishName, isBuiltIn } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { foodsOf } from '../../diary/foods';
+import { chipsHeld, withMealIntakes, type ReadChips } from '../../diary/mealIntakes';
+import type { Meal } from '../../diary/records/meal';
 import type { DiaryRecord } from '../../diary/records/types';
 import { profileOf } from '../../diary/slice';
 import { withTickedIntakes } from '../../diary/ticks';
@@ -12,6 +14,7 @@ import { wallClock, type Moment } from '../../time/moment';
 import { COLUMNS, FIELDS, guardText, kindOf, NO_FOODS } from '../import/formats/ownColumns';
 
 const STEP_RECORDS = 200;
+const STEP_MEALS = 25;
 
 /** Excel needs it to read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
@@ -34,10 +37,11 @@ function momentOf(record: DiaryRecord): Moment | null {
 
 interface Names {
   consumptions: Consumption[];
+  heldBy(meal: Meal): string[];
   nameOf(id: string | null): string | null;
 }
 
-function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
+function rowOf(record: DiaryRecord, { consumptions, heldBy, nameOf }: Names): string[] {
   const { type, id, importId, kind, at, offset, day, ...more } = record as Record<string, unknown>;
   const moment = momentOf(record);
   const cells: Record<string, string | undefined> = {
@@ -61,7 +65,8 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
   } else if (record.type === 'consumption') {
     cells.foods = names([record.chipId]);
     if (record.chipId && isBuiltIn(record.chipId) && cells.foods.toLowerCase() === record.chipId) delete more.chipId;
-  } else if (record.type === 'dose') cells.name = names([record.medicineId]);
+  } else if (record.type === 'meal') cells.foods = names(heldBy(record));
+  else if (record.type === 'dose') cells.name = names([record.medicineId]);
   else if (record.type === 'chip') cells.name = guardText(englishName(record));
 
   if (Object.keys(more).length) cells.more = JSON.stringify(more);
@@ -71,7 +76,7 @@ function rowOf(record: DiaryRecord, { consumptions, nameOf }: Names): string[] {
 const lines = (text: string) => utf8ToBytes(`${text}\r\n`);
 
 /** Every record as a row, in time order. Chips, medicines, food tests and settings come last. */
-export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
+export function* exportCsv(records: readonly DiaryRecord[], read: ReadChips = () => undefined): Job<Uint8Array> {
   const { chips, medicines, twins } = profileOf(records);
   const checkIns = onePerDay(records.filter((record) => record.type === 'checkIn'));
   const sorted = [...records.filter(({ type }) => type !== 'checkIn'), ...checkIns]
@@ -86,8 +91,16 @@ export function* exportCsv(records: readonly DiaryRecord[]): Job<Uint8Array> {
     events: sorted.filter((record) => record.type === 'event'),
     consumptions: sorted.filter((record) => record.type === 'consumption'),
   };
+  const meals = sorted.filter((record) => record.type === 'meal');
+  // The reader remembers, so this is where the time goes.
+  for (const [part] of partsOf(meals, STEP_MEALS)) {
+    yield 0;
+    part.forEach(read);
+  }
   const names: Names = {
-    consumptions: withTickedIntakes(entries, chips, (id) => id).consumptions,
+    consumptions: withMealIntakes({ ...withTickedIntakes(entries, chips, (id) => id), meals, chips }, read)
+      .consumptions,
+    heldBy: (meal) => chipsHeld(read(meal), chips).map(({ id }) => id),
     nameOf: (id) => id && (known.get(twins[id] ?? id) ?? id),
   };
   const parts = [lines(BYTE_ORDER_MARK + COLUMNS.join())];

@@ -1,7 +1,7 @@
 import { formsOf, isFood, isKindOf, partsOf, USUALLY, type Part } from '../catalogue/foods';
 import { changes, pairsFor, type Pair } from '../catalogue/rules';
 import type { Component } from '../components';
-import { correctionOf, type Correction, type Corrections } from '../meal';
+import { correctionOf, ownWord, type Correction, type Corrections } from '../meal';
 import type { Phrase } from './phrases';
 
 /** Food lists give the milk on cereal a line of its own. */
@@ -46,7 +46,7 @@ const paired = (parts: readonly Part[], pair: Pair): Part[] => [
 function withCorrection(parts: readonly Part[], { removed, added }: Correction, { ownIds }: Kitchen): readonly Part[] {
   if (!removed.length && !added.length) return parts;
   // A later version may have written ids that this one lacks.
-  const more = added.filter((id) => isFood(id) || ownIds.has(id)).flatMap(partsOf);
+  const more = added.filter((id) => isFood(id) || ownIds.has(id) || ownWord(id)).flatMap(partsOf);
   return [...parts, ...more].filter(({ id }) => !removed.includes(id));
 }
 

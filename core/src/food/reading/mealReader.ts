@@ -1,12 +1,22 @@
 import type { LanguageCode } from '../data/languages';
-import { MEAL_LIMIT, type Amount, type Corrections, type MealContents, type OwnFood, type UnknownWords } from '../meal';
+import {
+  canBeOwnWord,
+  MEAL_LIMIT,
+  ownWordId,
+  type Amount,
+  type Corrections,
+  type MealContents,
+  type OwnFood,
+  type UnknownWords,
+} from '../meal';
 import { withAbsencesRead } from './absence';
 import { readingCommas } from './commas';
 import { dishesOf } from './dishes';
+import { ownFoodsOf } from './ownFoods';
 import { phrasesOf, type Phrase } from './phrases';
 import { termsOf, type Term } from './terms';
 import { totalsOf } from './totals';
-import { votesOf, wordsAsTyped, wordsOf, type Word } from './words';
+import { votesOf, wordsOf, type Word } from './words';
 
 export interface ReaderOptions {
   /** Settles a word that means different foods in two languages, where the other words do not. */
@@ -15,6 +25,8 @@ export interface ReaderOptions {
   ownFoods?: readonly OwnFood[];
   /** Each text is one line of a food logger, so "Yogurt, Almonds" is one food, and cereal comes without milk. */
   isOneFood?: boolean;
+  /** Unknown words are items and ingredients as well: see `ownWordId`. */
+  adoptsUnknown?: boolean;
 }
 
 function amountOf(terms: Term[], text: string): Amount | null {
@@ -44,15 +56,22 @@ function unknownIn({ unknown, foods }: Phrase, text: string): UnknownWords[] {
   return stretches;
 }
 
+/** A phrase for each of its unknown foods. These are read apart, so that they change nothing in the known ones. */
+const adoptedFrom = (phrase: Phrase, text: string): Phrase[] =>
+  unknownIn(phrase, text)
+    .filter(({ words }) => canBeOwnWord(words))
+    .map(({ start, end, words, isAlone }) => ({
+      ...phrase,
+      ...(!isAlone && { changes: [], absent: [], amount: [] }),
+      start,
+      end,
+      foods: [ownWordId(words)],
+    }));
+
 /** Makes a function that reads a meal's words. It remembers each text, so do not change what it returns. */
 export function mealReader(options: ReaderOptions = {}): (text: string) => MealContents {
-  const { language = 'en', corrections = {}, ownFoods = [], isOneFood = false } = options;
-  const ownNames = ownFoods.map(({ id, name }) => ({
-    id,
-    stems: wordsAsTyped(name).map(({ stems }) => stems[0] ?? ''),
-  }));
-  const own = new Map(ownNames.map(({ id, stems }) => [stems.join(''), id]));
-  const ownStems = new Set(ownNames.flatMap(({ stems }) => stems));
+  const { language = 'en', corrections = {}, ownFoods = [], isOneFood = false, adoptsUnknown } = options;
+  const { own, ownStems, heldBy } = ownFoodsOf(ownFoods, language);
   const kitchen = { corrections, isOneFood, ownIds: new Set(ownFoods.map(({ id }) => id)) };
 
   function read(text: string): MealContents {
@@ -61,8 +80,9 @@ export function mealReader(options: ReaderOptions = {}): (text: string) => MealC
     const phrases = phrasesOf(
       readingCommas(words, (some: Word[]) => withAbsencesRead(termsOf(some, context)), isOneFood),
     );
-    const dishes = dishesOf(phrases, kitchen);
-    return {
+    const adopted = adoptsUnknown ? phrases.flatMap((phrase) => adoptedFrom(phrase, text)) : [];
+    const dishes = dishesOf(phrases, kitchen).concat(adopted.flatMap((phrase) => dishesOf([phrase], kitchen)));
+    const contents = {
       items: dishes.map(({ key, phrase: { start, end, foods, amount } }) => ({
         start,
         end,
@@ -75,6 +95,7 @@ export function mealReader(options: ReaderOptions = {}): (text: string) => MealC
       ...totalsOf(dishes),
       isCut: text.length > MEAL_LIMIT,
     };
+    return { ...contents, ownChips: heldBy(words, contents) };
   }
 
   const readings = new Map<string, MealContents>();
