@@ -10,6 +10,7 @@ import { RootStack } from '@/features/shell/Navigation';
 import { Shell } from '@/features/shell/Shell';
 import { Stage } from '@/features/shell/Stage';
 import { InboxService } from '@/features/shortcuts/InboxService';
+import { SymptomSheet } from '@/features/symptom/SymptomSheet';
 import { SyncService } from '@/features/sync/SyncService';
 import { MealService } from '@/state/meals';
 import { closeSheet, useOpenSheet } from '@/state/sheets';
@@ -43,6 +44,8 @@ function OpenSheet() {
       return <EventSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'food':
       return <FoodSheet key={request.openedAt} request={request} onClose={closeSheet} />;
+    case 'symptom':
+      return <SymptomSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'checkIn':
       return <CheckInSheet key={request.openedAt} request={request} onClose={closeSheet} />;
   }

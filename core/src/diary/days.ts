@@ -1,4 +1,5 @@
 import { dayFromNumber, dayNumber, dayNumberOf, type Day } from '../time/day';
+import { cycleDayOf, periodOn, type Period } from './periods';
 import { saysSomething, type CheckIn } from './records/checkIn';
 import type { Consumption } from './records/consumption';
 import type { GutEvent } from './records/event';
@@ -22,9 +23,12 @@ export interface DayLog {
   symptoms: Symptom[];
   doses: Dose[];
   checkIn: CheckIn | null;
+  isPeriod: boolean;
+  /** See `cycleDayOf`. */
+  cycleDay: number | null;
 }
 
-export const emptyDayLog = (day: Day): DayLog => ({
+export const emptyDayLog = (day: Day, periods: readonly Period[] = []): DayLog => ({
   day,
   timed: [],
   stools: [],
@@ -35,6 +39,8 @@ export const emptyDayLog = (day: Day): DayLog => ({
   symptoms: [],
   doses: [],
   checkIn: null,
+  isPeriod: periodOn(periods, day) !== undefined,
+  cycleDay: cycleDayOf(periods, day),
 });
 
 const EVENT_LISTS = { bowel: 'stools', gas: 'gas', blood: 'bloodAlone' } as const;
@@ -59,7 +65,7 @@ export function dayLogs(slice: DiarySlice): DayLog[] {
   const { dayStartHour } = slice.settings;
   const logs = new Map<number, DayLog>();
   const on = (number: number) => {
-    const log = logs.get(number) ?? emptyDayLog(dayFromNumber(number));
+    const log = logs.get(number) ?? emptyDayLog(dayFromNumber(number), slice.periods);
     logs.set(number, log);
     return log;
   };

@@ -1,4 +1,5 @@
 import { dayNumber, dayNumberOf, type DayRange } from '../time/day';
+import { periodsIn, type Period } from './periods';
 import { onePerDay } from './records/checkIn';
 import { mergeTargets, withBuiltIns } from './records/chip';
 import { settingsFrom, type Settings } from './records/settings';
@@ -24,6 +25,8 @@ export interface Profile extends Omit<Lists<'profile'>, 'settings'> {
 /** What the diary holds for a range of days, each list in time order. Food starts some days before the range. */
 export interface DiarySlice extends Profile, Lists<'moment'>, Lists<'day'> {
   range: DayRange;
+  /** Those around the range too, which give the day of the cycle. */
+  periods: Period[];
 }
 
 /** The longest digestion time, and a day for changes of time zone. */
@@ -87,7 +90,7 @@ function withShownIds(records: TimedRecord[], profile: Profile): TimedRecord[] {
 const TICK_MARGIN = { before: 2 * FOOD_LOOKBACK_DAYS, after: 1 };
 
 /** Picks a range out of records that are in the form of a slice. */
-function picked(records: readonly DiaryRecord[], range: DayRange, profile: Profile): DiarySlice {
+function picked(records: readonly DiaryRecord[], range: DayRange, profile: Profile, periods: Period[]): DiarySlice {
   const [first, last] = [dayNumber(range.from), dayNumber(range.to)];
   const timed = records.filter((record) => {
     if (!('at' in record)) return false;
@@ -99,14 +102,19 @@ function picked(records: readonly DiaryRecord[], range: DayRange, profile: Profi
     .filter(({ day }) => day >= range.from && day <= range.to)
     .sort((a, b) => (a.day < b.day ? -1 : 1));
   const days = listsOf('day', dated);
-  return { ...profile, range, ...listsOf('moment', timed), ...days, checkIns: onePerDay(days.checkIns) };
+  return { ...profile, range, periods, ...listsOf('moment', timed), ...days, checkIns: onePerDay(days.checkIns) };
 }
 
 /**
  * Picks a range out of stored records, with the intakes of ticked foods, and with the history of merged chips and of
  * twins given to those that they joined.
  */
-export function sliceOf(records: readonly DiaryRecord[], range: DayRange, profile = profileOf(records)): DiarySlice {
+export function sliceOf(
+  records: readonly DiaryRecord[],
+  range: DayRange,
+  profile = profileOf(records),
+  periods = periodsIn(records.filter((record) => record.type === 'checkIn')),
+): DiarySlice {
   const [first, last] = [dayNumber(range.from) - TICK_MARGIN.before, dayNumber(range.to) + TICK_MARGIN.after];
   const near = records
     .filter((record): record is TimedRecord => {
@@ -117,9 +125,9 @@ export function sliceOf(records: readonly DiaryRecord[], range: DayRange, profil
   const stored = listsOf('moment', near);
   const timed = Object.values({ ...stored, ...withTickedIntakes(stored, profile.chips, shownIds(profile)) }).flat();
   const dated: DiaryRecord[] = records.filter((record) => 'day' in record);
-  return picked(dated.concat(withShownIds(timed, profile)), range, profile);
+  return picked(dated.concat(withShownIds(timed, profile)), range, profile, periods);
 }
 
 /** A shorter range out of a slice that has been read already. */
 export const narrow = (slice: DiarySlice, range: DayRange): DiarySlice =>
-  picked(recordsIn(slice, 'moment', 'day'), range, slice);
+  picked(recordsIn(slice, 'moment', 'day'), range, slice, slice.periods);

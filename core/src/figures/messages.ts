@@ -1,6 +1,7 @@
 // The words that Statistics and the report share.
 import { plural, t } from '@lingui/core/macro';
-import type { Diagnosis } from '../diary/records/settings';
+import type { Diagnosis, Trouble } from '../diary/records/settings';
+import { isBuiltInSymptom, symptomLabel } from '../diary/records/symptom';
 import { formatDuration, formatNumber, formatTenths } from '../text/format';
 import { HOUR_MS } from '../time/moment';
 import type { Status } from './finding';
@@ -24,6 +25,17 @@ export const diagnosisName = (diagnosis: Diagnosis): string =>
     intolerance: t`Food intolerance`,
     other: t`Another condition`,
   })[diagnosis];
+
+export const troubleName = (trouble: Trouble): string =>
+  isBuiltInSymptom(trouble)
+    ? symptomLabel(trouble)
+    : {
+        loose: t`Loose stools`,
+        constipation: t`Constipation`,
+        gas: t({ message: 'Gas', comment: 'Flatulence' }),
+        urgency: t`Urgency`,
+        blood: t`Blood`,
+      }[trouble];
 
 export const signName = (sign: SignId): string =>
   ({

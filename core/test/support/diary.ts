@@ -24,6 +24,9 @@ export const bloodAlone = (time, fields) =>
 export const food = (time, chipId, hours = 8, fields) =>
   validate({ type: 'consumption', id: newId(), chipId, ...moment(time), hours, ...fields });
 
+export const symptom = (time, name, severity, fields) =>
+  validate({ type: 'symptom', id: newId(), ...moment(time), name, severity, ...fields });
+
 export const checkIn = (day, fields) => validate({ type: 'checkIn', id: `checkIn:${day}`, day, ...fields });
 
 /** A diary on real SQLite. Set `clock.now` to move its time. */

@@ -1,74 +1,81 @@
-import type { CheckIn } from '@gut-diary/core/diary/records/checkIn';
-import { formatNumber } from '@gut-diary/core/text/format';
+import type { DayLog } from '@gut-diary/core/diary/days';
+import { offeredSymptoms } from '@gut-diary/core/diary/edits/symptoms';
+import { SLEEPS, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
+import { worstOn } from '@gut-diary/core/diary/worst';
 import { t } from '@lingui/core/macro';
+import { useProfile } from '@/state/diary';
 import { Labelled } from '@/ui/Card';
 import { Chip, Choice } from '@/ui/Chip';
-import { Inline } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
+import { ASKED, WorstField } from './WorstField';
 
 interface Props {
   checkIn: CheckIn;
-  hasStools: boolean;
   onChange: (change: Partial<CheckIn>) => void;
 }
 
-export function CheckInFields({ checkIn, hasStools, onChange }: Props) {
-  const pains = Array.from({ length: 11 }, (_, pain) => ({
-    value: pain,
-    label: formatNumber(pain),
-    spokenLabel: t`Pain ${pain} of 10`,
-  }));
-  const severities = [
-    t({ message: 'None', context: 'symptom' }),
-    t({ message: 'Mild', context: 'symptom' }),
-    t({ message: 'Moderate', context: 'symptom' }),
-    t({ message: 'Severe', context: 'symptom' }),
-  ].map((label, value) => ({ value, label }));
-
-  const question = <Key extends 'pain' | 'bloating' | 'nausea' | 'leftOut'>(
-    key: Key,
-    label: string,
-    options: { value: NonNullable<CheckIn[Key]>; label: string }[],
-  ) => (
-    <Labelled label={label}>
-      <Choice
-        fill={key !== 'pain'}
-        label={label}
-        options={options}
-        value={checkIn[key] ?? null}
-        onChange={(value) => onChange({ [key]: value })}
-        onClear={() => onChange({ [key]: null })}
-      />
-    </Labelled>
+export function GutFields({ checkIn, log, onChange }: Props & { log: DayLog }) {
+  const asked = offeredSymptoms(useProfile().settings.troubles, []).flatMap((name) =>
+    ASKED.filter((each) => each === name),
   );
-
   return (
     <>
-      <Text variant="small" color="muted">
-        {t`All of this is optional. Tap an answer again to clear it.`}
-      </Text>
-      <Inline wrap>
-        {!hasStools && (
-          <Chip
-            label={t`No bowel movement`}
-            checked={checkIn.noStool}
-            onPress={() => onChange({ noStool: !checkIn.noStool })}
-          />
-        )}
+      {!log.stools.length && (
         <Chip
-          label={t({ message: 'Period', context: 'menstruation' })}
-          checked={checkIn.period}
-          onPress={() => onChange({ period: !checkIn.period })}
+          label={t`No bowel movement`}
+          checked={checkIn.noStool}
+          onPress={() => onChange({ noStool: !checkIn.noStool })}
         />
-      </Inline>
-      {question('pain', t`Worst pain, 0 (none) to 10 (worst imaginable)`, pains)}
-      {question('bloating', t`Bloating`, severities)}
-      {question('nausea', t`Nausea`, severities)}
-      {question('leftOut', t`Leave this day out of the trigger analysis`, [
-        { value: 'illness', label: t`Illness` },
-        { value: 'travel', label: t`Travel` },
-        { value: 'other', label: t`Other reason` },
-      ])}
+      )}
+      {asked.map((name) => (
+        <WorstField
+          key={name}
+          name={name}
+          logged={worstOn({ ...log, checkIn: null }, name)}
+          value={checkIn[name]}
+          onChange={(value) => onChange({ [name]: value })}
+        />
+      ))}
     </>
   );
 }
+
+function Question<Key extends 'sleep' | 'leftOut'>(
+  props: Props & { field: Key; label: string; options: { value: NonNullable<CheckIn[Key]>; label: string }[] },
+) {
+  const { checkIn, onChange, field, label, options } = props;
+  return (
+    <Labelled label={label}>
+      <Choice
+        fill
+        label={label}
+        options={options}
+        value={checkIn[field] ?? null}
+        onChange={(value) => onChange({ [field]: value })}
+        onClear={() => onChange({ [field]: null })}
+      />
+    </Labelled>
+  );
+}
+
+export function SleepField(props: Props) {
+  const names = {
+    poor: t({ message: 'Poor', context: 'sleep' }),
+    fair: t({ message: 'Fair', context: 'sleep' }),
+    good: t({ message: 'Good', context: 'sleep' }),
+  };
+  const options = SLEEPS.map((value) => ({ value, label: names[value] }));
+  return <Question {...props} field="sleep" label={t`Sleep the night before`} options={options} />;
+}
+
+export const LeftOutField = (props: Props) => (
+  <Question
+    {...props}
+    field="leftOut"
+    label={t`Leave this day out of the trigger analysis`}
+    options={[
+      { value: 'illness', label: t`Illness` },
+      { value: 'travel', label: t`Travel` },
+      { value: 'other', label: t`Other reason` },
+    ]}
+  />
+);

@@ -1,3 +1,4 @@
+import { dayLogs, emptyDayLog } from '@gut-diary/core/diary/days';
 import { answerCheckIn } from '@gut-diary/core/diary/edits/checkIn';
 import { isNoteTooLong } from '@gut-diary/core/diary/edits/note';
 import { blankCheckIn } from '@gut-diary/core/diary/records/checkIn';
@@ -11,7 +12,8 @@ import { Button } from '@/ui/Button';
 import { NoteField } from '@/ui/NoteField';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { ReadFailed } from '@/ui/States';
-import { CheckInFields } from './CheckInFields';
+import { GutFields, LeftOutField, SleepField } from './CheckInFields';
+import { PeriodField } from './PeriodField';
 
 export function CheckInSheet({ request, onClose }: { request: Opened<'checkIn'>; onClose: () => void }) {
   const { day } = request;
@@ -29,12 +31,13 @@ export function CheckInSheet({ request, onClose }: { request: Opened<'checkIn'>;
       </Sheet>
     );
   if (!slice) return null;
-  const hasStools = slice.events.some(({ kind }) => kind === 'bowel');
+  const [log = emptyDayLog(day)] = dayLogs(slice);
+  const field = { checkIn, onChange: draft.change };
 
   async function submit() {
     if (isNoteTooLong(checkIn.note, seen.note)) return;
     const note = checkIn.note === seen.note ? seen.note : checkIn.note.trim();
-    const answers = { ...checkIn, note, noStool: checkIn.noStool && !hasStools };
+    const answers = { ...checkIn, note, noStool: checkIn.noStool && !log.stools.length };
     if (await draft.save((writer) => answerCheckIn(writer, day, answers, seen), t`Check-in saved`))
       sheet.current?.close();
   }
@@ -47,7 +50,10 @@ export function CheckInSheet({ request, onClose }: { request: Opened<'checkIn'>;
       {...draft.guard}
       footer={<Button large label={t`Save`} onPress={submit} />}
     >
-      <CheckInFields checkIn={checkIn} hasStools={hasStools} onChange={draft.change} />
+      <GutFields {...field} log={log} />
+      <SleepField {...field} />
+      <PeriodField {...field} seen={seen} periods={slice.periods} />
+      <LeftOutField {...field} />
       <NoteField value={checkIn.note} original={seen.note} onChange={(note) => draft.change({ note })} />
     </Sheet>
   );

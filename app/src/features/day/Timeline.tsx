@@ -108,7 +108,8 @@ export function Timeline({ slice, log, onEditIntake }: Props) {
     const owner = isTick(record) ? slice.events.find(({ id }) => id === record.tickedOn) : record;
     if (owner?.type === 'event') openSheet({ name: 'event', kind: owner.kind, event: owner });
     else if (owner?.type === 'meal') openSheet({ name: 'food', meal: owner });
-    else if (owner && owner.type !== 'symptom') onEditIntake({ intake: owner, title });
+    else if (owner?.type === 'symptom') openSheet({ name: 'symptom', symptom: owner });
+    else if (owner) onEditIntake({ intake: owner, title });
   }
 
   return (

@@ -1,4 +1,5 @@
-import type { Day } from '../../time/day';
+import { addDays, type Day } from '../../time/day';
+import { LONGEST_DAYS } from '../periods';
 import { blankCheckIn, checkInId, onePerDay, type CheckIn } from '../records/checkIn';
 import { changedFields } from '../store/revise';
 import type { Writer } from '../store/writer';
@@ -25,4 +26,14 @@ export async function answerCheckIn(
     (checkIn) => checkIn !== own && changedFields(blank, checkIn).some((field) => changed.includes(field)),
   );
   await writer.put([{ ...own, ...take(wanted) }, ...imported.map((checkIn) => ({ ...checkIn, ...take(blank) }))]);
+  if (wanted.periodEdge && changed.includes('periodEdge')) await clearRivalMarks(writer, wanted);
+}
+
+/** A period has one first day and one last, so naming another moves it. */
+async function clearRivalMarks(writer: Writer, { day, periodEdge }: CheckIn): Promise<void> {
+  const rivals = await writer.where<CheckIn>(
+    `id BETWEEN ? AND ? || '~' AND +type = 'checkIn' AND body ->> 'periodEdge' = ? AND body ->> 'day' <> ?`,
+    [checkInId(addDays(day, 1 - LONGEST_DAYS)), checkInId(addDays(day, LONGEST_DAYS - 1)), periodEdge, day],
+  );
+  await writer.put(rivals.map((rival) => ({ ...rival, period: false, periodEdge: null })));
 }

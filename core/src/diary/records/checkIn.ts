@@ -1,7 +1,11 @@
+import { t } from '@lingui/core/macro';
 import * as z from 'zod';
 import { joinTexts } from '../../text/joinTexts';
 import type { Day } from '../../time/day';
 import { day, flag, level, record } from './fields';
+
+export const SLEEPS = ['poor', 'fair', 'good'] as const;
+export type Sleep = (typeof SLEEPS)[number];
 
 /** What the user says of a whole day. Null is "not logged", which differs from 0, "none". */
 export const checkInSchema = record('checkIn', {
@@ -10,10 +14,14 @@ export const checkInSchema = record('checkIn', {
   noStool: flag,
   /** The day's worst. */
   pain: level(0, 10),
-  /** None, mild, moderate, severe. */
+  /** Each a `Grade`. */
   bloating: level(0, 3),
   nausea: level(0, 3),
+  /** In the night before this day. */
+  sleep: z.enum(SLEEPS).nullable().default(null),
+  /** Marks a day of a period. Those between a first and a last day have no mark: read `DayLog.isPeriod`. */
   period: flag,
+  periodEdge: z.enum(['start', 'end']).nullable().default(null),
   /** Why the day is left out of the trigger analysis. */
   leftOut: z.enum(['illness', 'travel', 'other']).nullable().default(null),
   note: z.string().default(''),
@@ -27,10 +35,13 @@ export const checkInId = (day: Day): string => `checkIn:${day}`;
 export const blankCheckIn = (day: Day): CheckIn => checkInSchema.parse({ type: 'checkIn', id: checkInId(day), day });
 
 /** Leaving a day out says nothing about the gut, so that alone does not make it a logged day. */
-export const saysSomething = ({ noStool, pain, bloating, nausea, period, note }: CheckIn): boolean =>
-  noStool || period || pain !== null || bloating !== null || nausea !== null || note !== '';
+export const saysSomething = ({ noStool, pain, bloating, nausea, sleep, period, note }: CheckIn): boolean =>
+  noStool || period || pain !== null || bloating !== null || nausea !== null || sleep !== null || note !== '';
 
 export const isBlank = (checkIn: CheckIn): boolean => !saysSomething(checkIn) && !checkIn.leftOut;
+
+export const sleepText = (sleep: Sleep): string =>
+  ({ poor: t`Slept poorly`, fair: t`Slept fairly well`, good: t`Slept well` })[sleep];
 
 type Level = number | null;
 
@@ -41,6 +52,8 @@ export function mergeCheckIns(first: CheckIn, second: CheckIn, pick = (kept: num
     ...first,
     noStool: first.noStool || second.noStool,
     period: first.period || second.period,
+    periodEdge: first.periodEdge ?? second.periodEdge,
+    sleep: first.sleep ?? second.sleep,
     pain: level(first.pain, second.pain),
     bloating: level(first.bloating, second.bloating),
     nausea: level(first.nausea, second.nausea),

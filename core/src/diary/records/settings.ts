@@ -1,8 +1,12 @@
 import * as z from 'zod';
 import { day, instant, level, record } from './fields';
+import { BUILT_IN_SYMPTOMS } from './symptom';
 
 export const DIAGNOSES = ['ibs', 'crohns', 'colitis', 'coeliac', 'sibo', 'intolerance', 'other'] as const;
 export type Diagnosis = (typeof DIAGNOSES)[number];
+
+export const TROUBLES = [...BUILT_IN_SYMPTOMS, 'loose', 'constipation', 'gas', 'urgency', 'blood'] as const;
+export type Trouble = (typeof TROUBLES)[number];
 
 /** The settings that belong to the diary and sync with it. */
 const settingsSchema = z.object({
@@ -13,6 +17,8 @@ const settingsSchema = z.object({
   lastGasIntensity: z.int().min(1).max(3).default(2),
   nickname: z.string().default(''),
   diagnoses: z.array(z.enum(DIAGNOSES)).default([]),
+  /** What the sheets, the trends and the review put first, in this order. */
+  troubles: z.array(z.enum(TROUBLES)).default([]),
   /** When well. */
   usualStoolsADay: z.number().positive().max(30).nullable().default(null),
   /** The last day that the latest report covered. */

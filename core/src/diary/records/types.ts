@@ -85,6 +85,7 @@ const TABLE = {
     place: 'day',
     csvKind: 'day',
     text: 'note',
+    together: [['period', 'periodEdge']],
     blank: ({ id, day }) => ({ ...blankCheckIn(day), id }),
     isBlank,
   }),

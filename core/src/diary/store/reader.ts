@@ -7,6 +7,8 @@ import {
   type RecordType,
   type TypeIn,
 } from '../records/types';
+import { marksRange, periodsIn } from '../periods';
+import type { CheckIn } from '../records/checkIn';
 import type { GutEvent } from '../records/event';
 import { FOOD_LOOKBACK_DAYS, profileOf, sliceOf, type DiarySlice, type Profile } from '../slice';
 import { dayNumber, dayOf, type DayRange } from '../../time/day';
@@ -62,6 +64,11 @@ export function createReader(database: Database, memory?: { profile: Profile | n
   const readProfile = async () => profileOf(await records(`type IN ${PROFILE_TYPES}`));
   const profile = async (): Promise<Profile> => (memory ? (memory.profile ??= await readProfile()) : readProfile());
 
+  async function periodsAround(range: DayRange) {
+    const bounds = marksRange(range).map((day) => day * DAY_MS);
+    return periodsIn(await records<CheckIn>(`type = 'checkIn' AND at BETWEEN ? AND ? AND body ->> 'period'`, bounds));
+  }
+
   return {
     /** For queries that have no method here. */
     database,
@@ -74,7 +81,7 @@ export function createReader(database: Database, memory?: { profile: Profile | n
     all: (): Promise<DiaryRecord[]> => inPages(`type IN ${sqlList(RECORD_TYPES)}`),
 
     slice: async (range: DayRange): Promise<DiarySlice> =>
-      sliceOf(await inPages(NEAR_RANGE, boundsOf(range)), range, await profile()),
+      sliceOf(await inPages(NEAR_RANGE, boundsOf(range)), range, await profile(), await periodsAround(range)),
 
     /** Changes whenever the dated records of that slice do, and is far cheaper to get. */
     async fingerprint(range: DayRange): Promise<string> {
