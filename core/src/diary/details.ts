@@ -30,10 +30,11 @@ const USES = {
   incomplete: [use('event', 'incomplete')],
   accident: [use('event', 'accident')],
   urgency: [use('event', 'urgency')],
-  pain: [use('event', 'pain'), use('checkIn', 'pain')],
-  painScore: [use('checkIn', 'pain')],
-  bloating: [use('checkIn', 'bloating')],
-  nausea: [use('checkIn', 'nausea')],
+  symptom: [use('symptom', 'name')],
+  pain: [use('event', 'pain'), use('checkIn', 'pain'), use('symptom', 'name', 'pain')],
+  painScore: [use('checkIn', 'pain'), use('symptom', 'name', 'pain')],
+  bloating: [use('checkIn', 'bloating'), use('symptom', 'name', 'bloating')],
+  nausea: [use('checkIn', 'nausea'), use('symptom', 'name', 'nausea')],
   period: [use('checkIn', 'period')],
 };
 

@@ -1,5 +1,5 @@
 // Periods are read from marks on check-ins: a first day and a last, or each day by itself, as files give them.
-import { addDays, dayNumber, type Day, type DayRange } from '../time/day';
+import { addDays, dayNumber, daysIn, type Day, type DayRange } from '../time/day';
 import { onePerDay, type CheckIn } from './records/checkIn';
 
 export interface Period extends DayRange {
@@ -45,6 +45,10 @@ export function periodsIn(checkIns: readonly CheckIn[]): Period[] {
 
 export const periodOn = (periods: readonly Period[], day: Day): Period | undefined =>
   periods.find(({ from, to }) => from <= day && day <= to);
+
+/** Those of a range, leaving out the days to come that an open period assumes. */
+export const periodDays = (periods: readonly Period[], range: DayRange, today = range.to): Day[] =>
+  periods.flatMap(daysIn).filter((day) => day >= range.from && day <= range.to && day <= today);
 
 /** 1 on the first day of a period. Null where no recent one is known. */
 export function cycleDayOf(periods: readonly Period[], day: Day): number | null {

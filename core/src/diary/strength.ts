@@ -11,6 +11,8 @@ export const STRENGTHS: Record<Grade, readonly number[]> = { 0: [0], 1: [1, 2, 3
 
 export const gradeOf = (strength: number): Grade => Math.min(3, Math.ceil(strength / 3)) as Grade;
 
+export const isSevere = (strength: number | null | undefined): strength is number => gradeOf(strength ?? 0) === 3;
+
 /** What is stored for a word. */
 export const strengthOf = (grade: number): number => Math.max(0, 3 * grade - 1);
 

@@ -23,7 +23,7 @@ export interface Finding {
   lastDay: Day | null;
 }
 
-/** Something given as a level: `count` is the days above 0, out of the days on which it was given. */
+/** Something given as a level: `mean` and `worst` are of the days on which one was given. */
 export interface ScaleFinding extends Finding {
   mean: number | null;
   worst: number | null;
@@ -63,16 +63,8 @@ export function findingOf(
   };
 }
 
-export function scaleFindingOf(
-  logs: readonly DayLog[],
-  firstUse: Day | undefined,
-  levelOn: (log: DayLog) => number | null | undefined,
-): ScaleFinding {
-  const levels = logs.flatMap((log) => levelOn(log) ?? []);
-  const isGiven = (log: DayLog) => typeof levelOn(log) === 'number';
-  return {
-    ...findingOf(logs, firstUse, (log) => Boolean(levelOn(log)), isGiven),
-    mean: meanOf(levels),
-    worst: levels.length ? Math.max(...levels) : null,
-  };
-}
+export const withLevels = (finding: Finding, levels: readonly number[]): ScaleFinding => ({
+  ...finding,
+  mean: meanOf(levels),
+  worst: levels.length ? Math.max(...levels) : null,
+});

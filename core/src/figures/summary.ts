@@ -1,6 +1,7 @@
 import { observedGasIntensity } from '../diary/bristol';
 import { countsForRates, dayLogs, isLogged, passings } from '../diary/days';
 import { firstUsesIn, type FirstUses } from '../diary/details';
+import { periodDays } from '../diary/periods';
 import { BLOOD_GRADES, type BloodGrade } from '../diary/records/event';
 import type { DiarySlice } from '../diary/slice';
 import type { Day, DayRange } from '../time/day';
@@ -54,8 +55,8 @@ const countEach = (levels: number[], values: number[]) =>
   levels.map((level) => values.filter((value) => value === level).length);
 
 /** What a later period first used was not yet recorded in this one. */
-function usedBy({ events, checkIns, range, settings }: DiarySlice, inDiary: FirstUses): FirstUses {
-  const firstUses = firstUsesIn([...events, ...checkIns], settings.dayStartHour, inDiary);
+function usedBy({ events, symptoms, checkIns, range, settings }: DiarySlice, inDiary: FirstUses): FirstUses {
+  const firstUses = firstUsesIn([...events, ...symptoms, ...checkIns], settings.dayStartHour, inDiary);
   return Object.fromEntries(Object.entries(firstUses).filter(([, day]) => day <= range.to));
 }
 
@@ -97,7 +98,7 @@ export function summarise(slice: DiarySlice, inDiary: FirstUses = {}, today?: Da
       given: stress.length,
       byLevel: countEach([0, 1, 2, 3, 4], stress),
     },
-    signs: signsOf(logs.filter(isLogged), firstUses),
+    signs: signsOf(logs.filter(isLogged), firstUses, periodDays(slice.periods, range, today)),
     medicines: medicineUse(slice.medicines, logs, range),
   };
 }

@@ -5,6 +5,7 @@ import { profileOf, sliceOf, timedRecords, type DiarySlice } from '../diary/slic
 import { firstUsesIn, type FirstUses } from '../diary/details';
 import { storedFirstUses } from '../diary/store/firstUses';
 import { summarise, type Summary } from '../figures/summary';
+import { symptomFigures } from '../figures/symptoms';
 import { verdictForDoctor } from '../evidence/foodTests/messages';
 import { endedTests, rangeOf } from '../evidence/foodTests/plan';
 import { sealTests, unsealedTests } from '../evidence/foodTests/sealed';
@@ -51,6 +52,8 @@ export interface Report {
   summary: Summary;
   /** The period of the same length just before. */
   before: Summary;
+  /** Its days of each symptom. */
+  symptomsBefore: { name: string; days: number }[];
   /** What the last report could not hold of its own last day, where this one starts on the next. */
   late: DayLog | null;
   /** Of the same history as Insights, up to the report's last day. Null when its section is left out. */
@@ -78,7 +81,18 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   await pause(0.1);
   const earlier = await source.slice(lastDays(dayCount(range), addDays(range.from, -1)));
   const before = summarise(earlier, firstUses, options.today);
-  const report: Report = { options, slice, logs, summary, before, late: lateIn(earlier), analysis: null, tests: [] };
+  const symptomsBefore = symptomFigures(dayLogs(earlier)).map(({ name, days }) => ({ name, days }));
+  const report: Report = {
+    options,
+    slice,
+    logs,
+    summary,
+    before,
+    symptomsBefore,
+    late: lateIn(earlier),
+    analysis: null,
+    tests: [],
+  };
   if (!sections.includes('triggers')) return report;
 
   // Loaded on demand, as Insights loads it, which keeps it out of the web app's first download.

@@ -10,6 +10,7 @@ import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle, reportTitle } from './sections/frame';
 import { drawMedicines } from './sections/medicines';
 import { drawMethod, drawSummary, methodFits } from './sections/summary';
+import { drawSymptoms } from './sections/symptoms';
 import { drawFoodTests, drawTriggers } from './sections/triggers';
 import { voiced, voiceOf } from './voice';
 
@@ -47,6 +48,7 @@ function* draw(flow: Flow, report: Report): Job<void> {
   if (isMethodEarly) drawMethod(flow, report);
   // Page one stands alone, since it may be the only one that is read or scanned.
   if (hasSummary && flow.pages.length === 1) flow.endPage();
+  if (hasSummary) drawSymptoms(flow, report);
   if (sections.includes('calendar')) yield* stage(0.1, 0.15, drawCalendar(flow, report));
   yield* stage(0.15, 0.2, drawTriggers(flow, report));
   drawFoodTests(flow, report);

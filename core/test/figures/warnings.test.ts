@@ -3,7 +3,7 @@ import { setting } from '../../src/diary/records/settings';
 import { sliceOf } from '../../src/diary/slice';
 import { addDays } from '../../src/time/day';
 import { warningRange, warningsFor } from '../../src/figures/warnings/warnings';
-import { bloodAlone, checkIn, food, gas, moment, stool } from '../support/diary';
+import { bloodAlone, checkIn, food, gas, moment, stool, symptom } from '../support/diary';
 
 /** Day 0 is 1 June 2026. */
 const day = (number) => addDays('2026-06-01', number);
@@ -376,5 +376,64 @@ describe('imported history', () => {
     const file = habit(-77, -2, (back) => [back > 21 ? 4 : 6], IMPORTED);
     expect(user(...file).signs(NOON)).toEqual([]);
     expect(user(...file, stool(on(-1), 6)).signs(NOON)).toEqual(['lastingChange']);
+  });
+});
+
+describe('severe pain', () => {
+  const pain = (time, strength) => symptom(time, 'pain', strength);
+
+  test('warns from 7, logged or in a check-in, while it is recent', () => {
+    expect(user(pain(on(0), 6), symptom(on(0), 'bloating', 10), checkIn(day(0), { pain: 6 })).signs(NOON)).toEqual([]);
+    expect(user(pain(on(-1), 7)).sees(NOON)).toEqual([{ sign: 'severePain', day: day(-1), strength: 7 }]);
+    expect(user(checkIn(day(-1), { pain: 9 })).signs(NOON)).toEqual(['severePain']);
+    expect(user(pain(on(-2), 10), checkIn(day(-2), { pain: 9 })).signs(NOON)).toEqual([]);
+  });
+
+  test('put away, it is quiet for a fortnight unless worse, and a mistake silences nothing', () => {
+    const first = pain(on(0), 8);
+    const me = user(first);
+    me.dismisses(NOON);
+    me.logs(pain(on(5), 8));
+    expect(me.signs(on(5, '12:00'))).toEqual([]);
+    me.deletes(first);
+    me.dismisses(on(5, '12:00'));
+    me.logs(checkIn(day(6), { pain: 9 }));
+    me.dismisses(on(6, '12:00'));
+    me.logs(pain(on(19), 9), pain(on(23), 7));
+    expect(me.sees(on(23, '12:00'))).toEqual([{ sign: 'severePain', day: day(23), strength: 7 }]);
+  });
+
+  test('in a long gap it brings that card alone', () => {
+    const me = user(...[-3, -2, -1].map((number) => checkIn(day(number), { noStool: true })), pain(on(0), 8));
+    expect(me.signs(NOON)).toEqual(['gapWithPain']);
+    me.dismisses(NOON);
+  });
+});
+
+describe('vomiting', () => {
+  const sick = (time, strength = 5) => symptom(time, 'vomiting', strength);
+  const empty = [-2, -1].map((number) => checkIn(day(number), { noStool: true }));
+
+  test.each([
+    ['vomiting', [sick(on(-1)), sick(on(0))]],
+    ['vomiting', [...empty, stool(on(0), 4), sick(on(0))]],
+    ['noStool', [...empty, sick(on(0))]],
+    ['days', [sick(on(-2)), sick(on(-1, '07:00')), sick(on(0))]],
+    ['often', [sick(on(-1, '22:00')), sick(on(0, '03:00')), sick(on(0))]],
+    ['severe', [sick(on(0), 8)]],
+    ['ibd', [setting('diagnoses', ['crohns']), sick(on(0), null)]],
+  ])('gives one card: %s', (expected, records) => {
+    expect(
+      user(...records)
+        .sees(NOON)
+        .map(({ sign, reason }) => reason ?? sign),
+    ).toEqual([expected]);
+  });
+
+  test('the mild card does not silence the urgent one, and neither outlasts two days', () => {
+    const me = user(sick(on(0)));
+    me.dismisses(NOON);
+    me.logs(sick(on(0, '13:00')), sick(on(0, '14:00')));
+    expect([me.signs(on(0, '15:00')), me.signs(on(2, '15:00'))]).toEqual([['badVomiting'], []]);
   });
 });

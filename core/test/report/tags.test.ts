@@ -106,5 +106,6 @@ test('the charts of a period without stools say so', async () => {
   expect(withRole('Figure').map(({ alt }) => alt)).toEqual([
     'Bar chart of Bristol types. No stool has an observed type.',
     'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. The bars in order: not logged; logged, stools not known; not logged; not logged.',
+    'Bloating on 1 day, 2 Mar 2026.',
   ]);
 });

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 const topics = () => [
   {
     heading: t`When to get help`,
-    note: t`How large a lasting change must be, and seeing a doctor at the first blood, are Gut Diary’s own choices.`,
+    note: t`How large a lasting change must be, when pain or vomiting counts as severe, and seeing a doctor at the first blood, are Gut Diary’s own choices.`,
     sources: [
       {
         title: t`NHS: Bleeding from the bottom`,
@@ -24,8 +24,13 @@ const topics = () => [
       },
       {
         title: t`Health and Care Portsmouth: Stomach ache`,
-        detail: t`Being unable to pass stool or wind`,
+        detail: t`Severe pain, and being unable to pass stool or wind`,
         url: 'https://healthandcare.portsmouth.gov.uk/stomach-ache/',
+      },
+      {
+        title: t`Bridgwater Bay Health (NHS): Diarrhoea and vomiting`,
+        detail: t`Vomiting, and keeping fluids down`,
+        url: 'https://bridgwaterbayhealth.nhs.uk/diarrhoea-and-vomiting',
       },
       {
         title: t`Royal Free London: IBD guide`,

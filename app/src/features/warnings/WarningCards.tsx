@@ -42,7 +42,7 @@ export function WarningCards() {
 function WarningCard({ warning: { seen, dismissals } }: { warning: Warning }) {
   const save = useSave();
   const { name, title, advice, emergency, source } = adviceFor(seen.sign);
-  const canWait = seen.sign === 'blood' || seen.sign === 'lastingChange';
+  const canWait = ['vomiting', 'blood', 'lastingChange'].includes(seen.sign);
 
   async function dismiss() {
     let before: Dismissals | null = null;

@@ -1,4 +1,4 @@
-import type { Change, Seen, Sign } from '@gut-diary/core/figures/warnings/signs';
+import type { Change, Seen, Sign, VomitingReason } from '@gut-diary/core/figures/warnings/signs';
 import { formatDay } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
 
@@ -20,6 +20,10 @@ export function adviceFor(sign: Sign): Advice {
   const bleeding = {
     emergency: t`Call your emergency number if the bleeding does not stop, there is a lot of blood or large clots, or you feel faint.`,
     source: t`Source: NHS, “Bleeding from the bottom”.`,
+  };
+  const vomiting = {
+    emergency: t`Call your emergency number if the vomit is bloody, green or like coffee grounds, you have sudden severe pain, or you can pass neither stool nor wind.`,
+    source: t`Source: NHS advice on vomiting, and the Royal Free London’s IBD guide.`,
   };
   switch (sign) {
     case 'manyBloody':
@@ -47,6 +51,23 @@ export function adviceFor(sign: Sign): Advice {
         emergency: t`Call your emergency number if the pain is sudden or severe, you are vomiting, or you cannot pass wind.`,
         source: t`Source: the Royal Free London’s IBD guide, and Health and Care Portsmouth.`,
       };
+    case 'severePain':
+      return {
+        ...today,
+        name: t`Pain of 7 or more out of 10`,
+        advice: t`Call your doctor, your IBD team or an urgent advice line, unless they know of pain like this and have told you what to do.`,
+        emergency: t`Call your emergency number if it came on suddenly or is spreading, your belly hurts to touch, or you feel faint.`,
+        source: t`Source: Health and Care Portsmouth, and the Royal Free London’s IBD guide.`,
+      };
+    case 'badVomiting':
+      return { ...today, ...vomiting, name: t`Vomiting that is severe or goes on, or with IBD or no bowel movement` };
+    case 'vomiting':
+      return {
+        ...vomiting,
+        name: t`Any other vomiting`,
+        title: t`Get advice today if you cannot keep fluids down`,
+        advice: t`Take small sips. Ask today too if it lasts over two days, or you have diabetes or IBD.`,
+      };
     case 'blood':
       return {
         ...bleeding,
@@ -73,6 +94,15 @@ const changeText = (change: Change) =>
     lessOften: t`For three weeks you have gone less often than is usual for you.`,
   })[change];
 
+const vomitingText = (reason: VomitingReason, date: string) =>
+  ({
+    noStool: t`You logged vomiting on ${date}, and two days or more with no bowel movement.`,
+    days: t`You logged vomiting on three days in a row, the last on ${date}.`,
+    often: t`You logged vomiting three times within 24 hours, the last on ${date}.`,
+    severe: t`You logged severe vomiting on ${date}.`,
+    ibd: t`You logged vomiting on ${date}, which needs checking in someone with IBD.`,
+  })[reason];
+
 export function seenText(seen: Seen): string {
   const date = 'day' in seen ? formatDay(seen.day) : '';
   switch (seen.sign) {
@@ -96,6 +126,14 @@ export function seenText(seen: Seen): string {
         other: 'You have logged pain, and no bowel movement for # days.',
       });
     }
+    case 'severePain': {
+      const { strength } = seen;
+      return t`You logged pain of ${strength} out of 10 on ${date}.`;
+    }
+    case 'badVomiting':
+      return vomitingText(seen.reason, date);
+    case 'vomiting':
+      return t`You logged vomiting on ${date}.`;
     case 'blood':
       return t`You logged blood on ${date}.`;
     case 'lastingChange':

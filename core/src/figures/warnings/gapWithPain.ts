@@ -1,4 +1,6 @@
 import { isConfirmedEmpty, isLogged, type DayLog } from '../../diary/days';
+import { isSevere } from '../../diary/strength';
+import { worstOn } from '../../diary/worst';
 import { runEndingOn } from '../runs';
 import { hadPain } from '../signs';
 import { addDays, type Day } from '../../time/day';
@@ -6,7 +8,6 @@ import { DAY_MS } from '../../time/moment';
 import type { Occurrence } from './signs';
 
 const GAP_DAYS = 3;
-const SEVERE_PAIN = 7;
 
 /** A gap that is still going on. An unlogged day ends it: there may have been a stool. */
 export function gapWithPain(logs: readonly DayLog[], today: Day, now: number): Occurrence[] {
@@ -23,10 +24,10 @@ export function gapWithPain(logs: readonly DayLog[], today: Day, now: number): O
   return gap
     .slice(-GAP_DAYS)
     .filter(hadPain)
-    .map(({ day, checkIn }) => ({
+    .map((log) => ({
       seen: { sign: 'gapWithPain', days: gap.length },
-      id: day,
+      id: log.day,
       at: now,
-      grade: (checkIn?.pain ?? 0) >= SEVERE_PAIN ? 2 : 1,
+      grade: isSevere(worstOn(log, 'pain')?.strength) ? 2 : 1,
     }));
 }

@@ -1,10 +1,22 @@
 import type { Day } from '../../time/day';
 
 /** The most urgent first. */
-export const SIGNS = ['manyBloody', 'black', 'bloodyDiarrhoea', 'gapWithPain', 'blood', 'lastingChange'] as const;
+export const SIGNS = [
+  'manyBloody',
+  'black',
+  'bloodyDiarrhoea',
+  'gapWithPain',
+  'severePain',
+  'badVomiting',
+  'vomiting',
+  'blood',
+  'lastingChange',
+] as const;
 export type Sign = (typeof SIGNS)[number];
 
 export type Change = 'looser' | 'harder' | 'moreOften' | 'lessOften';
+
+export type VomitingReason = 'noStool' | 'days' | 'often' | 'severe' | 'ibd';
 
 /** What the diary showed, for the card to say. */
 export type Seen =
@@ -12,6 +24,9 @@ export type Seen =
   | { sign: 'black'; day: Day }
   | { sign: 'bloodyDiarrhoea'; day: Day; bloodAlone: boolean }
   | { sign: 'gapWithPain'; days: number }
+  | { sign: 'severePain'; day: Day; strength: number }
+  | { sign: 'badVomiting'; day: Day; reason: VomitingReason }
+  | { sign: 'vomiting'; day: Day }
   | { sign: 'blood'; day: Day }
   | { sign: 'lastingChange'; change: Change };
 

@@ -6,6 +6,7 @@ import { bleeding } from './bleeding';
 import { gapWithPain } from './gapWithPain';
 import { CHANGE_LOOKBACK_DAYS, lastingChange } from './lastingChange';
 import { SIGNS, type Occurrence, type Seen, type Sign } from './signs';
+import { severePain, vomiting } from './symptoms';
 
 /** A local key, so each device warns once. The number is the format's version. */
 export const DISMISSALS_KEY = 'warnings.1';
@@ -33,12 +34,19 @@ const QUIET_DAYS: Record<Sign, number | null> = {
   black: null,
   bloodyDiarrhoea: 7,
   gapWithPain: 7,
+  severePain: 14,
+  badVomiting: null,
+  vomiting: 7,
   blood: 21,
   lastingChange: 56,
 };
 
 /** Milder signs whose advice a card includes: they wait behind it, and are dismissed with it. */
-const COVERS: Partial<Record<Sign, Sign[]>> = { manyBloody: ['bloodyDiarrhoea', 'blood'], bloodyDiarrhoea: ['blood'] };
+const COVERS: Partial<Record<Sign, Sign[]>> = {
+  manyBloody: ['bloodyDiarrhoea', 'blood'],
+  bloodyDiarrhoea: ['blood'],
+  gapWithPain: ['severePain'],
+};
 
 const quietUntil = (sign: Sign, { at }: Dismissal) => at + (QUIET_DAYS[sign] ?? 0) * DAY_MS;
 
@@ -57,11 +65,13 @@ export function warningRange(today: Day, { lastingChange: change }: Dismissals =
 }
 
 function occurrencesIn(slice: DiarySlice, moment: Moment): Occurrence[] {
-  const { dayStartHour, usualStoolsADay } = slice.settings;
+  const { dayStartHour, usualStoolsADay, diagnoses } = slice.settings;
   const [logs, today, now] = [dayLogs(slice), dayOf(moment, dayStartHour), moment.at];
   return [
     ...bleeding(slice, now),
     ...gapWithPain(logs, today, now),
+    ...severePain(logs, today, now),
+    ...vomiting(logs, diagnoses, now),
     ...lastingChange(logs, usualStoolsADay, today, now),
   ];
 }
@@ -75,8 +85,9 @@ const worstOf = (occurrences: Occurrence[]) => Math.max(0, ...occurrences.map(({
  * deleted or corrected, so that a mistake never silences the real thing.
  */
 function quietGrade(sign: Sign, { at, grade, causes }: Dismissal, slice: DiarySlice, offset: number): number {
-  const events = slice.events.filter((event) => event.at <= at || causes?.includes(event.id));
-  const standing = occurrencesIn({ ...slice, events }, { at, offset }).filter(
+  const wasThere = (entry: { id: string; at: number }) => entry.at <= at || causes?.includes(entry.id);
+  const [events, symptoms] = [slice.events.filter(wasThere), slice.symptoms.filter(wasThere)];
+  const standing = occurrencesIn({ ...slice, events, symptoms }, { at, offset }).filter(
     ({ id, seen }) => (seen.sign === sign || COVERS[seen.sign]?.includes(sign)) && (causes?.includes(id) ?? true),
   );
   return Math.min(grade, worstOf(standing));
@@ -109,7 +120,9 @@ export function warningsFor(slice: DiarySlice, dismissed: Dismissals, moment: Mo
     const milder = COVERS[sign] ?? [];
     for (const other of milder) covered.add(other);
     // Blood no heavier than that in the diarrhoea is not news either.
-    const along = milder.map((other) => dismissal(other, [...all(other), ...all('bloodyDiarrhoea')]));
+    const along = milder.map((other) =>
+      dismissal(other, all(other).concat(other === 'blood' ? all('bloodyDiarrhoea') : [])),
+    );
     const dismissals = [dismissal(sign, fresh), ...along];
     return { seen: latest.seen, dismissals: Object.fromEntries(dismissals) };
   });

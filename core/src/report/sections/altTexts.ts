@@ -1,13 +1,12 @@
 // What a screen reader says in place of each chart.
 import { plural, t } from '@lingui/core/macro';
-import type { DayLog } from '../../diary/days';
 import { stoolsText } from '../../figures/messages';
 import { formatDates, formatDay, formatMonth, formatNumber, formatPercent } from '../../text/format';
-import { addDays, type DayRange } from '../../time/day';
+import { addDays, type Day, type DayRange } from '../../time/day';
 import type { Month } from '../../time/month';
 import type { Report } from '../gather';
 import { totalOf, type Bin } from './bins';
-import { listed, sentences } from './phrases';
+import { listed, sentences, symptomPhrase } from './phrases';
 import { kindWords, type Tile } from './tile';
 
 export function stoolFormAlt({ summary: { bristol }, before }: Report): string {
@@ -36,17 +35,21 @@ export function timelineAlt(title: string, bins: Bin[], range: DayRange): string
   ]);
 }
 
-/** `logs` are the days on which it happened. */
-export function laneAlt(sign: string, logs: DayLog[]): string {
-  const [days, dates] = [logs.length, formatDates({ from: logs[0]?.day ?? '', to: logs.at(-1)?.day ?? '' })];
+/** Takes the days on which it happened. */
+export function laneAlt(sign: string, on: Day[]): string {
+  const [days, dates] = [on.length, formatDates({ from: on[0] ?? '', to: on.at(-1) ?? '' })];
   return plural(days, { one: `${sign} on # day, ${dates}.`, other: `${sign} on # days, ${dates}.` });
 }
 
 export function monthAlt(month: Month, tiles: Tile[]): string {
   const words = kindWords();
-  const days = tiles.map(({ day, type, kind, count, hasBlood, hasGas }) => {
+  const days = tiles.map(({ day, type, kind, count, hasBlood, hasGas, worst }) => {
     const form = type ? t`type ${type}` : words[kind];
-    const marks = [hasBlood && t`blood or black`, hasGas && t({ message: 'gas', comment: 'Flatulence' })];
+    const marks = [
+      hasBlood && t`blood or black`,
+      hasGas && t({ message: 'gas', comment: 'Flatulence' }),
+      worst && symptomPhrase(worst.name, worst.strength),
+    ];
     return `${formatDay(day)}: ${listed([count > 0 && stoolsText(count), form, ...marks])}.`;
   });
   return sentences([`${formatMonth(month)}.`, ...days]);

@@ -10,7 +10,7 @@ import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { monthAlt } from './altTexts';
 import { drawKeys, type Key } from './keys';
-import { drawBloodMark } from './marks';
+import { drawBloodMark, drawGradeDashes } from './marks';
 import { kindWords, tileOf, type Tile, type TileKind } from './tile';
 
 const GUTTER = 16;
@@ -71,7 +71,7 @@ export function* drawCalendar(flow: Flow, report: Report): Job<void> {
 }
 
 /** Returns the colour in which text can be read on it. */
-function drawTile(page: Page, box: Box, { type, kind, count, hasGas, hasBlood }: Tile): string {
+function drawTile(page: Page, box: Box, { type, kind, count, hasGas, hasBlood, worst }: Tile): string {
   const color = type ? bristolColor(type).text : INK.muted;
   const [right, bottom] = [box.x + box.width, box.y + box.height];
   page.box(box, type ? { fill: bristolColor(type).fill } : TILES[kind], 3);
@@ -82,6 +82,7 @@ function drawTile(page: Page, box: Box, { type, kind, count, hasGas, hasBlood }:
   if (count > 1)
     page.text(`×${count}`, right - 1.6, bottom - 2.2, flushRight({ ...TYPE.tiny, size: size * 0.54, color }));
   if (hasGas) page.dot(box.x + 4, bottom - 4, 1.4, { fill: color });
+  if (worst) drawGradeDashes(page, worst.grade, box.x + box.width / 2 - 0.5, bottom - 3.2, type ? color : INK.text);
   if (hasBlood) drawBloodMark(page, right - 4.8, box.y + 5, 2.8, color);
   return color;
 }
@@ -99,6 +100,10 @@ function keysFor(tiles: Tile[]): (Key | false)[] {
     [
       t({ message: 'gas', comment: 'Flatulence' }),
       (page, { x, y }) => page.dot(x + 7, y + 3.8, 1.4, { fill: INK.text }),
+    ],
+    tiles.some(({ worst }) => worst) && [
+      t`worst symptom: 1 mild to 3 severe`,
+      (page, { x, y }) => drawGradeDashes(page, 3, x + 6, y + 3.8, INK.text),
     ],
     ...(['noStool', 'stools', 'unknown', 'unlogged'] as const).map(keyOf),
   ];

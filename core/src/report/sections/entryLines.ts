@@ -7,12 +7,12 @@ import { isConfirmedEmpty, type DayLog } from '../../diary/days';
 import type { GutEvent } from '../../diary/records/event';
 import type { Meal } from '../../diary/records/meal';
 import type { Dose } from '../../diary/records/medicine';
-import { symptomName, type Symptom } from '../../diary/records/symptom';
+import { siteName, type Symptom } from '../../diary/records/symptom';
 import type { Profile } from '../../diary/slice';
 import { formatDuration, formatTime } from '../../text/format';
 import { MINUTE_MS } from '../../time/moment';
 import { bloodGradeWords } from './marks';
-import { listed } from './phrases';
+import { listed, symptomPhrase } from './phrases';
 
 /** One row of the list of entries. */
 export interface EntryLine {
@@ -99,12 +99,10 @@ function mealLine(meal: Meal): EntryLine {
 }
 
 function symptomLine(symptom: Symptom): EntryLine {
-  const { name, severity, minutes, untimed, note } = symptom;
-  const details = listed([
-    symptomName(name),
-    severity !== null && `${severity}/10`,
-    minutes !== null && formatDuration(minutes * MINUTE_MS),
-  ]);
+  const { name, severity, minutes, site, untimed, note } = symptom;
+  const felt = symptomPhrase(name, severity);
+  const length = minutes !== null && formatDuration(minutes * MINUTE_MS);
+  const details = listed([site ? `${felt} (${siteName(site)})` : felt, length && t`for ${length}`]);
   return { time: untimed ? t`No time` : formatTime(symptom), label: t`Symptom`, details, note };
 }
 
@@ -113,7 +111,10 @@ function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
   return { time: formatTime(dose), label: t`Medicine`, details: `${medicine?.name ?? ''} ${dose.amount}` };
 }
 
-function checkInLine({ pain, bloating, nausea, period, leftOut, note }: CheckIn, log: DayLog): EntryLine {
+function checkInLine(
+  { pain, bloating, nausea, sleep, period, periodEdge, leftOut, note }: CheckIn,
+  log: DayLog,
+): EntryLine {
   return {
     time: '',
     label: t`Check-in`,
@@ -122,7 +123,11 @@ function checkInLine({ pain, bloating, nausea, period, leftOut, note }: CheckIn,
       pain !== null && t`worst pain ${pain}/10`,
       bloating !== null && [t`no bloating`, t`mild bloating`, t`moderate bloating`, t`severe bloating`][bloating],
       nausea !== null && [t`no nausea`, t`mild nausea`, t`moderate nausea`, t`severe nausea`][nausea],
-      period && t`menstruation`,
+      sleep && { poor: t`poor sleep`, fair: t`fair sleep`, good: t`good sleep` }[sleep],
+      period &&
+        { start: t`first day of menstruation`, end: t`last day of menstruation`, day: t`menstruation` }[
+          periodEdge ?? 'day'
+        ],
       leftOut &&
         {
           illness: t`left out of the food analysis (illness)`,

@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { bristolColor } from '../../diary/bristolColors';
 import type { BloodGrade } from '../../diary/records/event';
+import type { Grade } from '../../diary/strength';
+import { strengthColor } from '../../diary/strengthColors';
 import type { Page } from '../pdf/page';
 import { INK } from '../pdf/style';
 
@@ -21,6 +23,18 @@ export function drawBloodMark(page: Page, x: number, y: number, size: number, fi
     ],
     { fill },
   );
+}
+
+/** A symptom's bar, around a centre. It is taller as well as darker for a stronger one. */
+export function drawGradeBar(page: Page, grade: Grade, x: number, y: number, width: number): void {
+  const height = 2.7 * grade;
+  page.box({ x: x - width / 2, y: y - height / 2, width, height }, { fill: strengthColor(grade).fill });
+}
+
+/** A dash for each grade, around a centre. */
+export function drawGradeDashes(page: Page, grade: number, x: number, y: number, fill: string): void {
+  for (let index = 0; index < grade; index++)
+    page.box({ x: x + 3 * (index - grade / 2) + 0.4, y: y - 0.8, width: 2.2, height: 1.6 }, { fill });
 }
 
 /** A Bristol type's digit on its colour, around a centre. */

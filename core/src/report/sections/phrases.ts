@@ -1,3 +1,4 @@
+import { symptomName } from '../../diary/records/symptom';
 import { formatDay, formatShortDate } from '../../text/format';
 import type { Day } from '../../time/day';
 import type { Report } from '../gather';
@@ -8,6 +9,10 @@ type Part = string | false | null | undefined;
 export const listed = (parts: Part[]): string => parts.filter(Boolean).join(', ');
 
 export const sentences = (parts: Part[]): string => parts.filter(Boolean).join(' ');
+
+/** bloating 5/10 */
+export const symptomPhrase = (name: string, strength: number | null): string =>
+  strength === null ? symptomName(name) : `${symptomName(name)} ${strength}/10`;
 
 /** A day of the period. Within a year, a day and month can mean only one date. */
 export const dayIn = ({ summary }: Report, day: Day): string =>

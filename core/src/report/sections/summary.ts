@@ -34,7 +34,7 @@ function methodOf({ summary: { stools, bristol, bloodAlone } }: Report): string 
   const unseen = stools.count - bristol.observed;
   return sentences([
     t`A day with a stool, gas, blood or a confirmed “no stool” has known stools. Any other day is unknown, not zero, and where many are, no rate a day is given.`,
-    t`Pain is out of the days with a stool, gas, blood or a pain score. Bloating, nausea and worst pain are out of the days on which they were answered.`,
+    t`Bloating, nausea and pain are out of the days on which they were answered, or out of every logged day once the patient logs symptoms as they come; pain also out of the days with a stool, gas or blood. Worst pain is of the days with a score.`,
     bloodAlone > 0 && t`A visit is a stool, or blood passed without one.`,
     t`Types follow the Bristol Stool Form Scale (Lewis and Heaton, 1997), as judged by the patient. “Days with 1–2 or 6–7” counts all stools on those days.`,
     unseen > 0 &&

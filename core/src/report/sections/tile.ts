@@ -1,6 +1,8 @@
 import { t } from '@lingui/core/macro';
 import { dominantType } from '../../diary/bristol';
 import type { DayLog } from '../../diary/days';
+import { gradeOf } from '../../diary/strength';
+import { isFelt, rankOf, worstOn } from '../../diary/worst';
 import type { DayState } from '../../figures/knownDays';
 import { hadBlood } from '../../figures/signs';
 import type { Day } from '../../time/day';
@@ -19,6 +21,7 @@ export const kindWords = (): Record<TileKind, string> => ({
 /** What the calendar shows and says for a day. */
 export function tileOf({ summary }: Report, day: Day, log: DayLog | undefined) {
   const stools = log?.stools ?? [];
+  const worst = log && worstOn(log);
   return {
     day,
     type: dominantType(stools.filter(({ assumed }) => !assumed)),
@@ -26,6 +29,7 @@ export function tileOf({ summary }: Report, day: Day, log: DayLog | undefined) {
     count: stools.length,
     hasGas: Boolean(log?.gas.length),
     hasBlood: Boolean(log && hadBlood(log)),
+    worst: isFelt(worst) ? { ...worst, grade: gradeOf(rankOf(worst.strength)) } : null,
   } as const;
 }
 

@@ -10,12 +10,13 @@ import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { timelineAlt } from './altTexts';
 import { binDaysFor, binsOf, isByWeek, totalOf, type Bin, type Layer } from './bins';
 import { drawKeys, type Key } from './keys';
-import { drawLanes, lanesHeight, type Scale } from './lanes';
+import { drawLanes, laneKeys, lanesHeight, lanesOf, type Scale } from './lanes';
 import { medicinesParagraph } from './medicines';
 import { kindWords } from './tile';
 
 const LABEL_WIDTH = 74;
 const AXIS_WIDTH = 13;
+const KEYS_HEIGHT = 22;
 const HEIGHT = { least: 52, most: 120 };
 
 /** Dark, light and striped, which is how they differ in greyscale. */
@@ -48,11 +49,13 @@ export function drawTimeline(flow: Flow, report: Report, reserved: number): void
   const [title, bins, medicines] = [titleOf(report), binsOf(report), medicinesParagraph(report)];
   const usual = settings.usualStoolsADay && settings.usualStoolsADay * (isByWeek(report) ? 7 : 1);
   flow.heading(title, { follows: HEIGHT.least + 60 });
-  drawKeys(flow, keysFor(bins, usual));
-  const below = 24 + lanesHeight(report) + flow.heightOf(medicines) + reserved;
+  const rest = 24 + flow.heightOf(medicines) + reserved;
+  const lanes = lanesOf(report, flow.bottom - flow.y - KEYS_HEIGHT - HEIGHT.least - rest);
+  drawKeys(flow, keysFor(bins, usual).concat(laneKeys(lanes)));
+  const below = lanesHeight(lanes) + rest;
   const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, flow.bottom - flow.y - below));
   const { page } = flow;
-  const left = flow.left + (lanesHeight(report) ? LABEL_WIDTH : AXIS_WIDTH);
+  const left = flow.left + (lanes.length ? LABEL_WIDTH : AXIS_WIDTH);
   const scale: Scale = { bins, xOf: (day) => left + ((flow.right - left) * day) / dayCount(range) };
   const most = Math.max(2, usual ?? 0, ...bins.map(totalOf));
   const step = Math.ceil(most / 5 - 1e-9);
@@ -94,7 +97,7 @@ export function drawTimeline(flow: Flow, report: Report, reserved: number): void
   }
   page.endFigure();
   flow.y = floor + 14;
-  drawLanes(flow, report, scale);
+  drawLanes(flow, lanes, scale);
   flow.y += 4;
   flow.paragraph(medicines, TYPE.body, 0);
 }
