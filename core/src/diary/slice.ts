@@ -1,5 +1,6 @@
 import { dayNumber, dayNumberOf, type DayRange } from '../time/day';
 import { periodsIn, type Period } from './periods';
+import { withMealsInParts, withoutParts } from './mealsInParts';
 import { onePerDay } from './records/checkIn';
 import { mergeTargets, withBuiltIns } from './records/chip';
 import { settingsFrom, type Settings } from './records/settings';
@@ -45,9 +46,9 @@ const isOutcome = ({ type }: TimedRecord) => type === 'event' || type === 'sympt
 
 /** Everything that has a time, in order. Food comes before an event of the same instant, which it may have caused. */
 export const timedRecords = (slice: DiarySlice): TimedRecord[] =>
-  (recordsIn(slice, 'moment') as TimedRecord[]).sort(
-    (a, b) => a.at - b.at || Number(isOutcome(a)) - Number(isOutcome(b)),
-  );
+  (
+    recordsIn({ ...slice, consumptions: withoutParts(slice.consumptions, slice.meals) }, 'moment') as TimedRecord[]
+  ).sort((a, b) => a.at - b.at || Number(isOutcome(a)) - Number(isOutcome(b)));
 
 export function profileOf(records: readonly DiaryRecord[]): Profile {
   const lists = listsOf('profile', records);
@@ -123,7 +124,12 @@ export function sliceOf(
     })
     .sort((a, b) => a.at - b.at);
   const stored = listsOf('moment', near);
-  const timed = Object.values({ ...stored, ...withTickedIntakes(stored, profile.chips, shownIds(profile)) }).flat();
+  const meals = withMealsInParts(stored.meals, stored.consumptions);
+  const timed = Object.values({
+    ...stored,
+    meals,
+    ...withTickedIntakes(stored, profile.chips, shownIds(profile)),
+  }).flat();
   const dated: DiaryRecord[] = records.filter((record) => 'day' in record);
   return picked(dated.concat(withShownIds(timed, profile)), range, profile, periods);
 }

@@ -3,6 +3,7 @@ import { validate, withDefaults, type DiaryRecord, type Draft } from '../records
 import { admitAgain } from './admit';
 import type { Database } from './database';
 import { join } from './join';
+import { prepareParts, withPartIds } from './mealParts';
 import { createReader } from './reader';
 import { deleted, revise } from './revise';
 import { nextTime, VERSION_COLUMNS, type Version } from './version';
@@ -55,7 +56,7 @@ export function createWriter(database: Database, now: () => number, change: Chan
     }
   }
 
-  return {
+  const writer = {
     ...reader,
 
     replace,
@@ -64,6 +65,7 @@ export function createWriter(database: Database, now: () => number, change: Chan
     async put(drafts: readonly Draft[]): Promise<void> {
       for (const [batch] of partsOf(drafts, BATCH_ROWS)) {
         const records = batch.map((draft) => validate({ ...draft, importId: undefined }));
+        await prepareParts(writer, records);
         const stored = await reader.versions(records.map(({ id }) => id));
         const versions = records.flatMap((record) => {
           const previous = stored.get(record.id);
@@ -76,7 +78,7 @@ export function createWriter(database: Database, now: () => number, change: Chan
     /** Leaves only each id and its stamps. Returns the records, which `put` brings back for Undo. */
     async remove(ids: readonly string[]): Promise<DiaryRecord[]> {
       const removed: DiaryRecord[] = [];
-      await replace(ids, (version) => {
+      await replace(await withPartIds(database, ids), (version) => {
         removed.push(withDefaults(JSON.parse(version.body ?? '') as DiaryRecord));
         return deleted(version, nextTime(now(), version));
       });
@@ -129,4 +131,5 @@ export function createWriter(database: Database, now: () => number, change: Chan
       change.localKeys.push(...dropped.map(({ key }) => key));
     },
   };
+  return writer;
 }
