@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { workbook } from '../core/test/files/import/workbook';
-import { button, newDevice, openApp, openSetting, sheet, watchRequests } from './support/app';
+import { button, goBack, newDevice, openApp, openSetting, sheet, watchRequests } from './support/app';
 import { chooseFiles, confirmImport, csvFile, importCsv } from './support/import';
 
 const SAMPLES = 'core/test/files/import/samples';
@@ -11,7 +11,7 @@ const NOW = '2026-03-30T10:00:00Z';
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const openImport = (page, now = NOW) => openApp(page, { path: '/settings/import', now });
 
-test('a mySymptoms export is previewed, its foods are reviewed, and the import can be undone', async ({
+test('symptom: a mySymptoms export brings its meals and timed symptoms, and can be undone', async ({
   page,
   baseURL,
 }) => {
@@ -22,17 +22,13 @@ test('a mySymptoms export is previewed, its foods are reviewed, and the import c
   await expect(page.getByText('It is read as the Bristol type')).toBeVisible();
   await expect(page.getByText('The stool has no Bristol typeLine 7')).toBeVisible();
 
-  await button(page, 'Onion, FODMAPs · once').click();
-  await page.getByRole('switch', { name: /^Keep as its own chip/ }).click();
-  await button(sheet(page), 'Done').click();
-  await expect(sheet(page)).toBeHidden();
   await confirmImport(page);
   await button(page, 'See the calendar').click();
-  await expect(button(page, /^4 March, type 6/)).toBeVisible();
   await expect(button(page, /^15 March, type 4/)).toBeVisible();
-  await button(page, 'Food').click();
-  await expect(sheet(page).getByText('Onion', { exact: true })).toBeVisible();
-  await button(sheet(page), 'Close').click();
+  await button(page, /^4 March, type 6/).click();
+  await expect(button(page, /^Edit .*Lentil soup, Onion, Bread/)).toBeVisible();
+  await expect(button(page, /^Edit .*Bloating/)).toBeVisible();
+  await goBack(page);
 
   await openSetting(page, 'Import');
   await chooseFiles(page, join(SAMPLES, 'mysymptoms.csv'));
@@ -57,7 +53,6 @@ test('Cara Care’s three files are chosen together, after a wrong file is refus
     readdirSync(folder).map((name) => join(folder, name)),
   );
   await expect(page.getByText('tracking_meal_items.tsv · Line 4')).toBeVisible();
-  await expect(button(page, 'Weizenbrötchen, Gluten · once')).toBeVisible();
   await confirmImport(page);
   await button(page, 'See the calendar').click();
   for (const day of [/^14 March, type 3.*gas/, /^15 March, type 6/, /^16 March, no (stool|bowel)/])
@@ -88,11 +83,6 @@ test('taps: answering a question again, or cancelling it, keeps what was chosen 
   await button(page, /^Day first/).click();
   const doubles = page.getByRole('switch', { name: /^Add 1 likely double/ });
   await doubles.click();
-  await button(page, 'Onion, FODMAPs · once').click();
-  await sheet(page).getByRole('checkbox', { name: 'FODMAPs' }).click();
-  await page.getByRole('switch', { name: /^Keep as its own chip/ }).click();
-  await button(sheet(page), 'Done').click();
-  await expect(sheet(page)).toBeHidden();
 
   for (const [dates, answer] of [
     ['Day first', /^Month first/],
@@ -101,14 +91,40 @@ test('taps: answering a question again, or cancelling it, keeps what was chosen 
   ]) {
     await button(page, `Dates, ${dates}`).click();
     await button(page, answer).click();
-    await expect(button(page, 'Onion, Its own chip · once')).toBeVisible();
   }
   await expect(doubles).toBeChecked();
   await confirmImport(page);
   await expect(heading(page, '2 entries added')).toBeVisible();
+});
+
+test('meal: the user says what each column holds and whose rows they are, and sees how words were read', async ({
+  page,
+}) => {
+  async function say(column, use) {
+    await button(page, new RegExp(`^${column}`)).click();
+    await sheet(page).getByRole('radio', { name: use }).click();
+    await expect(sheet(page)).toBeHidden();
+  }
+  const rows = ['Quand;Qui;Quoi;Remède', '2026-03-02 08:00;Zoé;zorblat glacé;no meds', '2026-03-02 09:00;Ben;kvxq;'];
+  await openImport(page);
+  await chooseFiles(page, csvFile(Buffer.from(rows.join('\n'), 'latin1')));
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toContainText('has no column that is read as');
+  await say('Qui', 'Whose row');
+  await say('Quoi', 'Foods');
+  await button(page, 'Continue').click();
+  await button(page, 'Zoé, 1 row').click();
+  await expect(page.getByText('is read as Windows-1252')).toContainText('not imported: “Remède”');
+
+  await button(page, /^Columns/).click();
+  await say('Remède', 'Medicines');
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Under “Remède”, read as none: “no meds”')).toBeVisible();
+  await confirmImport(page);
   await button(page, 'See the calendar').click();
-  await button(page, 'Food').click();
-  await expect(sheet(page).getByText('Onion', { exact: true })).toBeVisible();
+  await button(page, /^2 March/).click();
+  await expect(button(page, /^Edit .*zorblat glacé/)).toBeVisible();
+  await expect(page.getByText('kvxq')).toBeHidden();
 });
 
 test('an export moves the diary to another device, and adds nothing to its own', async ({ page, browser, baseURL }) => {

@@ -1,16 +1,26 @@
 import { columnName } from '@gut-diary/core/files/import/messages';
 import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import type { parseArgs } from 'node:util';
 import type { DiaryRecord } from '@gut-diary/core/diary/records/types';
 import { profileOf } from '@gut-diary/core/diary/slice';
 import { isTableName, openFiles } from '@gut-diary/core/files/import/files/open';
-import { matchFoods, planImport } from '@gut-diary/core/files/import/foods';
 import { Refusal } from '@gut-diary/core/files/import/problems';
-import { NO_COLUMN, Unanswered, type Answers, type Question } from '@gut-diary/core/files/import/questions';
+import {
+  COLUMN_USES,
+  EVERYONE,
+  NO_COLUMN,
+  Unanswered,
+  type Answers,
+  type ColumnOption,
+  type ColumnUses,
+  type Question,
+} from '@gut-diary/core/files/import/questions';
 import { readTables } from '@gut-diary/core/files/import/read';
 import type { Reading } from '@gut-diary/core/files/import/reading';
 import { strayDays } from '@gut-diary/core/files/import/strayDays';
 import { tally, type Tally } from '@gut-diary/core/diary/tally';
+import { mealReader } from '@gut-diary/core/food/knowledge';
 import { finish } from '@gut-diary/core/job';
 import { dayFromNumber, dayNumber, dayNumberOf, type DayRange } from '@gut-diary/core/time/day';
 import { UsageError } from './usageError';
@@ -20,15 +30,29 @@ export const READ_OPTIONS = {
   'time-column': { type: 'string' },
   'bristol-column': { type: 'string' },
   'date-order': { type: 'string' },
+  column: { type: 'string', multiple: true },
+  'rows-are-stools': { type: 'boolean' },
+  person: { type: 'string' },
 } as const;
 
-export type ReadFlags = Partial<Record<keyof typeof READ_OPTIONS, string>>;
+export type ReadFlags = ReturnType<typeof parseArgs<{ options: typeof READ_OPTIONS }>>['values'];
 
 export interface ReadDiary extends Pick<Reading, 'sources' | 'skipped' | 'notices'> {
   records: DiaryRecord[];
   counts: Tally;
   /** Without the days whose year looks mistyped, which `counts.span` takes in. Null for a diary with no entries. */
   span: DayRange | null;
+}
+
+function usesOf({ column = [], 'rows-are-stools': areRowsStools }: ReadFlags): ColumnUses | undefined {
+  const uses: ColumnUses['uses'] = {};
+  for (const flag of column) {
+    const [, number, word] = /^([1-9]\d*)=(.*)$/.exec(flag) ?? [];
+    const use = COLUMN_USES.find((known) => known === word);
+    if (!use) throw new UsageError(`--column takes N=USE, where USE is one of: ${COLUMN_USES.join(', ')}.`);
+    uses[Number(number)] = use;
+  }
+  return column.length || areRowsStools ? { uses, areRowsStools } : undefined;
 }
 
 function answersOf(flags: ReadFlags): Answers {
@@ -41,21 +65,37 @@ function answersOf(flags: ReadFlags): Answers {
   const dateOrder = flags['date-order'];
   if (dateOrder !== undefined && dateOrder !== 'dmy' && dateOrder !== 'mdy')
     throw new UsageError('--date-order takes dmy or mdy.');
-  return { timeColumn: column('time-column'), bristolColumn: column('bristol-column'), dateOrder };
+  return {
+    timeColumn: column('time-column'),
+    bristolColumn: column('bristol-column'),
+    dateOrder,
+    columns: usesOf(flags),
+    person: flags.person,
+  };
 }
 
+const listed = (columns: ColumnOption[]) =>
+  columns.map((column) => `\n  ${column.number}  ${columnName(column)} (${column.examples[0]})`).join('');
+
 function ask(question: Question): string {
-  if (question.topic === 'dateOrder') {
-    const { example, readings } = question;
-    return `${question.file}: is ${example} ${readings.dmy} or ${readings.mdy}? Say with --date-order dmy or --date-order mdy.`;
+  switch (question.topic) {
+    case 'dateOrder': {
+      const { example, readings } = question;
+      return `is ${example} ${readings.dmy} or ${readings.mdy}? Say with --date-order dmy or --date-order mdy.`;
+    }
+    case 'person': {
+      const people = question.people.map(({ name, rows }) => `\n  ${name} (${rows})`).join('');
+      return `whose rows? Say with --person NAME, or --person '${EVERYONE}' for all.${people}`;
+    }
+    case 'columns':
+      return `what does each column hold? Say with --column N=USE (${COLUMN_USES.join(', ')}), or with --rows-are-stools.${listed(question.columns)}`;
+    case 'timeColumn':
+      return `which column holds when it happened? Say with --time-column N.${listed(question.options)}`;
+    case 'bristolColumn': {
+      const none = question.mayBeNone ? `\n  ${NO_COLUMN}  none of these` : '';
+      return `which column holds the Bristol type? Say with --bristol-column N.${listed(question.options)}${none}`;
+    }
   }
-  const [what, flag] =
-    question.topic === 'timeColumn' ? ['when it happened', '--time-column'] : ['the Bristol type', '--bristol-column'];
-  const options = question.options.map(
-    (column) => `\n  ${column.number}  ${columnName(column)} (${column.examples[0]})`,
-  );
-  if (question.mayBeNone) options.push(`\n  ${NO_COLUMN}  none of these`);
-  return `${question.file}: which column holds ${what}? Say with ${flag} N.${options.join('')}`;
 }
 
 function filesAt(path: string): string[] {
@@ -89,15 +129,16 @@ export async function readDiary(path: string, flags: ReadFlags = {}): Promise<Re
     read: async () => readFileSync(file),
   }));
   try {
-    const reading = finish(readTables(await openFiles(files, () => undefined), empty, () => answers));
-    const { entries, definitions } = finish(planImport(reading, finish(matchFoods(reading.meals, empty)), empty));
+    const tables = await openFiles(files, () => undefined);
+    const { entries, definitions, sources, skipped, notices } = finish(
+      readTables(tables, empty, mealReader, () => answers),
+    );
     const records = [...definitions, ...entries.flat()];
-    const { sources, skipped, notices } = reading;
     const { dayStartHour } = profileOf(records).settings;
     const counts = tally(records, dayStartHour);
     return { records, span: mainSpan(records, dayStartHour), counts, sources, skipped, notices };
   } catch (error) {
-    if (error instanceof Unanswered) throw new UsageError(ask(error.question));
+    if (error instanceof Unanswered) throw new UsageError(`${error.question.file}: ${ask(error.question)}`);
     throw error instanceof Refusal ? new UsageError(error.message) : error;
   }
 }

@@ -21,8 +21,15 @@ export async function importing({ page }, check) {
   await press('Month first');
   await stop('Import preview with answers', button(page, 'Dates, Month first'));
   await chooseFiles(page, 'core/test/files/import/samples/mysymptoms.csv');
-  await stop('Import preview with foods', button(page, /^Onion/));
-  await peek('Onion', 'Imported food');
+  await stop('Import preview with skipped rows', shown(page, 'The stool has no Bristol type'));
+  await chooseFiles(page, csvFile('Date,User,Food,Blood,Bristol\n2026-03-02,Sam,Zorblat,fresh,6\n2026-03-02,Jo,,,4'));
+  await stop('Asking whose rows', button(page, /^Sam/));
+  await press('Sam');
+  await stop('Import preview with foods', heading(page, 'Foods not recognised'));
+  await press('Columns');
+  await stop('Saying what columns hold', button(page, /^Blood/));
+  await peek('Blood', 'Saying what one column holds');
+  await press('Continue');
   await confirmImport(page);
   await stop('Imported', button(page, 'See the calendar'));
   await peek('Undo this import', 'Undoing an import');

@@ -19,6 +19,7 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { EmptyState, ProgressBar } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
+import { ColumnsStep } from './ColumnsStep';
 import { History, UndoSheet } from './History';
 import { PreviewStep } from './PreviewStep';
 import { QuestionStep } from './QuestionStep';
@@ -38,6 +39,8 @@ export function ImportScreen() {
         <ProgressBar label={work.label} value={work.progress} />
       </Screen>
     );
+  if (step.name === 'question' && step.question.topic === 'columns')
+    return <ColumnsStep flow={flow} step={step} question={step.question} />;
   if (step.name === 'question') return <QuestionStep flow={flow} step={step} />;
   if (step.name === 'preview') return <PreviewStep flow={flow} preview={step} />;
   return step.name === 'done' ? <Done result={step.result} onUndone={flow.restart} /> : <Start flow={flow} />;
@@ -67,10 +70,8 @@ function Start({ flow }: { flow: Import }) {
         note={t`Up to ${{ megabytes: MAX_MEGABYTES }} MB at a time. Entries that you already have are never added twice.`}
       >
         <List>
-          <Row
-            title={t`Your own spreadsheet`}
-            detail={t`CSV, TSV or xlsx, with dates, and Bristol types or stools a day`}
-          />
+          <Row title={t`Your own spreadsheet`} detail={t`CSV, TSV or xlsx, with dates and stools, foods or symptoms`} />
+          <Row title={t`Cronometer and other food loggers`} detail={t`The export that lists each food`} />
           <Row title={CSV_APPS.map(sourceName).join(', ')} detail={t`The app’s CSV export`} />
           <Row title={sourceName('caraCare')} detail={t`Its three files, chosen together`} />
           <Row title={sourceName('own')} detail={t`A file from Export CSV`} />

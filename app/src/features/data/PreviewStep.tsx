@@ -11,8 +11,8 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
-import { FoodReview } from './FoodReview';
-import { optionsOf } from './QuestionStep';
+import { answerText } from './QuestionStep';
+import { ShortList } from './ShortList';
 import { SkippedRows } from './SkippedRows';
 import type { Import, Preview } from './useImport';
 
@@ -115,12 +115,23 @@ export function PreviewStep({ flow, preview }: { flow: Import; preview: Preview 
       {reading.notices.length > 0 && <Notice text={reading.notices.join('\n\n')} />}
       <Answered flow={flow} preview={preview} />
       <SkippedRows skipped={reading.skipped} withFiles={preview.tables.length > 1} />
-      {toAdd.meals > 0 && <FoodReview foods={preview.foods} onChange={(food) => flow.changeFood(preview, food)} />}
+      {toAdd.meals > 0 && preview.unknown.length > 0 && (
+        <Section
+          title={t`Foods not recognised`}
+          note={t`They are kept in your words, as foods of your own. You can open a meal later to say what one holds.`}
+        >
+          <ShortList items={preview.unknown}>
+            {({ words, times }) => (
+              <Row key={words} title={words} value={plural({ count: times }, { one: 'once', other: '# times' })} />
+            )}
+          </ShortList>
+        </Section>
+      )}
     </Screen>
   );
 }
 
-/** The columns and the date order in use, each of which can be changed. */
+/** How each table is read, which can be changed. */
 function Answered({ flow, preview }: { flow: Import; preview: Preview }) {
   const questions = new Map(preview.reading.answered.map((it) => [`${it.topic} ${it.layout}`, it]));
   if (!questions.size) return null;
@@ -128,6 +139,8 @@ function Answered({ flow, preview }: { flow: Import; preview: Preview }) {
     timeColumn: t({ message: 'Time', comment: 'Of day' }),
     bristolColumn: t`Bristol type`,
     dateOrder: t`Dates`,
+    person: t`Whose rows`,
+    columns: t`Columns`,
   };
   return (
     <Section title={t`How it is read`}>
@@ -136,7 +149,7 @@ function Answered({ flow, preview }: { flow: Import; preview: Preview }) {
           <Row
             key={key}
             title={topics[question.topic]}
-            detail={optionsOf(question).find(({ value }) => value === question.answer)?.title ?? t`No column`}
+            detail={answerText(question, preview.tables.length > 1)}
             onPress={() => flow.reconsider(preview, question)}
           />
         ))}

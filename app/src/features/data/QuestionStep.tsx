@@ -1,37 +1,60 @@
 import { columnName } from '@gut-diary/core/files/import/messages';
-import { NO_COLUMN, type Question } from '@gut-diary/core/files/import/questions';
+import { EVERYONE, NO_COLUMN, type Question } from '@gut-diary/core/files/import/questions';
 import { formatDate } from '@gut-diary/core/text/format';
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import { Button } from '@/ui/Button';
-import { List, Row } from '@/ui/List';
+import { Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
-import type { Import } from './useImport';
+import { ShortList } from './ShortList';
+import type { Asked, Import } from './useImport';
 
-export const optionsOf = (question: Question) =>
-  question.topic === 'dateOrder'
-    ? (['dmy', 'mdy'] as const).map((value) => ({
+function optionsOf(question: Question): { value: string | number; title: string; detail?: string }[] {
+  switch (question.topic) {
+    case 'dateOrder':
+      return (['dmy', 'mdy'] as const).map((value) => ({
         value,
         title: value === 'dmy' ? t`Day first` : t`Month first`,
         detail: formatDate(question.readings[value]),
-      }))
-    : question.options.map((column) => ({
+      }));
+    case 'person':
+      return question.people.map(({ name, rows }) => ({
+        value: name,
+        title: name,
+        detail: plural({ count: rows }, { one: '# row', other: '# rows' }),
+      }));
+    case 'columns':
+      return [];
+    default:
+      return question.options.map((column) => ({
         value: column.number,
         title: columnName(column),
         detail: column.examples.slice(0, 2).join('\n'),
       }));
+  }
+}
+
+export function answerText(question: Question, withFile: boolean): string {
+  if (question.topic === 'columns') return withFile ? question.file : t`See or change what each holds`;
+  const chosen = optionsOf(question).find(({ value }) => value === question.answer);
+  return chosen?.title ?? (question.topic === 'person' ? t`All of them` : t`No column`);
+}
 
 function asking(question: Question): string {
   if (question.topic === 'dateOrder') return t`Which day is ${{ example: question.example }}?`;
+  if (question.topic === 'person') return t`Whose rows should be imported?`;
   return question.topic === 'timeColumn'
     ? t`Which column says when it happened?`
     : t`Which column holds the Bristol type?`;
 }
 
-export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Import['step'], { name: 'question' }> }) {
+export function QuestionStep({ flow, step }: { flow: Import; step: Asked }) {
   const { question } = step;
+  const options = optionsOf(question);
+  if (question.topic === 'person') options.push({ value: EVERYONE, title: t`All of them` });
+  if ('mayBeNone' in question && question.mayBeNone) options.push({ value: NO_COLUMN, title: t`None of these` });
   return (
     <Screen
       title={t`Import`}
@@ -42,14 +65,11 @@ export function QuestionStep({ flow, step }: { flow: Import; step: Extract<Impor
         <Heading announced>{asking(question)}</Heading>
         <Text color="muted">{question.file}</Text>
       </Stack>
-      <List>
-        {optionsOf(question).map(({ value, title, detail }) => (
+      <ShortList items={options} first={30}>
+        {({ value, title, detail }) => (
           <Row key={value} title={title} detail={detail} onPress={() => flow.answer(step, value)} />
-        ))}
-        {'mayBeNone' in question && question.mayBeNone && (
-          <Row title={t`None of these`} onPress={() => flow.answer(step, NO_COLUMN)} />
         )}
-      </List>
+      </ShortList>
     </Screen>
   );
 }

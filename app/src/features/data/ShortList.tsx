@@ -3,12 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '@/ui/Button';
 import { List } from '@/ui/List';
 
-const FIRST = 6;
 const STEP = 30;
 
+interface Props<T> {
+  items: readonly T[];
+  first?: number;
+  children: (item: T) => ReactNode;
+}
+
 /** The start of a list that can run to thousands, with the rest a tap away. */
-export function ShortList<T>({ items, children }: { items: readonly T[]; children: (item: T) => ReactNode }) {
-  const [shown, setShown] = useState(FIRST);
+export function ShortList<T>({ items, first = 6, children }: Props<T>) {
+  const [shown, setShown] = useState(first);
   const next = Math.min(STEP, items.length - shown);
   return (
     <List>

@@ -1,13 +1,14 @@
+import { mealsReader } from '@gut-diary/core/diary/mealContents';
 import { applyImport } from '@gut-diary/core/files/import/apply';
 import { forecast, type Choices, type Forecast } from '@gut-diary/core/files/import/compare';
 import { openFiles } from '@gut-diary/core/files/import/files/open';
-import { matchFoods, planImport, type FoodMatch } from '@gut-diary/core/files/import/foods';
 import type { PastImport } from '@gut-diary/core/files/import/history';
 import { Refusal } from '@gut-diary/core/files/import/problems';
 import { Unanswered, type Answers, type Question } from '@gut-diary/core/files/import/questions';
 import { readTables } from '@gut-diary/core/files/import/read';
 import type { Reading } from '@gut-diary/core/files/import/reading';
-import { plain, type Table } from '@gut-diary/core/files/import/table';
+import type { Table } from '@gut-diary/core/files/import/table';
+import { unknownFoods, type UnknownFood } from '@gut-diary/core/files/import/unknownFoods';
 import { between, runJob, type Pause } from '@gut-diary/core/job';
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
@@ -21,18 +22,17 @@ interface Chosen {
   tables: Table[];
   /** By layout. */
   answers: Record<string, Answers>;
-  /** What the user has changed in a preview, which outlasts reading the files again. Foods go by their plain words. */
-  changedFoods: ReadonlyMap<string, Pick<FoodMatch, 'chipIds' | 'ownChip'>>;
+  /** What the user has changed in a preview, which outlasts reading the files again. */
   choices: Partial<Choices>;
 }
 
 export interface Preview extends Chosen {
   reading: Reading;
-  foods: FoodMatch[];
+  unknown: UnknownFood[];
   counts: Forecast;
 }
 
-interface Asked extends Chosen {
+export interface Asked extends Chosen {
   question: Question;
   /** The preview from which the user came to answer again. */
   earlier?: Preview;
@@ -73,13 +73,15 @@ export function useImport() {
 
   async function read(chosen: Chosen, pause: Pause, earlier?: Preview): Promise<Step> {
     try {
-      const job = readTables(chosen.tables, profile, (layout) => chosen.answers[layout] ?? {});
-      const reading = await runJob(job, between(0.2, 0.6, pause));
-      const suggested = await runJob(matchFoods(reading.meals, profile), between(0.6, 0.7, pause));
-      const foods = suggested.map((food) => ({ ...food, ...chosen.changedFoods.get(plain(food.words)) }));
-      const { entries } = await runJob(planImport(reading, foods, profile), between(0.7, 0.8, pause));
-      const counts = await forecast(diary, entries, between(0.8, 1, pause));
-      return { ...chosen, name: 'preview', reading, foods, counts };
+      const { mealReader } = await import('@gut-diary/core/food/knowledge');
+      const job = readTables(chosen.tables, profile, mealReader, (layout) => chosen.answers[layout] ?? {});
+      const reading = await runJob(job, between(0.2, 0.7, pause));
+      const unknown = await runJob(
+        unknownFoods(reading.entries, mealsReader(mealReader, profile)),
+        between(0.7, 0.8, pause),
+      );
+      const counts = await forecast(diary, reading.entries, between(0.8, 1, pause));
+      return { ...chosen, name: 'preview', reading, unknown, counts };
     } catch (error) {
       if (error instanceof Unanswered) return { ...chosen, name: 'question', question: error.question, earlier };
       throw error;
@@ -99,10 +101,7 @@ export function useImport() {
       setStep({ name: 'start' });
       await run(readingLabel(), unreadable(), async (pause) => {
         const tables = await openFiles(picked, between(0, 0.2, pause));
-        return read(
-          { files: picked.map(({ name }) => name), tables, answers: {}, changedFoods: new Map(), choices: {} },
-          pause,
-        );
+        return read({ files: picked.map(({ name }) => name), tables, answers: {}, choices: {} }, pause);
       });
     },
 
@@ -110,6 +109,9 @@ export function useImport() {
       const answers = { ...chosen.answers, [layout]: { ...chosen.answers[layout], [topic]: value } };
       return run(readingLabel(), unreadable(), (pause) => read({ ...chosen, answers }, pause, earlier));
     },
+
+    /** For an answer that takes several taps. */
+    revise: (asked: Asked, question: Question) => setStep({ ...asked, name: 'question', question }),
 
     reconsider: (preview: Preview, question: Question) =>
       setStep({ ...preview, name: 'question', question, earlier: preview }),
@@ -119,25 +121,16 @@ export function useImport() {
       setStep(earlier ? { ...earlier, name: 'preview' } : { name: 'start' });
     },
 
-    changeFood: (preview: Preview, { words, chipIds, ownChip }: FoodMatch) =>
-      setStep({
-        ...preview,
-        name: 'preview',
-        foods: preview.foods.map((food) => (food.words === words ? { ...food, chipIds, ownChip } : food)),
-        changedFoods: new Map(preview.changedFoods).set(plain(words), { chipIds, ownChip }),
-      }),
-
     changeChoices: (preview: Preview, changed: Partial<Choices>) =>
       setStep({ ...preview, name: 'preview', choices: { ...preview.choices, ...changed } }),
 
-    confirm: ({ reading, foods, files }: Preview, choices: Choices) =>
+    confirm: ({ reading, files }: Preview, choices: Choices) =>
       run(
         t`Adding to your diary`,
         t`Your diary is as it was. Check that there is free storage, then try again.`,
         async (pause) => {
-          const plan = await runJob(planImport(reading, foods, profile), between(0, 0.1, pause));
           const request = { id: newId(), at: Date.now(), sources: reading.sources, files, ...choices };
-          const result = await applyImport(diary, plan, request, between(0.1, 0.9, pause));
+          const result = await applyImport(diary, reading, request, between(0, 0.9, pause));
           return { name: 'done', result };
         },
       ),

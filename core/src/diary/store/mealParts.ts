@@ -32,7 +32,7 @@ interface Writes extends Pick<Reader, 'database' | 'record'> {
   merge(versions: Version[], options: { unsent: boolean }): Promise<unknown>;
 }
 
-/** Before records are saved: a meal's parts follow it to a new time, and give way to new words. */
+/** Before records are saved: a meal's parts follow it to a new time, and give way to new words or a correction. */
 export async function prepareParts(writer: Writes, records: readonly DiaryRecord[]): Promise<void> {
   const meals = new Map(records.flatMap((record) => (record.type === 'meal' ? [[record.id, record]] : [])));
   for (const [id, versions] of await storedParts(writer.database, [...meals.keys()])) {
@@ -46,7 +46,7 @@ export async function prepareParts(writer: Writes, records: readonly DiaryRecord
     const changed = changedFields(stored ?? joined, edited);
     const { at, offset, approximate } = edited;
     const moved = changed.includes('at') && { at, offset, approximate, stoppedAt: null };
-    if (changed.includes('words')) await writer.remove(parts.map((part) => part.id));
+    if (changed.includes('words') || changed.includes('asOf')) await writer.remove(parts.map((part) => part.id));
     else await writer.put(parts.map((part) => ({ ...part, ...moved })));
   }
 }

@@ -7,9 +7,8 @@ import { writePrepared } from '../../sync/wipe';
 import { REMINDED_KEY } from '../backup/reminder';
 import { tally } from '../../diary/tally';
 import { chosen, compare, type Choices } from './compare';
-import type { Plan } from './foods';
 import { remember, type PastImport } from './history';
-import type { Entry } from './reading';
+import type { Entry, Plan } from './reading';
 
 const STEP_RECORDS = 100;
 

@@ -1,17 +1,22 @@
-import { checkInId, mergeCheckIns, type CheckIn } from '../../diary/records/checkIn';
+import { checkInId, isBlank, mergeCheckIns, type CheckIn } from '../../diary/records/checkIn';
 import type { GutEvent } from '../../diary/records/event';
+import type { Meal } from '../../diary/records/meal';
+import type { Symptom } from '../../diary/records/symptom';
 import { InvalidRecordError, validate } from '../../diary/records/types';
 import type { Profile } from '../../diary/slice';
 import type { Job } from '../../job';
 import { dayFromNumber, dayNumberOf, dayOf, type Day } from '../../time/day';
+import { listOf } from './cells/values';
 import type { When } from './cells/when';
 import { makeUpTotals, type DayTotal } from './dayTotals';
 import { Definitions } from './definitions';
+import { unescapeXml } from './files/xml';
 import { derivedId } from './ids';
+import { DAY_LEVELS } from './levels';
 import { notices, reasons, type Source } from './messages';
 import { checkEntries, Unplaceable } from './problems';
 import type { Question } from './questions';
-import type { Entry, Meal, Reading, Skipped } from './reading';
+import type { Entry, Reading, Skipped } from './reading';
 import { strayDays } from './strayDays';
 import { plain, type Row, type Table } from './table';
 
@@ -31,7 +36,7 @@ export class Collector {
   readonly answered: Question[] = [];
   readonly dayTotals: DayTotal[] = [];
   private readonly entries = new Map<string, Entry>();
-  private readonly meals = new Map<string, Meal>();
+  private readonly symptomDays = new Set<string>();
   private readonly checkIns = new Map<Day, CheckIn>();
   private readonly stresses = new Map<Day, { level: number; rows: Omit<Skipped, 'reason'>[] }>();
   private readonly skipped: Skipped[] = [];
@@ -104,14 +109,30 @@ export class Collector {
     if (when.approximate) this.notices.add(notices.approximateEvents());
   }
 
-  meal(when: When, foods: string[], { id = '', recalled = false } = {}): void {
-    if (!foods.length) throw new Unplaceable(reasons.noFood());
-    checkEntries((this.found += foods.length));
-    this.dated(when);
-    id ||= this.idFor(`meal|${when.minute}|${plain(foods.join('|'))}`);
-    if (this.meals.has(id)) this.repeats++;
-    else this.meals.set(id, { id, when, foods, recalled });
-    if (when.approximate || recalled) this.notices.add(notices.approximateMeals());
+  /** Made of the foods one by one, as version 0.3.1 listed them. */
+  mealId({ minute }: When, foods: string[]): string {
+    return this.idFor(`meal|${minute}|${plain(foods.join('|'))}`);
+  }
+
+  meal(when: When, id: string, fields: Pick<Meal, 'words'> & Partial<Meal>): void {
+    const { at, offset } = this.dated(when);
+    const approximate = when.approximate || fields.recalled;
+    this.add([validate({ ...fields, type: 'meal', id, at, offset, approximate })]);
+    if (approximate) this.notices.add(notices.approximateMeals());
+  }
+
+  /** One meal, of an app that lists its foods. */
+  foods(when: When, names: string[], id?: string): void {
+    if (!names.length) throw new Unplaceable(reasons.noFood());
+    const isOneFood = names.length === 1 && names.join().includes(',');
+    this.meal(when, id ?? this.mealId(when, names), { words: unescapeXml(listOf(names)), isOneFood });
+  }
+
+  symptom(when: When, fields: Pick<Symptom, 'name'> & Partial<Symptom>): void {
+    const { at, offset, minute, approximate: untimed } = this.dated(when);
+    const id = this.idFor(`symptom|${minute}|${plain(fields.name)}`);
+    this.add([validate({ ...fields, type: 'symptom', id, at, offset, untimed })]);
+    this.symptomDays.add(`${this.dayOf(when)} ${fields.name}`);
   }
 
   dose(when: When, name: string, amount: string, id?: string): void {
@@ -142,6 +163,17 @@ export class Collector {
     return dayOf(when, when.approximate ? 0 : this.profile.settings.dayStartHour);
   }
 
+  /** "No pain" in the morning does not hold for a day that went on to have some. */
+  private standingCheckIns(): Entry[] {
+    return [...this.checkIns.values()].flatMap((checkIn): Entry[] => {
+      const outdone = DAY_LEVELS.filter(
+        (name) => checkIn[name] === 0 && this.symptomDays.has(`${checkIn.day} ${name}`),
+      );
+      for (const name of outdone) checkIn[name] = null;
+      return outdone.length && isBlank(checkIn) ? [] : [[checkIn]];
+    });
+  }
+
   private noteStrayDays(): void {
     const strays = strayDays(this.firstRowOfDay.keys());
     const named = strays
@@ -168,8 +200,7 @@ export class Collector {
     );
     return {
       sources: [...this.sources],
-      entries: [...this.entries.values(), ...[...this.checkIns.values()].map((checkIn): Entry => [checkIn])],
-      meals: [...this.meals.values()],
+      entries: [...this.entries.values(), ...this.standingCheckIns()],
       definitions: this.definitions.made,
       repeats: this.repeats,
       skipped: [...this.skipped, ...alone],

@@ -1,6 +1,7 @@
 import { mergeCheckIns, type CheckIn } from '../../diary/records/checkIn';
 import { withDefaults, type TimedRecord } from '../../diary/records/types';
 import { stepwiseReader, type Diary } from '../../diary/store/diary';
+import { storedParts } from '../../diary/store/mealParts';
 import { changedFields, wasDeleted } from '../../diary/store/revise';
 import type { Version } from '../../diary/store/version';
 import { digest } from '../../hash';
@@ -8,6 +9,7 @@ import { partsOf, type Pause } from '../../job';
 import { addDays } from '../../time/day';
 import { tally, type Tally } from '../../diary/tally';
 import { likelyDoubles } from './doubles';
+import { wholeId } from './ids';
 import type { Entry } from './reading';
 
 const BATCH_ENTRIES = 250;
@@ -38,11 +40,13 @@ function sortOutCheckIn(checkIn: CheckIn, stored: Map<string, Version>): [Standi
   return [wasDeleted(stored.get(added.id)) ? 'deleted' : 'fresh', [added]];
 }
 
-function sortOut(entry: Entry, stored: Map<string, Version>): [Standing, Entry] {
+/** `parts` are those in which version 0.3.1 stored it as a meal. */
+function sortOut(entry: Entry, stored: Map<string, Version>, parts: Version[] = []): [Standing, Entry] {
   const [first] = entry;
   if (first.type === 'checkIn') return sortOutCheckIn(first, stored);
-  if (entry.some(({ id, type }) => type === first.type && stored.get(id)?.body)) return ['present', entry];
-  return [wasDeleted(stored.get(first.id)) ? 'deleted' : 'fresh', entry];
+  const versions = [stored.get(first.id), ...parts];
+  if (versions.some((version) => version?.body)) return ['present', entry];
+  return [versions.some(wasDeleted) ? 'deleted' : 'fresh', entry];
 }
 
 /** Reads a batch at a time, so that saves get in between. */
@@ -54,14 +58,19 @@ export async function compare(diary: Diary, entries: readonly Entry[], pause: Pa
       .flat()
       .flatMap((record) => (record.type === 'checkIn' ? [record.id, beside(record).id] : record.id));
     for (const [id, version] of await reader.versions(ids)) result.stored.set(id, version);
-    for (const [standing, entry] of batch.map((entry) => sortOut(entry, result.stored))) result[standing].push(entry);
+    const eaten = batch.flatMap(([{ type, id }]) => (type === 'meal' || type === 'dose' ? wholeId(id) : []));
+    const parts = await storedParts(reader.database, eaten);
+    for (const entry of batch) {
+      const [standing, sorted] = sortOut(entry, result.stored, parts.get(wholeId(entry[0].id)));
+      result[standing].push(sorted);
+    }
     await pause(progress);
   }
 
   const { span } = tally(result.fresh.flat());
   if (!span) return result;
   const around = await reader.slice({ from: addDays(span.from, -1), to: span.to });
-  const doubles = likelyDoubles(result.fresh, new Set(result.stored.keys()), around);
+  const doubles = likelyDoubles(result.fresh, new Set(result.present.map(([{ id }]) => id)), around);
   return { ...result, fresh: result.fresh.filter((entry) => !doubles.has(entry)), double: [...doubles] };
 }
 

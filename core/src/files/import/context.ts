@@ -1,3 +1,4 @@
+import type { MealContents } from '../../food/meal';
 import type { Job } from '../../job';
 import { dayFromNumber } from '../../time/day';
 import { DAY_MS } from '../../time/moment';
@@ -9,6 +10,8 @@ import { keyOf, type Row, type Table } from './table';
 /** What the reader of a format works with. */
 export interface Context {
   collect: Collector;
+  /** What the catalogue and the user's own foods make of some words. */
+  readFood(words: string): MealContents;
   answersFor(layout: string): Answers;
 }
 

@@ -3,6 +3,16 @@ import { plural, t } from '@lingui/core/macro';
 const MAX_QUOTED = 40;
 const cut = (text: string) => (text.length > MAX_QUOTED ? `${text.slice(0, MAX_QUOTED)}…` : text);
 
+const MOST_LISTED = 12;
+
+function quoted(texts: string[]): string {
+  const listed = texts.slice(0, MOST_LISTED).map((text) => t`“${{ text: cut(text) }}”`);
+  return [...listed, ...(texts.length > MOST_LISTED ? ['…'] : [])].join(', ');
+}
+
+/** What was made of a cell's words. */
+export type WordReading = 'yes' | 'no' | 'note' | 'medicine';
+
 const APP_NAMES = {
   own: 'Gut Diary',
   mySymptoms: 'mySymptoms',
@@ -36,7 +46,7 @@ export const refusals = {
   tooLarge: (megabytes: number) =>
     t`The files hold more than ${megabytes} MB once unpacked, the most that one import takes. Export a shorter period.`,
   tooManyEntries: (count: number) =>
-    t`The files hold more than ${{ thousands: count / 1000 }} thousand entries and foods, the most that one import takes. Export a shorter period.`,
+    t`The files hold more than ${{ thousands: count / 1000 }} thousand entries, the most that one import takes. Export a shorter period.`,
   tooManyRows: (count: number) =>
     t`The files hold more than ${{ thousands: count / 1000 }} thousand rows, the most that one import takes. Export a shorter period.`,
   tooManyCells: (count: number) =>
@@ -50,8 +60,10 @@ export const refusals = {
   empty: (file: string) => t`${file} is empty.`,
   noRows: (file: string) => t`${file} has no rows under its column names.`,
   noDates: (file: string) => t`${file} has no column of dates with a day, month and year, such as 31/01/2026.`,
-  noTypes: (file: string) =>
-    t`${file} has no column of Bristol types (1 to 7), of foods or of stools a day. If it has one, name it “Bristol type”, “Foods” or “Stool count”.`,
+  nothingKnown: (file: string) => t`${file} has no column that is read as stools, foods, symptoms or medicines.`,
+  noFoods: (file: string) =>
+    t`${file} names no foods, only meals or their nutrients. Choose an export that lists each food, such as Cronometer’s “Food & Recipe Entries”.`,
+  noSuchPerson: (file: string, name: string) => t`${file} has no rows of “${{ name: cut(name) }}”.`,
   noSuchColumn: (file: string, number: number) => t`${file} has no column ${number}.`,
   notTimes: (file: string, number: number) => t`Column ${number} of ${file} holds no dates or times.`,
   caraCarePoints: () =>
@@ -67,7 +79,7 @@ export const reasons = {
   badDate: (text: string) => t`“${{ text: cut(text) }}” is not a date`,
   badTime: (text: string) => t`“${{ text: cut(text) }}” is not a time of day`,
   noType: () => t`The stool has no Bristol type`,
-  onlyRatings: () => t`It has no Bristol type, so only its ratings of the day are kept`,
+  onlyRatings: () => t`It has no Bristol type, so only its symptoms are kept`,
   badType: (text: string) => t`“${{ text: cut(text) }}” is not a Bristol type from 1 to 7`,
   noCount: () => t`It has no number of stools`,
   badCount: (text: string) => t`“${{ text: cut(text) }}” is not a number of stools, so the row counts as one at most`,
@@ -78,6 +90,9 @@ export const reasons = {
       : t`A value is out of range (${field})`,
   noRating: (symptom: string) => t`“${{ symptom: cut(symptom) }}” has no rating that can be read`,
   noPlace: (what: string) => t`Gut Diary has no place for “${{ what: cut(what) }}”`,
+  nothing: () => t`It holds nothing that can be read`,
+  noPerson: () => t`It does not say whose it is`,
+  deleted: () => t`It is marked as deleted`,
   noKind: () => t`It has no kind`,
   noFood: () => t`The meal names no food`,
   noMedicine: () => t`It names no medicine`,
@@ -111,9 +126,18 @@ export const notices = {
       other: `Check the year of ${dates} and # more, far from the other dates. Dates are kept as written.`,
     });
   },
-  unusedColumns(names: string[]) {
-    const columns = names.map((name) => t`“${{ column: cut(name) }}”`).join(', ');
-    return t`These columns are not imported: ${columns}.`;
+  unusedColumns: (names: string[]) => t`These columns are not imported: ${{ columns: quoted(names) }}.`,
+  amounts: () => t`Amounts and nutrients are not imported.`,
+  stoolPerColumn: (names: string[]) => t`Each of these columns is read as a stool: ${{ columns: quoted(names) }}.`,
+  noTypes: () => t`Stools with no type count as stools, but in no Bristol figure.`,
+  wordsRead(name: string, reading: WordReading, cells: string[]) {
+    const [column, words] = [cut(name), quoted(cells)];
+    return {
+      yes: t`Under “${column}”, read as yes: ${words}.`,
+      no: t`Under “${column}”, read as none: ${words}.`,
+      note: t`Under “${column}”, kept only as a note: ${words}.`,
+      medicine: t`Under “${column}”, read as a dose: ${words}.`,
+    }[reading];
   },
   unusedSheet: (cause: string) => t`Left out: ${cause}`,
 };

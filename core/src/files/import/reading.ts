@@ -1,19 +1,9 @@
 import type { DiaryRecord } from '../../diary/records/types';
-import type { When } from './cells/when';
 import type { Source } from './messages';
 import type { Question } from './questions';
 
 /** The records that one line of a diary became. They are added together, and the first says what it is. */
 export type Entry = [DiaryRecord, ...DiaryRecord[]];
-
-/** Foods in words. They become records once the user has seen which chips they get. */
-export interface Meal {
-  id: string;
-  when: When;
-  foods: string[];
-  /** Written down beside a symptom, and so after it. */
-  recalled: boolean;
-}
 
 export interface Skipped {
   file: string;
@@ -21,13 +11,16 @@ export interface Skipped {
   reason: string;
 }
 
-/** What a set of files holds. */
-export interface Reading {
-  sources: Source[];
+/** Everything that the files would add to an empty diary. */
+export interface Plan {
   entries: Entry[];
-  meals: Meal[];
   /** The chips and medicines that the entries name and the diary lacks. */
   definitions: DiaryRecord[];
+}
+
+/** What a set of files holds. */
+export interface Reading extends Plan {
+  sources: Source[];
   /** Entries that more than one of the files hold. */
   repeats: number;
   skipped: Skipped[];

@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../time/moment';
 import { plain } from '../table';
+import { anyOf, besides, mentions, remembering, startsWith, type Term } from '../words/match';
 
 export interface Clock {
   sinceMidnight: number;
@@ -13,29 +14,51 @@ const CLOCK =
   /^(\d\d?)(?:[:.h](\d\d)(?:[:.](\d\d)(?:[.,](\d+))?)?)? ?(?:([ap])\.? ?m?\.?|h|hrs?|uhr)?(?: ?(z|utc|gmt)?(?:([+-])(\d\d?)(?::?(\d\d))?)?)$/;
 
 /** "About", the date that a spreadsheet gives to a bare time, and a zone's name, which is too ambiguous to use. */
-const AROUND_CLOCK =
-  /^(~|about|approx\.?|ca?\.|1899-12-3[01]|12\/3[01]\/1899|3[01][/.]12[/.]1899) ?| \((?!.*(\bp\.?m|afternoon|evening|night)).*\)$| (?!gmt|night)[a-z]{2,4}t$/g;
+const AROUND_CLOCK = new RegExp(
+  [
+    `^(~|${anyOf('dateFiller')}\\.?|c\\.|1899-12-3[01]|12/3[01]/1899|3[01][/.]12[/.]1899) ?`,
+    ` \\((?!.*\\b(p\\.m|${anyOf('afternoon', 'evening', 'night')})\\b).*\\)$`,
+    ' (?!gmt|night|nacht)[a-z]{2,4}t$',
+  ].join('|'),
+  'g',
+);
 
-/** The middle of each part of the day. The first four are Bearable's. */
-const PARTS_OF_DAY: [RegExp, number][] = [
-  [/^(pre|early morning)$/, 3],
-  [/^(am|morning)$/, 9],
-  [/^(mid|afternoon|tea ?time)$/, 15],
-  [/^(pm|evening)$/, 20],
-  [/^(all day|noon|midday)$/, 12],
-  [/^(night|bedtime)$/, 22],
-  [/^breakfast/, 8],
-  [/^lunch/, 13],
-  [/^(dinner|supper)/, 19],
+/** The usual hour of each meal, and the middle of each part of the day. */
+const HOURS: [Term, number][] = [
+  ['breakfast', 8],
+  ['lunch', 13],
+  ['afternoonMeal', 17],
+  ['dinner', 19],
+  ['earlyMorning', 3],
+  ['morning', 9],
+  ['noon', 12],
+  ['afternoon', 15],
+  ['evening', 20],
+  ['night', 22],
 ];
+
+export const PARTS_OF_DAY = HOURS.map(([term]) => term);
+export const MEALS: Term[] = ['breakfast', 'lunch', 'afternoonMeal', 'dinner'];
 
 export const NOON: Clock = { sinceMidnight: 12 * HOUR_MS, approximate: true };
 
-export function partOfDay(cell: string): Clock | null {
-  const text = plain(cell);
-  const [, hour] = PARTS_OF_DAY.find(([name]) => name.test(text)) ?? [];
+/** The part of the day that a name such as "Evening snack" speaks of. */
+export const partOfDayIn = remembering((name): Clock | null => {
+  const [, hour] = HOURS.find(([term]) => mentions(name, term)) ?? [];
   return hour ? { sinceMidnight: hour * HOUR_MS, approximate: true } : null;
-}
+});
+
+/** "Lunch", "Evening snack" or "Meal 5", but not "breakfast burrito". */
+export const isLabel = remembering(
+  (text) =>
+    mentions(text, ...PARTS_OF_DAY, 'snack') &&
+    !/\d[:.]\d/.test(text) &&
+    !besides(text, ...PARTS_OF_DAY, 'snack', 'clock'),
+);
+
+/** In the place of a time. */
+export const partOfDay = (cell: string): Clock | null =>
+  isLabel(cell) || startsWith(cell, ...MEALS) ? partOfDayIn(cell) : null;
 
 /** How a spreadsheet stores a time, to the second. */
 export const clockOfFraction = (fraction: number): Clock => ({
@@ -47,7 +70,9 @@ export function parseClock(cell: string): Clock | null {
   const text = plain(cell)
     .replace(/\(([ap]\.?m\.?)\)$/, '$1')
     .replace(AROUND_CLOCK, '')
-    .replace(/^(\d\d?)(\d\d)(?= ?[ap]|$)/, '$1:$2');
+    .replace(/^(\d\d?)(\d\d)(?= ?[ap]|$)/, '$1:$2')
+    // Programs write 8:5 for 08:05. After a dot, one digit may as well be 8.50.
+    .replace(/:(?=\d(?!\d))/g, ':0');
   if (/^0[.,](\d{3,}|5|25|75)$/.test(text)) return clockOfFraction(Number(text.replace(',', '.')));
   const match = CLOCK.exec(text);
   if (!match) return null;

@@ -1,7 +1,7 @@
 import { partsOf, type Job } from '../../../job';
 import { DAY_MS } from '../../../time/moment';
 import type { DateOrder } from '../questions';
-import { plain } from '../table';
+import { anyOf, fold, monthNamed } from '../words/match';
 import { clockOfFraction, parseClock, type Clock } from './clock';
 
 export interface WrittenDate {
@@ -10,15 +10,14 @@ export interface WrittenDate {
   clock: Clock | null;
 }
 
-const MONTHS = ['jan', 'feb', 'm(?:ar|är|rz)', 'apr', 'ma[yi]', 'jun', 'jul', 'aug', 'sep', 'o[ck]t', 'nov', 'de[cz]'];
-const MONTH_NAMES = MONTHS.map((start) => new RegExp(`^${start}`));
-
-const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]* ?/;
+/** "Mar" is Tuesday in "mar, 3 mar 2026", and the month in "Mar 3, 2026". */
+const WEEKDAY = new RegExp(`^${anyOf('weekday')}(?![a-z])[.,]* ?(?! ?\\d\\d?(st|nd|rd|th)?([, ]+\\d|[-/.]\\d+( |$)))`);
+const FILLER = new RegExp(` ${anyOf('dateFiller')} `, 'g');
 const YEAR_FIRST = /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(\D.*)?$/;
 const YEAR_LAST = /^(\d\d?)([-/.]) ?(\d\d?)\2 ?(\d{4}|\d\d)([^\d:].*)?$/;
-const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?(?: of)?[-/. ]*([a-zä]{3,9})[-/., ]*(\d{4}|\d\d)([^\d:.].*)?$/;
-const NAME_THEN_DAY = /^([a-zä]{3,9})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)([^\d:.].*)?$/;
-const BEFORE_CLOCK = /^(?:t|[-,@_ ]*(?:at |um )?)/;
+const DAY_THEN_NAME = /^(\d\d?)(?:st|nd|rd|th)?[-/. ]*([a-z]{3,10})[-/., ]*(\d{4}|\d\d)([^\d:.].*)?$/;
+const NAME_THEN_DAY = /^([a-z]{3,10})[-/. ]*(\d\d?)(?:st|nd|rd|th)?[-/., ]+(\d{4}|\d\d)([^\d:.].*)?$/;
+const BEFORE_CLOCK = /^(?:t|[-,@ ]*)/;
 
 /** Days since 1899, as a spreadsheet shows a date that has lost its format: from 1995 to 2050. */
 const SERIAL = /^(3[5-9]|4\d|5[0-4])\d{3}([.,]\d+)?$/;
@@ -35,9 +34,7 @@ function dateOf(yearText: string, month: number, day: number, rest = ''): Writte
   return isReal && (clock || !rest) ? { midnight, clock } : null;
 }
 
-const monthNamed = (name: string) => MONTH_NAMES.findIndex((month) => month.test(name)) + 1;
-
-const tidy = (cell: string) => plain(cell).replace(WEEKDAY, '').replace(/ {2,}/g, ' ');
+const tidy = (cell: string) => fold(cell).replace(WEEKDAY, '').replace(FILLER, ' ').replace(/ {2,}/g, ' ');
 
 /** A date with or without a time. `order` matters only for dates such as 03/04/2026. */
 export function parseDate(cell: string, order: DateOrder): WrittenDate | null {

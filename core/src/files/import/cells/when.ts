@@ -1,4 +1,4 @@
-import { localMoment, MINUTE_MS, offsetAtClock, type Moment } from '../../../time/moment';
+import { DAY_MS, localMoment, MINUTE_MS, offsetAtClock, type Moment } from '../../../time/moment';
 import { reasons } from '../messages';
 import { Unplaceable } from '../problems';
 import type { DateOrder } from '../questions';
@@ -18,6 +18,10 @@ export function whenAt({ midnight }: WrittenDate, { sinceMidnight, offset, appro
   const minute = Math.floor(reading / MINUTE_MS) - (offset ?? 0);
   return { at: reading - east * MINUTE_MS, offset: east, approximate, minute };
 }
+
+/** Nothing is known of it but its day. */
+export const isWholeDay = ({ approximate, minute }: When): boolean =>
+  approximate && (minute * MINUTE_MS) % DAY_MS === NOON.sinceMidnight;
 
 /** For a file that gives all its times in UTC, and so does not say what the clock showed. */
 export const inDeviceZone = (when: When): When => ({ ...when, ...localMoment(when.at) });

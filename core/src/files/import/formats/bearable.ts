@@ -1,12 +1,10 @@
 import type { Job } from '../../../job';
-import { chipsFor } from '../../../food/chipsFor';
-import { parseBristol, parseNumber, parseSeverity } from '../cells/values';
+import { parseBristol, parseNumber, parseSeverity, splitList } from '../cells/values';
 import { readWhen, type When } from '../cells/when';
-import type { Collector } from '../collector';
 import { settleDateOrder, type Context } from '../context';
 import { notes, reasons } from '../messages';
 import { keyOf, plain, withColumns, type NamedTable, type Table } from '../table';
-import { detailsOf, rate, splitList } from './symptoms';
+import { detailsOf, rate } from './symptoms';
 
 const WORST_RATING = 4;
 
@@ -23,7 +21,7 @@ function splitBracket(detail: string): [name: string, bracket: string] {
 }
 
 /** Factors look like "Caffeine" or "☕ Caffeine - Little". */
-function readFactors(collect: Collector, when: When, category: string, detail: string): void {
+function readFactors({ collect, readFood }: Context, when: When, category: string, detail: string): void {
   const foods: string[] = [];
   let isPlaced = false;
   for (const factor of splitList(detail, '|')) {
@@ -34,10 +32,10 @@ function readFactors(collect: Collector, when: When, category: string, detail: s
     if (stress !== null) rate(collect, when, { name, share: stress });
     if (isPeriod) collect.checkIn(when, { period: true });
     isPlaced ||= isPeriod || stress !== null;
-    const isFood = /food|nutrition/i.test(category) ? chipsFor(name)?.length : FOOD_FACTOR.test(name);
+    const isFood = /food|nutrition/i.test(category) ? readFood(name).chips.length : FOOD_FACTOR.test(name);
     if (isFood && !isNone && !/^(no|low|less)\b/i.test(name)) foods.push(name);
   }
-  if (foods.length) collect.meal(when, foods);
+  if (foods.length) collect.foods(when, foods);
   else if (!isPlaced) collect.skip(reasons.noPlace(category));
 }
 
@@ -68,12 +66,12 @@ export function* readBearable(table: NamedTable, context: Context): Job<void> {
     } else if (kind === 'fooddiary' || kind === 'nutrition') {
       keepNote();
       const foods = splitList(detail, /\||(?:^|[.,;\s])(?:meals?|snacks?|drinks?|breakfast|lunch|dinner):/i);
-      collect.meal(when(), foods);
+      collect.foods(when(), foods);
     } else if (kind.startsWith('med') && !kind.startsWith('meditat')) {
       const [name, unit] = splitBracket(detail);
       collect.dose(when(), name, rating && `${rating} ${unit}`.trim());
       keepNote();
-    } else if (!rating && detail && !kind.startsWith('gratitude')) readFactors(collect, when(), category, detail);
+    } else if (!rating && detail && !kind.startsWith('gratitude')) readFactors(context, when(), category, detail);
     else collect.skip(category ? reasons.noPlace(category) : reasons.noKind());
   });
 }

@@ -1,13 +1,14 @@
 import { stage, type Job } from '../../../job';
-import { parseNumber } from '../cells/values';
+import { parseNumber, splitList } from '../cells/values';
 import { inDeviceZone, readDate, whenAt, type When } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
 import { derivedId } from '../ids';
+import { gradeOf } from '../levels';
 import { notices, reasons, refusals } from '../messages';
 import { Refusal, Unplaceable } from '../problems';
 import type { DateOrder } from '../questions';
 import { keyOf, withColumns, type NamedTable, type Table } from '../table';
-import { detailsOf, gradeOf, rate, splitList, symptomNamed } from './symptoms';
+import { detailsOf, rate, symptomNamed } from './symptoms';
 
 const ID = 'realmIdString';
 const TIME = 'timestampTracking';
@@ -85,7 +86,7 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
         }
         case 'food': {
           const foods = [...(meals.get(cell(row, ID)) ?? []), ...splitList(note, '\n')];
-          return foods.length || hasMeals ? collect.meal(when, foods, { id }) : collect.skip(reasons.mealsMissing());
+          return foods.length || hasMeals ? collect.foods(when, foods, id) : collect.skip(reasons.mealsMissing());
         }
         case 'bloating': {
           const hasGas = tags.some((tag) => symptomNamed(tag) === 'gas');
@@ -102,7 +103,9 @@ export function* readCaraCare(tables: NamedTable[], context: Context): Job<void>
         case 'period':
           return collect.checkIn(when, { period: value !== 0, note });
         default:
-          return type ? rate(collect, when, { name: type, share, note }) : collect.skip(reasons.noKind());
+          // Its other types, such as mood, sleep and skin, rate something that may be good or bad.
+          if (symptomNamed(type)) return rate(collect, when, { name: type, share, note });
+          return collect.skip(type ? reasons.noPlace(type) : reasons.noKind());
       }
     });
     yield* stage(0.3, 1, rows);

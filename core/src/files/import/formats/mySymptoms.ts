@@ -1,7 +1,7 @@
 import type { Job } from '../../../job';
 import { parseClock } from '../cells/clock';
 import { dateOrderOf, parseEitherOrder } from '../cells/date';
-import { parseNumber, readBristol } from '../cells/values';
+import { parseDuration, parseNumber, readBristol } from '../cells/values';
 import { readWhen } from '../cells/when';
 import type { Context } from '../context';
 import { notes, notices, reasons } from '../messages';
@@ -34,9 +34,10 @@ interface Item {
   name: string;
   amount: string;
   intensity: string;
+  minutes?: number | null;
 }
 
-/** An amount or an intensity belongs to the item before it. Notes come last. */
+/** An amount, an intensity or a duration belongs to the item before it. Notes come last. */
 function itemsOf(cells: string[]): { items: Item[]; note: string } {
   // A spreadsheet program that saves the file again leaves the quotation marks in the cells.
   const texts = cells.map((cell) => cell.replace(/^"|"$/g, '').trim()).filter(Boolean);
@@ -44,12 +45,13 @@ function itemsOf(cells: string[]): { items: Item[]; note: string } {
   const note = noteAt < 0 ? '' : texts.splice(noteAt).join(', ').slice('notes:'.length).trim();
   const items: Item[] = [];
   for (const text of texts) {
-    const [, amount, intensity, duration] = /^(?:\[(.*)\]|intensity:(.*)|(duration:.*))$/i.exec(text) ?? [];
-    const isName = amount === undefined && intensity === undefined && !duration;
+    const [, amount, intensity, duration] = /^(?:\[(.*)\]|intensity:(.*)|duration:(.*))$/i.exec(text) ?? [];
+    const isName = amount === undefined && intensity === undefined && duration === undefined;
     if (isName || !items.length) items.push({ name: isName ? text : '', amount: '', intensity: '' });
     const item = items.at(-1);
     if (item && amount) item.amount = amount.trim();
     if (item && intensity) item.intensity = intensity.trim();
+    if (item && duration) item.minutes = parseDuration(duration.trim());
   }
   return { items, note };
 }
@@ -78,13 +80,13 @@ export function* readMySymptoms(table: Table, { collect, answersFor }: Context):
       collect.event(when, { kind: 'bowel', bristol: readBristol(stool?.intensity ?? ''), ...details });
       collect.notices.add(notices.intensityAsType());
     } else if (kind === 'symptom' && items.length) {
-      for (const item of items) rate(collect, when, { name: item.name, share: shareOf(item) });
-      keepNote();
+      for (const [index, item] of items.entries())
+        rate(collect, when, { ...item, share: shareOf(item), note: index ? '' : note });
     } else if (kind === 'stress') {
       rate(collect, when, { name: category, share: items.map(shareOf).find((share) => share !== null) ?? null, note });
     } else if (MEALS.includes(kind)) {
       keepNote();
-      collect.meal(when, items.map(({ name }) => name).filter(Boolean));
+      collect.foods(when, items.map(({ name }) => name).filter(Boolean));
     } else if (MEDICINES.includes(kind) && items.length) {
       for (const { name, amount } of items) collect.dose(when, name, amount);
       keepNote();

@@ -7,6 +7,7 @@ import { rulesOf, validate, type DiaryRecord, type Draft, type RecordType } from
 import { FIELDS, KINDS, NO_FOODS, unguardText } from './ownColumns';
 import { partsOf, stage, type Job } from '../../../job';
 import { dayOf } from '../../../time/day';
+import { splitList } from '../cells/values';
 import { exactly, readWhen, type When } from '../cells/when';
 import type { EventFields } from '../collector';
 import { settleDateOrder, type Context } from '../context';
@@ -15,7 +16,6 @@ import { Unplaceable } from '../problems';
 import type { Entry } from '../reading';
 import { keyOf, plain, withColumns, type NamedTable, type Row, type Table } from '../table';
 import { withSelectedFoods, type LoggedEvent } from './selectedFoods';
-import { splitList } from './symptoms';
 
 type Fields = Record<string, unknown>;
 
@@ -74,6 +74,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   }
 
   const foodsOf = (row: Row) => splitList(unguardText(cell(row, 'foods')), '|');
+  const isOnlyWords = (row: Row) => cell(row, 'words') && !cell(row, 'foods') && !cell(row, 'more');
   const chipNamed = (name: string) => definitions.chip(name.slice(0, CHIP_LABEL_LIMIT).trim());
   const build = (type: RecordType, id: string, fields: Fields) => validate(upgraded({ ...fields, type, id } as Draft));
 
@@ -104,7 +105,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
 
   function readRow(row: Row): void {
     const kind = keyOf(cell(row, 'kind'));
-    const type = TYPES.get(kind);
+    const type = TYPES.get(kind === 'food' && isOnlyWords(row) ? 'meal' : kind);
     if (!type) return collect.skip(cell(row, 'kind') ? reasons.noPlace(cell(row, 'kind')) : reasons.noKind());
     const fields = fieldsOf(row, type);
     const ownId = ownIdOf(row);
@@ -112,14 +113,17 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
     const add = (record: DiaryRecord): void => collect.add([record] satisfies Entry);
     const name = unguardText(cell(row, 'name'));
 
+    if (type === 'meal' && !(fields.words ||= foodsOf(row).join(', '))) throw new Unplaceable(reasons.noFood());
+    if ((type === 'meal' || type === 'consumption') && cell(row, 'note')) {
+      const about = cell(row, 'foods') || unguardText(cell(row, 'words'));
+      collect.checkIn(when(), { note: notes.labelled(about, unguardText(cell(row, 'note'))) });
+    }
+
     switch (type) {
       case 'event':
         return readEvent(row, exactly(when()), ownId, { ...fields, kind: kind as EventFields['kind'] });
       case 'consumption':
-        readFood(row, when(), ownId, fields);
-        if (cell(row, 'note'))
-          collect.checkIn(when(), { note: notes.labelled(cell(row, 'foods'), unguardText(cell(row, 'note'))) });
-        return;
+        return readFood(row, when(), ownId, fields);
       case 'checkIn':
         return collect.checkIn({ ...when(), approximate: true }, fields as Partial<CheckIn>);
       case 'dose': {
@@ -131,7 +135,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
         const { place } = rulesOf(type);
         if (place === 'moment') {
           const { at, offset, minute, approximate } = when();
-          const id = ownId || collect.idFor(`${type}|${minute}|${plain(cell(row, 'words') || name)}`);
+          const id = ownId || collect.idFor(`${type}|${minute}|${plain(String(fields.words ?? name))}`);
           return add(build(type, id, { approximate, untimed: approximate, ...fields, at, offset }));
         }
         const day = place === 'day' ? dayOf(when(), 0) : '';

@@ -1,70 +1,67 @@
-import type { When } from '../cells/when';
+import { SYMPTOM_NAME_LIMIT, type BuiltInSymptom } from '../../../diary/records/symptom';
+import { isWholeDay, type When } from '../cells/when';
 import type { Collector, EventFields } from '../collector';
+import { dayLevelOf, gradeOf, isDayLevel, severityOf, stressOf } from '../levels';
 import { notes, reasons } from '../messages';
-import { plain } from '../table';
+import { is, mentions, remembering, startsWith, type Term } from '../words/match';
 
-export type Symptom = 'gas' | 'bloating' | 'nausea' | 'pain' | 'stress';
+/** An `other` symptom is kept under the name that the file gives it. */
+export type Rated = BuiltInSymptom | 'gas' | 'stress' | 'other';
 
-const NAMES: [Symptom, RegExp][] = [
-  ['gas', /\b(gas|gassy|gassiness|wind|flatulence|flatus|fart(s|ing)?)\b(?! pain)/],
-  ['bloating', /bloat|distension|distention/],
-  ['nausea', /nause/],
-  ['stress', /^stress/],
-  [
-    'pain',
-    /^(pain|cramps?|cramping)$|(abdom|stomach|belly|tummy|gut|bowel|intestin|gas\b).*(pain|cramp|ache|discomfort)|(pain|cramp).*(abdom|stomach)/,
-  ],
-];
-
-export function symptomNamed(name: string): Symptom | undefined {
-  const text = plain(name);
+export const symptomNamed = remembering((name): Rated | undefined => {
   // Wind that is trapped, or comes up, is not the gas that the diary counts.
-  if (/trapped (wind|gas)/.test(text)) return 'bloating';
-  return /burp|belch/.test(text) ? undefined : NAMES.find(([, pattern]) => pattern.test(text))?.[0];
-}
-
-/** From none (0) to severe (3). */
-export const gradeOf = (share: number): number => Math.ceil(share * 3);
-
-export const stressOf = (share: number): number => Math.round(share * 4);
+  if (mentions(name, 'burping')) return 'other';
+  if (mentions(name, 'bloating')) return 'bloating';
+  if (is(name, 'pain') || (mentions(name, 'belly') && mentions(name, 'ache'))) return 'pain';
+  if (startsWith(name, 'stress')) return 'stress';
+  const named = (['gas', 'nausea', 'heartburn', 'vomiting', 'tiredness'] as const).find((it) => mentions(name, it));
+  return named ?? (mentions(name, 'otherSymptom') ? 'other' : undefined);
+});
 
 export interface Rating {
   name: string;
-  /** Of the source's worst, from 0 to 1. Null where the source gives none. */
+  /** Of the source's worst, from 0 to 1. Null where the source says only that it happened. */
   share: number | null;
+  minutes?: number | null;
   note?: string;
 }
 
-/** Puts a rated symptom where the diary keeps it, or lists it. */
-export function rate(collect: Collector, when: When, { name, share, note = '' }: Rating): void {
-  const symptom = symptomNamed(name);
-  if (!symptom) return collect.skip(reasons.noPlace(name));
-  if (symptom === 'gas' && share !== 0)
-    return collect.event(when, { kind: 'gas', gasIntensity: share && gradeOf(share), note });
-  if (share === null) return collect.skip(reasons.noRating(name));
-  if (note) collect.checkIn(when, { note: notes.labelled(name, note) });
-  if (symptom === 'gas') collect.skip(reasons.noPlace(notes.labelled(name, '0')));
-  else if (symptom === 'stress') collect.stress(when, stressOf(share));
-  else collect.checkIn(when, { [symptom]: symptom === 'pain' ? Math.round(share * 10) : gradeOf(share) });
+/** Puts a symptom where the diary keeps it. A check-in takes what is said of a whole day, and a "none". */
+export function rate(collect: Collector, when: When, { name, share, minutes, note = '' }: Rating): void {
+  const symptom = symptomNamed(name) ?? 'other';
+  if (!name || (symptom === 'stress' && share === null)) return collect.skip(reasons.noRating(name));
+  const isOfDay = share !== null && (share === 0 || symptom === 'stress' || (isDayLevel(symptom) && isWholeDay(when)));
+  if (isOfDay) {
+    if (note) collect.checkIn(when, { note: notes.labelled(name, note) });
+    if (symptom === 'stress') collect.stress(when, stressOf(share));
+    else if (isDayLevel(symptom)) collect.checkIn(when, { [symptom]: dayLevelOf(symptom, share) });
+  } else if (symptom === 'gas') collect.event(when, { kind: 'gas', gasIntensity: share && gradeOf(share), note });
+  else {
+    const stored = symptom === 'other' ? name.slice(0, SYMPTOM_NAME_LIMIT) : symptom;
+    collect.symptom(when, { name: stored, severity: share && severityOf(share), minutes, note });
+  }
 }
 
-export type Detail =
-  'urgency' | 'pain' | 'blood' | 'black' | 'mucus' | 'night' | 'straining' | 'incomplete' | 'accident';
+const DETAILS = {
+  urgency: 'urgency',
+  pain: 'painful',
+  blood: 'blood',
+  black: 'black',
+  mucus: 'mucus',
+  night: 'nocturnal',
+  straining: 'straining',
+  incomplete: 'incomplete',
+  accident: 'accident',
+} satisfies Record<string, Term>;
 
-const DETAILS: [Detail, RegExp][] = [
-  ['urgency', /^(very )?urgen(t|cy)\b/],
-  ['pain', /^pain(ful)?\b/],
-  ['blood', /^(blood|bloody|bleeding)\b(?! (pressure|sugar|glucose|test))/],
-  ['black', /^(black|tarry)( stool)?$/],
-  ['mucus', /^(mucus|mucous|slimy)\b/],
-  ['night', /^(nocturnal|woke (me|up))\b/],
-  ['straining', /^strain(ed|ing)?\b/],
-  ['incomplete', /^(incomplete|partial evacuation)\b/],
-  ['accident', /^(accident|incontinence)\b/],
-];
+export type Detail = keyof typeof DETAILS;
 
-export const detailNamed = (name: string): Detail | undefined =>
-  DETAILS.find(([, pattern]) => pattern.test(plain(name)))?.[0];
+export const detailNamed = remembering((name): Detail | undefined => {
+  if (mentions(name, 'notASymptom')) return undefined;
+  // "Black coffee" is no black stool.
+  const named = (detail: Detail) => (detail === 'black' ? is : startsWith)(name, DETAILS[detail]);
+  return (Object.keys(DETAILS) as Detail[]).find(named);
+});
 
 export const withDetail = (detail: Detail): Partial<EventFields> => ({
   [detail]: detail === 'blood' ? 'ungraded' : true,
@@ -79,9 +76,3 @@ export function detailsOf(tags: string[], note: string): Partial<EventFields> {
     ...details,
   ) as Partial<EventFields>;
 }
-
-export const splitList = (cell: string, separator: string | RegExp): string[] =>
-  cell
-    .split(separator)
-    .map((item) => item.trim())
-    .filter(Boolean);

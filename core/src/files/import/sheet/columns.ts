@@ -1,15 +1,12 @@
 import { parseEitherOrder } from '../cells/date';
 import { isBlank, parseBristol } from '../cells/values';
 import type { ColumnOption } from '../questions';
-import { HEADER_SEARCH_ROWS, plain, type Row, type Table } from '../table';
-import { roleOf, roleWith, type Role } from './roles';
+import { HEADER_SEARCH_ROWS, type Row, type Table } from '../table';
+import { mentions } from '../words/match';
+import { roleOf, type Role } from './roles';
 
-const SAMPLE_ROWS = 200;
+export const SAMPLE_ROWS = 200;
 const MAX_COLUMNS = 200;
-
-export const TIME_NAME = /date|day|time|when|hour|datum|zeit|tag\b/;
-export const BRISTOL_NAME = /bristol|\bbs[fc]?s\b/;
-export const STOOL_NAME = /\b(type?|tipo)\b|stool|stuhl|poo|\bbm\b|bowel|consistenc|konsistenz|\bform\b/;
 
 export interface Column extends ColumnOption {
   index: number;
@@ -18,8 +15,15 @@ export interface Column extends ColumnOption {
   sample: string[];
 }
 
-export const isNamed = (column: Column, pattern: RegExp): boolean =>
-  pattern.test(plain(column.name).replace(/_/g, ' '));
+export function cellOf(row: Row, column: Column | null | undefined): string {
+  const cell = (column && row.cells[column.index]) ?? '';
+  return isBlank(cell) ? '' : cell;
+}
+
+export const withRole = <C extends Column>(columns: C[], role: Role['is']): C | undefined =>
+  columns.find((column) => column.role?.is === role);
+
+export const optionOf = ({ number, name, examples }: Column): ColumnOption => ({ number, name, examples });
 
 export function mostly({ sample }: Column, test: (cell: string) => unknown): boolean {
   // Most columns repeat a few values, and are settled by half of their sample.
@@ -34,22 +38,25 @@ export function mostly({ sample }: Column, test: (cell: string) => unknown): boo
 
 const isDated = ({ cells }: Row) => cells.some((cell) => parseEitherOrder(cell));
 
+const isKnown = (name: string) => roleOf(name) || mentions(name, 'when', 'bristol', 'type', 'stool', 'stools');
+
 /** Of the rows with no date near the top, the one that looks most like column names. */
 export function splitHeader({ rows }: Table): { header: Row | null; rows: Row[] } {
-  const isKnown = (name: string) =>
-    roleOf(name) || [TIME_NAME, BRISTOL_NAME, STOOL_NAME].some((it) => it.test(plain(name)));
   let [start, best] = [-1, 1];
   for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
-    const filled = row.cells.filter(Boolean);
+    const filled = row.cells.filter(Boolean).slice(0, MAX_COLUMNS);
     // Export details can hold a date too, but never beside a type.
     if (isDated(row) && filled.some((cell) => parseBristol(cell))) break;
     const score = isDated(row) ? 0 : filled.length + filled.filter(isKnown).length;
     if (isDated(row) && start >= 0 && filled.length > 2) break;
-    if (filled.length > 1 && score > best) [start, best] = [index, score];
+    // A list of times has one name above it.
+    const isWide = filled.length > 1 || (start < 0 && rows.slice(0, SAMPLE_ROWS).every(({ cells }) => !cells[1]));
+    if (isWide && score > best) [start, best] = [index, score];
   }
   return { header: rows[start] ?? null, rows: rows.slice(start + 1) };
 }
 
+/** With the roles that their names suggest. */
 export function columnsOf(header: Row | null, rows: Row[]): Column[] {
   const width = Math.max(header?.cells.length ?? 0, ...rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells.length));
   const columns: Column[] = [];
@@ -60,9 +67,8 @@ export function columnsOf(header: Row | null, rows: Row[]): Column[] {
       if (cell && !isBlank(cell)) sample.push(cell);
     }
     const name = header?.cells[index] ?? '';
-    const number = index + 1;
-    const role = roleWith(name, sample);
-    columns.push({ index, number, name, role, sample, examples: sample.slice(0, 3) });
+    const examples = [...new Set(sample)].slice(0, 3);
+    columns.push({ index, number: index + 1, name, role: roleOf(name), sample, examples });
   }
   return columns;
 }

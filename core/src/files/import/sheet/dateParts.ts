@@ -3,17 +3,18 @@ import { partsOf, type Job } from '../../../job';
 import { parseEitherOrder } from '../cells/date';
 import { parseNumber } from '../cells/values';
 import { plain, type Row } from '../table';
-import { isNamed, mostly, type Column } from './columns';
+import { is } from '../words/match';
+import { mostly, type Column } from './columns';
 
 const STEP_ROWS = 500;
 
-const PARTS = {
-  year: [/^(year|yr|yy(yy)?|jahr)$/, /^(\d\d){1,2}$/],
-  month: [/^(month|mon?|mm|monat)$/, /^(\d\d?|[a-zä]{3,9}\.?)$/],
-  day: [/^(day( of (the )?month)?|date|dd|tag)$/, /^\d\d?(st|nd|rd|th)?$/],
-  hour: [/^(hour|hh|stunde)$/, /^\d\d?$/],
-  minute: [/^(minute|min)s?$/, /^\d\d?$/],
-} as const;
+const PARTS = [
+  ['year', /^(\d\d){1,2}$/],
+  ['month', /^(\d\d?|\p{L}{3,10}\.?)$/u],
+  ['day', /^\d\d?(st|nd|rd|th)?$/],
+  ['hour', /^\d\d?$/],
+  ['minute', /^\d\d?$/],
+] as const;
 
 const whole = (cell = '') => String(parseNumber(cell) ?? plain(cell));
 
@@ -39,8 +40,8 @@ function datesInTurn() {
 
 /** The rows with each whole date in the column of its day, and each time in that of its hour. Null for other sheets. */
 export function* withWholeDates(rows: readonly Row[], columns: Column[]): Job<Row[] | null> {
-  const [year, month, day, hour, minute] = Object.values(PARTS).map(
-    ([name, value]) => columns.find((it) => isNamed(it, name) && mostly(it, (cell) => value.test(whole(cell))))?.index,
+  const [year, month, day, hour, minute] = PARTS.map(
+    ([term, value]) => columns.find((it) => is(it.name, term) && mostly(it, (cell) => value.test(whole(cell))))?.index,
   );
   if (year === undefined || month === undefined || day === undefined) return null;
 

@@ -6,45 +6,18 @@ import type { Collector } from '../collector';
 import type { DayTotal } from '../dayTotals';
 import { notices, reasons } from '../messages';
 import { plain } from '../table';
-import { isNamed, mostly, type Column } from './columns';
+import { anyOf } from '../words/match';
+import type { Column } from './columns';
 
 const MOST_A_DAY = 50;
 const STEP_DAYS = 20;
 
-const STOOL = '(stool|poop?|bm|(bowel )?movement|(toilet |bathroom )?(visit|trip))';
-const HOW_MANY = '(count|frequency|freq|times|how many( times)?|anzahl|häufigkeit)';
+const TIMES = new RegExp(`^x ?|[ -]?(x|time|${anyOf('howMany')})$`);
 
-/** "BMs", "Stool count" or "No. of stools", but not "Stool #", which numbers the rows. */
-const COUNT_NAMES = [
-  `((number|no|num|#|how many|count|frequency)( of)? )?(${STOOL}'?s|bm|times|stuhlgänge)`,
-  `(${STOOL}s? )?${HOW_MANY}`,
-].map((name) => new RegExp(`^(daily |total )?${name}( ?(per|a|/) ?day| today)?$`));
-
-function parseCount(cell: string): number | null {
-  const count = meansNoStool(cell) ? 0 : parseNumber(plain(cell).replace(/^x ?| ?(x|times?)$/, ''));
+export function parseCount(cell: string): number | null {
+  const count = meansNoStool(cell) ? 0 : parseNumber(plain(cell).replace(TIMES, ''));
   return count !== null && Number.isInteger(count) && count >= 0 && count <= MOST_A_DAY ? count : null;
 }
-
-/** It goes up, or down, by one on most rows: some may have been deleted or mistyped, and it may start again. */
-function isRunningTotal({ sample }: Column): boolean {
-  const steps = sample.slice(1).map((cell, above) => Number(cell) - Number(sample[above]));
-  const shareOf = (size: number) => steps.filter((step) => step === size).length / steps.length;
-  return steps.length > 3 && Math.max(shareOf(1), shareOf(-1)) > 0.75;
-}
-
-export function countColumn(columns: Column[]): Column | null {
-  const counts = (column: Column) => mostly(column, (cell) => parseCount(cell) !== null) && !isRunningTotal(column);
-  const isCount = ({ name }: Column) => {
-    const words = plain(name)
-      .replace(/_/g, ' ')
-      .replace(/[.?:]| ?\(.*\)/g, '');
-    return COUNT_NAMES.some((pattern) => pattern.test(words));
-  };
-  return columns.find((column) => !column.role && isCount(column) && counts(column)) ?? null;
-}
-
-/** "BMs", where "Count" or "Times" could be of anything. */
-export const namesStools = (column: Column): boolean => isNamed(column, new RegExp(`${STOOL}|stuhl`));
 
 /** Where no row has a type, a day's rows add up unless they always repeat its total or number its stools. */
 function rowsAddUp(days: DayTotal[][]): boolean {
