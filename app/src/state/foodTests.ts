@@ -1,13 +1,14 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { verdictLabel } from '@gut-diary/core/evidence/foodTests/messages';
+import { verdictWords } from '@gut-diary/core/evidence/foodTests/messages';
 import { endedTests, hasEnded, latestTests, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
 import { sealTests, unsealedTests } from '@gut-diary/core/evidence/foodTests/sealed';
 import { judge, type Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
 import { analysisRange } from '@gut-diary/core/evidence/triggers/result';
 import { runJob, type Job } from '@gut-diary/core/job';
+import { formatDate } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import { useEffect, useMemo, useState } from 'react';
-import { foodTestLinks } from '@/text/foodTestCard';
 import { useToday } from './clock';
 import { useDiary, useProfile } from './diary';
 import { pauseForScreen } from './pause';
@@ -64,12 +65,12 @@ export function useFoodTestNotes(): Map<string, string> {
   return new Map(
     [...latest].flatMap(([chipId, test]) => {
       const verdict = verdicts?.get(test.id);
-      if (!hasEnded(test, today)) return [[chipId, foodTestLinks.note(foodTestLinks.underWay)]];
+      if (!hasEnded(test, today)) return [[chipId, t`Food test: under way`]];
       if (!verdict) return [];
       // The list does not reach back that far, and people change.
       const isOld = test.startDay < analysisRange(today).from;
-      const label = verdictLabel(verdict);
-      return [[chipId, isOld ? foodTestLinks.oldNote(label, test.startDay) : foodTestLinks.note(label)]];
+      const [result, date] = [verdictWords(verdict), formatDate(test.startDay)];
+      return [[chipId, isOld ? t`Food test of ${date}: ${result}` : t`Food test: ${result}`]];
     }),
   );
 }
@@ -80,7 +81,7 @@ export function useFoodTestLink(): (chipId: string) => { label: string; href: st
   return (chipId) => {
     const test = latest.get(chipId);
     return test
-      ? { label: foodTestLinks.see, href: `/food-test/${encodeURIComponent(test.id)}` }
-      : { label: foodTestLinks.start, href: `/food-test/new?chip=${encodeURIComponent(chipId)}` };
+      ? { label: t`See the food test`, href: `/food-test/${encodeURIComponent(test.id)}` }
+      : { label: t`Test this food`, href: `/food-test/new?chip=${encodeURIComponent(chipId)}` };
   };
 }

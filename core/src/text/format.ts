@@ -100,6 +100,8 @@ export const formatTenths = numbers({ minimumFractionDigits: 1, maximumFractionD
 /** Always two decimals. */
 export const formatDecimal = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
+export const formatThousandths = numbers({ minimumFractionDigits: 3, maximumFractionDigits: 3 });
+
 /** +0.31, −0.05 or 0.00 */
 export function formatSigned(value: number): string {
   const size = formatDecimal(Math.abs(value));

@@ -1,5 +1,7 @@
 import { chipName, offeredChips, type Chip as Food } from '@gut-diary/core/diary/records/chip';
+import { testedFood } from '@gut-diary/core/evidence/foodTests/messages';
 import { openTests } from '@gut-diary/core/evidence/foodTests/plan';
+import { t } from '@lingui/core/macro';
 import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
@@ -7,8 +9,7 @@ import { newId } from '@/platform/random';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useInsightsAccess } from '@/state/entitlement';
-import { entryText } from '@/text/entry';
-import { foodTest as text } from '@/text/foodTest';
+import { foodLabel } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
@@ -17,6 +18,8 @@ import { EmptyState } from '@/ui/States';
 import { pathOf } from './links';
 import { PlanStep } from './PlanStep';
 import { SafetyStep } from './SafetyStep';
+
+const stillOpen = (food: string) => t`Your test of ${food} is still open. Finish or stop it first.`;
 
 export function NewTestScreen({ chipId }: { chipId?: string }) {
   const { chips, foodTests } = useProfile();
@@ -29,9 +32,9 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
   if (open?.id === testId) return <Redirect href={pathOf(open)} />;
   if (open)
     return (
-      <Screen title={text.pick.title}>
-        <EmptyState icon={FlaskConical} title={text.busy.title} text={text.busy.text(open.food)}>
-          <Button label={text.busy.action} onPress={() => router.replace(pathOf(open))} />
+      <Screen title={t`New food test`}>
+        <EmptyState icon={FlaskConical} title={t`One test at a time`} text={stillOpen(testedFood(open))}>
+          <Button label={t`Open that test`} onPress={() => router.replace(pathOf(open))} />
         </EmptyState>
       </Screen>
     );
@@ -39,15 +42,11 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
   // Answers given for one food, or under one name, must never carry over to another.
   if (chip) return <Steps key={`${chip.id} ${chipName(chip)}`} chip={chip} testId={testId} />;
   return (
-    <Screen title={text.pick.title}>
-      <Section title={text.pick.question}>
-        <ChipGroup label={text.pick.question}>
+    <Screen title={t`New food test`}>
+      <Section title={t`Which food do you suspect?`}>
+        <ChipGroup label={t`Which food do you suspect?`}>
           {offeredChips(chips).map((food) => (
-            <Chip
-              key={food.id}
-              label={entryText.chip(chipName(food))}
-              onPress={() => router.setParams({ chip: food.id })}
-            />
+            <Chip key={food.id} label={foodLabel(food)} onPress={() => router.setParams({ chip: food.id })} />
           ))}
         </ChipGroup>
       </Section>
@@ -57,18 +56,25 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
 
 function Locked() {
   const { trial, startTrial } = useInsightsAccess();
-  const { locked } = text;
-  const toPaywall = () => router.navigate('/paywall?feature=insights');
+  const toPaywall = () => router.navigate('/paywall?feature=foodTests');
   return (
-    <Screen title={text.pick.title}>
+    <Screen title={t`New food test`}>
       {trial.status === 'unused' ? (
-        <EmptyState icon={FlaskConical} title={locked.trialTitle} text={locked.trial}>
-          <Button large label={locked.startTrial} onPress={startTrial} />
-          <Button kind="quiet" label={locked.action} onPress={toPaywall} />
+        <EmptyState
+          icon={FlaskConical}
+          title={t`Try a food test free`}
+          text={t`Start it within the 7-day trial, and you can finish it afterwards. The trial comes once, and covers Insights too. Nothing is charged when it ends.`}
+        >
+          <Button large label={t`Start 7-day trial`} onPress={startTrial} />
+          <Button kind="quiet" label={t`See Premium`} onPress={toPaywall} />
         </EmptyState>
       ) : (
-        <EmptyState icon={FlaskConical} title={locked.title} text={locked.text}>
-          <Button label={locked.action} onPress={toPaywall} />
+        <EmptyState
+          icon={FlaskConical}
+          title={t`Food tests come with Premium`}
+          text={t`A diary can only suggest. A test plans days with and without one food, drawn at random, to settle it.`}
+        >
+          <Button label={t`See Premium`} onPress={toPaywall} />
         </EmptyState>
       )}
     </Screen>

@@ -1,16 +1,15 @@
 import type { Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
-import { foodTest } from '@/text/foodTest';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, themed } from '@/ui/theme';
-
-const text = foodTest.result;
+import { withFoodLabel, withoutLabel } from './titles';
 
 const DOT = 12;
 const LANE = 52;
 
-const average = (levels: number[]) => levels.reduce((total, level) => total + level, 0) / levels.length;
+const average = (levels: number[]) => levels.reduce((sum, level) => sum + level, 0) / levels.length;
 
 /** One lane of dots for the periods with the food and one for those without, on one scale from better to worse. */
 export function PeriodDots({ food, periods }: { food: string; periods: Verdict['periods'] }) {
@@ -21,6 +20,7 @@ export function PeriodDots({ food, periods }: { food: string; periods: Verdict['
 
   const widest = Math.max(...periods.map(({ level }) => Math.abs(level))) || 1;
   const place = (level: number) => ({ left: `${50 + (46 * level) / widest}%` as const });
+  const total = withFood.length;
   const worse = withFood.filter((level) => level > average(without)).length;
 
   const lane = (name: string, levels: number[], dotStyle: object) => (
@@ -40,20 +40,25 @@ export function PeriodDots({ food, periods }: { food: string; periods: Verdict['
 
   return (
     <Stack gap="s">
-      <Stack accessible role="img" aria-label={text.pictureSpoken(worse, withFood.length)} gap="s">
-        {lane(foodTest.days.withFood(food), withFood, styles.withFood)}
-        {lane(foodTest.days.without, without, styles.without)}
+      <Stack
+        accessible
+        role="img"
+        aria-label={t`${worse} of the ${total} periods with the food had more symptoms than the average period without it.`}
+        gap="s"
+      >
+        {lane(withFoodLabel(food), withFood, styles.withFood)}
+        {lane(withoutLabel(), without, styles.without)}
         <Inline spread>
           <Text variant="caption" color="muted">
-            {text.better}
+            {t`Fewer symptoms`}
           </Text>
           <Text variant="caption" color="muted">
-            {text.worse}
+            {t`More symptoms`}
           </Text>
         </Inline>
       </Stack>
       <Text variant="small" color="muted">
-        {text.picture}
+        {t`Each dot is one period of the test, and each line is their average.`}
       </Text>
     </Stack>
   );

@@ -1,8 +1,11 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
+import { testedFood } from '@gut-diary/core/evidence/foodTests/messages';
 import { instructionOn, rangeOf } from '@gut-diary/core/evidence/foodTests/plan';
 import { daysLeftOut } from '@gut-diary/core/evidence/foodTests/sealed';
+import { formatSpokenDay } from '@gut-diary/core/text/format';
 import { daysIn, weekdayOf, type Day } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import Check from 'lucide-react-native/icons/check';
 import Minus from 'lucide-react-native/icons/minus';
 import X from 'lucide-react-native/icons/x';
@@ -10,8 +13,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useToday } from '@/state/clock';
 import { useSlice } from '@/state/query';
-import { foodTest } from '@/text/foodTest';
-import { formatSpokenDay } from '@/text/format';
 import { Section } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Inline } from '@/ui/Stack';
@@ -22,8 +23,7 @@ import { radius, space, themed, TOUCH } from '@/ui/theme';
 import { WeekdayNames } from '@/ui/WeekdayNames';
 import { followedOn } from './DayAnswer';
 import { DaySheet } from './DaySheet';
-
-const text = foodTest.days;
+import { withFoodLabel, withoutLabel } from './titles';
 
 const ICONS = { done: Check, notDone: X, leftOut: Minus, unanswered: null };
 
@@ -34,17 +34,18 @@ function markOf(test: FoodTest, slice: DiarySlice, day: Day): keyof typeof ICONS
 }
 
 /** The plan, a week to a row. A day that has come can be tapped to mark it. */
-export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: string }) {
+export function PlanDays({ test, note }: { test: FoodTest; note?: string }) {
   const styles = useStyles();
   const today = useToday();
   const [chosen, setChosen] = useState<Day>();
   const days = daysIn(rangeOf(test));
+  const marks = { done: t`done`, notDone: t`not done`, leftOut: t`left out`, unanswered: t`not marked` };
   const query = useSlice(rangeOf(test));
 
   function tile(slice: DiarySlice, day: Day) {
     const withFood = instructionOn(test, day) === 'eat';
     const mark = markOf(test, slice, day);
-    const name = `${formatSpokenDay(day)}, ${withFood ? text.withFood(test.food) : text.without}`;
+    const name = `${formatSpokenDay(day)}, ${withFood ? withFoodLabel(testedFood(test)) : withoutLabel()}`;
     const style = [styles.tile, withFood ? styles.withFood : styles.without];
     const color = withFood ? 'onAccent' : 'text';
     const face = (
@@ -62,7 +63,7 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
             {face}
           </View>
         ) : (
-          <Tap label={`${name}, ${text.marks[mark]}`} hitSlop={3} onPress={() => setChosen(day)} style={style}>
+          <Tap label={`${name}, ${marks[mark]}`} hitSlop={3} onPress={() => setChosen(day)} style={style}>
             {face}
           </Tap>
         )}
@@ -71,7 +72,7 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
   }
 
   return (
-    <Section title={text.title} note={note}>
+    <Section title={t`The days`} note={note ?? t`A slip does not spoil the test. Mark it, and carry on with the plan.`}>
       <Loaded query={query}>
         {(slice) => (
           <>
@@ -87,12 +88,12 @@ export function PlanDays({ test, note = text.note }: { test: FoodTest; note?: st
         <Inline style={{ flexShrink: 1, marginRight: space.s }}>
           <View style={[styles.key, styles.withFood]} />
           <Text variant="small" style={{ flexShrink: 1 }}>
-            {text.withFood(test.food)}
+            {withFoodLabel(testedFood(test))}
           </Text>
         </Inline>
         <Inline>
           <View style={[styles.key, styles.without]} />
-          <Text variant="small">{text.without}</Text>
+          <Text variant="small">{withoutLabel()}</Text>
         </Inline>
       </Inline>
     </Section>

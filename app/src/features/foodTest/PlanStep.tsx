@@ -1,4 +1,4 @@
-import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
+import { englishName, type Chip } from '@gut-diary/core/diary/records/chip';
 import { foodTestSchema, OUTCOMES, type Outcome } from '@gut-diary/core/diary/records/foodTest';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { startTest } from '@gut-diary/core/evidence/foodTests/actions';
@@ -17,16 +17,17 @@ import {
   sensitivityOf,
   type Chances,
 } from '@gut-diary/core/evidence/foodTests/forecast';
+import { foodToTest } from '@gut-diary/core/evidence/foodTests/messages';
 import { cycleDays } from '@gut-diary/core/evidence/foodTests/plan';
+import { daysText } from '@gut-diary/core/figures/messages';
+import { formatDay } from '@gut-diary/core/text/format';
 import { addDays } from '@gut-diary/core/time/day';
+import { t } from '@lingui/core/macro';
 import { useCallback, useState } from 'react';
 import { useToday } from '@/state/clock';
 import { useWorkedOut } from '@/state/foodTests';
 import { useSlice } from '@/state/query';
 import { useSave } from '@/state/save';
-import { common } from '@/text/common';
-import { foodTest } from '@/text/foodTest';
-import { formatDay } from '@/text/format';
 import { Button } from '@/ui/Button';
 import { Card, Section } from '@/ui/Card';
 import { Choice } from '@/ui/Chip';
@@ -35,10 +36,8 @@ import { Screen } from '@/ui/Screen';
 import { Inline, Stack } from '@/ui/Stack';
 import { Loaded, ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
-
-const text = foodTest.plan;
-
-const OUTCOME_OPTIONS = OUTCOMES.map((value) => ({ value, label: text.outcomes[value] }));
+import { chanceText, noChancesText, outcomeLabel, stepsText } from './planWords';
+import { newTestTitle } from './titles';
 
 function useSensitivity(chipId: string, delayHours: number) {
   const history = useSlice(forecastRange(useToday()));
@@ -49,7 +48,7 @@ function useSensitivity(chipId: string, delayHours: number) {
 export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasGluten: boolean }) {
   const today = useToday();
   const save = useSave();
-  const food = foodTest.foodName(chipName(chip));
+  const food = foodToTest(chip);
   const delayHours = delayOf(chip);
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0] ?? 56);
@@ -61,13 +60,14 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   const chances = sensitivity.data && chancesOf(sensitivity.data, periodsIn(length, shape));
   // The order is drawn only now, and for tomorrow, so that neither it nor today's symptoms can sway the choice.
   const startDay = addDays(today, 1);
+  const [from, to] = [formatDay(startDay), formatDay(addDays(today, daysOf(length)))];
 
   function start() {
     const test = foodTestSchema.parse({
       type: 'foodTest',
       id,
       chipId: chip.id,
-      food,
+      food: englishName(chip),
       hasGluten,
       outcome,
       confirmChance: chances && Math.round(100 * chances.confirm),
@@ -78,9 +78,9 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   }
 
   return (
-    <Screen title={foodTest.newTitle(food)}>
-      <Section title={text.how}>
-        {text.steps(food, shape).map((step, index) => (
+    <Screen title={newTestTitle(food)}>
+      <Section title={t`How it works`}>
+        {stepsText(food, shape).map((step, index) => (
           <Inline key={step} style={{ alignItems: 'flex-start' }}>
             <Text variant="strong" color="accent" style={{ minWidth: 14 }}>
               {index + 1}
@@ -89,29 +89,39 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
           </Inline>
         ))}
       </Section>
-      <Notice tone="caution" title={text.notBlinded.title} text={text.notBlinded.text} />
-      <Section title={text.outcome} note={text.outcomeNote}>
-        <Choice fill label={text.outcome} options={OUTCOME_OPTIONS} value={outcome} onChange={setOutcome} />
-      </Section>
+      <Notice
+        tone="caution"
+        title={t`The test is not blinded`}
+        text={t`You will know which days have the food, and expecting symptoms can bring them on. The result is a guide, not a diagnosis.`}
+      />
       <Section
-        title={text.length}
-        note={text.lengthNote(formatDay(startDay), formatDay(addDays(today, daysOf(length))))}
+        title={t`Which symptom should it watch?`}
+        note={t`This is fixed once you start. Pain always counts, and bloating counts with gas. Naming the right one helps a little.`}
       >
         <Choice
           fill
-          label={text.length}
-          options={lengths.map((value) => ({ value, label: common.days(daysOf(value)) }))}
+          label={t`Which symptom should it watch?`}
+          options={OUTCOMES.map((value) => ({ value, label: outcomeLabel(value) }))}
+          value={outcome}
+          onChange={setOutcome}
+        />
+      </Section>
+      <Section title={t`How long?`} note={t`From tomorrow, ${from}, to ${to}.`}>
+        <Choice
+          fill
+          label={t`How long?`}
+          options={lengths.map((value) => ({ value, label: daysText(daysOf(value)) }))}
           value={length}
           onChange={setLength}
         />
       </Section>
-      <Section title={text.chances}>
+      <Section title={t`Your chance of a clear answer`}>
         <Loaded query={sensitivity}>
-          {() => (chances ? <ChanceCard chances={chances} /> : <Text>{text.noChances(DAYS_TO_FORECAST)}</Text>)}
+          {() => (chances ? <ChanceCard chances={chances} /> : <Text>{noChancesText(DAYS_TO_FORECAST)}</Text>)}
         </Loaded>
       </Section>
       {/* Not pinned, so that nobody starts without passing the length and the chances. */}
-      <Button large label={text.start} disabled={chances === undefined} onPress={start} />
+      <Button large label={t`Start tomorrow`} disabled={chances === undefined} onPress={start} />
     </Screen>
   );
 }
@@ -121,12 +131,12 @@ function ChanceCard({ chances }: { chances: Chances }) {
     <Card>
       {(['confirm', 'clear'] as const).map((kind) => (
         <Stack key={kind} gap="s">
-          <Text>{text[kind](chances[kind])}</Text>
-          <ProgressBar label={text[kind](chances[kind])} value={chances[kind]} />
+          <Text>{chanceText(kind, chances[kind])}</Text>
+          <ProgressBar label={chanceText(kind, chances[kind])} value={chances[kind]} />
         </Stack>
       ))}
       <Text variant="small" color="muted">
-        {text.chancesNote}
+        {t`Otherwise the answer will usually be “still unclear”. Worked out from how much your own days vary and how much you log, allowing for a slip a week.`}
       </Text>
     </Card>
   );

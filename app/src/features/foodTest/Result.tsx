@@ -1,27 +1,28 @@
 import type { FoodTest } from '@gut-diary/core/diary/records/foodTest';
 import { idsOf } from '@gut-diary/core/evidence/foodTests/actions';
-import { OUTCOME_WORDS, verdictReason, verdictSentence } from '@gut-diary/core/evidence/foodTests/messages';
+import { testedFood, outcomeWords, verdictReason, verdictSentence } from '@gut-diary/core/evidence/foodTests/messages';
 import { barrierToContinuing } from '@gut-diary/core/evidence/foodTests/safety';
 import { isVoid, type Verdict } from '@gut-diary/core/evidence/foodTests/verdict';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 import { useDiary, useProfile } from '@/state/diary';
 import { useVerdicts } from '@/state/foodTests';
 import { useRemove } from '@/state/save';
-import { foodTest } from '@/text/foodTest';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Notice } from '@/ui/Notice';
 import { goBack } from '@/ui/navigation';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { SourcesLink } from '@/ui/SourcesLink';
 import { Loaded } from '@/ui/States';
 import { Heading, Text } from '@/ui/Text';
 import { NEW_PATH, SEEN_KEY } from './links';
 import { PeriodDots } from './PeriodDots';
 import { PlanDays } from './PlanDays';
+import { barrierText } from './safetyWords';
 import { SideBySide } from './SideBySide';
-
-const text = foodTest.result;
+import { testTitle } from './titles';
 
 export function Result({ test }: { test: FoodTest }) {
   const diary = useDiary();
@@ -34,15 +35,15 @@ export function Result({ test }: { test: FoodTest }) {
   }, [diary, test]);
 
   return (
-    <Screen title={foodTest.title(test.food)}>
+    <Screen title={testTitle(testedFood(test))}>
       <Loaded query={{ ...verdicts, data: verdicts.data?.get(test.id) }}>
         {(verdict) => (
           <>
             <Findings test={test} verdict={verdict} />
             <Button
               kind="quiet"
-              label={text.delete}
-              onPress={async () => (await remove(idsOf(test), text.deleted)) && goBack()}
+              label={t`Delete this test`}
+              onPress={async () => (await remove(idsOf(test), t`Test deleted`)) && goBack()}
             />
           </>
         )}
@@ -51,33 +52,59 @@ export function Result({ test }: { test: FoodTest }) {
   );
 }
 
+function adviceText(verdict: Verdict): string {
+  if (isVoid(verdict)) return t`A new test could still settle it.`;
+  const advice = {
+    affects: t`Smaller portions may still suit you. Talk to your doctor or a dietitian before cutting it out for good.`,
+    noEffect: t`If your symptoms go on, talk to your doctor.`,
+    unclear: t`Unclear does not mean guilty. A longer test, or a dietitian, may settle it.`,
+  }[verdict.answer];
+  return `${advice} ${t`The test was not blinded, and is not a diagnosis.`}`;
+}
+
+function attendanceText({ days, followed, slipped, leftOut }: Verdict['attendance']): string {
+  const unmarked = days - followed - slipped;
+  return [
+    plural(days, {
+      one: `Of # day: ${followed} done, ${slipped} not done and ${unmarked} not marked.`,
+      other: `Of # days: ${followed} done, ${slipped} not done and ${unmarked} not marked.`,
+    }),
+    ...(leftOut ? [plural(leftOut, { one: '# day left out.', other: '# days left out.' })] : []),
+    t`A day counts for the side that it was drawn for, even after a slip.`,
+  ].join(' ');
+}
+
 function Findings({ test, verdict }: { test: FoodTest; verdict: Verdict }) {
   const barrier = barrierToContinuing(test, useProfile().settings.diagnoses);
   const warnings = [
-    barrier && foodTest.safety.barriers[barrier],
-    test.stopReason === 'symptoms' && text.advice.strongSymptoms,
-    verdict.figures.some(({ change }) => change === 'blood') && text.advice.blood,
+    barrier && barrierText(barrier),
+    test.stopReason === 'symptoms' &&
+      t`You stopped for strong symptoms. See your doctor before you have this food again.`,
+    verdict.figures.some(({ change }) => change === 'blood') &&
+      t`You logged blood or a black stool during the test. Food does not explain bleeding: tell your doctor.`,
   ];
+  const outcome = outcomeWords(test.outcome);
   const warning = warnings.filter(Boolean).join(' ');
   return (
     <>
       <Card>
         <Heading>{verdictSentence(test, verdict)}</Heading>
         <Text>{verdictReason(verdict)}</Text>
-        <PeriodDots food={test.food} periods={verdict.periods} />
+        <PeriodDots food={testedFood(test)} periods={verdict.periods} />
       </Card>
-      {warning ? (
-        <Notice tone="caution" text={warning} />
-      ) : (
-        <Notice text={isVoid(verdict) ? text.advice.void : `${text.advice[verdict.answer]} ${text.notBlinded}`} />
+      {warning ? <Notice tone="caution" text={warning} /> : <Notice text={adviceText(verdict)} />}
+      {test.hasGluten && verdict.answer === 'affects' && !warning && (
+        <Notice
+          text={t`Wheat also holds fructans, a FODMAP, which are more often the cause than gluten. This test cannot tell the two apart.`}
+        />
       )}
-      {test.hasGluten && verdict.answer === 'affects' && !warning && <Notice text={text.advice.wheat} />}
-      <SideBySide figures={verdict.figures} watched={text.watched(OUTCOME_WORDS[test.outcome])} />
-      <PlanDays test={test} note={text.attendance(verdict.attendance)} />
+      <SourcesLink />
+      <SideBySide figures={verdict.figures} watched={t`Fixed beforehand: the test watched for ${outcome}.`} />
+      <PlanDays test={test} note={attendanceText(verdict.attendance)} />
       {!warning && (
         <Button
           kind="secondary"
-          label={text.again}
+          label={t`Test it again`}
           onPress={() => router.navigate(`${NEW_PATH}?chip=${encodeURIComponent(test.chipId)}`)}
         />
       )}

@@ -1,14 +1,18 @@
 import type { Comparison } from '@gut-diary/core/evidence/counts/compare';
 import { countedWords } from '@gut-diary/core/evidence/signs/words';
+import { outOfText } from '@gut-diary/core/figures/messages';
+import { formatNumber } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
 import { delayLabel } from '@/text/delay';
-import { foodTest } from '@/text/foodTest';
 import { Card, Section } from '@/ui/Card';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
+import { withoutLabel } from './titles';
 
-const text = foodTest.result;
+const tallyText = ({ count, of }: Comparison['withIt'], isCount: boolean) =>
+  !of ? '–' : isCount ? formatNumber(count) : outOfText(count, of);
 
 /** The counts that a verdict rests on. */
 export function SideBySide({ figures, watched }: { figures: Comparison[]; watched: string }) {
@@ -16,15 +20,17 @@ export function SideBySide({ figures, watched }: { figures: Comparison[]; watche
   if (!figures.length) return null;
   const column = [styles.figure, isLarge && styles.half];
   const notes = [
-    figures.some(({ delay }) => delay) ? text.atDelay : text.overPeriods,
-    figures.some(({ isCount }) => isCount) && text.countsNote,
+    figures.some(({ delay }) => delay)
+      ? t`Each row counts from the portions, against the same hours on the days without, or all other times if those hold few entries.`
+      : t`Each row counts whole days, on the side that they were drawn for.`,
+    figures.some(({ isCount }) => isCount) && t`Single numbers cover as many hours on both sides.`,
     watched,
   ];
   return (
-    <Section title={text.figures} note={notes.filter(Boolean).join(' ')}>
+    <Section title={t`Side by side`} note={notes.filter(Boolean).join(' ')}>
       <Card>
         <Inline aria-hidden style={styles.head}>
-          {[text.with, foodTest.days.without].map((name) => (
+          {[t({ message: 'With', comment: 'The days of a test with its food' }), withoutLabel()].map((name) => (
             <Text key={name} variant="label" color="muted" style={column}>
               {name}
             </Text>
@@ -33,14 +39,15 @@ export function SideBySide({ figures, watched }: { figures: Comparison[]; watche
         {figures.map((figure) => {
           const { change, delay, isCount } = figure;
           const [name, when] = [countedWords(figure), delay && delayLabel(delay)];
-          const [withFood, without] = [text.figure(figure.withIt, isCount), text.figure(figure.without, isCount)];
+          const [withFood, without] = [tallyText(figure.withIt, isCount), tallyText(figure.without, isCount)];
+          const row = [name, when].filter(Boolean).join(', ');
           return (
             <Inline
               key={change}
               wrap={isLarge}
               accessible
               role="group"
-              aria-label={text.rowSpoken([name, when].filter(Boolean).join(', '), withFood, without)}
+              aria-label={t`${row}: ${withFood} with, ${without} without`}
             >
               <Stack gap="none" style={isLarge ? styles.nameAbove : styles.name}>
                 <Text>{name}</Text>

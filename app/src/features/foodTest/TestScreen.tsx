@@ -1,10 +1,9 @@
 import { hasEnded } from '@gut-diary/core/evidence/foodTests/plan';
+import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
-import { foodTest as text } from '@/text/foodTest';
-import { foodTestCard } from '@/text/foodTestCard';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { EmptyState } from '@/ui/States';
@@ -18,9 +17,13 @@ export function TestScreen({ id }: { id: string }) {
   const today = useToday();
   if (test) return hasEnded(test, today) ? <Result test={test} /> : <OpenTest test={test} />;
   return (
-    <Screen title={foodTestCard.name}>
-      <EmptyState icon={FlaskConical} title={text.missing.title} text={text.missing.text}>
-        <Button label={text.missing.action} onPress={() => router.replace(LIST_PATH)} />
+    <Screen title={t`Food test`}>
+      <EmptyState
+        icon={FlaskConical}
+        title={t`This test is not here`}
+        text={t`It may have been deleted on another device.`}
+      >
+        <Button label={t`All food tests`} onPress={() => router.replace(LIST_PATH)} />
       </EmptyState>
     </Screen>
   );
