@@ -1,5 +1,5 @@
-import { t } from '@lingui/core/macro';
 import * as z from 'zod';
+import { i18n } from '../../text/i18n';
 import { joinTexts } from '../../text/joinTexts';
 import type { Day } from '../../time/day';
 import { day, flag, level, record } from './fields';
@@ -40,8 +40,13 @@ export const saysSomething = ({ noStool, pain, bloating, nausea, sleep, period, 
 
 export const isBlank = (checkIn: CheckIn): boolean => !saysSomething(checkIn) && !checkIn.leftOut;
 
-export const sleepText = (sleep: Sleep): string =>
-  ({ poor: t`Slept poorly`, fair: t`Slept fairly well`, good: t`Slept well` })[sleep];
+const SLEEP_TEXTS = {
+  poor: /* i18n */ { id: 'sleep.poor', message: 'Slept poorly' },
+  fair: /* i18n */ { id: 'sleep.fair', message: 'Slept fairly well' },
+  good: /* i18n */ { id: 'sleep.good', message: 'Slept well' },
+};
+
+export const sleepText = (sleep: Sleep): string => i18n._(SLEEP_TEXTS[sleep]);
 
 type Level = number | null;
 

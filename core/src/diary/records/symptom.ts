@@ -1,6 +1,6 @@
-import { t } from '@lingui/core/macro';
 import * as z from 'zod';
 import { capitalised } from '../../text/capitalised';
+import { i18n } from '../../text/i18n';
 import { flag, level, moment, record } from './fields';
 
 export const BUILT_IN_SYMPTOMS = ['bloating', 'pain', 'nausea', 'heartburn', 'vomiting', 'tiredness'] as const;
@@ -38,30 +38,32 @@ export const symptomSchema = record('symptom', {
 
 export type Symptom = z.output<typeof symptomSchema>;
 
+const NAMES = {
+  bloating: /* i18n */ { id: 'symptom.bloating', message: 'bloating' },
+  pain: /* i18n */ { id: 'symptom.pain', message: 'pain' },
+  nausea: /* i18n */ { id: 'symptom.nausea', message: 'nausea' },
+  heartburn: /* i18n */ { id: 'symptom.heartburn', message: 'heartburn' },
+  vomiting: /* i18n */ { id: 'symptom.vomiting', message: 'vomiting' },
+  tiredness: /* i18n */ { id: 'symptom.tiredness', message: 'tiredness' },
+};
+
 /** As it reads inside a sentence. */
 export function symptomName(name: string): string {
   const key = symptomKey(name);
-  if (!isBuiltInSymptom(key)) return name;
-  return {
-    bloating: t`bloating`,
-    pain: t`pain`,
-    nausea: t`nausea`,
-    heartburn: t`heartburn`,
-    vomiting: t`vomiting`,
-    tiredness: t`tiredness`,
-  }[key];
+  return isBuiltInSymptom(key) ? i18n._(NAMES[key]) : name;
 }
 
 /** Where it stands alone. */
 export const symptomLabel = (name: string): string => capitalised(symptomName(name));
 
-export const siteName = (site: PainSite): string =>
-  ({
-    upper: t`Upper belly`,
-    middle: t`Around the navel`,
-    lower: t`Lower belly`,
-    'lower-left': t({ message: 'Lower left', comment: 'Of the belly' }),
-    'lower-right': t({ message: 'Lower right', comment: 'Of the belly' }),
-    'all-over': t({ message: 'All over', comment: 'The whole belly' }),
-    rectum: t({ message: 'Back passage', comment: 'The rectum, in everyday words' }),
-  })[site];
+const SITE_NAMES = {
+  upper: /* i18n */ { id: 'painSite.upper', message: 'Upper belly' },
+  middle: /* i18n */ { id: 'painSite.middle', message: 'Around the navel' },
+  lower: /* i18n */ { id: 'painSite.lower', message: 'Lower belly' },
+  'lower-left': /* i18n */ { id: 'painSite.lower-left', message: 'Lower left' },
+  'lower-right': /* i18n */ { id: 'painSite.lower-right', message: 'Lower right' },
+  'all-over': /* i18n */ { id: 'painSite.all-over', message: 'All over' },
+  rectum: /* i18n */ { id: 'painSite.rectum', message: 'Back passage' },
+};
+
+export const siteName = (site: PainSite): string => i18n._(SITE_NAMES[site]);
