@@ -189,28 +189,28 @@ test('taps: answers outlive a tap outside and a reload, until they are saved or 
 test('taps: a chip is merged only into a chosen one, separated under a free name, and undeleted', async ({ page }) => {
   const save = () => button(page, 'Save').click();
   async function addMilk() {
-    await button(page, 'New chip').click();
+    await button(page, 'New food').click();
     await field(page, 'Name').fill('Milk');
     await saveSheet(page);
   }
   await openApp(page, { now: NOW, path: '/settings/chips' });
   await addMilk();
   await button(page, 'Edit Milk').click();
-  await button(page, 'Merge into another chip').click();
+  await button(page, 'Merge into another food').click();
   await save();
-  await expect(sheet(page).getByRole('alert')).toHaveText('Choose the chip to merge it into.');
+  await expect(sheet(page).getByRole('alert')).toHaveText('Choose the food to merge it into.');
   await radio(page, 'Lactose').click();
   await saveSheet(page);
 
   await addMilk();
   await button(page, 'Separate Milk').click();
   await save();
-  await expect(sheet(page).getByRole('alert')).toHaveText('Another chip has that name.');
+  await expect(sheet(page).getByRole('alert')).toHaveText('Another food has that name.');
   await field(page, 'Name').fill('Cream');
   await saveSheet(page);
 
   await button(page, 'Edit Cream').click();
-  await button(page, /^Delete chip/).click();
+  await button(page, /^Delete food/).click();
   await expect(button(page, 'Edit Cream')).toBeHidden();
   await button(page, 'Undo').click();
   await expect(button(page, /^Edit (Cream|Milk)$/)).toHaveCount(2);

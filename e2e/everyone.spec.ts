@@ -70,9 +70,9 @@ test('the checks notice each kind of fault that is planted', async ({ page }) =>
   await openApp(page, { now: '2027-01-06T12:00Z', path: '/settings' });
   await button(page, 'Terms').waitFor();
   await setTextSize(page, 2);
-  await expect(page.getByText('Food chips')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Your foods')).toHaveCSS('font-size', '32px');
   await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('font-size', '39.2px');
-  await expect(button(page, 'Food chips').locator('svg'), 'large text drops the icon').toHaveCount(1);
+  await expect(button(page, 'Your foods').locator('svg'), 'large text drops the icon').toHaveCount(1);
 
   const row = '[aria-label^="Sample diary"]';
   for (const [css, fault] of [
@@ -92,7 +92,7 @@ test('the checks notice each kind of fault that is planted', async ({ page }) =>
 
   await setTextSize(page, 1);
   await page.addStyleTag({ content: `${row} * { color: silver !important }` });
-  await button(page, 'Food chips').evaluate((element) => (element.ariaLabel = 'Crisps'));
+  await button(page, 'Your foods').evaluate((element) => (element.ariaLabel = 'Crisps'));
   expect((await violations(page, ['color-contrast'])).join()).toContain('color-contrast');
   expect((await violations(page)).join()).toContain('label-content-name-mismatch');
 });

@@ -31,10 +31,10 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
 }) => {
   await openApp(page, { now: NOW });
   await button(page, 'Food').click();
-  await button(page, 'New chip').click();
+  await button(page, 'New food').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('COFFEE');
   await button(page, 'Save').click();
-  await expect(page.getByRole('alert')).toHaveText('Another chip has that name.');
+  await expect(page.getByRole('alert')).toHaveText('Another food has that name.');
   await page.keyboard.press('Escape');
   await button(page, 'Keep editing').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Eggs');
@@ -56,28 +56,26 @@ test('a chip can be added, timed by a long press, renamed, moved and deleted wit
   await closeSheet(page);
   await expect(button(page, 'Eggs, 11 h left')).toBeVisible();
 
-  await openSetting(page, 'Food chips');
+  await openSetting(page, 'Your foods');
   await button(page, 'Move Eggs up').click();
   await expect(button(page, /^Edit/).last()).toHaveAccessibleName('Edit sugar');
   await button(page, 'Edit Eggs').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Omelette');
   await button(page, 'Save').click();
   await button(page, 'Edit Omelette').click();
-  await button(page, /^Delete chip/).click();
+  await button(page, /^Delete food/).click();
   await expect(button(page, 'Edit Omelette')).toBeHidden();
 
   await page.goto('/day/2027-01-06');
   await expect(button(page, /^Edit Omelette/)).toBeVisible();
 });
 
-test('a food is looked up, repeated as a combination, and stopped without touching earlier entries', async ({
-  page,
-}) => {
+test('foods are repeated as a combination, and stopped without touching earlier entries', async ({ page }) => {
   await openApp(page, { now: NOW });
   await button(page, 'Food').click();
   await page.getByRole('radio', { name: '1 h ago' }).click();
-  await page.getByLabel('Which chip is this?').fill('latte');
-  await page.getByRole('checkbox', { name: 'Record lactose + coffee' }).click();
+  await button(sheet(page), /^Lactose,/).click();
+  await button(sheet(page), /^Coffee,/).click();
   await closeSheet(page);
   await expect(button(page, 'Coffee, 5 h left')).toBeVisible();
   await logStool(page, 5);

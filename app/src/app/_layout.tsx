@@ -1,6 +1,7 @@
 import '@/text/language';
 import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
 import { FoodSheet } from '@/features/food/FoodSheet';
+import { MealSheet } from '@/features/food/MealSheet';
 import { GroupsService } from '@/features/groups/GroupsService';
 import { EventSheet } from '@/features/log/EventSheet';
 import { PremiumService } from '@/features/premium/PremiumService';
@@ -43,6 +44,8 @@ function OpenSheet() {
     case 'event':
       return <EventSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'food':
+      if (request.meal)
+        return <MealSheet key={request.openedAt} request={request} meal={request.meal} onClose={closeSheet} />;
       return <FoodSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'symptom':
       return <SymptomSheet key={request.openedAt} request={request} onClose={closeSheet} />;

@@ -93,7 +93,7 @@ export const insights = {
     missing: { title: 'Nothing on this food yet', body: 'It has not been logged in the last 12 months.' },
     toList: 'Go to Insights',
     seldomActive: (hours: number) =>
-      `Most of your entries come more than ${common.hours(hours)} after this food, and no later reaction has shown. To have it rated all the same, give it more hours in Settings, Food chips.`,
+      `Most of your entries come more than ${common.hours(hours)} after this food, and no later reaction has shown. To have it rated all the same, give it more hours in Settings, Your foods.`,
     next: 'What to try next',
     coeliacTest: 'Before cutting out gluten',
     course: { hours: 'Hours after eating', days: 'Days after eating' },

@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { dominantType } from '../../src/diary/bristol';
 import { activeChips, foodsOf } from '../../src/diary/foods';
 import { logEvent, problemsWith, stressEarlierThatDay } from '../../src/diary/edits/logEvent';
-import { retimed, stopChip, usualCombinations } from '../../src/diary/edits/intakes';
+import { retimed, stopChip } from '../../src/diary/edits/intakes';
+import { usualCombinations } from '../../src/diary/edits/repeats';
 import { food, gas, moment, stool, testDiary } from '../support/diary';
 
 const at = (time) => moment(time).at;

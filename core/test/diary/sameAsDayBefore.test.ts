@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { BUILT_IN_CHIPS } from '../../src/diary/records/chip';
-import { sameAsDayBefore } from '../../src/diary/edits/intakes';
+import { sameAsDayBefore } from '../../src/diary/edits/repeats';
+import { validate } from '../../src/diary/records/types';
 import { profileOf, sliceOf } from '../../src/diary/slice';
 import { lastDays } from '../../src/time/day';
 import { clockText } from '../../src/time/moment';
@@ -15,7 +16,9 @@ function copies(records, now, { day = now.slice(0, 10), dayStartHour = 0 } = {})
   return sameAsDayBefore(slice, moment(now).at, newId);
 }
 const lines = (...input) =>
-  copies(...input).map((copy) => `${copy.approximate ? '~' : ''}${clockText(copy).slice(8)} ${copy.chipId}`);
+  copies(...input).map(
+    (copy) => `${copy.approximate ? '~' : ''}${clockText(copy).slice(8)} ${copy.chipId ?? copy.words}`,
+  );
 
 const MONDAY = [
   food('2026-03-02T08:00', 'coffee'),
@@ -39,6 +42,13 @@ test('what the day has already is not recorded twice, however often it is repeat
   const evening = copies([...MONDAY, ...morning], '2026-03-03T20:00');
   expect(evening.map(({ chipId }) => chipId)).toEqual(['gluten', 'coffee']);
   expect(lines([...MONDAY, ...morning, ...evening], '2026-03-03T21:00')).toEqual([]);
+});
+
+test('typed meals are repeated too, unless the day has them already', () => {
+  const meal = (time, words) => validate({ type: 'meal', id: newId(), words, ...moment(time) });
+  const meals = [meal('2026-03-02T07:30', 'Porridge'), meal('2026-03-02T12:00', 'Soup')];
+  const today = meal('2026-03-03T08:00', 'porridge');
+  expect(lines([...MONDAY, ...meals, today], '2026-03-03T11:30')).toEqual(['~03T08:00 coffee', '03T11:30 Soup']);
 });
 
 test('a copy takes its chip as it is now, and recalled or deleted foods are left out', () => {

@@ -24,8 +24,11 @@ export async function firstDay({ page }, check) {
   await press('Food');
   await radio(page, 'Other date and time').click();
   await press('Coffee', sheet(page));
-  await page.getByLabel('Which chip is this?').fill('hummus');
-  await stop('Food sheet', page.getByRole('checkbox', { name: /^Record/ }));
+  await stop('Food sheet', button(sheet(page), /^Coffee, Recorded/));
+  await page.getByLabel('What did you have?').fill('vegetable soup and bread');
+  await page.getByRole('checkbox', { name: /^Onion/ }).click();
+  await stop('A typed meal', radio(page, 'Past meals too'));
+  await page.getByLabel('What did you have?').fill('');
   await close();
   await peek(/^Edit Coffee/, 'Editing a food');
 
@@ -61,19 +64,19 @@ export async function settings({ page }, check) {
   await stop('Settings', button(page, 'Terms'));
   await peek('Week starts on', 'Week start');
   await peek('Day starts at', 'Day start');
-  await setting('Food chips', 'The first ten', async () => {
-    await press('New chip');
+  await setting('Your foods', 'The first ten', async () => {
+    await press('New food');
     await press('Save');
-    await stop('New chip', shown(page, 'Give the chip a name.'));
+    await stop('New food', shown(page, 'Give the food a name.'));
     await page.getByRole('textbox', { name: 'Name' }).fill('Sunday roast with gravy');
     await saveSheet(page);
     await press('Edit Sunday');
-    await stop('Editing a chip', button(page, /^Delete chip/));
+    await stop('Editing a food’s hours', button(page, /^Delete food/));
     await press('Merge into');
     await radio(page, 'Fried').click();
-    await stop('Merging a chip', radio(page, 'Sugar'));
+    await stop('Merging a food', radio(page, 'Sugar'));
     await saveSheet(page);
-    await stop('Merged chips', button(page, /^Separate/));
+    await stop('Merged foods', button(page, /^Separate/));
   });
   await setting('Medicines', 'No medicines yet', async () => {
     await press('Add a medicine');

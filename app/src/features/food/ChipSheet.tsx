@@ -41,9 +41,9 @@ interface Props {
 
 const problemText = (problem: LabelProblem) =>
   ({
-    empty: t`Give the chip a name.`,
+    empty: t`Give the food a name.`,
     tooLong: t`A name can have ${CHIP_LABEL_LIMIT} characters.`,
-    taken: t`Another chip has that name.`,
+    taken: t`Another food has that name.`,
   })[problem];
 
 export function ChipSheet({ request, onClose, onLeave }: Props) {
@@ -73,13 +73,13 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
     const others = chips.filter((other) => other.id !== id);
     const found = chip && !isSeparating && label === food ? null : labelProblem(others, label, chip?.id);
     setProblem(found);
-    return !found && save(store, isSeparating ? t`Chip separated` : t`Chip saved`);
+    return !found && save(store, isSeparating ? t`Food separated` : t`Food saved`);
   }
 
   function submit() {
     if (!chip || !merge) return closeAfter(saveChip());
     if (!merge.into) return setMerge({ into: null, refused: true });
-    return closeAfter(save((writer) => amend(writer, chip, { ...chip, mergedInto: merge.into }), t`Chips merged`));
+    return closeAfter(save((writer) => amend(writer, chip, { ...chip, mergedInto: merge.into }), t`Foods merged`));
   }
 
   async function startTest(chipId: string) {
@@ -91,13 +91,13 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
   return (
     <Sheet
       ref={sheet}
-      title={chip ? foodLabel(chip) : t`New chip`}
+      title={chip ? foodLabel(chip) : t`New food`}
       unsaved={isChanged || Boolean(merge?.into)}
       onClose={onClose}
       footer={<Button large label={t`Save`} onPress={submit} />}
     >
       {merge ? (
-        <Labelled label={t`Everything recorded as ${food} will count as the chip that you choose.`}>
+        <Labelled label={t`Everything recorded as ${food} will count as the food that you choose.`}>
           <Choice
             label={t`Merge into`}
             options={offeredChips(chips).flatMap((other) =>
@@ -106,19 +106,24 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
             value={merge.into}
             onChange={(into) => setMerge({ into })}
           />
-          {merge.refused && <ErrorText>{t`Choose the chip to merge it into.`}</ErrorText>}
+          {merge.refused && <ErrorText>{t`Choose the food to merge it into.`}</ErrorText>}
         </Labelled>
       ) : (
         <>
           {isCustom && (
             <Field
               label={t`Name`}
-              hint={isSeparating ? t`Another chip now has this name. Choose a new one to separate it.` : undefined}
+              hint={isSeparating ? t`Another food now has this name. Choose a new one to separate it.` : undefined}
               value={label}
               onChangeText={setLabel}
               error={problem && problemText(problem)}
               onSubmitEditing={() => void submit()}
             />
+          )}
+          {chip?.id === 'fodmaps' && (
+            <Text variant="small" color="muted">
+              {t`Stands for five groups: fructans (onion, garlic), GOS (beans), fructose (honey, mango), sorbitol (stone fruit) and mannitol (mushrooms). A typed meal says which of them it holds.`}
+            </Text>
           )}
           {!isSeparating && (
             <Labelled label={t`Stays active for`}>
@@ -141,15 +146,15 @@ export function ChipSheet({ request, onClose, onLeave }: Props) {
             <List>
               <Row icon={FlaskConical} title={t`Test this food`} onPress={() => startTest(chip.id)} />
               {isCustom && (
-                <Row icon={Merge} title={t`Merge into another chip`} onPress={() => setMerge({ into: null })} />
+                <Row icon={Merge} title={t`Merge into another food`} onPress={() => setMerge({ into: null })} />
               )}
               {isCustom && (
                 <Row
                   icon={Trash}
-                  title={t`Delete chip`}
+                  title={t`Delete food`}
                   detail={t`Past entries keep it`}
                   danger
-                  onPress={() => closeAfter(amendWithUndo(chip, { ...chip, archived: true }, t`Chip deleted`))}
+                  onPress={() => closeAfter(amendWithUndo(chip, { ...chip, archived: true }, t`Food deleted`))}
                 />
               )}
             </List>

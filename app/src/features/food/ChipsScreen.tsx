@@ -30,7 +30,7 @@ export function ChipsScreen() {
   const separate = (chip: Chip) =>
     labelProblem(chips, chipName(chip), chip.id)
       ? setEditing({ chip })
-      : save((writer) => separateChip(writer, chip), t`Chip separated`);
+      : save((writer) => separateChip(writer, chip), t`Food separated`);
 
   function offeredRow(chip: Chip, index: number) {
     const food = chipName(chip);
@@ -68,15 +68,15 @@ export function ChipsScreen() {
   return (
     <Screen
       fixed
-      title={t`Food chips`}
-      footer={<Button large icon={Plus} label={t`New chip`} onPress={() => setEditing({ label: '' })} />}
+      title={t`Your foods`}
+      footer={<Button large icon={Plus} label={t`New food`} onPress={() => setEditing({ label: '' })} />}
     >
       <LongList items={offered} draw={offeredRow}>
         <Text variant="small" color="muted">
           {t`The first ten are shown on the log sheet.`}
         </Text>
         {merged.length > 0 && (
-          <Section title={t`Merged chips`}>
+          <Section title={t`Merged foods`}>
             <List>{merged.map(mergedRow)}</List>
           </Section>
         )}

@@ -14,20 +14,30 @@ import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { ChipSheet, type ChipRequest } from './ChipSheet';
-import { FoodSearch } from './FoodSearch';
 import { FoodTile, TILE_MARGIN } from './FoodTile';
 import { foodItem, medicineItem } from './items';
+import { MealDetails } from './MealDetails';
 import { Recorded } from './Recorded';
 import { Repeats } from './Repeats';
-import { useMeal, type Meal } from './useMeal';
+import { useMealForm } from './useMealForm';
+import { useReading } from './useReading';
+import { useSitting, type Sitting } from './useSitting';
+import { useUsualMeals } from './useUsualMeals';
+import { UsualMeals } from './UsualMeals';
+import { WordsField } from './WordsField';
 
 interface Props {
   request: Opened<'food'>;
   onClose: () => void;
 }
 
+/** What is tapped is recorded at once. Typing puts the meal's details, and Save, in place of what can be tapped. */
 export function FoodSheet({ request, onClose }: Props) {
-  const meal = useMeal(request);
+  const sitting = useSitting(request);
+  const usual = useUsualMeals(sitting.when.moment);
+  const form = useMealForm(request, usual);
+  const reading = useReading(form);
+  const isTyping = form.words.trim() !== '';
   const offered = offeredChips(useProfile().chips);
   const columns = useLargeText() ? 1 : 2;
   const sheet = useRef<SheetHandle>(null);
@@ -40,13 +50,17 @@ export function FoodSheet({ request, onClose }: Props) {
   }
 
   // With a future time chosen, what was tapped still has the one before, which the user did not mean.
-  const finish = () => (meal.when.isFuture && meal.recorded.items.length ? undefined : sheet.current?.close());
+  const finish = () => (sitting.when.isFuture && sitting.recorded.items.length ? undefined : sheet.current?.close());
 
-  const footer = (
+  const save = async () => (await form.save(reading?.fixes)) && sheet.current?.close();
+
+  const footer = isTyping ? (
+    <Button large label={t`Save`} onPress={save} />
+  ) : (
     <>
-      <Recorded meal={meal} />
+      <Recorded sitting={sitting} />
       <Inline>
-        <Button large kind="secondary" icon={Plus} label={t`New chip`} onPress={() => setEditing({ label: '' })} />
+        <Button large kind="secondary" icon={Plus} label={t`New food`} onPress={() => setEditing({ label: '' })} />
         <Button large label={t`Done`} onPress={finish} style={{ flex: 1 }} />
       </Inline>
     </>
@@ -57,34 +71,42 @@ export function FoodSheet({ request, onClose }: Props) {
       ref={sheet}
       title={t`Food and drink`}
       footer={footer}
+      {...form.draft.guard}
       onClose={onClose}
       list={{
-        data: offered,
+        data: isTyping ? [] : offered,
         numColumns: columns,
         renderItem: ({ item: chip }) => (
           <FoodTile
             chip={chip}
-            added={meal.has([foodItem(chip)])}
-            onPress={() => void meal.toggle([foodItem(chip)])}
+            added={sitting.has([foodItem(chip)])}
+            onPress={() => void sitting.toggle([foodItem(chip)])}
             onEdit={() => setEditing({ chip })}
           />
         ),
         itemMargin: TILE_MARGIN,
-        after: <Medicines meal={meal} />,
+        after: !isTyping && <Medicines sitting={sitting} />,
       }}
     >
-      <WhenPicker {...meal.picker} />
-      <FoodSearch meal={meal} onKeep={(label) => setEditing({ label })} />
-      <Repeats meal={meal} />
-      <Text variant="label" color="muted" style={{ marginBottom: -space.xs }}>
-        {t`Tap to record, or hold to edit`}
-      </Text>
+      <WhenPicker {...sitting.picker} />
+      <WordsField form={form} usual={usual} onSubmit={() => void save()} />
+      {isTyping ? (
+        <MealDetails form={form} reading={reading} />
+      ) : (
+        <>
+          <UsualMeals usual={usual} sitting={sitting} />
+          <Repeats sitting={sitting} />
+          <Text variant="label" color="muted" style={{ marginBottom: -space.xs }}>
+            {t`Tap to record, or hold to edit`}
+          </Text>
+        </>
+      )}
       {editing && <ChipSheet request={editing} onClose={() => setEditing(null)} onLeave={leave} />}
     </Sheet>
   );
 }
 
-function Medicines({ meal }: { meal: Meal }) {
+function Medicines({ sitting }: { sitting: Sitting }) {
   const asNeeded = useProfile().medicines.filter(({ archived, startDay }) => !archived && !startDay);
   if (!asNeeded.length) return null;
   return (
@@ -97,8 +119,8 @@ function Medicines({ meal }: { meal: Meal }) {
               key={medicine.id}
               label={medicine.name}
               detail={medicine.dose}
-              checked={meal.has(items)}
-              onPress={() => void meal.toggle(items)}
+              checked={sitting.has(items)}
+              onPress={() => void sitting.toggle(items)}
             />
           );
         })}

@@ -1,4 +1,4 @@
-import { usualCombinations } from '@gut-diary/core/diary/edits/intakes';
+import { usualCombinations } from '@gut-diary/core/diary/edits/repeats';
 import { offeredChips } from '@gut-diary/core/diary/records/chip';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { capitalised } from '@gut-diary/core/text/capitalised';
@@ -12,15 +12,15 @@ import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { foodItem } from './items';
 import { SameAsYesterday } from './SameAsYesterday';
-import type { Meal } from './useMeal';
+import type { Sitting } from './useSitting';
 
 const RECENT_DAYS = 14;
 const COMBINATIONS_SHOWN = 3;
 
 /** One-tap ways to record what was eaten on the days before the meal's. */
-export function Repeats({ meal }: { meal: Meal }) {
+export function Repeats({ sitting }: { sitting: Sitting }) {
   const today = useToday();
-  const day = meal.when.day < today ? meal.when.day : today;
+  const day = sitting.when.day < today ? sitting.when.day : today;
   const latest = useSlice(lastDays(RECENT_DAYS, day)).data;
   // Held while the sheet is open: a list that changed with each tap would move the chips from under the thumb.
   const [recent, setRecent] = useState<DiarySlice>();
@@ -29,13 +29,13 @@ export function Repeats({ meal }: { meal: Meal }) {
   if (!recent) return null;
   return (
     <>
-      <SameAsYesterday key={recent.range.to} recent={recent} meal={meal} />
-      <Combinations recent={recent} meal={meal} />
+      <SameAsYesterday key={recent.range.to} recent={recent} sitting={sitting} />
+      <Combinations recent={recent} sitting={sitting} />
     </>
   );
 }
 
-function Combinations({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
+function Combinations({ recent, sitting }: { recent: DiarySlice; sitting: Sitting }) {
   const offered = offeredChips(useProfile().chips);
   const combinations = usualCombinations(recent.consumptions, new Set(offered.map(({ id }) => id)));
   if (!combinations.length) return null;
@@ -48,8 +48,8 @@ function Combinations({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
             <Chip
               key={chipIds.join()}
               label={capitalised(items.map(({ label }) => label).join(' + '))}
-              checked={meal.has(items)}
-              onPress={() => void meal.toggle(items)}
+              checked={sitting.has(items)}
+              onPress={() => void sitting.toggle(items)}
             />
           );
         })}

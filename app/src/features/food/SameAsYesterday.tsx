@@ -1,4 +1,4 @@
-import { mealsOf, sameAsDayBefore, type Intake } from '@gut-diary/core/diary/edits/intakes';
+import { sameAsDayBefore, sittingsOf, type Eaten } from '@gut-diary/core/diary/edits/repeats';
 import { chipName } from '@gut-diary/core/diary/records/chip';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import { formatTime } from '@gut-diary/core/text/format';
@@ -16,21 +16,24 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 import { useBusy } from '@/ui/useBusy';
-import { listed, removedText, type Meal } from './useMeal';
+import type { Sitting } from './useSitting';
+import { listed, removedText, shortened } from './words';
 
 /** Records the meals of the day before on the last day of `recent`. A second tap takes them back. */
-export function SameAsYesterday({ recent, meal }: { recent: DiarySlice; meal: Meal }) {
+export function SameAsYesterday({ recent, sitting }: { recent: DiarySlice; sitting: Sitting }) {
   const styles = useStyles();
   const [save, toastSaved] = [useSave(), useSavedToast()];
   const day = recent.range.to;
   const title = day === useToday() ? t`Same as yesterday` : t`Same as the day before`;
   const offered = sameAsDayBefore(recent, useNow(), () => 'preview');
-  const [added, setAdded] = useState<Intake[]>([]);
-  const labelsOf = (chipIds: ReadonlySet<string>) => recent.chips.filter(({ id }) => chipIds.has(id)).map(chipName);
-  const names = (foods: Intake[]) => labelsOf(new Set(foods.map(({ chipId }) => chipId)));
+  const [added, setAdded] = useState<Eaten[]>([]);
+  const names = (foods: Eaten[]) => [
+    ...new Set(foods.flatMap((food) => (food.type === 'meal' ? shortened(food.words) : []))),
+    ...recent.chips.filter(({ id }) => foods.some((food) => 'chipId' in food && food.chipId === id)).map(chipName),
+  ];
 
   async function record() {
-    let foods: Intake[] = [];
+    let foods: Eaten[] = [];
     // Read afresh, since a food may have been tapped by itself after the sheet opened.
     const done = await save(async (writer) => {
       foods = sameAsDayBefore(await writer.slice(lastDays(2, day)), Date.now(), newId);
@@ -38,7 +41,7 @@ export function SameAsYesterday({ recent, meal }: { recent: DiarySlice; meal: Me
     });
     if (!done) return;
     setAdded(foods);
-    toastSaved(foods.length ? meal.when.saved(listed(names(foods)), foods[0]) : t`Those foods are recorded already`);
+    toastSaved(foods.length ? sitting.when.saved(listed(names(foods)), foods[0]) : t`Those foods are recorded already`);
   }
 
   async function takeBack() {
@@ -50,8 +53,8 @@ export function SameAsYesterday({ recent, meal }: { recent: DiarySlice; meal: Me
 
   if (!offered.length) return null;
   const name = isAdded ? t`Recorded. Tap to undo` : title;
-  const meals = mealsOf(isAdded ? added : offered)
-    .map(({ first, chipIds }) => `${formatTime(first)}\u00a0${labelsOf(chipIds).join(' + ')}`)
+  const meals = sittingsOf(isAdded ? added : offered)
+    .map((foods) => `${formatTime(foods[0])}\u00a0${names(foods).join(' + ')}`)
     .join(' · ');
   return (
     <Tap label={`${name}, ${meals}`} onPress={press} style={[styles.tile, isAdded && styles.added]}>

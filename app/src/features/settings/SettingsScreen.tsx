@@ -37,7 +37,7 @@ export function SettingsScreen() {
     <Screen tab title={t`Settings`}>
       <Section title={t`Diary`}>
         <List>
-          <Row icon={Utensils} title={t`Food chips`} onPress={open('/settings/chips')} />
+          <Row icon={Utensils} title={t`Your foods`} onPress={open('/settings/chips')} />
           <WeekStartRow />
           <DayStartRow />
           <Row

@@ -22,6 +22,9 @@ export const mealSchema = record('meal', {
 
 export type Meal = z.output<typeof mealSchema>;
 
+/** Meals whose words differ only in case or spacing are the same meal. */
+export const wordsKey = (words: string): string => words.normalize().toLowerCase().replace(/\s+/g, ' ').trim();
+
 /** The user's word that a dish does, or does not, hold a food. A record each, so that two devices never collide. */
 export const correctionSchema = record('correction', {
   /** As the reader of meals names it. */

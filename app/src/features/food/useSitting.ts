@@ -1,4 +1,4 @@
-import { moveMeal } from '@gut-diary/core/diary/edits/intakes';
+import { moveSitting } from '@gut-diary/core/diary/edits/intakes';
 import type { Draft } from '@gut-diary/core/diary/records/types';
 import type { Writer } from '@gut-diary/core/diary/store/writer';
 import { dayOf } from '@gut-diary/core/time/day';
@@ -13,15 +13,16 @@ import { useSave, useSavedToast } from '@/state/save';
 import { touchSheet, type SheetState } from '@/state/sheets';
 import { useWhen } from '@/state/when';
 import { futureText, shortDay } from '@/text/when';
+import { listed, removedText } from './words';
 
-/** A food or a medicine that one tap records. */
+/** A food, a meal or a medicine that one tap records. */
 export interface Item {
   id: string;
   label: string;
   record(recordId: string, moment: Moment): Draft;
 }
 
-export type Meal = ReturnType<typeof useMeal>;
+export type Sitting = ReturnType<typeof useSitting>;
 
 /** As it is stored. */
 interface Recorded {
@@ -30,30 +31,23 @@ interface Recorded {
   moment?: Moment;
 }
 
-const nextMeal = (): Recorded => ({ id: newId(), items: [] });
+const nextSitting = (): Recorded => ({ id: newId(), items: [] });
 
-export const listed = (labels: readonly string[]): string => labels.join(', ');
-
-export function removedText(labels: readonly string[]): string {
-  const foods = listed(labels);
-  return t`Removed: ${foods}`;
-}
-
-/** What is tapped on the sheet is one meal, which takes the sheet's time, whichever of the two is chosen first. */
-export function useMeal(request: SheetState) {
+/** What is tapped on the sheet is one sitting, which takes the sheet's time, whichever of the two is chosen first. */
+export function useSitting(request: SheetState) {
   const when = useWhen(request);
   const [save, toastSaved, today] = [useSave(), useSavedToast(), useToday()];
-  const [meal, setMeal] = useState(nextMeal);
+  const [sitting, setSitting] = useState(nextSitting);
   // Whoever comes back to the sheet later means another meal.
-  if (when.isStale && meal.items.length) setMeal(nextMeal());
+  if (when.isStale && sitting.items.length) setSitting(nextSitting());
 
   const update = (change: (current: Recorded) => Partial<Recorded>) =>
-    setMeal((current) => (current.id === meal.id ? { ...current, ...change(current) } : current));
+    setSitting((current) => (current.id === sitting.id ? { ...current, ...change(current) } : current));
   const isAmong = (items: readonly Item[], { id }: Item) => items.some((item) => item.id === id);
-  const has = (items: readonly Item[]) => items.every((item) => isAmong(meal.items, item));
-  const recordId = (item: Item) => `${meal.id}:${item.id}`.slice(0, 100);
+  const has = (items: readonly Item[]) => items.every((item) => isAmong(sitting.items, item));
+  const recordId = (item: Item) => `${sitting.id}:${item.id}`.slice(0, 100);
 
-  /** Records the items, or takes them back if this meal has them all. */
+  /** Records the items, or takes them back if this sitting has them all. */
   async function toggle(items: readonly Item[]): Promise<void> {
     const { moment, isFuture } = when;
     const labels = items.map(({ label }) => label);
@@ -75,7 +69,7 @@ export function useMeal(request: SheetState) {
     const moment = momentOf(chosen, Date.now());
     let before: Moment | undefined;
     // Asked of the diary, which knows of a tap that is still being saved.
-    const move = async (writer: Writer) => (before = await moveMeal(writer, meal.id, moment));
+    const move = async (writer: Writer) => (before = await moveSitting(writer, sitting.id, moment));
     if (isTooLate(moment, Date.now()) || !(await save(move)) || !before) return;
     update(() => ({ moment }));
     const { dayStartHour } = when.picker;
@@ -86,10 +80,10 @@ export function useMeal(request: SheetState) {
   return {
     when,
     picker: { ...when.picker, onChange: (chosen: When) => void choose(chosen) },
-    recorded: meal,
+    recorded: sitting,
     has,
     toggle,
     /** Leaves what is recorded as it is, so that another time can be chosen. */
-    next: () => setMeal(nextMeal()),
+    next: () => setSitting(nextSitting()),
   };
 }
