@@ -25,15 +25,22 @@ async function outcome(input, answers) {
   const lines = diary.entries.map(([it]) => {
     if (it.type === 'checkIn') {
       const levels = ['pain', 'bloating', 'nausea'].flatMap((name) => (it[name] === null ? [] : `${name} ${it[name]}`));
-      return [Number(it.day.slice(8)), it.noStool && 'no stool', ...levels, it.note && 'note']
+      return [
+        Number(it.day.slice(8)),
+        it.noStool && 'no stool',
+        ...levels,
+        it.sleep && `slept ${it.sleep}`,
+        it.note && 'note',
+      ]
         .filter(Boolean)
         .join(' ');
     }
     const what = {
       event: () => (it.kind === 'gas' ? 'gas' : `type ${it.bristol ?? '?'}${it.blood ? ' blood' : ''}`),
-      meal: () => it.words,
-      symptom: () => `${it.name} ${it.severity ?? '?'}${it.minutes ? ` for ${it.minutes}` : ''}`,
-      dose: () => `dose ${medicine(it.medicineId)}`,
+      meal: () => [it.words, it.size].filter(Boolean).join(' '),
+      symptom: () =>
+        `${it.name} ${it.severity ?? '?'}${it.minutes ? ` for ${it.minutes}` : ''}${it.site ? ` ${it.site}` : ''}`,
+      dose: () => `dose ${medicine(it.medicineId)} ${it.amount}`.trim(),
     }[it.type]();
     return `${Number(clockText(it).slice(8, 10))} ${it.untimed || it.approximate ? '~' : ''}${clockText(it).slice(11)} ${what}`;
   });
@@ -135,8 +142,8 @@ describe('food loggers', () => {
     [everyday('food-desc-type-code'), '2 08:00 latte | 2 09:00 dose antacid | 2 13:00 onion soup'],
     [everyday('food-html-entities'), "2 08:00 Nan's mac & peas"],
     [
-      'Day,Time,Group,Food Name,Amount,Energy (kcal),Alcohol (g),B12 (Cobalamin) (µg),Category / D1,8:15 AM,Breakfast,"Oats, Rolled",80.00 g,303,0.00,2.00,Breakfast Cereals / D1,,Dinner,Rice,1.00 cup,205,0.00,3.00,Cereal Grains / D1,,Uncategorized,Fish oil,1.00 capsule,9,0.00,1.00,Supplements / D1,,Snacks,Apple,1.00 medium,95,0.00,0.00,Fruits',
-      '1 08:15 Oats, Rolled | 1 ~19:00 Rice | 1 12:00 dose Fish oil | 1 ~12:00 Apple',
+      'Day,Time,Group,Food Name,Amount,Energy (kcal),Alcohol (g),B12 (Cobalamin) (µg),Category / D1,8:15 AM,Breakfast,"Oats, Rolled",80.00 g,303,0.00,2.00,Breakfast Cereals / D1,,Dinner,Rice,1.00 cup,205,0.00,3.00,Cereal Grains / D1,,Uncategorized,"Fish oil, 1 g",1.00 capsule,9,0.00,1.00,Supplements / D1,,Snacks,Apple,1.00 medium,95,0.00,0.00,Fruits',
+      '1 08:15 Oats, Rolled | 1 ~19:00 Rice | 1 12:00 dose Fish oil, 1 g | 1 ~12:00 Apple',
     ],
     ['Day,Group,Food Name,Amount / D1,Lunch,Rice,1 cup / D1,Group 5,Tea,1 cup', '1 ~13:00 Rice | 1 ~12:00 Tea'],
     [
@@ -152,6 +159,7 @@ describe('food loggers', () => {
     ['Date,Meal,Calories,Note / D1,Dinner,880,"steak, rice" / D2,Lunch,700,', '1 ~19:00 steak, rice | skips 3'],
     ['ID,Time,food,meal_type,qty / 1,D1 8:00,tea,drink,1 / 2,D1 12:00,rice,lunch,2', '1 08:00 tea | 1 12:00 rice'],
     ['Time,Item,Category / D1 8:00,Milk,Dairy / D1 9:00,Tea,Beverages', '1 08:00 Milk | 1 09:00 Tea'],
+    ['Time,Meal,Portion / D1 8:00,oats,small / D1 13:00,soup,medium', '1 08:00 oats small | 1 13:00 soup'],
     ['Date,Morning,Evening / D1,toast,curry', '1 ~09:00 toast | 1 ~20:00 curry'],
     ['Date,Time,What / D1,8:00,porridge / D1,13:00,leftover stew', '1 08:00 porridge | 1 13:00 leftover stew'],
   ]);
@@ -159,6 +167,7 @@ describe('food loggers', () => {
   test('a name with commas is one food', async () => {
     const diary = await read(everyday('food-brand-commas'));
     expect(diary.of('meal').map(({ isOneFood }) => isOneFood)).toEqual(Array(6).fill(true));
+    expect((await read(filesOf('Time,What did you eat? / D1 8:00,"milk, oats"'))).chips()).toEqual([['lactose']]);
     // Beer without alcohol is still made of barley.
     expect(diary.chips()).toEqual([[], [], [], [], [], ['gluten']]);
   });
@@ -240,7 +249,13 @@ describe('symptoms', () => {
       '1 08:00 pain ? | 1 09:00 type 6',
     ],
     ['Time,Any symptoms?,How severe? (1-5) / D1 8:00,Bloating;Stomach cramps,4', '1 08:00 bloating 8 | 1 08:00 pain 8'],
-    ['Date,Time,Medicine / D1,9:00,Mesalazine', '1 09:00 dose Mesalazine'],
+    ['Time,Symptom,Location / D1 9:00,Cramps,Lower left', '1 09:00 pain ? lower-left'],
+    ['Time,Reaction,Pain (0-10) / D1 9:00,Gas and cramps,5', '1 09:00 gas | 1 09:00 pain 5'],
+    ['Date,Pain AM,Pain PM,Sleep,Hours slept / D1,2,5,badly,4', '1 ~09:00 pain 2 | 1 ~20:00 pain 5 | 1 slept poor'],
+    ['Date,Time,Food,Symptoms,Time of symptoms / D1,8:00,latte,bloating,10:30', '1 08:00 latte | 1 10:30 bloating ?'],
+    ['Date,Time,Food,Time of BM,Type / D1,8:00,latte,9:30,6', '1 09:30 type 6 | 1 08:00 latte'],
+    ['Date,Meal time,Food,Symptom time,Symptoms / D1,8:00,tea,, / D2,,,15:00,wind', '1 08:00 tea | 2 15:00 gas'],
+    ['Date,Time,Dose,Medicine / D1,9:00,800 mg,Mesalazine', '1 09:00 dose Mesalazine 800 mg'],
   ]);
 });
 

@@ -1,3 +1,6 @@
+import { SLEEPS } from '../../../diary/records/checkIn';
+import { MEAL_SIZES } from '../../../diary/records/meal';
+import { PAIN_SITES } from '../../../diary/records/symptom';
 import { reasons } from '../messages';
 import { Unplaceable } from '../problems';
 import { plain } from '../table';
@@ -69,6 +72,12 @@ export const splitList = (cell: string, separator: string | RegExp): string[] =>
     .split(separator)
     .map((item) => item.trim())
     .filter(Boolean);
+
+export const parseSleep = (cell: string) => SLEEPS.find((sleep) => is(cell, sleep)) ?? null;
+
+export const parseMealSize = (cell: string) => MEAL_SIZES.find((size) => is(cell, size)) ?? null;
+
+export const parseSite = (cell: string) => PAIN_SITES.find((site) => site === plain(cell).replace(' ', '-')) ?? null;
 
 /** A name such as "Milk, oat" must not fall apart in a list. */
 export const listOf = (names: string[]): string => names.join(names.some((name) => name.includes(',')) ? '; ' : ', ');

@@ -1,4 +1,4 @@
-import { SYMPTOM_NAME_LIMIT, type BuiltInSymptom } from '../../../diary/records/symptom';
+import { SYMPTOM_NAME_LIMIT, type BuiltInSymptom, type PainSite } from '../../../diary/records/symptom';
 import { isWholeDay, type When } from '../cells/when';
 import type { Collector, EventFields } from '../collector';
 import { dayLevelOf, gradeOf, isDayLevel, severityOf, stressOf } from '../levels';
@@ -23,11 +23,12 @@ export interface Rating {
   /** Of the source's worst, from 0 to 1. Null where the source says only that it happened. */
   share: number | null;
   minutes?: number | null;
+  site?: PainSite | null;
   note?: string;
 }
 
 /** Puts a symptom where the diary keeps it. A check-in takes what is said of a whole day, and a "none". */
-export function rate(collect: Collector, when: When, { name, share, minutes, note = '' }: Rating): void {
+export function rate(collect: Collector, when: When, { name, share, minutes, site, note = '' }: Rating): void {
   const symptom = symptomNamed(name) ?? 'other';
   if (!name || (symptom === 'stress' && share === null)) return collect.skip(reasons.noRating(name));
   const isOfDay = share !== null && (share === 0 || symptom === 'stress' || (isDayLevel(symptom) && isWholeDay(when)));
@@ -38,7 +39,7 @@ export function rate(collect: Collector, when: When, { name, share, minutes, not
   } else if (symptom === 'gas') collect.event(when, { kind: 'gas', gasIntensity: share && gradeOf(share), note });
   else {
     const stored = symptom === 'other' ? name.slice(0, SYMPTOM_NAME_LIMIT) : symptom;
-    collect.symptom(when, { name: stored, severity: share && severityOf(share), minutes, note });
+    collect.symptom(when, { name: stored, severity: share && severityOf(share), minutes, site, note });
   }
 }
 

@@ -1,6 +1,6 @@
 // A column's name is only a start: its cells, its neighbours and the user have their say too.
 import { isLabel, MEALS, partOfDayIn } from '../cells/clock';
-import { parseBristol, parseNumber, parseYesNo } from '../cells/values';
+import { parseBristol, parseMealSize, parseNumber, parseSleep, parseYesNo } from '../cells/values';
 import type { Context } from '../context';
 import { symptomNamed } from '../formats/symptoms';
 import { columnName } from '../messages';
@@ -14,6 +14,15 @@ type ReadFood = Context['readFood'];
 
 const CELLS_TRIED = 20;
 const UNIT = /[([_](m?g|[µμu]g|mcg|k?cal|kj|iu|ml|%)([)\]]|$)/i;
+
+/** These mean something only beside one of the others. */
+const DESCRIBES: Partial<Record<Role['is'], Role['is'][]>> = {
+  severity: ['symptoms', 'kind'],
+  duration: ['symptoms', 'kind'],
+  site: ['symptoms', 'kind'],
+  size: ['food'],
+  dose: ['medicine', 'kind'],
+};
 
 const isNumber = (cell: string) => /^[+-]?\d[\d.,]*$/.test(cell);
 
@@ -43,6 +52,8 @@ function roleByCells(column: Column, hasNutrients: boolean, readFood: ReadFood):
   if (role?.is === 'kind') return sample.some((cell) => kindNamed(cell) ?? symptomNamed(cell)) ? role : null;
   if (role?.is === 'symptoms' && !hasWords(column)) return null;
   if (role && role.is !== 'food') return role;
+  if (mentions(name, 'sleep') && mostly(column, parseSleep)) return { is: 'sleep' };
+  if (mentions(name, 'size') && !besides(name, 'size', 'food') && sample.some(parseMealSize)) return { is: 'size' };
   if (mostly(column, kindNamed) && !sample.some((cell) => parseBristol(cell))) return { is: 'kind' };
   if (mentions(name, 'food') && sample.every((cell) => is(cell, 'foodCode', 'medicineCode')))
     return { is: 'kind', hasCodes: true };
@@ -51,7 +62,7 @@ function roleByCells(column: Column, hasNutrients: boolean, readFood: ReadFood):
   if (mentions(name, 'amount') && !besides(name, 'amount', 'food', 'measure')) return { is: 'amount' };
   if (isTicked(column, readFood)) return { is: 'tick' };
   if (!role || !hasWords(column) || mentions(name, 'number', 'measure')) return null;
-  return { is: 'food', isOneFood: mentions(name, 'item') || (hasNutrients && !mentions(name, ...MEALS)) };
+  return { is: 'food', isOneFood: mentions(name, 'oneFood') || (hasNutrients && !mentions(name, ...MEALS)) };
 }
 
 const kindsIn = ({ role, sample }: Column) =>
@@ -106,7 +117,11 @@ export function shownUse(role: Role | null): ColumnUse | 'detail' {
     case 'rating':
       return role.symptom ? 'symptom' : 'detail';
     case 'period':
+    case 'sleep':
     case 'duration':
+    case 'site':
+    case 'size':
+    case 'dose':
     case 'deleted':
       return 'detail';
     default:
@@ -135,11 +150,10 @@ export function assignRoles(columns: Column[], uses: ColumnUses['uses'], readFoo
     readFood,
   );
 
-  const namesSymptoms = withRole(columns, 'symptoms') ?? withRole(columns, 'kind');
   for (const column of columns) {
     const { name, role } = column;
     if (!role && is(name, 'name') && withRole(columns, 'person') === undefined) column.role = { is: 'person' };
     if (role?.is === 'symptoms' && withRole(columns, 'severity')) role.isList = true;
-    if ((role?.is === 'severity' || role?.is === 'duration') && !namesSymptoms) column.role = null;
+    if (role && DESCRIBES[role.is]?.every((other) => !withRole(columns, other))) column.role = null;
   }
 }

@@ -1,5 +1,4 @@
 import type { Job } from '../../../job';
-import { partOfDayIn } from '../cells/clock';
 import { parseEitherOrder } from '../cells/date';
 import { layoutOf, type Context } from '../context';
 import { symptomNamed } from '../formats/symptoms';
@@ -20,7 +19,7 @@ import {
   namesStools,
   typeColumns,
 } from './stoolColumns';
-import { isClock, timeColumns } from './timeColumns';
+import { isClock, timeColumns, withOwnClocks } from './timeColumns';
 
 /** Which column of someone's own spreadsheet holds what. */
 export interface Layout extends Table {
@@ -30,7 +29,7 @@ export interface Layout extends Table {
   /** Holds AM or PM for the clock column. */
   half: Column | null;
   /** The times of single columns, as with "Lunch" and "Lunch time". */
-  ownClocks: Map<Column, Column | undefined>;
+  ownClocks: Map<Column, Column>;
   /** Of Bristol types. Some sheets have one for each stool of a day. */
   types: Column[];
   /** Says how many stools there were. */
@@ -124,15 +123,7 @@ export function* findLayout(source: Table, { collect, answersFor, readFood }: Co
 
   const loneCount = loneCountColumn(rest, [...stamps, ...days]);
   const dailyCount = stamps.length || clocks.length ? null : loneCount;
-  const meals = rest.filter(({ name, role }) => role?.is === 'food' && partOfDayIn(name));
-  const ownTimes = [typeColumns(rest).likely, meals].find(
-    (owners) =>
-      days.length &&
-      clocks.length > 1 &&
-      owners.length === clocks.length &&
-      (owners === meals || areOneForEachStool(owners, table.rows)),
-  );
-  const shared = ownTimes ? [] : clocks;
+  const { ownClocks, shared } = withOwnClocks(clocks, days.length ? rest : [], table.rows);
   const times = timely.filter((column) => [...stamps, ...(shared.length ? shared : days)].includes(column));
   const [time] = choose('timeColumn', times, stamps.length === 1 && !shared.length ? stamps : times);
   const isClockOnly = time !== undefined && (clocks.includes(time) || mostly(time, isClock));
@@ -168,10 +159,8 @@ export function* findLayout(source: Table, { collect, answersFor, readFood }: Co
   }
 
   collect.answered.push(...answered, question);
-  const ownClocks = new Map(ownTimes?.map((owner, index) => [owner, clocks[index]]));
-  const spare = ownTimes
-    ? []
-    : timely.filter((column) => column !== date && column !== clock && !rest.includes(column));
+  const used = [date, clock, ...ownClocks.values(), ...rest];
+  const spare = timely.filter((column) => !used.includes(column));
   const half = halves.find((column) => column !== clock) ?? null;
   for (const column of spare) column.role = null;
   return { ...table, date, clock, half, ownClocks, types, count, areRowsStools, others: [...spare, ...others] };

@@ -1,10 +1,10 @@
 // What a spreadsheet's column is for, going by its name.
-import { isLabel, MEALS } from '../cells/clock';
+import { isLabel, MEALS, PARTS_OF_DAY } from '../cells/clock';
 import { detailNamed, symptomNamed, type Detail } from '../formats/symptoms';
 import { besides, fold, is, mentions, remembering, startsWith } from '../words/match';
 
 export type Role =
-  | { is: 'bristol' | 'count' | 'medicine' | 'note' | 'period' | 'person' | 'deleted' | 'unused' }
+  | { is: 'bristol' | 'count' | 'medicine' | 'note' | 'period' | 'sleep' | 'person' | 'deleted' | 'unused' }
   /** Filled wherever there was a stool, of no known type. */
   | { is: 'stool' }
   /** Says what each row is. With `hasCodes`, in single letters. */
@@ -20,7 +20,10 @@ export type Role =
   | { is: 'rating'; symptom?: string; detail?: Detail }
   /** Its cells name symptoms. With `isList`, nothing else, so an unknown word is one too. */
   | { is: 'symptoms'; isList?: boolean }
-  | { is: 'severity' | 'duration' };
+  /** Of the symptoms that the row names. */
+  | { is: 'severity' | 'duration' | 'site' }
+  /** Of the row's meal, or of its medicine. */
+  | { is: 'size' | 'dose' };
 
 /** Without a scale, a unit or a question's mark. */
 export const bareName = (heading: string): string => heading.replace(/^¿|\s*[([?].*|[\s\d/–:-]+$/g, '');
@@ -33,6 +36,8 @@ export function roleOf(heading: string): Role | null {
   if (is(name, 'deleted')) return { is: 'deleted' };
   if (is(name, 'period')) return { is: 'period' };
   if (startsWith(name, 'duration')) return { is: 'duration' };
+  if (mentions(name, 'site') && !besides(name, 'site', 'pain', 'dateFiller')) return { is: 'site' };
+  if (mentions(name, 'dose') && !besides(name, 'dose')) return { is: 'dose' };
   const rest = besides(name, 'asking', 'severity', 'dateFiller');
   if (mentions(name, 'severity') && !besides(rest, 'symptoms')) return { is: 'severity' };
   if (mentions(name, 'symptoms')) return { is: 'symptoms' };
@@ -41,7 +46,7 @@ export function roleOf(heading: string): Role | null {
     return { is: mentions(name, 'note') && !mentions(name, 'item') ? 'note' : 'food' };
   if (startsWith(rest, 'medicine')) return { is: 'medicine' };
   if (startsWith(name, 'not') || mentions(name, 'notASymptom', 'medicine')) return null;
-  const named = symptomNamed(rest) ?? symptomNamed(name);
+  const named = symptomNamed(rest) ?? symptomNamed(name) ?? symptomNamed(besides(rest, ...PARTS_OF_DAY));
   const symptom = named === 'other' ? bareName(heading) : named;
   const detail = named ? (named === 'pain' ? named : undefined) : detailNamed(rest);
   return symptom || detail ? { is: 'rating', symptom, detail } : null;

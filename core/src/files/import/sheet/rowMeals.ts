@@ -1,3 +1,4 @@
+import type { Meal } from '../../../diary/records/meal';
 import { partOfDayIn } from '../cells/clock';
 import { splitList } from '../cells/values';
 import { whenAt } from '../cells/when';
@@ -28,7 +29,7 @@ export function rowMeals(columns: Column[], collect: Collector) {
   }
 
   /** Gives the number of meals in the cell. */
-  function add(row: Row, column: Column, time: RowTime, isStool: boolean): number {
+  function add(row: Row, column: Column, time: RowTime, isStool: boolean, size: Meal['size']): number {
     const { name, role } = column;
     const isOneFood = role?.is === 'food' && role.isOneFood;
     const meals =
@@ -43,7 +44,7 @@ export function rowMeals(columns: Column[], collect: Collector) {
     for (const [index, { words, clock }] of meals.entries()) {
       const own = time.ownClock(column) ?? (!isRowsTime && (clock ?? labelled()));
       const recalled = isStool && time.clock !== null && !own;
-      collect.meal(own ? whenAt(time.date, own) : time.when, partId(id, index), { words, recalled, isOneFood });
+      collect.meal(own ? whenAt(time.date, own) : time.when, partId(id, index), { words, recalled, isOneFood, size });
     }
     return meals.length;
   }

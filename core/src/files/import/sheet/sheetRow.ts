@@ -1,17 +1,30 @@
-import { parseDuration, parseNumber, parseYesNo, SEVERITIES, splitList } from '../cells/values';
+import type { CheckIn } from '../../../diary/records/checkIn';
+import type { Meal } from '../../../diary/records/meal';
+import {
+  parseDuration,
+  parseMealSize,
+  parseNumber,
+  parseSite,
+  parseSleep,
+  parseYesNo,
+  SEVERITIES,
+  splitList,
+} from '../cells/values';
 import type { EventFields } from '../collector';
 import { unescapeXml } from '../files/xml';
 import { detailNamed, symptomNamed, withDetail, type Detail, type Rating } from '../formats/symptoms';
 import { stressOf } from '../levels';
 import { notes, type WordReading } from '../messages';
 import type { Row } from '../table';
-import { besides, is, mentions, remembering, startsWith } from '../words/match';
+import { anyOf, besides, is, mentions, remembering, startsWith } from '../words/match';
 import { cellOf, withRole, type Column } from './columns';
 import { kindIn, type Kind, type Role } from './roles';
 import { ratingOf, type Scale } from './scales';
 
 /** Commas between the items of a list, but not in "1,5 l" or inside brackets. */
 export const BETWEEN_ITEMS = /[|;\n]|,(?!\d)(?![^(]{0,200}\))/;
+
+const AND = new RegExp(` (?:${anyOf('and')}|[&+]) `, 'i');
 
 /** A longer phrase, such as "less bloated than last week", is a note. */
 const MOST_WORDS = 3;
@@ -27,9 +40,12 @@ export interface UsedColumn extends Column {
 export interface RowContent {
   details: Partial<EventFields>;
   foods: UsedColumn[];
+  size: Meal['size'];
   medicines: string[];
-  period: boolean;
-  ratings: Rating[];
+  dose: string;
+  day: Partial<CheckIn>;
+  /** Each with its column, which may have a time of its own. */
+  ratings: (Rating & { column?: Column })[];
   /** Notes, and the cells that fit nowhere else. */
   remarks: string[];
 }
@@ -73,7 +89,7 @@ function addRating(content: RowContent, cell: string, column: UsedColumn, isStoo
   }
   // A plain yes or no under Pain is about that stool.
   else if (symptom && !(detail && isStool && (share === null || (!scale && parseYesNo(cell) === false))))
-    content.ratings.push({ name: symptom, share });
+    content.ratings.push({ name: symptom, share, column });
   else if (isPresent && !isStool) return false;
   return read !== null;
 }
@@ -88,10 +104,14 @@ const symptomIn = remembering((item): Rating => {
   return { name: symptomNamed(rest) && share !== null ? rest : item, share };
 });
 
+type Told = Omit<RowContent['ratings'][number], 'name'>;
+
 /** As `addRating`, for a cell that names symptoms. `told` is what the row's other cells say of them. */
-function addSymptoms(content: RowContent, cell: string, isList: boolean, isStool: boolean, told: Omit<Rating, 'name'>) {
+function addSymptoms(content: RowContent, cell: string, isList: boolean, isStool: boolean, told: Told) {
   let isAll = true;
-  for (const item of splitList(cell, BETWEEN_ITEMS)) {
+  // "No pain and bloating" stays whole, and is doubted.
+  const items = splitList(cell, BETWEEN_ITEMS).flatMap((item) => (mentions(item, 'not') ? item : splitList(item, AND)));
+  for (const item of items) {
     const { name, share } = symptomIn(item);
     const [symptom, detail] = [symptomNamed(name), detailNamed(name)];
     const isDoubted = mentions(item, 'not', 'unsure', 'notASymptom') || is(item, 'no', 'fine') || item.includes('?');
@@ -106,7 +126,7 @@ function addSymptoms(content: RowContent, cell: string, isList: boolean, isStool
 }
 
 function addMedicines(content: RowContent, cell: string, column: UsedColumn): boolean {
-  const items = splitList(cell, BETWEEN_ITEMS);
+  const items = column.role.is === 'food' && column.role.isOneFood ? [cell] : splitList(cell, BETWEEN_ITEMS);
   const doses = items.filter((item) => {
     const isMissed = startsWith(item, 'no', 'not') || mentions(item, 'missed');
     const namesNone = is(item, 'taken') || !besides(item, 'yes', 'taken', 'medicine');
@@ -139,15 +159,34 @@ function namingColumn(row: Row, columns: UsedColumn[], role: Role): UsedColumn |
   return withRole(filled, role.is) ? undefined : (withRole(filled, 'food') ?? withRole(filled, 'subject'));
 }
 
-/** What the columns of strength and duration say of the symptoms that a row names. */
-function toldOf(row: Row, columns: UsedColumn[]): Omit<Rating, 'name'> {
+/** What the columns of strength, duration and place say of the symptoms that a row names. */
+function toldOf(row: Row, columns: UsedColumn[]): Told {
   const [severity, duration] = [withRole(columns, 'severity'), withRole(columns, 'duration')];
   const share = ratingOf(cellOf(row, severity), severity?.scale ?? null);
-  return { share: share === 'yes' ? null : share, minutes: parseDuration(cellOf(row, duration), duration?.name) };
+  return {
+    share: share === 'yes' ? null : share,
+    minutes: parseDuration(cellOf(row, duration), duration?.name),
+    site: parseSite(cellOf(row, withRole(columns, 'site'))),
+  };
 }
 
+/** "Cramps" under Symptoms and 5 under Pain are one pain. */
+const isRatedElsewhere = ({ name, share }: Rating, ratings: RowContent['ratings']) =>
+  share === null &&
+  symptomNamed(name) !== 'other' &&
+  ratings.some((it) => it.share && it.column?.role?.is === 'rating' && it.name === symptomNamed(name));
+
 export function contentOf(row: Row, columns: UsedColumn[], kind: Kind | undefined, isStool: boolean): RowContent {
-  const content: RowContent = { details: {}, foods: [], medicines: [], period: false, ratings: [], remarks: [] };
+  const content: RowContent = {
+    details: {},
+    foods: [],
+    size: null,
+    medicines: [],
+    dose: '',
+    day: {},
+    ratings: [],
+    remarks: [],
+  };
   const announced = isStool || !kind ? undefined : ROLE_OF_KIND[kind];
   const naming = announced && namingColumn(row, columns, announced);
 
@@ -161,15 +200,22 @@ export function contentOf(row: Row, columns: UsedColumn[], kind: Kind | undefine
         return addRating(content, cell, column, isStool);
       case 'symptoms':
         if (parseYesNo(cell) === false) return true;
-        if (addSymptoms(content, cell, role.isList === true, isStool, toldOf(row, columns))) return true;
+        if (addSymptoms(content, cell, role.isList === true, isStool, { ...toldOf(row, columns), column })) return true;
         return content.remarks.push(unescapeXml(cell));
       case 'kind':
         if (!isStool && symptomNamed(cell)) addSymptoms(content, cell, true, isStool, toldOf(row, columns));
         return true;
       case 'severity':
-        return toldOf(row, columns).share !== null;
+        return toldOf(row, columns).share !== null && (!isStool || cellOf(row, withRole(columns, 'symptoms')));
       case 'duration':
         return !isStool && toldOf(row, columns).minutes !== null;
+      case 'site':
+        return !isStool && parseSite(cell);
+      case 'size':
+        // Beside a stool, it may be the stool's.
+        return !isStool && ((content.size = parseMealSize(cell)) ?? is(cell, 'moderate', 'fine'));
+      case 'sleep':
+        return (content.day.sleep = parseSleep(cell));
       case 'tick':
       case 'food':
         return parseYesNo(cell) === false || content.foods.push(column);
@@ -179,7 +225,7 @@ export function contentOf(row: Row, columns: UsedColumn[], kind: Kind | undefine
         return parseYesNo(cell) !== null || parseNumber(cell) !== null;
       case 'period': {
         const answer = parseYesNo(cell);
-        content.period = answer ?? readAs(column, cell, readingOf(cell, 'blood')) === 'yes';
+        content.day.period = answer ?? readAs(column, cell, readingOf(cell, 'blood')) === 'yes';
         return answer !== null;
       }
       default:
@@ -192,5 +238,9 @@ export function contentOf(row: Row, columns: UsedColumn[], kind: Kind | undefine
     if (cell && !add(cell, column, (column === naming && announced) || column.role))
       content.remarks.push(notes.labelled(column.name, unescapeXml(cell)));
   }
-  return content;
+  // One dose cannot be that of several medicines.
+  const dose = withRole(columns, 'dose');
+  if (content.medicines.length === 1) content.dose = cellOf(row, dose);
+  else if (dose && cellOf(row, dose)) content.remarks.push(notes.labelled(dose.name, cellOf(row, dose)));
+  return { ...content, ratings: content.ratings.filter((it, _, all) => !isRatedElsewhere(it, all)) };
 }

@@ -1,5 +1,7 @@
 import type { Job } from '../../../job';
+import { partOfDayIn } from '../cells/clock';
 import { parseYesNo } from '../cells/values';
+import { whenAt } from '../cells/when';
 import type { Collector } from '../collector';
 import type { Context } from '../context';
 import { rate, symptomNamed, type Rating } from '../formats/symptoms';
@@ -75,9 +77,13 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     // What can fail comes first, so that a row that is listed leaves nothing behind.
     const { stools, saysGas, ...said } = stoolsOf(row, sheet, time, kind);
     const isStool = stools.length > 0;
-    const { details, foods, medicines, period, ratings, remarks } = contentOf(row, columns, kind, isStool);
+    const { details, foods, size, medicines, dose, day, ratings, remarks } = contentOf(row, columns, kind, isStool);
     if (saysGas && !ratings.some(isGas)) ratings.push({ name: 'gas', share: null });
-    if (ratings.some(isGas)) time.timed();
+    const ownClocks = ratings.map(
+      ({ column }) => column && (time.ownClock(column) ?? (clock ? null : partOfDayIn(column.name))),
+    );
+    if (ratings.some((rating, at) => isGas(rating) && !ownClocks[at])) time.timed();
+    const isOfDay = day.period || day.sleep;
     if (kind === 'gas' && types && typeCell) remarks.push(notes.labelled(types.name, typeCell));
     const note = remarks.join('\n');
 
@@ -91,10 +97,11 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
       if (bristol) counts?.note(date.midnight, { when, bristol, count });
       else collect.notices.add(notices.noTypes());
     }
-    const mealsAdded = foods.reduce((sum, column) => sum + meals.add(row, column, time, isStool), 0);
+    const isStoolsTime = isStool && !(types && sheet.ownClocks.has(types));
+    const mealsAdded = foods.reduce((sum, column) => sum + meals.add(row, column, time, isStoolsTime, size), 0);
 
     if (!isStool && !noStool && !isCounted && !saysGas) {
-      if (!mealsAdded && !medicines.length && !period && !ratings.length) return skipEmpty(row);
+      if (!mealsAdded && !medicines.length && !isOfDay && !ratings.length) return skipEmpty(row);
       // It may be a stool whose type was forgotten.
       const isLikeStool = count || kind === 'stool' || Object.keys(details).some((detail) => detail !== 'pain');
       if (types && isLikeStool) collect.skip(ratings.length ? reasons.onlyRatings() : reasons.noType());
@@ -103,13 +110,18 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     // The note goes to the row's stool, else to its gas or timed symptom, else to its day.
     const noted = isStool || noStool ? null : (ratings.find(isGas) ?? (clock && ratings.find(isFelt)));
     if (noStool || (note && !isStool && !noted)) collect.checkIn(when, { noStool, note });
-    if (period) collect.checkIn(when, { period });
-    for (const rating of ratings) rate(collect, when, rating === noted ? { ...rating, note } : rating);
+    if (isOfDay) collect.checkIn(when, day);
+    for (const [at, rating] of ratings.entries())
+      rate(
+        collect,
+        ownClocks[at] ? whenAt(date, ownClocks[at]) : when,
+        rating === noted ? { ...rating, note } : rating,
+      );
     // Version 0.3.1 took a supplement under "Food" for a meal, and it is known again by that meal's id.
     const mayBeMeal =
       medicines.length === 1 && !foods.length && food && parseYesNo(cellOf(row, food)) === null && cellOf(row, food);
     for (const name of medicines)
-      collect.dose(when, name, '', mayBeMeal ? meals.idOfCell(row, food, time, isStool) : undefined);
+      collect.dose(when, name, dose, mayBeMeal ? meals.idOfCell(row, food, time, isStool) : undefined);
   });
   if (counts) yield* counts.addMissing();
   for (const column of columns) noteWords(column, collect);

@@ -1,8 +1,10 @@
-import { parseClock, partOfDay } from '../cells/clock';
+import { parseClock, partOfDay, partOfDayIn } from '../cells/clock';
 import { parseEitherOrder } from '../cells/date';
+import type { Row } from '../table';
 import { is, mentions } from '../words/match';
 import { mostly, type Column } from './columns';
 import { kindNamed } from './roles';
+import { areOneForEachStool, namesStools, typeColumns } from './stoolColumns';
 
 export const isClock = (cell: string) => parseClock(cell) ?? partOfDay(cell);
 
@@ -24,4 +26,31 @@ export function timeColumns(columns: Column[]): Record<'stamps' | 'days' | 'cloc
     days: dated.filter((column) => !stamps.includes(column)),
     clocks: exact.length || stamps.length ? exact : timely.filter(isVague),
   };
+}
+
+/** Gives columns the clocks that are theirs alone. Those that are `shared` could be the time of the whole row. */
+export function withOwnClocks(clocks: Column[], columns: Column[], rows: Row[]) {
+  const ownClocks = new Map<Column, Column>();
+  if (clocks.length < 2) return { ownClocks, shared: clocks };
+  const types = typeColumns(columns).likely;
+  const foods = columns.filter(({ role }) => role?.is === 'food');
+  const symptoms = columns.filter(({ role }) => role?.is === 'symptoms' || (role?.is === 'rating' && role.symptom));
+
+  // "Lunch time, Lunch, Dinner time, Dinner", or the same for each stool.
+  const meals = foods.filter(({ name }) => partOfDayIn(name));
+  const paired = [areOneForEachStool(types, rows) ? types : [], meals].find(({ length }) => length === clocks.length);
+  // "Meal time, Food, Symptom time, Symptoms".
+  const ownersOf = (clock: Column) =>
+    mentions(clock.name, 'symptoms')
+      ? symptoms
+      : namesStools(clock)
+        ? types
+        : mentions(clock.name, 'food')
+          ? foods
+          : [];
+  const owners = clocks.map((clock, index) => paired?.slice(index, index + 1) ?? ownersOf(clock));
+  const unowned = clocks.filter((_, index) => !owners[index]?.length);
+  if (unowned.length > 1 || new Set(owners).size < clocks.length) return { ownClocks, shared: clocks };
+  for (const [index, clock] of clocks.entries()) for (const owner of owners[index] ?? []) ownClocks.set(owner, clock);
+  return { ownClocks, shared: unowned };
 }

@@ -32,7 +32,7 @@ export const ENGLISH = {
   duration: 'duration, how long, spent, length, lasted',
   notAClock: 'taken, sleep*, slept, wake*, woke, bed*, since, per day, weight, kg, temp*, steps, calor*',
   /** Small numbers that are no Bristol types. */
-  notAType: 'mood, sleep*, energy, water, exercise, steps, weight, anxiety, wellbeing, hunger, cycle',
+  notAType: 'mood, sleep*, slept, energy, water, exercise, steps, weight, anxiety, wellbeing, hunger, cycle',
   bristol: '*bristol*, bss, bsfs, bscs',
   type: 'type, consistency, form',
   stool: 'stool, poo, poop, pooped, bm, bowel, bowel movement, movement, toilet, bathroom, visit, trip',
@@ -47,18 +47,24 @@ export const ENGLISH = {
   /** Of a food or of a person, as the rest of the sheet shows. */
   name: 'name',
   item: 'name, item, items, product, what, title, entry, text, description, desc',
+  /** Beside `food`, these head one food to a cell. */
+  oneFood: 'name, item, product',
   kind: 'kind, event, category, entry, group, class',
   nutrient:
     'calorie*, kcal, kj, protein*, carb*, fat, fats, fiber, fibre, sodium, potassium, cholesterol, vitamin, calcium, iron',
   /** Foods that are nutrients too. */
   foodOrNutrient: 'sugar, sugars, alcohol, caffeine, water, salt',
   amount: 'amount, quantity, qty, serving*, portion*, unit, units, grams',
+  size: 'size, portion',
+  dose: 'dose, dosage',
+  site: 'location, where, site',
+  sleep: 'sleep, slept',
   medicine: 'medicine*, medication*, med, meds, supplement*, drug, drugs',
   note: 'note, notes, comment*, remark*, description, desc, details',
   period: 'period, menstruation, on period',
   person: 'user*, person, who, whose, patient*, participant*, subject, member, child, kid, profile, uid, pid',
   deleted: 'deleted',
-  symptoms: 'symptom, symptoms, complaint, complaints',
+  symptoms: 'symptom, symptoms, complaint, complaints, reaction, reactions',
   severity: 'level, score, scale, rating, intensity, severity, strength, how bad, how severe, how strong',
   /** Before a column's name: "Any blood?" */
   asking: 'any, had',
@@ -85,6 +91,12 @@ export const ENGLISH = {
   moderate: 'moderate, medium, some',
   severe: 'severe, strong, high, bad, heavy, a lot, lots',
   extreme: 'unbearable, extreme, very severe, very high, very bad',
+  small: 'small',
+  large: 'large, big, huge',
+  poor: 'poor, poorly, bad, badly, very poor, very bad, terrible, awful, restless',
+  fair: 'fair, ok, okay, average, so-so',
+  good: 'good, well, very good, very well, great, excellent',
+  and: 'and',
   outOf: 'out of, to',
   twice: 'twice, times',
 
