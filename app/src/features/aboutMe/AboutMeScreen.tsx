@@ -1,14 +1,15 @@
-import { DIAGNOSES, setting, type Diagnosis } from '@gut-diary/core/diary/records/settings';
-import { diagnosisName, usualText } from '@gut-diary/core/figures/messages';
+import { setting } from '@gut-diary/core/diary/records/settings';
+import { usualText } from '@gut-diary/core/figures/messages';
 import { formatNumber } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
 import { Section } from '@/ui/Card';
-import { Chip, ChipGroup, Choice } from '@/ui/Chip';
+import { Choice } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { DiagnosesQuestion, TroublesQuestion } from './Questions';
 
 const USUAL_RATES = [0.33, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10];
 
@@ -20,37 +21,16 @@ function usualOption(value: number) {
 
 export function AboutMeScreen({ children }: { children?: ReactNode }) {
   const save = useSave();
-  const { diagnoses, usualStoolsADay } = useProfile().settings;
+  const { usualStoolsADay } = useProfile().settings;
   const setUsual = (rate: number | null) => void save((writer) => writer.put([setting('usualStoolsADay', rate)]));
 
-  // Reads inside the write, so that two quick taps both count.
-  const toggle = (tapped: Diagnosis) =>
-    void save(async (writer) => {
-      const stored = (await writer.profile()).settings.diagnoses;
-      const toggled = DIAGNOSES.filter((diagnosis) => stored.includes(diagnosis) !== (diagnosis === tapped));
-      await writer.put([setting('diagnoses', toggled)]);
-    });
-
-  const diagnosesNote = diagnoses.includes('coeliac')
-    ? t`With coeliac disease, gluten is never rated or offered as a test: it does harm even without symptoms.`
-    : t`Only those that a doctor has given you.`;
   const usual = t`Usual stools a day, when well`;
 
   return (
     <Screen title={t`About me`}>
-      <Text color="muted">{t`Optional, and saved as you tap. The doctor’s report prints both answers as reported by you.`}</Text>
-      <Section title={t`Diagnoses`} note={diagnosesNote}>
-        <ChipGroup label={t`Diagnoses`}>
-          {DIAGNOSES.map((diagnosis) => (
-            <Chip
-              key={diagnosis}
-              label={diagnosisName(diagnosis)}
-              checked={diagnoses.includes(diagnosis)}
-              onPress={() => toggle(diagnosis)}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      <Text color="muted">{t`Optional, and saved as you tap. The doctor’s report prints your diagnoses and your usual.`}</Text>
+      <TroublesQuestion />
+      <DiagnosesQuestion />
       <Section
         title={usual}
         note={t`Statistics and the warning about a lasting change compare against this. Tap it again to clear it.`}
