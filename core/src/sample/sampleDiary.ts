@@ -6,20 +6,24 @@ import { seededRandom } from '../random';
 import { addDays, dayOf, daysIn, lastDays } from '../time/day';
 import { localMoment } from '../time/moment';
 import { sampleDay } from './sampleDay';
+import { withSymptoms } from './sampleSymptoms';
 
 const DAYS = 120;
 
 /** Four invented months, ending now, of someone with IBS whom lactose upsets. */
 export function sampleDiary(now: number): Draft[] {
   const today = dayOf(localMoment(now), 0);
-  const random = seededRandom(7);
+  const [random, feelings] = [seededRandom(7), seededRandom(8)];
   const foodTest = sampleFoodTest(today);
   const days = daysIn(lastDays(DAYS, today)).flatMap((day, index) =>
-    index < DAYS - 3 && random.chance(0.05) ? [] : sampleDay(day, random, foodTest.milkOn(day)),
+    index < DAYS - 3 && random.chance(0.05)
+      ? []
+      : withSymptoms(sampleDay(day, random, foodTest.milkOn(day)), day, index, feelings),
   );
   const awayDay = addDays(today, -75);
   return [
     setting('diagnoses', ['ibs']),
+    setting('troubles', ['bloating', 'loose']),
     setting('usualStoolsADay', 2),
     { type: 'medicine', id: 'loperamide', name: 'Loperamide', dose: '2 mg' },
     { type: 'medicine', id: 'peppermint', name: 'Peppermint oil', dose: '1 capsule', startDay: addDays(today, -20) },

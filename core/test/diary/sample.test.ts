@@ -3,6 +3,7 @@ import { analysisRange, analyze } from '../../src/evidence/triggers/analyze';
 import { validate } from '../../src/diary/records/types';
 import { sliceOf } from '../../src/diary/slice';
 import { judge } from '../../src/evidence/foodTests/verdict';
+import { warningsFor } from '../../src/figures/warnings/warnings';
 import { finish } from '../../src/job';
 import { sampleDiary } from '../../src/sample/sampleDiary';
 import { dayOf } from '../../src/time/day';
@@ -17,6 +18,7 @@ test.each(['2027-01-01T00:05', '2027-03-28T14:00', '2027-08-15T23:55'])(
     expect(records.filter(({ at }) => at > now)).toEqual([]);
 
     const slice = sliceOf(records, analysisRange(dayOf(localMoment(now), 0)));
+    expect(warningsFor(slice, {}, localMoment(now))).toEqual([]);
     const likely = finish(analyze(slice)).triggers.filter(({ evidence }) => evidence === 'likely');
     expect(likely.map(({ food }) => food)).toEqual(['lactose']);
     expect(finish(judge(slice.foodTests[0], slice)).answer).toBe('affects');
