@@ -418,6 +418,7 @@ describe('vomiting', () => {
     ['vomiting', [sick(on(-1)), sick(on(0))]],
     ['vomiting', [...empty, stool(on(0), 4), sick(on(0))]],
     ['noStool', [...empty, sick(on(0))]],
+    ['pain', [symptom(on(0), 'pain', 8), sick(on(0), 2)]],
     ['days', [sick(on(-2)), sick(on(-1, '07:00')), sick(on(0))]],
     ['often', [sick(on(-1, '22:00')), sick(on(0, '03:00')), sick(on(0))]],
     ['severe', [sick(on(0), 8)]],

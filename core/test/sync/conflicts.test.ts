@@ -13,7 +13,7 @@ import { exportCsv } from '../../src/files/export/csv';
 import { undoImport } from '../../src/files/import/history';
 import { finish } from '../../src/job';
 import { file, importInto } from '../files/import/support';
-import { checkIn, food, moment, stool } from '../support/diary';
+import { checkIn, food, moment, stool, symptom } from '../support/diary';
 import { contentsOf, deviceOn, syncInOrder } from './support/device';
 import { memoryCloud } from './support/memoryCloud';
 
@@ -49,6 +49,17 @@ async function apart(records, first, second, later = 1000) {
   for (const other of shown) expect(other).toEqual(shown[0]);
   return shown[0];
 }
+
+test('a symptom keeps the edits of both, and a period begun on one device is ended on the other', async () => {
+  const pain = symptom(`${DAY}T14:00`, 'pain', 5);
+  const edit = (fields, day, periodEdge) => async (writer) => {
+    await amend(writer, pain, { ...pain, ...fields });
+    await answerCheckIn(writer, day, { period: true, periodEdge });
+  };
+  expect(
+    await apart([pain], edit({ severity: 7 }, DAY, 'start'), edit({ site: 'upper' }, '2026-03-08', 'end')),
+  ).toMatchObject({ symptoms: [{ severity: 7, site: 'upper' }], periods: [{ from: DAY, to: '2026-03-08' }] });
+});
 
 describe('an entry', () => {
   test('keeps a note from one device and a type from the other', async () =>

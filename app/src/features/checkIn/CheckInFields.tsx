@@ -24,6 +24,7 @@ export function GutFields({ checkIn, log, onChange }: Props & { log: DayLog }) {
           label={t`No bowel movement`}
           checked={checkIn.noStool}
           onPress={() => onChange({ noStool: !checkIn.noStool })}
+          style={{ alignSelf: 'flex-start' }}
         />
       )}
       {asked.map((name) => (

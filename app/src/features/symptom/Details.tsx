@@ -30,7 +30,6 @@ export function Details({ form: { answers, list, draft }, original }: { form: Sy
             value={answers.site}
             onChange={(site) => draft.change({ site })}
             onClear={() => draft.change({ site: null })}
-            fill
           />
         </Labelled>
       )}

@@ -41,7 +41,6 @@ export function SymptomChips({ form, offered, isOne }: Props) {
             label={t`Something else`}
             checked={typed !== null}
             onPress={() => form.type(typed === null ? '' : null)}
-            style={styles.chip}
           />
         </ChipGroup>
       </Labelled>

@@ -60,7 +60,11 @@ export function adviceFor(sign: Sign): Advice {
         source: t`Source: Health and Care Portsmouth, and the Royal Free London’s IBD guide.`,
       };
     case 'badVomiting':
-      return { ...today, ...vomiting, name: t`Vomiting that is severe or goes on, or with IBD or no bowel movement` };
+      return {
+        ...today,
+        ...vomiting,
+        name: t`Vomiting that is severe or goes on, or comes with severe pain, IBD or no bowel movement`,
+      };
     case 'vomiting':
       return {
         ...vomiting,
@@ -97,6 +101,7 @@ const changeText = (change: Change) =>
 const vomitingText = (reason: VomitingReason, date: string) =>
   ({
     noStool: t`You logged vomiting on ${date}, and two days or more with no bowel movement.`,
+    pain: t`You logged vomiting and severe pain on ${date}.`,
     days: t`You logged vomiting on three days in a row, the last on ${date}.`,
     often: t`You logged vomiting three times within 24 hours, the last on ${date}.`,
     severe: t`You logged severe vomiting on ${date}.`,

@@ -20,7 +20,7 @@ export const symptomsFrom = (id: string, moment: Moment, { picked, minutes, site
       severity,
       minutes,
       site: name === 'pain' ? site : null,
-      note: index ? '' : note,
+      note: index ? '' : note.trim(),
     }),
   );
 

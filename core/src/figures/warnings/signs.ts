@@ -6,8 +6,8 @@ export const SIGNS = [
   'black',
   'bloodyDiarrhoea',
   'gapWithPain',
-  'severePain',
   'badVomiting',
+  'severePain',
   'vomiting',
   'blood',
   'lastingChange',
@@ -16,7 +16,7 @@ export type Sign = (typeof SIGNS)[number];
 
 export type Change = 'looser' | 'harder' | 'moreOften' | 'lessOften';
 
-export type VomitingReason = 'noStool' | 'days' | 'often' | 'severe' | 'ibd';
+export type VomitingReason = 'noStool' | 'pain' | 'days' | 'often' | 'severe' | 'ibd';
 
 /** What the diary showed, for the card to say. */
 export type Seen =

@@ -2,6 +2,7 @@ import { isConfirmedEmpty, type DayLog } from '../../diary/days';
 import type { Diagnosis } from '../../diary/records/settings';
 import type { Symptom } from '../../diary/records/symptom';
 import { isSevere } from '../../diary/strength';
+import { worstOn } from '../../diary/worst';
 import { addDays, type Day } from '../../time/day';
 import { DAY_MS } from '../../time/moment';
 import { runEndingOn } from '../runs';
@@ -30,11 +31,12 @@ export const severePain = (logs: readonly DayLog[], today: Day, now: number): Oc
 export function vomiting(logs: readonly DayLog[], diagnoses: readonly Diagnosis[], now: number): Occurrence[] {
   const all = logs.flatMap((log) => named(log, 'vomiting'));
 
-  function reasonFor({ at, severity }: Symptom, day: Day): VomitingReason | null {
+  function reasonFor({ at, severity }: Symptom, log: DayLog): VomitingReason | null {
+    const { day, stools } = log;
     const emptyDays = [day, addDays(day, -1)].map((last) => runEndingOn(logs, last, isConfirmedEmpty).length);
-    const hasGone = logs.some((log) => log.day === day && log.stools.length);
-    if (!hasGone && Math.max(...emptyDays) >= LEAST.emptyDays) return 'noStool';
-    if (runEndingOn(logs, day, (log) => named(log, 'vomiting').length > 0).length >= LEAST.days) return 'days';
+    if (!stools.length && Math.max(...emptyDays) >= LEAST.emptyDays) return 'noStool';
+    if (isSevere(worstOn(log, 'pain')?.strength)) return 'pain';
+    if (runEndingOn(logs, day, (each) => named(each, 'vomiting').length > 0).length >= LEAST.days) return 'days';
     if (all.filter((other) => other.at <= at && at - other.at <= DAY_MS).length >= LEAST.times) return 'often';
     if (isSevere(severity)) return 'severe';
     return diagnoses.includes('crohns') || diagnoses.includes('colitis') ? 'ibd' : null;
@@ -44,7 +46,7 @@ export function vomiting(logs: readonly DayLog[], diagnoses: readonly Diagnosis[
     named(log, 'vomiting')
       .filter((symptom) => isRecent(symptom, now))
       .map((symptom): Occurrence => {
-        const [{ day }, { id, at }, reason] = [log, symptom, reasonFor(symptom, log.day)];
+        const [{ day }, { id, at }, reason] = [log, symptom, reasonFor(symptom, log)];
         return { seen: reason ? { sign: 'badVomiting', day, reason } : { sign: 'vomiting', day }, id, at, grade: 1 };
       }),
   );

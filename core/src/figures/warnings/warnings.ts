@@ -46,6 +46,7 @@ const COVERS: Partial<Record<Sign, Sign[]>> = {
   manyBloody: ['bloodyDiarrhoea', 'blood'],
   bloodyDiarrhoea: ['blood'],
   gapWithPain: ['severePain'],
+  badVomiting: ['severePain'],
 };
 
 const quietUntil = (sign: Sign, { at }: Dismissal) => at + (QUIET_DAYS[sign] ?? 0) * DAY_MS;
