@@ -2,10 +2,13 @@ import type { Fix } from '@gut-diary/core/diary/edits/meals';
 import { canBeOwnWord, ownWordId } from '@gut-diary/core/food/meal';
 import { capitalised } from '@gut-diary/core/text/capitalised';
 import { t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { use, useEffect, useRef, useState } from 'react';
+import type { View } from 'react-native';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup, Choice } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
+import { Revealer } from '@/ui/reveal';
+import { Stack } from '@/ui/Stack';
 import type { Reading } from './useReading';
 import { shortened } from './words';
 
@@ -13,6 +16,11 @@ import { shortened } from './words';
 export function AddIngredient({ reading, onAdd }: { reading: Reading; onAdd: (fix: Fix) => void }) {
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<string>();
+  const revealer = use(Revealer);
+  const whole = useRef<View>(null);
+  // Under a long list of ingredients, it would open out of sight.
+  useEffect(() => revealer?.keep(whole.current), [revealer]);
+
   const dishes = reading.contents.items
     .filter((item, place, items) => items.findIndex(({ dish }) => dish === item.dish) === place)
     .map(({ dish, words }) => ({ value: dish, label: capitalised(shortened(words)) }));
@@ -32,7 +40,7 @@ export function AddIngredient({ reading, onAdd }: { reading: Reading; onAdd: (fi
   }
 
   return (
-    <>
+    <Stack ref={whole}>
       {dishes.length > 1 && (
         <Labelled label={t`Add to`}>
           <Choice label={t`Add to`} options={dishes} value={dish} onChange={setChosen} />
@@ -51,6 +59,6 @@ export function AddIngredient({ reading, onAdd }: { reading: Reading; onAdd: (fi
           <Chip key={id} label={`+ ${capitalised(name)}`} spokenLabel={t`Add ${name}`} onPress={() => add(id)} />
         ))}
       </ChipGroup>
-    </>
+    </Stack>
   );
 }

@@ -18,7 +18,7 @@ const examplesOf = (chipId: BuiltInChipId) =>
     alcohol: t`Beer, wine, spirits`,
     coffee: t`Espresso, latte, decaf`,
     spicy: t`Chilli, curry`,
-    fried: t`Chips, battered food`,
+    fried: t`Fries, battered food`,
     sugar: t`Sweets, cake, cola`,
   })[chipId];
 

@@ -66,7 +66,9 @@ export function useMealForm(request: Opened<'food'>, usual: readonly UsualMeal[]
     /** The corrections up to this instant hold for it. */
     asOf: original && !fixes.length ? (original.asOf ?? when.moment.at) : Infinity,
     type: (typed: string) =>
-      typed || original ? draft.change({ words: typed }) : touchSheet(() => ({ changes: undefined, seen: undefined })),
+      typed.trim() || original
+        ? draft.change({ words: typed })
+        : touchSheet(() => ({ changes: undefined, seen: undefined })),
     fix: (more: Fix[]) => draft.change({ fixes: withFixes(fixes, more) }),
 
     /** Takes the fixes of the dishes that the words still name. True once it is stored. */

@@ -13,6 +13,7 @@ import { formatDate } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
 import { useEffect, useState } from 'react';
 import { useProfile } from '@/state/diary';
+import { loadKnowledge } from '@/state/meals';
 import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
 import { List } from '@/ui/List';
@@ -28,12 +29,12 @@ import { space } from '@/ui/theme';
 import { barrierText, questionText } from './safetyWords';
 import { newTestTitle } from './titles';
 
-/** The built-in chips that a name implies. Without the vocabulary, the questions ask instead. */
+/** The built-in chips that a name implies. Without the catalogue, the questions ask instead. */
 function useRecognised(label: string): readonly string[] | undefined {
   const [recognised, setRecognised] = useState<readonly string[]>();
   useEffect(() => {
-    import('@gut-diary/core/food/chipsFor').then(
-      ({ chipsFor }) => setRecognised(chipsFor(label) ?? []),
+    loadKnowledge().then(
+      ({ mealReader }) => setRecognised(mealReader()(label).chips),
       () => setRecognised([]),
     );
   }, [label]);

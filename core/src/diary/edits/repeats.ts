@@ -1,5 +1,6 @@
 import { addDays, dayOf } from '../../time/day';
 import { clockText, HOUR_MS, localMoment, MINUTE_MS, momentAtClock, type Moment } from '../../time/moment';
+import { withoutParts } from '../mealsInParts';
 import { offeredChips } from '../records/chip';
 import { consume, type Consumption } from '../records/consumption';
 import { wordsKey, type Meal } from '../records/meal';
@@ -49,7 +50,7 @@ const whatOf = (food: Eaten) => `${food.type} ${food.type === 'meal' ? wordsKey(
 export function sameAsDayBefore(slice: DiarySlice, now: number, newId: () => string): Eaten[] {
   const chips = new Map(offeredChips(slice.chips).map((chip) => [chip.id, chip]));
   const foods = [
-    ...eaten(slice.consumptions, new Set(chips.keys())),
+    ...eaten(withoutParts(slice.consumptions, slice.meals), new Set(chips.keys())),
     ...slice.meals.filter(({ recalled }) => !recalled),
   ].sort((a, b) => a.at - b.at);
   const on = (day: string) => foods.filter((food) => dayOf(food, slice.settings.dayStartHour) === day);

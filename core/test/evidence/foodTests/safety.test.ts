@@ -7,11 +7,11 @@ import {
   questionsFor,
   stoppedForSymptoms,
 } from '../../../src/evidence/foodTests/safety';
-import { chipsFor } from '../../../src/food/chipsFor';
+import { mealReader } from '../../../src/food/knowledge';
 import { lactoseTest } from './fixtures';
 
 const contents = (label, id = chipNamed(BUILT_IN_CHIPS, label)?.id ?? 'own') =>
-  contentsOf({ id, label }, chipsFor(label) ?? []);
+  contentsOf({ id, label }, mealReader()(label).chips);
 
 test.each([['alcohol'], ['Red wine'], ['beer', 'coffee'], ['evening treat', 'alcohol']])(
   '%s is never tested, whatever is answered',
