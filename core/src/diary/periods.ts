@@ -11,7 +11,7 @@ export interface Period extends DayRange {
 export const ASSUMED_DAYS = 5;
 
 /** A last day belongs to a period that began up to this many days before, counting both. */
-export const LONGEST_DAYS = 14;
+const LONGEST_DAYS = 14;
 
 /** After this, the next period was probably not logged. */
 const LONGEST_CYCLE = 45;

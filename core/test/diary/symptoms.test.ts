@@ -83,6 +83,21 @@ describe('periods', () => {
     expect(slice.checkIns).toHaveLength(3);
   });
 
+  test('bleeding that starts again soon erases nothing', async () => {
+    const { diary } = await testDiary([mark(2, 'start'), mark(4, 'end')]);
+    await diary.write(async (writer) => {
+      for (const [date, periodEdge] of [
+        [8, 'start'],
+        [10, 'end'],
+        [20, 'start'],
+        [30, 'start'],
+      ])
+        await answerCheckIn(writer, march(date), { period: true, periodEdge });
+    });
+    const { periods } = await diary.read((reader) => reader.slice({ from: march(1), to: march(31) }));
+    expect(spans(periods)).toEqual(['03-02 03-04', '03-08 03-10', '03-20 03-24?', '03-30 04-03?']);
+  });
+
   test('one day read by itself agrees with the whole diary', async () => {
     const { diary } = await testDiary();
     const date = fc.integer({ min: 0, max: 130 });

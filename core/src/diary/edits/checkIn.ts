@@ -1,5 +1,4 @@
 import { addDays, type Day } from '../../time/day';
-import { LONGEST_DAYS } from '../periods';
 import { blankCheckIn, checkInId, onePerDay, type CheckIn } from '../records/checkIn';
 import { changedFields } from '../store/revise';
 import type { Writer } from '../store/writer';
@@ -29,11 +28,17 @@ export async function answerCheckIn(
   if (wanted.periodEdge && changed.includes('periodEdge')) await clearRivalMarks(writer, wanted);
 }
 
-/** A period has one first day and one last, so naming another moves it. */
+/** A mark further away may be that of another period. */
+const MOVE_DAYS = 7;
+
+/** A period has one first day and one last, so naming another moves it, unless the opposite mark lies between. */
 async function clearRivalMarks(writer: Writer, { day, periodEdge }: CheckIn): Promise<void> {
-  const rivals = await writer.where<CheckIn>(
-    `id BETWEEN ? AND ? || '~' AND +type = 'checkIn' AND body ->> 'periodEdge' = ? AND body ->> 'day' <> ?`,
-    [checkInId(addDays(day, 1 - LONGEST_DAYS)), checkInId(addDays(day, LONGEST_DAYS - 1)), periodEdge, day],
+  const marks = await writer.where<CheckIn>(
+    `id BETWEEN ? AND ? || '~' AND +type = 'checkIn' AND body ->> 'periodEdge' IS NOT NULL AND body ->> 'day' <> ?`,
+    [checkInId(addDays(day, -MOVE_DAYS)), checkInId(addDays(day, MOVE_DAYS)), day],
   );
+  const isParted = (rival: CheckIn) =>
+    marks.some((mark) => mark.periodEdge !== periodEdge && mark.day < day !== mark.day < rival.day);
+  const rivals = marks.filter((mark) => mark.periodEdge === periodEdge && !isParted(mark));
   await writer.put(rivals.map((rival) => ({ ...rival, period: false, periodEdge: null })));
 }
