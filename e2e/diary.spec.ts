@@ -1,5 +1,16 @@
 import { expect, test } from '@playwright/test';
-import { button, goBack, logStool, newDevice, openApp, openTab, saveSheet, sheet, watchRequests } from './support/app';
+import {
+  button,
+  goBack,
+  logStool,
+  newDevice,
+  openApp,
+  openTab,
+  saveSheet,
+  sheet,
+  showBins,
+  watchRequests,
+} from './support/app';
 import { dragFinger, dragMouse } from './support/drag';
 
 const NOW = '2027-01-06T09:00:00Z';
@@ -95,11 +106,8 @@ test('the log sheet fits the screen, names each problem, and a double tap saves 
   await expect(sheet(page).getByRole('heading')).toBeInViewport({ ratio: 1 });
   await expect
     .poll(async () => {
-      const [field, types] = await Promise.all([
-        note.boundingBox(),
-        page.getByRole('radiogroup', { name: 'Bristol type' }).boundingBox(),
-      ]);
-      return types.y - field.y - field.height;
+      const [field, save] = await Promise.all([note.boundingBox(), button(page, 'Save').boundingBox()]);
+      return save.y - field.y - field.height;
     })
     .toBeGreaterThan(0);
 
@@ -167,6 +175,7 @@ for (const [pointer, drag] of Object.entries({ finger: dragFinger, mouse: dragMo
     // The row's animation needs a clock that runs.
     await openApp(page, { path: '/day/2026-01-03' });
     await logStool(page, 2);
+    await showBins(page);
     const [row, edit] = [button(page, /^Edit Type 2/), button(page, 'Edit')];
     const shut = await row.boundingBox();
     const bin = await button(page, /^Delete Type 2/).boundingBox();
@@ -200,6 +209,7 @@ for (const [pointer, drag] of Object.entries({ finger: dragFinger, mouse: dragMo
 
 test('months change by swipe, by arrow and by a jump', async ({ page }) => {
   await openApp(page, { now: NOW });
+  await day(page, '4 January').hover();
   const tile = await day(page, '4 January').boundingBox();
   await page.mouse.move(tile.x + 10, tile.y + 10);
   await page.mouse.down();

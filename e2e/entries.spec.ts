@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { button, logStool, openApp, openSetting, saveSheet, sheet } from './support/app';
+import { button, logStool, openApp, openSetting, saveSheet, sheet, showBins } from './support/app';
 
 const NOW = '2027-01-08T12:00Z';
 
@@ -101,7 +101,7 @@ test('taps: food and its time can be chosen in either order, and a stopped food 
   await rows(page).click();
   await field(page, 'Time').fill('11:30');
   await saveSheet(page);
-  await expect(rows(page)).toHaveText([/11:30 · Stopped early/]);
+  await expect(rows(page)).toHaveText([/11:30Stopped early/]);
 });
 
 test('taps: a ticked food follows every correction of its entry', async ({ page }) => {
@@ -126,6 +126,7 @@ test('taps: a ticked food follows every correction of its entry', async ({ page 
   });
 
   await test.step('it goes with its row or its entry, and returns with Undo', async () => {
+    await showBins(page);
     await button(page, /^Delete Alcohol/).click();
     await expect(rows(page)).toHaveText([/Spicy/, /After spicy$/]);
     await button(page, /^Delete Type 6/).click();

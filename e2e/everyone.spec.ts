@@ -136,7 +136,7 @@ test('by keyboard alone an entry is logged, deleted and brought back', async ({ 
   });
 
   await test.step('the note and Save stay in view above an on-screen keyboard', async () => {
-    await tabTo(note, 'Shift+Tab');
+    await tabTo(note);
     for (const height of [560, 480, 400, 330]) await page.setViewportSize({ width: 320, height });
     await keyboard.type('after lunch');
     await expect.poll(() => isInView(button(page, 'Save'))).toBe(true);
@@ -150,6 +150,7 @@ test('by keyboard alone an entry is logged, deleted and brought back', async ({ 
     const day = button(page, /^6 January, type 4/);
     await activate(day, 'Shift+Tab');
     await expect(page.getByRole('main', { name: /6 January/ })).toBeFocused();
+    await activate(button(page, 'Remove entries'));
     await activate(button(page, /^Delete Type 4/));
     await activate(button(page, 'Undo'));
     await expect(page.getByText('after lunch')).toBeVisible();

@@ -147,5 +147,5 @@ test('food test: the sample diary has a verdict, on the list and on the row in I
   await button(page, /^Lactose, .*Affects you/).click();
   await expect(heading(page, 'Lactose affected you in this test.')).toBeVisible();
   await button(page, 'Leave sample').click();
-  await expect(page.getByRole('tab', { name: 'Settings' })).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Care' })).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 import { finish } from '../core/src/job';
 import { lactoseTest } from '../core/test/evidence/foodTests/fixtures';
 import { checkIn, stool } from '../core/test/support/diary';
-import { button, openApp, saveSheet, sheet } from './support/app';
+import { button, openApp, saveSheet, sheet, showBins } from './support/app';
 import { importBundled } from './support/core';
 import { doubleTap } from './support/doubleTap';
 import { composer, createGroup, openGroups, peer, post, posted } from './support/groups';
@@ -115,6 +115,7 @@ test('taps: each of several quick deletions can be undone, and a double tap dele
   );
   await button(page, /^5 January/).click();
   const entries = button(page, /^Edit Type/);
+  await showBins(page);
   await doubleTap(button(page, /^Delete Type 3/));
   await expect(entries).toHaveCount(3);
   for (const type of [6, 5]) await button(page, new RegExp(`^Delete Type ${type}`)).click();
@@ -148,7 +149,7 @@ test('taps: a refused Save brings its error into view, from above or below', asy
 
   await radio(page, 'Other date and time').click();
   await time.fill('18:00');
-  await saveAfterScrollingTo(note);
+  await saveAfterScrollingTo(sheet(page).getByRole('heading'));
   await time.fill('11:00');
 
   await note.fill('x'.repeat(501));

@@ -101,7 +101,7 @@ test('of sixty foods only those in view are drawn, and the last can be scrolled 
 test('a bad day lists every one of its thirty entries', async () => {
   const records = Array.from({ length: 30 }, (_, index) => stool(`2027-01-05T09:${10 + index}`, 7));
   await launch({ path: '/day/2027-01-05', records });
-  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Delete Type 7/ })).toHaveLength(30));
+  await waitFor(() => expect(screen.getAllByRole('button', { name: /^Edit Type 7/ })).toHaveLength(30));
 });
 
 test('a screen that was behind another shows what changed meanwhile', async () => {
@@ -188,6 +188,7 @@ test('a chip runs out while the app stays open', async () => {
 test('a deleted entry comes back with Undo', async () => {
   const entry = stool('2027-01-05T09:00', 3, { note: 'kept' });
   await launch({ path: '/day/2027-01-05', records: [entry] });
+  await press('Remove entries');
   await press(/^Delete Type 3/);
   await screen.findByText('Nothing logged');
   await press('Undo');
@@ -198,6 +199,7 @@ test('a deleted entry comes back with Undo', async () => {
 test('a double tap on a bin deletes one entry, which Undo brings back', async () => {
   const entries = [stool('2027-01-05T09:00', 3), stool('2027-01-05T10:00', 4)];
   await launch({ path: '/day/2027-01-05', records: entries });
+  await press('Remove entries');
   await doubleTap(/^Delete Type/);
   expect(await storedEvents()).toEqual([entries[1]]);
   await press('Undo');

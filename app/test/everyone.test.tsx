@@ -51,6 +51,7 @@ test.each([
 ])('Undo is announced, and waits only for a screen reader (on: %s)', async (isOn, offers) => {
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(isOn);
   await launch({ path: '/day/2027-01-05', records: [stool('2027-01-05T09:00', 3)] });
+  await press('Remove entries');
   await press(/^Delete Type 3/);
   await screen.findByText('Nothing logged');
   expect(said()).toEqual([expect.stringMatching(/^Entry deleted\. Undo/)]);

@@ -17,8 +17,18 @@ export async function newDevice(browser, baseURL, options = {}) {
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 export async function openTab(page, name) {
+  if (name === 'Settings') return openSettings(page);
   await page.getByRole('tab', { name }).click();
   await page.getByRole('tab', { name, selected: true }).waitFor();
+}
+
+/** Settings has no tab: it opens from Home. */
+async function openSettings(page) {
+  const settings = page.getByRole('heading', { name: 'Settings', exact: true });
+  if (await settings.isVisible()) return;
+  await openTab(page, 'Diary');
+  await button(page, 'Settings').click();
+  await settings.waitFor();
 }
 
 export async function goBack(page) {
@@ -30,8 +40,11 @@ export async function goBack(page) {
   await expect(page).not.toHaveURL(left);
 }
 
+const IN_CARE = ['Doctor’s report', 'Medicines', 'Food tests', 'About me'];
+
+/** Opens a row of Settings or of Care. */
 export async function openSetting(page, name) {
-  await openTab(page, 'Settings');
+  await openTab(page, IN_CARE.includes(name) ? 'Care' : 'Settings');
   await button(page, new RegExp(`^${name}`)).click();
 }
 
@@ -49,6 +62,9 @@ export async function logStool(page, type, foods = []) {
   for (const name of foods) await page.getByRole('checkbox', { name }).check();
   await saveSheet(page);
 }
+
+/** Puts a bin on each row of a day. */
+export const showBins = (page) => button(page, 'Remove entries').click();
 
 export async function openSample(page) {
   await openSetting(page, 'Sample diary');

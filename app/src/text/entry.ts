@@ -1,8 +1,8 @@
 // The words for what an entry holds, wherever it is shown.
 import { chipName, type Chip } from '@gut-diary/core/diary/records/chip';
-import { DETAIL_FLAGS, type BloodGrade, type DetailFlag } from '@gut-diary/core/diary/records/event';
+import { DETAIL_FLAGS, type BloodGrade, type DetailFlag, type GutEvent } from '@gut-diary/core/diary/records/event';
 import { capitalised } from '@gut-diary/core/text/capitalised';
-import { t } from '@lingui/core/macro';
+import { select, t } from '@lingui/core/macro';
 
 /** Type 4, smooth and soft */
 export const typeTitle = (bristol: number): string =>
@@ -57,6 +57,19 @@ export const flagName = (flag: DetailFlag | 'urgency' | 'pain'): string =>
     incomplete: t`Not fully emptied`,
     accident: t({ message: 'Accident', comment: 'Not reaching the toilet in time' }),
   })[flag];
+
+export const facts = (...parts: (string | false | null | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/** Blood (streaks) · Urgency */
+export const signsText = (answers: Pick<GutEvent, 'blood' | 'urgency' | 'pain' | DetailFlag>): string => {
+  const { blood } = answers;
+  return facts(
+    blood &&
+      blood !== 'alone' &&
+      select(blood, { streaks: 'Blood (streaks)', obvious: 'Blood (obvious)', other: 'Blood (seen)' }),
+    ...(['urgency', 'pain', ...DETAIL_FLAGS] as const).map((flag) => answers[flag] && flagName(flag)),
+  );
+};
 
 /** A food's name where it stands alone. */
 export const foodLabel = (chip: Chip): string => capitalised(chipName(chip));

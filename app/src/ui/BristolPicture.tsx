@@ -47,21 +47,26 @@ const DRAWINGS = [
   },
 ];
 
-/** A type's own drawing on its colour. It is decoration: the caller says the type in words. */
-export function BristolPicture({ type, size }: { type: number; size: number }) {
+/** A type's drawing alone, for a ground of its colour. */
+export function BristolShape({ type, width, height }: { type: number; width: number | '100%'; height: number }) {
   const { fill, text } = bristolColor(type);
   const { shape, lines } = DRAWINGS[type - 1] ?? {};
   return (
-    <View
-      aria-hidden
-      style={{ width: size, height: size, borderRadius: Math.min(radius.m, size / 4), backgroundColor: fill }}
-    >
-      <Svg width={size} height={size} viewBox="0 0 48 48">
-        <Path d={shape} fill={text} fillOpacity={0.88} />
-        {lines ? (
-          <Path d={lines} stroke={fill} strokeWidth={1.4} strokeLinecap="round" strokeLinejoin="round" fill="none" />
-        ) : null}
-      </Svg>
+    <Svg width={width} height={height} viewBox="3 5 42 40">
+      <Path d={shape} fill={text} fillOpacity={0.88} />
+      {lines ? (
+        <Path d={lines} stroke={fill} strokeWidth={1.4} strokeLinecap="round" strokeLinejoin="round" fill="none" />
+      ) : null}
+    </Svg>
+  );
+}
+
+/** A type's own drawing on its colour. It is decoration: the caller says the type in words. */
+export function BristolPicture({ type, size }: { type: number; size: number }) {
+  const ground = { borderRadius: Math.min(radius.m, size / 4), backgroundColor: bristolColor(type).fill };
+  return (
+    <View aria-hidden style={[ground, { width: size, height: size, alignItems: 'center', justifyContent: 'center' }]}>
+      <BristolShape type={type} width={size * 0.86} height={size * 0.86} />
     </View>
   );
 }

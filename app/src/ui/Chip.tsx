@@ -1,4 +1,5 @@
 import { tick } from '@/platform/haptics';
+import { Icon, type IconShape } from './Icon';
 import { Segments, type Option } from './Segments';
 import { Inline } from './Stack';
 import { Tap, type TapProps } from './Tap';
@@ -7,13 +8,14 @@ import { space, themed, TOUCH } from './theme';
 
 interface ChipProps extends Pick<TapProps, 'label' | 'role' | 'accessibilityHint' | 'onPress' | 'style' | 'disabled'> {
   spokenLabel?: string;
+  icon?: IconShape;
   /** Given for a checkbox or radio, left out for a button. */
   checked?: boolean;
   /** A quieter word after the label. */
   detail?: string;
 }
 
-export function Chip({ label, detail, spokenLabel, checked, role, onPress, style, ...rest }: ChipProps) {
+export function Chip({ label, icon, detail, spokenLabel, checked, role, onPress, style, ...rest }: ChipProps) {
   const styles = useStyles();
   function press() {
     tick();
@@ -28,6 +30,7 @@ export function Chip({ label, detail, spokenLabel, checked, role, onPress, style
       onPress={press}
       style={[styles.chip, checked && styles.checked, style]}
     >
+      {icon && <Icon shape={icon} size={16} color={checked ? 'onAccent' : 'muted'} />}
       <Text variant="control" color={checked ? 'onAccent' : 'text'} center style={styles.label}>
         {label}
       </Text>

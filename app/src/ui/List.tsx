@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Emblem } from './Emblem';
 import { Icon, type IconShape } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Tap } from './Tap';
@@ -30,17 +31,21 @@ interface RowProps {
   /** Shown at the end, such as a setting's current value. */
   value?: string;
   danger?: boolean;
+  /** One of the few ways on from a screen, and not a setting among many. */
+  featured?: boolean;
   onPress?: () => unknown;
   /** Controls at the end of a row that is not itself tapped. */
   children?: ReactNode;
 }
 
-function RowText({ title, detail, icon, value, danger }: RowProps) {
+function RowText({ title, detail, icon, value, danger, featured }: RowProps) {
   const styles = useStyles();
   const isLarge = useLargeText();
   const words = (
     <View style={!value ? styles.fill : detail && !isLarge ? styles.beside : styles.shrink}>
-      <Text color={danger ? 'danger' : 'text'}>{title}</Text>
+      <Text variant={featured ? 'strong' : 'body'} color={danger ? 'danger' : 'text'}>
+        {title}
+      </Text>
       {detail ? (
         <Text variant="small" color="muted">
           {detail}
@@ -50,7 +55,13 @@ function RowText({ title, detail, icon, value, danger }: RowProps) {
   );
   return (
     <>
-      {icon && !isLarge && <Icon shape={icon} color={danger ? 'danger' : 'muted'} />}
+      {icon &&
+        !isLarge &&
+        (featured ? (
+          <Emblem shape={icon} size={44} ink="accent" fill="accentWash" />
+        ) : (
+          <Icon shape={icon} color={danger ? 'danger' : 'muted'} />
+        ))}
       {value ? (
         <Inline wrap spread grow style={styles.pair}>
           {words}

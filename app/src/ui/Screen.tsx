@@ -17,7 +17,7 @@ import { useScreenFocus } from './useScreenFocus';
 
 interface Props {
   title: string;
-  /** One of the five tabs, which have no back button. */
+  /** It lies above the tab bar, and has no back button. */
   tab?: boolean;
   /** Takes the place of the title row. */
   header?: ReactNode;

@@ -42,7 +42,10 @@ function listsOf<P extends Place>(place: P, records: readonly DiaryRecord[]): Li
 const recordsIn = (slice: DiarySlice, ...places: Place[]): DiaryRecord[] =>
   typesIn(...places).flatMap((type) => slice[rulesOf(type).list as keyof DiarySlice] as DiaryRecord[]);
 
-const isOutcome = ({ type }: TimedRecord) => type === 'event' || type === 'symptom';
+export type Outcome = RecordOf<'event' | 'symptom'>;
+
+export const isOutcome = (record: TimedRecord): record is Outcome =>
+  record.type === 'event' || record.type === 'symptom';
 
 /** Everything that has a time, in order. Food comes before an event of the same instant, which it may have caused. */
 export const timedRecords = (slice: DiarySlice): TimedRecord[] =>

@@ -44,18 +44,28 @@ export async function firstDay({ page }, check) {
   await page.keyboard.press('Escape');
   await stop('Asking before discarding', button(page, 'Discard'));
   await press('Keep editing');
+  await page.getByRole('checkbox', { name: 'Urgency' }).click();
   await radio(page, /^Type 6,/).click();
   await saveSheet(page);
   await peek('Edit Type 6', 'Editing a stool', radio(page, /^Type 6,/));
+  await press('What came before');
+  await stop('What came before', heading(page, 'Sleep and stress'));
+  await back();
+  await press('Remove entries');
   await press('Delete Spicy');
   await stop('A day with a warning and Undo', button(page, 'Undo'));
   await back();
   await peek('Coffee', 'Active food');
+  await press('Search');
+  await page.getByRole('textbox').fill('walk');
+  await stop('Search', button(page, /^Type 6/));
+  await back();
 
   await openApp(page, { path: '/quick', now: '2027-01-23T12:00Z' });
   await stop('Quick log', heading(page, 'Type 6'));
   await press('Log');
   await stop('Diary with a warning and questions', button(page, 'Confirm none'));
+  await peek(/^Log$/, 'Log sheet in a flare', button(page, 'Save with blood and urgency'));
 }
 
 export async function settings({ page }, check) {
@@ -87,6 +97,7 @@ export async function settings({ page }, check) {
     await saveSheet(page);
     await stop('A medicine', button(page, /^Mesalazine/));
   });
+  await stop('Care', heading(page, 'When to get help'));
   await setting('About me', 'Ulcerative colitis');
   await setting('Food tests', 'Settle a suspect');
   await setting('Quick logging', /Install/);
@@ -130,7 +141,7 @@ export async function trouble({ page, context }, check) {
 
   // A part of the app that cannot be loaded.
   await page.route('**/*.js', (route) => route.abort());
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await press('Settings');
   await press('Import');
   await stop('A crash', heading(page, 'Something went wrong'));
 

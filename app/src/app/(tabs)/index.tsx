@@ -8,12 +8,18 @@ import { WarningCards } from '@/features/warnings/WarningCards';
 
 export default function Home() {
   return (
-    <HomeScreen urgent={<WarningCards />}>
+    <HomeScreen
+      urgent={<WarningCards />}
+      after={
+        <>
+          <DailyInsightCard />
+          <BackupReminder />
+        </>
+      }
+    >
       <FoodTestCard />
       <AssumedCard />
-      <DailyInsightCard />
       <EmptyDaysCard />
-      <BackupReminder />
     </HomeScreen>
   );
 }

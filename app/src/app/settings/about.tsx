@@ -1,10 +1,1 @@
-import { AboutMeScreen } from '@/features/aboutMe/AboutMeScreen';
-import { WarningSigns } from '@/features/warnings/WarningSigns';
-
-export default function Route() {
-  return (
-    <AboutMeScreen>
-      <WarningSigns />
-    </AboutMeScreen>
-  );
-}
+export { AboutMeScreen as default } from '@/features/aboutMe/AboutMeScreen';

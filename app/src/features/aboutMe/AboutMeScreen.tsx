@@ -2,7 +2,6 @@ import { setting } from '@gut-diary/core/diary/records/settings';
 import { usualText } from '@gut-diary/core/figures/messages';
 import { formatNumber } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
-import type { ReactNode } from 'react';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
 import { Section } from '@/ui/Card';
@@ -19,7 +18,7 @@ function usualOption(value: number) {
   return { value, label, spokenLabel: usualText(value) };
 }
 
-export function AboutMeScreen({ children }: { children?: ReactNode }) {
+export function AboutMeScreen() {
   const save = useSave();
   const { usualStoolsADay } = useProfile().settings;
   const setUsual = (rate: number | null) => void save((writer) => writer.put([setting('usualStoolsADay', rate)]));
@@ -43,7 +42,6 @@ export function AboutMeScreen({ children }: { children?: ReactNode }) {
           onClear={() => setUsual(null)}
         />
       </Section>
-      {children}
     </Screen>
   );
 }

@@ -1,21 +1,24 @@
-import { dayLogs, emptyDayLog } from '@gut-diary/core/diary/days';
+import { logOn } from '@gut-diary/core/diary/timeline';
 import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
-import { formatDate, formatDay, formatLongDay } from '@gut-diary/core/text/format';
+import { formatDay } from '@gut-diary/core/text/format';
 import { addDays, dayOf, FIRST_DAY, LAST_DAY, type Day } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { t } from '@lingui/core/macro';
 import { Redirect, router, useLocalSearchParams, useNavigation } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useSlice } from '@/state/query';
 import { openSheet, type SheetRequest } from '@/state/sheets';
-import { Button } from '@/ui/Button';
+import { facts } from '@/text/entry';
+import { Button, IconButton } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { LogButtons } from '@/ui/LogButtons';
 import { Screen } from '@/ui/Screen';
@@ -23,7 +26,7 @@ import { Inline } from '@/ui/Stack';
 import { EmptyState, Loaded } from '@/ui/States';
 import { IntakeSheet, type IntakeRequest } from './IntakeSheet';
 import { Timeline } from './Timeline';
-import { checkInFacts } from './words';
+import { checkInFacts, dayTitle } from './words';
 
 /** `urgent` goes above the entries. */
 export function DayScreen({ urgent }: { urgent: ReactNode }) {
@@ -53,6 +56,8 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
   const query = useSlice({ from: day, to: day < LAST_DAY ? next : day });
   const [editing, setEditing] = useState<IntakeRequest | null>(null);
   const [previousDay, nextDay] = [formatDay(previous), day < today ? formatDay(next) : null];
+  const [showsBins, setShowsBins] = useState(false);
+  const hasEntries = query.data && logOf(query.data).timed.length > 0;
   useFollowToday(day, today);
 
   // `today` can be a minute behind.
@@ -61,15 +66,23 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
 
   return (
     <Screen
-      title={day.slice(0, 4) === today.slice(0, 4) ? formatLongDay(day) : formatDate(day)}
-      footer={
-        takesEntries(day, today) && (
-          <LogButtons onEvent={(kind) => add({ name: 'event', kind })} onFood={() => add({ name: 'food' })} />
+      title={dayTitle(day, today)}
+      action={
+        hasEntries && (
+          <IconButton
+            label={showsBins ? t`Finish removing` : t`Remove entries`}
+            icon={showsBins ? Check : Trash}
+            color={showsBins ? 'accent' : 'muted'}
+            onPress={() => setShowsBins(!showsBins)}
+          />
         )
       }
+      footer={takesEntries(day, today) && <LogButtons onAdd={add} />}
     >
       {urgent}
-      <Loaded query={query}>{(slice) => <Entries slice={slice} onEditIntake={setEditing} />}</Loaded>
+      <Loaded query={query}>
+        {(slice) => <Entries slice={slice} showsBins={showsBins} onEditIntake={setEditing} />}
+      </Loaded>
       <Inline spread wrap>
         {day > FIRST_DAY && (
           <Button
@@ -96,15 +109,20 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
   );
 }
 
-function Entries({ slice, onEditIntake }: { slice: DiarySlice; onEditIntake: (request: IntakeRequest) => void }) {
-  const day = slice.range.from;
+const logOf = (slice: DiarySlice) => logOn(slice, slice.range.from);
+
+function Entries(props: Omit<ComponentProps<typeof Timeline>, 'log'>) {
+  const log = logOf(props.slice);
+  const { day, checkIn, isPeriod } = log;
   const isOpen = takesEntries(day, useToday());
-  const log = dayLogs(slice).find((logged) => logged.day === day) ?? emptyDayLog(day);
-  const { checkIn } = log;
-  const summary = checkIn && [checkInFacts(checkIn, log.stools.length > 0), checkIn.note].filter(Boolean).join('\n');
+  const answers = facts(
+    checkIn && checkInFacts(checkIn, log.stools.length > 0),
+    isPeriod && isOpen && t({ message: 'Period', context: 'menstruation' }),
+  );
+  const summary = [answers, checkIn?.note].filter(Boolean).join('\n');
   return (
     <>
-      {log.timed.length > 0 && <Timeline slice={slice} log={log} onEditIntake={onEditIntake} />}
+      {log.timed.length > 0 && <Timeline {...props} log={log} />}
       {!log.timed.length && !summary && (
         <EmptyState
           icon={NotebookPen}
@@ -117,7 +135,7 @@ function Entries({ slice, onEditIntake }: { slice: DiarySlice; onEditIntake: (re
           <Row
             icon={ClipboardCheck}
             title={summary ? t`Check-in` : t`Check in`}
-            detail={summary || t`Pain, bloating, or no bowel movement`}
+            detail={summary || t`Sleep, the day’s worst, or no bowel movement`}
             onPress={() => openSheet({ name: 'checkIn', day })}
           />
         </List>

@@ -4,29 +4,27 @@ import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { IconButton } from '@/ui/Button';
-import { Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
-import { space, themed } from '@/ui/theme';
-
-export const PICTURE_SIZE = 40;
+import { themed } from '@/ui/theme';
+import { spokenLine } from './EntryLine';
+import type { EntryWords } from './words';
 
 interface Props {
-  time: string;
-  picture: ReactNode;
-  title: string;
-  lines: string[];
-  note: string;
-  prominent: boolean;
+  words: EntryWords;
+  /** It lies on the band of a meal. */
+  isEaten: boolean;
+  showsBin: boolean;
   onEdit: () => void;
   onDelete: () => unknown;
+  children: ReactNode;
 }
 
-/** A tap edits and the bin deletes; a swipe offers both. */
-export function EntryRow({ time, picture, title, lines, note, prominent, onEdit, onDelete }: Props) {
+/** A tap edits, and a swipe offers to edit or delete. */
+export function EntryRow({ words, isEaten, showsBin, onEdit, onDelete, children }: Props) {
   const styles = useStyles();
-  const shownLines = lines.filter(Boolean);
+  const { title, time } = words;
   const labels = { edit: t`Edit`, delete: t`Delete` };
 
   const row = useRef<SwipeableMethods>(null);
@@ -58,48 +56,31 @@ export function EntryRow({ time, picture, title, lines, note, prominent, onEdit,
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
       onSwipeableClose={() => setIsSwiped(false)}
     >
-      <View style={styles.row}>
+      <View style={[styles.row, isEaten && styles.eaten]}>
         <Tap
-          label={[t`Edit ${title}, ${time}`, ...shownLines, note].filter(Boolean).join('. ')}
+          label={spokenLine(t`Edit ${title}, ${time}`, words)}
           onPress={() => !isSwiped && onEdit()}
           style={styles.entry}
         >
-          <View style={styles.picture}>{picture}</View>
-          <Stack gap="none" grow>
-            <Text variant={prominent ? 'strong' : 'body'}>{title}</Text>
-            <Text variant="small" color="muted">
-              {[time, ...shownLines].join(' · ')}
-            </Text>
-            {note ? (
-              <Text variant="small" style={styles.note}>
-                {note}
-              </Text>
-            ) : null}
-          </Stack>
+          {children}
         </Tap>
-        <IconButton
-          label={t`Delete ${title}, ${time}`}
-          icon={Trash}
-          color="outline"
-          onPress={() => !isSwiped && onDelete()}
-        />
+        {showsBin && (
+          <IconButton
+            label={t`Delete ${title}, ${time}`}
+            icon={Trash}
+            color="danger"
+            onPress={() => !isSwiped && onDelete()}
+          />
+        )}
       </View>
     </Swipeable>
   );
 }
 
 const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs, backgroundColor: colors.card },
-  entry: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
-    paddingLeft: space.m,
-    paddingVertical: 10,
-  },
-  picture: { width: PICTURE_SIZE, alignItems: 'center' },
-  note: { marginTop: space.xs, fontStyle: 'italic' },
+  row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.card },
+  eaten: { backgroundColor: colors.sunken },
+  entry: { flex: 1 },
   action: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   edit: { backgroundColor: colors.accent },
   delete: { backgroundColor: colors.danger },

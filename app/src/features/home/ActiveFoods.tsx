@@ -11,10 +11,11 @@ import { useRef, useState } from 'react';
 import { newId } from '@/platform/random';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
-import { foodLabel } from '@/text/entry';
+import { fodmapsText, foodLabel } from '@/text/entry';
 import { savedText } from '@/text/when';
 import { Button } from '@/ui/Button';
 import { Chip, ChipGroup } from '@/ui/Chip';
+import { foodIcon } from '@/ui/EntryPicture';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -43,6 +44,7 @@ export function ActiveFoods({ consumptions, now }: { consumptions: Consumption[]
           {active.map((food) => (
             <Chip
               key={food.chip.id}
+              icon={foodIcon(food.chip.id)}
               label={foodLabel(food.chip)}
               detail={timeLeft(food)}
               onPress={() => setChosen(food)}
@@ -88,6 +90,7 @@ function ActiveFoodSheet({
   return (
     <Sheet ref={sheet} title={foodLabel(chip)} footer={footer} onClose={onClose}>
       <Text color="muted">{t`It is added to what you log for another ${time}.`}</Text>
+      {chip.id === 'fodmaps' && <Text color="muted">{fodmapsText()}</Text>}
     </Sheet>
   );
 }

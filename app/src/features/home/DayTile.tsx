@@ -1,63 +1,42 @@
-import { dominantType } from '@gut-diary/core/diary/bristol';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
-import { isConfirmedEmpty, isLogged, passings, type DayLog } from '@gut-diary/core/diary/days';
-import { formatSpokenDay } from '@gut-diary/core/text/format';
+import { gradeOf } from '@gut-diary/core/diary/strength';
+import { strengthColor } from '@gut-diary/core/diary/strengthColors';
+import { isFelt } from '@gut-diary/core/diary/worst';
 import type { Day } from '@gut-diary/core/time/day';
-import { plural, t } from '@lingui/core/macro';
 import { Text, View } from 'react-native';
+import { BristolShape } from '@/ui/BristolPicture';
+import { StrengthBars } from '@/ui/StrengthBars';
 import { Tap } from '@/ui/Tap';
-import { radius, schemes, SERIF, themed, useColors } from '@/ui/theme';
-import { BloodDrop, GasDot, Strokes } from './Marks';
+import { radius, schemes, themed, useColors, useScheme } from '@/ui/theme';
+import { BloodDrop, GasDot, PeriodMark, SymptomMark } from './Marks';
+import type { MonthView } from './shownMonth';
+import { spokenLabel, type TileFacts } from './tileFacts';
 
 export const TILE_GAP = 4;
 
-export const tileFacts = (log: DayLog) => ({
-  type: dominantType(log.stools),
-  stools: log.stools.length,
-  gas: log.gas.length > 0,
-  blood: passings(log).some(({ blood }) => blood !== null),
-  none: isConfirmedEmpty(log),
-  logged: isLogged(log) || log.doses.length > 0,
-});
-
-type Props = Partial<ReturnType<typeof tileFacts>> & { day: Day; today: Day; onOpen: (day: Day) => void };
-
-const typeInWords = (bristol: number) => t`type ${bristol}`;
-
-function spokenLabel({ day, today, type, stools = 0, gas, blood, none, logged }: Props): string {
-  const state = stools
-    ? [type && typeInWords(type), plural(stools, { one: '# stool', other: '# stools' })]
-    : none
-      ? [t`no bowel movement`]
-      : logged
-        ? [t`no stool logged`]
-        : day <= today
-          ? [t`nothing logged`]
-          : [];
-  return [
-    formatSpokenDay(day),
-    ...state,
-    gas && t({ message: 'gas', comment: 'Flatulence' }),
-    blood && t`blood`,
-    day === today && t`today`,
-  ]
-    .filter(Boolean)
-    .join(', ');
+interface Props {
+  facts: TileFacts;
+  view: MonthView;
+  today: Day;
+  onOpen: (day: Day) => void;
 }
 
-export function DayTile(props: Props) {
-  const { day, today, type, stools = 0, gas, blood, none, logged } = props;
-  const styles = useStyles();
-  const colors = useColors();
+export function DayTile({ facts, view, today, onOpen }: Props) {
+  const { day, type, stools, gas, blood, logged, worst, isPeriod } = facts;
+  const [styles, colors, scheme] = [useStyles(), useColors(), useScheme()];
+  const label = spokenLabel(facts, today);
   if (day > today && !logged)
     return (
-      <View accessible role="button" aria-disabled aria-label={spokenLabel(props)} style={styles.tile}>
+      <View accessible role="button" aria-disabled aria-label={label} style={styles.tile}>
         <DayNumber day={day} ink={`${colors.muted}73`} />
       </View>
     );
 
-  const scale = type ? bristolColor(type) : null;
-  const ink = scale?.text ?? (logged || day === today ? colors.text : colors.muted);
+  const [felt, ofStools] = [isFelt(worst), view === 'stools'];
+  const grade = worst?.strength ? gradeOf(worst.strength) : null;
+  const scale = ofStools ? type && bristolColor(type) : felt && strengthColor(grade, scheme);
+  const none = ofStools ? facts.none : worst && !felt;
+  const ink = scale ? scale.text : logged || day === today ? colors.text : colors.muted;
   const ground = scale
     ? [styles.filled, { backgroundColor: scale.fill }]
     : none
@@ -68,26 +47,29 @@ export function DayTile(props: Props) {
 
   return (
     <>
-      <Tap
-        label={spokenLabel(props)}
-        hitSlop={TILE_GAP / 2}
-        onPress={() => props.onOpen(day)}
-        style={[styles.tile, ground]}
-      >
+      <Tap label={label} hitSlop={TILE_GAP / 2} onPress={() => onOpen(day)} style={[styles.tile, ground]}>
         {day === today && <View style={styles.today} />}
         <DayNumber day={day} ink={ink} />
-        {stools > 0 && <Strokes count={stools} ink={ink} />}
-        {gas && <GasDot ink={ink} style={styles.gas} />}
-        {blood && <BloodDrop style={styles.blood} />}
+        <View style={[styles.marks, blood && styles.corner]}>
+          {ofStools && grade !== null && grade > 1 && <SymptomMark grade={grade} />}
+          {!ofStools && isPeriod && <PeriodMark />}
+          {blood && <BloodDrop />}
+        </View>
+        {ofStools && gas && <GasDot ink={ink} style={styles.gas} />}
       </Tap>
       {/* Over the button and not in it: voice control knows a button by the words that it holds, here the date. */}
-      {(type || none) && (
-        <View aria-hidden style={styles.corner}>
-          <Text maxFontSizeMultiplier={1.2} style={[styles.type, { color: ink }]}>
-            {type ?? '–'}
-          </Text>
+      <View aria-hidden style={styles.foot}>
+        <View style={styles.picture}>
+          {none && <View style={styles.dash} />}
+          {ofStools && type && <BristolShape type={type} width="100%" height={24} />}
+          {!ofStools && felt && <StrengthBars grade={grade} ink={ink} size={17} />}
         </View>
-      )}
+        {ofStools && stools > (type ? 1 : 0) && (
+          <Text maxFontSizeMultiplier={1.1} style={[styles.count, { color: ink }]}>
+            {`×${stools}`}
+          </Text>
+        )}
+      </View>
     </>
   );
 }
@@ -101,14 +83,7 @@ function DayNumber({ day, ink }: { day: Day; ink: string }) {
 }
 
 const useStyles = themed((colors) => ({
-  tile: {
-    flex: 1,
-    justifyContent: 'space-between',
-    paddingTop: 4,
-    paddingLeft: 6,
-    paddingBottom: 8,
-    borderRadius: radius.s + 2,
-  },
+  tile: { flex: 1, paddingTop: 4, paddingLeft: 6, borderRadius: radius.s + 2 },
   // On a dark page, the edge is what tells type 1 from a missed day for colour-blind eyes.
   filled: colors === schemes.dark ? { boxShadow: 'inset 0 0 0 1px rgba(255, 255, 255, 0.3)' } : {},
   missed: { backgroundColor: colors.sunken },
@@ -123,8 +98,20 @@ const useStyles = themed((colors) => ({
     borderColor: colors.accent,
   },
   date: { fontSize: 12, lineHeight: 15, fontWeight: '600' },
-  corner: { position: 'absolute', right: 7, bottom: 2, pointerEvents: 'none' },
-  type: { fontFamily: SERIF, fontSize: 19, lineHeight: 24 },
-  gas: { position: 'absolute', top: 8, right: 8 },
-  blood: { position: 'absolute', top: 19, left: 6 },
+  marks: { position: 'absolute', top: 3, right: 3, flexDirection: 'row' },
+  // Leaves the date clear of two marks.
+  corner: { top: -2, right: -3 },
+  gas: { position: 'absolute', top: 23, right: 6 },
+  foot: {
+    pointerEvents: 'none',
+    position: 'absolute',
+    left: 3,
+    right: 3,
+    bottom: 3,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+  },
+  picture: { flex: 1, height: 24, alignItems: 'center', justifyContent: 'center' },
+  dash: { width: 12, height: 2, borderRadius: 1, backgroundColor: colors.text },
+  count: { fontSize: 11, lineHeight: 15, fontWeight: '600' },
 }));

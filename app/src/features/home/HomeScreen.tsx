@@ -1,26 +1,42 @@
+import { formatLongDay } from '@gut-diary/core/text/format';
+import type { Day } from '@gut-diary/core/time/day';
 import { monthOf } from '@gut-diary/core/time/month';
 import { t } from '@lingui/core/macro';
 import { router, useLocalSearchParams } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import { useEffect, type ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
 import { openSheet, type SheetRequest } from '@/state/sheets';
+import { IconButton } from '@/ui/Button';
 import { LogButtons } from '@/ui/LogButtons';
 import { Screen } from '@/ui/Screen';
+import { Inline } from '@/ui/Stack';
+import { Heading, Text } from '@/ui/Text';
+import { space } from '@/ui/theme';
 import { Calendar } from './Calendar';
-import { MonthHeader } from './MonthHeader';
 import { chooseMonth } from './shownMonth';
 import { Today } from './Today';
 
-/** `urgent` goes above the calendar, and the children are the cards under it. */
-export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: ReactNode }) {
-  const thisMonth = monthOf(useToday());
+interface Props {
+  /** Above today. */
+  urgent: ReactNode;
+  /** Cards between today and the month. */
+  children: ReactNode;
+  /** Cards under the month. */
+  after: ReactNode;
+}
+
+export function HomeScreen({ urgent, children, after }: Props) {
+  const today = useToday();
+  const thisMonth = monthOf(today);
 
   // The other diary may have nothing in the month that was chosen.
   const isSample = useIsSample();
   useEffect(() => chooseMonth(null), [isSample]);
 
-  // These buttons log for today, so its tile must be in view.
+  // These buttons log for today, so the month must be the one with its tile.
   function logToday(sheet: SheetRequest) {
     chooseMonth(null);
     openSheet(sheet);
@@ -35,18 +51,30 @@ export function HomeScreen({ urgent, children }: { urgent: ReactNode; children: 
   }, [linked, thisMonth]);
 
   return (
-    <Screen
-      tab
-      title={t`Diary`}
-      header={<MonthHeader />}
-      footer={
-        <LogButtons onEvent={(kind) => logToday({ name: 'event', kind })} onFood={() => logToday({ name: 'food' })} />
-      }
-    >
+    <Screen tab title={t`Diary`} header={<Header today={today} />} footer={<LogButtons onAdd={logToday} />}>
       {urgent}
-      <Calendar />
       <Today />
       {children}
+      <Calendar />
+      {after}
     </Screen>
+  );
+}
+
+function Header({ today }: { today: Day }) {
+  return (
+    <Inline
+      gap="none"
+      style={{ minHeight: 60, paddingLeft: space.l, paddingRight: space.s, paddingVertical: space.xs }}
+    >
+      <Inline wrap grow style={{ alignItems: 'baseline', rowGap: 0 }}>
+        <Heading level={1}>{t`Today`}</Heading>
+        <Text variant="small" color="muted">
+          {formatLongDay(today)}
+        </Text>
+      </Inline>
+      <IconButton label={t`Search`} icon={Search} onPress={() => router.navigate('/search')} />
+      <IconButton label={t`Settings`} icon={Settings} onPress={() => router.navigate('/settings')} />
+    </Inline>
   );
 }

@@ -1,17 +1,14 @@
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
+import { gradeName, GRADES } from '@gut-diary/core/diary/strength';
+import { strengthColor } from '@gut-diary/core/diary/strengthColors';
 import { t } from '@lingui/core/macro';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { space, useColors } from '@/ui/theme';
-import { BloodDrop, GasDot, Strokes } from './Marks';
-
-const bands = () => [
-  { label: t`1–2 hard`, types: [1, 2] },
-  { label: t`3–4 normal`, types: [3, 4] },
-  { label: t`5–7 loose`, types: [5, 6, 7] },
-];
+import { space, useColors, useScheme } from '@/ui/theme';
+import { BloodDrop, GasDot, PeriodMark, SymptomMark } from './Marks';
+import type { MonthView } from './shownMonth';
 
 const Key = ({ label, children }: { label: string; children: ReactNode }) => (
   <Inline gap="xs">
@@ -22,31 +19,47 @@ const Key = ({ label, children }: { label: string; children: ReactNode }) => (
   </Inline>
 );
 
-export function Legend() {
-  const { muted } = useColors();
+export function Legend({ view }: { view: MonthView }) {
+  const [{ muted }, scheme] = [useColors(), useScheme()];
+  const ofStools = view === 'stools';
+  const scale = ofStools
+    ? [
+        { label: t`1–2 hard`, colors: [1, 2].map(bristolColor) },
+        { label: t`3–4 normal`, colors: [3, 4].map(bristolColor) },
+        { label: t`5–7 loose`, colors: [5, 6, 7].map(bristolColor) },
+      ]
+    : GRADES.map((grade) => ({ label: gradeName(grade), colors: [strengthColor(grade, scheme)] }));
   return (
-    <Stack aria-hidden gap="xs" style={styles.legend}>
+    <Stack aria-hidden gap="xs">
       <Inline wrap style={styles.row}>
-        {bands().map(({ label, types }) => (
+        {scale.map(({ label, colors }) => (
           <Key key={label} label={label}>
             <View style={styles.swatches}>
-              {types.map((type) => (
-                <View key={type} style={[styles.swatch, { backgroundColor: bristolColor(type).fill }]} />
+              {colors.map(({ fill }) => (
+                <View key={fill} style={{ flex: 1, backgroundColor: fill }} />
               ))}
             </View>
           </Key>
         ))}
       </Inline>
       <Inline wrap style={styles.row}>
-        <Key label={t`stools`}>
-          <Strokes count={2} ink={muted} />
-        </Key>
-        <Key label={t`no stool`}>
+        <Key label={ofStools ? t`no stool` : t`no symptoms`}>
           <View style={[styles.dash, { backgroundColor: muted }]} />
         </Key>
-        <Key label={t({ message: 'gas', comment: 'Flatulence' })}>
-          <GasDot ink={muted} />
-        </Key>
+        {ofStools ? (
+          <>
+            <Key label={t({ message: 'gas', comment: 'Flatulence' })}>
+              <GasDot ink={muted} />
+            </Key>
+            <Key label={t`bad symptom`}>
+              <SymptomMark grade={2} />
+            </Key>
+          </>
+        ) : (
+          <Key label={t({ message: 'period', context: 'menstruation' })}>
+            <PeriodMark />
+          </Key>
+        )}
         <Key label={t`blood`}>
           <BloodDrop />
         </Key>
@@ -56,9 +69,7 @@ export function Legend() {
 }
 
 const styles = StyleSheet.create({
-  legend: { marginTop: space.xs },
   row: { justifyContent: 'center', rowGap: 0, columnGap: space.l },
-  swatches: { flexDirection: 'row', borderRadius: 3, overflow: 'hidden' },
-  swatch: { width: 8, height: 10 },
+  swatches: { width: 18, height: 10, flexDirection: 'row', borderRadius: 3, overflow: 'hidden' },
   dash: { width: 9, height: 2 },
 });

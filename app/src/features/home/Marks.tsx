@@ -1,40 +1,50 @@
+import type { Grade } from '@gut-diary/core/diary/strength';
+import { PERIOD_COLOR, strengthColor } from '@gut-diary/core/diary/strengthColors';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { useColors } from '@/ui/theme';
+import { radius, schemes, useScheme } from '@/ui/theme';
 
-const MOST_STROKES = 5;
+// A mark in a colour of its own sits on paper in both themes, so that it shows on a tile of any colour.
+const { card: PAPER, danger: BLOOD } = schemes.light;
 
-interface Props {
-  ink: string;
-  style?: ViewStyle;
-}
+export const GasDot = ({ ink, style }: { ink: string; style?: ViewStyle }) => (
+  <View style={[styles.dot, { backgroundColor: ink }, style]} />
+);
 
-/** One for each stool. */
-export const Strokes = ({ count, ink, style }: Props & { count: number }) => (
-  <View style={[styles.strokes, style]}>
-    {Array.from({ length: Math.min(count, MOST_STROKES) }, (_, index) => (
-      <View key={index} style={[styles.stroke, { backgroundColor: ink }]} />
-    ))}
+export const BloodDrop = () => (
+  <View style={styles.badge}>
+    <View style={styles.drop} />
   </View>
 );
 
-export const GasDot = ({ ink, style }: Props) => <View style={[styles.dot, { backgroundColor: ink }, style]} />;
+export const SymptomMark = ({ grade }: { grade: Grade }) => (
+  <View style={styles.badge}>
+    <View style={[styles.diamond, { backgroundColor: strengthColor(grade).fill }]} />
+  </View>
+);
 
-export function BloodDrop({ style }: Pick<Props, 'style'>) {
-  const { card, danger } = useColors();
-  return <View style={[styles.drop, { borderColor: card, backgroundColor: danger }, style]} />;
-}
+export const PeriodMark = () => <View style={[styles.ring, { borderColor: PERIOD_COLOR[useScheme()] }]} />;
 
 const styles = StyleSheet.create({
-  strokes: { flexDirection: 'row', gap: 2 },
-  stroke: { width: 2, height: 8, borderRadius: 1 },
-  dot: { width: 6, height: 6, borderRadius: 3 },
+  dot: { width: 5, height: 5, borderRadius: radius.round },
+  badge: {
+    width: 14,
+    height: 14,
+    marginLeft: -2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: PAPER,
+  },
   // A disc with one square corner, turned to point up.
   drop: {
-    width: 11,
-    height: 11,
-    borderRadius: 6,
+    width: 8,
+    height: 8,
+    marginTop: 2,
+    borderRadius: 4,
     borderTopLeftRadius: 0,
-    borderWidth: 1.5,
+    backgroundColor: BLOOD,
     transform: [{ rotate: '45deg' }],
   },
+  diamond: { width: 7, height: 7, borderRadius: 1, transform: [{ rotate: '45deg' }] },
+  ring: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 3, backgroundColor: PAPER },
 });

@@ -21,9 +21,9 @@ export function MonthHeader() {
   const [choosing, setChoosing] = useState(false);
   return (
     <Inline gap="none" style={styles.header}>
-      <Live says={month} role="heading" aria-level={1} style={styles.heading}>
+      <Live says={month} role="heading" aria-level={2} style={styles.heading}>
         <Tap label={t`${month}, choose a month`} onPress={() => setChoosing(true)} style={styles.month}>
-          <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.name}>
+          <Text variant="heading" maxFontSizeMultiplier={1.4} style={styles.name}>
             {month}
           </Text>
           <Icon shape={ChevronDown} color="muted" />
@@ -43,7 +43,7 @@ export function MonthHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingLeft: space.l, paddingRight: space.xs },
+  header: { marginRight: -space.s, marginVertical: -space.xs },
   heading: { flex: 1, alignItems: 'flex-start' },
   month: { maxWidth: '100%', minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1 },

@@ -2,7 +2,20 @@ import { FIRST_DAY } from '@gut-diary/core/time/day';
 import { addMonths, monthOf, type Month } from '@gut-diary/core/time/month';
 import { create } from 'zustand';
 import { useToday } from '@/state/clock';
-import { useDiaryQuery } from '@/state/query';
+import { useDiary } from '@/state/diary';
+import { useDiaryQuery, useLocal } from '@/state/query';
+import { useSave } from '@/state/save';
+
+export type MonthView = 'stools' | 'symptoms';
+
+const VIEW_KEY = 'month.view';
+
+/** What colours the month. The choice stays on this device. */
+export function useMonthView(): [MonthView, (view: MonthView) => void] {
+  const save = useSave();
+  const view = useLocal<MonthView>(useDiary(), VIEW_KEY).data ?? 'stools';
+  return [view, (chosen) => void save((writer) => writer.setLocal(VIEW_KEY, chosen))];
+}
 
 // Null follows the clock into the next month. A store, so that a change draws only the title and the calendar.
 const useChosen = create<Month | null>(() => null);

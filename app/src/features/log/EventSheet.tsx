@@ -1,7 +1,6 @@
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import { select, t } from '@lingui/core/macro';
 import { useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
 import { useRemove } from '@/state/save';
 import type { Opened } from '@/state/sheets';
 import { gasIntensityName, gasName, stressLevelName } from '@/text/entry';
@@ -12,10 +11,10 @@ import { NoteField } from '@/ui/NoteField';
 import { Notice } from '@/ui/Notice';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline } from '@/ui/Stack';
-import { ErrorText } from '@/ui/Text';
-import { space, themed } from '@/ui/theme';
+import { space } from '@/ui/theme';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { FoodTicks } from './FoodTicks';
+import { SameAsLast } from './SameAsLast';
 import { Symptoms } from './Symptoms';
 import { TypePicker } from './TypePicker';
 import { useEventForm } from './useEventForm';
@@ -37,9 +36,6 @@ const titleOf = ({ kind }: GutEvent, isEdit: boolean) =>
     ? select(kind, { gas: 'Edit gas', blood: 'Edit blood alone', other: 'Edit bowel movement' })
     : { bowel: t`Bowel movement`, gas: gasName(), blood: t`Blood alone` }[kind];
 
-/** More than a phone on its side has. */
-const ROOMY_HEIGHT = 480;
-
 interface Props {
   request: Opened<'event'>;
   onClose: () => void;
@@ -48,8 +44,6 @@ interface Props {
 export function EventSheet({ request, onClose }: Props) {
   const form = useEventForm(request);
   const remove = useRemove();
-  const styles = useStyles();
-  const hasRoom = useWindowDimensions().height >= ROOMY_HEIGHT;
   const sheet = useRef<SheetHandle>(null);
   const { event, change, draft } = form;
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
@@ -77,7 +71,7 @@ export function EventSheet({ request, onClose }: Props) {
             ? t`Blood alone, with no stool. Choose a type if there was one.`
             : t`Choose a type, from 1 (hardest) to 7 (liquid)`
         }
-        missing={hasRoom && form.lacksType}
+        missing={form.lacksType}
         onChange={(bristol) => change({ bristol })}
       />
     ) : (
@@ -92,19 +86,21 @@ export function EventSheet({ request, onClose }: Props) {
       </Labelled>
     );
 
-  // The one answer that is needed sits beside Save, under the thumb. Without room for that, it comes first.
+  const isNewStool = !request.event && request.kind === 'bowel';
+  const { last, flareBlood } = form.habits;
   const footer = (
-    <>
-      {hasRoom ? (
-        <View style={styles.answer}>{answer}</View>
-      ) : (
-        form.lacksType && <ErrorText>{t`Choose a type to save this.`}</ErrorText>
+    <Inline style={{ alignItems: 'stretch' }}>
+      {request.event && <Button large kind="danger" label={t`Delete`} onPress={deleteEntry} />}
+      {isNewStool && flareBlood && (
+        <Button
+          kind="danger"
+          label={t`Save with blood and urgency`}
+          onPress={() => closeAfter(form.save({ blood: event.blood ?? flareBlood, urgency: true }))}
+          style={{ flex: 1, paddingHorizontal: space.s, paddingVertical: space.xs }}
+        />
       )}
-      <Inline>
-        {request.event && <Button large kind="danger" label={t`Delete`} onPress={deleteEntry} />}
-        <Button large label={t`Save`} onPress={() => closeAfter(form.save())} style={{ flex: 1 }} />
-      </Inline>
-    </>
+      <Button large label={t`Save`} onPress={() => closeAfter(form.save())} style={{ flex: 1 }} />
+    </Inline>
   );
 
   return (
@@ -116,8 +112,9 @@ export function EventSheet({ request, onClose }: Props) {
       onClose={onClose}
     >
       {unknowns ? <Notice text={unknowns} /> : null}
-      {!hasRoom && answer}
-      <WhenPicker {...form.when.picker} />
+      {answer}
+      {isNewStool && last && <SameAsLast last={last} form={form} />}
+      <Symptoms form={form} />
       <FoodTicks form={form} />
       <Labelled label={t`Stress`}>
         <Choice
@@ -129,12 +126,10 @@ export function EventSheet({ request, onClose }: Props) {
           fill
         />
       </Labelled>
-      <Symptoms form={form} />
+      <Labelled label={t`When`}>
+        <WhenPicker {...form.when.picker} />
+      </Labelled>
       <NoteField value={event.note} original={request.event?.note} onChange={(note) => change({ note })} />
     </Sheet>
   );
 }
-
-const useStyles = themed((colors) => ({
-  answer: { paddingTop: space.s, borderTopWidth: 1, borderTopColor: colors.rule },
-}));

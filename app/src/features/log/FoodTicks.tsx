@@ -1,17 +1,19 @@
 import { withFood, withTick } from '@gut-diary/core/diary/edits/ticks';
 import { activeChips, foodsOf } from '@gut-diary/core/diary/foods';
+import { usualFoods } from '@gut-diary/core/diary/habits';
 import { chipName, offeredChips } from '@gut-diary/core/diary/records/chip';
 import { MAX_HOURS_BEFORE } from '@gut-diary/core/diary/records/event';
 import { plural, t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { useProfile } from '@/state/diary';
-import { foodLabel } from '@/text/entry';
+import { fodmapsText, foodLabel } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup, Choice } from '@/ui/Chip';
+import { Text } from '@/ui/Text';
 import type { EventForm } from './useEventForm';
 
-/** With more chips than this the sheet would have to scroll. */
+/** Until the user's own are known. With more chips than this the sheet would have to scroll. */
 const SHOWN_AT_FIRST = 10;
 
 export function FoodTicks({ form: { event, change, eaten } }: { form: EventForm }) {
@@ -23,7 +25,9 @@ export function FoodTicks({ form: { event, change, eaten } }: { form: EventForm 
   const active = activeChips(eaten, event.at);
   const selected = foodsOf(event, eaten);
   const offered = offeredChips(chips);
-  const atHand = showAll ? offered : offered.slice(0, SHOWN_AT_FIRST);
+  const usual = usualFoods(eaten);
+  const first = usual ? offered.filter(({ id }) => usual.includes(id)) : offered.slice(0, SHOWN_AT_FIRST);
+  const atHand = showAll ? offered : first;
   const shown = chips.filter(
     (chip) => atHand.includes(chip) || selected.includes(chip.id) || event.unticked.includes(chip.id),
   );
@@ -47,13 +51,20 @@ export function FoodTicks({ form: { event, change, eaten } }: { form: EventForm 
             );
           })}
           {hidden > 0 && (
-            <Chip
-              label={plural(hidden, { one: '# more food', other: '# more foods' })}
+            <Button
+              kind="quiet"
+              label={plural(hidden, { one: '# more', other: '# more' })}
+              spokenLabel={plural(hidden, { one: '# more food', other: '# more foods' })}
               onPress={() => setShowAll(true)}
             />
           )}
           {ticked.length > 0 && !askWhen && <Button kind="quiet" label={t`When?`} onPress={() => setAskWhen(true)} />}
         </ChipGroup>
+        {!usual && shown.some(({ id }) => id === 'fodmaps') && (
+          <Text variant="caption" color="muted">
+            {fodmapsText()}
+          </Text>
+        )}
       </Labelled>
       {askWhen &&
         ticked.map((chip) => {

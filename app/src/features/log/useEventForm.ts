@@ -1,22 +1,23 @@
 import { logEvent, problemsWith, stressEarlierThatDay, withKind } from '@gut-diary/core/diary/edits/logEvent';
+import { HABIT_DAYS, habitsOf } from '@gut-diary/core/diary/habits';
 import type { Consumption } from '@gut-diary/core/diary/records/consumption';
-import { DETAIL_FLAGS, type GutEvent } from '@gut-diary/core/diary/records/event';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import { validate } from '@gut-diary/core/diary/records/types';
-import { addDays } from '@gut-diary/core/time/day';
+import { narrow } from '@gut-diary/core/diary/slice';
+import { addDays, lastDays } from '@gut-diary/core/time/day';
 import { select, t } from '@lingui/core/macro';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import { useDraft } from '@/state/draft';
-import { useSliceWithMeals } from '@/state/meals';
+import { useWithMeals } from '@/state/meals';
+import { useSlice } from '@/state/query';
 import type { Opened } from '@/state/sheets';
 import { useWhen } from '@/state/when';
 
-/** Details used within this many days stay unfolded. */
-const RECENT_DAYS = 3;
+/** Older meals would have the food catalogue loaded to read them. */
+const FOOD_DAYS = 4;
 
 export type EventForm = ReturnType<typeof useEventForm>;
-
-export const hasDetails = (event: GutEvent) => event.blood !== null || DETAIL_FLAGS.some((flag) => event[flag]);
 
 const savedAs = ({ kind, bristol }: GutEvent) =>
   bristol ? t`type ${bristol}` : select(kind, { gas: 'gas', blood: 'blood alone', other: 'stool' });
@@ -27,8 +28,9 @@ export function useEventForm(request: Opened<'event'>) {
   const [triedToSave, setTriedToSave] = useState(false);
   const when = useWhen(request, original);
   const { moment, day } = when;
-  const { events = [], consumptions = [] } =
-    useSliceWithMeals({ from: addDays(day, -RECENT_DAYS), to: day }).data ?? {};
+  const { data: slice } = useSlice({ from: addDays(day, -HABIT_DAYS), to: day });
+  const recent = useMemo(() => slice && narrow(slice, lastDays(FOOD_DAYS, slice.range.to)), [slice]);
+  const [events, consumptions] = [slice?.events ?? [], useWithMeals(recent)?.consumptions ?? []];
 
   const start =
     original ??
@@ -53,16 +55,17 @@ export function useEventForm(request: Opened<'event'>) {
     change: (fields: Partial<GutEvent>) => draft.change(withKind(event, fields)),
     /** What was eaten, apart from this entry's own ticks. */
     eaten: consumptions.filter(({ tickedOn }: Consumption) => tickedOn !== event.id),
-    detailsInUse: events.some(hasDetails),
+    habits: habitsOf(events, settings, moment.at),
     lacksType: triedToSave && problems.includes('noType'),
 
-    /** True once it is stored. */
-    async save(): Promise<boolean> {
+    /** With any last answers. True once it is stored. */
+    async save(last: Partial<GutEvent> = {}): Promise<boolean> {
       if (problems.length || when.isFuture) {
+        if (Object.keys(last).length) draft.change(last);
         setTriedToSave(true);
         return false;
       }
-      return draft.save((writer) => logEvent(writer, event, original), when.saved(savedAs(event)));
+      return draft.save((writer) => logEvent(writer, { ...event, ...last }, original), when.saved(savedAs(event)));
     },
   };
 }

@@ -5,21 +5,19 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Cloud from 'lucide-react-native/icons/cloud';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import FileDown from 'lucide-react-native/icons/file-down';
-import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Library from 'lucide-react-native/icons/library';
 import Lock from 'lucide-react-native/icons/lock';
-import Pill from 'lucide-react-native/icons/pill';
 import Scale from 'lucide-react-native/icons/scale';
 import Shield from 'lucide-react-native/icons/shield';
 import Trash from 'lucide-react-native/icons/trash';
-import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
+import X from 'lucide-react-native/icons/x';
 import Zap from 'lucide-react-native/icons/zap';
 import { openSample } from '@/state/diary';
 import { useSyncSummary } from '@/state/syncSummary';
+import { IconButton } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
@@ -34,7 +32,7 @@ async function showSample() {
 
 export function SettingsScreen() {
   return (
-    <Screen tab title={t`Settings`}>
+    <Screen tab title={t`Settings`} action={<IconButton label={t`Leave settings`} icon={X} onPress={open('/')} />}>
       <Section title={t`Diary`}>
         <List>
           <Row icon={Utensils} title={t`Your foods`} onPress={open('/settings/chips')} />
@@ -46,14 +44,6 @@ export function SettingsScreen() {
             detail={t`Invented entries on every screen. Yours stay as they are.`}
             onPress={showSample}
           />
-        </List>
-      </Section>
-      <Section title={t`Health`}>
-        <List>
-          <Row icon={User} title={t`About me`} onPress={open('/settings/about')} />
-          <Row icon={Pill} title={t`Medicines`} onPress={open('/settings/medicines')} />
-          <Row icon={FlaskConical} title={t`Food tests`} onPress={open('/food-test')} />
-          <Row icon={FileText} title={t`Doctor’s report`} onPress={open('/report')} />
         </List>
       </Section>
       <Section title={t`This device`}>

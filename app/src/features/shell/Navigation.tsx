@@ -4,7 +4,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import Settings from 'lucide-react-native/icons/settings';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,7 +16,7 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed, useColors } from '@/ui/theme';
 
-const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, groups: Users, settings: Settings };
+const ICONS = { index: CalendarDays, statistics: ChartColumn, insights: Lightbulb, care: Stethoscope, groups: Users };
 const NAMES = Object.keys(ICONS) as Name[];
 
 type Name = keyof typeof ICONS;
@@ -40,6 +40,8 @@ export function MainTabs() {
       {NAMES.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
+      {/* Opened from Home. It keeps the bar, and has no place on it. */}
+      <Tabs.Screen name="settings" />
     </Tabs>
   );
 }
@@ -63,8 +65,8 @@ function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected:
     index: t`Diary`,
     statistics: t`Statistics`,
     insights: t`Insights`,
+    care: t({ message: 'Care', comment: 'Medicines, tests and the doctor' }),
     groups: t`Groups`,
-    settings: t`Settings`,
   }[name];
   const color = selected ? 'accent' : 'muted';
   return (

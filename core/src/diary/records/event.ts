@@ -40,7 +40,7 @@ export const eventSchema = record('event', {
   stress: level(0, 4),
   urgency: flag,
   pain: flag,
-  /** "ungraded" comes only from files that record blood as yes or no. */
+  /** "ungraded" comes from files that record blood as yes or no, and from saving blood and urgency in one tap. */
   blood: z.enum(BLOOD_GRADES).nullable().default(null),
   black: flag,
   mucus: flag,
