@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { templateInsights } from '@/text/dailyInsight';
+import { templateInsights } from '@/features/dailyInsight/sentences';
 import { checkIn, gas, stool } from '../../core/test/support/diary';
 import { launch, storedDiary } from './support/app';
 import { device } from './support/device';
@@ -134,17 +134,17 @@ test('the check-in is for the day on screen, and keeps nothing of another', asyn
 });
 
 test('an insight says its own figures, and never calls figures that read the same a change', () => {
-  const link = { symptoms: ['looser'], delay: { fromHours: 2, toHours: 8 } };
+  const link = [{ change: 'looser', delay: { unit: 'hours', from: 2, to: 8 } }];
   const facts = [
     { kind: 'streak', of: 'normal', days: 28, orMore: true },
     { kind: 'comparison', of: 'normalShare', recent: 0.5, before: 0.75 },
     { kind: 'comparison', of: 'stoolsADay', recent: 1.04, before: 1 },
-    { kind: 'trigger', trigger: { chipId: 'gluten', food: 'gluten', link } },
+    { kind: 'trigger', trigger: { parts: ['gluten'], food: 'gluten', link } },
   ];
   expect(facts.map(templateInsights.textFor)).toEqual([
     'Most of your stools have been type 3 or 4, the normal range, for at least 28 days in a row.',
     'In the past week 50% of stools were type 3 or 4. That is down from 75% the week before.',
     'In the past week you logged 1 stool a day. That is the same as the week before.',
-    expect.stringMatching(/^Gluten is likely linked to looser stools .*Ask for a coeliac test before cutting it out/),
+    expect.stringMatching(/^Gluten: likely linked to looser stools. .*Ask for a coeliac test before cutting it out/),
   ]);
 });

@@ -48,7 +48,7 @@ test('a food followed by stools with no type lists them, and does not say that t
 });
 
 test('Home names a likely trigger from a recent result, and not once that is four weeks old', async () => {
-  const triggers = [{ chipId: 'lactose', evidence: 'likely', link: null }];
+  const triggers = [{ foodId: 'lactose', parts: ['lactose'], evidence: 'likely', link: null }];
   const diary = await storedDiary();
   await diary.write(async (writer) => {
     await startTrial(writer, Date.parse(NOW));
@@ -58,10 +58,10 @@ test('Home names a likely trigger from a recent result, and not once that is fou
     });
   });
   await launch();
-  await screen.findByText(/^Lactose is likely linked/);
+  await screen.findByText(/^Lactose: likely linked/);
   jest.setSystemTime(new Date('2027-01-08T12:00:00Z'));
   await act(() => jest.advanceTimersByTimeAsync(60_000));
-  await waitFor(() => expect(screen.queryByText(/^Lactose is likely linked/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/^Lactose: likely linked/)).toBeNull());
 });
 
 test('gluten is rated on trial with coeliac advice, and no longer once coeliac disease is diagnosed', async () => {

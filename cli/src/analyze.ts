@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
-import { analysisRange, analyze as analyzeSlice } from '@gut-diary/core/evidence/triggers/analyze';
+import { namesIn } from '@gut-diary/core/evidence/foods/names';
+import { analysisRange, analyze as analyzeSlice, catalogueFor } from '@gut-diary/core/evidence/triggers/analyze';
 import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
 import { dayLogs, isConfirmedEmpty, isLogged, passings } from '@gut-diary/core/diary/days';
 import { narrow, sliceOf, type DiarySlice } from '@gut-diary/core/diary/slice';
@@ -24,7 +25,7 @@ const foodTestsOf = (slice: DiarySlice, today: Day) =>
     return { food, startDay, verdict: VERDICTS[verdict.answer], doubt, figures: verdict.figures };
   });
 
-function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDiary) {
+async function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDiary) {
   const slice = counts.span && sliceOf(records, counts.span);
   const logs = slice ? dayLogs(slice) : [];
   const logged = logs.filter(isLogged);
@@ -32,12 +33,16 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
   const passed = logs.flatMap(passings);
   const days = logged.map(({ day }) => day).filter((day) => span && day >= span.from && day <= span.to);
   const lastDay = days.at(-1) ?? null;
-  const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)))) : null;
+  const catalogue = slice ? await catalogueFor(slice) : undefined;
+  const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)), catalogue)) : null;
+  const nameOf = namesIn(slice?.chips ?? [], catalogue);
+  const named = (foods: { foodId: string }[] = []) => foods.map((food) => ({ food: nameOf(food.foodId), ...food }));
   return {
     bowel: counts.bowel,
     gas: counts.gas,
     consumptions: slice?.consumptions.filter(({ chipId }) => chipId).length ?? 0,
     meals: counts.meals,
+    symptoms: slice?.symptoms.length ?? 0,
     doses: counts.doses,
     checkIns: counts.checkIns,
     loggedDays: logged.length,
@@ -50,8 +55,9 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
     sources,
     notices,
     skipped,
-    triggers: analysis?.triggers ?? [],
-    unrated: analysis?.unrated ?? [],
+    triggers: named(analysis?.triggers),
+    unrated: named(analysis?.unrated),
+    factors: analysis?.factors ?? [],
     foodTests: slice ? foodTestsOf(slice, lastDay ?? slice.range.to) : [],
   };
 }
@@ -60,5 +66,5 @@ function figuresOf({ records, span, counts, sources, skipped, notices }: ReadDia
 export default async function analyze(args: string[]): Promise<void> {
   const { values, positionals: paths } = parseArgs({ args, options: READ_OPTIONS, allowPositionals: true });
   if (!paths.length) throw new UsageError(USAGE);
-  for (const path of paths) console.log(JSON.stringify(figuresOf(await readDiary(path, values))));
+  for (const path of paths) console.log(JSON.stringify(await figuresOf(await readDiary(path, values))));
 }

@@ -3,33 +3,45 @@ import { columnOf, type Covariate } from './model/baseline';
 import type { Timeline } from './model/series';
 import type { Study, StudyDay } from './study';
 
-/** Stress comes first among the covariates. Its effect is for one level. */
-export const STRESS_PLACE = 0;
+/** These come first among the covariates, and are rated. */
+export const FACTORS = ['stress', 'sleep', 'cycle'] as const;
+export type FactorId = (typeof FACTORS)[number];
+
+/** A period's days, and the two before it. */
+export const isAroundPeriod = (days: StudyDay[], day: number): boolean =>
+  days.slice(day, day + 3).some(({ isPeriod }) => isPeriod);
+
+const POOR_SLEEP = { poor: 1, fair: 0.3, good: 0 };
 
 /** More medicines than this would slow the analysis, so the least used ones are left to the drift. */
 export const MOST_MEDICINES = 5;
 
-/** Returns the way to list, for a timeline, what moves whole days: stress, weekends, periods and daily medicines. */
+/** Returns the way to list, for a timeline, what moves whole days: the factors, weekends and daily medicines. */
 export function circumstancesOf({ days, slice }: Study): (timeline: Timeline) => Covariate[] {
   const flag = (test: (day: StudyDay) => unknown) => days.map((day) => (test(day) ? 1 : 0));
   const courses = slice.medicines
     .map(({ startDay, stopDay }) => flag(({ day }) => startDay && day >= startDay && day <= (stopDay ?? day)))
     .filter((taken) => new Set(taken).size > 1);
   const circumstances = [
-    { byDay: dailyStress(days), plausible: 0.2 },
+    { byDay: aboveUsual(days.map(stressOn)), plausible: 0.2 },
+    {
+      byDay: aboveUsual(days.map(({ checkIn }) => (checkIn?.sleep ? POOR_SLEEP[checkIn.sleep] : NaN))),
+      plausible: 0.4,
+    },
+    { byDay: days.map((_, day) => Number(isAroundPeriod(days, day))), plausible: 0.5 },
     { byDay: flag(({ day }) => weekdayOf(day) % 6 === 0), plausible: 0.15 },
-    { byDay: flag(({ checkIn }) => checkIn?.period), plausible: 0.5 },
     ...courses.slice(0, MOST_MEDICINES).map((byDay) => ({ byDay, plausible: 1 })),
-  ].filter(({ byDay }, place) => place === STRESS_PLACE || byDay.some(Boolean));
+  ].filter(({ byDay }, place) => place < FACTORS.length || byDay.some(Boolean));
   return ({ points }) =>
     circumstances.map(({ byDay, plausible }) => [columnOf(points, ({ day }) => byDay[day] ?? 0), plausible]);
 }
 
 const average = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
-/** Each day's stress above the person's usual. A day without an answer counts as usual. */
-function dailyStress(days: StudyDay[]): number[] {
-  const levels = days.map(({ stools, gas }) => average([...stools, ...gas].flatMap(({ stress }) => stress ?? [])));
+const stressOn = ({ stools, gas }: StudyDay) => average([...stools, ...gas].flatMap(({ stress }) => stress ?? []));
+
+/** A day without an answer, which is NaN, counts as usual. */
+function aboveUsual(levels: number[]): number[] {
   const usual = average(levels.filter(Number.isFinite));
   return levels.map((level) => level - usual || 0);
 }

@@ -30,7 +30,7 @@ export function studyOf(slice: DiarySlice): Study {
   const byDay = new Map(logs.map((log) => [log.day, log]));
   let offset = logs.map(offsetOn).find((known) => known !== undefined) ?? 0;
   const days = daysIn({ from: first.day, to: last.day }).map((day) => {
-    const log = byDay.get(day) ?? emptyDayLog(day);
+    const log = byDay.get(day) ?? emptyDayLog(day, slice.periods);
     offset = offsetOn(log) ?? offset;
     const start = dayNumber(day) * 24 + slice.settings.dayStartHour - offset / 60;
     return { ...log, start, used: byDay.has(day) && !log.checkIn?.leftOut };
@@ -47,5 +47,7 @@ export const whenOf = ({ slice, firstDay }: Study, moment: Moment): When => ({
 });
 
 /** Hours since eating mean something only where most entries have clock times. */
-export const hasClockTimes = ({ slice: { events } }: Study): boolean =>
-  events.filter(({ untimed }) => untimed).length < events.length / 2;
+export function hasClockTimes({ slice: { events, symptoms } }: Study): boolean {
+  const entries = [...events, ...symptoms];
+  return entries.filter(({ untimed }) => untimed).length < entries.length / 2;
+}

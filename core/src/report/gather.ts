@@ -1,3 +1,4 @@
+import { namesIn, type NameOf } from '../evidence/foods/names';
 import { analysisRange, type Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
 import type { DiaryRecord } from '../diary/records/types';
@@ -58,6 +59,7 @@ export interface Report {
   late: DayLog | null;
   /** Of the same history as Insights, up to the report's last day. Null when its section is left out. */
   analysis: Analysis | null;
+  foodName: NameOf;
   tests: TestResult[];
 }
 
@@ -91,16 +93,19 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
     symptomsBefore,
     late: lateIn(earlier),
     analysis: null,
+    foodName: namesIn(slice.chips),
     tests: [],
   };
   if (!sections.includes('triggers')) return report;
 
   // Loaded on demand, as Insights loads it, which keeps it out of the web app's first download.
-  const { analyze } = await import('../evidence/triggers/analyze');
+  const { analyze, catalogueFor } = await import('../evidence/triggers/analyze');
   if (unsealedTests(slice.foodTests, options.today).length) await source.sealTests?.(options.today);
   const history = await source.slice(analysisRange(range.to));
-  const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(history))), pause);
-  return { ...report, analysis, tests: await testResults(source, slice, options, () => pause(0.95)) };
+  const catalogue = await catalogueFor(history);
+  const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(history, catalogue))), pause);
+  const tests = await testResults(source, slice, options, () => pause(0.95));
+  return { ...report, analysis, foodName: namesIn(slice.chips, catalogue), tests };
 }
 
 /** A verdict stays true after its test, so earlier tests are listed too, each judged on its own days. */

@@ -4,6 +4,7 @@ import { validate } from '../../src/diary/records/types';
 import { sliceOf } from '../../src/diary/slice';
 import { judge } from '../../src/evidence/foodTests/verdict';
 import { warningsFor } from '../../src/figures/warnings/warnings';
+import * as catalogue from '../../src/food/knowledge';
 import { finish } from '../../src/job';
 import { sampleDiary } from '../../src/sample/sampleDiary';
 import { dayOf } from '../../src/time/day';
@@ -19,8 +20,8 @@ test.each(['2027-01-01T00:05', '2027-03-28T14:00', '2027-08-15T23:55'])(
 
     const slice = sliceOf(records, analysisRange(dayOf(localMoment(now), 0)));
     expect(warningsFor(slice, {}, localMoment(now))).toEqual([]);
-    const likely = finish(analyze(slice)).triggers.filter(({ evidence }) => evidence === 'likely');
-    expect(likely.map(({ food }) => food)).toEqual(['lactose']);
+    const likely = finish(analyze(slice, catalogue)).triggers.filter(({ evidence }) => evidence === 'likely');
+    expect(likely.map(({ foodId }) => foodId)).toEqual(['lactose']);
     expect(finish(judge(slice.foodTests[0], slice)).answer).toBe('affects');
   },
 );

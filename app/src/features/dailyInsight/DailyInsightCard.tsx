@@ -8,12 +8,12 @@ import { useMemo } from 'react';
 import { useLikelyTriggers } from '@/state/analysis';
 import { useToday } from '@/state/clock';
 import { useSlice } from '@/state/query';
-import { templateInsights } from '@/text/dailyInsight';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { templateInsights } from './sentences';
 
 const ICONS = { streak: CalendarCheck, comparison: ChartColumn, trigger: Lightbulb };
 

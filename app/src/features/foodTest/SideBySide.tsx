@@ -1,10 +1,10 @@
 import type { Comparison } from '@gut-diary/core/evidence/counts/compare';
+import { delayLabel } from '@gut-diary/core/evidence/counts/messages';
 import { countedWords } from '@gut-diary/core/evidence/signs/words';
 import { outOfText } from '@gut-diary/core/figures/messages';
 import { formatNumber } from '@gut-diary/core/text/format';
 import { t } from '@lingui/core/macro';
 import { StyleSheet } from 'react-native';
-import { delayLabel } from '@/text/delay';
 import { Card, Section } from '@/ui/Card';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -1,43 +1,60 @@
+import type { Link } from '@gut-diary/core/evidence/counts/link';
+import { countedWords } from '@gut-diary/core/evidence/signs/words';
 import { shareOf, type Tally } from '@gut-diary/core/evidence/stats/proportions';
+import { formatNumber } from '@gut-diary/core/text/format';
+import { t } from '@lingui/core/macro';
 import { View } from 'react-native';
-import { insights } from '@/text/insights';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { radius, themed } from '@/ui/theme';
+import { shareText } from './words';
 
 type Side = [label: string, tally: Tally];
 
-interface Props {
-  sentence: string;
+export interface Bars {
+  /** What is counted. */
+  title: string;
   sides: [Side, Side];
   /** The tallies are numbers of entries, and not shares. */
   isCount?: boolean;
 }
 
-/** Two shares as bars, under the sentence that gives them in full. Screen readers get the sentence. */
-export function Comparison({ sentence, sides, isCount }: Props) {
+export const barsOf = ([first]: Link): Bars => ({
+  title: countedWords(first),
+  isCount: first.isCount,
+  sides: [
+    [t`After it`, first.withIt],
+    [first.isCount ? t`Without it` : t`Other times`, first.without],
+  ],
+});
+
+const figureOf = (tally: Tally, isCount?: boolean) => (isCount ? formatNumber(tally.count) : shareText(tally));
+
+/** A button's name has to hold all the words that it shows, for those who use voice control. */
+export const spokenBars = ({ title, sides, isCount }: Bars): string =>
+  `${title}: ${sides.map(([label, tally]) => `${label} ${figureOf(tally, isCount)}`).join(', ')}.`;
+
+export function Comparison({ title, sides, isCount }: Bars) {
   const styles = useStyles();
   const full = (isCount && Math.max(...sides.map(([, tally]) => shareOf(tally)))) || 1;
   return (
-    <Stack gap="s">
-      <Text variant="small" color="muted">
-        {sentence}
+    <Stack gap="xs">
+      <Text variant="label" color="muted">
+        {title}
       </Text>
-      <Stack gap="xs" aria-hidden>
-        {sides.map(([label, tally], index) => (
-          <Inline key={label}>
-            <Text variant="small" style={styles.label}>
-              {label}
-            </Text>
-            <View style={styles.track}>
-              <View style={[styles.bar, index > 0 && styles.other, { width: `${(100 * shareOf(tally)) / full}%` }]} />
-            </View>
-            <Text variant="label" style={styles.share}>
-              {isCount ? insights.count(tally) : insights.share(tally)}
-            </Text>
-          </Inline>
-        ))}
-      </Stack>
+      {sides.map(([label, tally], index) => (
+        <Inline key={label}>
+          <Text variant="small" style={styles.label}>
+            {label}
+          </Text>
+          <View style={styles.track}>
+            <View style={[styles.bar, index > 0 && styles.other, { width: `${(100 * shareOf(tally)) / full}%` }]} />
+          </View>
+          <Text variant="label" style={styles.share}>
+            {figureOf(tally, isCount)}
+          </Text>
+        </Inline>
+      ))}
     </Stack>
   );
 }

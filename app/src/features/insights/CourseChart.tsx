@@ -1,21 +1,54 @@
+import { delayLabel } from '@gut-diary/core/evidence/counts/messages';
+import { countedWords } from '@gut-diary/core/evidence/signs/words';
 import type { Course } from '@gut-diary/core/evidence/triggers/detail';
-import { rateRange, shareOf, wilson } from '@gut-diary/core/evidence/stats/proportions';
+import { rateRange, shareOf, wilson, type Tally } from '@gut-diary/core/evidence/stats/proportions';
+import { formatDecimal, formatNumber } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 import { View } from 'react-native';
-import { insights } from '@/text/insights';
+import { Card, Section } from '@/ui/Card';
 import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { themed } from '@/ui/theme';
+import { shareText } from './words';
 
 const HEIGHT = 140;
 
 /** A symptom by the time since eating, against a line at the usual level. */
-export function CourseChart({ course: { steps, usual, isCount } }: { course: Course }) {
+export function CourseChart({ course }: { course: Course }) {
+  const counted = course.measure ? countedWords(course.measure) : t`Abnormal entries`;
+  return (
+    <Section
+      title={course.unit === 'hours' ? t`Hours after eating` : t`Days after eating`}
+      note={
+        course.isCount
+          ? t`${counted}, as a number an hour. The thin lines show how far chance could move each bar.`
+          : t`${counted}, as a share of all. The thin lines show how far chance could move each bar.`
+      }
+    >
+      <Card>
+        <Plot {...course} />
+      </Card>
+    </Section>
+  );
+}
+
+const rateText = (tally: Tally) => (tally.of ? formatDecimal(shareOf(tally)) : '–');
+
+function spokenStep(step: Course['steps'][number], isCount: boolean): string {
+  const [delay, count, all] = [delayLabel(step), formatNumber(step.count), step.of];
+  return isCount
+    ? plural(all, { one: `${delay}: ${count} in # hour`, other: `${delay}: ${count} in # hours` })
+    : t`${delay}: ${count} of ${all}`;
+}
+
+function Plot({ steps, usual, isCount }: Course) {
   const styles = useStyles();
-  const text = insights.food;
-  const [rangeOf, figure] = isCount ? [rateRange, insights.rate] : [wilson, insights.share];
+  const [rangeOf, figure] = isCount ? [rateRange, rateText] : [wilson, shareText];
   const top = Math.max(shareOf(usual), 0.2, ...steps.map((step) => (step.of ? rangeOf(step).high : 0)));
   const height = (share: number) => (share / top) * HEIGHT;
-  const spoken = [...steps.map((step) => text.stepSpoken(step, isCount)), text.usual(figure(usual))];
+  const level = figure(usual);
+  const usualText = t`Your usual level: ${level}`;
+  const spoken = [...steps.map((step) => spokenStep(step, isCount)), usualText];
   return (
     <Stack gap="s" accessible role="img" aria-label={spoken.join('. ')}>
       <View style={styles.plot}>
@@ -38,7 +71,7 @@ export function CourseChart({ course: { steps, usual, isCount } }: { course: Cou
               {figure(step)}
             </Text>
             <Text variant="caption" color="muted" center maxFontSizeMultiplier={1.1}>
-              {text.step(step)}
+              {step.unit === 'hours' ? `${formatNumber(step.from)}–${formatNumber(step.to)}` : delayLabel(step)}
             </Text>
           </Stack>
         ))}
@@ -46,7 +79,7 @@ export function CourseChart({ course: { steps, usual, isCount } }: { course: Cou
       <Inline>
         <View style={[styles.usual, styles.key]} />
         <Text variant="small" color="muted" style={{ flexShrink: 1 }}>
-          {text.usual(figure(usual))}
+          {usualText}
         </Text>
       </Inline>
     </Stack>

@@ -1,99 +1,85 @@
-import { DAYS_NEEDED, type Analysis } from '@gut-diary/core/evidence/triggers/result';
+import type { NameOf } from '@gut-diary/core/evidence/foods/names';
+import { DAYS_NEEDED, ENTRIES_NEEDED } from '@gut-diary/core/evidence/triggers/result';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
-import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import Lock from 'lucide-react-native/icons/lock';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
-import { showErrorToast } from '@/platform/toast';
-import type { StoredAnalysis } from '@/state/analysis';
-import { openSample, useIsSample } from '@/state/diary';
+import { useFoodNames, type StoredAnalysis } from '@/state/analysis';
 import { useInsightsAccess } from '@/state/entitlement';
-import { common } from '@/text/common';
-import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
-import { EmptyState, Loading, ProgressBar, ReadFailed } from '@/ui/States';
+import { EmptyState, Loaded, Loading, ProgressBar, ReadFailed } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
+import { TooEarly } from './TooEarly';
 import type { AnalysisState } from './useAnalysis';
+import { sentences } from './words';
+
+interface Props {
+  state: AnalysisState;
+  children: (stored: StoredAnalysis, nameOf: NameOf) => ReactNode;
+}
 
 /** Draws a result once there is one, with enough days behind it, that the user may see. Otherwise it says why not. */
-export function Gate({ state, children }: { state: AnalysisState; children: (stored: StoredAnalysis) => ReactNode }) {
+export function Gate({ state, children }: Props) {
   const { allowed } = useInsightsAccess();
   const { stored, progress, failed, recompute } = state;
+  const names = useFoodNames(stored?.analysis.hasMeals ?? false);
   if (!stored && failed) return <ReadFailed retry={recompute} />;
   if (!stored) return progress === null ? <Loading /> : <Working progress={progress} />;
   const { loggedDays, triggers } = stored.analysis;
   if (loggedDays < DAYS_NEEDED) return <TooEarly analysis={stored.analysis} />;
-  return allowed ? children(stored) : <Locked loggedDays={loggedDays} hasResults={triggers.length > 0} />;
+  if (!allowed) return <Locked loggedDays={loggedDays} hasResults={triggers.length > 0} />;
+  return <Loaded query={names}>{(nameOf) => children(stored, nameOf)}</Loaded>;
 }
+
+export const nothingRated = (): [headline: string, note: string] => [
+  t`No food can be rated yet.`,
+  t`A food needs ${ENTRIES_NEEDED} entries with it and ${ENTRIES_NEEDED} without. Log foods with the Food button when you have them.`,
+];
 
 function Working({ progress }: { progress: number }) {
   return (
     <Stack style={{ padding: space.xxl }}>
       <Text color="muted" center>
-        {insights.working}
+        {t`Looking for patterns`}
       </Text>
-      <ProgressBar label={insights.working} value={progress} />
+      <ProgressBar label={t`Looking for patterns`} value={progress} />
     </Stack>
   );
 }
 
-function TooEarly({ analysis: { loggedDays, leftOutLoggedDays } }: { analysis: Analysis }) {
-  const text = insights.tooEarly;
-  const isSample = useIsSample();
-  const hasEnough = loggedDays + leftOutLoggedDays >= DAYS_NEEDED;
-  return (
-    <EmptyState
-      icon={hasEnough ? CalendarOff : Sprout}
-      title={hasEnough ? text.leftOutTitle : text.title}
-      text={hasEnough ? text.leftOutBody : text.body}
-    >
-      <ProgressBar label={text.progress(loggedDays)} value={loggedDays / DAYS_NEEDED} />
-      <Text variant="label" center>
-        {text.progress(loggedDays)}
-      </Text>
-      {leftOutLoggedDays > 0 && (
-        <Text variant="small" color="muted" center>
-          {text.leftOut(leftOutLoggedDays)}
-        </Text>
-      )}
-      {hasEnough && <Button label={text.putBack} onPress={() => router.navigate('/insights/left-out')} />}
-      {!isSample && !hasEnough && (
-        <Button
-          kind="secondary"
-          label={text.sample}
-          onPress={() => openSample().catch(() => showErrorToast(common.readFailed.title))}
-        />
-      )}
-    </EmptyState>
-  );
-}
-
 function Locked({ loggedDays, hasResults }: { loggedDays: number; hasResults: boolean }) {
-  const text = insights.locked;
   const { trial, startTrial } = useInsightsAccess();
   const toPaywall = () => router.navigate('/paywall?feature=insights');
-  // The trial comes once, so it must not be spent unawares on an empty list.
-  if (trial.status === 'unused' && !hasResults)
+  const [start, premium] = [t`Start 7-day trial`, t`See Premium`];
+  if (trial.status !== 'unused')
     return (
       <EmptyState
-        icon={Sprout}
-        title={insights.headline.nothingRated}
-        text={`${insights.headline.nothingRatedNote} ${text.canWait}`}
+        icon={Lock}
+        title={t`Insights are part of Premium`}
+        text={t`Your trial has ended. Your diary is all still here, and logging stays free.`}
       >
-        <Button kind="quiet" label={text.start} onPress={startTrial} />
+        <Button large label={premium} onPress={toPaywall} />
       </EmptyState>
     );
-  return trial.status === 'unused' ? (
-    <EmptyState icon={Lightbulb} title={text.ready} text={text.offer(loggedDays)}>
-      <Button large label={text.start} onPress={startTrial} />
-      <Button kind="quiet" label={text.premium} onPress={toPaywall} />
-    </EmptyState>
-  ) : (
-    <EmptyState icon={Lock} title={text.over} text={text.kept}>
-      <Button large label={text.premium} onPress={toPaywall} />
+  // The trial comes once, so it must not be spent unawares on an empty list.
+  if (!hasResults) {
+    const [title, note] = nothingRated();
+    return (
+      <EmptyState icon={Sprout} title={title} text={sentences(note, t`Your free trial can wait until then.`)}>
+        <Button kind="quiet" label={start} onPress={startTrial} />
+      </EmptyState>
+    );
+  }
+  const logged = plural(loggedDays, { one: 'You have logged # day.', other: 'You have logged # days.' });
+  const offer = t`See which foods go with your symptoms, free for 7 days. Nothing is charged when the trial ends.`;
+  return (
+    <EmptyState icon={Lightbulb} title={t`Your first results are ready`} text={sentences(logged, offer)}>
+      <Button large label={start} onPress={startTrial} />
+      <Button kind="quiet" label={premium} onPress={toPaywall} />
     </EmptyState>
   );
 }

@@ -1,11 +1,11 @@
 import { DAYS_NEEDED } from '@gut-diary/core/evidence/triggers/result';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { View } from 'react-native';
 import { useInsightsAccess } from '@/state/entitlement';
-import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
 import { List, Row } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
@@ -25,28 +25,30 @@ export function InsightsScreen() {
   return (
     <Screen
       tab
-      title={insights.title}
-      action={showsResults && <Button kind="quiet" icon={RefreshCw} label={insights.recompute} onPress={recompute} />}
+      title={t`Insights`}
+      action={showsResults && <Button kind="quiet" icon={RefreshCw} label={t`Recompute`} onPress={recompute} />}
     >
-      {stored && failed && <Notice tone="danger" text={insights.failed} />}
+      {stored && failed && (
+        <Notice tone="danger" text={t`The list could not be brought up to date. Nothing in your diary has changed.`} />
+      )}
       {stored && progress !== null && (
         // Out of the flow, so that the list does not jump under a thumb.
         <View style={{ position: 'absolute', top: -space.xs, left: space.l, right: space.l }}>
-          <ProgressBar label={insights.working} value={progress} />
+          <ProgressBar label={t`Looking for patterns`} value={progress} />
         </View>
       )}
-      <Gate state={state}>{(result) => <Results stored={result} />}</Gate>
+      <Gate state={state}>{(result, nameOf) => <Results stored={result} nameOf={nameOf} />}</Gate>
       {stored && (
         <List>
           {(showsResults || leftOutDays > 0) && (
             <Row
               icon={CalendarOff}
-              title={insights.leftOut.title}
-              value={insights.leftOut.count(leftOutDays)}
+              title={t`Days left out`}
+              value={plural(leftOutDays, { 0: 'None', one: '# day', other: '# days' })}
               onPress={() => router.navigate('/insights/left-out')}
             />
           )}
-          <Row icon={BookOpen} title={insights.how.title} onPress={() => router.navigate('/insights/how')} />
+          <Row icon={BookOpen} title={t`How this works`} onPress={() => router.navigate('/insights/how')} />
         </List>
       )}
     </Screen>

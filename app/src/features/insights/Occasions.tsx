@@ -1,12 +1,15 @@
 import type { FoodDetail, Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import { bristolColor } from '@gut-diary/core/diary/bristolColors';
 import type { CheckIn } from '@gut-diary/core/diary/records/checkIn';
-import { t } from '@lingui/core/macro';
+import type { GutEvent } from '@gut-diary/core/diary/records/event';
+import { symptomName, type Symptom } from '@gut-diary/core/diary/records/symptom';
+import { capitalised } from '@gut-diary/core/text/capitalised';
+import { formatDate, formatDay, formatDuration, formatTime } from '@gut-diary/core/text/format';
+import { plural, t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { formatDate, formatTime } from '@/text/format';
-import { insights } from '@/text/insights';
+import { gasTitle } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { List } from '@/ui/List';
@@ -15,7 +18,6 @@ import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
 
-const text = insights.food;
 const PAGE = 10;
 
 /** The entries behind a result. */
@@ -23,67 +25,94 @@ export function Occasions({ detail: { occasions, hours } }: { detail: FoodDetail
   const [shown, setShown] = useState(PAGE);
   if (!occasions.length) return null;
   return (
-    <Section title={text.occasions}>
+    <Section title={t`Each time, and what followed`}>
       <Text variant="small" color="muted">
-        {text.occasionsNote(hours)}
+        {plural(hours, {
+          one: 'Entries in the hour after each time. Tap one to open its day.',
+          other: 'Entries in the # hours after each time. Tap one to open its day.',
+        })}
       </Text>
       <List>
         {occasions.slice(0, shown).map((occasion) => (
           <OccasionRow key={occasion.at} occasion={occasion} />
         ))}
         {occasions.length > shown && (
-          <Button kind="quiet" label={text.more} onPress={() => setShown(shown + 2 * PAGE)} />
+          <Button kind="quiet" label={t`Show earlier times`} onPress={() => setShown(shown + 2 * PAGE)} />
         )}
       </List>
     </Section>
   );
 }
 
-const checkInSummary = ({ noStool, pain, bloating, nausea }: CheckIn) =>
-  [
-    noStool && t`No stool`,
+const facts = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(', ');
+
+function checkInLine({ day, noStool, pain, bloating, nausea }: CheckIn): string {
+  const date = formatDay(day);
+  const answers = facts(
+    noStool && t`No bowel movement`,
     pain !== null && (pain ? t`Pain ${pain} of 10` : t`No pain`),
     bloating !== null && [t`No bloating`, t`Mild bloating`, t`Moderate bloating`, t`Severe bloating`][bloating],
     nausea !== null && [t`No nausea`, t`Mild nausea`, t`Moderate nausea`, t`Severe nausea`][nausea],
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
+  return t`Check-in of ${date}: ${answers}`;
+}
+
+function entryLine(entry: GutEvent | Symptom): string {
+  if (entry.type === 'symptom') {
+    const { name, severity } = entry;
+    return facts(capitalised(symptomName(name)), severity !== null && t`${severity} of 10`);
+  }
+  const { kind, bristol, gasIntensity, pain, urgency } = entry;
+  const name = kind === 'gas' ? gasTitle(gasIntensity) : bristol ? t`Type ${bristol}` : t`Stool, type not known`;
+  return facts(name, pain && t`pain`, urgency && t`urgent`);
+}
+
+function later(entry: GutEvent | Symptom, since: number): string {
+  const [what, duration] = [entryLine(entry), formatDuration(entry.at - since)];
+  return entry.untimed || entry.at === since ? what : t`${what}, ${duration} later`;
+}
 
 function OccasionRow({ occasion }: { occasion: Occasion }) {
   const styles = useStyles();
-  const { at, day, recalled, approximate, events, checkIns } = occasion;
-  const time = approximate ? text.about(formatTime(occasion)) : formatTime(occasion);
-  const title = [formatDate(day), time, recalled && text.recalled].filter(Boolean).join(', ');
+  const { at, day, words, recalled, approximate, events, symptoms, checkIns } = occasion;
+  const time = formatTime(occasion);
+  const title = facts(formatDate(day), approximate ? t`about ${time}` : time, recalled && t`noted with an entry`);
   const lines = [
-    ...events.map((event) => ({
-      id: event.id,
-      words: text.followed(event, event.untimed ? 0 : event.at - at),
-      mark: event.bristol ? { backgroundColor: bristolColor(event.bristol).fill } : styles.gas,
-    })),
-    ...checkIns.map((checkIn) => ({
-      id: checkIn.id,
-      words: text.checkIn(checkIn.day, checkInSummary(checkIn)),
-      mark: styles.checkIn,
-    })),
+    ...[...events, ...symptoms]
+      .sort((a, b) => a.at - b.at)
+      .map((entry) => ({
+        id: entry.id,
+        text: later(entry, at),
+        mark:
+          entry.type === 'event' && entry.bristol
+            ? { backgroundColor: bristolColor(entry.bristol).fill }
+            : styles.round,
+      })),
+    ...checkIns.map((checkIn) => ({ id: checkIn.id, text: checkInLine(checkIn), mark: styles.checkIn })),
   ];
   return (
     <Tap
-      label={`${title}: ${lines.map(({ words }) => words).join('; ') || text.nothingFollowed}`}
+      label={`${facts(title, words)}: ${lines.map(({ text }) => text).join('; ') || t`Nothing logged`}`}
       onPress={() => router.navigate(`/day/${day}`)}
       style={styles.row}
     >
       <Text variant="label">{title}</Text>
-      {lines.map(({ id, words, mark }) => (
+      {words ? (
+        <Text variant="small" color="muted" numberOfLines={2}>
+          {words}
+        </Text>
+      ) : null}
+      {lines.map(({ id, text, mark }) => (
         <Inline key={id}>
           <View style={[styles.mark, mark]} />
           <Text variant="small" style={styles.line}>
-            {words}
+            {text}
           </Text>
         </Inline>
       ))}
       {!lines.length && (
         <Text variant="small" color="muted">
-          {text.nothingFollowed}
+          {t`Nothing logged`}
         </Text>
       )}
     </Tap>
@@ -93,7 +122,7 @@ function OccasionRow({ occasion }: { occasion: Occasion }) {
 const useStyles = themed((colors) => ({
   row: { gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.m },
   mark: { width: 12, height: 12, borderRadius: 3 },
-  gas: { borderRadius: radius.round, borderWidth: 2, borderColor: colors.outline },
+  round: { borderRadius: radius.round, borderWidth: 2, borderColor: colors.outline },
   checkIn: { borderWidth: 2, borderColor: colors.outline },
   line: { flex: 1 },
 }));

@@ -1,4 +1,4 @@
-import { EVIDENCE_WORDS } from '@gut-diary/core/evidence/triggers/messages';
+import { evidenceWord } from '@gut-diary/core/evidence/triggers/messages';
 import type { Evidence } from '@gut-diary/core/evidence/triggers/result';
 import { Badge } from '@/ui/Notice';
 
@@ -6,8 +6,5 @@ import { Badge } from '@/ui/Notice';
 const TONES = { likely: 'danger', possible: 'caution', unclear: undefined, unlikely: 'info' } as const;
 
 export const Rating = ({ evidence }: { evidence: Evidence }) => (
-  <Badge tone={TONES[evidence]} text={EVIDENCE_WORDS[evidence]} />
+  <Badge tone={TONES[evidence]} text={evidenceWord(evidence)} />
 );
-
-export const standsOut = ({ evidence }: { evidence: Evidence }): boolean =>
-  evidence === 'likely' || evidence === 'possible';

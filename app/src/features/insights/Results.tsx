@@ -1,92 +1,134 @@
+import type { NameOf } from '@gut-diary/core/evidence/foods/names';
 import {
-  DISCLAIMER,
-  stressComparisonSentence,
-  stressSentence,
+  disclaimer,
+  doubtSentence,
+  findingSentence,
   unratedSentence,
 } from '@gut-diary/core/evidence/triggers/messages';
-import type { Analysis, Evidence, StressFactor } from '@gut-diary/core/evidence/triggers/result';
-import { DAY_MS } from '@gut-diary/core/time/moment';
+import { standsOut, type Analysis, type Evidence, type RatedFood } from '@gut-diary/core/evidence/triggers/result';
+import { capitalised } from '@gut-diary/core/text/capitalised';
+import { formatDay, formatNumber, formatTime } from '@gut-diary/core/text/format';
+import { listText } from '@gut-diary/core/text/list';
+import { dayOf } from '@gut-diary/core/time/day';
+import { DAY_MS, localMoment } from '@gut-diary/core/time/moment';
+import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactNode } from 'react';
 import type { StoredAnalysis } from '@/state/analysis';
 import { useNow } from '@/state/clock';
 import { useIsSample } from '@/state/diary';
 import { useInsightsAccess } from '@/state/entitlement';
 import { useFoodTestNotes } from '@/state/foodTests';
-import { entryText } from '@/text/entry';
-import { insights } from '@/text/insights';
 import { Button } from '@/ui/Button';
-import { Card, Section } from '@/ui/Card';
+import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
-import { Inline, Stack } from '@/ui/Stack';
+import { SourcesLink } from '@/ui/SourcesLink';
+import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
-import { Comparison } from './Comparison';
-import { FoodRow, openFood } from './FoodRow';
-import { Rating } from './Rating';
+import { Factors } from './Factors';
+import { nothingRated } from './Gate';
+import { openFood, SuspectCard } from './SuspectCard';
+import { scoreText, sentences } from './words';
 
-export function Results({ stored: { analysis, computedAt } }: { stored: StoredAnalysis }) {
+export function Results({ stored: { analysis, computedAt }, nameOf }: { stored: StoredAnalysis; nameOf: NameOf }) {
   const testNotes = useFoodTestNotes();
-  const { triggers, unrated, stress, loggedDays } = analysis;
-  const [headline, note] = headlineOf(analysis);
+  const { triggers, unrated, factors, loggedDays } = analysis;
+  const [headline, note] = headlineOf(analysis, nameOf);
+  const updated = localMoment(computedAt);
+  const [day, time] = [formatDay(dayOf(updated, 0)), formatTime(updated)];
+  const rated = (wanted: Evidence) => triggers.filter(({ evidence }) => evidence === wanted);
+  const row = (foodId: string, note: string, score?: string) => (
+    <Row
+      key={foodId}
+      title={capitalised(nameOf(foodId))}
+      detail={[sentences(note, testNotes.get(foodId)), score].filter(Boolean).join('\n')}
+      onPress={() => openFood(foodId)}
+    />
+  );
+  const whyUnclear = (food: RatedFood) =>
+    food.link ? findingSentence(food) : food.doubt ? doubtSentence(food.doubt, nameOf) : '';
   return (
     <>
       <Stack gap="xs">
         <Heading>{headline}</Heading>
         {note ? <Text>{note}</Text> : null}
         <Text variant="small" color="muted">
-          {insights.basis(loggedDays, computedAt)}
+          {plural(loggedDays, {
+            one: `From # logged day. Updated ${day}, ${time}.`,
+            other: `From # logged days. Updated ${day}, ${time}.`,
+          })}
         </Text>
         <TrialLeft />
       </Stack>
-      <ShortList
-        rows={triggers.map((food) => (
-          <FoodRow key={food.chipId} food={food} testNote={testNotes.get(food.chipId)} />
-        ))}
+      {triggers.filter(standsOut).map((food) => (
+        <SuspectCard key={food.foodId} food={food} nameOf={nameOf} testNote={testNotes.get(food.foodId)} />
+      ))}
+      <Group
+        title={t`Seems fine so far`}
+        intro={t`No sign that these bring on symptoms, in the amounts that you usually have.`}
+        first={5}
+        rows={rated('unlikely')
+          .sort((a, b) => b.eventsWith - a.eventsWith)
+          .map((food) => row(food.foodId, '', scoreText(food)))}
       />
+      <Factors factors={factors} />
+      <Group
+        title={t`Not clear yet`}
+        first={5}
+        rows={rated('unclear').map((food) => row(food.foodId, whyUnclear(food), scoreText(food)))}
+      />
+      <Group title={t`Not rated`} first={3} rows={unrated.map((food) => row(food.foodId, unratedSentence(food)))} />
       <Text variant="small" color="muted">
-        {DISCLAIMER}
+        {disclaimer()}
       </Text>
-      {stress && <StressCard stress={stress} />}
-      {unrated.length > 0 && (
-        <Section title={insights.unrated}>
-          <ShortList
-            rows={unrated.map((food) => (
-              <Row
-                key={food.chipId}
-                title={entryText.chip(food.food)}
-                detail={[unratedSentence(food), testNotes.get(food.chipId)].filter(Boolean).join(' ')}
-                onPress={() => openFood(food.chipId)}
-              />
-            ))}
-          />
-        </Section>
-      )}
+      <SourcesLink />
     </>
   );
 }
 
-function headlineOf({ triggers }: Analysis): [headline: string, note?: string] {
-  const text = insights.headline;
-  const rated = (wanted: Evidence) => triggers.filter(({ evidence }) => evidence === wanted).map(({ food }) => food);
-  if (rated('likely').length) return [text.likely(rated('likely'))];
-  if (rated('possible').length) return [text.possible(rated('possible'))];
+function headlineOf({ triggers }: Analysis, nameOf: NameOf): [headline: string, note?: string] {
+  const among = (test: (food: RatedFood) => boolean) => {
+    const names = triggers.filter(test).map(({ foodId }) => nameOf(foodId));
+    return { count: names.length, foods: capitalised(listText(names)) };
+  };
+  const likely = among(({ evidence }) => evidence === 'likely');
+  const { count, foods } = likely.count ? likely : among(standsOut);
+  if (likely.count) return [plural(count, { one: `${foods} stands out.`, other: `${foods} stand out.` })];
+  if (count)
+    return [plural(count, { one: `${foods} may be worth watching.`, other: `${foods} may be worth watching.` })];
+  if (!triggers.length) return nothingRated();
   // Something had every day may well be the cause, and saying that food is often innocent would hide it.
-  const daily = triggers.filter(({ evidence, doubt }) => evidence === 'unclear' && doubt?.kind === 'eatenDaily');
-  if (daily.length) return [text.none, text.dailyNote(daily.map(({ food }) => food))];
-  return triggers.length ? [text.none, text.noneNote] : [text.nothingRated, text.nothingRatedNote];
+  const daily = among(
+    ({ foodId, parts, evidence, doubt }) =>
+      evidence === 'unclear' && doubt?.kind === 'eatenDaily' && parts.every((part) => part === foodId),
+  );
+  return [
+    t`No food stands out.`,
+    daily.count ? dailyNote(daily) : t`That is a normal answer: symptoms often have causes other than food.`,
+  ];
 }
 
-const FIRST_ROWS = 12;
+const dailyNote = ({ count, foods }: { count: number; foods: string }) =>
+  plural(count, {
+    one: `${foods} cannot be judged yet: there are too few days without it.`,
+    other: `${foods} cannot be judged yet: there are too few days without them.`,
+  });
 
-function ShortList({ rows }: { rows: ReactNode[] }) {
-  const [showAll, setShowAll] = useState(false);
+/** Shows its `first` rows, and the rest on request. */
+function Group({ title, intro, first, rows }: { title: string; intro?: string; first: number; rows: ReactNode[] }) {
+  const [showsAll, setShowsAll] = useState(false);
   if (!rows.length) return null;
+  const [isCut, count] = [!showsAll && rows.length > first + 1, formatNumber(rows.length)];
+  const label = t`Show all ${count}`;
   return (
-    <List>
-      {showAll ? rows : rows.slice(0, FIRST_ROWS)}
-      {!showAll && rows.length > FIRST_ROWS && (
-        <Button kind="quiet" label={insights.showAll(rows.length)} onPress={() => setShowAll(true)} />
-      )}
-    </List>
+    <Section title={title}>
+      {intro ? <Text>{intro}</Text> : null}
+      <List>
+        {isCut ? rows.slice(0, first) : rows}
+        {isCut && (
+          <Button kind="quiet" label={label} spokenLabel={`${label}: ${title}`} onPress={() => setShowsAll(true)} />
+        )}
+      </List>
+    </Section>
   );
 }
 
@@ -94,28 +136,10 @@ function TrialLeft() {
   const { trial, isPremium } = useInsightsAccess();
   const now = useNow();
   if (useIsSample() || isPremium || trial.status !== 'running') return null;
+  const days = Math.min(7, Math.ceil((trial.endsAt - now) / DAY_MS));
   return (
     <Text variant="label" color="accent">
-      {insights.trialLeft(Math.min(7, Math.ceil((trial.endsAt - now) / DAY_MS)))}
+      {plural(days, { one: 'Free trial: # day left', other: 'Free trial: # days left' })}
     </Text>
-  );
-}
-
-function StressCard({ stress }: { stress: StressFactor }) {
-  return (
-    <Card>
-      <Inline spread>
-        <Heading>{insights.stress}</Heading>
-        <Rating evidence={stress.evidence} />
-      </Inline>
-      <Text>{stressSentence(stress)}</Text>
-      <Comparison
-        sentence={stressComparisonSentence(stress)}
-        sides={[
-          [insights.sides.higher, stress.higher],
-          [insights.sides.lower, stress.lower],
-        ]}
-      />
-    </Card>
   );
 }

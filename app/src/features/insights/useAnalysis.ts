@@ -22,7 +22,8 @@ async function refresh(diary: Diary, range: DayRange, force: boolean, pause: Pau
   });
   if (!input) return;
   const { fingerprint, slice } = input;
-  const analysis = await runJob((await loadModel()).analyze(slice), pause);
+  const { analyze, catalogueFor } = await loadModel();
+  const analysis = await runJob(analyze(slice, await catalogueFor(slice)), pause);
   await diary.write(async (writer) => {
     // The diary may have changed, or been deleted, while the model ran.
     if ((await fingerprintOf(writer, range)) !== fingerprint) return;
@@ -76,7 +77,7 @@ export function useAnalysis(): AnalysisState {
   }, [diary, today, isFocused, fingerprint.data, requests]);
 
   // A result from before the diagnosis must not call gluten harmless, even for a moment.
-  const isUnsafe = isCoeliac && last.data?.analysis.triggers.some(({ chipId }) => chipId === 'gluten');
+  const isUnsafe = isCoeliac && last.data?.analysis.triggers.some(({ parts }) => parts.includes('gluten'));
   return {
     stored: (!isUnsafe && last.data) || undefined,
     progress,

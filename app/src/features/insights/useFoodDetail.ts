@@ -7,22 +7,24 @@ import { useSlice, type Query } from '@/state/query';
 import { loadModel } from './useAnalysis';
 
 /** The chart and the entries behind one food. They are not stored, as they hold much of the diary. */
-export function useFoodDetail({ range, triggers }: Analysis, chipId: string): Query<FoodDetail> {
+export function useFoodDetail({ range, triggers }: Analysis, foodId: string): Query<FoodDetail> {
   const { data: slice, failed, retry } = useSlice(range);
   const [answer, setAnswer] = useState<{ data?: FoodDetail; failed: boolean }>();
 
   useEffect(() => {
     if (!slice) return;
     const stop = new AbortController();
-    const link = triggers.find((food) => food.chipId === chipId)?.link ?? null;
+    const link = triggers.find((food) => food.foodId === foodId)?.link ?? null;
     loadModel()
-      .then(({ foodDetail }) => runJob(foodDetail(slice, chipId, link), pauseForScreen(undefined, stop.signal)))
+      .then(async ({ foodDetail, catalogueFor }) =>
+        runJob(foodDetail(slice, foodId, link, await catalogueFor(slice)), pauseForScreen(undefined, stop.signal)),
+      )
       .then(
         (data) => setAnswer({ data, failed: false }),
         () => stop.signal.aborted || setAnswer({ failed: true }),
       );
     return () => stop.abort();
-  }, [slice, triggers, chipId]);
+  }, [slice, triggers, foodId]);
 
   return { data: answer?.data, failed: failed || answer?.failed === true, retry };
 }

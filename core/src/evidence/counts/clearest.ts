@@ -79,7 +79,7 @@ export function clearest(
 }
 
 /** Each observation against what is usual at its time of day. */
-function excessesOf(series: Series, measure: Measure) {
+export function excessesOf(series: Series, measure: Measure) {
   const isCount = series.timeline.kind === 'slots';
   const direction = isCount && measure.change === series.sign.fall ? -1 : 1;
   const observations = observationsOf(series, measure);
@@ -104,5 +104,9 @@ function supportFor(groups: Groups, window: number): number {
     if (bits & window) inside += group.variance;
     else outside += group.variance;
   });
-  return excess > 0 && inside && outside ? (excess ** 2 * (1 / inside + 1 / outside)) / 2 : 0;
+  return supportOf(excess, inside, outside);
 }
+
+/** Takes the variances inside and outside the window. */
+export const supportOf = (excess: number, inside: number, outside: number): number =>
+  excess > 0 && inside > 1e-9 && outside > 1e-9 ? (excess ** 2 * (1 / inside + 1 / outside)) / 2 : 0;

@@ -13,6 +13,8 @@ export interface Comparison extends Measure {
   without: Tally;
   /** On how many days it showed after the food. */
   days: number;
+  /** Each week was counted in the hours that the other weeks point to, and not in `delay`: see heldOut.ts. */
+  isHeldOut?: true;
 }
 
 /** True after the food, false without it, and null for neither. */

@@ -17,7 +17,8 @@ export interface Attendance {
   isAbandoned: boolean;
 }
 
-export const hasSigns = (log: StudyDay): boolean => log.used && (countsForRates(log) || hasAnswers(log));
+export const hasSigns = (log: StudyDay): boolean =>
+  log.used && (countsForRates(log) || hasAnswers(log) || log.symptoms.length > 0);
 
 /** Takes the study of the test's own days. */
 export function attendanceOf(test: FoodTest, { slice, days }: Study): Attendance {

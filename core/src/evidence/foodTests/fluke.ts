@@ -28,7 +28,7 @@ const [NAMED, MAIN_SHIFT] = [6, 0.6];
 const CHANGES_NAMED: Record<Outcome, Change[]> = {
   any: [],
   loose: ['looser', 'moreStools', 'urgency'],
-  gassy: ['moreGas', 'strongGas', 'strongerGas', 'bloating'],
+  gassy: ['moreGas', 'strongGas', 'strongerGas', 'bloating', 'felt:bloating', 'worse:bloating'],
   hard: ['harder', 'fewerStools', 'noStool'],
 };
 

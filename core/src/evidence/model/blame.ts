@@ -1,5 +1,5 @@
 import { stage, type Job } from '../../job';
-import { addSparse, zeros, type Sparse, type Vector } from '../stats/vectors';
+import { addSparse, sumOf, zeros, type Sparse, type Vector } from '../stats/vectors';
 import type { Baseline, Effect } from './baseline';
 import { claimOf, exposuresOf, symptomsOf, type Claim, type Exposure, type Suspect, type Symptoms } from './claim';
 import { setAside } from './shortlist';
@@ -21,6 +21,8 @@ const TRUST_IN_TICKS = 0.65;
 export interface Finding extends Claim {
   /** The probability that it is a trigger. */
   chance: number;
+  /** That it holds each place. */
+  shares: number[];
 }
 
 export interface Blame {
@@ -28,6 +30,8 @@ export interface Blame {
   findings: Finding[];
   /** Of the triggers found. */
   effects: Effect[];
+  /** Before any food is blamed. */
+  all: Symptoms;
   /** What they leave. */
   left: Symptoms;
 }
@@ -39,7 +43,7 @@ interface Contender {
 }
 
 /** A place is room for one trigger, and may stay empty. Each claim has the probability that its food holds it. */
-type Place = Finding[];
+type Place = Omit<Finding, 'shares'>[];
 
 /**
  * Shares out the blame, as a "sum of single effects". The foods compete for each place, on what the other
@@ -53,11 +57,15 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
   const aside = yield* stage(0.05, 0.25, setAside(suspects, baselines, all));
   const listed = suspects.filter((suspect) => !aside.has(suspect));
   const contenders: Contender[] = [];
+  const allWeights = Math.max(8, sumOf(suspects.map(({ weight = 1 }) => weight)));
   for (const [index, suspect] of listed.entries()) {
     const [from, to] = [0.25 + (0.45 * index) / listed.length, 0.25 + (0.45 * (index + 1)) / listed.length];
     const exposures = yield* stage(from, to, exposuresOf(suspect, baselines));
     // The odds are divided among the foods: tracking more of them must not bring more false alarms.
-    contenders.push({ exposures, part: (suspect.isRecalled ? TRUST_IN_TICKS : 1) / Math.max(8, suspects.length) });
+    contenders.push({
+      exposures,
+      part: ((suspect.isRecalled ? TRUST_IN_TICKS : 1) * (suspect.weight ?? 1)) / allWeights,
+    });
   }
 
   // First, each place goes outright to its strongest claim, to see whether anything is left for another.
@@ -69,10 +77,9 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
     const progress = 0.7 + 0.03 * index;
     const place = yield* stage(progress, progress, compete(contenders, left, odds));
     places.push(place);
-    const holder = place.findIndex(
-      ({ chance }) => chance >= CONTENDER && place.every((other) => other.chance <= chance),
-    );
-    if (holder < 0) break;
+    const chances = place.map(({ chance }) => chance);
+    const holder = chances.indexOf(Math.max(...chances));
+    if (holder < 0 || (chances[holder] ?? 0) < CONTENDER) break;
     held.push({ holder, effect: effectOf(place[holder] as Claim, baselines, left) });
     left = yield* stage(progress, progress, symptomsLeft(effectsBut()));
   }
@@ -87,13 +94,14 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
 
   const findings = suspects.map((suspect): Finding => {
     const logFactor = aside.get(suspect);
-    if (logFactor !== undefined) return { chance: 0, logFactor, delays: [] };
-    const claims = places.map((place) => place[listed.indexOf(suspect)] as Finding);
+    if (logFactor !== undefined) return { chance: 0, shares: [], logFactor, delays: [] };
+    const claims = places.map((place) => place[listed.indexOf(suspect)] as Place[number]);
+    const shares = claims.map(({ chance }) => chance);
     // A strong trigger can hold a later place too, with what its first left over.
     const strongest = claims.reduce((best, claim) => (claim.chance > 1.01 * best.chance ? claim : best));
-    return { ...strongest, chance: 1 - claims.reduce((none, { chance }) => none * (1 - chance), 1) };
+    return { ...strongest, shares, chance: 1 - shares.reduce((none, share) => none * (1 - share), 1) };
   });
-  return { findings, effects: effectsBut(), left };
+  return { findings, effects: effectsBut(), all, left };
 }
 
 function* compete(contenders: Contender[], symptoms: Symptoms, odds: number): Job<Place> {

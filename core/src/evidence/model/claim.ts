@@ -14,6 +14,8 @@ export interface Suspect {
   usualHours: Hours;
   /** Its intakes are known only from what was ticked on entries. */
   isRecalled: boolean;
+  /** The odds on it beforehand, beside those on the other suspects. 1 unless given. */
+  weight?: number;
 }
 
 const NOTHING: Sparse = { places: [], values: [] };

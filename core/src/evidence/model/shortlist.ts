@@ -48,7 +48,8 @@ export function* setAside(suspects: Suspect[], baselines: Baseline[], symptoms: 
     });
     factors.push([suspect, logSum(logs)]);
   }
-  return new Map(factors.sort((a, b) => b[1] - a[1]).slice(room));
+  const promise = ([{ weight = 1 }, logFactor]: [Suspect, number]) => logFactor + Math.log(weight);
+  return new Map(factors.sort((a, b) => promise(b) - promise(a)).slice(room));
 }
 
 /** The squares of what followed stand in for the information, as far as the meal broke with habit. */

@@ -3,6 +3,7 @@ import type { Series } from '../model/series';
 import type { Study } from '../study';
 import { SIGNS } from './signs';
 import type { Timelines } from './sources';
+import { symptomSigns } from './symptoms';
 
 /** With fewer readings than this a sign says nothing. */
 const FEWEST = 5;
@@ -11,8 +12,9 @@ const FEWEST = 5;
 export function* readSigns(study: Study): Job<Series[]> {
   const timelines: Timelines = new Map();
   const found: Series[] = [];
-  for (const [index, { read, ...sign }] of SIGNS.entries()) {
-    yield index / SIGNS.length;
+  const signs = [...SIGNS, ...symptomSigns(study)];
+  for (const [index, { read, ...sign }] of signs.entries()) {
+    yield index / signs.length;
     const series = { sign, ...read(study, timelines) };
     const known = series.values.filter((value) => value !== null);
     if (known.length >= FEWEST && (sign.spread || known.some(Boolean))) found.push(series);

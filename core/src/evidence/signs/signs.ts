@@ -14,7 +14,7 @@ const marked = (flag: DetailFlag | 'pain' | 'urgency') => (event: GutEvent) =>
 const wentWithout = (log: DayLog) => (log.stools.length ? 0 : isConfirmedEmpty(log) ? 1 : null);
 const answer = (question: 'pain' | 'bloating' | 'nausea') => (log: DayLog) => log.checkIn?.[question] ?? null;
 
-/** Everything that a food might change. A new sign needs a row here, and its words in words.ts. */
+/** Everything that a food might change, timed symptoms apart. A new sign needs a row here, and its words in words.ts. */
 // prettier-ignore
 const TABLE = [
   { rise: 'looser', fall: 'harder', read: graded(stools, observedBristol), spread: 1, cut: 5, lowCut: 2, with: { stool: 1 } },
@@ -39,7 +39,11 @@ const TABLE = [
 type Row = (typeof TABLE)[number];
 
 /** A sign moving in one direction. */
-export type Change = Row['rise'] | Extract<Row, { fall: string }>['fall'];
+export type Change = FixedChange | SymptomChange;
+export type FixedChange = Row['rise'] | Extract<Row, { fall: string }>['fall'];
+
+/** A timed symptom coming more often, or more strongly. The rest is its `symptomKey`. */
+export type SymptomChange = `${'felt' | 'worse'}:${string}`;
 
 export const SIGNS: readonly (Sign & { read: Source })[] = TABLE;
 

@@ -80,10 +80,10 @@ export const counted =
 function slotsOf({ days, slice }: Study): Timeline {
   const hours = Array.from({ length: 24 / SLOT_HOURS }, (_, slot) => slot * SLOT_HOURS);
   // The last day may not be over, and its empty hours are then no evidence of calm.
-  const end = hoursAt(slice.events.at(-1) ?? { at: 0 });
+  const end = Math.max(...[slice.events, slice.symptoms].map((entries) => hoursAt(entries.at(-1) ?? { at: 0 })));
   const points = days.flatMap(({ used, start, timed }, day) => {
     if (!used) return [];
-    if (timed.some((record) => record.type === 'event' && record.untimed)) return wholeDay(start, day);
+    if (timed.some((record) => 'untimed' in record && record.untimed)) return wholeDay(start, day);
     return hours
       .filter((hour) => day < days.length - 1 || start + hour <= end)
       .map((hour) => {

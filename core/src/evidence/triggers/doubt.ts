@@ -1,65 +1,67 @@
-import { chipName, type Chip } from '../../diary/records/chip';
 import { countUpTo } from '../../diary/foods';
 import { HOUR_MS, hourOfDay } from '../../time/moment';
+import type { Food } from '../foods/pantry';
 import { zeros } from '../stats/vectors';
 import { whenOf } from '../study';
+import type { FoodStudy } from './entries';
+import { areKin } from './families';
 import { asMeals, isTimed, loggedWhenEaten } from './intakes';
 import { ENTRIES_NEEDED, type Doubt, type Evidence } from './result';
-import type { FoodStudy } from './entries';
 
 const ALMOST_ALWAYS = 0.85;
 const FEW_DAYS = 6;
 
-/** The main reason why the diary cannot say more about a food, if there is one. */
-export function doubtAbout(study: FoodStudy, chip: Chip, evidence: Evidence): Doubt | null {
-  if (evidence === 'unlikely') return null;
-  const other = constantCompanion(study, chip);
-  // A likely food has stood out from a companion that is often eaten without it.
-  if (other && (evidence !== 'likely' || isInseparable(study, chip)))
-    return { kind: 'eatenTogether', other: chipName(other) };
-
-  if (evidence !== 'likely' && isEatenDaily(study, chip)) return { kind: 'eatenDaily' };
-  if (!isTimed(study, chip.id)) return { kind: 'onlyRecalled' };
-  const times = daysWith(study, chip);
-  return times < FEW_DAYS ? { kind: 'fewTimes', times } : null;
+/** How a food is eaten, as far as that limits what the diary can say. */
+export interface Habit {
+  days: number;
+  isDaily: boolean;
+  /** Daily at set hours, with too few meals missed or moved to tell it from the time of day. */
+  isByTheClock: boolean;
+  isTimed: boolean;
 }
 
-const daysWith = (study: FoodStudy, { id }: Chip) =>
-  new Set(
-    study.byChip
-      .get(id)
-      ?.map((food) => whenOf(study, food).day)
-      .filter((day) => study.days[day]?.used),
-  ).size;
+export function habitOf(study: FoodStudy, { id }: Food): Habit {
+  const servings = study.byFood.get(id) ?? [];
+  const eaten = new Set(servings.map((serving) => whenOf(study, serving).day));
+  const days = [...eaten].filter((day) => study.days[day]?.used).length;
+  const allDays = study.days.filter(({ used }) => used).length;
+  const habit = { days, isDaily: days >= ALMOST_ALWAYS * allDays, isTimed: isTimed(study, id) };
+  if (!habit.isDaily || !habit.isTimed) return { ...habit, isByTheClock: false };
 
-export const isEatenDaily = (study: FoodStudy, chip: Chip): boolean =>
-  daysWith(study, chip) >= ALMOST_ALWAYS * study.days.filter(({ used }) => used).length;
-
-/** Whether it is eaten daily at set hours, with too few meals missed or moved to tell it from the time of day. */
-export function isByTheClock(study: FoodStudy, chip: Chip): boolean {
-  if (!isTimed(study, chip.id) || !isEatenDaily(study, chip)) return false;
-  const hours = asMeals(loggedWhenEaten(study.byChip.get(chip.id))).map((meal) => Math.round(hourOfDay(meal)) % 24);
-  const days = study.days.filter(({ used }) => used).length;
+  const hours = asMeals(loggedWhenEaten(servings)).map((meal) => Math.round(hourOfDay(meal)) % 24);
   const near = zeros(24).map((_, hour) => hours.filter((other) => (other - hour + 26) % 24 <= 4).length);
-  return hours.filter((hour) => (near[hour] ?? 0) <= days - ENTRIES_NEEDED).length < ENTRIES_NEEDED;
+  const unusual = hours.filter((hour) => (near[hour] ?? 0) <= allDays - ENTRIES_NEEDED);
+  return { ...habit, isByTheClock: unusual.length < ENTRIES_NEEDED };
 }
 
-/** Whether the food is one of a pair that are each almost always eaten with the other. */
-export function isInseparable(study: FoodStudy, chip: Chip): boolean {
-  const other = constantCompanion(study, chip);
-  return other !== undefined && constantCompanion(study, other) === chip;
+/** Another suspect that shares a food's meals. */
+export interface Companion {
+  food: Food;
+  /** Each is almost always eaten with the other. */
+  isInseparable: boolean;
 }
 
-/** Another food that is almost always eaten within an hour of this one. */
-function constantCompanion(study: FoodStudy, chip: Chip): Chip | undefined {
-  const { consumptions, chips } = study.slice;
-  const all = study.byChip.get(chip.id) ?? [];
-  const own = isTimed(study, chip.id) ? loggedWhenEaten(all) : all;
-  const together = new Map<string | null, number>();
-  for (const { at } of own) {
-    const meal = consumptions.slice(countUpTo(consumptions, at - HOUR_MS), countUpTo(consumptions, at + HOUR_MS));
-    for (const id of new Set(meal.map(({ chipId }) => chipId))) together.set(id, (together.get(id) ?? 0) + 1);
-  }
-  if (own.length < 3) return undefined;
-  return chips.find(({ id }) => id !== chip.id && (together.get(id) ?? 0) >= ALMOST_ALWAYS * own.length);
+/** The first of the others, apart from its own family, that is almost always eaten within an hour of this food. */
+export function companionOf(study: FoodStudy, food: Food, others: Food[]): Companion | undefined {
+  const comesWith = (a: Food, b: Food) => {
+    const [all = [], theirs = []] = [study.byFood.get(a.id), study.byFood.get(b.id)];
+    if (3 * theirs.length < all.length) return false;
+    const own = isTimed(study, a.id) ? loggedWhenEaten(all) : all;
+    let spare = (1 - ALMOST_ALWAYS) * own.length;
+    const isNear = ({ at }: { at: number }) => countUpTo(theirs, at + HOUR_MS) > countUpTo(theirs, at - HOUR_MS);
+    return own.length >= 3 && own.every((serving) => isNear(serving) || --spare >= 0);
+  };
+  const other = others.find((each) => each !== food && !areKin(each, food) && comesWith(food, each));
+  return other && { food: other, isInseparable: comesWith(other, food) };
+}
+
+/** The main reason why the diary cannot say more about a food, if there is one. */
+export function doubtAbout(habit: Habit, companion: Companion | undefined, evidence: Evidence): Doubt | null {
+  if (evidence === 'unlikely') return null;
+  // A likely food has stood out from a companion that is often eaten without it.
+  if (companion && (evidence !== 'likely' || companion.isInseparable))
+    return { kind: 'eatenTogether', other: companion.food.id };
+  if (evidence !== 'likely' && habit.isDaily) return { kind: 'eatenDaily' };
+  if (!habit.isTimed) return { kind: 'onlyRecalled' };
+  return habit.days < FEW_DAYS ? { kind: 'fewTimes', times: habit.days } : null;
 }

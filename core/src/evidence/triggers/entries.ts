@@ -1,10 +1,11 @@
 import { countUpTo, foodsOf } from '../../diary/foods';
-import type { Consumption } from '../../diary/records/consumption';
 import type { GutEvent } from '../../diary/records/event';
 import type { DiarySlice } from '../../diary/slice';
-import type { Job } from '../../job';
+import { stage, type Job } from '../../job';
 import { HOUR_MS } from '../../time/moment';
-import { withTestPortions } from '../foodTests/portions';
+import type { Catalogue } from '../foods/catalogue';
+import { pantryOf, type Food, type Serving } from '../foods/pantry';
+import { testPortions } from '../foodTests/portions';
 import { UNTIMED_HOURS } from '../signs/sources';
 import { studyOf, type Study } from '../study';
 
@@ -13,35 +14,51 @@ export interface Entry {
   foods: string[];
 }
 
-/** A study with its foods laid out too. */
+/** A study with its foods laid out too. All lists are in time order. */
 export interface FoodStudy extends Study {
-  /** The events of the days that are used, in time order. */
+  foods: Food[];
+  /** The events of the days that are used. */
   entries: Entry[];
-  byChip: Map<string, Consumption[]>;
+  /** Without the slight ones. */
+  servings: Serving[];
+  byFood: Map<string, Serving[]>;
+  /** With the slight ones. */
+  tracesByFood: Map<string, Serving[]>;
+  plates: Serving[];
 }
 
-export function* foodStudyOf(stored: DiarySlice): Job<FoodStudy> {
-  const study = studyOf(withTestPortions(stored));
-  const { consumptions } = study.slice;
+const inOrder = (...lists: Serving[][]) => lists.flat().sort((a, b) => a.at - b.at);
+
+export function* foodStudyOf(slice: DiarySlice, catalogue: Catalogue | undefined): Job<FoodStudy> {
+  const { foods, plates, servings: logged } = yield* stage(0, 0.7, pantryOf(slice, catalogue));
+  const clear = logged.filter(({ isSlight }) => !isSlight);
+  const portions = testPortions(slice, clear, foods);
+  const [servings, traces] = portions.length ? [inOrder(clear, portions), inOrder(logged, portions)] : [clear, logged];
+  yield 0.7;
+  const study = studyOf({ ...slice, consumptions: inOrder(slice.consumptions, portions) });
   const entries: Entry[] = [];
   for (const [day, { used, stools, gas }] of study.days.entries()) {
-    if (day % 60 === 0) yield day / study.days.length;
-    if (used) for (const event of [...stools, ...gas]) entries.push({ event, foods: foodsAround(event, consumptions) });
+    if (day % 20 === 0) yield 0.7 + (0.3 * day) / study.days.length;
+    if (used) for (const event of [...stools, ...gas]) entries.push({ event, foods: foodsAround(event, servings) });
   }
-  const byChip = new Map<string, Consumption[]>();
-  for (const consumption of consumptions) {
-    const { chipId } = consumption;
-    if (!chipId) continue;
-    if (!byChip.has(chipId)) byChip.set(chipId, []);
-    byChip.get(chipId)?.push(consumption);
+  entries.sort((a, b) => a.event.at - b.event.at);
+  return { ...study, foods, entries, servings, plates, byFood: byFood(servings), tracesByFood: byFood(traces) };
+}
+
+function byFood(servings: Serving[]): Map<string, Serving[]> {
+  const lists = new Map<string, Serving[]>();
+  for (const serving of servings) {
+    const list = lists.get(serving.chipId ?? '');
+    if (list) list.push(serving);
+    else if (serving.chipId) lists.set(serving.chipId, [serving]);
   }
-  return { ...study, entries: entries.sort((a, b) => a.event.at - b.event.at), byChip };
+  return lists;
 }
 
 /** An event with no clock time may also have followed what was eaten a little after the guess. */
-function foodsAround(event: GutEvent, consumptions: Consumption[]): string[] {
-  if (!event.untimed) return foodsOf(event, consumptions);
+function foodsAround(event: GutEvent, servings: Serving[]): string[] {
+  if (!event.untimed) return foodsOf(event, servings);
   const latest = event.at + (UNTIMED_HOURS / 2) * HOUR_MS;
-  const later = consumptions.slice(countUpTo(consumptions, event.at), countUpTo(consumptions, latest));
-  return foodsOf({ ...event, ticked: [...event.ticked, ...later.flatMap(({ chipId }) => chipId ?? [])] }, consumptions);
+  const later = servings.slice(countUpTo(servings, event.at), countUpTo(servings, latest));
+  return foodsOf({ ...event, ticked: [...event.ticked, ...later.flatMap(({ chipId }) => chipId ?? [])] }, servings);
 }

@@ -1,3 +1,5 @@
+import type { Component } from '../../food/components';
+import type { FactorId } from '../circumstances';
 import type { Link } from '../counts/link';
 import type { Interval, Tally } from '../stats/proportions';
 import { lastDays, type Day, type DayRange } from '../../time/day';
@@ -13,9 +15,16 @@ export const analysisRange = (lastDay: Day): DayRange => lastDays(365, lastDay);
 
 export type Evidence = 'likely' | 'possible' | 'unclear' | 'unlikely';
 
-/** Why the diary cannot say more about a food. */
+export const standsOut = ({ evidence }: { evidence: Evidence }): boolean =>
+  evidence === 'likely' || evidence === 'possible';
+
+/** Why the diary cannot say more about a food. Other foods are given by their ids. */
 export type Doubt =
   | { kind: 'eatenTogether'; other: string }
+  /** It may be `food` itself or its one part, or either of its two. `instead` has a part without the food. */
+  | { kind: 'whichPart'; food: string; parts: string[]; instead: string | null }
+  /** It brings the other, or is brought by it, and the two are rated as one. */
+  | { kind: 'inFamily'; other: string }
   | { kind: 'eatenDaily' }
   | { kind: 'onlyRecalled' }
   | { kind: 'fewTimes'; times: number }
@@ -23,9 +32,10 @@ export type Doubt =
   | { kind: 'testConfirmed' | 'testCleared' };
 
 interface Food {
-  chipId: string;
-  /** The chip's label. */
-  food: string;
+  /** Of a chip, a FODMAP group or an ingredient: see foods/names.ts. */
+  foodId: string;
+  /** The components that it brings, or is. */
+  parts: Component[];
   eventsWith: number;
   eventsWithout: number;
 }
@@ -42,18 +52,25 @@ export interface RatedFood extends Food {
   /** Null where nothing points to one. */
   link: Link | null;
   doubt: Doubt | null;
+  /** The ingredients that a component mostly came from. */
+  sources: string[];
+  needsLargePortion: boolean;
 }
+
+/** For showing, and never for storing. */
+export type NamedFood = RatedFood & { food: string };
 
 export interface UnratedFood extends Food {
   /** Too few entries with it, too few without it, or gluten in coeliac disease. */
   reason: 'fewWith' | 'fewWithout' | 'coeliac';
 }
 
-export interface StressFactor {
+export interface Factor {
+  id: FactorId;
   evidence: Evidence;
-  /** Abnormal entries among those with higher and lower stress. */
-  higher: Tally;
-  lower: Tally;
+  /** Abnormal entries with higher stress, after a poor night or around a period, and otherwise. */
+  withIt: Tally;
+  without: Tally;
 }
 
 /** Plain data, so that it can be stored as JSON. */
@@ -61,12 +78,14 @@ export interface Analysis {
   range: DayRange;
   /** Not counting those left out. Under `DAYS_NEEDED` the lists are empty. */
   loggedDays: number;
+  /** Some were typed, so naming its foods takes the catalogue. */
+  hasMeals: boolean;
   leftOutDays: number;
   /** Those of them that would count as logged. */
   leftOutLoggedDays: number;
   /** The strongest evidence first. */
   triggers: RatedFood[];
   unrated: UnratedFood[];
-  /** Null while stress has been given too seldom, or always at one level. */
-  stress: StressFactor | null;
+  /** Those with enough entries on both sides. */
+  factors: Factor[];
 }

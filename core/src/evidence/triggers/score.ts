@@ -18,17 +18,17 @@ export interface Split {
   without: Tally;
 }
 
-/** The counts behind the plain score, for any chip: abnormal entries with it active, and without. */
-export function splitByFood(entries: readonly Entry[]): (chipId: string) => Split {
+/** The counts behind the plain score, for any food: abnormal entries with it active, and without. */
+export function splitByFood(entries: readonly Entry[]): (foodId: string) => Split {
   const all = tally(observed(entries), ({ event }) => isAbnormal(event));
-  const byChip = new Map<string, Tally>();
+  const byFood = new Map<string, Tally>();
   for (const { event, foods } of observed(entries))
-    for (const chipId of foods) {
-      const { count, of } = byChip.get(chipId) ?? { count: 0, of: 0 };
-      byChip.set(chipId, { count: count + Number(isAbnormal(event)), of: of + 1 });
+    for (const foodId of foods) {
+      const { count, of } = byFood.get(foodId) ?? { count: 0, of: 0 };
+      byFood.set(foodId, { count: count + Number(isAbnormal(event)), of: of + 1 });
     }
-  return (chipId) => {
-    const withIt = byChip.get(chipId) ?? { count: 0, of: 0 };
+  return (foodId) => {
+    const withIt = byFood.get(foodId) ?? { count: 0, of: 0 };
     return { withIt, without: { count: all.count - withIt.count, of: all.of - withIt.of } };
   };
 }
@@ -38,28 +38,40 @@ const isAbnormalDay = ({ checkIn, stools }: StudyDay) =>
   ((checkIn.noStool && !stools.length) ||
     Math.max((checkIn.pain ?? 0) / 2, checkIn.bloating ?? 0, checkIn.nausea ?? 0) >= 2);
 
+/** An event, a timed symptom, or what is known of a whole day, which then has the time of its end. */
+export interface AnyEntry extends When {
+  isBad: boolean;
+  isWholeDay: boolean;
+}
+
+/** Nobody logs the absence of a symptom, so for someone who times them a day with none is a normal entry. */
+export function entriesOfAnyKind(study: FoodStudy): AnyEntry[] {
+  const since = study.days.findIndex(({ symptoms }) => symptoms.length);
+  return study.days.flatMap((log, day): AnyEntry[] => {
+    if (!log.used) return [];
+    const entries = [
+      ...[...log.stools, ...log.gas].flatMap((event) =>
+        event.assumed ? [] : { when: event, isBad: isAbnormal(event) },
+      ),
+      ...log.symptoms.map((symptom) => ({ when: symptom, isBad: true })),
+    ].map(({ when, isBad }) => ({ ...whenOf(study, when), isBad, isWholeDay: false }));
+    const isCalm = since >= 0 && day >= since && !log.symptoms.length;
+    return hasAnswers(log) || isCalm
+      ? [...entries, { time: log.start + 24, day, isBad: isAbnormalDay(log), isWholeDay: true }]
+      : entries;
+  });
+}
+
 /** The same counts over entries of any kind, by whether they came in a window after one of the meals. */
-export function splitByWindow(study: FoodStudy, meals: When[], window: Window): Split {
+export function splitByWindow(entries: AnyEntry[], meals: When[], window: Window): Split {
   const isAfter = follows(window, meals);
-  // A check-in speaks for its whole day, so any hour of that may be in the window.
+  // Any hour of a whole day may be in the window.
   const endsAfter = window.unit === 'hours' ? follows({ ...window, to: window.to + 24 }, meals) : isAfter;
-  const entries = [
-    ...study.entries
-      .filter(({ event }) => !event.assumed)
-      .map(({ event }) => ({
-        isWith: isAfter(whenOf(study, event)),
-        isBad: isAbnormal(event),
-      })),
-    ...study.days.flatMap((log, day) =>
-      log.used && hasAnswers(log)
-        ? { isWith: endsAfter({ time: log.start + 24, day }), isBad: isAbnormalDay(log) }
-        : [],
-    ),
-  ];
-  const side = (wanted: boolean) =>
-    tally(
-      entries.filter(({ isWith }) => isWith === wanted),
-      ({ isBad }) => isBad,
-    );
-  return { withIt: side(true), without: side(false) };
+  const split = { withIt: { count: 0, of: 0 }, without: { count: 0, of: 0 } };
+  for (const entry of entries) {
+    const side = (entry.isWholeDay ? endsAfter : isAfter)(entry) ? split.withIt : split.without;
+    side.count += Number(entry.isBad);
+    side.of++;
+  }
+  return split;
 }

@@ -1,4 +1,4 @@
-import type { Chip } from '../../diary/records/chip';
+import type { Food } from '../foods/pantry';
 import { addAt, zeros, type Vector } from '../stats/vectors';
 import type { Intake } from '../model/delays';
 import { hoursAt } from '../study';
@@ -12,7 +12,7 @@ const ROUNDS = 3;
  * Guesses when a food was eaten from the log sheet alone. A tick says "some time within its digestion hours",
  * and no tick says "not then". The hours at which this person tends to eat it are learnt along the way.
  */
-export function intakesFromTicks({ days, entries, slice }: FoodStudy, chip: Chip): Intake[] {
+export function intakesFromTicks({ days, entries, slice }: FoodStudy, food: Food): Intake[] {
   const origin = (days[0]?.start ?? 0) - 24;
   const open = zeros((days.length + 1) * 24).fill(1);
   const clockHours = open.map((_, hour) => {
@@ -23,12 +23,12 @@ export function intakesFromTicks({ days, entries, slice }: FoodStudy, chip: Chip
   for (const { event, foods } of entries) {
     if (event.assumed) continue;
     const to = Math.min(open.length, Math.max(1, Math.round(hoursAt(event) - origin)));
-    const from = Math.max(0, to - chip.digestionHours);
-    if (foods.includes(chip.id)) ticks.push([from, to]);
+    const from = Math.max(0, to - food.digestionHours);
+    if (foods.includes(food.id)) ticks.push([from, to]);
     else open.fill(FORGOTTEN, from, to);
   }
 
-  const anHour = Math.min(0.1, ticks.length / entries.length / chip.digestionHours);
+  const anHour = Math.min(0.1, ticks.length / entries.length / food.digestionHours);
   let habit: Vector = zeros(24).map((_, clockHour) => (clockHour >= 7 && clockHour < 23 ? 1.5 : 0.1) * anHour);
   for (let round = 1; ; round++) {
     const amounts = expectedAmounts(open, clockHours, habit, ticks);

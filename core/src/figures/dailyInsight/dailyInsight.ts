@@ -1,4 +1,4 @@
-import type { RatedFood } from '../../evidence/triggers/result';
+import type { NamedFood } from '../../evidence/triggers/result';
 import type { DiarySlice } from '../../diary/slice';
 import { dayNumber, lastDays, type Day, type DayRange } from '../../time/day';
 import { comparisonFacts, startFacts, streakFacts, type InsightFact } from './facts';
@@ -19,7 +19,7 @@ export const insightRange = (today: Day): DayRange => lastDays(28, today);
 /** The kinds take turns from day to day, as do the facts of each kind. Takes the slice for `insightRange`. */
 export function dailyInsight(
   slice: DiarySlice,
-  likelyTriggers: readonly RatedFood[],
+  likelyTriggers: readonly NamedFood[],
   provider: InsightTextProvider,
 ): DailyInsight | null {
   const day = slice.range.to;

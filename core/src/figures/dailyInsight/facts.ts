@@ -1,4 +1,4 @@
-import type { RatedFood } from '../../evidence/triggers/result';
+import type { NamedFood } from '../../evidence/triggers/result';
 import { areMostKnown, dayLogs, isLogged, type DayLog } from '../../diary/days';
 import { firstUsesIn } from '../../diary/details';
 import { narrow, type DiarySlice } from '../../diary/slice';
@@ -17,7 +17,7 @@ export type StartFact = { kind: 'streak'; of: 'start'; days: number };
 /** The last seven full days against the seven before. */
 export type ComparisonFact = { kind: 'comparison'; of: keyof typeof MEASURES; recent: number; before: number };
 
-export type TriggerFact = { kind: 'trigger'; trigger: RatedFood };
+export type TriggerFact = { kind: 'trigger'; trigger: NamedFood };
 
 export type InsightFact = StreakFact | StartFact | ComparisonFact | TriggerFact;
 

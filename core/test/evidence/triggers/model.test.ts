@@ -1,15 +1,15 @@
 import { expect, test } from 'vitest';
 import { grade } from '../../../../bench/triggers/grade';
-import { toSlice } from '../../../../bench/triggers/records';
+import { listOf, toSlice } from '../../../../bench/triggers/records';
 import { MAIN } from '../../../../bench/triggers/scenarios';
-import { analyze, foodDetail } from '../../../src/evidence/triggers/analyze';
+import { foodDetail } from '../../../src/evidence/triggers/analyze';
 import { findingSentence, linkWords, nextStepSentence } from '../../../src/evidence/triggers/messages';
 import { changeWords } from '../../../src/evidence/signs/words';
 import { validate } from '../../../src/diary/records/types';
 import { finish } from '../../../src/job';
 import { shareOf } from '../../../src/evidence/stats/proportions';
 import { checkIn, food, gas, moment, newId, stool } from '../../support/diary';
-import { analysisOf, day, diaryOf, rowFor, sliceFor } from './diaries';
+import { analysisOf, day, diaryOf, nameOf, rowFor, sliceFor } from './diaries';
 
 const form = (random, shift = 0) => Math.min(7, Math.max(1, Math.round(3.7 + shift + 0.8 * random.normal())));
 
@@ -74,7 +74,7 @@ test('a food that keeps a trigger company is not blamed', () => {
 test('two foods always eaten together are both in doubt, and the way to tell them apart is given', () => {
   const { triggers } = analysisOf(lactoseDiary((at, _, eaten) => eaten && food(at('12:00'), 'sugar')));
   expect(triggers.map(({ evidence }) => evidence)).toEqual(['possible', 'possible']);
-  expect(triggers.map(nextStepSentence)).toContain('Try sugar without lactose a few times.');
+  expect(triggers.map((row) => nextStepSentence(row, nameOf))).toContain('Have sugar without lactose this week.');
 });
 
 test('a trigger that stands out from an everyday companion is not called hard to tell apart', () => {
@@ -86,11 +86,11 @@ test('a trigger that stands out from an everyday companion is not called hard to
 });
 
 test('no next step asks for alcohol', () => {
-  const alcohol = { chipId: 'alcohol', food: 'alcohol', evidence: 'possible' };
-  expect(nextStepSentence({ ...alcohol, doubt: { kind: 'eatenTogether', other: 'fried' } })).toBe(
+  const alcohol = { foodId: 'beer', parts: ['alcohol'], sources: [], evidence: 'possible' };
+  expect(nextStepSentence({ ...alcohol, doubt: { kind: 'eatenTogether', other: 'fried' } }, nameOf)).toBe(
     'Have the same meals without alcohol a few times.',
   );
-  expect(nextStepSentence({ ...alcohol, doubt: null })).toBe('A few weeks without it would teach most.');
+  expect(nextStepSentence({ ...alcohol, doubt: null }, nameOf)).toBe('A few weeks without it would teach most.');
 });
 
 test('a stool with no clock time may have followed any meal of its day, and gives no hours', () => {
@@ -134,7 +134,7 @@ test('stress is blamed instead of the food that comes with it', () => {
     return [random.chance(stress / 5) && food(at('12:00'), 'sugar'), stools];
   });
   expectAcquitted(records, 'sugar');
-  expect(analysisOf(records).stress.evidence).toBe('likely');
+  expect(analysisOf(records).factors).toMatchObject([{ id: 'stress', evidence: 'likely' }]);
 });
 
 test('a medicine is allowed for, and never listed', () => {
@@ -203,7 +203,7 @@ test('among too many foods for the full model, the trigger still leads and most 
     validate({ type: 'chip', id, label: id }),
   );
   const [first, ...rest] = analysisOf([...records, ...chips]).triggers;
-  expect(first).toMatchObject({ food: 'food 25', evidence: 'likely' });
+  expect(first).toMatchObject({ foodId: 'food 25', evidence: 'likely' });
   const ratings = rest.map(({ evidence }) => evidence);
   expect(ratings).not.toContain('likely');
   expect(ratings.filter((rating) => rating === 'unlikely').length).toBeGreaterThan(14);
@@ -212,7 +212,7 @@ test('among too many foods for the full model, the trigger still leads and most 
 test('on simulated people, false alarms are rare and the first food is mostly right', { timeout: 120_000 }, () => {
   const results = Array.from({ length: 100 }, (_, seed) => {
     const { triggers, rows } = MAIN['60 days']({ seed, triggerCount: seed % 2 });
-    return { triggers, list: finish(analyze(toSlice(rows))).triggers };
+    return { triggers, list: listOf(toSlice(rows)) };
   });
   // Looser than the published table, as this sample is small.
   const { falseAlarms, found, topRight } = grade(results);

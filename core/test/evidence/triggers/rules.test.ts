@@ -120,7 +120,7 @@ describe('the portions of a food test', () => {
 
 test('with coeliac disease gluten is never rated, and its exposures are listed with what followed', () => {
   const records = [...foodThenNone('gluten'), setting('diagnoses', ['coeliac'])];
-  expect(analysisOf(records)).toMatchObject({ triggers: [], unrated: [{ chipId: 'gluten', reason: 'coeliac' }] });
+  expect(analysisOf(records)).toMatchObject({ triggers: [], unrated: [{ foodId: 'gluten', reason: 'coeliac' }] });
   const { occasions } = finish(foodDetail(sliceFor(records), 'gluten', null));
   expect(occasions).toHaveLength(20);
   expect(occasions.at(-1)).toMatchObject({ day: day(0), events: [{ bristol: 6 }] });

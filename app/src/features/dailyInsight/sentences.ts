@@ -52,12 +52,12 @@ function weekBefore({ of, recent, before }: ComparisonFact): string {
     : t`That is down from ${other} the week before.`;
 }
 
-function trigger({ trigger: { chipId, food: name, link } }: TriggerFact): string {
+function trigger({ trigger: { parts, food: name, link } }: TriggerFact): string {
   const [food, symptoms] = [capitalised(name), link ? linkWords(link) : ''];
   const finding = link
-    ? [t`${food} is likely linked to ${symptoms}.`, delaySentence(link[0].delay)].join(' ')
-    : t`${food} is likely linked to your symptoms.`;
-  return `${finding} ${chipId === 'gluten' ? t`Ask for a coeliac test before cutting it out.` : t`Not a diagnosis.`}`;
+    ? [t`${food}: likely linked to ${symptoms}.`, delaySentence(link[0].delay)].join(' ')
+    : t`${food}: likely linked to your symptoms.`;
+  return `${finding} ${parts.includes('gluten') ? t`Ask for a coeliac test before cutting it out.` : t`Not a diagnosis.`}`;
 }
 
 /** Bundled sentences, filled in with the user's own figures. */
