@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
 import { templateInsights } from '@/features/dailyInsight/sentences';
 import { checkIn, gas, stool } from '../../core/test/support/diary';
 import { launch, storedDiary } from './support/app';
@@ -9,6 +9,11 @@ const press = async (label) => fireEvent.press(await screen.findByLabelText(labe
 
 const HIDDEN = { includeHiddenElements: true };
 
+const barsOf = async (kind) =>
+  (await screen.findAllByTestId(kind, HIDDEN))
+    .flatMap((chart) => within(chart).queryAllByTestId('bars', HIDDEN))
+    .flatMap(({ props }) => props.values);
+
 test('Statistics draws a part month per logged day, beside its totals in text', async () => {
   const december = [28, 29, 30, 31].map((date, index) => stool(`2026-12-${date}T08:00`, index ? 4 : 6));
   await launch({ path: '/statistics', records: [...december, stool('2027-01-01T08:00', 4)], now: '2027-01-02T07:00Z' });
@@ -16,8 +21,7 @@ test('Statistics draws a part month per logged day, beside its totals in text', 
   await screen.findByLabelText('Type 4: 1 in January, 3 in December');
   screen.getByText('100% of days were in the normal range in January. That is up from 75% in December.');
   screen.getByText('1 stool a day in January. That is the same as in December.');
-  const bars = await screen.findAllByTestId('bars', HIDDEN);
-  expect(bars.flatMap(({ props }) => props.values)).toEqual([0.75, 0.25, 1]);
+  expect(await barsOf('months')).toEqual([0.75, 0.25, 1]);
 });
 
 describe('Statistics for someone who logged only a stool every fourth day of December', () => {
@@ -41,8 +45,7 @@ describe('Statistics for someone who logged only a stool every fourth day of Dec
 
     await screen.findByText('0.3 stools a day in January.');
     screen.getByText('8 stools on 8 of 31 days');
-    const bars = await screen.findAllByTestId('bars', HIDDEN);
-    expect(bars.flatMap(({ props }) => props.values)).toEqual([1, 1]);
+    expect(await barsOf('months')).toEqual([1, 1]);
   });
 });
 
@@ -81,8 +84,7 @@ describe('Statistics for stools that a spreadsheet only counted', () => {
 
   test('does not let their days shorten a month’s bars', async () => {
     await open(counted('2026-12-30'), stool('2026-12-31T08:00', 6));
-    const bars = await screen.findAllByTestId('bars', HIDDEN);
-    expect(bars.flatMap(({ props }) => props.values)).toEqual([1, 1]);
+    expect(await barsOf('months')).toEqual([1, 1]);
   });
 });
 

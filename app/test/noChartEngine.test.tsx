@@ -12,6 +12,6 @@ test('Statistics keeps its figures when the charts’ engine cannot load', async
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   await launch({ path: '/statistics', records: [stool('2026-12-30T08:00', 4), stool('2027-01-02T08:00', 6)] });
 
-  await screen.findByText(/^The chart could not be drawn/, { includeHiddenElements: true });
-  screen.getByLabelText('Type 6: 1 in January, 0 in December');
+  await screen.findAllByText(/^The chart could not be drawn/, { includeHiddenElements: true });
+  await screen.findByLabelText('Type 6: 1 in January, 0 in December');
 });

@@ -13,6 +13,7 @@ interface Props {
   thisMonth: Month;
   /** The month of the diary's first entry, offered as a shortcut. */
   firstMonth?: Month;
+  earliest?: Month;
   onChange: (month: Month) => void;
   onClose: () => void;
 }
@@ -20,7 +21,7 @@ interface Props {
 const yearOf = (month: Month) => Number(month.slice(0, 4));
 
 /** Jumps to any month that has begun. */
-export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: Props) {
+export function MonthSheet({ month, thisMonth, firstMonth, earliest = '1901-01', onChange, onClose }: Props) {
   const sheet = useRef<SheetHandle>(null);
   const [year, setYear] = useState(yearOf(month));
   const choose = (chosen: Month) => {
@@ -46,7 +47,7 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
       <Stepper
         label={t({ message: 'year', comment: 'After "Increase" or "Decrease"' })}
         value={year}
-        min={1901}
+        min={yearOf(earliest)}
         max={yearOf(thisMonth)}
         format={String}
         onChange={setYear}
@@ -59,7 +60,7 @@ export function MonthSheet({ month, thisMonth, firstMonth, onChange, onClose }: 
             label={formatShortMonth(option)}
             spokenLabel={formatMonth(option)}
             checked={option === month}
-            disabled={option > thisMonth}
+            disabled={option < earliest || option > thisMonth}
             onPress={() => choose(option)}
             style={{ flexGrow: 1, flexBasis: '22%' }}
           />

@@ -10,7 +10,8 @@ export const victory = {
   CartesianChart({ data, yKeys, children }) {
     const pointsOf = (key) => data.map((datum, place) => ({ x: (SIZE * place) / data.length, yValue: datum[key] }));
     const points = Object.fromEntries(yKeys.map((key) => [key, pointsOf(key)]));
-    return children({ points, chartBounds: { left: 0, right: SIZE } });
+    const chart = children({ points, chartBounds: { left: 0, right: SIZE } });
+    return <View testID={yKeys.includes('other') ? 'months' : 'days'}>{chart}</View>;
   },
   useBarPath: (points) => ({ path: points.map(({ yValue }) => yValue) }),
 };

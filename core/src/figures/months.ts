@@ -1,11 +1,14 @@
+import { dayLogs } from '../diary/days';
 import { storedFirstUses } from '../diary/store/firstUses';
 import type { Reader } from '../diary/store/reader';
 import type { Day, DayRange } from '../time/day';
 import { addMonths, monthOf, monthRange, type Month } from '../time/month';
 import { summarise, type Summary } from './summary';
+import { symptomFigures, type SymptomFigure } from './symptoms';
 
 export interface MonthSummary extends Summary {
   month: Month;
+  symptoms: SymptomFigure[];
 }
 
 export interface ChosenMonths {
@@ -14,8 +17,8 @@ export interface ChosenMonths {
 }
 
 export interface MonthComparison {
-  /** The month that is looked at, then the one that it is held against. */
-  months: [MonthSummary, MonthSummary];
+  /** The month that is looked at, then the one that it is held against, unless the diary has no other. */
+  months: [MonthSummary] | [MonthSummary, MonthSummary];
   /** All that the diary covers. */
   span: DayRange;
 }
@@ -37,10 +40,14 @@ export async function compareMonths(
   const firstUses = await storedFirstUses(reader);
   const read = async (month: Month) => {
     const { from, to } = monthRange(month);
-    return { ...summarise(await reader.slice({ from, to: today < to ? today : to }), firstUses, today), month };
+    const slice = await reader.slice({ from, to: today < to ? today : to });
+    return { ...summarise(slice, firstUses, today), symptoms: symptomFigures(dayLogs(slice)), month };
   };
-  const hasBegun = (month?: Month): month is Month => month !== undefined && month <= monthOf(today);
-  const month = hasBegun(chosen.month) ? chosen.month : usualMonth(span, today);
-  const against = hasBegun(chosen.against) && chosen.against !== month ? chosen.against : addMonths(month, -1);
-  return { months: [await read(month), await read(against)], span };
+  const isInDiary = (month?: Month): month is Month =>
+    month !== undefined && month >= monthOf(span.from) && month <= monthOf(today);
+  const month = isInDiary(chosen.month) ? chosen.month : usualMonth(span, today);
+  const against = [chosen.against, addMonths(month, -1), addMonths(month, 1)].find(
+    (other) => other !== month && isInDiary(other),
+  );
+  return { months: against ? [await read(month), await read(against)] : [await read(month)], span };
 }

@@ -310,11 +310,12 @@ describe('two months', () => {
     expect((await compare('2026-05-10'))[0].month).toBe('2026-03');
   });
 
-  test('can be any two but the same, and never one to come', async () => {
-    expect(shape(await compare('2026-03-10', { month: '2020-06', against: '2026-05' }))).toEqual([
-      ['2020-06', 30],
-      ['2020-05', 31],
-    ]);
-    expect((await compare('2026-03-10', { month: '2020-06', against: '2020-06' }))[1].month).toBe('2020-05');
+  test('can be any two but the same, and never one to come or from before the diary began', async () => {
+    const months = async (today, chosen) => (await compare(today, chosen)).map(({ month }) => month);
+    expect(await months('2026-03-10', { month: '2020-06', against: '2026-02' })).toEqual(['2020-06', '2026-02']);
+    expect(await months('2026-03-10', { month: '2020-07', against: '2026-05' })).toEqual(['2020-07', '2020-06']);
+    expect(await months('2026-03-10', { month: '2020-06', against: '2020-06' })).toEqual(['2020-06', '2020-07']);
+    expect(await months('2026-03-10', { against: '2020-05' })).toEqual(['2026-03', '2026-02']);
+    expect(await months('2020-06-20', {})).toEqual(['2020-06']);
   });
 });

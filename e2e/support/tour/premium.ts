@@ -1,5 +1,4 @@
 import { finish } from '../../../core/src/job';
-import { lactoseTest, ordinary, stoolsOf } from '../../../core/test/evidence/foodTests/fixtures';
 import { button, openApp, openSample, openSetting, openTab } from '../app';
 import { chooseFiles, confirmImport, csvFile } from '../import';
 import { buyPremium } from '../premium';
@@ -7,6 +6,7 @@ import { guide, heading, radio, shown } from './guide';
 import { importBundled } from '../core';
 
 const { exportCsv } = await importBundled('core/src/files/export/csv.ts');
+const { lactoseTest, ordinary, stoolsOf } = await importBundled('core/test/evidence/foodTests/fixtures.ts');
 
 export async function sampleDiary({ page }, check) {
   const { stop, press, back, peek, setting } = guide(page, check);

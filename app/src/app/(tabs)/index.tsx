@@ -2,6 +2,7 @@ import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
 import { HomeScreen } from '@/features/home/HomeScreen';
+import { ReviewCard } from '@/features/review/ReviewCard';
 import { AssumedCard } from '@/features/shortcuts/AssumedCard';
 import { BackupReminder } from '@/features/sync/BackupReminder';
 import { WarningCards } from '@/features/warnings/WarningCards';
@@ -20,6 +21,7 @@ export default function Home() {
       <FoodTestCard />
       <AssumedCard />
       <EmptyDaysCard />
+      <ReviewCard />
     </HomeScreen>
   );
 }

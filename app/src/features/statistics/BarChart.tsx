@@ -30,10 +30,10 @@ export function BarChart({ pair, groups, countsOf }: Props) {
     series.map((own) => (typeof own === 'object' ? formatNumber(own.counts[place] ?? 0) : missing(own)));
   const bars = groups.map(({ color }, place) => ({
     value: height(0, place),
-    other: height(1, place),
+    other: pair[1] ? height(1, place) : null,
     color: color ?? colors.accent,
   }));
-  const sameName = formatShortMonth(pair[0].month) === formatShortMonth(pair[1].month);
+  const sameName = pair[0].month.slice(5) === pair[1]?.month.slice(5);
 
   return (
     <Inline gap="xs" style={styles.chart}>

@@ -4,11 +4,9 @@ import { sumOf } from '@gut-diary/core/figures/finding';
 import { daysText, ofDaysText, stoolsText, usualText } from '@gut-diary/core/figures/messages';
 import { formatNumber } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
-import type { ReactNode } from 'react';
 import { useProfile } from '@/state/diary';
-import { entryText } from '@/text/entry';
-import { Card } from '@/ui/Card';
-import { Heading, Text } from '@/ui/Text';
+import { gasIntensityName, stressLevelName } from '@/text/entry';
+import { Statistic } from '@/ui/Statistic';
 import { useColors } from '@/ui/theme';
 import { BarChart } from './BarChart';
 import { Meters } from './Meters';
@@ -23,28 +21,17 @@ const levels = (what: string, labels: string[]) => labels.map((label) => ({ labe
 
 const isPatchy = (pair: MonthPair) => pair.some(({ days }) => days.isPatchy);
 
-/** One plain sentence above one simple graphic. */
-function Statistic(props: { sentence: string; notes: (string | false)[]; children: ReactNode }) {
-  return (
-    <Card>
-      <Heading style={{ fontSize: 18, lineHeight: 24 }}>{props.sentence}</Heading>
-      {props.children}
-      <Text variant="caption" color="muted">
-        {props.notes.filter(Boolean).join(' ')}
-      </Text>
-    </Card>
-  );
-}
-
 function Types({ pair }: Props) {
   const untyped = sumOf(pair, ({ stools }) => stools.untyped);
   const assumed = sumOf(pair, ({ stools }) => stools.assumed);
   // Days whose stools were only counted would lower every type's rate.
   const asShares = isPatchy(pair) || untyped > 0;
-  const notes = [
+  const method = [
     asShares
       ? t`Bars show each Bristol type’s share of the stools. The numbers are totals.`
-      : t`Bars show each Bristol type per logged day. The numbers are totals.`,
+      : t`Bars show each Bristol type per logged day, so a part month compares fairly. The numbers are totals.`,
+  ];
+  const caveats = [
     assumed > 0 &&
       plural(assumed, {
         one: '# quick log is left out until you confirm the type.',
@@ -53,7 +40,7 @@ function Types({ pair }: Props) {
     untyped > 0 && plural(untyped, { one: '# imported stool has no type.', other: '# imported stools have no type.' }),
   ];
   return (
-    <Statistic sentence={typesSentence(pair)} notes={notes}>
+    <Statistic sentence={typesSentence(pair)} method={method} caveats={caveats}>
       <BarChart
         pair={pair}
         groups={BRISTOL_TYPES.map((type) => ({
@@ -75,9 +62,9 @@ function NormalDays({ pair }: Props) {
   // Without a share, the bar shows no more than is known.
   const daysOf = ({ bristol: { normalDays }, days }: NamedMonth) =>
     normalDays.share === null ? days.inRange : normalDays.outOf;
-  const notes = [t`A day is in the normal range when most of its stools are type 3 or 4. A day with no stool is not.`];
+  const method = [t`A day is in the normal range when most of its stools are type 3 or 4. A day with no stool is not.`];
   return (
-    <Statistic sentence={normalDaysSentence(pair)} notes={notes}>
+    <Statistic sentence={normalDaysSentence(pair)} method={method}>
       <Meters
         pair={pair}
         valueOf={(month) => {
@@ -106,15 +93,18 @@ function Frequency({ pair }: Props) {
   const colors = useColors();
   const { usualStoolsADay } = useProfile().settings;
   const usual = usualStoolsADay !== null && usualText(usualStoolsADay);
-  const notes = [
+  const method = [
     isPatchy(pair)
       ? t`Bars show the days with a logged stool. Where many days are not known, there is no rate a day.`
       : t`Over the days with a stool, gas or a confirmed none.`,
     t`If you had no stool on a day, say so in its check-in.`,
-    usual && t`Your usual when well is ${usual}.`,
   ];
   return (
-    <Statistic sentence={stoolsSentence(pair)} notes={notes}>
+    <Statistic
+      sentence={stoolsSentence(pair)}
+      method={method}
+      caveats={[usual && t`Your usual when well is ${usual}.`]}
+    >
       {isPatchy(pair) ? (
         <Meters
           pair={pair}
@@ -147,10 +137,10 @@ function Gas({ pair }: Props) {
     ? t`Bars show each strength’s share of the episodes. The numbers are totals.`
     : t`Bars show each strength per logged day. The numbers are totals.`;
   return (
-    <Statistic sentence={gasSentence(pair)} notes={[caption, ...pair.map(totalOfGas)]}>
+    <Statistic sentence={gasSentence(pair)} method={[caption, ...pair.map(totalOfGas)]}>
       <BarChart
         pair={pair}
-        groups={levels(t({ message: 'Gas', comment: 'Flatulence' }), [1, 2, 3].map(entryText.gasIntensity))}
+        groups={levels(t({ message: 'Gas', comment: 'Flatulence' }), [1, 2, 3].map(gasIntensityName))}
         countsOf={({ gas: { status, byIntensity, count, outOf } }) =>
           status === 'notRecorded' || status === 'notLogged'
             ? status
@@ -164,11 +154,11 @@ function Gas({ pair }: Props) {
 const Stress = ({ pair }: Props) => (
   <Statistic
     sentence={stressSentence(pair)}
-    notes={[t`Bars show each level’s share of the entries that give one. The numbers are totals.`]}
+    method={[t`Bars show each level’s share of the entries that give one. The numbers are totals.`]}
   >
     <BarChart
       pair={pair}
-      groups={levels(t`Stress`, [0, 1, 2, 3, 4].map(entryText.stressLevel))}
+      groups={levels(t`Stress`, [0, 1, 2, 3, 4].map(stressLevelName))}
       countsOf={({ stress: { status, byLevel, given } }) =>
         status === 'seen' ? { counts: byLevel, per: given } : status
       }

@@ -21,7 +21,7 @@ function cellOf(uses: MedicineUse[], isDaily: boolean): Cell {
 }
 
 export function Medicines({ pair }: { pair: MonthPair }) {
-  const taken = new Map([...pair[1].medicines, ...pair[0].medicines].map((use) => [rowOf(use), use]));
+  const taken = new Map(pair.flatMap(({ medicines }) => medicines).map((use) => [rowOf(use), use]));
   const rows = [...taken]
     .sort(([, a], [, b]) => a.medicine.name.localeCompare(b.medicine.name))
     .map(([row, { medicine, dose, course }]) => ({

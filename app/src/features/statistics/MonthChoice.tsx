@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { useToday } from '@/state/clock';
 import { Icon } from '@/ui/Icon';
 import { MonthSheet } from '@/ui/MonthSheet';
-import { Columns, Inline, Stack } from '@/ui/Stack';
+import { Columns, Inline } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
 import { radius, space, themed } from '@/ui/theme';
@@ -20,16 +20,25 @@ interface Props {
   onChoose: (change: ChosenMonths) => void;
 }
 
-export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Props) {
+export function MonthChoice({ pair, firstMonth, onChoose }: Props) {
   const styles = useStyles();
   const thisMonth = monthOf(useToday());
+  const [picking, setPicking] = useState<keyof ChosenMonths | null>(null);
+  const [month, against] = pair;
+  if (!against) {
+    const someDays = ofDaysText(month.days.logged, month.days.inRange);
+    return (
+      <Text
+        variant="small"
+        color="muted"
+      >{t`${someDays} logged. From next month, each is compared with the last.`}</Text>
+    );
+  }
   const sides = { month, against };
   const labels = { month: t`Month`, against: t`Compare with` };
-  const other = against.name;
-  const [picking, setPicking] = useState<keyof typeof sides | null>(null);
 
   return (
-    <Stack gap="s">
+    <>
       <Columns>
         {(['month', 'against'] as const).map((side) => {
           const someDays = ofDaysText(sides[side].days.logged, sides[side].days.inRange);
@@ -57,19 +66,17 @@ export function MonthChoice({ pair: [month, against], firstMonth, onChoose }: Pr
           );
         })}
       </Columns>
-      <Text variant="caption" color="muted">
-        {t`Grey bars are ${other}. Only logged days count, so a part month compares fairly.`}
-      </Text>
       {picking && (
         <MonthSheet
           month={sides[picking].month}
           thisMonth={thisMonth}
           firstMonth={firstMonth}
+          earliest={firstMonth}
           onChange={(chosen) => onChoose({ [picking]: chosen })}
           onClose={() => setPicking(null)}
         />
       )}
-    </Stack>
+    </>
   );
 }
 

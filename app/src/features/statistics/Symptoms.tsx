@@ -1,4 +1,5 @@
 import { BLOOD_GRADES } from '@gut-diary/core/diary/records/event';
+import { symptomKey, symptomLabel } from '@gut-diary/core/diary/records/symptom';
 import type { Finding, Status } from '@gut-diary/core/figures/finding';
 import { diagnosisName, gapText, ofDaysText, outOfText, signName } from '@gut-diary/core/figures/messages';
 import { isStoolSign, type SignId } from '@gut-diary/core/figures/signs';
@@ -47,6 +48,15 @@ function signCell(id: SignId, month: NamedMonth): Cell {
   return { figure, detail: detailOf(id, finding, month) };
 }
 
+/** A month with no word of it may be from before it was tracked. */
+function symptomCell(key: string, { symptoms, days }: NamedMonth): Cell {
+  const figure = symptoms.find(({ name }) => symptomKey(name) === key);
+  return figure ? { figure: ofDaysText(figure.days, days.logged) } : statusCell('notLogged');
+}
+
+/** These have their rows among the signs. */
+const IN_CHECK_IN = ['pain', 'bloating', 'nausea'];
+
 /** A figure that follows a sign's status. */
 const countCell = (status: Status, count: number): Cell =>
   count ? { figure: formatNumber(count) } : statusCell(status === 'seen' ? 'none' : status);
@@ -64,6 +74,7 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
   const grades = BLOOD_GRADES.filter((grade) => pair.some(({ bloodGrades }) => bloodGrades[grade])).map((grade) =>
     row(gradeNames[grade], ({ signs, bloodGrades }) => countCell(signs.blood.status, bloodGrades[grade])),
   );
+  const others = new Map(pair.flatMap(({ symptoms }) => symptoms).map(({ name }) => [symptomKey(name), name]));
   const rows = [
     row(t`Longest gap`, gapCell),
     row(t`Days with no stool`, noStoolCell),
@@ -71,6 +82,9 @@ export function Symptoms({ pair }: { pair: MonthPair }) {
       row(signName(id), (month) => signCell(id, month)),
       ...(id === 'blood' ? grades : []),
     ]),
+    ...[...others]
+      .filter(([key]) => !IN_CHECK_IN.includes(key))
+      .map(([key, name]) => row(symptomLabel(name), (month) => symptomCell(key, month))),
   ];
   // These have charts of their own once there is some.
   if (!pair.some(({ gas }) => gas.count))

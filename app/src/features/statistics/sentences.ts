@@ -12,6 +12,7 @@ function compared(
   valueOf: (month: NamedMonth) => number | null,
   format: (value: number) => string,
 ): string {
+  if (!pair[1]) return sentence;
   const [value, earlier, against] = [valueOf(pair[0]), valueOf(pair[1]), pair[1].name];
   if (value === null || earlier === null) return sentence;
   const other = format(earlier);

@@ -5,7 +5,7 @@ import { formatDates, formatDay, formatMonth, formatNumber, formatPercent } from
 import { addDays, type Day, type DayRange } from '../../time/day';
 import type { Month } from '../../time/month';
 import type { Report } from '../gather';
-import { totalOf, type Bin } from './bins';
+import { totalOf, type Bin } from '../../figures/bins';
 import { listed, sentences, symptomPhrase } from './phrases';
 import { kindWords, type Tile } from './tile';
 

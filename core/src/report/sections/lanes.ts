@@ -17,7 +17,7 @@ import type { Flow } from '../pdf/flow';
 import type { Page } from '../pdf/page';
 import { INK, TYPE } from '../pdf/style';
 import { laneAlt } from './altTexts';
-import type { Bin } from './bins';
+import type { Bin } from '../../figures/bins';
 import type { Key } from './keys';
 import { drawBloodMark, drawGradeBar } from './marks';
 

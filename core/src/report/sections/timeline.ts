@@ -8,7 +8,7 @@ import type { Flow } from '../pdf/flow';
 import type { Box, Page } from '../pdf/page';
 import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { timelineAlt } from './altTexts';
-import { binDaysFor, binsOf, isByWeek, totalOf, type Bin, type Layer } from './bins';
+import { binDaysFor, binsOf, isByWeek, totalOf, type Bin, type Layer } from '../../figures/bins';
 import { drawKeys, type Key } from './keys';
 import { drawLanes, laneKeys, lanesHeight, lanesOf, type Scale } from './lanes';
 import { medicinesParagraph } from './medicines';
