@@ -21,6 +21,9 @@ export async function sampleDiary({ page }, check) {
   await back();
   await openTab(page, 'Statistics');
   await stop('Statistics', page.locator('canvas').filter({ visible: true }).last());
+  await press('Your week in review');
+  await stop('Weekly review', button(page, 'How this is counted'));
+  await back();
   await press('Export');
   await stop('Report', page.getByLabel('Your questions'));
   await back();
