@@ -3,6 +3,8 @@ import { namesIn } from '@gut-diary/core/evidence/foods/names';
 import { analysisRange, analyze as analyzeSlice, catalogueFor } from '@gut-diary/core/evidence/triggers/analyze';
 import { BRISTOL_TYPES, observedBristol } from '@gut-diary/core/diary/bristol';
 import { dayLogs, isConfirmedEmpty, isLogged, passings } from '@gut-diary/core/diary/days';
+import { mealsReader } from '@gut-diary/core/diary/mealContents';
+import { withMealIntakes } from '@gut-diary/core/diary/mealIntakes';
 import { narrow, sliceOf, type DiarySlice } from '@gut-diary/core/diary/slice';
 import { hasEnded, newestFirst } from '@gut-diary/core/evidence/foodTests/plan';
 import { judge } from '@gut-diary/core/evidence/foodTests/verdict';
@@ -11,7 +13,8 @@ import type { Day } from '@gut-diary/core/time/day';
 import { READ_OPTIONS, readDiary, type ReadDiary } from './readDiary';
 import { UsageError } from './usageError';
 
-const USAGE = 'Usage: gut-diary analyze [--time-column N] [--bristol-column N] [--date-order dmy|mdy] PATH...';
+const USAGE = `Usage: gut-diary analyze [--time-column N] [--bristol-column N] [--date-order dmy|mdy]
+  [--column N=USE]... [--rows-are-stools] [--person NAME] PATH...`;
 
 const VERDICTS = { affects: 'affects', noEffect: 'cleared', unclear: 'unclear' };
 
@@ -37,10 +40,11 @@ async function figuresOf({ records, span, counts, sources, skipped, notices }: R
   const analysis = slice && lastDay ? finish(analyzeSlice(narrow(slice, analysisRange(lastDay)), catalogue)) : null;
   const nameOf = namesIn(slice?.chips ?? [], catalogue);
   const named = (foods: { foodId: string }[] = []) => foods.map((food) => ({ food: nameOf(food.foodId), ...food }));
+  const eaten = slice && catalogue ? withMealIntakes(slice, mealsReader(catalogue.mealReader, slice)) : slice;
   return {
     bowel: counts.bowel,
     gas: counts.gas,
-    consumptions: slice?.consumptions.filter(({ chipId }) => chipId).length ?? 0,
+    consumptions: eaten?.consumptions.filter(({ chipId }) => chipId).length ?? 0,
     meals: counts.meals,
     symptoms: slice?.symptoms.length ?? 0,
     doses: counts.doses,

@@ -14,7 +14,8 @@ import { UsageError } from './usageError';
 
 const USAGE = `Usage: gut-diary report PATH --out FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]
   [--name TEXT] [--questions TEXT] [--paper a4|letter] [--sample]
-  [--time-column N] [--bristol-column N] [--date-order dmy|mdy]`;
+  [--time-column N] [--bristol-column N] [--date-order dmy|mdy]
+  [--column N=USE]... [--rows-are-stools] [--person NAME]`;
 
 const TEXT = { type: 'string' } as const;
 const OPTIONS = {

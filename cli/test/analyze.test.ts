@@ -33,8 +33,8 @@ test('each path gives one line, and a folder is one diary', async () => {
     { bowel: 3, gas: 1, loggedDays: 4, firstDay: '2026-03-02', lastDay: '2026-03-29', triggers: [] },
     { bowel: 3, blood: 1, bristol: [0, 1, 0, 1, 0, 1, 0] },
     { bowel: 2, gas: 1, meals: 2, doses: 1, skipped: [{ line: 7 }, { line: 9 }] },
-    { bowel: 2, gas: 1, urgent: 1, noStoolDays: 1, meals: 1 },
-    { bowel: 0, meals: 2, loggedDays: 2, skipped: [{ line: 5 }, { line: 7 }] },
+    { bowel: 2, gas: 1, urgent: 1, noStoolDays: 1, meals: 1, consumptions: 3 },
+    { bowel: 0, meals: 2, symptoms: 2, skipped: [{ line: 5 }, { line: 7 }] },
   ]);
 });
 
