@@ -1,4 +1,5 @@
 import { isBuiltIn, type BuiltInChipId } from '@gut-diary/core/diary/records/chip';
+import { isBuiltInMeasure, type BuiltInMeasure } from '@gut-diary/core/diary/records/measurement';
 import type { TimedRecord } from '@gut-diary/core/diary/records/types';
 import { gradeOf } from '@gut-diary/core/diary/strength';
 import { strengthColor } from '@gut-diary/core/diary/strengthColors';
@@ -11,7 +12,11 @@ import Drumstick from 'lucide-react-native/icons/drumstick';
 import Flame from 'lucide-react-native/icons/flame';
 import Milk from 'lucide-react-native/icons/milk';
 import Pill from 'lucide-react-native/icons/pill';
+import Ruler from 'lucide-react-native/icons/ruler';
+import TestTube from 'lucide-react-native/icons/test-tube';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Weight from 'lucide-react-native/icons/weight';
 import Wheat from 'lucide-react-native/icons/wheat';
 import Wind from 'lucide-react-native/icons/wind';
 import Wine from 'lucide-react-native/icons/wine';
@@ -33,6 +38,15 @@ const FOODS: Record<BuiltInChipId, IconShape> = {
 };
 
 export const foodIcon = (chipId: string | null): IconShape => (chipId && isBuiltIn(chipId) ? FOODS[chipId] : Utensils);
+
+const MEASURES: Record<BuiltInMeasure, IconShape> = {
+  weight: Weight,
+  temperature: Thermometer,
+  calprotectin: TestTube,
+  crp: TestTube,
+};
+
+export const measureIcon = (name: string): IconShape => (isBuiltInMeasure(name) ? MEASURES[name] : Ruler);
 
 /** An entry at a glance. It is decoration: the caller says the same in words. */
 export function EntryPicture({ record, size }: { record: TimedRecord; size: number }) {
@@ -57,5 +71,7 @@ export function EntryPicture({ record, size }: { record: TimedRecord; size: numb
       return <Emblem shape={Utensils} size={size} ink="text" />;
     case 'dose':
       return <Emblem shape={Pill} size={size} />;
+    case 'measurement':
+      return <Emblem shape={measureIcon(record.name)} size={size} />;
   }
 }

@@ -55,7 +55,7 @@ export function whatCameBefore(entry: Outcome, slice: DiarySlice): Before {
 
   const intakes: Before['intakes'] = [];
   for (const record of records) {
-    if (isOutcome(record)) continue;
+    if (isOutcome(record) || record.type === 'measurement') continue;
     if (intakes[0]?.[0].at === record.at) intakes[0].push(record);
     else intakes.unshift([record]);
   }

@@ -4,6 +4,7 @@ import { saysSomething, type CheckIn } from './records/checkIn';
 import type { Consumption } from './records/consumption';
 import type { GutEvent } from './records/event';
 import type { Meal } from './records/meal';
+import type { Measurement } from './records/measurement';
 import type { Dose } from './records/medicine';
 import type { Symptom } from './records/symptom';
 import type { TimedRecord } from './records/types';
@@ -22,6 +23,7 @@ export interface DayLog {
   meals: Meal[];
   symptoms: Symptom[];
   doses: Dose[];
+  measurements: Measurement[];
   checkIn: CheckIn | null;
   isPeriod: boolean;
   /** See `cycleDayOf`. */
@@ -38,6 +40,7 @@ export const emptyDayLog = (day: Day, periods: readonly Period[] = []): DayLog =
   meals: [],
   symptoms: [],
   doses: [],
+  measurements: [],
   checkIn: null,
   isPeriod: periodOn(periods, day) !== undefined,
   cycleDay: cycleDayOf(periods, day),
@@ -57,6 +60,8 @@ function listFor(log: DayLog, record: TimedRecord): TimedRecord[] {
       return log.symptoms;
     case 'dose':
       return log.doses;
+    case 'measurement':
+      return log.measurements;
   }
 }
 

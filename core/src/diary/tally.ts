@@ -9,6 +9,7 @@ export interface Tally {
   meals: number;
   symptoms: number;
   doses: number;
+  measurements: number;
   checkIns: number;
   /** All of those: what every screen means by a number of entries. */
   total: number;
@@ -34,6 +35,8 @@ function countedAs(record: DiaryRecord): [kind: Kind, key: string | number] {
       return ['symptoms', record.id];
     case 'dose':
       return ['doses', record.id];
+    case 'measurement':
+      return ['measurements', record.id];
     case 'checkIn':
       return ['checkIns', record.day];
     case 'chip':
@@ -66,6 +69,7 @@ export function tally(records: Iterable<DiaryRecord>, dayStartHour = 0): Tally {
     meals: count('meals'),
     symptoms: count('symptoms'),
     doses: count('doses'),
+    measurements: count('measurements'),
     checkIns: count('checkIns'),
     total: [...keys.keys()].reduce((sum, kind) => (kind === 'other' ? sum : sum + count(kind)), 0),
     other: count('other'),

@@ -100,6 +100,9 @@ export const formatTenths = numbers({ minimumFractionDigits: 1, maximumFractionD
 /** Always two decimals. */
 export const formatDecimal = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
+/** A reading, with the decimals that it was given with. */
+export const formatMeasured = numbers({ maximumFractionDigits: 4, useGrouping: false });
+
 export const formatThousandths = numbers({ minimumFractionDigits: 3, maximumFractionDigits: 3 });
 
 /** +0.31, −0.05 or 0.00 */

@@ -27,6 +27,7 @@ const kindNames = (): Record<Kind, string> => ({
   meals: t`Meals and drinks`,
   doses: t`Medicine doses`,
   symptoms: t`Symptoms`,
+  measurements: t`Measurements`,
   checkIns: t`Day check-ins`,
   other: t`Also: your foods, medicines and settings`,
 });

@@ -1,4 +1,5 @@
 import { foodsOf } from '@gut-diary/core/diary/foods';
+import { amountText, measureLabel } from '@gut-diary/core/diary/measures';
 import { sleepText, type CheckIn } from '@gut-diary/core/diary/records/checkIn';
 import { chipName } from '@gut-diary/core/diary/records/chip';
 import { activeUntil, type Consumption } from '@gut-diary/core/diary/records/consumption';
@@ -86,6 +87,8 @@ export function wordsFor(record: TimedRecord, diary: Profile & { consumptions?: 
       const about = facts(site && siteName(site), duration && t`Lasted ${duration}`);
       return { title: symptomLabel(name), time, signs: strengthText(severity), about, note };
     }
+    case 'measurement':
+      return { title: measureLabel(record.name), time, signs: amountText(record), note: record.note };
     case 'dose': {
       const medicine = diary.medicines.find(({ id }) => id === shown(record.medicineId));
       return { title: medicine?.name ?? t`Medicine`, time, about: record.amount };

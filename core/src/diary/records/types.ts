@@ -5,6 +5,7 @@ import { consumptionSchema } from './consumption';
 import { eventSchema } from './event';
 import { foodTestDaySchema, foodTestSchema } from './foodTest';
 import { correctionSchema, favouriteSchema, mealSchema } from './meal';
+import { measurementSchema } from './measurement';
 import { doseSchema, medicineSchema } from './medicine';
 import { settingSchema } from './settings';
 import { symptomSchema } from './symptom';
@@ -79,6 +80,15 @@ const TABLE = {
     place: 'moment',
     together: [['at', 'offset']],
     refersTo: ['medicineId'],
+  }),
+  measurement: type(measurementSchema, {
+    list: 'measurements',
+    place: 'moment',
+    text: 'note',
+    together: [
+      ['at', 'offset', 'untimed'],
+      ['name', 'value', 'bound', 'unit'],
+    ],
   }),
   checkIn: type(checkInSchema, {
     list: 'checkIns',

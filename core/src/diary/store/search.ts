@@ -1,7 +1,9 @@
 // Finds entries by their words. SQLite does the matching, so only what is found is ever parsed.
 import { dayOf, type Day } from '../../time/day';
+import { measureLabel } from '../measures';
 import type { CheckIn } from '../records/checkIn';
 import { chipName } from '../records/chip';
+import { BUILT_IN_MEASURES } from '../records/measurement';
 import { BUILT_IN_SYMPTOMS, symptomName } from '../records/symptom';
 import type { TimedRecord } from '../records/types';
 import { shownIds, type Profile } from '../slice';
@@ -19,6 +21,7 @@ const FIELDS: Record<Found['type'], { texts: string[]; ids?: string }> = {
   event: { texts: ['note'], ids: 'ticked' },
   symptom: { texts: ['note', 'name'], ids: 'name' },
   dose: { texts: [], ids: 'medicineId' },
+  measurement: { texts: ['note', 'name'], ids: 'name' },
   checkIn: { texts: ['note'] },
 };
 
@@ -48,12 +51,13 @@ export const searchWords = (text: string): string[] =>
     .toLowerCase()
     .match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 
-/** The foods, medicines and symptoms whose shown name holds the word, with those that were merged into them. */
+/** The foods, medicines, symptoms and measures whose shown name holds the word, with those that were merged into them. */
 function idsNamed(word: string, profile: Profile): string[] {
   const names = new Map([
     ...profile.chips.map((chip) => [chip.id, chipName(chip)] as const),
     ...profile.medicines.map(({ id, name }) => [id, name] as const),
     ...BUILT_IN_SYMPTOMS.map((id) => [id, symptomName(id)] as const),
+    ...BUILT_IN_MEASURES.map((id) => [id, measureLabel(id)] as const),
   ]);
   const shown = shownIds(profile);
   const holdsWord = (id: string) => plain(names.get(id) ?? '').includes(plain(word));

@@ -1,4 +1,5 @@
 // An entry that was corrected in the file, or was also logged in the app, has another id than the diary's.
+import { measureKey } from '../../diary/records/measurement';
 import { symptomKey } from '../../diary/records/symptom';
 import type { DiaryRecord, TimedRecord } from '../../diary/records/types';
 import { shownIds, timedRecords, type DiarySlice } from '../../diary/slice';
@@ -19,6 +20,8 @@ function subjectOf(record: TimedRecord, shown: (id: string) => string): string {
       return 'meal';
     case 'symptom':
       return `symptom ${symptomKey(record.name)}`;
+    case 'measurement':
+      return `measurement ${measureKey(record.name)} ${record.value}`;
     case 'dose':
       return `dose ${shown(record.medicineId)}`;
   }

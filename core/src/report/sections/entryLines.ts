@@ -1,11 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { observedBristol, observedGasIntensity } from '../../diary/bristol';
+import { amountText, measureLabel } from '../../diary/measures';
 import type { CheckIn } from '../../diary/records/checkIn';
 import { chipName } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
 import type { GutEvent } from '../../diary/records/event';
 import type { Meal } from '../../diary/records/meal';
+import type { Measurement } from '../../diary/records/measurement';
 import type { Dose } from '../../diary/records/medicine';
 import { siteName, type Symptom } from '../../diary/records/symptom';
 import type { Profile } from '../../diary/slice';
@@ -111,6 +113,12 @@ function doseLine(dose: Dose, { medicines }: Profile): EntryLine {
   return { time: formatTime(dose), label: t`Medicine`, details: `${medicine?.name ?? ''} ${dose.amount}` };
 }
 
+function measurementLine(measurement: Measurement): EntryLine {
+  const { name, untimed, note } = measurement;
+  const details = `${measureLabel(name)} ${amountText(measurement)}`;
+  return { time: untimed ? t`No time` : formatTime(measurement), label: t`Measured`, details, note };
+}
+
 function checkInLine(
   { pain, bloating, nausea, sleep, period, periodEdge, leftOut, note }: CheckIn,
   log: DayLog,
@@ -164,6 +172,8 @@ export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
         return symptomLine(record);
       case 'dose':
         return doseLine(record, profile);
+      case 'measurement':
+        return measurementLine(record);
     }
   });
   if (folded.size) timed.push(gasLine(plainGas));

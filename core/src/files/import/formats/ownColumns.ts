@@ -96,6 +96,14 @@ export const FIELDS: Partial<Record<RecordType, readonly Field[]>> = {
     ['label', 'name', text],
     ['digestionHours', 'hours', number],
   ],
+  measurement: [
+    ['name', 'name', text],
+    ['bound', 'bound', word],
+    ['value', 'value', number],
+    ['unit', 'unit', text],
+    ['note', 'note', text],
+    ['untimed', 'untimed', yesOrEmpty],
+  ],
 };
 
 /** The released columns keep their places, for those who read a file by position. New ones come after them. */
