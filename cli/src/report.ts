@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import { recordsSource } from '@gut-diary/core/report/gather';
 import { makeReport } from '@gut-diary/core/report/makeReport';
-import { DEFAULT_DAYS, paperFor, SECTIONS } from '@gut-diary/core/report/options';
+import { DEFAULT_DAYS, LAYOUTS, paperFor, SECTIONS } from '@gut-diary/core/report/options';
 import { formatDates } from '@gut-diary/core/text/format';
 import { dayOf, lastDays, type Day } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
@@ -13,7 +13,8 @@ import { reportFonts } from './reportFonts';
 import { UsageError } from './usageError';
 
 const USAGE = `Usage: gut-diary report PATH --out FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]
-  [--name TEXT] [--questions TEXT] [--paper a4|letter] [--sample]
+  [--for doctor|dietitian] [--name TEXT] [--born YYYY-MM-DD] [--questions TEXT]
+  [--paper a4|letter] [--sample]
   [--time-column N] [--bristol-column N] [--date-order dmy|mdy]
   [--column N=USE]... [--rows-are-stools] [--person NAME]`;
 
@@ -23,7 +24,9 @@ const OPTIONS = {
   from: TEXT,
   to: TEXT,
   out: TEXT,
+  for: { type: 'string', default: 'doctor' },
   name: TEXT,
+  born: TEXT,
   questions: TEXT,
   paper: TEXT,
   sample: { type: 'boolean' },
@@ -50,6 +53,9 @@ export default async function report(args: string[]): Promise<void> {
   if (!path || others.length || !out) throw new UsageError(USAGE);
   if (resolve(out) === resolve(path)) throw new UsageError('--out names the diary itself, which would be overwritten.');
   const [from, to] = [checkedDay('from', values.from), checkedDay('to', values.to)];
+  const born = checkedDay('born', values.born);
+  const layout = LAYOUTS.find((each) => each === values.for);
+  if (!layout) throw new UsageError('--for takes doctor or dietitian.');
   const { region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize();
   const paper = values.paper ?? paperFor(region);
   if (paper !== 'a4' && paper !== 'letter') throw new UsageError('--paper takes a4 or letter.');
@@ -63,7 +69,7 @@ export default async function report(args: string[]): Promise<void> {
   const range = { from: from ?? lastDays(DEFAULT_DAYS, last).from, to: last };
   const made = await makeReport(
     recordsSource(records),
-    { range, sections: SECTIONS, paper, today, name, questions, isSample },
+    { range, sections: SECTIONS, layout, paper, today, name, born, questions, isSample },
     reportFonts,
     process.stderr.isTTY ? showProgress : undefined,
   );

@@ -43,6 +43,11 @@ test('it says which characters it cannot print, and what can', async () => {
   expect(warnings).toHaveBeenCalledWith(expect.stringMatching(/only for Latin, Greek and Cyrillic.*from the app/));
 });
 
+test('it lays the days out for a dietitian, with a date of birth', async () => {
+  await report([diary, '--out', out, '--for', 'dietitian', '--born', '1961-04-09']);
+  expect((await readPdf(readFileSync(out))).text).toMatch(/Date of birth: 9 Apr 1961.*Meals and what followed/s);
+});
+
 test('without dates it takes the diary’s last 30 days', async () => {
   await report([diary, '--out', out]);
   expect((await readPdf(readFileSync(out))).text).toContain('19 Feb 2026 to 20 Mar 2026');
@@ -58,6 +63,9 @@ test.each([
   [['--from', '2025-01-01', '--to', '2025-01-31'], /Nothing is logged .* covers 10 Jan 2026 to 20 Mar 2026/],
   [['--from', '2026-02-30'], /--from takes a date/],
   [['--from', '2026-03-20', '--to', '2026-03-01'], /first day comes after/],
+  [['--for', 'vet'], /doctor or dietitian/],
+  [['--born', '9.4.1961'], /--born takes a date/],
+  [['--born', '2961-04-09'], /birth is in the future/],
   [['--paper', 'a3'], /a4 or letter/],
 ])('%j is refused with its reason, and no file is written', async (flags, reason) => {
   const error = await report([diary, '--out', out, ...flags]).catch((thrown) => thrown);

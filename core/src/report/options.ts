@@ -7,6 +7,13 @@ import { addDays, dayCount, type Day, type DayRange } from '../time/day';
 export const SECTIONS = ['summary', 'calendar', 'triggers', 'entries', 'notes'] as const;
 export type Section = (typeof SECTIONS)[number];
 
+export const LAYOUTS = ['doctor', 'dietitian'] as const;
+export type Layout = (typeof LAYOUTS)[number];
+
+/** The sections that can be left out. A dietitian's report always has its days, and never a calendar. */
+export const choicesIn = (layout: Layout): readonly Section[] =>
+  layout === 'doctor' ? SECTIONS : ['summary', 'triggers', 'notes'];
+
 export type Paper = 'a4' | 'letter';
 
 export const DEFAULT_DAYS = 30;
@@ -17,6 +24,8 @@ export const QUESTIONS_LIMIT = 1000;
 export interface ReportOptions {
   range: DayRange;
   sections: readonly Section[];
+  /** The doctor's by default. */
+  layout?: Layout;
   paper: Paper;
   today: Day;
   /** The doctor's language and formats, which need not be those of the screens. British English by default. */
@@ -24,18 +33,21 @@ export interface ReportOptions {
   /** The locale's, for a diary that has not set its own. 0 is Sunday. */
   firstWeekday?: number;
   name?: string;
+  born?: Day;
   questions?: string;
   /** Made from the sample diary, which every page then says. */
   isSample?: boolean;
 }
 
-export type Problem = 'reversed' | 'tooLong' | 'noSections' | 'longName' | 'longQuestions';
+export type Problem = 'reversed' | 'tooLong' | 'noSections' | 'longName' | 'unborn' | 'longQuestions';
 
-export function problemWith({ range, sections, name = '', questions = '' }: ReportOptions): Problem | null {
+export function problemWith(options: ReportOptions): Problem | null {
+  const { range, sections, layout, today, born, name = '', questions = '' } = options;
   if (range.from > range.to) return 'reversed';
   if (dayCount(range) > MAX_YEARS * 366) return 'tooLong';
-  if (sections.every((section) => section === 'notes')) return 'noSections';
+  if (layout !== 'dietitian' && sections.every((section) => section === 'notes')) return 'noSections';
   if (name.length > NAME_LIMIT) return 'longName';
+  if (born && born > today) return 'unborn';
   return questions.length > QUESTIONS_LIMIT ? 'longQuestions' : null;
 }
 
@@ -46,6 +58,7 @@ export function problemText(problem: Problem): string {
     tooLong: t`A report covers at most ${MAX_YEARS} years.`,
     noSections: t`Choose at least one section.`,
     longName: t`The name can have at most ${limit} characters.`,
+    unborn: t`The date of birth is in the future.`,
     longQuestions: t`The questions can have at most ${limit} characters.`,
   }[problem];
 }

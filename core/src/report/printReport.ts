@@ -8,6 +8,7 @@ import type { SystemType } from './pdf/systemType';
 import { drawCalendar } from './sections/calendar';
 import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle, reportTitle } from './sections/frame';
+import { drawMealDays } from './sections/mealDays';
 import { drawMedicines } from './sections/medicines';
 import { drawMethod, drawSummary, methodFits } from './sections/summary';
 import { drawSymptoms } from './sections/symptoms';
@@ -30,7 +31,7 @@ export async function printReport(
 ): Promise<Printed> {
   const { options } = report;
   const voice = voiceOf(options);
-  const about = { title: inVoice(voice, reportTitle), locale: voice.locale, paper: options.paper };
+  const about = { title: inVoice(voice, () => reportTitle(options)), locale: voice.locale, paper: options.paper };
   const { file, flow } = await startDocument(about, fonts, system);
   await runJob(stage(0, 0.35, voiced(options, draw(flow, report))), pause);
   const bytes = await finishDocument(file, flow, between(0.35, 0.95, pause));
@@ -38,7 +39,8 @@ export async function printReport(
 }
 
 function* draw(flow: Flow, report: Report): Job<void> {
-  const { sections } = report.options;
+  const { sections, layout } = report.options;
+  const isForDietitian = layout === 'dietitian';
   const hasSummary = sections.includes('summary');
   drawTitle(flow, report);
   if (hasSummary) drawSummary(flow, report);
@@ -49,10 +51,11 @@ function* draw(flow: Flow, report: Report): Job<void> {
   // Page one stands alone, since it may be the only one that is read or scanned.
   if (hasSummary && flow.pages.length === 1) flow.endPage();
   if (hasSummary) drawSymptoms(flow, report);
-  if (sections.includes('calendar')) yield* stage(0.1, 0.15, drawCalendar(flow, report));
+  if (sections.includes('calendar') && !isForDietitian) yield* stage(0.1, 0.15, drawCalendar(flow, report));
   yield* stage(0.15, 0.2, drawTriggers(flow, report));
   drawFoodTests(flow, report);
   if (hasSummary && !isMethodEarly) drawMethod(flow, report);
-  if (sections.includes('entries')) yield* stage(0.2, 1, drawEntries(flow, report));
+  if (isForDietitian) yield* stage(0.2, 1, drawMealDays(flow, report));
+  else if (sections.includes('entries')) yield* stage(0.2, 1, drawEntries(flow, report));
   drawMargins(flow, report);
 }

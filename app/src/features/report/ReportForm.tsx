@@ -1,11 +1,12 @@
 import {
+  choicesIn,
   DEFAULT_DAYS,
   NAME_LIMIT,
   paperFor,
   problemText,
   problemWith,
   QUESTIONS_LIMIT,
-  SECTIONS,
+  type Layout,
   type ReportOptions,
   type Section as SectionName,
 } from '@gut-diary/core/report/options';
@@ -18,11 +19,13 @@ import { useToday } from '@/state/clock';
 import { useIsSample, useProfile } from '@/state/diary';
 import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
+import { Choice } from '@/ui/Chip';
 import { Field } from '@/ui/Field';
 import { List, Row, SwitchRow } from '@/ui/List';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { BirthDate } from './BirthDate';
 import { Coverage } from './Coverage';
 import { ExportFooter } from './ExportFooter';
 import { PeriodPicker } from './PeriodPicker';
@@ -30,7 +33,7 @@ import { useDraft, type Draft } from './useDraft';
 
 const sectionWords = (section: SectionName) =>
   ({
-    summary: { title: t`Summary`, detail: t`Key figures, Bristol chart and timeline` },
+    summary: { title: t`Summary`, detail: t`The last 7 days, a chart and your treatments` },
     calendar: { title: t`Calendar` },
     triggers: { title: t`Possible triggers`, detail: t`With any finished food tests` },
     entries: { title: t`Every entry` },
@@ -42,15 +45,18 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   const isSample = useIsSample();
   const { diagnoses, usualStoolsADay } = useProfile().settings;
   const [chosenRange, setRange] = useState<DayRange>();
-  const [{ name, questions, leftOut, printed }, change] = useDraft(stored);
+  const [{ layout = 'doctor', name, born, questions, leftOut, printed }, change] = useDraft(stored);
 
   const range = chosenRange ?? lastDays(DEFAULT_DAYS, today);
-  const sections = SECTIONS.filter((section) => !leftOut.includes(section));
+  const sections = choicesIn(layout).filter((section) => !leftOut.includes(section));
+  const hasEntries = layout === 'dietitian' || sections.includes('entries');
   const { firstWeekday, region } = locale;
   const options: ReportOptions = {
     range,
     sections,
+    layout,
     name,
+    born,
     questions,
     today,
     isSample,
@@ -69,7 +75,7 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
     <ExportFooter
       key={JSON.stringify(options)}
       options={options}
-      isRefused={Boolean(datesProblem)}
+      isRefused={Boolean(datesProblem) || problem === 'unborn'}
       onMade={() => questions.trim() && change({ printed: questions })}
     />
   );
@@ -77,25 +83,44 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   return (
     <Screen title={t`Doctor’s report`} footer={footer}>
       <Text color="muted">{t`A PDF to hand over or send. It is made on this device, and goes only where you share it.`}</Text>
+      <Section title={t`Who is it for?`}>
+        <Choice<Layout>
+          label={t`Who is it for?`}
+          options={[
+            { value: 'doctor', label: t`Doctor` },
+            { value: 'dietitian', label: t`Dietitian` },
+          ]}
+          value={layout}
+          onChange={(chosen) => change({ layout: chosen })}
+          fill
+        />
+        {layout === 'dietitian' && (
+          <Text variant="small" color="muted">
+            {t`Each day’s meals in your own words, beside the symptoms and stools that followed.`}
+          </Text>
+        )}
+      </Section>
       <Section title={t({ message: 'Period', context: 'of time' })}>
         <PeriodPicker range={range} today={today} onChange={setRange} />
         {datesProblem ? <Notice tone="danger" text={datesProblem} /> : <Coverage range={range} />}
       </Section>
       <Section title={t`Include`}>
         <List>
-          {SECTIONS.filter((section) => section !== 'notes' || sections.includes('entries')).map((section) => (
-            <SwitchRow
-              key={section}
-              {...sectionWords(section)}
-              on={sections.includes(section)}
-              onChange={(on) =>
-                change({ leftOut: on ? leftOut.filter((other) => other !== section) : [...leftOut, section] })
-              }
-            />
-          ))}
+          {choicesIn(layout)
+            .filter((section) => section !== 'notes' || hasEntries)
+            .map((section) => (
+              <SwitchRow
+                key={section}
+                {...sectionWords(section)}
+                on={sections.includes(section)}
+                onChange={(on) =>
+                  change({ leftOut: on ? leftOut.filter((other) => other !== section) : [...leftOut, section] })
+                }
+              />
+            ))}
         </List>
       </Section>
-      <Section title={t`For your doctor`}>
+      <Section title={layout === 'doctor' ? t`For your doctor` : t`For your dietitian`}>
         <Field
           label={t`Your name (optional)`}
           value={name}
@@ -103,6 +128,12 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
           autoComplete="name"
           autoCapitalize="words"
           onChangeText={(typed) => change({ name: typed })}
+        />
+        <BirthDate
+          born={born}
+          today={today}
+          error={problem === 'unborn' && problemText(problem)}
+          onChange={(day) => change({ born: day })}
         />
         <Field
           label={t`Your questions (optional)`}

@@ -1,4 +1,5 @@
-import type { Section } from '@gut-diary/core/report/options';
+import type { Layout, Section } from '@gut-diary/core/report/options';
+import type { Day } from '@gut-diary/core/time/day';
 import { useState } from 'react';
 import { useSave } from '@/state/save';
 
@@ -6,7 +7,9 @@ import { useSave } from '@/state/save';
 export const DRAFT_KEY = 'report.draft.v1';
 
 export interface Draft {
+  layout?: Layout;
   name: string;
+  born?: Day;
   questions: string;
   leftOut: Section[];
   /** The questions that a report last printed. From the next visit to the screen they are only offered. */

@@ -11,8 +11,8 @@ export type ExportState =
   | { name: 'failed'; message: string }
   | { name: 'made'; pages: number; at: number };
 
-const fileName = ({ range: { from, to }, isSample }: ReportOptions) =>
-  `${isSample ? 'sample-' : ''}gut-diary-${from}-to-${to}.pdf`;
+const fileName = ({ range: { from, to }, layout, isSample }: ReportOptions) =>
+  `${isSample ? 'sample-' : ''}gut-diary-${layout === 'dietitian' ? 'meals-' : ''}${from}-to-${to}.pdf`;
 
 /** Makes the PDF and hands it over. Leaving the screen cancels it. */
 export function useExport(options: ReportOptions, onMade: () => void) {

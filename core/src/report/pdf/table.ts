@@ -7,25 +7,30 @@ export interface Column {
   /** The column without one takes the rest. */
   width?: number;
   align?: 'right';
+  /** More room before it, for marks. */
+  indent?: number;
   /** The column widens until no word of these, nor of its title, has to be broken. */
   holds?: string[];
 }
 
+/** Draws in the gutter before a piece's first line, around a centre. */
+type Mark = (x: number, y: number) => void;
+
 /** Pieces of text, one under another. */
-export type Cell = [text: string, style: TextStyle][];
+export type Cell = [text: string, style: TextStyle, mark?: Mark][];
 
 interface RowOptions {
   /** The row shares its first cell with the row above. That cell is printed again only at the top of a page. */
   continues?: boolean;
-  /** Draws more on the row's first line, given its top. */
-  decorate?: (top: number) => void;
+  /** It has a hairline above it even so. */
+  ruled?: boolean;
 }
 
 const LINE = lineHeight(TYPE.body);
 const GUTTER = 9;
 
 /** Some readers drop a cell with nothing drawn in it, and then give the next one the wrong column. */
-const BLANK = { line: '', style: TYPE.body };
+const BLANK = { line: '', style: TYPE.body, mark: undefined };
 
 /** A row taller than this may run over the end of a page. */
 const UNBROKEN_LINES = 6;
@@ -44,10 +49,10 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
   const columns = wanted.map((column) => ({ ...column, width: widened(flow, column) }));
   const rest = flow.width - columns.reduce((sum, { width = 0 }) => sum + width, 0);
   let edge = flow.left;
-  const places = columns.map(({ title, width = rest, align }, index) => {
-    const room = width - (index < columns.length - 1 ? GUTTER : 0);
+  const places = columns.map(({ title, width = rest, align, indent = 0 }, index) => {
+    const room = width - indent - (index < columns.length - 1 ? GUTTER : 0);
     edge += width;
-    return { title, room, align, x: edge - width + (align ? room : 0) };
+    return { title, room, align, x: edge - width + indent + (align ? room : 0) };
   });
   const table = flow.tags.add('Table');
   let rowHeader: ReturnType<Tag['addHeader']> | undefined;
@@ -69,10 +74,10 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
     return [continues ? undefined : rowHeader, ...places.slice(1).map(() => tag.add('TD'))];
   }
 
-  function row(cells: Cell[], { continues = false, decorate }: RowOptions = {}): void {
+  function row(cells: Cell[], { continues = false, ruled = false }: RowOptions = {}): void {
     const wrapped = places.map(({ room }, index) =>
-      (cells[index] ?? []).flatMap(([text, style]) =>
-        text ? flow.type.wrap(text, style, room).map((line) => ({ line, style })) : [],
+      (cells[index] ?? []).flatMap(([text, style, mark]) =>
+        text ? flow.type.wrap(text, style, room).map((line, at) => ({ line, style, mark: at ? undefined : mark })) : [],
       ),
     );
     const lineCount = Math.max(1, ...wrapped.map((lines) => lines.length));
@@ -80,17 +85,18 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
     if (!continues && !isUnderHead) {
       flow.y += 1;
       flow.rule();
-    }
+    } else if (ruled && !isUnderHead)
+      flow.page.line(places[1]?.x ?? 0, flow.y, flow.right, flow.y, { stroke: INK.wash });
     flow.y += padding + (!continues || isUnderHead ? 1 : 0);
     if (continues && !isUnderHead) wrapped[0] = [];
     const tags = cellTags(continues);
-    decorate?.(flow.y);
     for (let index = 0; index < lineCount; index++) {
       if (flow.need(LINE)) head();
       places.forEach(({ x, align }, column) => {
         const piece = wrapped[column]?.[index] ?? (index === 0 && tags[column] && BLANK);
-        if (piece)
-          flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style, tags[column]);
+        if (!piece) return;
+        flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style, tags[column]);
+        piece.mark?.(x - 8, flow.y + 5.8);
       });
       flow.y += LINE;
     }
@@ -99,5 +105,5 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
   }
 
   head(table.add('TR'));
-  return { row, lefts: places.map(({ x }) => x) };
+  return { row };
 }

@@ -5,20 +5,28 @@ import { formatWeekdayDate } from '../../text/format';
 import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
 import { INK, TYPE } from '../pdf/style';
-import { startTable } from '../pdf/table';
-import { entryLines, stoolLabel } from './entryLines';
+import { startTable, type Cell } from '../pdf/table';
+import { entryLines, stoolLabel, type EntryLine } from './entryLines';
 import { drawBloodMark, drawTypeMark } from './marks';
 
-const ALARM = { ...TYPE.strong, color: INK.blood };
+export const ALARM = { ...TYPE.strong, color: INK.blood };
 const NOTE = { ...TYPE.body, color: INK.accent };
 
-export function* drawEntries(flow: Flow, { logs: inPeriod, late, slice, options }: Report): Job<void> {
-  const logs = late ? [late, ...inPeriod] : inPeriod;
-  const withNotes = options.sections.includes('notes');
-  const aside = withNotes
+export const entriesAside = ({ options }: Report): string =>
+  options.sections.includes('notes')
     ? t`Times are those on the clock where each entry was made`
     : t`The patient chose to leave out their notes`;
-  flow.heading(t`Entries`, { aside, follows: 90 });
+
+/** Empty where there is none, or notes are kept back. */
+export const noteOf = ({ note }: EntryLine, { options }: Report): Cell[number] => [
+  options.sections.includes('notes') && note?.trim() ? `“${note.trim()}”` : '',
+  NOTE,
+];
+
+export function* drawEntries(flow: Flow, report: Report): Job<void> {
+  const { logs: inPeriod, late, slice } = report;
+  const logs = late ? [late, ...inPeriod] : inPeriod;
+  flow.heading(t`Entries`, { aside: entriesAside(report), follows: 90 });
   const columns = [
     { title: t`Day`, width: 92 },
     { title: t({ message: 'Time', comment: 'On the clock' }), width: 50 },
@@ -26,20 +34,15 @@ export function* drawEntries(flow: Flow, { logs: inPeriod, late, slice, options 
     { title: t`Details` },
   ];
   const table = startTable(flow, columns, 0.7);
-  const [, , labelX = 0, detailsX = 0] = table.lefts;
 
   for (const [dayIndex, log] of logs.entries()) {
     const day = formatWeekdayDate(log.day);
     let isFirst = true;
     const remark = log === late ? t`after the last report` : '';
-    for (const { time, label, bristol, isStool, isAlarm, details, note } of entryLines(log, slice)) {
-      const shownNote = withNotes && note?.trim() ? `“${note.trim()}”` : '';
-      if (!time && !details && !shownNote) continue;
+    for (const line of entryLines(log, slice)) {
+      const [{ time, label, bristol, isStool, isAlarm, details }, note] = [line, noteOf(line, report)];
+      if (!time && !details && !note[0]) continue;
       const style = isStool ? TYPE.body : TYPE.quiet;
-      const decorate = (top: number) => {
-        if (bristol) drawTypeMark(flow.page, bristol, labelX - 10, top + 5.8, 10);
-        if (isAlarm) drawBloodMark(flow.page, detailsX - 7, top + 6, 3);
-      };
       table.row(
         [
           [
@@ -47,13 +50,13 @@ export function* drawEntries(flow: Flow, { logs: inPeriod, late, slice, options 
             [remark, TYPE.small],
           ],
           [[time, style]],
-          [[label, style]],
+          [[label, style, (x, y) => bristol && drawTypeMark(flow.page, bristol, x - 2, y, 10)]],
           [
-            [capitalised(details), isAlarm ? ALARM : style],
-            [shownNote, NOTE],
+            [capitalised(details), isAlarm ? ALARM : style, (x, y) => isAlarm && drawBloodMark(flow.page, x + 1, y, 3)],
+            note,
           ],
         ],
-        { continues: !isFirst, decorate },
+        { continues: !isFirst },
       );
       isFirst = false;
     }

@@ -10,6 +10,7 @@ import type { Meal } from '../../diary/records/meal';
 import type { Measurement } from '../../diary/records/measurement';
 import type { Dose } from '../../diary/records/medicine';
 import { siteName, type Symptom } from '../../diary/records/symptom';
+import type { TimedRecord } from '../../diary/records/types';
 import type { Profile } from '../../diary/slice';
 import { formatDuration, formatTime } from '../../text/format';
 import { MINUTE_MS } from '../../time/moment';
@@ -81,7 +82,7 @@ function eventLine(event: GutEvent): EntryLine {
 }
 
 /** Foods that share a time are one meal, on the row of the first. */
-function chipsLine(first: Consumption, consumptions: Consumption[], { chips }: Profile): EntryLine | [] {
+function chipsLine(first: Consumption, consumptions: Consumption[], { chips }: Profile): EntryLine[] {
   const foods = consumptions.filter(({ at }) => at === first.at);
   if (foods[0] !== first) return [];
   const nameOf = (food: Consumption) => food.words || chips.filter(({ id }) => id === food.chipId).map(chipName)[0];
@@ -89,7 +90,7 @@ function chipsLine(first: Consumption, consumptions: Consumption[], { chips }: P
     ? t`recalled afterwards`
     : foods.some((food) => food.approximate) && t`time approximate`;
   const names = listed([...new Set(foods.map(nameOf))]);
-  return { time: formatTime(first), label: t`Food`, details: doubt ? `${names} (${doubt})` : names };
+  return [{ time: formatTime(first), label: t`Food`, details: doubt ? `${names} (${doubt})` : names }];
 }
 
 function mealLine(meal: Meal): EntryLine {
@@ -119,7 +120,7 @@ function measurementLine(measurement: Measurement): EntryLine {
   return { time: untimed ? t`No time` : formatTime(measurement), label: t`Measured`, details, note };
 }
 
-function checkInLine(
+export function checkInLine(
   { pain, bloating, nausea, sleep, period, periodEdge, leftOut, note }: CheckIn,
   log: DayLog,
 ): EntryLine {
@@ -156,26 +157,29 @@ function gasLine(episodes: GutEvent[]): EntryLine {
   return { time: '', label: `${gasWord()} ×${episodes.length}`, details };
 }
 
+/** None for a food that is on the row of another. */
+export function lineOf(record: TimedRecord, log: DayLog, profile: Profile): EntryLine[] {
+  switch (record.type) {
+    case 'event':
+      return [eventLine(record)];
+    case 'consumption':
+      return chipsLine(record, log.consumptions, profile);
+    case 'meal':
+      return [mealLine(record)];
+    case 'symptom':
+      return [symptomLine(record)];
+    case 'dose':
+      return [doseLine(record, profile)];
+    case 'measurement':
+      return [measurementLine(record)];
+  }
+}
+
 /** In time order, with the rows about the whole day last. */
 export function entryLines(log: DayLog, profile: Profile): EntryLine[] {
   const plainGas = log.gas.filter(({ note, pain, urgency }) => !note && !pain && !urgency);
-  const folded = new Set(plainGas.length > 1 ? plainGas : []);
-  const timed = log.timed.flatMap((record): EntryLine | [] => {
-    switch (record.type) {
-      case 'event':
-        return folded.has(record) ? [] : eventLine(record);
-      case 'consumption':
-        return chipsLine(record, log.consumptions, profile);
-      case 'meal':
-        return mealLine(record);
-      case 'symptom':
-        return symptomLine(record);
-      case 'dose':
-        return doseLine(record, profile);
-      case 'measurement':
-        return measurementLine(record);
-    }
-  });
+  const folded = new Set<TimedRecord>(plainGas.length > 1 ? plainGas : []);
+  const timed = log.timed.flatMap((record) => (folded.has(record) ? [] : lineOf(record, log, profile)));
   if (folded.size) timed.push(gasLine(plainGas));
   if (log.checkIn) timed.push(checkInLine(log.checkIn, log));
   return timed;

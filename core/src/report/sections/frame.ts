@@ -4,14 +4,23 @@ import { daysText, diagnosisName, stoolsText, usualText } from '../../figures/me
 import { formatDate, formatDates, formatHour } from '../../text/format';
 import { dayCount } from '../../time/day';
 import type { Report } from '../gather';
+import type { ReportOptions } from '../options';
 import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
-import { flushRight, INK, TYPE } from '../pdf/style';
+import { flushRight, INK, TYPE, within } from '../pdf/style';
 import { MISSING } from '../pdf/typeface';
 import { listed, sentences } from './phrases';
 
 const SAMPLE = { ...TYPE.label, color: INK.blood };
 
-export const reportTitle = (): string => t`Bowel diary report`;
+export const reportTitle = ({ layout }: ReportOptions): string =>
+  layout === 'dietitian' ? t`Food and symptom diary` : t`Bowel diary report`;
+
+function birthText({ born }: ReportOptions): string {
+  const date = born && formatDate(born);
+  return date ? t`Date of birth: ${date}` : '';
+}
+
+const parted = (parts: string[]) => parts.filter(Boolean).join(' · ');
 
 const sampleWarning = () => t`Sample diary: invented data, not a patient`;
 
@@ -42,12 +51,12 @@ export function drawTitle(flow: Flow, report: Report): void {
   const { page, left, right, tags } = flow;
   const { today, range, name = '', isSample } = report.options;
   const date = formatDate(today);
-  page.text(reportTitle(), left, flow.y + 18, TYPE.title, tags.add('H1'));
+  page.text(reportTitle(report.options), left, flow.y + 18, within(flow.width - 170, TYPE.title), tags.add('H1'));
   page.text(t`Kept by the patient in Gut Diary`, right, flow.y + 8, flushRight(TYPE.small), tags.add('P'));
   page.text(t`Printed ${date}`, right, flow.y + 18, flushRight(TYPE.small), tags.add('P'));
   flow.y += 26;
   if (isSample) flow.paragraph(sampleWarning(), { ...TYPE.name, color: INK.blood }, 0);
-  flow.paragraph(name, TYPE.name, 0);
+  flow.paragraph(parted([name.trim(), birthText(report.options)]), TYPE.name, 0);
   flow.paragraph(listed([formatDates(range), daysText(dayCount(range))]), TYPE.lead, 1);
   flow.paragraph(`${context(report)}\n${lateSentence(report)}`, TYPE.body, 6);
   flow.rule(INK.accent, 1.2);
@@ -68,7 +77,9 @@ export function drawMargins(flow: Flow, { options }: Report): void {
   // Margins are artifacts, but what only the footer says is read once, at the end.
   const firstWithMissing = pages.find(({ hasMissing }) => hasMissing);
   const foot = flow.size.height - 28;
-  const owner = type.fit([reportTitle(), options.name?.trim()].filter(Boolean).join(' · '), TYPE.small, 360);
+  const born = birthText(options);
+  const named = parted([reportTitle(options), options.name?.trim() ?? '']);
+  const owner = parted([type.fit(named, TYPE.small, 350 - type.widthOf(born, TYPE.small)), born]);
   for (const [index, page] of pages.entries()) {
     if (index > 0) {
       page.text(owner, left, 40, TYPE.small);
