@@ -16,7 +16,8 @@ jest.mock('expo-local-authentication', () => ({
 }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
-  SchedulableTriggerInputTypes: { DAILY: 'daily' },
+  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+  getAllScheduledNotificationsAsync: async () => [],
   requestPermissionsAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -185,4 +186,21 @@ test('the reminder needs permission, repeats by the clock in neutral words, and 
   cancelScheduledNotificationAsync.mockClear();
   await press('Daily reminder', 'switch');
   await waitFor(() => expect(cancelScheduledNotificationAsync).toHaveBeenCalledWith('daily-reminder'));
+});
+
+test('a dose that is due reminds on its days, without being named', async () => {
+  const { requestPermissionsAsync, scheduleNotificationAsync } = Notifications;
+  const medicine = { type: 'medicine', id: 'm', name: 'Infliximab', startDay: '2026-02-01', everyDays: 56 };
+  await launch({ now, path: '/settings/medicines', records: [medicine] });
+  scheduleNotificationAsync.mockClear();
+  requestPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  await press(/^Infliximab, every 8 weeks/);
+  await press(/^Remind me on the day/, 'switch');
+  await screen.findByRole('switch', { checked: true });
+  await press('Save');
+
+  await waitFor(() => expect(scheduleNotificationAsync).toHaveBeenCalled());
+  const [[{ content, trigger }]] = scheduleNotificationAsync.mock.calls;
+  expect(trigger.date).toEqual(new Date('2026-03-29T09:00'));
+  expect(JSON.stringify(content)).not.toMatch(/infliximab|dose|medicine/i);
 });

@@ -4,6 +4,7 @@ import { FoodSheet } from '@/features/food/FoodSheet';
 import { MealSheet } from '@/features/food/MealSheet';
 import { GroupsService } from '@/features/groups/GroupsService';
 import { EventSheet } from '@/features/log/EventSheet';
+import { DueReminders } from '@/features/medicines/DueReminders';
 import { PremiumService } from '@/features/premium/PremiumService';
 import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
@@ -27,6 +28,7 @@ export default function Root() {
       <SyncService />
       <GroupsService />
       <PrivacyService />
+      <DueReminders />
       <AppLock>
         <Stage>
           <RootStack />

@@ -2,3 +2,5 @@
 export const askToRemind = async (): Promise<boolean> => false;
 
 export async function scheduleReminder(): Promise<void> {}
+
+export async function scheduleDueDays(): Promise<void> {}

@@ -34,7 +34,10 @@ jest.mock('react-native-keychain', () => ({
   setGenericPassword: async () => false,
   resetGenericPassword: async () => true,
 }));
-jest.mock('expo-notifications', () => ({ cancelScheduledNotificationAsync: async () => undefined }));
+jest.mock('expo-notifications', () => ({
+  cancelScheduledNotificationAsync: async () => undefined,
+  getAllScheduledNotificationsAsync: async () => [],
+}));
 jest.mock('expo-sqlite', () => require('./device').sqlite);
 jest.mock('expo-secure-store', () => require('./device').secureStore);
 jest.mock('expo-crypto', () => ({

@@ -34,6 +34,7 @@ function countedAs(record: DiaryRecord): [kind: Kind, key: string | number] {
     case 'symptom':
       return ['symptoms', record.id];
     case 'dose':
+    case 'missedDose':
       return ['doses', record.id];
     case 'measurement':
       return ['measurements', record.id];

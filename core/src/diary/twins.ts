@@ -29,6 +29,7 @@ export const isSameMedicine = (a: Medicine, b: Medicine): boolean =>
   plain(a.dose) === plain(b.dose) &&
   a.archived === b.archived &&
   !a.startDay === !b.startDay &&
+  a.everyDays === b.everyDays &&
   !hasEnded(a, b) &&
   !hasEnded(b, a);
 

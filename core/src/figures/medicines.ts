@@ -1,8 +1,10 @@
 import type { DayLog } from '../diary/days';
 import type { Medicine } from '../diary/records/medicine';
-import { dayCount, type DayRange } from '../time/day';
+import type { DiarySlice } from '../diary/slice';
+import { dueDays, missesOf, treatmentIdOf } from '../diary/treatments';
+import { dayCount, type Day, type DayRange } from '../time/day';
 
-/** One medicine at one dose, either as a daily course or logged one by one. */
+/** One medicine at one dose, either as a scheduled course or logged one by one. */
 export interface MedicineUse {
   medicine: Medicine;
   /** The same for all of a medicine's courses, whatever their doses. */
@@ -11,20 +13,27 @@ export interface MedicineUse {
   dose: string;
   /** Doses logged. */
   doses: number;
-  /** Days with such a dose or, for a daily medicine, the days of `course`. */
+  /** Days with such a dose or, for a scheduled medicine, the days of `course`. */
   days: number;
-  /** The part of the range in which it was taken daily. */
+  /** The part of the range in which it was taken on a schedule. */
   course: DayRange | null;
+  /** For a course that is not daily: the days of the range on which a dose was due. */
+  due: Day[];
+  missed: Day[];
 }
 
-function dailyUse(medicine: Medicine, range: DayRange) {
+function scheduledUse(medicine: Medicine, slice: DiarySlice) {
+  const { range } = slice;
   const { startDay, stopDay, dose } = medicine;
   if (!startDay) return [];
   const course = {
     from: startDay > range.from ? startDay : range.from,
     to: stopDay && stopDay < range.to ? stopDay : range.to,
   };
-  return course.from <= course.to ? [{ dose, doses: 0, days: dayCount(course), course }] : [];
+  if (course.from > course.to) return [];
+  const due = medicine.everyDays > 1 ? dueDays(medicine, course.from, course.to) : [];
+  const missed = [...new Set(missesOf(medicine, slice).map(({ day }) => day))];
+  return [{ dose, doses: 0, days: dayCount(course), course, due, missed }];
 }
 
 function loggedUses({ id }: Medicine, dosed: readonly DayLog[]) {
@@ -33,18 +42,18 @@ function loggedUses({ id }: Medicine, dosed: readonly DayLog[]) {
   );
   return [...new Set(taken.map(({ amount }) => amount))].map((dose) => {
     const days = taken.filter(({ amount }) => amount === dose).map(({ day }) => day);
-    return { dose, doses: days.length, days: new Set(days).size, course: null };
+    return { dose, doses: days.length, days: new Set(days).size, course: null, due: [], missed: [] };
   });
 }
 
 /** The medicines taken in a range, by name. */
-export function medicineUse(medicines: readonly Medicine[], logs: readonly DayLog[], range: DayRange): MedicineUse[] {
+export function medicineUse(slice: DiarySlice, logs: readonly DayLog[]): MedicineUse[] {
   const dosed = logs.filter(({ doses }) => doses.length);
-  return medicines
+  return slice.medicines
     .flatMap((medicine) =>
-      [...dailyUse(medicine, range), ...loggedUses(medicine, dosed)].map((use) => ({
+      [...scheduledUse(medicine, slice), ...loggedUses(medicine, dosed)].map((use) => ({
         medicine,
-        treatmentId: medicine.follows ?? medicine.id,
+        treatmentId: treatmentIdOf(medicine),
         ...use,
       })),
     )

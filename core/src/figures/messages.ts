@@ -84,3 +84,11 @@ export function usualText(perDay: number): string {
     ? plural(days, { one: '1 stool every day', other: '1 stool every # days' })
     : plural(perDay, { one: '# stool a day', other: '# stools a day' });
 }
+
+/** How often a scheduled dose is due, as it reads inside a sentence. */
+export function intervalText(everyDays: number): string {
+  const weeks = everyDays / 7;
+  return Number.isInteger(weeks)
+    ? plural(weeks, { one: 'every week', other: 'every # weeks' })
+    : plural(everyDays, { one: 'daily', other: 'every # days' });
+}

@@ -99,6 +99,6 @@ export function summarise(slice: DiarySlice, inDiary: FirstUses = {}, today?: Da
       byLevel: countEach([0, 1, 2, 3, 4], stress),
     },
     signs: signsOf(logs.filter(isLogged), firstUses, periodDays(slice.periods, range, today)),
-    medicines: medicineUse(slice.medicines, logs, range),
+    medicines: medicineUse(slice, logs),
   };
 }

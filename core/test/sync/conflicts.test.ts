@@ -167,7 +167,7 @@ describe('what is added on both devices is one', () => {
 
   test('and two changes of dose follow each other', async () => {
     const course = medicine('a', { startDay: DAY });
-    const lower = (dose, from) => (writer) => saveMedicine(writer, course, { ...course, dose }, from);
+    const lower = (dose, from) => (writer) => saveMedicine(writer, course, { ...course, dose }, from, from);
     const { medicines } = await apart([course], lower('30 mg', '2026-03-09'), lower('20 mg', '2026-03-16'));
     expect(medicines.map(({ dose, startDay, stopDay }) => `${dose} ${startDay} ${stopDay}`)).toEqual([
       '40 mg 2026-03-02 2026-03-08',

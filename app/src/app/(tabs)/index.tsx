@@ -2,6 +2,7 @@ import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
 import { HomeScreen } from '@/features/home/HomeScreen';
+import { DueToday } from '@/features/medicines/DueOnDay';
 import { ReviewCard } from '@/features/review/ReviewCard';
 import { AssumedCard } from '@/features/shortcuts/AssumedCard';
 import { BackupReminder } from '@/features/sync/BackupReminder';
@@ -19,6 +20,7 @@ export default function Home() {
       }
     >
       <FoodTestCard />
+      <DueToday />
       <AssumedCard />
       <EmptyDaysCard />
       <ReviewCard />

@@ -1,4 +1,5 @@
 import { regimenOf } from '@gut-diary/core/diary/edits/medicines';
+import { currentCourse, treatmentsOf } from '@gut-diary/core/diary/treatments';
 import { diagnosisName } from '@gut-diary/core/figures/messages';
 import { formatDate } from '@gut-diary/core/text/format';
 import { t } from '@lingui/core/macro';
@@ -20,7 +21,7 @@ const open = (path: string) => () => router.navigate(path);
 export function CareScreen({ children }: { children: ReactNode }) {
   const today = useToday();
   const { medicines, settings } = useProfile();
-  const taken = medicines.filter((medicine) => !medicine.archived && regimenOf(medicine, today) !== 'stopped');
+  const taken = treatmentsOf(medicines).filter((each) => regimenOf(currentCourse(each, today), today) !== 'stopped');
   const date = settings.lastReportDay && formatDate(settings.lastReportDay);
   return (
     <Screen tab title={t({ message: 'Care', comment: 'Medicines, tests and the doctor' })}>
@@ -35,7 +36,7 @@ export function CareScreen({ children }: { children: ReactNode }) {
         <Row
           featured
           icon={Pill}
-          title={t`Medicines`}
+          title={t`Medicines and diets`}
           detail={facts(...taken.map(({ name }) => name)) || t`What you take, every day or as needed`}
           onPress={open('/settings/medicines')}
         />

@@ -28,11 +28,16 @@ import { IntakeSheet, type IntakeRequest } from './IntakeSheet';
 import { Timeline } from './Timeline';
 import { checkInFacts, dayTitle } from './words';
 
-/** `urgent` goes above the entries. */
-export function DayScreen({ urgent }: { urgent: ReactNode }) {
+interface Props {
+  /** Above the entries. */
+  urgent: ReactNode;
+  below: (day: Day) => ReactNode;
+}
+
+export function DayScreen(props: Props) {
   const { data: day } = daySchema.safeParse(useLocalSearchParams().day);
   // No record can be older.
-  return day && day >= '1900-01-01' ? <DayPage day={day} urgent={urgent} /> : <Redirect href="/" />;
+  return day && day >= '1900-01-01' ? <DayPage {...props} day={day} /> : <Redirect href="/" />;
 }
 
 /** On any other day, what a wrong clock or a file has put there can still be corrected. */
@@ -48,7 +53,7 @@ function useFollowToday(day: Day, today: Day): void {
   }, [day, today, navigation]);
 }
 
-function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
+function DayPage({ day, urgent, below }: Props & { day: Day }) {
   const today = useToday();
   const { dayStartHour } = useProfile().settings;
   const [previous, next] = [addDays(day, -1), addDays(day, 1)];
@@ -83,6 +88,7 @@ function DayPage({ day, urgent }: { day: Day; urgent: ReactNode }) {
       <Loaded query={query}>
         {(slice) => <Entries slice={slice} showsBins={showsBins} onEditIntake={setEditing} />}
       </Loaded>
+      {below(day)}
       <Inline spread wrap>
         {day > FIRST_DAY && (
           <Button

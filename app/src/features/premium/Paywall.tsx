@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
 import Users from 'lucide-react-native/icons/users';
 import { showErrorToast } from '@/platform/toast';
 import { openSample } from '@/state/diary';
@@ -18,7 +19,13 @@ import { PremiumPicture } from './PremiumPicture';
 import { usePrice, usePurchase } from './usePurchase';
 import { alwaysFree, isApple, pendingWords } from './words';
 
-const ICONS = { insights: Lightbulb, foodTests: FlaskConical, report: FileText, groups: Users };
+const ICONS = {
+  insights: Lightbulb,
+  foodTests: FlaskConical,
+  treatments: TrendingDown,
+  report: FileText,
+  groups: Users,
+};
 const FEATURES = Object.keys(ICONS) as (keyof typeof ICONS)[];
 
 const featureWords = () => ({
@@ -31,6 +38,11 @@ const featureWords = () => ({
     lead: t`Food tests are part of Premium`,
     title: t`Food tests`,
     detail: t`Days with and without a food, compared`,
+  },
+  treatments: {
+    lead: t`“Did it help?” is part of Premium`,
+    title: t`Did it help?`,
+    detail: t`Before and after a medicine or a diet`,
   },
   report: {
     lead: t`Reports are part of Premium`,
@@ -46,7 +58,7 @@ const renewalTerms = () =>
     : t`Billed to your Google Play account. Renews monthly until you cancel in Google Play, at least 24 hours before the month ends.`;
 
 interface Props {
-  /** What the user was reaching for: "insights", "foodTests", "report" or "groups". */
+  /** What the user was reaching for: a key of `ICONS`. */
   feature?: string;
   tab?: boolean;
   /** Called once the sample diary is open, where that does not itself take the paywall away. */

@@ -2,11 +2,12 @@ import { symptomLabel } from '@gut-diary/core/diary/records/symptom';
 import { gradeOf } from '@gut-diary/core/diary/strength';
 import { PERIOD_COLOR, strengthColor } from '@gut-diary/core/diary/strengthColors';
 import type { Bin } from '@gut-diary/core/figures/bins';
+import type { MedicineUse } from '@gut-diary/core/figures/medicines';
 import { daysText } from '@gut-diary/core/figures/messages';
 import { hadBlood } from '@gut-diary/core/figures/signs';
 import { meanStrength } from '@gut-diary/core/figures/trends/symptoms';
 import type { Trend } from '@gut-diary/core/figures/trends/trend';
-import { dayCount, dayNumber, daysIn, type DayRange } from '@gut-diary/core/time/day';
+import { addDays, dayCount, dayNumber, daysIn, type Day, type DayRange } from '@gut-diary/core/time/day';
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -53,23 +54,39 @@ export function Lanes({ trend }: { trend: Trend }) {
           ))}
         </Lane>
       )}
-      {[...new Set(medicines.map(({ treatmentId }) => treatmentId))].map((id) => {
-        const uses = medicines.filter(({ treatmentId }) => treatmentId === id);
-        const courses = uses.flatMap(({ course }) => course ?? []);
-        const wasTaken = ({ doses }: Bin['logs'][number]) =>
-          doses.some(({ medicineId }) => uses.some(({ medicine }) => medicine.id === medicineId));
-        const days = new Set([...courses.flatMap(daysIn), ...logs.filter(wasTaken).map(({ day }) => day)]);
-        return (
-          <Lane key={id} name={uses[0]?.medicine.name ?? ''} days={days.size}>
-            <Marks bins={bins} markOf={(bin) => markIf(bin.logs.some(wasTaken), colors.accent)} />
-            {courses.map((course) => (
-              <Band key={course.from} range={range} part={course} color={colors.accent} />
-            ))}
-          </Lane>
-        );
-      })}
+      {[...new Set(medicines.map(({ treatmentId }) => treatmentId))].map((id) => (
+        <TreatmentLane key={id} trend={trend} uses={medicines.filter(({ treatmentId }) => treatmentId === id)} />
+      ))}
     </>
   );
+}
+
+/** A band for each daily course, and a mark for each other dose. */
+function TreatmentLane({ trend: { logs, summary }, uses }: { trend: Trend; uses: MedicineUse[] }) {
+  const { accent } = useColors();
+  const ids = uses.map(({ medicine }) => medicine.id);
+  const logged = logs.filter(({ doses }) => doses.some(({ medicineId }) => ids.includes(medicineId)));
+  const taken = uses.map(({ medicine, course, due, missed }) =>
+    (course && medicine.everyDays === 1 ? daysIn(course) : due).filter((day) => !missed.includes(day)),
+  );
+  taken.push(logged.map(({ day }) => day));
+  return (
+    <Lane name={uses[0]?.medicine.name ?? ''} days={new Set(taken.flat()).size}>
+      {taken.flatMap(runsIn).map((part, place) => (
+        <Band key={place} range={summary.range} part={part} color={accent} />
+      ))}
+    </Lane>
+  );
+}
+
+function runsIn(days: Day[]): DayRange[] {
+  const runs: DayRange[] = [];
+  for (const day of days) {
+    const last = runs.at(-1);
+    if (last && addDays(last.to, 1) === day) last.to = day;
+    else runs.push({ from: day, to: day });
+  }
+  return runs;
 }
 
 const within = (range: DayRange, { from, to }: DayRange): DayRange => ({
@@ -108,12 +125,12 @@ const Marks = ({ bins, markOf }: { bins: Bin[]; markOf: (bin: Bin) => { height: 
 function Band({ range, part, color }: { range: DayRange; part: DayRange; color: string }) {
   const percent = (days: number) => `${(100 * days) / dayCount(range)}%` as const;
   const place = { left: percent(dayNumber(part.from) - dayNumber(range.from)), width: percent(dayCount(part)) };
-  return <View style={[styles.band, place, { backgroundColor: color }]} />;
+  return <View style={[styles.band, place, { backgroundColor: color, borderColor: useColors().card }]} />;
 }
 
 const styles = StyleSheet.create({
   lane: { flexDirection: 'row', alignItems: 'flex-end', borderBottomWidth: 1 },
   slot: { flex: 1, alignItems: 'center' },
   mark: { width: '74%', maxWidth: 32, borderTopLeftRadius: 2, borderTopRightRadius: 2 },
-  band: { position: 'absolute', bottom: 0, height: HEIGHT.mark, borderRadius: 3 },
+  band: { position: 'absolute', bottom: 0, height: HEIGHT.mark, minWidth: 4, borderRadius: 3, borderRightWidth: 1 },
 });

@@ -1,23 +1,32 @@
 import { sumOf } from '@gut-diary/core/figures/finding';
 import type { MedicineUse } from '@gut-diary/core/figures/medicines';
+import { intervalText } from '@gut-diary/core/figures/messages';
+import { capitalised } from '@gut-diary/core/text/capitalised';
 import { plural, t } from '@lingui/core/macro';
 import { Section } from '@/ui/Card';
 import type { MonthPair } from './pair';
 import { statusCell, Table, type Cell } from './Table';
 
 /** A dose that is taken up again after a change shares its row. */
-const rowOf = ({ treatmentId, dose, course }: MedicineUse) => [treatmentId, dose, course !== null].join();
+const rowOf = ({ treatmentId, dose, course, medicine }: MedicineUse) =>
+  [treatmentId, dose, course && medicine.everyDays].join();
 
-function cellOf(uses: MedicineUse[], isDaily: boolean): Cell {
+function cellOf(uses: MedicineUse[], isScheduled: boolean): Cell {
   // A course has dates, while doses may have been taken before they were logged.
-  if (!uses.length) return statusCell(isDaily ? 'none' : 'notLogged');
+  if (!uses.length) return statusCell(isScheduled ? 'none' : 'notLogged');
   const [days, doses] = [sumOf(uses, (use) => use.days), sumOf(uses, (use) => use.doses)];
-  return isDaily
-    ? { figure: t`Daily`, detail: plural(days, { one: 'for # day', other: 'for # days' }) }
-    : {
-        figure: plural(doses, { one: '# dose', other: '# doses' }),
-        detail: plural(days, { one: 'on # day', other: 'on # days' }),
-      };
+  const [due, missed] = [sumOf(uses, (use) => use.due.length), sumOf(uses, (use) => use.missed.length)];
+  if (!isScheduled)
+    return {
+      figure: plural(doses, { one: '# dose', other: '# doses' }),
+      detail: plural(days, { one: 'on # day', other: 'on # days' }),
+    };
+  const everyDays = uses[0]?.medicine.everyDays ?? 1;
+  const length =
+    everyDays > 1
+      ? plural(due, { one: '# dose due', other: '# doses due' })
+      : plural(days, { one: 'for # day', other: 'for # days' });
+  return { figure: capitalised(intervalText(everyDays)), detail: missed ? t`${length}, ${missed} missed` : length };
 }
 
 export function Medicines({ pair }: { pair: MonthPair }) {
@@ -34,7 +43,7 @@ export function Medicines({ pair }: { pair: MonthPair }) {
       ),
     }));
   return rows.length ? (
-    <Section title={t`Medicines`}>
+    <Section title={t`Medicines and diets`}>
       <Table pair={pair} rows={rows} />
     </Section>
   ) : null;

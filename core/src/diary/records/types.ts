@@ -6,7 +6,7 @@ import { eventSchema } from './event';
 import { foodTestDaySchema, foodTestSchema } from './foodTest';
 import { correctionSchema, favouriteSchema, mealSchema } from './meal';
 import { measurementSchema } from './measurement';
-import { doseSchema, medicineSchema } from './medicine';
+import { doseSchema, medicineSchema, missedDoseSchema } from './medicine';
 import { settingSchema } from './settings';
 import { symptomSchema } from './symptom';
 
@@ -105,6 +105,12 @@ const TABLE = {
     csvKind: 'food_test_day',
     refersTo: ['testId'],
   }),
+  missedDose: type(missedDoseSchema, {
+    list: 'missedDoses',
+    place: 'day',
+    csvKind: 'missed_dose',
+    refersTo: ['medicineId'],
+  }),
   chip: type(chipSchema, {
     list: 'chips',
     place: 'profile',
@@ -114,7 +120,7 @@ const TABLE = {
   }),
   correction: type(correctionSchema, { list: 'corrections', place: 'profile', refersTo: ['foodId'] }),
   favourite: type(favouriteSchema, { list: 'favourites', place: 'profile' }),
-  medicine: type(medicineSchema, { list: 'medicines', place: 'profile' }),
+  medicine: type(medicineSchema, { list: 'medicines', place: 'profile', together: [['everyDays', 'dueFrom']] }),
   foodTest: type(foodTestSchema, {
     list: 'foodTests',
     place: 'profile',

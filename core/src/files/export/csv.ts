@@ -66,7 +66,7 @@ function rowOf(record: DiaryRecord, { consumptions, heldBy, nameOf }: Names): st
     cells.foods = names([record.chipId]);
     if (record.chipId && isBuiltIn(record.chipId) && cells.foods.toLowerCase() === record.chipId) delete more.chipId;
   } else if (record.type === 'meal') cells.foods = names(heldBy(record));
-  else if (record.type === 'dose') cells.name = names([record.medicineId]);
+  else if (record.type === 'dose' || record.type === 'missedDose') cells.name = names([record.medicineId]);
   else if (record.type === 'chip') cells.name = guardText(englishName(record));
 
   if (Object.keys(more).length) cells.more = JSON.stringify(more);

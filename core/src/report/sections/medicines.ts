@@ -1,16 +1,23 @@
 import { plural, t } from '@lingui/core/macro';
 import type { MedicineUse } from '../../figures/medicines';
-import { daysText } from '../../figures/messages';
+import { daysText, intervalText } from '../../figures/messages';
 import { formatDate } from '../../text/format';
 import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
 
-function sentenceOf({ medicine: { name, startDay, stopDay }, dose, course, doses, days: dayCount }: MedicineUse) {
+function sentenceOf({
+  medicine: { name, startDay, stopDay, everyDays },
+  dose,
+  course,
+  doses,
+  days: dayCount,
+}: MedicineUse) {
   const [medicine, days] = [`${name} ${dose}`.trim(), daysText(dayCount)];
   if (!startDay || !course)
     return plural(doses, { one: `${medicine}: # dose on ${days}.`, other: `${medicine}: # doses on ${days}.` });
   const [from, to] = [formatDate(startDay), stopDay && formatDate(stopDay)];
-  return to ? t`${medicine}: daily from ${from} to ${to}.` : t`${medicine}: daily since ${from}.`;
+  const interval = intervalText(everyDays);
+  return to ? t`${medicine}: ${interval} from ${from} to ${to}.` : t`${medicine}: ${interval} since ${from}.`;
 }
 
 export const medicinesParagraph = ({ summary: { medicines } }: Report): string =>

@@ -1,0 +1,1 @@
+export { EffectsScreen as default } from '@/features/medicines/EffectsScreen';
