@@ -120,6 +120,20 @@ test('a check-in that cannot be saved keeps its answers for another try', async 
   expect(stored).toMatchObject({ pain: 6, bloating: null, note: 'Cramps all evening' });
 });
 
+test('symptoms that cannot be saved keep their strengths, and are then stored once', async () => {
+  await launch({ path: '/day/2027-01-05' });
+  for (const label of ['Symptom', 'Bloating', 'Nausea', 'Severe']) await press(label);
+  device.failSql = /INSERT/;
+  await press('3 of 10');
+  await waitFor(() => expect(device.toasts.at(-1)).toMatch(/^Not saved/));
+  device.failSql = null;
+  await press('Save');
+  await waitFor(() => expect(device.toasts.at(-1)).toBe('Saved: bloating, nausea'));
+
+  const stored = await (await storedDiary()).read((reader) => reader.slice({ from: '2027-01-05', to: '2027-01-05' }));
+  expect(stored.symptoms.map(({ name, severity }) => `${name} ${severity}`).sort()).toEqual(['bloating 8', 'nausea 3']);
+});
+
 test('the check-in is for the day on screen, and keeps nothing of another', async () => {
   await launch({ path: '/day/2027-01-05', records: [checkIn('2027-01-05', { pain: 5, note: 'Cramps' })] });
   await press(/^Previous day/);

@@ -9,6 +9,8 @@ export async function firstDay({ page }, check) {
   await stop('Empty diary', heading(page, 'Tap Log'));
   await peek('January 2027', 'Month sheet', radio(page, 'January 2027'));
   await peek('Gas', 'Gas sheet', note(page));
+  await peek(/^Symptom$/, 'Symptom sheet', radio(page, 'Severe'));
+  await peek('Set up', 'First-run questions');
   await openTab(page, 'Statistics');
   await stop('Empty Statistics', button(page, 'See a sample diary'));
   await openTab(page, 'Insights');

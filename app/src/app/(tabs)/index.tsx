@@ -1,3 +1,4 @@
+import { FirstRunCard } from '@/features/aboutMe/FirstRunCard';
 import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
@@ -19,6 +20,7 @@ export default function Home() {
         </>
       }
     >
+      <FirstRunCard />
       <FoodTestCard />
       <DueToday />
       <AssumedCard />

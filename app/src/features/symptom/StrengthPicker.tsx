@@ -8,6 +8,7 @@ import { Chip } from '@/ui/Chip';
 import { Inline, Stack } from '@/ui/Stack';
 import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { radius, space, TOUCH, useScheme } from '@/ui/theme';
 
 const GAP = 6;
@@ -21,13 +22,13 @@ interface Props {
 
 /** A row for each word, with the numbers that it covers. */
 export function StrengthPicker({ label, value, onChange }: Props) {
-  const scheme = useScheme();
+  const [scheme, isLarge] = [useScheme(), useLargeText()];
   return (
     <Stack role="radiogroup" aria-label={label} style={styles.gap}>
       {GRADES.map((grade) => {
         const { fill, text } = strengthColor(grade, scheme);
         return (
-          <Inline key={grade} style={styles.gap}>
+          <Inline key={grade} wrap style={styles.gap}>
             <Tap
               role="radio"
               label={gradeName(grade)}
@@ -43,7 +44,7 @@ export function StrengthPicker({ label, value, onChange }: Props) {
                 {gradeName(grade)}
               </Text>
             </Tap>
-            <Inline style={[styles.gap, styles.numbers]}>
+            <Inline style={[styles.gap, isLarge ? styles.wide : styles.numbers]}>
               {STRENGTHS[grade].map((strength) => (
                 <Chip
                   key={strength}
@@ -66,7 +67,8 @@ export function StrengthPicker({ label, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   gap: { gap: GAP, alignItems: 'stretch' },
-  word: { flex: 1, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.m },
+  word: { flexGrow: 1, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center', borderRadius: radius.m },
   numbers: { width: 4 * TOUCH + 3 * GAP },
+  wide: { width: '100%' },
   number: { flex: 1, paddingHorizontal: space.xs },
 });

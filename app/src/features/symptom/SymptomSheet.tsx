@@ -14,6 +14,7 @@ import { Notice } from '@/ui/Notice';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Inline, Stack } from '@/ui/Stack';
 import { ErrorText, Text } from '@/ui/Text';
+import { useLargeText } from '@/ui/textScale';
 import { WhenPicker } from '@/ui/WhenPicker';
 import { Details } from './Details';
 import { StrengthPicker } from './StrengthPicker';
@@ -41,8 +42,9 @@ function Form({ request, onClose, own }: Props & { own: string[] }) {
   const remove = useRemove();
   const sheet = useRef<SheetHandle>(null);
   const { answers, asked, draft } = form;
-  // With the details or a keyboard open there is no room to pin it.
-  const isPinned = useWindowDimensions().height >= ROOMY_HEIGHT && !answers.isUnfolded && answers.typed === null;
+  const [{ height }, isLarge] = [useWindowDimensions(), useLargeText()];
+  // With large text, the details or a keyboard there is no room to pin it.
+  const isPinned = height >= ROOMY_HEIGHT && !isLarge && !answers.isUnfolded && answers.typed === null;
   const closeAfter = async (done: Promise<boolean>) => (await done) && sheet.current?.close();
 
   function deleteEntry(id: string) {
