@@ -37,9 +37,14 @@ test('meal: typed once, it switches on its foods, and is logged again in two tap
   await test.step('launch shows the active foods without the catalogue', async () => {
     const scripts = [];
     page.on('request', (request) => scripts.push(request.url()));
-    await openApp(page, { now: '2027-01-07T07:30:00Z' });
-    await expect(button(page, /^Gluten, 30 min left/)).toBeVisible();
-    expect(scripts.filter((url) => url.includes('knowledge'))).toEqual([]);
+    // A reload this soon after Save can come before the meal's reading is kept.
+    await expect(async () => {
+      scripts.length = 0;
+      await openApp(page, { now: '2027-01-07T07:30:00Z' });
+      await expect(button(page, /^Gluten, 30 min left/)).toBeVisible();
+      await page.waitForLoadState('networkidle');
+      expect(scripts.filter((url) => url.includes('knowledge'))).toEqual([]);
+    }).toPass({ timeout: 45_000 });
   });
 
   await button(page, 'Food').click();

@@ -98,6 +98,21 @@ test('of sixty foods only those in view are drawn, and the last can be scrolled 
   await waitFor(async () => expect((await stored()).consumptions).toMatchObject([{ chipId: 'food-51' }]));
 });
 
+test('a typed meal is stored in its words, with its correction, and switches on what it still holds', async () => {
+  await launch();
+  await press('Food');
+  fireEvent.changeText(await screen.findByLabelText('What did you have?'), 'Large latte ☕ ');
+  await press('Milk', 'checkbox');
+  await screen.findByText('Counts as coffee.');
+  await press('Save');
+  await screen.findByRole('button', { name: /^Coffee, 6 h left/ });
+  expect(await stored()).toMatchObject({
+    meals: [{ words: 'Large latte ☕' }],
+    corrections: [{ dish: 'latte', foodId: 'milk', holds: false }],
+  });
+  expect(screen.queryByRole('button', { name: /^Lactose,.* left/ })).toBeNull();
+});
+
 test('a bad day lists every one of its thirty entries', async () => {
   const records = Array.from({ length: 30 }, (_, index) => stool(`2027-01-05T09:${10 + index}`, 7));
   await launch({ path: '/day/2027-01-05', records });

@@ -9,11 +9,10 @@ import {
 } from '@gut-diary/core/diary/recentReadings';
 import type { DiarySlice } from '@gut-diary/core/diary/slice';
 import type * as Catalogue from '@gut-diary/core/food/knowledge';
-import type { DayRange } from '@gut-diary/core/time/day';
 import { useEffect, useMemo } from 'react';
 import { create } from 'zustand';
 import { useDiary, useOwnDiary } from './diary';
-import { useLocal, useSlice, type Query } from './query';
+import { useLocal } from './query';
 
 export type Knowledge = typeof Catalogue;
 
@@ -61,11 +60,6 @@ export function useWithMeals(slice: DiarySlice | undefined): DiarySlice | undefi
   // A failure is tried again with the next slice.
   useEffect(() => void (isUnread && loadKnowledge().catch(() => undefined)), [isUnread, slice]);
   return whole;
-}
-
-export function useSliceWithMeals(range: DayRange): Query<DiarySlice> {
-  const query = useSlice(range);
-  return { ...query, data: useWithMeals(query.data) };
 }
 
 /** Once the catalogue is loaded, keeps what recent meals hold ready for the next launch. */

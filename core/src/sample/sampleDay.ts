@@ -1,25 +1,11 @@
 import { checkInId } from '../diary/records/checkIn';
-import { BUILT_IN_CHIPS, type BuiltInChipId } from '../diary/records/chip';
+import { BUILT_IN_CHIPS } from '../diary/records/chip';
 import { consume } from '../diary/records/consumption';
 import type { Draft } from '../diary/records/types';
-import type { Random } from '../random';
+import { seededRandom, type Random } from '../random';
 import type { Day } from '../time/day';
 import { HOUR_MS, localMoment, MINUTE_MS, momentAtClock } from '../time/moment';
-
-const HABITS: { hour: number; chance: number; foods: BuiltInChipId[] }[] = [
-  { hour: 7.4, chance: 0.6, foods: ['coffee'] },
-  { hour: 7.8, chance: 0.16, foods: ['gluten', 'lactose'] },
-  { hour: 12.6, chance: 0.35, foods: ['gluten'] },
-  { hour: 12.8, chance: 0.2, foods: ['fodmaps'] },
-  { hour: 13.5, chance: 0.16, foods: ['coffee', 'lactose'] },
-  { hour: 15.5, chance: 0.3, foods: ['sugar'] },
-  { hour: 16, chance: 0.14, foods: ['lactose'] },
-  { hour: 19, chance: 0.2, foods: ['spicy', 'fodmaps'] },
-  { hour: 19.2, chance: 0.18, foods: ['fried'] },
-  { hour: 20.5, chance: 0.16, foods: ['alcohol'] },
-];
-
-const TEST_PORTIONS: typeof HABITS = [8, 13].map((hour) => ({ hour, chance: 1, foods: ['lactose'] }));
+import { HABITS, PLAIN_MEALS, TEST_PORTIONS } from './habits';
 
 const NOTES = ['Had to leave a meeting', 'Cramps eased afterwards', 'Came on quickly', 'Bloated for an hour before'];
 
@@ -43,9 +29,14 @@ export function sampleDay(day: Day, random: Random, milk: boolean | null = null)
       ...meal,
       hour: meal.hour + 0.3 * random.normal(),
     }));
-  for (const { hour, foods } of meals) {
-    for (const chip of BUILT_IN_CHIPS)
-      if (foods.some((food) => food === chip.id)) drafts.push(consume(id(), chip, at(hour)));
+  // A stream of its own, so that the choice of words changes nothing else, and one that does not depend on the date.
+  const wording = seededRandom(Math.round(1e6 * meals.reduce((sum, { hour }) => sum + hour, stress)));
+  const plain = PLAIN_MEALS.filter(({ hour }) => !meals.some((meal) => meal.isMain && Math.abs(meal.hour - hour) < 2));
+  for (const { hour, foods, words } of [...meals, ...plain]) {
+    if (words.length) drafts.push({ type: 'meal', id: id(), words: wording.pick(words), ...at(hour) });
+    else
+      for (const chip of BUILT_IN_CHIPS)
+        if (foods.some((food) => food === chip.id)) drafts.push(consume(id(), chip, at(hour)));
   }
 
   const milkHours = meals.filter(({ foods }) => foods.includes('lactose')).map(({ hour }) => hour);

@@ -3,6 +3,7 @@ import type { Draft } from '../diary/records/types';
 import type { Random } from '../random';
 import type { Day } from '../time/day';
 import { localMoment, MINUTE_MS, momentAtClock } from '../time/moment';
+import { foodsIn } from './habits';
 
 const CYCLE_DAYS = 29;
 const PERIOD_EDGES: Partial<Record<number, 'start' | 'end'>> = { 0: 'start', 4: 'end' };
@@ -19,7 +20,7 @@ export function withSymptoms(drafts: Draft[], day: Day, index: number, random: R
     symptoms.push({ type: 'symptom', id, ...moment, name, severity, site: name === 'pain' ? 'lower' : null });
   }
   for (const draft of drafts) {
-    if (draft.type !== 'consumption' || draft.chipId !== 'lactose') continue;
+    if (!('at' in draft) || !foodsIn(draft).includes('lactose')) continue;
     feel(0.6, 'bloating', draft.at, 5);
     feel(0.25, 'pain', draft.at, 3);
   }

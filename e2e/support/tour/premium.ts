@@ -13,7 +13,7 @@ export async function sampleDiary({ page }, check) {
   await openApp(page, { now: '2027-01-20T23:00Z' });
   await openSample(page);
   await stop('Full diary', button(page, /^Daily insight/));
-  await peek('Food', 'Food sheet with repeats', page.getByRole('group', { name: 'Recent combinations' }));
+  await peek('Food', 'Food sheet with repeats', page.getByRole('group', { name: 'Your meals' }));
   await button(page, /^\d+ January, type \d, [2-9]/)
     .first()
     .click();

@@ -1,7 +1,6 @@
 import { chipsHeld } from '@gut-diary/core/diary/mealIntakes';
-import { chipName, type Chip as FoodChip } from '@gut-diary/core/diary/records/chip';
 import { isFodmapGroup } from '@gut-diary/core/food/components';
-import { ownWord, type MealContents } from '@gut-diary/core/food/meal';
+import { ownWord } from '@gut-diary/core/food/meal';
 import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -15,12 +14,13 @@ import { AddIngredient } from './AddIngredient';
 import { Ingredient } from './Ingredient';
 import type { MealForm } from './useMealForm';
 import type { Reading } from './useReading';
-import { groupName, listed } from './words';
+import { listed } from './words';
 
-function heldName(chip: FoodChip, { components }: MealContents): string {
-  if (chip.id !== 'fodmaps') return chipName(chip);
-  const groups = components.flatMap(({ id, level }) => (isFodmapGroup(id) && level === 'enough' ? groupName(id) : []));
-  return `${chipName(chip)} (${listed(groups)})`;
+/** FODMAPs is followed by those of its groups that the meal holds. */
+function heldName(chipId: string, { contents, nameOf }: Reading): string {
+  if (chipId !== 'fodmaps') return nameOf(chipId);
+  const groups = contents.components.filter(({ id, level }) => isFodmapGroup(id) && level === 'enough');
+  return `${nameOf(chipId)} (${listed(groups.map(({ id }) => nameOf(id)))})`;
 }
 
 /** What the words were taken to hold, to be corrected with a tap. */
@@ -32,7 +32,7 @@ export function Understood({ form, reading }: { form: MealForm; reading: Reading
   if (!contents.items.length)
     return <Text variant="small" color="muted">{t`No food was recognised. The meal is saved as you typed it.`}</Text>;
 
-  const foods = listed(chipsHeld(contents, chips).map((chip) => heldName(chip, contents)));
+  const foods = listed(chipsHeld(contents, chips).map(({ id }) => heldName(id, reading)));
   const counts = foods ? t`Counts as ${foods}.` : undefined;
   return (
     <>

@@ -1,5 +1,6 @@
 import { correctionFrom } from '@gut-diary/core/diary/edits/meals';
-import { mealsReader, ownFoodsIn } from '@gut-diary/core/diary/mealContents';
+import { mealsReader } from '@gut-diary/core/diary/mealContents';
+import { namesIn } from '@gut-diary/core/evidence/foods/names';
 import { understood } from '@gut-diary/core/food/understood';
 import { currentVoice } from '@gut-diary/core/text/i18n';
 import { useMemo } from 'react';
@@ -25,14 +26,12 @@ export function useReading({ words, isOneFood, asOf, fixes, isTooLong }: MealFor
 
   const meal = { words, isOneFood, at: asOf };
   const contents = readers.corrected(meal);
-  const { language } = currentVoice();
-  const ownFoods = ownFoodsIn(profile.chips.filter(({ mergedInto }) => !mergedInto));
   return {
     contents,
     ingredients: understood(contents, readers.plain(meal)),
     /** Those of dishes that the words still name. */
     fixes: fixes.filter(({ dish }) => contents.items.some((item) => item.dish === dish || item.foods.includes(dish))),
-    nameOf: (id: string) => ownFoods.find((food) => food.id === id)?.name ?? knowledge.foodName(id, language) ?? id,
-    search: (query: string) => knowledge.searchFoods(query, language),
+    nameOf: namesIn(profile.chips, knowledge),
+    search: (query: string) => knowledge.searchFoods(query, currentVoice().language),
   };
 }

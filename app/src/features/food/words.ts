@@ -1,4 +1,3 @@
-import type { FodmapGroup } from '@gut-diary/core/food/components';
 import { t } from '@lingui/core/macro';
 
 const SHORT_LETTERS = 40;
@@ -15,6 +14,3 @@ export function removedText(labels: readonly string[]): string {
   const foods = listed(labels);
   return t`Removed: ${foods}`;
 }
-
-export const groupName = (group: FodmapGroup): string =>
-  ({ fructans: t`fructans`, gos: t`GOS`, fructose: t`fructose`, sorbitol: t`sorbitol`, mannitol: t`mannitol` })[group];

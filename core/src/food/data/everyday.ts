@@ -9,4 +9,5 @@ ham fish tomato onion garlic broccoli carrot avocado mushroom beans peas spinach
 nuts peanut butter jam honey cake ice-cream scrambled-eggs omelette bolognese lasagne stir-fry noodles wrap bagel roll
 croissant granola muesli oats oat-milk smoothie orange-juice cola hummus crackers steak tacos burrito sushi pancakes
 mashed-potato vegetables fruit protein-shake protein-bar lentils tofu prawns cucumber pepper lettuce sweet-potato
+tikka-masala
 `;

@@ -428,7 +428,7 @@ frittata | frittata, crustless quiche, egg casserole, breakfast casserole, egg b
 eggs-benedict | eggs Benedict, eggs royale, eggs Florentine; benedict, eggs benny
 shakshuka | shakshuka, menemen
 huevos-rancheros | huevos rancheros
-huevos-rotos | egg and chips
+huevos-rotos | huevos rotos
 devilled-eggs | devilled eggs, deviled eggs, egg mayo, egg mayonnaise, egg salad
 scotch-egg | Scotch egg
 full-breakfast | full English, fry-up, English breakfast, cooked breakfast, full Irish, full Scottish, Ulster fry, all day breakfast

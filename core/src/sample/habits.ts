@@ -1,0 +1,58 @@
+import type { BuiltInChipId } from '../diary/records/chip';
+import type { Draft } from '../diary/records/types';
+
+interface Habit {
+  hour: number;
+  chance: number;
+  foods: BuiltInChipId[];
+  /** Meals that hold just those foods. With none, the foods are tapped. */
+  words: string[];
+  /** It takes the place of a plain meal. */
+  isMain?: boolean;
+}
+
+export const HABITS: Habit[] = [
+  { hour: 7.4, chance: 0.6, foods: ['coffee'], words: [] },
+  {
+    hour: 7.8,
+    chance: 0.16,
+    foods: ['gluten', 'lactose'],
+    words: ['Weetabix with milk', 'Toast and a yoghurt'],
+    isMain: true,
+  },
+  {
+    hour: 12.6,
+    chance: 0.35,
+    foods: ['gluten'],
+    words: ['Ham sandwich', 'Chicken wrap', 'Tuna sandwich and an orange'],
+    isMain: true,
+  },
+  { hour: 12.8, chance: 0.2, foods: ['fodmaps'], words: ['Lentil soup', 'Hummus and carrots'], isMain: true },
+  { hour: 13.5, chance: 0.16, foods: ['coffee', 'lactose'], words: ['Latte', 'Flat white'] },
+  { hour: 15.5, chance: 0.3, foods: ['sugar'], words: ['Dark chocolate', 'Cola'] },
+  { hour: 16, chance: 0.14, foods: ['lactose'], words: ['Yoghurt with strawberries', 'Cottage cheese on rice cakes'] },
+  {
+    hour: 19,
+    chance: 0.2,
+    foods: ['spicy', 'fodmaps'],
+    words: ['Chicken curry and rice', 'Chilli con carne'],
+    isMain: true,
+  },
+  { hour: 19.2, chance: 0.18, foods: ['fried'], words: ['Steak and fries'], isMain: true },
+  { hour: 20.5, chance: 0.16, foods: ['alcohol'], words: ['Glass of red wine'] },
+];
+
+/** They switch nothing on. */
+export const PLAIN_MEALS: Omit<Habit, 'chance'>[] = [
+  { hour: 7.75, foods: [], words: ['Porridge made with water, and a banana', 'Boiled eggs'] },
+  { hour: 12.75, foods: [], words: ['Baked potato with tuna', 'Sushi'] },
+  { hour: 19, foods: [], words: ['Salmon, potatoes and green beans', 'Chicken and rice', 'Omelette with spinach'] },
+];
+
+export const TEST_PORTIONS = [8, 13].map((hour): Habit => ({ hour, chance: 1, foods: ['lactose'], words: [] }));
+
+/** The chips that a record of the sample switches on, without the catalogue. */
+export function foodsIn(draft: Draft): string[] {
+  if (draft.type === 'meal') return HABITS.find(({ words }) => words.includes(draft.words))?.foods ?? [];
+  return draft.type === 'consumption' && draft.chipId ? [draft.chipId] : [];
+}
