@@ -83,7 +83,7 @@ test('first week: two questions put what troubles someone first, and never stand
   for (const name of ['Loose stools', 'IBS']) await expect(checkbox(page, name)).toBeChecked();
 });
 
-test('first week: the questions stay skipped', async ({ page }) => {
+test('first week: the questions stay skipped, and the food sheet says what FODMAPs are', async ({ page }) => {
   await openApp(page, { now: NOW });
   const skip = button(page, 'Skip the questions');
   await skip.click();
@@ -91,4 +91,6 @@ test('first week: the questions stay skipped', async ({ page }) => {
   await page.reload();
   await tap(page, button(page, 'Gas'), button(page, 'Save'));
   await expect(skip).toBeHidden();
+  await button(page, 'Food').click();
+  await expect(sheet(page).getByText(/^FODMAPs are sugars/)).toBeVisible();
 });

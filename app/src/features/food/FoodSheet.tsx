@@ -4,11 +4,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
 import { useProfile } from '@/state/diary';
 import type { Opened } from '@/state/sheets';
+import { fodmapsText } from '@/text/entry';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Sheet, type SheetHandle } from '@/ui/Sheet';
-import { Inline } from '@/ui/Stack';
+import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLargeText } from '@/ui/textScale';
 import { space } from '@/ui/theme';
@@ -85,7 +86,16 @@ export function FoodSheet({ request, onClose }: Props) {
           />
         ),
         itemMargin: TILE_MARGIN,
-        after: !isTyping && <Medicines sitting={sitting} />,
+        after: !isTyping && (
+          <Stack>
+            {offered.some(({ id }) => id === 'fodmaps') && (
+              <Text variant="caption" color="muted">
+                {fodmapsText()}
+              </Text>
+            )}
+            <Medicines sitting={sitting} />
+          </Stack>
+        ),
       }}
     >
       <WhenPicker {...sitting.picker} />
