@@ -2,7 +2,8 @@ import { countUpTo } from '../../diary/foods';
 import type { DiarySlice } from '../../diary/slice';
 import { dayNumber, dayNumberOf } from '../../time/day';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../time/moment';
-import type { Food, Serving } from '../foods/pantry';
+import type { Food } from '../foods/food';
+import type { Serving } from '../foods/pantry';
 import { chipIdOf, instructionOn, portionHours } from './plan';
 
 /**

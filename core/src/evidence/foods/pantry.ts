@@ -1,25 +1,15 @@
 // All that a diary says was eaten, from chips and from typed meals, as servings of suspects.
 import { mealsReader, ownFoodsIn, type ReadMeal } from '../../diary/mealContents';
-import { DEFAULT_DIGESTION_HOURS, hoursAt } from '../../diary/records/chip';
+import { hoursAt } from '../../diary/records/chip';
 import type { Consumption } from '../../diary/records/consumption';
 import type { Meal } from '../../diary/records/meal';
 import type { DiarySlice } from '../../diary/slice';
-import { chipOf, COMPONENTS, isFodmapGroup, type Component } from '../../food/components';
 import { LIKELY, type MealContents } from '../../food/meal';
 import { partsOf, type Job } from '../../job';
 import { currentVoice } from '../../text/i18n';
 import type { Catalogue } from './catalogue';
+import { chipFood, typedFood, type Food } from './food';
 import { holdingsOf, PORTIONS, type Holding } from './holdings';
-
-/** Anything that can be rated. */
-export interface Food {
-  id: string;
-  /** A chip can be tapped. The FODMAP groups and the ingredients are known only from typed meals. */
-  kind: 'chip' | 'group' | 'ingredient';
-  digestionHours: number;
-  /** The components that it brings. A component has itself. */
-  parts: Component[];
-}
 
 /** Its `chipId` is any food's id. One that was tapped has nothing more, and is one portion. */
 export interface Serving extends Consumption {
@@ -42,12 +32,8 @@ export interface Pantry {
 /** From this many ingredients it is a full meal, and not a snack or a drink. */
 const FULL_PLATE = 4;
 
-const asParts = (id: string) => COMPONENTS.filter((component) => component === id);
-
 export function* pantryOf(slice: DiarySlice, catalogue: Catalogue | undefined): Job<Pantry> {
-  const foods = new Map<string, Food>(
-    slice.chips.map(({ id, digestionHours }) => [id, { id, kind: 'chip', digestionHours, parts: asParts(id) }]),
-  );
+  const foods = new Map(slice.chips.map((chip) => [chip.id, chipFood(chip)]));
   const tapped = slice.consumptions.filter(({ inMeal }: Consumption) => !inMeal);
   if (!slice.meals.length) return { foods: [...foods.values()], servings: tapped, plates: [] };
   if (!catalogue) throw new Error('Meals cannot be read without the catalogue');
@@ -57,18 +43,13 @@ export function* pantryOf(slice: DiarySlice, catalogue: Catalogue | undefined): 
   const asChip = chipsByIngredient(slice, read, catalogue);
   for (const [ingredient, id] of asChip) (foods.get(id) as Food).parts = catalogue.componentsOf(ingredient);
 
-  const foodOf = (id: string): Food => {
-    const parts = isFodmapGroup(id) ? [id] : catalogue.componentsOf(id);
-    const hours = parts.map((part) => chips.get(chipOf(part))?.digestionHours ?? 0);
-    const digestionHours = parts.length ? Math.max(...hours) : DEFAULT_DIGESTION_HOURS;
-    return { id, kind: isFodmapGroup(id) ? 'group' : 'ingredient', digestionHours, parts };
-  };
+  const add = (id: string) => foods.has(id) || foods.set(id, typedFood(id, slice.chips, catalogue));
   const known = new Map<MealContents, Holding[]>();
   function holdingsIn(contents: MealContents): Holding[] {
     const holdings = holdingsOf(contents, catalogue as Catalogue)
       .filter(({ foodId }) => !asChip.has(foodId))
       .map((holding) => ({ ...holding, from: holding.from.map((id) => asChip.get(id) ?? id) }));
-    for (const { foodId } of holdings) if (!foods.has(foodId)) foods.set(foodId, foodOf(foodId));
+    for (const { foodId } of holdings) add(foodId);
     known.set(contents, holdings);
     return holdings;
   }
@@ -77,7 +58,7 @@ export function* pantryOf(slice: DiarySlice, catalogue: Catalogue | undefined): 
   const servings: Serving[] = tapped.flatMap((serving) => {
     const food = foods.get(serving.chipId ?? '');
     const parts = food?.parts.filter((part) => part !== food.id) ?? [];
-    for (const part of parts) if (!foods.has(part)) foods.set(part, foodOf(part));
+    parts.forEach(add);
     return [serving, ...parts.map((chipId) => ({ ...serving, chipId, from: [food?.id ?? ''] }))];
   });
   const plates: Serving[] = [];

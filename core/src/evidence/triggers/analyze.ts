@@ -4,7 +4,7 @@ import { stage, type Job } from '../../job';
 import { heldOut } from '../counts/heldOut';
 import { linkOf, type Link } from '../counts/link';
 import type { Catalogue } from '../foods/catalogue';
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import { hasEnded, latestTests } from '../foodTests/plan';
 import { judge } from '../foodTests/verdict';
 import { baselinesOf, type Baseline } from '../model/baseline';

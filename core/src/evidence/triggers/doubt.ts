@@ -1,6 +1,6 @@
 import { countUpTo } from '../../diary/foods';
 import { HOUR_MS, hourOfDay } from '../../time/moment';
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import { zeros } from '../stats/vectors';
 import { whenOf } from '../study';
 import type { FoodStudy } from './entries';

@@ -1,6 +1,6 @@
 // A component and its ingredients rise and fall together, so the model splits one trigger's blame among them.
 import { isFodmapGroup } from '../../food/components';
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import type { Finding } from '../model/blame';
 import { sumOf } from '../stats/vectors';
 import type { FoodStudy } from './entries';

@@ -1,7 +1,7 @@
 import type { Comparison } from '../counts/compare';
 import type { Link } from '../counts/link';
 import type { Window } from '../counts/observations';
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import type { Verdict } from '../foodTests/verdict';
 import type { Finding } from '../model/blame';
 import { newcombe, shareOf } from '../stats/proportions';

@@ -1,6 +1,6 @@
 import type { Sides } from '../counts/link';
 import type { When } from '../counts/observations';
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import type { Suspect } from '../model/claim';
 import { hasClockTimes, whenOf } from '../study';
 import { usualHoursOf } from '../usualHours';

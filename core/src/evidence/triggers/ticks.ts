@@ -1,4 +1,4 @@
-import type { Food } from '../foods/pantry';
+import type { Food } from '../foods/food';
 import { addAt, zeros, type Vector } from '../stats/vectors';
 import type { Intake } from '../model/delays';
 import { hoursAt } from '../study';
