@@ -58,7 +58,7 @@ test('a simulated trigger leads the list, its evidence can be read, and days can
   const adjust = (person) => ({ ...person, triggers: [trigger], stoolsADay: 2.6, usualBristol: 3.7, skipsDay: 0 });
   await openInsights(page, toCsv(simulate({ seed: 1, days: 90, triggerCount: 1, adjust }).rows));
   await button(page, 'Start 7-day trial').click();
-  await expect(page.getByRole('heading', { name: 'Gluten stands out.' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'What stands out: gluten.' })).toBeVisible();
   const gluten = button(page, /^Gluten, Likely\. Likely linked to looser stools/);
   await expect(gluten).toContainText('coeliac test');
 

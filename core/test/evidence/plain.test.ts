@@ -29,6 +29,19 @@ describe.each(Object.keys(CHANGES).map((change, index) => [change, index]))('%s 
   });
 });
 
+test.each([
+  ['lactose', 'felt:bloating', 3],
+  ['coffee', 'worse:pain', 26],
+  ['onion', 'looser', 13],
+  ['fried', 'nausea', 44],
+])('typed as meals, %s is found by %s', (name, change, lag) => {
+  const situation = { food: name, change, lag, eatenAt: [13], isTyped: true };
+  const [first, second] = listOf(plainDiary(1, situation));
+  expect([first.food, ...first.sources]).toContain(name);
+  expect([first.evidence, tellsOf(first.link, situation)]).toEqual(['likely', true]);
+  expect(second.evidence).not.toBe('likely');
+});
+
 test.each(TIMINGS)('with nothing after $food, no food is likely', (timing) => {
   const triggers = listOf(plainDiary(1, timing));
   expect(triggers.map(({ evidence }) => evidence)).not.toContain('likely');

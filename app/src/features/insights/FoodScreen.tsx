@@ -3,6 +3,7 @@ import type { NameOf } from '@gut-diary/core/evidence/foods/names';
 import type { Occasion } from '@gut-diary/core/evidence/triggers/detail';
 import {
   coeliacTestAdvice,
+  contraryCountsSentence,
   disclaimer,
   doubtSentence,
   findingSentence,
@@ -43,7 +44,7 @@ import { Occasions } from './Occasions';
 import { Rating } from './Rating';
 import { useAnalysis } from './useAnalysis';
 import { useFoodDetail } from './useFoodDetail';
-import { sampleSizes } from './words';
+import { sampleSizes, sentences } from './words';
 
 const isCoeliacs = (food: RatedFood | UnratedFood) => 'reason' in food && food.reason === 'coeliac';
 
@@ -125,6 +126,10 @@ function Food({ analysis, food, nameOf }: { analysis: Analysis; food: RatedFood 
 
 function Finding({ food, nameOf }: { food: RatedFood; nameOf: NameOf }) {
   const sources = sourcesSentence(food, nameOf);
+  const doubts = sentences(
+    standsOut(food) && contraryCountsSentence(food),
+    food.doubt && doubtSentence(food.doubt, nameOf),
+  );
   return (
     <Card>
       <Inline>
@@ -133,7 +138,7 @@ function Finding({ food, nameOf }: { food: RatedFood; nameOf: NameOf }) {
       <Heading>{findingSentence(food)}</Heading>
       {sources ? <Text>{sources}</Text> : null}
       {food.link && <Comparison {...barsOf(food.link)} />}
-      {food.doubt && <Text variant="label">{doubtSentence(food.doubt, nameOf)}</Text>}
+      {doubts ? <Text variant="label">{doubts}</Text> : null}
     </Card>
   );
 }

@@ -88,13 +88,12 @@ export function Results({ stored: { analysis, computedAt }, nameOf }: { stored: 
 function headlineOf({ triggers }: Analysis, nameOf: NameOf): [headline: string, note?: string] {
   const among = (test: (food: RatedFood) => boolean) => {
     const names = triggers.filter(test).map(({ foodId }) => nameOf(foodId));
-    return { count: names.length, foods: capitalised(listText(names)) };
+    return { count: names.length, foods: listText(names) };
   };
   const likely = among(({ evidence }) => evidence === 'likely');
   const { count, foods } = likely.count ? likely : among(standsOut);
-  if (likely.count) return [plural(count, { one: `${foods} stands out.`, other: `${foods} stand out.` })];
-  if (count)
-    return [plural(count, { one: `${foods} may be worth watching.`, other: `${foods} may be worth watching.` })];
+  if (likely.count) return [t`What stands out: ${foods}.`];
+  if (count) return [t`Worth watching: ${foods}.`];
   if (!triggers.length) return nothingRated();
   // Something had every day may well be the cause, and saying that food is often innocent would hide it.
   const daily = among(
@@ -103,7 +102,9 @@ function headlineOf({ triggers }: Analysis, nameOf: NameOf): [headline: string, 
   );
   return [
     t`No food stands out.`,
-    daily.count ? dailyNote(daily) : t`That is a normal answer: symptoms often have causes other than food.`,
+    daily.count
+      ? capitalised(dailyNote(daily))
+      : t`That is a normal answer: symptoms often have causes other than food.`,
   ];
 }
 

@@ -1,6 +1,7 @@
 import type { NameOf } from '@gut-diary/core/evidence/foods/names';
 import {
   coeliacTestAdvice,
+  contraryCountsSentence,
   doubtSentence,
   evidenceWord,
   findingSentence,
@@ -35,12 +36,13 @@ export function SuspectCard({ food, nameOf, testNote }: Props) {
   const name = capitalised(nameOf(food.foodId));
   const [sources, finding] = [sourcesSentence(food, nameOf), findingSentence(food)];
   const bars = food.link && barsOf(food.link);
+  const caveat = contraryCountsSentence(food);
   const next = sentences(
     food.doubt && doubtSentence(food.doubt, nameOf),
     testNote ?? nextStepSentence(food, nameOf),
     food.parts.includes('gluten') && coeliacTestAdvice(),
   );
-  const spoken = sentences(sources, finding, bars && spokenBars(bars), next, scoreText(food));
+  const spoken = sentences(sources, finding, bars && spokenBars(bars), caveat, next, scoreText(food));
   return (
     <Tap label={`${name}, ${evidenceWord(food.evidence)}. ${spoken}`} onPress={() => openFood(food.foodId)}>
       <Card>
@@ -58,6 +60,11 @@ export function SuspectCard({ food, nameOf, testNote }: Props) {
         </Stack>
         <Text>{finding}</Text>
         {bars && <Comparison {...bars} />}
+        {caveat ? (
+          <Text variant="small" color="muted">
+            {caveat}
+          </Text>
+        ) : null}
         {next ? (
           <Inline style={{ alignItems: 'flex-start' }}>
             <Icon shape={Lightbulb} size={18} color="accent" />

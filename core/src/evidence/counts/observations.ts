@@ -8,10 +8,18 @@ export interface Measure {
   cut: number;
 }
 
-export const usualMeasure = ({ sign }: Series, change = sign.rise): Measure => ({
-  change,
-  cut: (change === sign.fall ? sign.lowCut : sign.cut) ?? 1,
-});
+/** Counting what is nearly always there would show no difference, so a scale's cut moves out past this share. */
+const NEARLY_ALL = 0.75;
+
+/** It owes nothing to any food. */
+export function usualMeasure({ sign, values }: Series, change = sign.rise): Measure {
+  const step = change === sign.fall ? -1 : 1;
+  let cut = (step < 0 ? sign.lowCut : sign.cut) ?? 1;
+  const known = sign.spread ? values.filter((value) => value !== null) : [];
+  const beyond = (limit: number) => known.filter((value) => step * (value - limit) >= 0).length;
+  while (beyond(cut) > NEARLY_ALL * known.length && beyond(cut + step)) cut += step;
+  return { change, cut };
+}
 
 /** When something was eaten or observed, in elapsed hours and among the days studied. */
 export interface When {

@@ -39,7 +39,12 @@ export function holdingsOf(contents: MealContents, { componentsOf }: Catalogue):
     const named = from.filter((source) => !NO_SUSPECTS.has(source));
     const rich = named.filter((source) => !isGrain(source));
     const amount = chance * (most + (chance >= LIKELY ? ANOTHER_SOURCE * next : 0));
-    return { foodId: id, amount, from: rich.length ? rich : named };
+    // The milk in tea, or the sugar in jam.
+    const aLittle = ingredients.find(
+      (each) => each.isLittle && from.includes(each.id) && componentsOf(each.id).includes(id),
+    );
+    const trace = (aLittle?.chance ?? 0) * PORTIONS.little * (aLittle && isGrain(aLittle.id) ? FODMAPS_IN_GRAIN : 1);
+    return { foodId: id, amount: Math.max(amount, trace), from: rich.length ? rich : named };
   });
   const groups = chips.includes('fodmaps')
     ? parts.filter(({ foodId, amount }) => isFodmapGroup(foodId) && amount >= LIKELY)

@@ -2,7 +2,8 @@ import { stage, type Job } from '../../job';
 import { addSparse, sumOf, zeros, type Sparse, type Vector } from '../stats/vectors';
 import type { Baseline, Effect } from './baseline';
 import { claimOf, exposuresOf, symptomsOf, type Claim, type Exposure, type Suspect, type Symptoms } from './claim';
-import { setAside } from './shortlist';
+import type { Delay } from './delays';
+import { roomFor, roughly } from './shortlist';
 import { logSum, shiftsOf } from './weigh';
 
 /**
@@ -37,6 +38,7 @@ export interface Blame {
 }
 
 interface Contender {
+  suspect: Suspect;
   exposures: Exposure[];
   /** Scales the odds that it is a trigger. */
   part: number;
@@ -54,19 +56,7 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
   yield 0;
   const symptomsLeft = symptomsOf(baselines);
   const all = yield* stage(0, 0.05, symptomsLeft([]));
-  const aside = yield* stage(0.05, 0.25, setAside(suspects, baselines, all));
-  const listed = suspects.filter((suspect) => !aside.has(suspect));
-  const contenders: Contender[] = [];
-  const allWeights = Math.max(8, sumOf(suspects.map(({ weight = 1 }) => weight)));
-  for (const [index, suspect] of listed.entries()) {
-    const [from, to] = [0.25 + (0.45 * index) / listed.length, 0.25 + (0.45 * (index + 1)) / listed.length];
-    const exposures = yield* stage(from, to, exposuresOf(suspect, baselines));
-    // The odds are divided among the foods: tracking more of them must not bring more false alarms.
-    contenders.push({
-      exposures,
-      part: ((suspect.isRecalled ? TRUST_IN_TICKS : 1) * (suspect.weight ?? 1)) / allWeights,
-    });
-  }
+  const { contenders, aside } = yield* stage(0.05, 0.7, chooseContenders(suspects, baselines, all, symptomsLeft));
 
   // First, each place goes outright to its strongest claim, to see whether anything is left for another.
   const places: Place[] = [];
@@ -77,9 +67,8 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
     const progress = 0.7 + 0.03 * index;
     const place = yield* stage(progress, progress, compete(contenders, left, odds));
     places.push(place);
-    const chances = place.map(({ chance }) => chance);
-    const holder = chances.indexOf(Math.max(...chances));
-    if (holder < 0 || (chances[holder] ?? 0) < CONTENDER) break;
+    const holder = holderOf(place);
+    if (holder < 0) break;
     held.push({ holder, effect: effectOf(place[holder] as Claim, baselines, left) });
     left = yield* stage(progress, progress, symptomsLeft(effectsBut()));
   }
@@ -95,13 +84,64 @@ export function* shareBlame(suspects: Suspect[], baselines: Baseline[]): Job<Bla
   const findings = suspects.map((suspect): Finding => {
     const logFactor = aside.get(suspect);
     if (logFactor !== undefined) return { chance: 0, shares: [], logFactor, delays: [] };
-    const claims = places.map((place) => place[listed.indexOf(suspect)] as Place[number]);
+    const claims = places.map(
+      (place) => place[contenders.findIndex((each) => each.suspect === suspect)] as Place[number],
+    );
     const shares = claims.map(({ chance }) => chance);
     // A strong trigger can hold a later place too, with what its first left over.
     const strongest = claims.reduce((best, claim) => (claim.chance > 1.01 * best.chance ? claim : best));
     return { ...strongest, shares, chance: 1 - shares.reduce((none, share) => none * (1 - share), 1) };
   });
   return { findings, effects: effectsBut(), all, left };
+}
+
+/** A rough factor overstates the case for clearing a food. */
+const TRUST_IN_ROUGH = 0.85;
+
+/**
+ * Where there are too many suspects, half of the room goes to the most promising. Those are often one trigger and its
+ * company, so the other half goes to the most promising on what that trigger leaves. The rest keep a rough log factor.
+ */
+function* chooseContenders(
+  suspects: Suspect[],
+  baselines: Baseline[],
+  all: Symptoms,
+  symptomsLeft: (effects: Effect[]) => Job<Symptoms>,
+): Job<{ contenders: Contender[]; aside: Map<Suspect, number> }> {
+  // The odds are divided among the foods: tracking more of them must not bring more false alarms.
+  const allWeights = Math.max(8, sumOf(suspects.map(({ weight = 1 }) => weight)));
+  const contenders: Contender[] = [];
+  function* admit(chosen: { suspect: Suspect; delays?: Delay[] }[]): Job<void> {
+    for (const [index, { suspect, delays }] of chosen.entries()) {
+      const [from, to] = [index / chosen.length, (index + 1) / chosen.length];
+      const exposures = yield* stage(from, to, exposuresOf(suspect, baselines, delays));
+      const part = ((suspect.isRecalled ? TRUST_IN_TICKS : 1) * (suspect.weight ?? 1)) / allWeights;
+      contenders.push({ suspect, exposures, part });
+    }
+  }
+  const room = roomFor(baselines);
+  if (suspects.length <= room) {
+    yield* admit(suspects.map((suspect) => ({ suspect })));
+    return { contenders, aside: new Map() };
+  }
+
+  let rest = yield* stage(0, 0.3, roughly(suspects, baselines, all));
+  yield* stage(0.3, 0.5, admit(rest.splice(0, Math.ceil(room / 2))));
+  const place = yield* stage(0.5, 0.5, compete(contenders, all, ODDS_OF_ANOTHER[0] ?? 1));
+  const leader = place[holderOf(place)];
+  if (leader) {
+    const left = yield* stage(0.5, 0.5, symptomsLeft([effectOf(leader, baselines, all)]));
+    const others = rest.map(({ suspect }) => suspect);
+    rest = yield* stage(0.5, 0.8, roughly(others, baselines, left));
+  }
+  yield* stage(0.8, 1, admit(rest.splice(0, room - contenders.length)));
+  return { contenders, aside: new Map(rest.map(({ suspect, logFactor }) => [suspect, TRUST_IN_ROUGH * logFactor])) };
+}
+
+/** The index of the strongest claim, or -1 if that is too weak. */
+function holderOf(place: Place): number {
+  const chances = place.map(({ chance }) => chance);
+  return chances.indexOf(Math.max(CONTENDER, ...chances));
 }
 
 function* compete(contenders: Contender[], symptoms: Symptoms, odds: number): Job<Place> {

@@ -41,11 +41,12 @@ export interface Exposure extends Omit<Signal, 'lean'> {
   loads: Sparse[];
 }
 
-export function* exposuresOf(suspect: Suspect, baselines: Baseline[]): Job<Exposure[]> {
+export function* exposuresOf(suspect: Suspect, baselines: Baseline[], delays = DELAYS): Job<Exposure[]> {
   const exposures: Exposure[] = [];
   for (const [index, chance] of delayChances(suspect.usualHours).entries()) {
     yield index / DELAYS.length;
     const delay = DELAYS[index] as Delay;
+    if (!delays.includes(delay)) continue;
     const loads = loadsOf(suspect, delay, baselines);
     const measures = baselines.map(({ adjustment }, sign) => adjustment.measure(loads[sign] as Sparse));
     const [information, skews] = [measures.map((each) => each.information), measures.map((each) => each.skew)];

@@ -1,41 +1,58 @@
 import type { Job } from '../../job';
-import { addAt, sumOf, zeros, type Vector } from '../stats/vectors';
+import { addAt, sparse, sumOf, zeros, type Sparse, type Vector } from '../stats/vectors';
 import type { Baseline } from './baseline';
 import { canShow, leanOf, loadsOf, type Suspect, type Symptoms } from './claim';
-import { delayChances, DELAYS } from './delays';
+import { delayChances, DELAYS, type Delay } from './delays';
 import { logSum, weigh } from './weigh';
 
-/** The full model is given this many suspects, times the days of the diary: 12 at a year and 73 at two months. */
+/** The full model is given this many suspects, times the days of the diary: 12 at a year. */
 const SUSPECT_DAYS = 12 * 365;
+const MOST_SUSPECTS = 22;
 
 /** Smaller amounts would cost time and change no place in the order. */
 const SLIGHT = 0.15;
 
-/**
- * Where there are too many suspects for the full model, gives a rough log Bayes factor to all but the most promising.
- * What followed each meal is worked out once and shared by all that it held, so a suspect costs only a sum.
- */
-export function* setAside(suspects: Suspect[], baselines: Baseline[], symptoms: Symptoms): Job<Map<Suspect, number>> {
-  const days = 1 + Math.max(0, ...baselines.map(({ series }) => series.timeline.points.at(-1)?.day ?? 0));
-  const room = Math.floor(SUSPECT_DAYS / days);
-  if (suspects.length <= room) return new Map();
+/** The full model tries the likeliest delays that have this share between them, and no more than this many. */
+const [NEARLY_ALL, MOST_DELAYS] = [0.98, 5];
 
-  const known = new Map<number, number[]>();
+const daysOf = (baselines: Baseline[]) =>
+  1 + Math.max(0, ...baselines.map(({ series }) => series.timeline.points.at(-1)?.day ?? 0));
+
+/** How many suspects the full model has time for. */
+export const roomFor = (baselines: Baseline[]): number =>
+  Math.min(MOST_SUSPECTS, Math.floor(SUSPECT_DAYS / daysOf(baselines)));
+
+export interface Rough {
+  suspect: Suspect;
+  logFactor: number;
+  /** Those worth trying in full. */
+  delays: Delay[];
+}
+
+/**
+ * A rough Bayes factor for each suspect, the most promising first. What followed each meal is worked out once and
+ * shared by all that it held, so a suspect costs only a sum.
+ */
+export function* roughly(suspects: Suspect[], baselines: Baseline[], symptoms: Symptoms): Job<Rough[]> {
+  const days = daysOf(baselines);
+  const known = new Map<number, Sparse>();
   /** The lean of one portion, for each delay and within that each sign. */
-  function followed(time: number): number[] {
+  function followed(time: number): Sparse {
     const halfHour = Math.round(2 * time) / 2;
+    const seen = known.get(halfHour);
+    if (seen) return seen;
     const meal: Suspect = { intakes: [{ time: halfHour, amount: 1 }], usualHours: [0, 0], isRecalled: false };
-    const leans = known.get(halfHour) ?? DELAYS.flatMap((delay) => leanOf(loadsOf(meal, delay, baselines), symptoms));
+    const leans = sparse(DELAYS.flatMap((delay) => leanOf(loadsOf(meal, delay, baselines), symptoms)));
     known.set(halfHour, leans);
     return leans;
   }
 
-  const factors: [Suspect, number][] = [];
+  const factors: Rough[] = [];
   for (const suspect of suspects) {
     const [lean, information] = [zeros(DELAYS.length * baselines.length), zeros(DELAYS.length * baselines.length)];
     const habitAt = habitOf(suspect, days);
     for (const [index, { time, amount }] of suspect.intakes.entries()) {
-      if (index % 100 === 0) yield factors.length / suspects.length;
+      if (index % 40 === 0) yield factors.length / suspects.length;
       if (amount >= SLIGHT) addMeal(lean, information, followed(time), amount, 1 - habitAt(time));
     }
     const part = (all: Vector, delay: number) =>
@@ -46,19 +63,24 @@ export function* setAside(suspects: Suspect[], baselines: Baseline[], symptoms: 
       const signal = { lean: part(lean, delay), information: part(information, delay), skew: 0 };
       return Math.log(chance) + weigh(signal, symptoms.hypotheses);
     });
-    factors.push([suspect, logSum(logs)]);
+    const logFactor = logSum(logs);
+    let covered = 0;
+    const likeliest = DELAYS.map((delay, index) => ({ delay, share: Math.exp((logs[index] ?? 0) - logFactor) }))
+      .sort((a, b) => b.share - a.share)
+      .filter(({ share }, rank) => rank < MOST_DELAYS && ((covered += share) - share < NEARLY_ALL || rank < 3));
+    factors.push({ suspect, logFactor, delays: likeliest.map(({ delay }) => delay) });
   }
-  const promise = ([{ weight = 1 }, logFactor]: [Suspect, number]) => logFactor + Math.log(weight);
-  return new Map(factors.sort((a, b) => promise(b) - promise(a)).slice(room));
+  const promise = ({ suspect: { weight = 1 }, logFactor }: Rough) => logFactor + Math.log(weight);
+  return factors.sort((a, b) => promise(b) - promise(a));
 }
 
 /** The squares of what followed stand in for the information, as far as the meal broke with habit. */
-function addMeal(lean: Vector, information: Vector, followed: number[], amount: number, novelty: number): void {
-  for (let i = followed.length; i--;) {
-    if (!followed[i]) continue;
-    const part = amount * (followed[i] as number);
-    lean[i] = (lean[i] as number) + part;
-    information[i] = (information[i] as number) + novelty * part * part;
+function addMeal(lean: Vector, information: Vector, { places, values }: Sparse, amount: number, novelty: number): void {
+  for (let i = places.length; i--;) {
+    const place = places[i] as number;
+    const part = amount * (values[i] as number);
+    lean[place] = (lean[place] as number) + part;
+    information[place] = (information[place] as number) + novelty * part * part;
   }
 }
 

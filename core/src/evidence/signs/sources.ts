@@ -6,8 +6,8 @@ import { hoursAt, type Study } from '../study';
 /** An entry with no clock time is spread over this many hours around the guess. */
 export const UNTIMED_HOURS = 16;
 
-/** Entries are counted in slots of this many hours. */
-const SLOT_HOURS = 2;
+/** Entries are counted in slots of so many hours. A long diary has evidence to spare, and wider slots halve its work. */
+const slotHoursFor = (days: number) => (days > 200 ? 4 : 2);
 
 /** Anything that is logged with a time. */
 type Entry = Moment & { id: string; untimed: boolean };
@@ -78,7 +78,8 @@ export const counted =
   };
 
 function slotsOf({ days, slice }: Study): Timeline {
-  const hours = Array.from({ length: 24 / SLOT_HOURS }, (_, slot) => slot * SLOT_HOURS);
+  const width = slotHoursFor(days.length);
+  const hours = Array.from({ length: 24 / width }, (_, slot) => slot * width);
   // The last day may not be over, and its empty hours are then no evidence of calm.
   const end = Math.max(...[slice.events, slice.symptoms].map((entries) => hoursAt(entries.at(-1) ?? { at: 0 })));
   const points = days.flatMap(({ used, start, timed }, day) => {
@@ -87,8 +88,8 @@ function slotsOf({ days, slice }: Study): Timeline {
     return hours
       .filter((hour) => day < days.length - 1 || start + hour <= end)
       .map((hour) => {
-        const clockHour = (slice.settings.dayStartHour + hour + SLOT_HOURS / 2) % 24;
-        return { from: start + hour, to: start + hour + SLOT_HOURS, day, clockHour, id: null };
+        const clockHour = (slice.settings.dayStartHour + hour + width / 2) % 24;
+        return { from: start + hour, to: start + hour + width, day, clockHour, id: null };
       });
   });
   return timelineOf('slots', points);

@@ -18,6 +18,8 @@ export interface Habit {
   /** Daily at set hours, with too few meals missed or moved to tell it from the time of day. */
   isByTheClock: boolean;
   isTimed: boolean;
+  /** Mostly read from the words of meals, which can be wrong about what they held. */
+  isInferred: boolean;
 }
 
 export function habitOf(study: FoodStudy, { id }: Food): Habit {
@@ -25,7 +27,8 @@ export function habitOf(study: FoodStudy, { id }: Food): Habit {
   const eaten = new Set(servings.map((serving) => whenOf(study, serving).day));
   const days = [...eaten].filter((day) => study.days[day]?.used).length;
   const allDays = study.days.filter(({ used }) => used).length;
-  const habit = { days, isDaily: days >= ALMOST_ALWAYS * allDays, isTimed: isTimed(study, id) };
+  const isInferred = servings.filter(({ meal }) => meal).length > servings.length / 2;
+  const habit = { days, isDaily: days >= ALMOST_ALWAYS * allDays, isTimed: isTimed(study, id), isInferred };
   if (!habit.isDaily || !habit.isTimed) return { ...habit, isByTheClock: false };
 
   const hours = asMeals(loggedWhenEaten(servings)).map((meal) => Math.round(hourOfDay(meal)) % 24);

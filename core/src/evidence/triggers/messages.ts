@@ -1,6 +1,7 @@
 import { plural, t } from '@lingui/core/macro';
 import { listText } from '../../text/list';
 import type { FactorId } from '../circumstances';
+import { plainness } from '../counts/compare';
 import type { Link } from '../counts/link';
 import { delaySentence, tallyText } from '../counts/messages';
 import type { NameOf } from '../foods/names';
@@ -50,6 +51,12 @@ export function findingSentence(food: RatedFood): string {
     : [t`Likely linked to ${symptoms}.`, t`Possibly linked to ${symptoms}.`];
   return [findings[evidence === 'likely' ? 0 : 1], delaySentence(link[0].delay)].join(' ');
 }
+
+/** Counts that are shown beside a rating, and do not bear it out, need a word. */
+export const contraryCountsSentence = ({ link }: RatedFood): string | null =>
+  link && plainness(link[0]) <= 0
+    ? t`This count alone does not show it. The rating also weighs other signs, and allows for flares and other foods.`
+    : null;
 
 export function doubtSentence(doubt: Doubt, nameOf: NameOf): string {
   const other = 'other' in doubt ? nameOf(doubt.other) : '';

@@ -56,9 +56,13 @@ function scoreOf({ study, entries }: Inquiry, { food, split, link }: Case): Spli
 /** One dreadful day proves nothing, however dreadful: a reaction has to repeat. */
 const isOutburst = ({ days, withIt }: Comparison) => days < 3 && withIt.count >= 2 * days;
 
+/** Meals wrongly thought to hold a food would seem to clear it. */
+const TRUST_IN_RECIPES = 0.75;
+
 function evidenceAgainst(finding: Finding, link: Link | null, habit: Habit, companion?: Companion): Evidence {
   if (habit.isByTheClock) return 'unclear';
-  const evidence = evidenceOf(finding.chance, finding.logFactor, companion?.isInseparable);
+  const trust = habit.isInferred && finding.logFactor < 0 ? TRUST_IN_RECIPES : 1;
+  const evidence = evidenceOf(finding.chance, trust * finding.logFactor, companion?.isInseparable);
   if (evidence === 'likely' && link?.every(isOutburst)) return 'possible';
   // With hardly a day without it, a slow effect could not have shown.
   return evidence === 'unlikely' && habit.isDaily ? 'unclear' : evidence;

@@ -9,7 +9,7 @@ import { asMeals, isTimed, loggedWhenEaten, timedIntakes, type Unlogged } from '
 import { intakesFromTicks } from './ticks';
 
 /** Beside a chip or a component, the odds beforehand on an ingredient, and on one that its component would explain. */
-const ODDS = { ingredient: 0.25, member: 0.1, allFodmaps: 0.3 };
+const ODDS = { ingredient: 0.12, member: 0.05, allFodmaps: 0.3 };
 
 /** The user has picked this food out, by making or tapping its chip. */
 export const isTapped = ({ byFood }: FoodStudy, { id }: Food): boolean =>

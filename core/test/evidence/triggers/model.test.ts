@@ -2,6 +2,14 @@ import { expect, test } from 'vitest';
 import { grade } from '../../../../bench/triggers/grade';
 import { listOf, toSlice } from '../../../../bench/triggers/records';
 import { MAIN } from '../../../../bench/triggers/scenarios';
+import { plainness } from '../../../src/evidence/counts/compare';
+import { heldOut } from '../../../src/evidence/counts/heldOut';
+import { comparisonOf } from '../../../src/evidence/counts/link';
+import { DELAYS } from '../../../src/evidence/model/delays';
+import { readSigns } from '../../../src/evidence/signs/read';
+import { sumOf } from '../../../src/evidence/stats/vectors';
+import { foodStudyOf } from '../../../src/evidence/triggers/entries';
+import { sidesOf } from '../../../src/evidence/triggers/suspects';
 import { foodDetail } from '../../../src/evidence/triggers/analyze';
 import { findingSentence, linkWords, nextStepSentence } from '../../../src/evidence/triggers/messages';
 import { changeWords } from '../../../src/evidence/signs/words';
@@ -219,4 +227,23 @@ test('on simulated people, false alarms are rare and the first food is mostly ri
   expect(falseAlarms).toBeLessThan(9);
   expect(found).toBeGreaterThan(35);
   expect(topRight).toBeGreaterThan(65);
+});
+
+test('counts in hours chosen from the other weeks do not flatter a food that does nothing', () => {
+  const gaps = Array.from({ length: 40 }, (_, seed) => {
+    const write = (at, random) => [
+      random.chance(0.4) && food(at('12:00'), 'fodmaps'),
+      ['08:00', '13:00', '17:00', '21:00'].map((clock) => stool(at(clock), form(random, 0.5))),
+    ];
+    const study = finish(foodStudyOf(sliceFor(diaryOf(56, write, seed))));
+    const [series] = finish(readSigns(study));
+    const sides = sidesOf(study, 'fodmaps');
+    const [best] = DELAYS.map(({ hours }) => comparisonOf(series, 'looser', hours, sides)).sort(
+      (a, b) => plainness(b) - plainness(a),
+    );
+    return [best, heldOut(best, series, sides.meals, [3, 24])].map(plainness);
+  });
+  const [flattered, honest] = [0, 1].map((side) => sumOf(gaps.map((pair) => pair[side])) / gaps.length);
+  expect(flattered).toBeGreaterThan(1);
+  expect(honest).toBeLessThan(0.3);
 });
