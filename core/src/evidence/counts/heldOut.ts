@@ -3,7 +3,7 @@ import type { Series } from '../model/series';
 import { addAt, sumOf, zeros } from '../stats/vectors';
 import { excessesOf, supportOf } from './clearest';
 import { compare, plainness, type Comparison } from './compare';
-import { lagsIn, observationsOf, type Observation, type When, type Window } from './observations';
+import { lagsIn, observationsOf, usualMeasure, type Observation, type When, type Window } from './observations';
 
 /** In standard errors. No choice among hours makes so plain a difference out of nothing. */
 const BEYOND_CHOICE = 4;
@@ -24,18 +24,21 @@ const weekOf = ({ day }: When) => Math.floor(day / 7);
  */
 export function heldOut(found: Comparison, series: Series, meals: readonly When[], usualHours: Hours): Comparison {
   if (!found.delay || plainness(found) >= BEYOND_CHOICE) return found;
-  const { change, cut, delay } = found;
+  const { change, delay } = found;
+  // The cut was chosen after seeing the data too, and is kept only where the usual one counts nothing.
+  const usual = usualMeasure(series, change);
+  const measure = observationsOf(series, usual).some(({ hits }) => hits) ? usual : { change, cut: found.cut };
   const windows = delay.unit === 'hours' ? DELAYS.map(({ hours }) => hours) : DAYS;
   const chances = delay.unit === 'hours' ? delayChances(usualHours) : DAYS.map(() => 1);
   const widest: Window = { unit: delay.unit, from: 0, to: Math.max(...windows.flat()) };
   const lagsOf = lagsIn(widest, meals);
   const isIn = (lags: number[], [from, to]: Hours) => lags.some((lag) => lag >= from && lag <= to);
 
-  const observations = observationsOf(series, found);
+  const observations = observationsOf(series, measure);
   const weeks = 1 + weekOf(observations.reduce((last, each) => (each.day > last.day ? each : last)));
   const variances = zeros(weeks);
   const sums = windows.map((hours) => ({ hours, excess: zeros(weeks), inside: zeros(weeks) }));
-  excessesOf(series, found).forEach(({ excess, variance }, index) => {
+  excessesOf(series, measure).forEach(({ excess, variance }, index) => {
     const observation = observations[index] as Observation;
     const [week, lags] = [weekOf(observation), lagsOf(observation)];
     addAt(variances, week, variance);
@@ -55,6 +58,6 @@ export function heldOut(found: Comparison, series: Series, meals: readonly When[
     return windows[merits.indexOf(Math.max(...merits))] as Hours;
   });
   const sideOf = (observation: Observation) => isIn(lagsOf(observation), chosen[weekOf(observation)] as Hours);
-  const counts = compare(series, { change, cut }, delay, sideOf);
+  const counts = compare(series, measure, delay, sideOf);
   return { ...counts, days: found.days, isHeldOut: true };
 }

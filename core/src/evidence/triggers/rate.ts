@@ -54,7 +54,7 @@ function scoreOf({ study, entries }: Inquiry, { food, split, link }: Case): Spli
 }
 
 /** One dreadful day proves nothing, however dreadful: a reaction has to repeat. */
-const isOutburst = ({ days, withIt }: Comparison) => days < 3 && withIt.count >= 2 * days;
+const isOutburst = ({ days, withIt, isHeldOut }: Comparison) => days < 3 && (isHeldOut ?? withIt.count >= 2 * days);
 
 /** Meals wrongly thought to hold a food would seem to clear it. */
 const TRUST_IN_RECIPES = 0.75;
