@@ -70,10 +70,11 @@ test('acceptance 7: a premium user exports the last 30 days with calendar, Brist
   expect(Math.round(pages[0].width)).toBe(595);
   for (const expected of [
     'Zoë Example',
-    'Days logged 29 of 30 Before: 1 of 30',
-    'Stools a day 2.0 58 stools in 29 days',
+    'In the last 7 days the patient had 2.0 stools a day',
+    'Whole period 29 of 30 2.0 58 stools in 29 days',
+    'Before 1 of 30',
     'Bristol type, 58 stools 0% 0 1 0% 0 2 29% 17 3 50% 29 4 0% 0 5 21% 12 6 0% 0 7',
-    'Urgency 12 of 58 stools (21%) 23 Mar',
+    'Urgency None 12 of 58 stools (21%) 23 Mar',
     'Should I have a breath test?',
   ])
     expect(pages[0].text).toContain(expected);
@@ -98,8 +99,27 @@ test('acceptance 7: a premium user exports the last 30 days with calendar, Brist
   await page.getByRole('switch', { name: 'Every entry' }).click();
   const next = await exportPdf(page);
   expect(next.name).toBe('gut-diary-2026-03-31-to-2026-04-09.pdf');
-  expect(next.text).toMatch(/not counted in this period: 1 stool\..*Days logged 1 of 10.*breath test/);
+  expect(next.text).toMatch(/not counted in this period: 1 stool\..*Whole period 1 of 10.*breath test/);
   expect(next.text).not.toContain('Stool, type');
+});
+
+test('treatment: a dietitian’s report has the days’ meals and the date of birth, which are remembered', async ({
+  page,
+}) => {
+  await openSampleReport(page);
+  await page.getByRole('radio', { name: 'Dietitian' }).click();
+  await button(page, 'Add date of birth').click();
+  await page.getByLabel('Date of birth', { exact: true }).fill('2062-04-09');
+  await expect(page.getByText('The date of birth is in the future.')).toBeVisible();
+  await page.getByLabel('Date of birth', { exact: true }).fill('1962-04-09');
+  await openApp(page, { path: '/report' });
+  const { name, text } = await exportPdf(page);
+  expect(name).toContain('gut-diary-meals-');
+  expect(text).toMatch(/Food and symptom diary.*Date of birth: 9 Apr 1962.*last 7 days.*Meals and what followed/s);
+
+  await button(page, 'Remove date of birth').click();
+  await page.getByRole('radio', { name: 'Doctor' }).click();
+  expect((await exportPdf(page)).text).not.toMatch(/Date of birth|what followed/);
 });
 
 test('a future or empty period is explained, and a lapse locks the report but keeps the diary', async ({ page }) => {

@@ -33,7 +33,7 @@ afterEach(() => {
 test('it writes every section for the dates given, and tells of rows that were left out', async () => {
   await report([diary, '--from', '2026-03-01', '--to', '2026-03-20', '--out', out]);
   expect((await readPdf(readFileSync(out))).text).toMatch(
-    /Days logged 2 of 20 .* Stool form .*Calendar .* Possible food triggers .*Rushed, before the train/s,
+    /Whole period 2 of 20 .* Stool form .*Calendar .* Possible food triggers .*Rushed, before the train/s,
   );
   expect(warnings).toHaveBeenCalledWith(expect.stringContaining('1 row'));
 });
@@ -56,7 +56,7 @@ test('without dates it takes the diary’s last 30 days', async () => {
 test('days to come are not counted as days not logged', async () => {
   vi.setSystemTime('2026-03-25T12:00Z');
   await report([diary, '--from', '2026-03-01', '--to', '2026-03-31', '--out', out]).finally(vi.useRealTimers);
-  expect((await readPdf(readFileSync(out))).text).toMatch(/Days logged 2 of 2[56]/);
+  expect((await readPdf(readFileSync(out))).text).toMatch(/Whole period 2 of 2[56]/);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { namesIn, type NameOf } from '../evidence/foods/names';
 import { analysisRange, type Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
 import type { DiaryRecord } from '../diary/records/types';
-import { profileOf, sliceOf, timedRecords, type DiarySlice } from '../diary/slice';
+import { narrow, profileOf, sliceOf, timedRecords, type DiarySlice } from '../diary/slice';
 import { firstUsesIn, type FirstUses } from '../diary/details';
 import { storedFirstUses } from '../diary/store/firstUses';
 import { summarise, type Summary } from '../figures/summary';
@@ -16,6 +16,7 @@ import { inVoice } from '../text/i18n';
 import { addDays, dayCount, lastDays, type Day, type DayRange } from '../time/day';
 import type { ReportOptions } from './options';
 import { voiced, voiceOf } from './voice';
+import { clinicsOf, weeksOf, weeksRange, type Weeks } from './weeks';
 
 /** Where a report's records come from. */
 export interface Source {
@@ -51,6 +52,10 @@ export interface Report {
   slice: DiarySlice;
   logs: DayLog[];
   summary: Summary;
+  /** Its last 7 days. Null where it has no others. */
+  recent: Summary | null;
+  /** Null where the diagnosis asks for none, or the period has no whole week. */
+  weeks: Weeks | null;
   /** The period of the same length just before. */
   before: Summary;
   /** Its days of each symptom. */
@@ -84,11 +89,15 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   const earlier = await source.slice(lastDays(dayCount(range), addDays(range.from, -1)));
   const before = summarise(earlier, firstUses, options.today);
   const symptomsBefore = symptomFigures(dayLogs(earlier)).map(({ name, days }) => ({ name, days }));
+  await pause(0.15);
+  const hasWeeks = dayCount(range) >= 7 && clinicsOf(slice.settings).length > 0;
   const report: Report = {
     options,
     slice,
     logs,
     summary,
+    recent: dayCount(range) > 7 ? summarise(narrow(slice, lastDays(7, range.to)), firstUses, options.today) : null,
+    weeks: hasWeeks ? weeksOf(await source.slice(weeksRange(range)), firstUses, options.today) : null,
     before,
     symptomsBefore,
     late: lateIn(earlier),

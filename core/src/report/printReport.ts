@@ -9,9 +9,9 @@ import { drawCalendar } from './sections/calendar';
 import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle, reportTitle } from './sections/frame';
 import { drawMealDays } from './sections/mealDays';
-import { drawMedicines } from './sections/medicines';
-import { drawMethod, drawSummary, methodFits } from './sections/summary';
-import { drawSymptoms } from './sections/symptoms';
+import { drawMeasurements } from './sections/measurements';
+import { drawMethod, drawSummary } from './sections/summary';
+import { drawTreatments } from './sections/treatments';
 import { drawFoodTests, drawTriggers } from './sections/triggers';
 import { voiced, voiceOf } from './voice';
 
@@ -44,17 +44,11 @@ function* draw(flow: Flow, report: Report): Job<void> {
   const hasSummary = sections.includes('summary');
   drawTitle(flow, report);
   if (hasSummary) drawSummary(flow, report);
-  else drawMedicines(flow, report);
-  drawQuestions(flow, report);
-  const isMethodEarly = hasSummary && methodFits(flow, report);
-  if (isMethodEarly) drawMethod(flow, report);
-  // Page one stands alone, since it may be the only one that is read or scanned.
-  if (hasSummary && flow.pages.length === 1) flow.endPage();
-  if (hasSummary) drawSymptoms(flow, report);
+  else for (const block of [drawTreatments, drawMeasurements, drawQuestions]) block(flow, report);
   if (sections.includes('calendar') && !isForDietitian) yield* stage(0.1, 0.15, drawCalendar(flow, report));
   yield* stage(0.15, 0.2, drawTriggers(flow, report));
   drawFoodTests(flow, report);
-  if (hasSummary && !isMethodEarly) drawMethod(flow, report);
+  if (hasSummary) drawMethod(flow, report);
   if (isForDietitian) yield* stage(0.2, 1, drawMealDays(flow, report));
   else if (sections.includes('entries')) yield* stage(0.2, 1, drawEntries(flow, report));
   drawMargins(flow, report);

@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
-import { validate } from '../../src/diary/records/types';
-import { checkIn, food, moment, newId, stool, symptom } from '../support/diary';
+import { checkIn, food, stool, symptom } from '../support/diary';
+import { meal } from './patients';
 import { readTags } from './readTags';
 import { make, print } from './support';
-
-const meal = (time, words, fields) => validate({ type: 'meal', id: newId(), ...moment(time), words, ...fields });
 
 const DIARY = [
   stool('2026-03-02T07:00', 4),

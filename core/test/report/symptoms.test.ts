@@ -18,9 +18,10 @@ test('symptoms logged as they come reach page one, their own table and the entri
     checkIn('2026-03-08', { period: true, periodEdge: 'end' }),
   ]);
   for (const expected of [
-    'Bloating 2 of 30 days (7%)',
-    'Worst daily pain mean 6.0 of 10, highest 6',
-    'Menstruation 6 days',
+    'Bloating None 2 of 30 days (7%)',
+    'Worst daily pain Not logged mean 6.0 of 10, highest 6',
+    'Menstruation None 6 days',
+    'Headache None logged 2 days 5 Mar',
     'Bloating 2 1 1 5.0 8 3 Mar Logged 2 times.',
     'Headache 2 – – – – 5 Mar',
     'Lower left ×1',

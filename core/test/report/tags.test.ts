@@ -23,13 +23,13 @@ test('the file says that it is tagged, and has a title with a heading for each s
   expect(markInfo.Marked).toBe(true);
   expect(cellsOf({ children: tags.filter(({ role }) => /^H\d$/.test(role)) })).toEqual([
     'H1 Bowel diary report',
-    'H2 Stool form',
-    'H2 Signs and symptoms',
     'H2 Stools by day',
+    'H2 Signs and symptoms',
+    'H2 Stool form',
     'H2 The patient’s questions',
-    'H2 About the figures',
     'H2 Calendar',
     'H2 Possible food triggers',
+    'H2 About the figures',
     'H2 Entries',
   ]);
 });
@@ -38,7 +38,7 @@ test('all text is reached through the tags, except margins, keys and repeats', a
   const { artifacts, unreached } = await tagsOf(DIARY, FOUR_DAYS);
   expect(unreached).toEqual([]);
   expect(artifacts).toEqual([
-    'Before types 1–2 types 3–5 types 6–7 type not seen not logged Patient-reported diary. Not a diagnosis. Page 1 of 2',
+    'types 1–2 types 3–5 types 6–7 type not seen not logged Before Patient-reported diary. Not a diagnosis. Page 1 of 2',
     '×2 stools that day blood or black gas type not seen not logged 4 6 6 Bowel diary report 1 Mar 2026 to 4 Mar 2026 Page 2 of 2',
   ]);
 });
@@ -54,8 +54,8 @@ test('tables have header cells for their columns and rows', async () => {
   for (const row of [
     ['TH The app’s split', 'TH Hard 1–2', 'TH Normal 3–4', 'TH Loose 5–7'],
     ['TH This period', 'TD 0%', 'TD 33%', 'TD 67%'],
-    ['TD', 'TH This period', 'TH Last', 'TH Before'],
-    ['TH Mucus', 'TD Not recorded', 'TD', 'TD'],
+    ['TD', 'TH Days logged', 'TH Stools a day', 'TH Longest gap', 'TH Blood'],
+    ['TH Sign', 'TH Whole period', 'TH Last', 'TH Before'],
     ['TH Day', 'TH Time', 'TH Entry', 'TH Details'],
     ['TH Sun, 1 Mar 2026', 'TD 9:00', 'TD Stool, type 4', 'TD'],
     ['TH Tue, 3 Mar 2026', 'TD 8:00', 'TD Stool, type 6', 'TD Blood (streaks)'],
@@ -92,11 +92,11 @@ test('a space keeps the last word of a line apart from the first of the next', a
 test('each chart and month is a figure whose alternative text gives what it shows', async () => {
   const { withRole } = await tagsOf(DIARY, FOUR_DAYS);
   expect(withRole('Figure').map(({ alt }) => alt)).toEqual([
+    'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. Highest: 2, for 3 Mar 2026. The bars in order: 1; not logged; 2; 1.',
+    'Blood or black on 1 day, 3 Mar 2026.',
     expect.stringMatching(
       /^Bar chart of Bristol types\. Type 1: 0 stools, 0%, before 100%\. .* Type 6: 2 stools, 67%, before 0%\./,
     ),
-    'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. Highest: 2, for 3 Mar 2026. The bars in order: 1; not logged; 2; 1.',
-    'Blood or black on 1 day, 3 Mar 2026.',
     'March 2026. 1 Mar: 1 stool, type 4. 2 Mar: not logged. 3 Mar: 2 stools, type 6, blood or black. 4 Mar: 1 stool, type not seen.',
   ]);
 });
@@ -104,8 +104,8 @@ test('each chart and month is a figure whose alternative text gives what it show
 test('the charts of a period without stools say so', async () => {
   const { withRole } = await tagsOf([checkIn('2026-03-02', { bloating: 1 })], { ...FOUR_DAYS, sections: ['summary'] });
   expect(withRole('Figure').map(({ alt }) => alt)).toEqual([
-    'Bar chart of Bristol types. No stool has an observed type.',
     'Bar chart: Stools by day, 1 Mar 2026 to 4 Mar 2026. The bars in order: not logged; logged, stools not known; not logged; not logged.',
     'Bloating on 1 day, 2 Mar 2026.',
+    'Bar chart of Bristol types. No stool has an observed type.',
   ]);
 });

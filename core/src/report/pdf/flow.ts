@@ -7,9 +7,8 @@ import type { Typesetter } from './typesetter';
 const SIZES = { a4: { width: 595.28, height: 841.89 }, letter: { width: 612, height: 792 } };
 const MARGIN = { side: 42, firstTop: 38, top: 60, bottom: 50 };
 
-const ABOVE_HEADING = 15;
+const ABOVE_HEADING = 12;
 const HEADING = 18;
-export const HEADING_HEIGHT = ABOVE_HEADING + HEADING;
 
 /** Pages, and how far down the last one is filled. */
 export class Flow {
@@ -25,7 +24,7 @@ export class Flow {
 
   constructor(
     readonly type: Typesetter,
-    paper: Paper,
+    private readonly paper: Paper,
   ) {
     this.size = SIZES[paper];
     this.right = this.size.width - MARGIN.side;
@@ -46,6 +45,14 @@ export class Flow {
     this.pages.push((this.page = new Page(this.type, this.size.height, this.pages.length)));
     this.y = MARGIN.top;
     return true;
+  }
+
+  /** How tall something is, found by drawing it on a page that is thrown away. */
+  measure(draw: (flow: Flow) => void): number {
+    const [trial, start] = [new Flow(this.type, this.paper), MARGIN.top + 1];
+    trial.y = start;
+    draw(trial);
+    return trial.pages.length > 1 ? Infinity : trial.y - start;
   }
 
   rule(stroke: string = INK.rule, thickness = 0.5): void {

@@ -30,7 +30,7 @@ const LINE = lineHeight(TYPE.body);
 const GUTTER = 9;
 
 /** Some readers drop a cell with nothing drawn in it, and then give the next one the wrong column. */
-const BLANK = { line: '', style: TYPE.body, mark: undefined };
+const BLANK = { line: '', style: TYPE.body };
 
 /** A row taller than this may run over the end of a page. */
 const UNBROKEN_LINES = 6;
@@ -80,8 +80,8 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
         text ? flow.type.wrap(text, style, room).map((line, at) => ({ line, style, mark: at ? undefined : mark })) : [],
       ),
     );
-    const lineCount = Math.max(1, ...wrapped.map((lines) => lines.length));
-    if (flow.need(Math.min(lineCount, UNBROKEN_LINES) * LINE + 2 * padding + 2)) head();
+    const countLines = (from: number) => Math.max(1, ...wrapped.slice(from).map((lines) => lines.length));
+    if (flow.need(Math.min(countLines(Number(continues)), UNBROKEN_LINES) * LINE + 2 * padding + 2)) head();
     if (!continues && !isUnderHead) {
       flow.y += 1;
       flow.rule();
@@ -89,14 +89,15 @@ export function startTable(flow: Flow, wanted: Column[], padding: number) {
       flow.page.line(places[1]?.x ?? 0, flow.y, flow.right, flow.y, { stroke: INK.wash });
     flow.y += padding + (!continues || isUnderHead ? 1 : 0);
     if (continues && !isUnderHead) wrapped[0] = [];
-    const tags = cellTags(continues);
+    const [tags, lineCount] = [cellTags(continues), countLines(0)];
     for (let index = 0; index < lineCount; index++) {
       if (flow.need(LINE)) head();
+      // First, so that a mark's digit stays out of the middle of copied text.
+      places.forEach(({ x }, column) => wrapped[column]?.[index]?.mark?.(x - 8, flow.y + 5.8));
       places.forEach(({ x, align }, column) => {
         const piece = wrapped[column]?.[index] ?? (index === 0 && tags[column] && BLANK);
-        if (!piece) return;
-        flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style, tags[column]);
-        piece.mark?.(x - 8, flow.y + 5.8);
+        if (piece)
+          flow.page.text(piece.line, x, flow.y + 8.8, align ? { ...piece.style, align } : piece.style, tags[column]);
       });
       flow.y += LINE;
     }

@@ -5,7 +5,7 @@ import { formatDate, formatDates, formatHour } from '../../text/format';
 import { dayCount } from '../../time/day';
 import type { Report } from '../gather';
 import type { ReportOptions } from '../options';
-import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
+import type { Flow } from '../pdf/flow';
 import { flushRight, INK, TYPE, within } from '../pdf/style';
 import { MISSING } from '../pdf/typeface';
 import { listed, sentences } from './phrases';
@@ -62,13 +62,10 @@ export function drawTitle(flow: Flow, report: Report): void {
   flow.rule(INK.accent, 1.2);
 }
 
-export const questionsHeight = (flow: Flow, { options: { questions = '' } }: Report): number =>
-  questions.trim() ? HEADING_HEIGHT + flow.heightOf(questions) : 0;
-
 export function drawQuestions(flow: Flow, { options: { questions = '' } }: Report): void {
   if (!questions.trim()) return;
   flow.heading(t`The patient’s questions`, { follows: 11 });
-  flow.paragraph(questions);
+  flow.paragraph(questions, TYPE.body, 0);
 }
 
 /** Every page names its patient and period, as pages get parted in a file. Drawn last, when their number is known. */

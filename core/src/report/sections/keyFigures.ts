@@ -11,12 +11,12 @@ import {
   stoolsText,
 } from '../../figures/messages';
 import type { Summary } from '../../figures/summary';
-import { formatDate, formatNumber, formatPercent } from '../../text/format';
+import { formatDates, formatNumber, formatPercent } from '../../text/format';
 import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
-import { INK, lineHeight, TYPE, within } from '../pdf/style';
+import { INK, lineHeight, TYPE, within, type TextStyle } from '../pdf/style';
 import { bloodGradeWords, drawBloodMark } from './marks';
-import { listed } from './phrases';
+import { dayIn, listed, sentences } from './phrases';
 
 interface Figure {
   label: string;
@@ -67,20 +67,17 @@ const gapFigure = ({ stools: { longestGap: gap } }: Summary): Figure => ({
   details: [t`without a stool, over days logged in a row`],
 });
 
-function bloodFigure({ signs: { blood }, bloodAlone, bloodGrades }: Summary): Figure {
+function bloodFigure({ signs: { blood }, bloodAlone, bloodGrades }: Summary, report: Report): Figure {
   const { status, count } = blood;
   const label = signName('blood');
-  if (status !== 'seen') {
-    const details = [status === 'notRecorded' && t`The patient had not used this item`];
-    return { label, value: statusWord(status), isBlank: status !== 'none', details };
-  }
-  const [share, date, words] = [formatPercent(blood.share ?? 0), formatDate(blood.lastDay ?? ''), bloodGradeWords()];
+  if (status !== 'seen') return { label, value: statusWord(status), isBlank: status !== 'none', details: [] };
+  const [share, date, words] = [formatPercent(blood.share ?? 0), dayIn(report, blood.lastDay ?? ''), bloodGradeWords()];
   return {
     label,
     value: bloodAlone ? plural(count, { one: '# time', other: '# times' }) : stoolsText(count),
     isAlarm: true,
     details: [
-      bloodAlone || blood.since ? t`last on ${date}` : t`${share} of stools, last on ${date}`,
+      bloodAlone || blood.since ? t`last on ${date}` : t`${share}, last on ${date}`,
       listed(
         BLOOD_GRADES.map(
           (grade) => bloodGrades[grade] > 0 && `${words[grade]}\u00A0${formatNumber(bloodGrades[grade])}`,
@@ -90,52 +87,69 @@ function bloodFigure({ signs: { blood }, bloodAlone, bloodGrades }: Summary): Fi
   };
 }
 
-/** Each with its share of the page's width. */
-const FIGURES = [
-  [loggedFigure, 0.25],
-  [rateFigure, 0.23],
-  [gapFigure, 0.24],
-  [bloodFigure, 0.28],
-] as const;
+const LABEL_WIDTH = 76;
+const INSET = 9;
+const DETAIL = { ...TYPE.small, size: 7 };
 
-const INSET = 11;
+/** A row each for the last 7 days, the whole period and the one before. The first is the largest. */
+export function drawKeyFigures(flow: Flow, report: Report): void {
+  const { recent, summary, before } = report;
+  const { page, type, left } = flow;
+  const hasBlood = summary.signs.blood.status !== 'notRecorded';
+  const figures: ((summary: Summary, report: Report) => Figure)[] = [
+    loggedFigure,
+    rateFigure,
+    gapFigure,
+    ...(hasBlood ? [bloodFigure] : []),
+  ];
+  const width = (flow.width - LABEL_WIDTH) / figures.length;
+  const [xOf, room] = [(index: number) => left + LABEL_WIDTH + index * width + INSET, width - INSET - 3];
+  const [table, top] = [flow.tags.add('Table'), (flow.y += 8)];
 
-export function drawKeyFigures(flow: Flow, { summary, before }: Report): void {
-  const { page, type, tags } = flow;
-  const top = flow.y + 9;
-  let edge = flow.left;
-  const columns = FIGURES.map(([figureOf, share], index) => {
-    const x = edge + (index ? INSET : 0);
-    edge += share * flow.width;
-    const [figure, room] = [figureOf(summary), edge - x - 5];
-    const earlier = before.days.logged ? figureOf(before).value : statusWord('notLogged');
-    return {
-      ...figure,
-      x,
-      room,
-      earlier,
-      lines: type.wrap(figure.details.filter(Boolean).join('\n'), TYPE.small, room),
-    };
-  });
-  const lastLine = top + 41 + Math.max(...columns.map(({ lines }) => lines.length)) * lineHeight(TYPE.small) + 1;
+  const head = table.add('TR');
+  page.text('', left, top + 7, TYPE.label, head.add('TD'));
+  figures.forEach((figureOf, index) =>
+    page.text(figureOf(summary, report).label, xOf(index), top + 7, within(room, TYPE.label), head.addHeader('Column')),
+  );
+  flow.y += 9;
 
-  columns.forEach(({ label, value, isBlank, isAlarm, lines, earlier, x, room }, index) => {
-    if (index) page.line(x - INSET, top, x - INSET, lastLine + 2, { stroke: INK.rule });
-    const headline = tags.add('P');
-    page.text(label, x, top + 7, within(room, TYPE.label), headline);
-    const style = isBlank ? { size: 14, color: INK.muted } : { color: isAlarm ? INK.blood : INK.text };
-    const width = page.text(
-      value,
-      x,
-      top + 28,
-      within(room - (isAlarm ? 12 : 0), { ...TYPE.figure, ...style }),
-      headline,
+  function drawRow(label: string, of: Summary, style: TextStyle): void {
+    const [row, base, isFirst] = [table.add('TR'), flow.y + style.size + 1, of === (recent ?? summary)];
+    page.text(
+      label,
+      left,
+      base,
+      within(LABEL_WIDTH - 4, of === before ? TYPE.quiet : TYPE.strong),
+      row.addHeader('Row'),
     );
-    if (isAlarm) drawBloodMark(page, x + width + 10, top + 24, 5);
-    const details = lines.length ? tags.add('P') : undefined;
-    lines.forEach((line, row) => page.text(line, x, top + 41 + row * lineHeight(TYPE.small), TYPE.small, details));
-    page.text(t`Before: ${earlier}`, x, lastLine, within(room, { ...TYPE.small, color: INK.text }), tags.add('P'));
-  });
-  flow.y = lastLine + 10;
-  flow.rule();
+    const heights = figures.map((figureOf, index) => {
+      const [{ value, isBlank, isAlarm, details }, cell, x] = [figureOf(of, report), row.add('TD'), xOf(index)];
+      // Red is for blood that is still there.
+      const isRed = isAlarm && isFirst;
+      const look = isBlank ? { size: Math.min(12, style.size), color: INK.muted } : isRed && { color: INK.blood };
+      const used = page.text(value, x, base, within(room - (isRed ? 14 : 0), { ...style, ...look }), cell);
+      if (isRed) drawBloodMark(page, x + used + 9, base - 4, 5);
+      const lines = of === summary ? type.wrap(details.filter(Boolean).join('\n'), DETAIL, room) : [];
+      lines.forEach((line, at) => page.text(line, x, base + (at + 1) * lineHeight(DETAIL), DETAIL, cell));
+      return lines.length * lineHeight(DETAIL);
+    });
+    flow.y = base + Math.max(...heights) + 4;
+  }
+
+  if (recent) drawRow(t`Last 7 days`, recent, TYPE.figure);
+  drawRow(t`Whole period`, summary, recent ? { ...TYPE.figure, size: 11.5 } : TYPE.figure);
+  if (before.days.logged) drawRow(t`Before`, before, TYPE.quiet);
+  figures.forEach((_, index) => page.line(xOf(index) - INSET, top, xOf(index) - INSET, flow.y, { stroke: INK.rule }));
+  flow.y += 2;
+  flow.paragraph(spansNote(report), DETAIL, 0);
+}
+
+/** Which days the rows and columns of page one stand for. */
+function spansNote({ recent, before, options: { range, today } }: Report): string {
+  const [lastWeek, earlier] = [recent && formatDates(recent.range), formatDates(before.range)];
+  return sentences([
+    lastWeek && t`The last 7 days are ${lastWeek}.`,
+    range.to === today && t`The last day was not over when this was printed.`,
+    before.days.logged > 0 && t`“Before” is ${earlier}.`,
+  ]);
 }

@@ -1,4 +1,4 @@
-// The rows under the timeline: when there was blood, a night stool, a symptom or a period, and each medicine's days.
+// The rows under the timeline: when there was blood, a night stool, a symptom or a period, and each treatment's days.
 import { t } from '@lingui/core/macro';
 import { passings, type DayLog } from '../../diary/days';
 import { periodDays } from '../../diary/periods';
@@ -6,7 +6,6 @@ import { symptomLabel } from '../../diary/records/symptom';
 import { gradeName, gradeOf, GRADES } from '../../diary/strength';
 import { PERIOD_COLOR } from '../../diary/strengthColors';
 import { isFelt, worstOn } from '../../diary/worst';
-import { sumOf } from '../../figures/finding';
 import type { MedicineUse } from '../../figures/medicines';
 import { signName } from '../../figures/messages';
 import { hadBlood } from '../../figures/signs';
@@ -20,15 +19,16 @@ import { laneAlt } from './altTexts';
 import type { Bin } from '../../figures/bins';
 import type { Key } from './keys';
 import { drawBloodMark, drawGradeBar } from './marks';
+import { treatmentsIn } from './treatments';
 
 const DOSE = { ...TYPE.tiny, size: 5.5, color: INK.accent };
 const LANE = 10;
 
-/** More would push the patient's questions off page one. The report names every symptom and medicine elsewhere. */
-const MOST = { symptoms: 4, medicines: 6 };
+/** More would push the patient's questions off page one. The report names every symptom and treatment elsewhere. */
+const MOST = { symptoms: 4, treatments: 10 };
 
 /** These get a lane however rare. */
-const GRAVE_SYMPTOMS = ['pain', 'vomiting'];
+const CHIEF_SYMPTOMS = ['pain', 'bloating', 'vomiting'];
 
 export interface Scale {
   bins: Bin[];
@@ -40,7 +40,6 @@ interface Lane {
   label: string;
   alt: string | null;
   hasGrades?: boolean;
-  isLesser?: boolean;
   /** `y` is the height of its line. */
   draw(flow: Flow, y: number, scale: Scale): void;
 }
@@ -67,8 +66,8 @@ function signLane(report: Report, label: string, happened: (log: DayLog) => bool
 
 /** A bar for the worst of each bin, or a ring where no strength was given. */
 function symptomLanes(report: Report): Lane[] {
-  const isGrave = ({ name }: { name: string }) => Number(GRAVE_SYMPTOMS.includes(name));
-  const figures = symptomFigures(report.logs).sort((a, b) => isGrave(b) - isGrave(a));
+  const isChief = ({ name }: { name: string }) => Number(CHIEF_SYMPTOMS.includes(name));
+  const figures = symptomFigures(report.logs, report.slice.settings.troubles).sort((a, b) => isChief(b) - isChief(a));
   return figures.slice(0, MOST.symptoms).map(({ name, worst }) => ({
     label: symptomLabel(name),
     alt: laneAlt(
@@ -76,7 +75,6 @@ function symptomLanes(report: Report): Lane[] {
       daysWith(report, (log) => isFelt(worstOn(log, name))),
     ),
     hasGrades: worst !== null,
-    isLesser: !GRAVE_SYMPTOMS.includes(name),
     draw(flow, y, scale) {
       for (const bin of scale.bins) {
         const strengths = bin.logs
@@ -103,56 +101,77 @@ function periodLane(report: Report): Lane[] {
       page.box({ x: xOf(place), y: y - 1.5, width, height: 3 }, { fill: PERIOD_COLOR.light });
     }
   };
-  return days.length ? [{ label, alt: laneAlt(label, days), isLesser: true, draw }] : [];
+  return days.length ? [{ label, alt: laneAlt(label, days), draw }] : [];
 }
 
-/** The most used first, each with all its doses. */
-function medicineLanes(report: Report): Lane[] {
-  const { medicines } = report.summary;
-  const daysOf = (uses: MedicineUse[]) => sumOf(uses, ({ days }) => days);
-  const treatments = [...new Set(medicines.map(({ treatmentId }) => treatmentId))]
-    .map((id) => medicines.filter(({ treatmentId }) => treatmentId === id))
-    .sort((a, b) => daysOf(b) - daysOf(a));
-  return treatments.slice(0, MOST.medicines).map((uses) => ({
-    label: uses[0]?.medicine.name ?? '',
-    // The sentences underneath say the same.
-    alt: null,
-    draw({ page, type }, y, scale) {
-      for (const { course, dose } of uses) {
-        if (!course) continue;
-        const x = scale.xOf(placeOf(report, course.from));
-        const width = Math.max(1, scale.xOf(placeOf(report, course.to) + 1) - x);
-        page.box({ x, y: y - 3.6, width, height: 7.2 }, { fill: INK.tint, stroke: INK.accent });
-        if (type.widthOf(dose, DOSE) < width - 4) page.text(dose, x + 2, y + 1.9, DOSE);
-      }
-      const ids = uses.map(({ medicine }) => medicine.id);
-      for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => ids.includes(medicineId)), scale))
-        page.box({ x: x - 1, y: y - 3, width: 2, height: 6 }, { fill: INK.accent });
-    },
-  }));
+const drawDose = (page: Page, x: number, y: number) =>
+  page.box({ x: x - 1, y: y - 3.6, width: 2, height: 7.2 }, { fill: INK.accent });
+
+function drawMiss(page: Page, x: number, y: number): void {
+  page.box({ x: x - 2.2, y: y - 3.2, width: 4.4, height: 6.4 }, { fill: INK.paper });
+  for (const side of [-2, 2]) page.line(x - side, y - 2, x + side, y + 2, { stroke: INK.text, thickness: 0.8 });
 }
 
-/** The lesser lanes give way, from the last, where `room` is short. */
-export function lanesOf(report: Report, room: number): Lane[] {
-  const lanes = [
-    ...signLane(report, t`Blood or black`, hadBlood, (page, x, y, radius) => drawBloodMark(page, x, y, radius * 1.3)),
-    ...signLane(report, signName('night'), (log) => passings(log).some(({ night }) => night), drawDot),
-    ...symptomLanes(report),
-    ...periodLane(report),
-    ...medicineLanes(report),
-  ];
-  const lesser = lanes.filter(({ isLesser }) => isLesser).reverse();
-  const dropped = lesser.slice(0, Math.max(0, lanes.length - Math.floor(room / LANE)));
-  return lanes.filter((lane) => !dropped.includes(lane));
+function treatmentLane(report: Report, uses: MedicineUse[]): Lane {
+  const ids = uses.map(({ medicine }) => medicine.id);
+  const draw: Lane['draw'] = ({ page, type }, y, scale) => {
+    const middleOf = (day: Day) => scale.xOf(placeOf(report, day) + 0.5);
+    for (const { course, dose, due, missed } of uses) {
+      if (!course) continue;
+      const x = scale.xOf(placeOf(report, course.from));
+      const end = Math.max(x + 1, scale.xOf(placeOf(report, course.to) + 1));
+      page.box({ x, y: y - 3.6, width: end - x, height: 7.2 }, { fill: INK.tint, stroke: INK.accent });
+      for (const day of due) drawDose(page, middleOf(day), y);
+      for (const day of missed) drawMiss(page, middleOf(day), y);
+      // The dose is written in the first gap between marks that can hold it.
+      const edges = [x - 1, ...[...due, ...missed].sort().map(middleOf), end + 1];
+      const gap = edges.find((edge, index) => (edges[index + 1] ?? edge) - edge > type.widthOf(dose, DOSE) + 6);
+      if (gap !== undefined) page.text(dose, gap + 3, y + 1.9, DOSE);
+    }
+    for (const x of centresOf(({ doses }) => doses.some(({ medicineId }) => ids.includes(medicineId)), scale))
+      drawDose(page, x, y);
+  };
+  // The sentences under Treatments say the same.
+  return { label: uses[0]?.medicine.name ?? '', alt: null, draw };
 }
 
-export const lanesHeight = (lanes: Lane[]): number => LANE * lanes.length;
+/** In the order begun. Where there are too many, those that ended longest ago give way. */
+function treatmentLanes(report: Report): Lane[] {
+  const dosed = report.logs.filter(({ doses }) => doses.length);
+  const daysOf = ({ course, medicine }: MedicineUse) =>
+    course
+      ? [course.from, course.to]
+      : dosed.filter(({ doses }) => doses.some(({ medicineId }) => medicineId === medicine.id)).map(({ day }) => day);
+  return treatmentsIn(report)
+    .map((uses) => {
+      const days = uses.flatMap(daysOf).sort();
+      return { uses, first: days[0] ?? '', last: days.at(-1) ?? '' };
+    })
+    .sort((a, b) => a.last.localeCompare(b.last) || a.first.localeCompare(b.first))
+    .slice(-MOST.treatments)
+    .sort((a, b) => a.first.localeCompare(b.first))
+    .map(({ uses }) => treatmentLane(report, uses));
+}
 
-export const laneKeys = (lanes: Lane[]): Key[] =>
-  (lanes.some(({ hasGrades }) => hasGrades) ? GRADES : []).map((grade) => [
+export const lanesOf = (report: Report): Lane[] => [
+  ...signLane(report, t`Blood or black`, hadBlood, (page, x, y, radius) => drawBloodMark(page, x, y, radius * 1.3)),
+  ...signLane(report, signName('night'), (log) => passings(log).some(({ night }) => night), drawDot),
+  ...symptomLanes(report),
+  ...periodLane(report),
+  ...treatmentLanes(report),
+];
+
+export const laneKeys = (lanes: Lane[], { summary: { medicines } }: Report): (Key | false)[] => [
+  ...(lanes.some(({ hasGrades }) => hasGrades) ? GRADES : []).map((grade): Key => [
     gradeName(grade),
     (page, { x, y, width, height }) => drawGradeBar(page, grade, x + width - 2.5, y + height / 2, 5),
-  ]);
+  ]),
+  medicines.some(({ due, doses }) => due.length + doses) && [
+    t`dose`,
+    (page, { x, y }) => drawDose(page, x + 8, y + 3.5),
+  ],
+  medicines.some(({ missed }) => missed.length) && [t`missed`, (page, { x, y }) => drawMiss(page, x + 7, y + 3.5)],
+];
 
 export function drawLanes(flow: Flow, lanes: Lane[], scale: Scale): void {
   const left = scale.xOf(0);

@@ -64,9 +64,9 @@ export function* drawMealDays(flow: Flow, report: Report): Job<void> {
   );
   const columns = [
     { title: t`Day`, width: 84 },
-    { title: t({ message: 'Time', comment: 'On the clock' }), width: 46 },
-    { title: t`Food and drink`, width: 165 },
-    { title: t`What followed`, indent: 6 },
+    { title: t({ message: 'Time', comment: 'On the clock' }), width: 42 },
+    { title: t`Food and drink`, width: 175 },
+    { title: t`What followed`, indent: 8 },
   ];
   const table = startTable(flow, columns, 1.8);
   for (const [index, log] of logs.entries()) {

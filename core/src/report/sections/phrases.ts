@@ -5,6 +5,8 @@ import type { Report } from '../gather';
 
 type Part = string | false | null | undefined;
 
+export const NOT_GIVEN = '–';
+
 /** Items that each stand alone. */
 export const listed = (parts: Part[]): string => parts.filter(Boolean).join(', ');
 

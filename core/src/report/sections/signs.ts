@@ -1,19 +1,21 @@
 import { plural, t } from '@lingui/core/macro';
+import { symptomKey, symptomLabel } from '../../diary/records/symptom';
 import type { Finding } from '../../figures/finding';
 import { daysText, ofDaysText, outOfText, rateText, signName, statusWord } from '../../figures/messages';
 import { isStoolSign, type SignId } from '../../figures/signs';
 import type { Summary } from '../../figures/summary';
+import { symptomFigures } from '../../figures/symptoms';
 import { formatNumber, formatPercent, formatTenths } from '../../text/format';
 import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
-import type { Box } from '../pdf/page';
-import { flushRight, INK, TYPE, within } from '../pdf/style';
-import { dayIn, listed } from './phrases';
+import { TYPE } from '../pdf/style';
+import { startTable } from '../pdf/table';
+import { dayIn, listed, sentences } from './phrases';
 
-const ROW = 12.6;
-const WIDTHS = { label: 77, before: 60 };
+/** The others are under Symptoms. */
+const MOST_OTHER_SYMPTOMS = 3;
 
-/** Printed in bold when seen. */
+/** Printed in bold when seen, and named when not recorded, lest their absence be read as none. */
 const ALARMS: readonly string[] = ['blood', 'black', 'night'] satisfies SignId[];
 
 interface Sign extends Pick<Finding, 'status'>, Partial<Pick<Finding, 'since' | 'lastDay'>> {
@@ -58,48 +60,86 @@ function signsOf(summary: Summary): Sign[] {
   ];
 }
 
-/** The footnote to the figures that carry a star. */
-export function firstUsesNote(report: Report): string | false {
-  const firstUses = listed(
-    signsOf(report.summary).map(({ label, since }) => since && `${label} ${dayIn(report, since)}`),
-  );
-  return firstUses !== '' && t`* Counted from when the patient first used it: ${firstUses}.`;
+interface Row {
+  label: string;
+  /** The last 7 days, the whole period, the last date and the period before. */
+  cells: [string, string, string, string];
+  isSeen: boolean;
+  isAlarm?: boolean;
 }
 
-/** Returns where it ends. */
-export function drawSigns({ page, tags, type }: Flow, { x, y, width }: Omit<Box, 'height'>, report: Report): number {
-  const { summary, before } = report;
-  const earlier = before.days.logged ? signsOf(before) : null;
-  const [valueX, right] = [x + WIDTHS.label, x + width];
-  const lastX = right - (earlier ? WIDTHS.before : 0);
+const textOf = (sign: Sign | undefined, form: 'value' | 'brief') =>
+  !sign ? '' : sign.status === 'seen' ? sign[form] : statusWord(sign.status);
 
-  page.heading(t`Signs and symptoms`, x, y, tags);
-  let top = y + 28;
-  const table = tags.add('Table');
-  const head = table.add('TR');
-  const last = t({ message: 'Last', comment: 'Heads the dates on which each sign was last seen' });
-  page.text('', x, top - 4, TYPE.label, head.add('TD'));
-  page.text(t`This period`, valueX, top - 4, TYPE.label, head.addHeader('Column'));
-  page.text(last, lastX, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
-  if (earlier) page.text(t`Before`, right, top - 4, flushRight(TYPE.label), head.addHeader('Column'));
-
-  signsOf(summary).forEach(({ id, label, status, value, since, lastDay }, index) => {
-    if (id === 'period' && status === 'notRecorded') return;
-    const base = top + 9.3;
-    const style = { ...(status !== 'seen' ? TYPE.quiet : ALARMS.includes(id) ? TYPE.strong : TYPE.body), size: 8 };
-    page.line(x, top, right, top, index ? { stroke: INK.rule, thickness: 0.3 } : { stroke: INK.text });
-    const row = table.add('TR');
-    page.text(label, x, base, within(WIDTHS.label - 4, { ...style, color: INK.text }), row.addHeader('Row'));
-    const shown = (status === 'seen' ? value : statusWord(status)) + (since ? ' *' : '');
-    const date = lastDay ? dayIn(report, lastDay) : '';
-    page.text(shown, valueX, base, within(lastX - valueX - type.widthOf(date, style) - 5, style), row.add('TD'));
-    page.text(date, lastX, base, flushRight(style), row.add('TD'));
-    const then = earlier?.[index];
-    if (then) {
-      const brief = then.status === 'seen' ? then.brief : status === 'notRecorded' ? '' : statusWord(then.status);
-      page.text(brief, right, base, within(WIDTHS.before - 5, flushRight({ ...TYPE.quiet, size: 8 })), row.add('TD'));
-    }
-    top += ROW;
+function signRows(report: Report): Row[] {
+  const [lately, earlier] = [report.recent && signsOf(report.recent), signsOf(report.before)];
+  return signsOf(report.summary).flatMap((sign, index): Row | [] => {
+    const { id, label, status, since, lastDay } = sign;
+    const then = earlier[index];
+    // What was tried once, long ago, is not tracked now.
+    if (status !== 'seen' && then?.status !== 'seen' && !(status === 'none' && ALARMS.includes(id))) return [];
+    // The key figures give blood.
+    if (id === 'blood' && !since) return [];
+    const whole = textOf(sign, 'value') + (since ? ' *' : '');
+    const cells: Row['cells'] = [
+      textOf(lately?.[index], 'value'),
+      whole,
+      lastDay ? dayIn(report, lastDay) : '',
+      textOf(then, 'brief'),
+    ];
+    return { label, cells, isSeen: status === 'seen', isAlarm: ALARMS.includes(id) };
   });
-  return top;
+}
+
+function otherSymptomRows(report: Report): Row[] {
+  const { logs, summary, recent, symptomsBefore, slice } = report;
+  const daysOrNone = (days = 0) => (days ? daysText(days) : t`None logged`);
+  return symptomFigures(logs, slice.settings.troubles)
+    .filter(({ name }) => !Object.hasOwn(summary.signs, name))
+    .slice(0, MOST_OTHER_SYMPTOMS)
+    .map(({ name, days, lastDay, strengths }) => {
+      const lately = [...strengths.keys()].filter((day) => recent && day >= recent.range.from).length;
+      const then = symptomsBefore.find((other) => symptomKey(other.name) === symptomKey(name));
+      const cells: Row['cells'] = [daysOrNone(lately), daysText(days), dayIn(report, lastDay), daysOrNone(then?.days)];
+      return { label: symptomLabel(name), cells, isSeen: true };
+    });
+}
+
+function notesOf(report: Report): string {
+  const signs = signsOf(report.summary);
+  const unused = listed(signs.map(({ id, label, status }) => status === 'notRecorded' && ALARMS.includes(id) && label));
+  const firstUses = listed(
+    signs.map(({ label, status, since }) => status === 'seen' && since && `${label} ${dayIn(report, since)}`),
+  );
+  return sentences([
+    unused && t`Not tracked by the patient, so not known: ${unused}.`,
+    firstUses && t`* Counted from when the patient first used it: ${firstUses}.`,
+  ]);
+}
+
+/** Only what the patient tracks. */
+export function drawSigns(flow: Flow, report: Report): void {
+  const rows = [...signRows(report), ...otherSymptomRows(report)];
+  const isShown = [true, report.recent !== null, true, true, report.before.days.logged > 0];
+  const shown = <T>(columns: T[]) => columns.filter((_, index) => isShown[index]);
+  const notes = notesOf(report);
+  if (!rows.length && !notes) return;
+  flow.heading(t`Signs and symptoms`, { follows: 12 * Math.min(rows.length + 1, 5) });
+  if (rows.length) {
+    const columns = shown([
+      { title: t({ message: 'Sign', comment: 'Or symptom' }), width: 100, holds: rows.map(({ label }) => label) },
+      { title: t`Last 7 days`, width: 130 },
+      { title: t`Whole period` },
+      { title: t({ message: 'Last', comment: 'Heads the dates on which each sign was last seen' }), width: 58 },
+      { title: t`Before`, width: 76 },
+    ]);
+    const table = startTable(flow, columns, 0);
+    for (const { label, cells, isSeen, isAlarm } of rows) {
+      const style = { ...(!isSeen ? TYPE.quiet : isAlarm ? TYPE.strong : TYPE.body), size: 8 };
+      const styles = [style, style, style, style, { ...TYPE.quiet, size: 8 }];
+      table.row(shown([label, ...cells].map((text, index) => [[text, styles[index] ?? style]])));
+    }
+    flow.y += 2;
+  }
+  flow.paragraph(notes, TYPE.small, 0);
 }

@@ -22,13 +22,17 @@ const COLUMN = 43;
 const TALLEST_BAR = 56;
 const ROW = 12.6;
 
+const CHART_WIDTH = 240;
+const GUTTER = 36;
+
 type Area = Omit<Box, 'height'>;
 
-/** The Bristol chart and the shares under it. Returns where it ends. */
-export function drawStoolForm(flow: Flow, area: Area, report: Report): number {
-  const { page, tags } = flow;
+/** The Bristol chart, and the shares beside it. */
+export function drawStoolForm(flow: Flow, report: Report): void {
   const [title, { observed }] = [t`Stool form`, report.summary.bristol];
-  page.heading(title, area.x, area.y, tags);
+  flow.heading(title, { follows: TALLEST_BAR + 42 });
+  const { page, tags } = flow;
+  const area = { x: flow.left, y: flow.y - 18, width: CHART_WIDTH };
   let right = area.x + area.width;
   if (report.before.bristol.observed) {
     right -= page.text(t`Before`, right, area.y + 11, flushRight(TYPE.small)) + 6;
@@ -43,7 +47,9 @@ export function drawStoolForm(flow: Flow, area: Area, report: Report): number {
   page.startFigure(tags, stoolFormAlt(report), { ...area, y: baseline - TALLEST_BAR - 20, height: TALLEST_BAR + 38 });
   drawChart(page, { ...area, y: baseline }, report);
   page.endFigure();
-  return drawShares(flow, { ...area, y: baseline + 22 }, report);
+  const x = area.x + CHART_WIDTH + GUTTER;
+  drawShares(flow, { x, y: flow.y, width: flow.right - x }, report);
+  flow.y = baseline + 17;
 }
 
 function drawChart(page: Page, { x, y, width }: Area, { summary: { bristol }, before }: Report): void {
@@ -72,7 +78,7 @@ const sharesOf = (portions: Portion[]) => portions.map(({ share }) => (share ===
 
 const clinicalShares = ({ clinical }: BristolFigures) => sharesOf(CLINICAL_GROUPS.map((group) => clinical[group]));
 
-function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, before, logs }: Report): number {
+function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, before, logs }: Report): void {
   let top = y;
   function line([label = '', ...cells]: string[], style: TextStyle, [first, ...rest]: Tag[]): void {
     page.text(label, x, top + 9, within(width - 2 * COLUMN - 26, style), first);
@@ -89,7 +95,7 @@ function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, befo
   rule(INK.text);
   line([t`This period`, ...clinicalShares(summary.bristol)], TYPE.strong, rowOf(clinical));
   line([t`Days with 1–2 or 6–7`, ...clinicalShares(bristolFigures(outerDays))], TYPE.body, rowOf(clinical));
-  line([t`Before`, ...clinicalShares(before.bristol)], TYPE.quiet, rowOf(clinical));
+  if (before.bristol.observed) line([t`Before`, ...clinicalShares(before.bristol)], TYPE.quiet, rowOf(clinical));
 
   const { hard, normal, loose } = summary.bristol.bands;
   const inApp = tags.add('Table');
@@ -104,7 +110,6 @@ function drawShares({ page, tags }: Flow, { x, y, width }: Area, { summary, befo
   line([t`The app’s split`, '1–2', '3–4', '5–7'], TYPE.label, head);
   rule(INK.rule);
   line([t`This period`, ...sharesOf([hard, normal, loose])], TYPE.body, rowOf(inApp));
-  return top;
 }
 
 function headOf(table: Tag): Tag[] {

@@ -1,33 +1,42 @@
 import { plural, t } from '@lingui/core/macro';
-import { formatDates } from '../../text/format';
 import type { Report } from '../gather';
-import { HEADING_HEIGHT, type Flow } from '../pdf/flow';
+import type { Flow } from '../pdf/flow';
 import { TYPE } from '../pdf/style';
-import { questionsHeight } from './frame';
+import { drawQuestions } from './frame';
 import { drawKeyFigures } from './keyFigures';
+import { leadOf } from './lead';
+import { drawMeasurements } from './measurements';
 import { sentences } from './phrases';
-import { drawSigns, firstUsesNote } from './signs';
+import { drawSigns } from './signs';
 import { drawStoolForm } from './stoolForm';
+import { drawSymptoms } from './symptoms';
 import { drawTimeline } from './timeline';
+import { drawTreatments } from './treatments';
+import { drawWeekly } from './weekly';
 
-const FORM_WIDTH = 212;
-const GUTTER = 22;
+/** What follows the chart, by its claim to page one. */
+const BLOCKS = [drawTreatments, drawWeekly, drawMeasurements, drawSigns, drawStoolForm];
 
-/** Page one. */
+/** Page one, which always keeps room for the patient's questions, and then what did not fit on it. */
 export function drawSummary(flow: Flow, report: Report): void {
+  flow.y += 7;
+  flow.paragraph(leadOf(report), TYPE.lead, 0);
   drawKeyFigures(flow, report);
-  const top = flow.y + 12;
-  const formEnd = drawStoolForm(flow, { x: flow.left, y: top, width: FORM_WIDTH }, report);
-  const x = flow.left + FORM_WIDTH + GUTTER;
-  flow.y = Math.max(formEnd, drawSigns(flow, { x, y: top, width: flow.right - x }, report)) + 4;
-  const dates = formatDates(report.before.range);
-  const notes = [
-    t`“Before” is ${dates}.`,
-    t`“Not recorded”: the patient had not used that item.`,
-    firstUsesNote(report),
-  ];
-  flow.paragraph(sentences(notes), TYPE.small, -2);
-  drawTimeline(flow, report, questionsHeight(flow, report));
+
+  const heightOf = (draw: typeof drawSigns) => flow.measure((trial) => draw(trial, report));
+  let spare =
+    flow.bottom - flow.y - heightOf(drawQuestions) - flow.measure((trial) => drawTimeline(trial, report, 0)) - 1;
+  const onPageOne = BLOCKS.filter((draw) => {
+    const height = heightOf(draw);
+    if (height > spare) return false;
+    spare -= height;
+    return true;
+  });
+  drawTimeline(flow, report, spare);
+  for (const draw of [...onPageOne, drawQuestions]) draw(flow, report);
+  // Page one stands alone, since it may be the only one that is read or scanned.
+  if (flow.pages.length === 1) flow.endPage();
+  for (const draw of [...BLOCKS.filter((block) => !onPageOne.includes(block)), drawSymptoms]) draw(flow, report);
 }
 
 function methodOf({ summary: { stools, bristol, bloodAlone } }: Report): string {
@@ -44,9 +53,6 @@ function methodOf({ summary: { stools, bristol, bloodAlone } }: Report): string 
       }),
   ]);
 }
-
-export const methodFits = (flow: Flow, report: Report): boolean =>
-  flow.y + HEADING_HEIGHT + flow.heightOf(methodOf(report), TYPE.small) < flow.bottom;
 
 export function drawMethod(flow: Flow, report: Report): void {
   flow.heading(t`About the figures`, { follows: flow.heightOf(methodOf(report), TYPE.small) });

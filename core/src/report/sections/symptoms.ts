@@ -10,9 +10,7 @@ import type { Report } from '../gather';
 import type { Flow } from '../pdf/flow';
 import { TYPE } from '../pdf/style';
 import { startTable } from '../pdf/table';
-import { dayIn, listed, sentences } from './phrases';
-
-const NOT_GIVEN = '–';
+import { dayIn, listed, NOT_GIVEN, sentences } from './phrases';
 
 /** Earlier ones are in the timeline. */
 const MOST_PERIODS = 6;
@@ -32,7 +30,9 @@ function detailsOf({ entries }: SymptomFigure): string {
 }
 
 function sleepSentence(logs: readonly DayLog[]): string | false {
-  const [poor = 0, fair = 0, good = 0] = SLEEPS.map((sleep) => logs.filter(({ checkIn }) => checkIn?.sleep === sleep).length);
+  const [poor = 0, fair = 0, good = 0] = SLEEPS.map(
+    (sleep) => logs.filter(({ checkIn }) => checkIn?.sleep === sleep).length,
+  );
   return logs.some(({ checkIn }) => checkIn?.sleep) && t`Nights of sleep: ${poor} poor, ${fair} fair, ${good} good.`;
 }
 

@@ -10,14 +10,12 @@ import { centred, flushRight, INK, TYPE } from '../pdf/style';
 import { timelineAlt } from './altTexts';
 import { binDaysFor, binsOf, isByWeek, totalOf, type Bin, type Layer } from '../../figures/bins';
 import { drawKeys, type Key } from './keys';
-import { drawLanes, laneKeys, lanesHeight, lanesOf, type Scale } from './lanes';
-import { medicinesParagraph } from './medicines';
+import { drawLanes, laneKeys, lanesOf, type Scale } from './lanes';
 import { kindWords } from './tile';
 
-const LABEL_WIDTH = 74;
+const LABEL_WIDTH = 92;
 const AXIS_WIDTH = 13;
-const KEYS_HEIGHT = 22;
-const HEIGHT = { least: 52, most: 120 };
+const HEIGHT = { least: 52, most: 110 };
 
 /** Dark, light and striped, which is how they differ in greyscale. */
 const LAYERS: Record<Layer, Key[1]> = {
@@ -43,17 +41,14 @@ function titleOf(report: Report): string {
   return size === 7 ? t`Stools a day, by week` : t`Stools a day, by four weeks`;
 }
 
-/** As tall as page one allows, with `reserved` points left for what follows. */
-export function drawTimeline(flow: Flow, report: Report, reserved: number): void {
+/** It grows by as much of `spare` as it can use. */
+export function drawTimeline(flow: Flow, report: Report, spare: number): void {
   const { range, settings } = report.slice;
-  const [title, bins, medicines] = [titleOf(report), binsOf(report), medicinesParagraph(report)];
+  const [title, bins, lanes] = [titleOf(report), binsOf(report), lanesOf(report)];
   const usual = settings.usualStoolsADay && settings.usualStoolsADay * (isByWeek(report) ? 7 : 1);
   flow.heading(title, { follows: HEIGHT.least + 60 });
-  const rest = 24 + flow.heightOf(medicines) + reserved;
-  const lanes = lanesOf(report, flow.bottom - flow.y - KEYS_HEIGHT - HEIGHT.least - rest);
-  drawKeys(flow, keysFor(bins, usual).concat(laneKeys(lanes)));
-  const below = lanesHeight(lanes) + rest;
-  const height = Math.max(HEIGHT.least, Math.min(HEIGHT.most, flow.bottom - flow.y - below));
+  drawKeys(flow, keysFor(bins, usual).concat(laneKeys(lanes, report)));
+  const height = Math.min(HEIGHT.most, HEIGHT.least + Math.max(0, spare));
   const { page } = flow;
   const left = flow.left + (lanes.length ? LABEL_WIDTH : AXIS_WIDTH);
   const scale: Scale = { bins, xOf: (day) => left + ((flow.right - left) * day) / dayCount(range) };
@@ -98,8 +93,6 @@ export function drawTimeline(flow: Flow, report: Report, reserved: number): void
   page.endFigure();
   flow.y = floor + 14;
   drawLanes(flow, lanes, scale);
-  flow.y += 4;
-  flow.paragraph(medicines, TYPE.body, 0);
 }
 
 function keysFor(bins: Bin[], usual: number | null): (Key | false)[] {
