@@ -46,7 +46,7 @@ export interface TestResult {
   account: string;
 }
 
-/** Everything that is printed. */
+/** Everything that is printed, as plain data: a browser sends it to a worker. */
 export interface Report {
   options: ReportOptions;
   slice: DiarySlice;
@@ -64,7 +64,8 @@ export interface Report {
   late: DayLog | null;
   /** Of the same history as Insights, up to the report's last day. Null when its section is left out. */
   analysis: Analysis | null;
-  foodName: NameOf;
+  /** Of each food that the analysis mentions, by its id. */
+  foodNames: Map<string, string>;
   tests: TestResult[];
 }
 
@@ -74,6 +75,15 @@ function lateIn(earlier: DiarySlice): DayLog | null {
   if (day !== earlier.range.to || madeAt === null) return null;
   const isLate = ({ at, createdAt = at }: { at: number; createdAt?: number }) => Math.max(at, createdAt) > madeAt;
   return dayLogs(sliceOf(timedRecords(earlier).filter(isLate), { from: day, to: day }, earlier))[0] ?? null;
+}
+
+function namesFor({ triggers, unrated }: Analysis, nameOf: NameOf): Map<string, string> {
+  const mentioned = triggers.flatMap(({ sources, doubt }) => {
+    if (doubt?.kind === 'whichPart') return [...sources, ...doubt.parts, doubt.food, doubt.instead ?? doubt.food];
+    return doubt && 'other' in doubt ? [...sources, doubt.other] : sources;
+  });
+  const ids = [...triggers, ...unrated].map(({ foodId }) => foodId).concat(mentioned);
+  return new Map(ids.map((id) => [id, nameOf(id)]));
 }
 
 /** Null for a range in which nothing is logged. */
@@ -102,7 +112,7 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
     symptomsBefore,
     late: lateIn(earlier),
     analysis: null,
-    foodName: namesIn(slice.chips),
+    foodNames: new Map(),
     tests: [],
   };
   if (!sections.includes('triggers')) return report;
@@ -114,7 +124,8 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
   const catalogue = await catalogueFor(history);
   const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(history, catalogue))), pause);
   const tests = await testResults(source, slice, options, () => pause(0.95));
-  return { ...report, analysis, foodName: namesIn(slice.chips, catalogue), tests };
+  const foodNames = inVoice(voiceOf(options), () => namesFor(analysis, namesIn(slice.chips, catalogue)));
+  return { ...report, analysis, foodNames, tests };
 }
 
 /** A verdict stays true after its test, so earlier tests are listed too, each judged on its own days. */

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { recordsSource } from '../../src/report/gather';
-import { makeReport } from '../../src/report/makeReport';
 import { SECTIONS } from '../../src/report/options';
+import { printReport } from '../../src/report/printReport';
+import { reportMaker } from '../../src/report/reportMaker';
 import { readPdf } from '../support/pdf';
 
 const font = (path) =>
@@ -16,6 +17,9 @@ export const fonts = {
 
 export const MARCH = { from: '2026-03-01', to: '2026-03-30' };
 export const OPTIONS = { range: MARCH, sections: SECTIONS, paper: 'a4', today: '2026-06-01' };
+
+/** As in a browser, which can send its worker only plain data. */
+const makeReport = reportMaker((report, ...rest) => printReport(structuredClone(report), ...rest));
 
 export const make = (records, options = {}) => makeReport(recordsSource(records), { ...OPTIONS, ...options }, fonts);
 

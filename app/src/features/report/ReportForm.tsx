@@ -33,7 +33,7 @@ import { useDraft, type Draft } from './useDraft';
 
 const sectionWords = (section: SectionName) =>
   ({
-    summary: { title: t`Summary`, detail: t`The last 7 days, a chart and your treatments` },
+    summary: { title: t`Summary`, detail: t`Key figures, charts and treatments` },
     calendar: { title: t`Calendar` },
     triggers: { title: t`Possible triggers`, detail: t`With any finished food tests` },
     entries: { title: t`Every entry` },

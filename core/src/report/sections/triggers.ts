@@ -60,7 +60,8 @@ function finding(food: RatedFood, nameOf: NameOf): Cell {
   ];
 }
 
-export function* drawTriggers(flow: Flow, { analysis, foodName }: Report): Job<void> {
+export function* drawTriggers(flow: Flow, { analysis, foodNames }: Report): Job<void> {
+  const foodName: NameOf = (id) => foodNames.get(id) ?? id;
   if (!analysis) return;
   const { loggedDays, triggers, range } = analysis;
   const lastDay = formatDate(range.to);
