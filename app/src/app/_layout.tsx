@@ -5,6 +5,7 @@ import { MealSheet } from '@/features/food/MealSheet';
 import { GroupsService } from '@/features/groups/GroupsService';
 import { EventSheet } from '@/features/log/EventSheet';
 import { DueReminders } from '@/features/medicines/DueReminders';
+import { MeasurementSheet } from '@/features/measurements/MeasurementSheet';
 import { PremiumService } from '@/features/premium/PremiumService';
 import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
@@ -51,6 +52,8 @@ function OpenSheet() {
       return <FoodSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'symptom':
       return <SymptomSheet key={request.openedAt} request={request} onClose={closeSheet} />;
+    case 'measurement':
+      return <MeasurementSheet key={request.openedAt} request={request} onClose={closeSheet} />;
     case 'checkIn':
       return <CheckInSheet key={request.openedAt} request={request} onClose={closeSheet} />;
   }

@@ -1,5 +1,6 @@
 import type { GutEvent } from '@gut-diary/core/diary/records/event';
 import type { Meal } from '@gut-diary/core/diary/records/meal';
+import type { Measurement } from '@gut-diary/core/diary/records/measurement';
 import type { Symptom } from '@gut-diary/core/diary/records/symptom';
 import type { Day } from '@gut-diary/core/time/day';
 import { hasLapsed, type When } from '@gut-diary/core/time/when';
@@ -11,6 +12,7 @@ export type SheetRequest =
   | { name: 'event'; kind: GutEvent['kind']; day?: Day; event?: GutEvent }
   | { name: 'food'; day?: Day; meal?: Meal }
   | { name: 'symptom'; day?: Day; symptom?: Symptom }
+  | { name: 'measurement'; day?: Day; measurement?: Measurement }
   | { name: 'checkIn'; day: Day };
 
 /** What an open sheet holds. `useWhen` and `useDraft` read and change it. */

@@ -11,7 +11,8 @@ export const victory = {
     const pointsOf = (key) => data.map((datum, place) => ({ x: (SIZE * place) / data.length, yValue: datum[key] }));
     const points = Object.fromEntries(yKeys.map((key) => [key, pointsOf(key)]));
     const chart = children({ points, chartBounds: { left: 0, right: SIZE } });
-    return <View testID={yKeys.includes('other') ? 'months' : 'days'}>{chart}</View>;
+    return <View testID={yKeys.includes('other') ? 'months' : yKeys.includes('y') ? 'line' : 'days'}>{chart}</View>;
   },
+  Line: () => null,
   useBarPath: (points) => ({ path: points.map(({ yValue }) => yValue) }),
 };

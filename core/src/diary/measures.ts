@@ -57,6 +57,14 @@ export function valueIn(symbol: string, { name, value, unit }: Measured): number
   return from === to ? value : ((value - (from.zero ?? 0)) * from.size) / to.size + (to.zero ?? 0);
 }
 
+/** For showing beside readings in another unit. A conversion is rounded, so that it looks no more exact than it is. */
+export function amountIn(unit: string, measurement: Measurement): Amount {
+  const value = valueIn(unit, measurement) ?? measurement.value;
+  const isRounded = value !== measurement.value && unit !== STONE;
+  const shown = isRounded ? Number(value.toFixed(measurement.name === 'crp' ? 2 : 1)) : value;
+  return { value: shown, bound: measurement.bound, unit };
+}
+
 /** To a tenth of a pound. */
 export function stonesAndPounds(value: number): [stones: number, pounds: number] {
   const tenths = Math.round(value * POUNDS_A_STONE * 10);

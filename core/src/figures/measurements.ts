@@ -1,4 +1,4 @@
-import { amountText, knownUnit, measureLabel, STONE, valueIn } from '../diary/measures';
+import { amountIn, amountText, knownUnit, measureLabel } from '../diary/measures';
 import { BUILT_IN_MEASURES, measureKey, type Amount, type Measurement } from '../diary/records/measurement';
 import type { DiarySlice } from '../diary/slice';
 import { dayOf, type Day } from '../time/day';
@@ -28,13 +28,6 @@ export interface Series {
 const seriesKey = (measurement: Measurement) =>
   knownUnit(measurement) ? measurement.name : `${measureKey(measurement.name)}|${measurement.unit.toLowerCase()}`;
 
-function valueFor(unit: string, measurement: Measurement): number {
-  const value = valueIn(unit, measurement) ?? measurement.value;
-  // A conversion must not look more exact than the reading was.
-  const isConverted = value !== measurement.value && unit !== STONE;
-  return isConverted ? Number(value.toFixed(measurement.name === 'crp' ? 2 : 1)) : value;
-}
-
 function rank({ name }: Series): number {
   const index = BUILT_IN_MEASURES.findIndex((id) => id === name);
   return index < 0 ? BUILT_IN_MEASURES.length : index;
@@ -47,7 +40,7 @@ export function measurementSeries({ measurements, settings }: Pick<DiarySlice, '
     .map(([key, last]): Series => {
       const unit = knownUnit(last) ?? last.unit;
       const pointOf = (measurement: Measurement): Point => {
-        const amount = { value: valueFor(unit, measurement), bound: measurement.bound, unit };
+        const amount = amountIn(unit, measurement);
         return { ...amount, day: dayOf(measurement, settings.dayStartHour), text: amountText(amount), measurement };
       };
       const points = measurements.filter((measurement) => seriesKey(measurement) === key).map(pointOf);

@@ -6,6 +6,7 @@ import { seededRandom } from '../random';
 import { addDays, dayOf, daysIn, lastDays } from '../time/day';
 import { localMoment } from '../time/moment';
 import { sampleDay } from './sampleDay';
+import { sampleMeasurements } from './sampleMeasurements';
 import { withSymptoms } from './sampleSymptoms';
 
 const DAYS = 120;
@@ -28,6 +29,7 @@ export function sampleDiary(now: number): Draft[] {
     { type: 'medicine', id: 'loperamide', name: 'Loperamide', dose: '2 mg' },
     { type: 'medicine', id: 'peppermint', name: 'Peppermint oil', dose: '1 capsule', startDay: addDays(today, -20) },
     ...foodTest.records,
+    ...sampleMeasurements(today),
     ...days.filter((draft) =>
       'at' in draft ? draft.at <= now : 'day' in draft && draft.day < today && draft.day !== awayDay,
     ),

@@ -2,8 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { setting } from '../../src/diary/records/settings';
 import { sliceOf } from '../../src/diary/slice';
 import { addDays } from '../../src/time/day';
-import { warningRange, warningsFor } from '../../src/figures/warnings/warnings';
-import { bloodAlone, checkIn, food, gas, moment, stool, symptom } from '../support/diary';
+import { readForWarnings, warningRange, warningsFor } from '../../src/figures/warnings/warnings';
+import { bloodAlone, checkIn, food, gas, measured, moment, stool, symptom, testDiary } from '../support/diary';
 
 /** Day 0 is 1 June 2026. */
 const day = (number) => addDays('2026-06-01', number);
@@ -436,5 +436,68 @@ describe('vomiting', () => {
     me.dismisses(NOON);
     me.logs(sick(on(0, '13:00')), sick(on(0, '14:00')));
     expect([me.signs(on(0, '15:00')), me.signs(on(2, '15:00'))]).toEqual([['badVomiting'], []]);
+  });
+});
+
+describe('a fever with six bloody stools', () => {
+  const six = ['01', '02', '03', '04', '05', '06'].map((hour) => bloody(on(0, `${hour}:00`)));
+  const fever = (time, value = 38.4, unit = '°C') => measured(time, 'temperature', value, unit);
+
+  test.each([
+    [on(0), 37.9, '°C', 'feverAndBlood'],
+    [on(-1), 100.2, '°F', 'feverAndBlood'],
+    [on(0), 37.8, '°C', 'manyBloody'],
+    [on(0), 100.04, '°F', 'manyBloody'],
+    [on(-1, '05:00'), 39, '°C', 'manyBloody'],
+  ])('at %s, %d %s gives the one card %s', (time, value, unit, sign) => {
+    expect(user(...six, fever(time, value, unit)).signs(NOON)).toEqual([sign]);
+  });
+
+  test('needs all six', () => expect(user(...six.slice(1), fever(on(0))).signs(NOON)).toEqual(['blood']));
+
+  test('warns though the blood was put away, and again at each further fever', () => {
+    const me = user(...six);
+    me.dismisses(on(0));
+    me.logs(fever(on(0, '09:00')));
+    expect(me.sees(NOON)).toMatchObject([{ sign: 'feverAndBlood', count: 6, fever: { value: 38.4 } }]);
+    me.dismisses(NOON);
+    me.logs(fever(on(0, '13:00'), 39));
+    expect(me.sees(on(0, '14:00'))).toMatchObject([{ fever: { value: 39 } }]);
+  });
+});
+
+describe('a loss of weight', () => {
+  const weight = (number, value, unit = 'kg', fields = {}) => measured(on(number), 'weight', value, unit, fields);
+  const daily = (...values) => values.map((value, place) => weight(place + 1 - values.length, value));
+
+  test.each([
+    ['just over 5%', [weight(-60, 70), weight(0, 66.4)], true],
+    ['exactly 5%', [weight(-60, 70), weight(0, 66.5)], false],
+    ['within days', [weight(-3, 70), weight(0, 65)], true],
+    ['from stones to pounds', [weight(-60, 11, 'st'), weight(0, 145, 'lb')], true],
+    ['a change of unit alone', [weight(-60, 154, 'lb'), weight(0, 70)], false],
+    ['a unit that is not known', [weight(-60, 154, ''), weight(0, 70)], false],
+    ['regained', [weight(-60, 70), weight(-5, 65), weight(0, 69)], false],
+    ['one heavy evening', daily(70, 70, 70, 73, 70, 70, 69), false],
+    ['weighed long ago', [weight(-60, 70), weight(-31, 60)], false],
+    ['imported history', [weight(-60, 70), weight(-5, 60, 'kg', { importId: 'file' })], false],
+  ])('%s', (_, weights, warns) => expect(user(...weights).signs(NOON)).toEqual(warns ? ['weightLoss'] : []));
+
+  test('once put away it is quiet until twice as much is lost', () => {
+    const me = user(weight(-30, 70), weight(0, 66));
+    me.dismisses(NOON);
+    me.logs(weight(10, 65));
+    expect(me.signs(on(10, '12:00'))).toEqual([]);
+    me.logs(weight(20, 62.5));
+    expect(me.sees(on(20, '12:00'))).toMatchObject([{ before: { value: 70 }, after: { value: 62.5, day: day(20) } }]);
+  });
+
+  test.each([
+    [-360, 1],
+    [-370, 0],
+  ])('a weight of day %i is read from the diary, and brings %i', async (number, cards) => {
+    const { diary } = await testDiary([weight(number, 70), weight(0, 62)]);
+    const slice = await diary.read((reader) => readForWarnings(reader, warningRange(day(0))));
+    expect(warningsFor(slice, {}, moment(NOON))).toHaveLength(cards);
   });
 });

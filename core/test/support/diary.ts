@@ -27,6 +27,9 @@ export const food = (time, chipId, hours = 8, fields) =>
 export const symptom = (time, name, severity, fields) =>
   validate({ type: 'symptom', id: newId(), ...moment(time), name, severity, ...fields });
 
+export const measured = (time, name, value, unit, fields) =>
+  validate({ type: 'measurement', id: newId(), ...moment(time), name, value, unit, ...fields });
+
 export const checkIn = (day, fields) => validate({ type: 'checkIn', id: `checkIn:${day}`, day, ...fields });
 
 /** A diary on real SQLite. Set `clock.now` to move its time. */

@@ -99,6 +99,15 @@ export async function settings({ page }, check) {
     await saveSheet(page);
     await stop('A medicine', button(page, /^Mesalazine/));
   });
+  await setting('Measurements', 'Nothing measured yet', async () => {
+    await press('Add a measurement');
+    await radio(page, 'Calprotectin').click();
+    await press('Save');
+    await stop('Measurement sheet', shown(page, 'Type the number.'));
+    await sheet(page).getByLabel('Calprotectin in').fill('<50');
+    await saveSheet(page);
+    await stop('A measurement', button(page, /^<50/));
+  });
   await stop('Care', heading(page, 'When to get help'));
   await setting('About me', 'Ulcerative colitis');
   await setting('Food tests', 'Settle a suspect');

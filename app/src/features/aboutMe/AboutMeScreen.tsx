@@ -8,6 +8,7 @@ import { Section } from '@/ui/Card';
 import { Choice } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { CareTeam } from './CareTeam';
 import { DiagnosesQuestion, TroublesQuestion } from './Questions';
 
 const USUAL_RATES = [0.33, 0.5, 1, 1.5, 2, 3, 4, 5, 6, 7, 8, 10];
@@ -42,6 +43,7 @@ export function AboutMeScreen() {
           onClear={() => setUsual(null)}
         />
       </Section>
+      <CareTeam />
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pill from 'lucide-react-native/icons/pill';
 import User from 'lucide-react-native/icons/user';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
@@ -39,6 +40,13 @@ export function CareScreen({ children }: { children: ReactNode }) {
           title={t`Medicines and diets`}
           detail={facts(...taken.map(({ name }) => name)) || t`What you take, every day or as needed`}
           onPress={open('/settings/medicines')}
+        />
+        <Row
+          featured
+          icon={Weight}
+          title={t`Measurements`}
+          detail={t`Weight, temperature and test results`}
+          onPress={open('/measurements')}
         />
         <Row
           featured

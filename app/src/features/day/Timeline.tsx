@@ -72,7 +72,8 @@ function Entry({ record, stretch, slice, showsBins, onEditIntake }: Props & { re
     if (owner?.type === 'event') openSheet({ name: 'event', kind: owner.kind, event: owner });
     else if (owner?.type === 'meal') openSheet({ name: 'food', meal: owner });
     else if (owner?.type === 'symptom') openSheet({ name: 'symptom', symptom: owner });
-    else if (owner && owner.type !== 'measurement') onEditIntake({ intake: owner, title });
+    else if (owner?.type === 'measurement') openSheet({ name: 'measurement', measurement: owner });
+    else if (owner) onEditIntake({ intake: owner, title });
   }
   const deleteEntry = () =>
     isTick(record)

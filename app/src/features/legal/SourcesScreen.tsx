@@ -39,8 +39,13 @@ const topics = () => [
       },
       {
         title: t`NICE: Ulcerative colitis`,
-        detail: t`Six bloody stools a day, in Truelove and Witts’s criteria. Those also need fever or another sign`,
+        detail: t`Six bloody stools a day, in Truelove and Witts’s criteria. Those also need a fever above 37.8 °C or another sign`,
         url: 'https://www.nice.org.uk/guidance/cg166/chapter/1-Recommendations',
+      },
+      {
+        title: t`Abbey Medical (NHS Scotland): Unintentional weight loss`,
+        detail: t`Losing more than 5% of your weight over 6 to 12 months`,
+        url: 'https://www.abbeymedical.scot.nhs.uk/index.php?id=nhs-health-az&category=C&linked_from=bowel-cancer&condition=unintentional-weight-loss',
       },
     ],
   },

@@ -2,6 +2,7 @@ import type { Trend, TrendLength } from '@gut-diary/core/figures/trends/trend';
 import { t } from '@lingui/core/macro';
 import { Choice } from '@/ui/Chip';
 import { Statistic } from '@/ui/Statistic';
+import { Measurements } from './Measurements';
 import { Patterns } from './Patterns';
 import { TrendChart } from './TrendChart';
 import { trendSentence } from './trendWords';
@@ -31,6 +32,7 @@ export function Trends({ trend, onChoose }: { trend: Trend; onChoose: (length: T
         <TrendChart trend={trend} />
       </Statistic>
       <Patterns trend={trend} />
+      <Measurements range={trend.summary.range} />
     </>
   );
 }

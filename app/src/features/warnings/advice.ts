@@ -1,5 +1,6 @@
+import { amountText } from '@gut-diary/core/diary/measures';
 import type { Change, Seen, Sign, VomitingReason } from '@gut-diary/core/figures/warnings/signs';
-import { formatDay } from '@gut-diary/core/text/format';
+import { formatDate, formatDay, formatPercent } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
 
 interface Advice {
@@ -25,14 +26,23 @@ export function adviceFor(sign: Sign): Advice {
     emergency: t`Call your emergency number if the vomit is bloody, green or like coffee grounds, you have sudden severe pain, or you can pass neither stool nor wind.`,
     source: t`Source: NHS advice on vomiting, and the Royal Free London’s IBD guide.`,
   };
+  const colitis = t`Source: Truelove and Witts’s criteria for severe colitis.`;
   switch (sign) {
+    case 'feverAndBlood':
+      return {
+        name: t`A fever with six or more bloody stools`,
+        title: t`Go to hospital now`,
+        advice: t`Together these need urgent care. Go to an emergency department, and tell your IBD team if you have one. Do not wait for a call back.`,
+        emergency: t`Call your emergency number if you feel faint or confused, your belly is swollen or very painful, or the bleeding does not stop.`,
+        source: colitis,
+      };
     case 'manyBloody':
       return {
         ...bleeding,
         name: t`Six or more bloody stools in 24 hours`,
         title: t`Get hospital care today`,
         advice: t`This many needs checking in hospital. Call your IBD team now, or go to an emergency department.`,
-        source: t`Source: Truelove and Witts’s criteria for severe colitis.`,
+        source: colitis,
       };
     case 'black':
       return {
@@ -79,6 +89,14 @@ export function adviceFor(sign: Sign): Advice {
         title: t`Book a doctor’s appointment this week`,
         advice: t`A little blood often has a simple cause, and a doctor or your IBD team can check. Ask today if it is dark red.`,
       };
+    case 'weightLoss':
+      return {
+        name: t`Losing more than a twentieth of your weight within a year`,
+        title: t`Book a doctor’s appointment in the next two weeks`,
+        advice: t`Unless you meant to lose it, or your doctor expects it, this is worth checking. Ask today if it fell within days.`,
+        emergency: null,
+        source: t`Source: NHS advice on unintentional weight loss.`,
+      };
     case 'lastingChange':
       return {
         ...bleeding,
@@ -111,6 +129,13 @@ const vomitingText = (reason: VomitingReason, date: string) =>
 export function seenText(seen: Seen): string {
   const date = 'day' in seen ? formatDay(seen.day) : '';
   switch (seen.sign) {
+    case 'feverAndBlood': {
+      const [{ count }, temperature] = [seen, amountText(seen.fever)];
+      return plural(count, {
+        one: `You logged a temperature of ${temperature}, and blood # time within 24 hours, the last on ${date}.`,
+        other: `You logged a temperature of ${temperature}, and blood # times within 24 hours, the last on ${date}.`,
+      });
+    }
     case 'manyBloody': {
       const { count } = seen;
       return plural(count, {
@@ -141,6 +166,11 @@ export function seenText(seen: Seen): string {
       return t`You logged vomiting on ${date}.`;
     case 'blood':
       return t`You logged blood on ${date}.`;
+    case 'weightLoss': {
+      const [before, after, share] = [amountText(seen.before), amountText(seen.after), formatPercent(seen.share)];
+      const [from, to] = [formatDate(seen.before.day), formatDate(seen.after.day)];
+      return t`Your weight fell by ${share}, from ${before} on ${from} to ${after} on ${to}.`;
+    }
     case 'lastingChange':
       return changeText(seen.change);
   }

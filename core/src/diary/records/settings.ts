@@ -21,6 +21,8 @@ const settingsSchema = z.object({
   troubles: z.array(z.enum(TROUBLES)).default([]),
   /** When well. */
   usualStoolsADay: z.number().positive().max(30).nullable().default(null),
+  /** As it was typed. */
+  careTeamPhone: z.string().default(''),
   /** The last day that the latest report covered. */
   lastReportDay: day.nullable().default(null),
   /** When it was made. What came later that day is not in it. */

@@ -1,7 +1,9 @@
+import type { Amount } from '../../diary/records/measurement';
 import type { Day } from '../../time/day';
 
 /** The most urgent first. */
 export const SIGNS = [
+  'feverAndBlood',
   'manyBloody',
   'black',
   'bloodyDiarrhoea',
@@ -10,6 +12,7 @@ export const SIGNS = [
   'severePain',
   'vomiting',
   'blood',
+  'weightLoss',
   'lastingChange',
 ] as const;
 export type Sign = (typeof SIGNS)[number];
@@ -20,6 +23,7 @@ export type VomitingReason = 'noStool' | 'pain' | 'days' | 'often' | 'severe' | 
 
 /** What the diary showed, for the card to say. */
 export type Seen =
+  | { sign: 'feverAndBlood'; day: Day; count: number; fever: Amount }
   | { sign: 'manyBloody'; day: Day; count: number }
   | { sign: 'black'; day: Day }
   | { sign: 'bloodyDiarrhoea'; day: Day; bloodAlone: boolean }
@@ -28,6 +32,7 @@ export type Seen =
   | { sign: 'badVomiting'; day: Day; reason: VomitingReason }
   | { sign: 'vomiting'; day: Day }
   | { sign: 'blood'; day: Day }
+  | { sign: 'weightLoss'; before: Amount & { day: Day }; after: Amount & { day: Day }; share: number }
   | { sign: 'lastingChange'; change: Change };
 
 /** One time that a sign was met. */

@@ -1,10 +1,13 @@
 import { dayLogs } from '../../diary/days';
 import type { DiarySlice } from '../../diary/slice';
+import { measurementsSince } from '../../diary/store/measurements';
+import type { Reader } from '../../diary/store/reader';
 import { addDays, dayOf, type Day, type DayRange } from '../../time/day';
 import { DAY_MS, type Moment } from '../../time/moment';
 import { bleeding } from './bleeding';
 import { gapWithPain } from './gapWithPain';
 import { CHANGE_LOOKBACK_DAYS, lastingChange } from './lastingChange';
+import { feverAndBlood, LOSS_DAYS, weightLoss } from './measured';
 import { SIGNS, type Occurrence, type Seen, type Sign } from './signs';
 import { severePain, vomiting } from './symptoms';
 
@@ -30,6 +33,7 @@ export interface Warning {
 
 /** For how long after a dismissal a new occurrence that is no worse brings no card. */
 const QUIET_DAYS: Record<Sign, number | null> = {
+  feverAndBlood: null,
   manyBloody: null,
   black: null,
   bloodyDiarrhoea: 7,
@@ -38,11 +42,13 @@ const QUIET_DAYS: Record<Sign, number | null> = {
   badVomiting: null,
   vomiting: 7,
   blood: 21,
+  weightLoss: 90,
   lastingChange: 56,
 };
 
 /** Milder signs whose advice a card includes: they wait behind it, and are dismissed with it. */
 const COVERS: Partial<Record<Sign, Sign[]>> = {
+  feverAndBlood: ['manyBloody', 'bloodyDiarrhoea', 'blood'],
   manyBloody: ['bloodyDiarrhoea', 'blood'],
   bloodyDiarrhoea: ['blood'],
   gapWithPain: ['severePain'],
@@ -65,11 +71,20 @@ export function warningRange(today: Day, { lastingChange: change }: Dismissals =
   return { from: addDays(shownOn < today ? shownOn : today, -CHANGE_LOOKBACK_DAYS), to: addDays(today, 1) };
 }
 
+/** The slice for `warningRange`, with the earlier weights that a loss, or its dismissal, is judged against. */
+export async function readForWarnings(reader: Reader, range: DayRange): Promise<DiarySlice> {
+  const since = addDays(range.from, -LOSS_DAYS - (QUIET_DAYS.weightLoss ?? 0));
+  return { ...(await reader.slice(range)), measurements: await measurementsSince(reader, since) };
+}
+
 function occurrencesIn(slice: DiarySlice, moment: Moment): Occurrence[] {
   const { dayStartHour, usualStoolsADay, diagnoses } = slice.settings;
-  const [logs, today, now] = [dayLogs(slice), dayOf(moment, dayStartHour), moment.at];
+  const [logs, today, now] = [dayLogs({ ...slice, measurements: [] }), dayOf(moment, dayStartHour), moment.at];
+  const blood = bleeding(slice, now);
   return [
-    ...bleeding(slice, now),
+    ...blood,
+    ...feverAndBlood(slice, blood),
+    ...weightLoss(slice, now),
     ...gapWithPain(logs, today, now),
     ...severePain(logs, today, now),
     ...vomiting(logs, diagnoses, now),
@@ -88,13 +103,14 @@ const worstOf = (occurrences: Occurrence[]) => Math.max(0, ...occurrences.map(({
 function quietGrade(sign: Sign, { at, grade, causes }: Dismissal, slice: DiarySlice, offset: number): number {
   const wasThere = (entry: { id: string; at: number }) => entry.at <= at || causes?.includes(entry.id);
   const [events, symptoms] = [slice.events.filter(wasThere), slice.symptoms.filter(wasThere)];
-  const standing = occurrencesIn({ ...slice, events, symptoms }, { at, offset }).filter(
+  const measurements = slice.measurements.filter(wasThere);
+  const standing = occurrencesIn({ ...slice, events, symptoms, measurements }, { at, offset }).filter(
     ({ id, seen }) => (seen.sign === sign || COVERS[seen.sign]?.includes(sign)) && (causes?.includes(id) ?? true),
   );
   return Math.min(grade, worstOf(standing));
 }
 
-/** The cards to show, the most urgent first. Takes the slice for `warningRange`. */
+/** The cards to show, the most urgent first. Takes the slice of `readForWarnings`. */
 export function warningsFor(slice: DiarySlice, dismissed: Dismissals, moment: Moment): Warning[] {
   const occurrences = occurrencesIn(slice, moment);
   const all = (sign: Sign) => occurrences.filter(({ seen }) => seen.sign === sign);

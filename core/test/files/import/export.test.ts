@@ -19,9 +19,9 @@ const byId = (records) => Object.fromEntries(records.map(({ importId, ...record 
 /** What a German Excel does to a file: it converts whatever looks like a formula, a number or a date. */
 function resaved(bytes) {
   const convert = (cell) => {
-    if (/^[=+@]|^-./.test(cell)) return '#NAME?';
     if (/^(true|false)$/i.test(cell)) return 'WAHR';
-    if (/^\s*\d*\.?\d+(e\d+)?\s*$/i.test(cell)) return String(Number(cell)).replace('.', ',');
+    if (/^\s*-?\d*\.?\d+(e\d+)?\s*$/i.test(cell)) return String(Number(cell)).replace('.', ',');
+    if (/^[=+@]|^-./.test(cell)) return '#NAME?';
     return /^(\d+[-/]\d+([-/]\d+)?|march \d+)$/i.test(cell) ? '02.03.2026' : cell;
   };
   const text = Papa.unparse(
@@ -81,6 +81,18 @@ const record = fc.oneof(
     severity: level(1, 10),
     minutes: level(1, 90),
     site: fc.constantFrom(null, 'lower-left'),
+    note: text,
+  }),
+  drafts('measurement', {
+    ...moment,
+    ...flags('untimed'),
+    name: fc.oneof(name, fc.constant('weight')),
+    value: fc.oneof(
+      fc.integer({ min: -5000, max: 5000 }).map((n) => n / 1000),
+      fc.double({ min: 0, max: 1e9, noNaN: true }),
+    ),
+    bound: fc.constantFrom(null, '<', '>'),
+    unit: fc.constantFrom('', 'kg', '°C', 'µg/g', '%', '10^9/L', '=1'),
     note: text,
   }),
   drafts('correction', { dish: fc.constant('curry'), foodId: chipId, ...flags('holds'), from: fc.option(instant) }),

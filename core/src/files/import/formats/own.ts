@@ -1,3 +1,4 @@
+import { parseReading } from '../../../diary/edits/measurements';
 import { CHIP_LABEL_LIMIT, DEFAULT_DIGESTION_HOURS } from '../../../diary/records/chip';
 import type { CheckIn } from '../../../diary/records/checkIn';
 import type { Consumption } from '../../../diary/records/consumption';
@@ -117,6 +118,11 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
     if ((type === 'meal' || type === 'consumption') && cell(row, 'note')) {
       const about = cell(row, 'foods') || unguardText(cell(row, 'words'));
       collect.checkIn(when(), { note: notes.labelled(about, unguardText(cell(row, 'note'))) });
+    }
+    if (type === 'measurement') {
+      const reading = parseReading(name, cell(row, 'value'));
+      if (!reading) throw new Unplaceable(reasons.badValue('value', cell(row, 'value')));
+      Object.assign(fields, { value: reading.value, bound: reading.bound ?? fields.bound });
     }
 
     switch (type) {

@@ -99,7 +99,8 @@ export const FIELDS: Partial<Record<RecordType, readonly Field[]>> = {
   measurement: [
     ['name', 'name', text],
     ['bound', 'bound', word],
-    ['value', 'value', number],
+    // How it is read depends on the measure.
+    ['value', 'value', { write: asIs, read: () => undefined }],
     ['unit', 'unit', text],
     ['note', 'note', text],
     ['untimed', 'untimed', yesOrEmpty],

@@ -1,0 +1,10 @@
+import { MeasurementsScreen } from '@/features/measurements/MeasurementsScreen';
+import { WarningCards } from '@/features/warnings/WarningCards';
+
+export default function Measurements() {
+  return (
+    <MeasurementsScreen>
+      <WarningCards />
+    </MeasurementsScreen>
+  );
+}
