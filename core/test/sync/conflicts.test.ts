@@ -13,7 +13,7 @@ import { exportCsv } from '../../src/files/export/csv';
 import { undoImport } from '../../src/files/import/history';
 import { finish } from '../../src/job';
 import { file, importInto } from '../files/import/support';
-import { checkIn, food, moment, stool, symptom } from '../support/diary';
+import { checkIn, food, measured, moment, stool, symptom } from '../support/diary';
 import { contentsOf, deviceOn, syncInOrder } from './support/device';
 import { memoryCloud } from './support/memoryCloud';
 
@@ -100,6 +100,13 @@ describe('an entry', () => {
     const both = (writer) => change({ note: 'synced' })(writer).then(() => change({ note: 'typed' })(writer));
     expect((await apart([ENTRY], both, put())).events).toMatchObject([{ note: 'synced\ntyped' }]);
   });
+});
+
+test('a measurement never takes its number from one device and its unit from the other', async () => {
+  const weight = measured(`${DAY}T08:00`, 'weight', 150, 'kg');
+  const correct = (fields) => (writer) => amend(writer, weight, { ...weight, ...fields });
+  const { measurements } = await apart([weight], correct({ unit: 'lb', note: 'clinic' }), correct({ value: 68 }));
+  expect(measurements).toMatchObject([{ value: 68, unit: 'kg', note: 'clinic' }]);
 });
 
 describe('a check-in', () => {

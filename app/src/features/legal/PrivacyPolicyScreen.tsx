@@ -10,7 +10,7 @@ export const PrivacyPolicyScreen = () => (
       {
         heading: t`Your diary`,
         paragraphs: [
-          t`Entries, foods, medicines, notes and settings are stored on your device. Statistics, warnings, possible triggers and reports are worked out there too.`,
+          t`Entries, foods, medicines, measurements, notes and settings are stored on your device. Statistics, warnings, possible triggers and reports are worked out there too.`,
           t`On a phone the diary is protected by the phone’s own encryption, and left out of its cloud backups. Without sync or a backup file, losing the phone means losing the diary. Android can copy it directly to a new phone when you set one up.`,
           t`In a browser the diary lies in that browser’s storage, and clearing the site’s data erases it. The site that serves the app sees your internet address and the pages that you load, as any site does.`,
         ],
