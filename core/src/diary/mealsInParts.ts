@@ -1,6 +1,9 @@
 // Up to version 0.3.1, an imported meal was stored in parts: an intake for each of its chips, with the id
 // `<meal id>.<n>` and the words that brought that chip. The parts stay as they are and are read as one meal. So devices
 // cannot convert them differently, and edits from an old device, Undo of the import and old backups all still apply.
+import { ownWord } from '../food/meal';
+import type { ReadMeal } from './mealContents';
+import { isBuiltIn } from './records/chip';
 import type { Consumption } from './records/consumption';
 import type { Meal } from './records/meal';
 
@@ -62,4 +65,10 @@ export function withoutParts(consumptions: Consumption[], meals: readonly Meal[]
   if (!consumptions.some(({ words }) => words)) return consumptions;
   const times = new Map(meals.map(({ id, at }) => [id, at]));
   return consumptions.filter((food) => times.get(mealIdOf(food) ?? '') !== food.at);
+}
+
+/** A part's chip was the old word list's guess. It stands only for words that are still unknown, or an own chip. */
+export function isOutdatedPart(food: Consumption, read: ReadMeal): boolean {
+  if (!mealIdOf(food) || !food.chipId || !isBuiltIn(food.chipId)) return false;
+  return read({ ...food, isOneFood: false }).items.every(({ dish }) => !ownWord(dish));
 }

@@ -6,6 +6,9 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { dayLogs } from '../../src/diary/days';
 import { amend } from '../../src/diary/edits/amend';
 import { answerCheckIn } from '../../src/diary/edits/checkIn';
+import { sliceOf } from '../../src/diary/slice';
+import { pantryOf } from '../../src/evidence/foods/pantry';
+import * as catalogue from '../../src/food/knowledge';
 import { openBackup } from '../../src/files/backup/file';
 import { previewRestore, restore } from '../../src/files/backup/restore';
 import { undoImport } from '../../src/files/import/history';
@@ -163,6 +166,21 @@ describe('a meal that version 0.3.1 imported', () => {
       expect((await importInto(diary, csvOf('untimed.csv'), { addDoubles: true })).count).toBe(0);
       expect(await food(diary)).toEqual(WHOLE);
     }
+  });
+
+  test('is analysed by its words, and by a chip that the user gave to an unknown one', () => {
+    const part = (number, words, chipId) => ({
+      type: 'consumption',
+      id: `${ID}.${number}`,
+      words,
+      chipId,
+      at: NOON,
+      offset: 0,
+      hours: 9,
+    });
+    const parts = [part(0, 'Milk', 'lactose'), part(1, 'Lactose Free', null), part(2, 'Zorblat', 'spicy')];
+    const { servings } = finish(pantryOf(sliceOf(parts, { from: '2026-03-10', to: '2026-03-10' }), catalogue));
+    expect(servings.map(({ chipId }) => chipId).filter((id) => id === 'lactose' || id === 'spicy')).toEqual(['spicy']);
   });
 
   test('goes with its import, unless it has been edited', async () => {

@@ -12,7 +12,7 @@ export const mealSchema = record('meal', {
   /** Written down beside a symptom, and so after it. */
   recalled: flag,
   size: z.enum(MEAL_SIZES).nullable().default(null),
-  /** The words are a food logger's name for one food, so their commas part nothing. */
+  /** The words are a food logger's names of foods, so only a semicolon parts two. */
   isOneFood: flag,
   /** The corrections made up to this instant hold for it, even if it is backdated. Null for those up to its time. */
   asOf: instant.nullable().default(null),

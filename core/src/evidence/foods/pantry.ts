@@ -1,6 +1,7 @@
 // All that a diary says was eaten, from chips and from typed meals, as servings of suspects.
 import { mealsReader, ownFoodsIn, type ReadMeal } from '../../diary/mealContents';
 import { hoursAt } from '../../diary/records/chip';
+import { isOutdatedPart } from '../../diary/mealsInParts';
 import type { Consumption } from '../../diary/records/consumption';
 import type { Meal } from '../../diary/records/meal';
 import type { DiarySlice } from '../../diary/slice';
@@ -56,6 +57,7 @@ export function* pantryOf(slice: DiarySlice, catalogue: Catalogue | undefined): 
 
   // A tap on the chip "Onion" is a serving of fructans too.
   const servings: Serving[] = tapped.flatMap((serving) => {
+    if (isOutdatedPart(serving, read)) return [];
     const food = foods.get(serving.chipId ?? '');
     const parts = food?.parts.filter((part) => part !== food.id) ?? [];
     parts.forEach(add);

@@ -124,7 +124,7 @@ export class Collector {
   /** One meal, of an app that lists its foods. */
   foods(when: When, names: string[], id?: string): void {
     if (!names.length) throw new Unplaceable(reasons.noFood());
-    const isOneFood = names.length === 1 && names.join().includes(',');
+    const isOneFood = names.some((name) => name.includes(','));
     this.meal(when, id ?? this.mealId(when, names), { words: unescapeXml(listOf(names)), isOneFood });
   }
 

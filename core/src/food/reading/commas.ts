@@ -24,7 +24,7 @@ const affects = (kind: string, lead: string) =>
  * Food lists put the kind last: "Milk, oat", "peppers, sweet", "Bohne (grün)". This gives the terms of such a name as
  * it would be said, and those of any other text as it stands.
  */
-export function readingCommas(words: Word[], read: (words: Word[]) => Term[], isOneFood: boolean): Term[] {
+function readingName(words: Word[], read: (words: Word[]) => Term[], isOneFood: boolean): Term[] {
   const asTyped = read(words);
   const signs = words.flatMap(({ text }, index) => (SIGNS.has(text) ? index : []));
   const head = words.slice(0, signs[0] ?? 0);
@@ -53,4 +53,13 @@ export function readingCommas(words: Word[], read: (words: Word[]) => Term[], is
     if (spansBoth(joined)) return joined;
   }
   return asTyped;
+}
+
+/** A semicolon parts a list's names, each of which may have commas: "Tea; Milk, oat". */
+export function readingCommas(words: Word[], read: (words: Word[]) => Term[], isOneFood: boolean): Term[] {
+  const ends = isOneFood ? words.flatMap(({ text }, index) => (text === ';' ? index : [])) : [];
+  return [...ends, words.length].flatMap((end, index) => [
+    ...readingName(words.slice((ends[index - 1] ?? -1) + 1, end), read, isOneFood),
+    ...read(words.slice(end, end + 1)),
+  ]);
 }

@@ -172,6 +172,12 @@ describe('food loggers', () => {
     expect(diary.chips()).toEqual([[], [], [], [], [], ['gluten']]);
   });
 
+  test('also among the other foods of a meal', async () => {
+    const meals = ['Tea, "Milk, Oat, Unsweetened"', '"Noodles, Rice", "Yogurt, Soy"', '"Milk, Whole", Oats'];
+    const diary = await read(meals.map((foods) => `03/14/2026, 08:00, Lunch, ${foods}`).join('\n'));
+    expect(diary.chips()).toEqual([[], [], ['lactose']]);
+  });
+
   test.each([
     everyday('food-meal-names-only'),
     'Date,Meal,Calories,Fat (g),Saturated Fat,Trans Fat,Sugar,Vitamin A,Note / D1,Snacks,180,6,2,1,4,3,ate late / D1,Meal 5,90,1,1,0,2,1,',
