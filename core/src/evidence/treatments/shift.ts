@@ -12,7 +12,7 @@ const ALIKE = 2.8;
 const LEAST_SHARE = 0.25;
 
 /** And this many of its errors: more after a short history, and for a lesser sign, of which there are many. */
-const leastErrors = (weeksBefore: number, isMain: boolean) => 1.75 + 2.5 / weeksBefore + (isMain ? 0 : 1.2);
+const leastErrors = (weeksBefore: number, isMain: boolean) => 1.68 + 2.5 / weeksBefore + (isMain ? 0 : 1.2);
 
 const known = (days: Daily) => days.filter((value) => value !== null);
 const mean = (values: number[]) => meanOf(values) ?? 0;
@@ -44,12 +44,14 @@ function calmAmong(weeks: number[][], error: number): number[][] {
 export function shiftOf(daysBefore: Daily, daysAfter: Daily, isMain: boolean): 'better' | 'worse' | null {
   const [before, after] = [weeksOf([...daysBefore].reverse()), weeksOf(daysAfter)];
   if (!before.length || after.length < 2) return null;
-  function isAbove(high: number[][], low: number[][]): boolean {
+  function isAbove(high: number[][], low: number[][], errors: number): boolean {
     const error = weekError([...high, ...low]) * Math.sqrt(1 / high.length + 1 / low.length);
-    const least = Math.max(leastErrors(before.length, isMain) * error, LEAST_SHARE * levelOf(low), 1e-9);
+    const least = Math.max(errors * error, LEAST_SHARE * levelOf(low), 1e-9);
     return levelOf(high) - levelOf(low) > least;
   }
-  if (isAbove(calmAmong(before, weekError([...before, ...after])), after)) return 'better';
-  // A flare can come by chance, so every week after must be worse than any before.
-  return isAbove(after, before) && Math.min(...after.map(mean)) > Math.max(...before.map(mean)) ? 'worse' : null;
+  const calm = calmAmong(before, weekError([...before, ...after]));
+  if (isAbove(calm, after, leastErrors(before.length, isMain))) return 'better';
+  // A flare can come by chance, so this takes more, and every week after must be worse than any before.
+  const isAlwaysWorse = Math.min(...after.map(mean)) > Math.max(...before.map(mean));
+  return isAlwaysWorse && isAbove(after, before, leastErrors(before.length, false)) ? 'worse' : null;
 }
