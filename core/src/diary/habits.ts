@@ -14,7 +14,7 @@ const FLARE_MS = 3 * DAY_MS;
 const FEWEST_INTAKES = 12;
 const USUAL_FOODS = 4;
 
-const FLAGS_FOR: Partial<Record<Trouble, DetailFlag[]>> = { constipation: ['straining', 'incomplete'] };
+const FLAGS_FOR: Partial<Record<Trouble, DetailFlag[]>> = { constipation: ['straining', 'incomplete'], blood: ['black'] };
 
 export type StoolAnswers = Pick<GutEvent, 'bristol' | 'urgency' | 'pain' | 'blood' | DetailFlag>;
 
@@ -38,10 +38,11 @@ export function habitsOf(events: readonly GutEvent[], { troubles, diagnoses }: S
   const last = stools.filter(({ bristol, assumed }) => bristol && !assumed).at(-1);
   const flare = stools.filter((stool) => stool.blood && stool.urgency && at - stool.at <= FLARE_MS).at(-1);
   const mayBleed = troubles.includes('blood') || diagnoses.includes('colitis') || diagnoses.includes('crohns');
-  const wanted = troubles.flatMap((trouble) => FLAGS_FOR[trouble] ?? []);
+  const asksBlood = mayBleed || events.some(({ blood }) => blood);
+  const wanted = [...troubles, ...(asksBlood ? (['blood'] as const) : [])].flatMap((key) => FLAGS_FOR[key] ?? []);
   return {
     flags: DETAIL_FLAGS.filter((flag) => wanted.includes(flag) || events.some((event) => event[flag])),
-    asksBlood: mayBleed || events.some(({ blood }) => blood),
+    asksBlood,
     last: last ? repeatable(last) : null,
     flareBlood: flare?.blood ?? (mayBleed ? 'ungraded' : null),
   };

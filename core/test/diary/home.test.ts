@@ -101,7 +101,7 @@ describe('the log sheet', () => {
     const flare = stool(`${DAY}T03:00`, 7, { blood: 'obvious', urgency: true, night: true, accident: true });
     const others = [stool(`${DAY}T08:00`, 4, { assumed: true }), gas(`${DAY}T09:00`, 1), stool(`${DAY}T13:00`, 3)];
     expect(habits([flare, ...others])).toMatchObject({
-      flags: ['night', 'accident'],
+      flags: ['black', 'night', 'accident'],
       last: { bristol: 7, blood: 'obvious', urgency: true, night: false, accident: false },
       flareBlood: 'obvious',
     });

@@ -42,9 +42,10 @@ async function readToday(reader: Reader, today: Day) {
 export function Today() {
   const [now, today, styles] = [useNow(), useToday(), useStyles()];
   const { dayStartHour, troubles } = useProfile().settings;
-  const { data } = useDiaryQuery((reader) => readToday(reader, today), [today]);
+  const { data, failed } = useDiaryQuery((reader) => readToday(reader, today), [today]);
   const eaten = useWithMeals(data?.slice)?.consumptions ?? [];
-  if (!data) return null;
+  // About its usual size, so that the month does not jump.
+  if (!data) return failed ? null : <Card style={{ height: 180 }} />;
 
   const { log, lastStool, isNew } = data;
   const [headline, ...details] = todayPhrases(log, troubles);
