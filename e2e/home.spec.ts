@@ -21,8 +21,13 @@ test('first week: a meal and the bloating after it show on Home, the month and t
   await saveSheet(page);
   await at(page, '05T21:30');
   await button(page, 'Symptom').click();
-  await sheet(page).getByLabel(/^Bloating/).click();
-  await sheet(page).getByLabel(/^Severe/).first().click();
+  await sheet(page)
+    .getByLabel(/^Bloating/)
+    .click();
+  await sheet(page)
+    .getByLabel(/^Severe/)
+    .first()
+    .click();
   await expect(button(page, /^1 stool today, Bloating 8 of 10/)).toBeVisible();
 
   await test.step('the month can be coloured by symptoms, and stays so', async () => {

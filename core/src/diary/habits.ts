@@ -14,7 +14,10 @@ const FLARE_MS = 3 * DAY_MS;
 const FEWEST_INTAKES = 12;
 const USUAL_FOODS = 4;
 
-const FLAGS_FOR: Partial<Record<Trouble, DetailFlag[]>> = { constipation: ['straining', 'incomplete'], blood: ['black'] };
+const FLAGS_FOR: Partial<Record<Trouble, DetailFlag[]>> = {
+  constipation: ['straining', 'incomplete'],
+  blood: ['black'],
+};
 
 export type StoolAnswers = Pick<GutEvent, 'bristol' | 'urgency' | 'pain' | 'blood' | DetailFlag>;
 

@@ -24,7 +24,6 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/States';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 import { EntryLine, PICTURE_SIZE } from './EntryLine';
 import { dayTitle, timeOf, wordsFor } from './words';
 
@@ -121,7 +120,7 @@ function Sitting({ sitting, entry, slice }: Props & { sitting: Before['intakes']
   const gap = timeBetween(first, entry);
   const duration = gap !== null && formatDuration(gap);
   return (
-    <View accessible style={{ paddingVertical: space.xs }}>
+    <View accessible>
       <EntryLine
         picture={<EntryPicture record={first} size={PICTURE_SIZE} />}
         title={facts(...sitting.map((intake) => wordsFor(intake, slice).title))}

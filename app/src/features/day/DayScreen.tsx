@@ -141,7 +141,7 @@ function Entries(props: Omit<ComponentProps<typeof Timeline>, 'log'>) {
           <Row
             icon={ClipboardCheck}
             title={summary ? t`Check-in` : t`Check in`}
-            detail={summary || t`Sleep, the day’s worst, or no bowel movement`}
+            detail={summary || t`Sleep, pain, or no bowel movement`}
             onPress={() => openSheet({ name: 'checkIn', day })}
           />
         </List>

@@ -25,7 +25,7 @@ export function EntryLine({ picture, title, time, signs, about, note, prominent 
   return (
     <Inline gap="m" style={[styles.line, prominent && styles.roomy]}>
       <View style={styles.picture}>{picture}</View>
-      <Stack gap="none" grow style={styles.words}>
+      <Stack gap="none" grow style={!prominent && styles.words}>
         <View style={!isLarge && styles.head}>
           <Text variant={prominent ? 'strong' : 'body'} style={!isLarge && styles.title}>
             {title}
@@ -54,7 +54,8 @@ const styles = StyleSheet.create({
   line: { minHeight: TOUCH, alignItems: 'flex-start', paddingHorizontal: space.m, paddingVertical: space.xs },
   roomy: { paddingVertical: 10 },
   picture: { width: PICTURE_SIZE, height: PICTURE_SIZE, alignItems: 'center', justifyContent: 'center' },
-  words: { alignSelf: 'center' },
+  // As much as centres one line beside the picture.
+  words: { paddingVertical: 7 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.s },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
   time: { fontVariant: ['tabular-nums'] },

@@ -1,7 +1,7 @@
 import type { Grade } from '@gut-diary/core/diary/strength';
 import { PERIOD_COLOR, strengthColor } from '@gut-diary/core/diary/strengthColors';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { radius, schemes, useScheme } from '@/ui/theme';
+import { radius, schemes } from '@/ui/theme';
 
 // A mark in a colour of its own sits on paper in both themes, so that it shows on a tile of any colour.
 const { card: PAPER, danger: BLOOD } = schemes.light;
@@ -22,7 +22,11 @@ export const SymptomMark = ({ grade }: { grade: Grade }) => (
   </View>
 );
 
-export const PeriodMark = () => <View style={[styles.ring, { borderColor: PERIOD_COLOR[useScheme()] }]} />;
+export const PeriodMark = () => (
+  <View style={styles.badge}>
+    <View style={styles.ring} />
+  </View>
+);
 
 const styles = StyleSheet.create({
   dot: { width: 5, height: 5, borderRadius: radius.round },
@@ -46,5 +50,5 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
   diamond: { width: 7, height: 7, borderRadius: 1, transform: [{ rotate: '45deg' }] },
-  ring: { width: 12, height: 12, borderRadius: radius.round, borderWidth: 3, backgroundColor: PAPER },
+  ring: { width: 9, height: 9, borderRadius: radius.round, borderWidth: 2, borderColor: PERIOD_COLOR.light },
 });
