@@ -88,11 +88,11 @@ const config: ExpoConfig = {
     './plugins/withEntitlements',
     './plugins/withBackupRules',
     './plugins/withQuickLog',
+    './plugins/withLanguages',
     ['expo-router', { sitemap: false }],
     // Built with Xcode 27, an app without scenes stops at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-sqlite',
-    'expo-localization',
     'expo-font',
     'expo-iap',
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your diary.' }],

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import plugins from 'expo/config-plugins.js';
 import { ROOT } from '../lib/shell.mjs';
-import { filesIn, read } from './files.mjs';
+import { filesIn, read, TRANSLATED } from './files.mjs';
 import { PROJECT } from './prebuild.mjs';
 
 const MAIN = join(PROJECT, 'android/app/src/main');
@@ -31,6 +31,14 @@ const kotlinIn = (folder) =>
     .join('\n');
 
 export function checkAndroidProject({ android }, linked) {
+  test('the system is told the app’s languages', async () => {
+    const { locale } = (await readXml(MAIN, 'res/xml/locales_config.xml'))['locale-config'];
+    assert.deepEqual(locale.map(attribute('name')), ['en', ...TRANSLATED]);
+    assert.equal(attribute('localeConfig')((await manifestIn(MAIN)).application[0]), '@xml/locales_config');
+    for (const language of TRANSLATED)
+      assert.ok('resources' in (await readXml(MAIN, `res/values-b+${language}/strings.xml`)));
+  });
+
   test('the app and its libraries ask for only the permissions that it needs', async () => {
     const { dependencies } = JSON.parse(read(PROJECT, 'package.json'));
     const libraries = [

@@ -6,7 +6,7 @@ import Parser from 'tree-sitter';
 import Swift from 'tree-sitter-swift';
 import { APP } from '../lib/buildWeb.mjs';
 import { ROOT } from '../lib/shell.mjs';
-import { filesIn, read } from './files.mjs';
+import { filesIn, read, TRANSLATED } from './files.mjs';
 
 const QUICK_LOG = join(APP, 'modules/quick-log/android/src/main');
 
@@ -66,6 +66,34 @@ test('every resource that the Android surfaces name exists', () => {
     [],
   );
 });
+
+/** The words that Swift shows or says, as the keys that the system looks them up by. */
+const swiftWords = () =>
+  ['plugins', 'targets']
+    .flatMap((folder) => filesIn(join(APP, folder), /\.swift$/).map((path) => parse(join(APP, folder, path))))
+    .flatMap((tree) => tree.descendantsOfType('line_string_literal'))
+    .map(({ text }) => text.slice(1, -1).replace('\\(.applicationName)', '${applicationName}'))
+    .map((text) => text.replace(/\\\(\w+\)/, '%lld'))
+    .filter((text) => /^[A-Z]| /.test(text) && text !== 'Gut Diary');
+
+const placeholders = (text) => text.match(/%lld|\$\{\w+\}/g);
+
+for (const language of TRANSLATED) {
+  test(`all that Swift shows or says is in ${language}`, () => {
+    const { strings } = JSON.parse(read(APP, 'targets/_shared/Localizable.xcstrings'));
+    const translations = new Map([
+      ...Object.entries(strings).map(([key, { localizations }]) => [key, localizations[language].stringUnit.value]),
+      ...Object.entries(JSON.parse(read(APP, `plugins/locales/${language}.json`)).siri),
+    ]);
+    assert.deepEqual(new Set(translations.keys()), new Set(swiftWords()));
+    for (const [key, text] of translations) assert.deepEqual(placeholders(text), placeholders(key), key);
+  });
+
+  test(`all that the Android surfaces show is in ${language}`, () => {
+    const names = (folder) => read(QUICK_LOG, 'res', folder, 'strings.xml').match(/name="\w+"/g);
+    assert.deepEqual(names(`values-${language}`), names('values'));
+  });
+}
 
 test('native code uses only colours of the theme', () => {
   const theme = read(APP, 'src/ui/theme.ts');

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { XcodeProject } from '@bacons/xcode';
 import plist from 'plist';
 import { ROOT } from '../lib/shell.mjs';
-import { filesIn, read } from './files.mjs';
+import { filesIn, read, TRANSLATED } from './files.mjs';
 import { ask, BUILD_NUMBER, PROJECT } from './prebuild.mjs';
 
 const IOS = join(PROJECT, 'ios');
@@ -37,7 +37,7 @@ const reasonsIn = (manifest) =>
   );
 
 export function checkXcodeProject({ ios, version }, linked) {
-  const { targets } = XcodeProject.open(join(IOS, 'GutDiary.xcodeproj/project.pbxproj')).rootObject.props;
+  const { targets, knownRegions } = XcodeProject.open(join(IOS, 'GutDiary.xcodeproj/project.pbxproj')).rootObject.props;
   const named = (name) => targets.find(({ props }) => props.name === name);
   const [app, widgets, watch] = ['GutDiary', 'GutDiaryWidgets', 'GutDiaryWatch'].map(named);
   const id = ios.bundleIdentifier;
@@ -114,6 +114,26 @@ export function checkXcodeProject({ ios, version }, linked) {
       'NSLocalNetworkUsageDescription',
     ]);
     assert.match(readPlist(IOS, 'GutDiary/Info.plist').NSLocalNetworkUsageDescription, /WebDAV/);
+  });
+
+  test('each target has the translations, and the app has its permissions and Siri’s phrases in each language', () => {
+    const info = readPlist(IOS, 'GutDiary/Info.plist');
+    assert.deepEqual(info.CFBundleLocalizations, ['en', ...TRANSLATED]);
+    for (const target of targets)
+      assert.deepEqual(members(target, 'PBXResourcesBuildPhase', /\.xcstrings$/), ['Localizable.xcstrings']);
+    assert.deepEqual(
+      members(app, 'PBXResourcesBuildPhase', /\.strings$/),
+      TRANSLATED.flatMap(() => ['AppShortcuts.strings', 'InfoPlist.strings']).sort(),
+    );
+    for (const language of TRANSLATED) {
+      const strings = (name) => read(IOS, `GutDiary/Supporting/${language}.lproj/${name}.strings`);
+      assert.ok(knownRegions.includes(language));
+      assert.deepEqual(
+        new Set(strings('InfoPlist').match(/^\w+/gm)),
+        new Set(Object.keys(info).filter((key) => key.endsWith('UsageDescription'))),
+      );
+      assert.match(strings('AppShortcuts'), /^("[^"]+" = "[^"]+";\n?)+$/);
+    }
   });
 
   test('each target has a privacy manifest, and the app’s holds every reason that its libraries give', () => {
