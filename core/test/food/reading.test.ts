@@ -17,9 +17,11 @@ const BY_CHIPS = {
     porridge made with water | porridge with almond milk | free range eggs | decaf tea | sandwich on gluten free bread | salad, no onion, garlic or leek | almond flour
     glutenfreies Brot | laktosefreie Milch | Hafermilch | Buchweizenmehl | Knoblauch-Öl | Bohne (grün) | Wildschwein
     Hart- und Schnittkäse | Wasser (ohne Kohlensäure) | Eisbergsalat | Nudeln (aus Reis) | Milch (laktosefrei)
-    pan sin gluten | leche de avena | yogur sin lactosa | tortilla de patatas sin cebolla | merluza a la plancha`,
+    pan sin gluten | leche de avena | yogur sin lactosa | tortilla de patatas sin cebolla | merluza a la plancha
+    avena con leche de almendras`,
   gluten: `linguini | 2 slices of toast | toast with plum jam | Beer, Non-Alcoholic | 0% beer | gf bread and pasta
-    bread, not gluten free | Weizenbrötchen | Vollkornnudeln | Broetchen | Alkoholfreies Bier | bocadillo de jamón`,
+    bread, not gluten free | Weizenbrötchen | Vollkornnudeln | Broetchen | Alkoholfreies Bier | bocadillo de jamón
+    tostadas con aceite`,
   lactose: `Cow’s milk | cottage cheese | Yoghurt, almonds | milk, oats, banana | tea, milk | yoghurt coated cranberries
     cornflakes | Joghurt (Natur) | Kaese | leche, avena`,
   fodmaps: `baked potatoes with garlic butter | coleslaw | vegetable soup | avacado | soy milk | garlic in oil | Thai chicken | gf pasta with bolognese

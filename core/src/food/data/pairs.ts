@@ -15,11 +15,11 @@ plant-cheese | near | * | cheese |
 soya-yoghurt coconut-yoghurt | near | * | yoghurt |
 water | near | porridge oatmeal hot-chocolate protein-shake semolina-pudding grits | milk |
 plant-milk* | before | yoghurt fruit-yoghurt kefir cream ice-cream frozen-yoghurt creamer cheese | dairy |
-oats | before | milk coffee iced-coffee latte cortado mocha chai matcha-latte hot-chocolate yoghurt curd-cheese kefir cream ice-cream creamer | oats dairy | oat-milk
-soya | before | milk latte cortado mocha chai matcha-latte hot-chocolate milkshake cream ice-cream creamer custard pudding | soya dairy | soya-milk
+oats | before | milk coffee iced-coffee latte cortado mocha chai matcha-latte hot-chocolate yoghurt curd-cheese kefir cream ice-cream creamer rice-pudding | oats dairy | oat-milk
+soya | before | milk latte cortado mocha chai matcha-latte hot-chocolate milkshake cream ice-cream creamer custard pudding rice-pudding | soya dairy | soya-milk
 soya | before | yoghurt fruit-yoghurt kefir curd-cheese | soya dairy | soya-yoghurt
-almond | before | milk latte cortado mocha chai matcha-latte yoghurt kefir cream creamer | almond dairy | almond-milk
-coconut | before | milk latte cortado mocha chai matcha-latte kefir cream creamer | coconut dairy | coconut-milk
+almond | before | milk latte cortado mocha chai matcha-latte yoghurt kefir cream creamer rice-pudding | almond dairy | almond-milk
+coconut | before | milk latte cortado mocha chai matcha-latte kefir cream creamer rice-pudding | coconut dairy | coconut-milk
 rice | before | milk latte yoghurt cream | rice dairy | rice-milk
 soya cashew almond oats | before | cheese cream-cheese | dairy | plant-cheese
 cashew | before | latte yoghurt kefir cream ice-cream | dairy |

@@ -265,7 +265,7 @@ herbal-tea | Kräutertee, Pfefferminztee, Früchtetee, Rooibos, Ingwertee, Hageb
 chamomile-tea | Kamillentee, Fencheltee; Kamille
 kombucha | Kombucha
 alcohol | Alkohol
-beer | Bier, Pils, Weizenbier, Weißbier, Hefeweizen, Kölsch, Altbier, Helles Bier, Dunkelbier, Bockbier, Kellerbier, Schwarzbier; ein Helles, ein Weizen, Feierabendbier
+beer | Bier, Pils, Weizenbier, Weißbier, Hefeweizen, Kölsch, Altbier, Helles Bier, Dunkelbier, Bockbier, Kellerbier, Schwarzbier; ein Helles, ein Weizen, Feierabendbier, Glas Weizen, Flasche Weizen, Kristallweizen
 wine | Wein, Rotwein, Weißwein, Sekt, Prosecco, Weinschorle, Champagner, Roséwein, Grauburgunder, Spätburgunder, Dornfelder, Silvaner, Grüner Veltliner, Weißburgunder, Gespritzter
 sweet-wine | Dessertwein, Portwein, Sherry, Wermut, Federweißer
 cider | Cidre, Apfelwein
@@ -487,11 +487,11 @@ cream-soup | Cremesuppe, Rahmsuppe
 smooth-soup | pürierte Suppe
 tomato-soup | Tomatensuppe
 chicken-soup | Hühnersuppe
-noodle-soup | Nudelsuppe, Flädlesuppe
+noodle-soup | Nudelsuppe, Flädlesuppe, Frittatensuppe, Backerbsensuppe, Grießnockerlsuppe
 mushroom-soup | Pilzsuppe, Champignonsuppe
 onion-soup | Zwiebelsuppe
 leek-soup | Lauchsuppe
-potato-soup | Kartoffelsuppe
+potato-soup | Kartoffelsuppe, Erdäpfelsuppe
 lentil-soup | Linsensuppe, Linseneintopf
 pea-soup | Erbsensuppe, Erbseneintopf
 minestrone | Minestrone
@@ -512,7 +512,7 @@ goulash | Gulasch, Gulaschsuppe
 stroganoff | Geschnetzeltes, Stroganoff
 bigos | Szegediner Gulasch, Schlachtplatte
 onion-steak | Zwiebelrostbraten, Rostbraten, Rostbrätel
-heaven-and-earth | Himmel und Erde
+heaven-and-earth | Himmel und Erde; Himmel un Ääd
 ham-and-egg-bread | Strammer Max
 mustard-eggs | Senfeier
 alpine-macaroni | Älplermagronen
@@ -538,7 +538,7 @@ savoury-mince | Hackpfanne
 sausage | Wurst, Würstchen, Pinkel, Saumagen, Debreziner, Kochwurst, Rindswurst, Käsekrainer, Presssack
 bratwurst | Bratwurst, Weißwurst, Rostbratwurst, Nürnberger, Thüringer, Grillwurst
 garlic-sausage | Krakauer, Knoblauchwurst, Mettwurst, Sucuk, Cabanossi
-frankfurter | Wiener Würstchen, Bockwurst, Wiener, Knacker, Frankfurter
+frankfurter | Wiener Würstchen, Bockwurst, Wiener, Knacker, Frankfurter; Wienerle, Wienerli, Saitenwürstle
 currywurst | Currywurst
 leberkaese | Leberkäse, Fleischkäse, Leberkäs
 sausage-salad | Wurstsalat, Fleischsalat
@@ -565,7 +565,7 @@ calamari | Calamari, Tintenfischringe
 crab-sticks | Surimi
 prawn-cocktail | Krabbencocktail
 tuna-salad | Thunfischsalat
-herring-salad | Heringssalat, Sahnehering
+herring-salad | Heringssalat, Sahnehering; Matjes Hausfrauenart, Matjes nach Hausfrauenart
 
 # Mexican and Latin American dishes
 tacos | Tacos
@@ -605,7 +605,7 @@ cobb-salad | Chefsalat
 waldorf-salad | Waldorfsalat
 chicken-salad | Geflügelsalat
 coleslaw | Krautsalat
-potato-salad | Kartoffelsalat
+potato-salad | Kartoffelsalat, Erdäpfelsalat
 bean-salad | Bohnensalat
 tomato-salad | Tomatensalat
 cucumber-salad | Gurkensalat

@@ -21,7 +21,7 @@ kinds | Hafer, Soja, Mandel, Kokos, Reis, Mais, Buchweizen
 
 # Little words
 and | und, sowie, dazu, danach, dann, bzw, plus
-with | mit, auf, in, im, an, inkl
+with | mit, auf, aufs, in, im, an, inkl
 of | aus, vom, von
 without | ohne, kein, keine, keinen, nicht, statt, anstatt, außer
 nor | noch, oder
@@ -43,7 +43,7 @@ filler | war, ist, gegessen, getrunken, zum, zur, zu, bei, beim, für, als, am, 
 filler | etwas, ca, etwa, wieder, heute, gestern, morgens, mittags, abends, Morgen, Mittag, Abend, Nachmittag, Frühstück
 filler | Mittagessen, Abendessen, Essen, Mahlzeit, Snack, Imbiss, Vorspeise, Beilage, Gericht, Reste, Kantine, Mensa
 filler | Restaurant, Bäcker, Oma, Mama, Mutter, Art, Sorte, Getränk, Drink, Geschmack, Anteil, Kohlensäure, Fett, Zusatz
-filler | Ersatz, Alternative, Produkt, Rewe, Edeka
+filler | Ersatz, Alternative, Produkt, Rewe, Edeka, Asiate, Chinese, Grieche, Inder, Italiener
 filler | roh, frisch, gekocht, gedünstet, gebacken, geröstet, geräuchert, getrocknet, eingelegt, gefroren, tiefgekühlt
 filler | TK, gerieben, gehackt, gemahlen, geschält, püriert, belegt, gemischt, gesalzen, gewürzt, getoastet, pochiert
 filler | selbstgemacht, hausgemacht, warm, heiß, kalt, süß, sauer, salzig, herzhaft, knusprig, cremig, weich, hart, reif
@@ -59,7 +59,7 @@ filler | Blüten, Speise, Happen, Häppchen, Sticks, Scheibchen, Stifte, Schnitz
 filler | Garten, Feld, Wald, Meer, zart, kernig, gekeimt, geschrotet, gepresst, gezapft, naturtrüb, vollfett, entrahmt
 filler | pasteurisiert, gegart, blanchiert, gedörrt, gepökelt, gekörnt, instant, Konserve, Extrakt, Aroma, Konzentrat
 filler | unterwegs, daheim, zuhause, Arbeit, Büro, bisher, leider, Kakaoanteil, Vollkorn, Mehrkorn, Körner, Zürcher
-filler | Schwarzwälder, Lendchen
+filler | Schwarzwälder, Lendchen, Tiroler, weichgekocht, hartgekocht
 
 # Not foods
 ordinary | alpen, amerikanern, ausschnitt, bahnen, basel, benedikt, beraten, biergarten, bischoff, blondine, bohlen

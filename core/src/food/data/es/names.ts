@@ -69,7 +69,7 @@ plant-cheese | queso vegano
 meat | carne, carne roja
 beef | ternera, res, carne de res, vacuno, buey, añojo, vaca, falda de res, vacío, entraña, asado de tira, matambre de res, morcillo, aguayón, sobrebarriga, cuadril
 pork | cerdo, lomo, puerco, chancho, cochinillo, lechón, secreto ibérico, chuleta, magro, codillo, cinta de lomo, presa ibérica, zorza, raxo, oreja de cerdo, manitas de cerdo, pluma ibérica, solomillo de cerdo, lomo de cerdo, aguja de cerdo, bondiola, marrano, cochino; oreja?
-lamb | cordero, lechazo, cabrito, borrego, chivo
+lamb | cordero, lechazo, cabrito, borrego, chivo, chuletas de cordero, chuletillas
 chicken | pollo, pechuga de pollo, pollo asado, muslo de pollo, gallina, jamoncitos, cuarto de pollo, alas de pollo; pechuga, contramuslo, ave?
 turkey | pavo, pechuga de pavo, guajolote
 duck | pato, ganso, magret
@@ -98,7 +98,7 @@ squid | calamar, pulpo, sepia, chipirones
 
 # Pulses and meat substitutes
 pulses | legumbres
-beans | alubias, frijoles, judías blancas, porotos, habichuelas, habas, judiones, caraotas, frijoles negros, altramuces, gandules, frijolitos, alubias pintas, alubias rojas; judías, fabes, frejoles
+beans | alubias, frijoles, judías blancas, porotos, habichuelas, habas, judiones, caraotas, frijoles negros, altramuces, gandules, frijolitos, alubias pintas, alubias rojas; judías, fabes, frejoles, mongetes
 lentils | lenteja roja, lentejas cocidas; lenteja
 chickpeas | garbanzos
 peas | guisantes, arvejas, chícharos
@@ -240,7 +240,7 @@ stock | fondo de cocina
 oil | aceite, aceite de oliva, aceite de girasol; aove, aceite de oliva virgen extra
 garlic-oil | aceite de ajo
 margarine | margarina
-frying-fat | fritura, fritanga; frito, frita, grasiento
+frying-fat | fritura, fritanga; frito, frita, fritos, fritas, grasiento
 
 # Sugars and sweeteners
 sugar | azúcar, azúcar moreno, panela, piloncillo; azucarado, azucarada
@@ -356,7 +356,7 @@ whipped-topping | chantilly
 # Bread
 bread | pan, pan blanco, pan integral, pan de molde, barra de pan, chapata, hogaza, pan Bimbo, pan de pueblo, pan francés, pan de barra, pan casero, pan de cereales, pan de caja, pan amasado, pan lactal, pan de payés; pancito, panes
 gluten-free-bread | pan sin gluten
-toast | tostada, tosta, pan tostado, biscote, tostadita
+toast | tostada, tosta, pan tostado, biscote, tostadita; tostadas
 sourdough | pan de masa madre, masa madre
 rye-bread | pan de centeno
 roll | panecillo, bolillo, mollete, bollo, telera, marraqueta, hallulla
@@ -389,7 +389,7 @@ rice-cereal | arroz inflado
 chocolate-cereal | Choco Krispies
 muesli | muesli
 granola | granola
-porridge | gachas de avena, gachas, avena con leche
+porridge | gachas de avena, gachas
 oatmeal | avena cocida
 semolina-pudding | papilla de sémola
 grits | gofio
@@ -530,7 +530,7 @@ ribs | costillas, costillar
 pulled-pork | cerdo desmechado
 pot-roast-german | redondo de ternera, carne mechada
 roulade | matambre
-mixed-grill | parrillada, asado argentino, barbacoa de carne, churrascada, fritanga mixta; un asado
+mixed-grill | parrillada, asado argentino, barbacoa de carne, churrascada, fritanga mixta; un asado, el asado
 meatballs | albóndigas
 meatloaf | albondigón, pan de carne
 savoury-mince | picadillo
