@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { checkInId } from '../diary/records/checkIn';
 import { BUILT_IN_CHIPS } from '../diary/records/chip';
 import { consume } from '../diary/records/consumption';
@@ -5,9 +6,14 @@ import type { Draft } from '../diary/records/types';
 import { seededRandom, type Random } from '../random';
 import type { Day } from '../time/day';
 import { HOUR_MS, localMoment, MINUTE_MS, momentAtClock } from '../time/moment';
-import { HABITS, PLAIN_MEALS, TEST_PORTIONS } from './habits';
+import { plainMeals, TEST_PORTIONS, usualHabits } from './habits';
 
-const NOTES = ['Had to leave a meeting', 'Cramps eased afterwards', 'Came on quickly', 'Bloated for an hour before'];
+const notes = () => [
+  t`Had to leave a meeting`,
+  t`Cramps eased afterwards`,
+  t`Came on quickly`,
+  t`Bloated for an hour before`,
+];
 
 const within = (low: number, high: number, value: number) => Math.min(high, Math.max(low, Math.round(value)));
 
@@ -21,8 +27,8 @@ export function sampleDay(day: Day, random: Random, milk: boolean | null = null)
 
   const habits =
     milk === null
-      ? HABITS
-      : [...HABITS.filter(({ foods }) => !foods.includes('lactose')), ...(milk ? TEST_PORTIONS : [])];
+      ? usualHabits()
+      : [...usualHabits().filter(({ foods }) => !foods.includes('lactose')), ...(milk ? TEST_PORTIONS : [])];
   const meals = habits
     .filter(({ chance }) => random.chance(chance))
     .map((meal) => ({
@@ -31,7 +37,7 @@ export function sampleDay(day: Day, random: Random, milk: boolean | null = null)
     }));
   // A stream of its own, so that the choice of words changes nothing else, and one that does not depend on the date.
   const wording = seededRandom(Math.round(1e6 * meals.reduce((sum, { hour }) => sum + hour, stress)));
-  const plain = PLAIN_MEALS.filter(({ hour }) => !meals.some((meal) => meal.isMain && Math.abs(meal.hour - hour) < 2));
+  const plain = plainMeals().filter(({ hour }) => !meals.some((meal) => meal.isMain && Math.abs(meal.hour - hour) < 2));
   for (const { hour, foods, words } of [...meals, ...plain]) {
     if (words.length) drafts.push({ type: 'meal', id: id(), words: wording.pick(words), ...at(hour) });
     else
@@ -59,7 +65,7 @@ export function sampleDay(day: Day, random: Random, milk: boolean | null = null)
       urgency: bristol > 5 && random.chance(0.6),
       pain: random.chance(isUpset(hour) ? 0.4 : 0.05),
       straining: bristol < 3 && random.chance(0.6),
-      note: bristol > 5 && random.chance(0.2) ? random.pick(NOTES) : '',
+      note: bristol > 5 && random.chance(0.2) ? random.pick(notes()) : '',
     });
     if (bristol === 7)
       drafts.push({ type: 'dose', id: id(), medicineId: 'loperamide', amount: '2 mg', ...at(hour + 0.3) });

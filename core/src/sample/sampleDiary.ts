@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { checkInId } from '../diary/records/checkIn';
 import type { Draft } from '../diary/records/types';
 import { setting } from '../diary/records/settings';
@@ -26,8 +27,8 @@ export function sampleDiary(now: number): Draft[] {
     setting('diagnoses', ['ibs']),
     setting('troubles', ['bloating', 'loose']),
     setting('usualStoolsADay', 2),
-    { type: 'medicine', id: 'loperamide', name: 'Loperamide', dose: '2 mg' },
-    { type: 'medicine', id: 'peppermint', name: 'Peppermint oil', dose: '1 capsule', startDay: addDays(today, -20) },
+    { type: 'medicine', id: 'loperamide', name: t`Loperamide`, dose: '2 mg' },
+    { type: 'medicine', id: 'peppermint', name: t`Peppermint oil`, dose: t`1 capsule`, startDay: addDays(today, -20) },
     ...foodTest.records,
     ...sampleMeasurements(today),
     ...days.filter((draft) =>

@@ -6,7 +6,7 @@ import { judge } from '../../src/evidence/foodTests/verdict';
 import { warningsFor } from '../../src/figures/warnings/warnings';
 import * as catalogue from '../../src/food/knowledge';
 import { finish } from '../../src/job';
-import { HABITS, PLAIN_MEALS } from '../../src/sample/habits';
+import { plainMeals, usualHabits } from '../../src/sample/habits';
 import { sampleDiary } from '../../src/sample/sampleDiary';
 import { dayOf } from '../../src/time/day';
 import { localMoment } from '../../src/time/moment';
@@ -29,7 +29,7 @@ test.each(['2027-01-01T00:05', '2027-03-28T14:00', '2027-08-15T23:55'])(
 
 test('the sample’s meals are understood, and hold the foods that its symptoms follow', () => {
   const read = catalogue.mealReader();
-  for (const { words, foods } of [...HABITS, ...PLAIN_MEALS])
+  for (const { words, foods } of [...usualHabits(), ...plainMeals()])
     for (const { chips, unknown } of words.map(read))
       expect([[...chips].sort(), unknown]).toEqual([[...foods].sort(), []]);
 });
