@@ -28,7 +28,7 @@ export function sampleDiary(now: number): Draft[] {
     setting('troubles', ['bloating', 'loose']),
     setting('usualStoolsADay', 2),
     { type: 'medicine', id: 'loperamide', name: t`Loperamide`, dose: '2 mg' },
-    { type: 'medicine', id: 'peppermint', name: t`Peppermint oil`, dose: t`1 capsule`, startDay: addDays(today, -20) },
+    { type: 'medicine', id: 'peppermint', name: t`Peppermint oil`, dose: t`1 capsule`, startDay: addDays(today, -35) },
     ...foodTest.records,
     ...sampleMeasurements(today),
     ...days.filter((draft) =>

@@ -95,6 +95,10 @@ export async function settings({ page }, check) {
     await radio(page, 'Every day').click();
     await press('Save');
     await stop('Medicine sheet', page.getByText('Enter the medicine’s name.'));
+    await radio(page, 'A taper').click();
+    await stop('A taper', page.getByLabel('Lower by'));
+    await radio(page, 'Every few days or weeks').click();
+    await stop('A dose every few weeks', page.getByLabel('Next dose'));
     await sheet(page).getByLabel('Name').fill('Mesalazine');
     await saveSheet(page);
     await stop('A medicine', button(page, /^Mesalazine/));

@@ -27,6 +27,11 @@ export async function sampleDiary({ page }, check) {
   await press('Export');
   await stop('Report', page.getByLabel('Your questions'));
   await back();
+  await setting('Medicines', 'On a schedule', async () => {
+    await press('Did it help');
+    await stop('Did it help?', button(page, 'How this is counted'));
+    await back();
+  });
   await openTab(page, 'Insights');
   await stop('Insights', button(page, /^Lactose,/));
   for (const [opener, name, sight] of [

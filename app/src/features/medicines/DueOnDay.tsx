@@ -50,7 +50,7 @@ function Rows({ day, due, note }: { day: Day; due: Medicine[]; note?: string }) 
           >
             {day <= today && (
               <Chip
-                label={t({ message: 'Missed', comment: 'A dose, or a day of a diet' })}
+                label={marks.length ? t({ message: 'Missed', comment: 'A dose, or a day of a diet' }) : t`Missed?`}
                 spokenLabel={t`Missed ${name}`}
                 checked={marks.length > 0}
                 onPress={toggle}

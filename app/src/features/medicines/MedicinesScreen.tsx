@@ -7,7 +7,6 @@ import { localMoment } from '@gut-diary/core/time/moment';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
-import Plus from 'lucide-react-native/icons/plus';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
@@ -45,7 +44,7 @@ export function MedicinesScreen() {
   const treatments = treatmentsOf(useProfile().medicines);
   const footer = (
     <Columns>
-      <Button icon={Plus} label={t`Add a medicine`} onPress={() => setEditing(blank('medicine', today))} />
+      <Button label={t`Add a medicine`} onPress={() => setEditing(blank('medicine', today))} />
       <Button kind="secondary" label={t`Add a diet`} onPress={() => setEditing(blank('diet', today))} />
     </Columns>
   );

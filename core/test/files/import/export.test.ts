@@ -115,7 +115,17 @@ const record = fc.oneof(
     leftOut: fc.constantFrom(null, 'travel'),
     note: text,
   }).map((it) => ({ ...it, id: `checkIn:${it.day}` })),
-  drafts('medicine', { name, dose: text, startDay: fc.option(day), stopDay: fc.option(day), archived: fc.boolean() }),
+  drafts('medicine', {
+    ...flags('archived', 'remind'),
+    name,
+    form: fc.constantFrom('medicine', 'diet'),
+    dose: text,
+    startDay: fc.option(day),
+    stopDay: fc.option(day),
+    everyDays: hours,
+    dueFrom: fc.option(day),
+  }),
+  drafts('missedDose', { medicineId: fc.uuid(), day }),
   drafts('dose', { ...moment, medicineId: fc.uuid(), amount: text }),
   fc.constantFrom(setting('dayStartHour', 4), setting('diagnoses', ['ibs']), setting('lastReportDay', null)),
 );
