@@ -1,11 +1,13 @@
 import { chipName, offeredChips, type Chip as Food } from '@gut-diary/core/diary/records/chip';
 import { testedFood } from '@gut-diary/core/evidence/foodTests/messages';
 import { openTests } from '@gut-diary/core/evidence/foodTests/plan';
+import { asChip } from '@gut-diary/core/evidence/foodTests/subject';
 import { t } from '@lingui/core/macro';
 import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState } from 'react';
 import { newId } from '@/platform/random';
+import { useCatalogue } from '@/state/analysis';
 import { useToday } from '@/state/clock';
 import { useProfile } from '@/state/diary';
 import { useInsightsAccess } from '@/state/entitlement';
@@ -14,7 +16,7 @@ import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
-import { EmptyState } from '@/ui/States';
+import { EmptyState, Loaded } from '@/ui/States';
 import { pathOf } from './links';
 import { PlanStep } from './PlanStep';
 import { SafetyStep } from './SafetyStep';
@@ -27,7 +29,9 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
   const { allowed } = useInsightsAccess();
   const [testId] = useState(newId);
   const wanted = chips.find(({ id }) => id === chipId);
-  const chip = chips.find(({ id }) => id === wanted?.mergedInto) ?? wanted;
+  const catalogue = useCatalogue(Boolean(chipId) && !wanted);
+  const standIn = chipId && catalogue.data ? asChip(chipId, chips, catalogue.data) : undefined;
+  const chip = chips.find(({ id }) => id === wanted?.mergedInto) ?? wanted ?? standIn;
 
   if (open?.id === testId) return <Redirect href={pathOf(open)} />;
   if (open)
@@ -39,6 +43,12 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
       </Screen>
     );
   if (!allowed) return <Locked />;
+  if (catalogue.data === undefined)
+    return (
+      <Screen title={t`New food test`}>
+        <Loaded query={catalogue}>{() => null}</Loaded>
+      </Screen>
+    );
   // Answers given for one food, or under one name, must never carry over to another.
   if (chip) return <Steps key={`${chip.id} ${chipName(chip)}`} chip={chip} testId={testId} />;
   return (

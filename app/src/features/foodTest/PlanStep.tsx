@@ -38,6 +38,7 @@ import { Loaded, ProgressBar } from '@/ui/States';
 import { Text } from '@/ui/Text';
 import { chanceText, noChancesText, outcomeLabel, stepsText } from './planWords';
 import { newTestTitle } from './titles';
+import { usePortion } from './usePortion';
 
 function useSensitivity(chipId: string, delayHours: number) {
   const history = useSlice(forecastRange(useToday()));
@@ -49,6 +50,7 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   const today = useToday();
   const save = useSave();
   const food = foodToTest(chip);
+  const portion = usePortion(chip.id, hasGluten);
   const delayHours = delayOf(chip);
   const lengths = lengthsFor(delayHours);
   const [length, setLength] = useState<Length>(lengths[0] ?? 56);
@@ -80,7 +82,7 @@ export function PlanStep({ id, chip, hasGluten }: { id: string; chip: Chip; hasG
   return (
     <Screen title={newTestTitle(food)}>
       <Section title={t`How it works`}>
-        {stepsText(food, shape).map((step, index) => (
+        {stepsText(food, shape, portion).map((step, index) => (
           <Inline key={step} style={{ alignItems: 'flex-start' }}>
             <Text variant="strong" color="accent" style={{ minWidth: 14 }}>
               {index + 1}

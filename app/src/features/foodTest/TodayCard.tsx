@@ -13,13 +13,16 @@ import { Inline, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/theme';
 import { DayAnswer, followedOn } from './DayAnswer';
+import { usePortion } from './usePortion';
 
-function portionsText({ chipId }: FoodTest, glutenFree: boolean): string {
-  const example = new Map([
-    ['lactose', t`a glass of milk`],
-    ['gluten', t`two slices of bread`],
-    ['fodmaps', t`beans, if you suspect those`],
-  ]).get(chipId);
+function portionsText({ chipId }: FoodTest, glutenFree: boolean, named: string | undefined): string {
+  const example =
+    named ??
+    new Map([
+      ['lactose', t`a glass of milk`],
+      ['gluten', t`two slices of bread`],
+      ['fodmaps', t`beans, if you suspect those`],
+    ]).get(chipId);
   const portion = glutenFree
     ? example
       ? t`One ordinary, gluten-free portion each time, such as ${example}.`
@@ -34,6 +37,7 @@ function portionsText({ chipId }: FoodTest, glutenFree: boolean): string {
 export function TodayCard({ test, action }: { test: FoodTest; action?: ReactNode }) {
   const today = useToday();
   const isCoeliac = useProfile().settings.diagnoses.includes('coeliac');
+  const portion = usePortion(test.chipId, test.hasGluten && !isCoeliac);
   const yesterday = addDays(today, -1);
   const answers = useSlice({ from: yesterday, to: today }).data?.foodTestDays;
   const [before, now, next] = [-1, 0, 1].map((ahead) => instructionOn(test, addDays(today, ahead)));
@@ -56,7 +60,7 @@ export function TodayCard({ test, action }: { test: FoodTest; action?: ReactNode
         </Stack>
         {action}
       </Inline>
-      {now === 'eat' && <Text variant="small">{portionsText(test, isCoeliac)}</Text>}
+      {now === 'eat' && <Text variant="small">{portionsText(test, isCoeliac, portion)}</Text>}
       {now && answers && <DayAnswer test={test} day={today} answers={answers} />}
       {before && answers && followedOn(answers, test, yesterday) === null && (
         <Inline wrap spread>

@@ -3,7 +3,7 @@ import type { Shape } from '@gut-diary/core/evidence/foodTests/plan';
 import { plural, t } from '@lingui/core/macro';
 import { gasName } from '@/text/entry';
 
-export function stepsText(food: string, { periodDays, restDays }: Shape): string[] {
+export function stepsText(food: string, { periodDays, restDays }: Shape, portion?: string): string[] {
   const draw = plural(periodDays, {
     one: `Each day is drawn at random to be with or without ${food}, half and half.`,
     other: `Each stretch of # days is drawn at random to be with or without ${food}, half and half.`,
@@ -14,7 +14,9 @@ export function stepsText(food: string, { periodDays, restDays }: Shape): string
   });
   return [
     restDays ? `${draw} ${rest}` : draw,
-    t`On days with it, have one ordinary portion at breakfast and one at lunch. On the others, have none.`,
+    portion
+      ? t`On days with it, have ${portion} at breakfast and again at lunch. On the others, have no ${food}.`
+      : t`On days with it, have one ordinary portion at breakfast and one at lunch. On the others, have none.`,
     t`Otherwise eat as usual, and tap Done or Not done each day. Done counts both portions for your trigger list, unless you log them yourself.`,
   ];
 }

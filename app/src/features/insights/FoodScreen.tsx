@@ -57,7 +57,7 @@ export function FoodScreen() {
   const { triggers = [], unrated = [], hasMeals = false } = state.stored?.analysis ?? {};
   const name = useFoodNames(hasMeals).data?.(foodId);
   const food = [...triggers, ...unrated].find((listed) => listed.foodId === foodId);
-  const canTest = allowed && food && !isCoeliacs(food) && isChip;
+  const canTest = allowed && food && !isCoeliacs(food);
   return (
     <Screen
       title={name && (food || isChip) ? capitalised(name) : t`Insights`}

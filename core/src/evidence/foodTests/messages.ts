@@ -2,9 +2,11 @@ import { plural, t } from '@lingui/core/macro';
 import { builtInChip, chipName, type Chip } from '../../diary/records/chip';
 import type { FoodTest, Outcome } from '../../diary/records/foodTest';
 import { daysText, ofDaysText } from '../../figures/messages';
+import { isFodmapGroup } from '../../food/components';
 import { capitalised } from '../../text/capitalised';
 import { formatDecimal, formatThousandths } from '../../text/format';
 import { comparisonSentence, delaySentence } from '../counts/messages';
+import { namesIn } from '../foods/names';
 import { changeWords } from '../signs/words';
 import { plannedDays } from './plan';
 import { isVoid, type Doubt, type Verdict } from './verdict';
@@ -15,8 +17,9 @@ export function foodToTest(chip: Chip): string {
   return chip.id === 'spicy' ? t`spicy food` : chip.id === 'fried' ? t`fried food` : chipName(chip);
 }
 
-/** A test keeps the name that its food had, unless that was a built-in one, which follows the language. */
+/** A test keeps the name that its food had, unless that was a built-in one or a FODMAP group, which follows the language. */
 export function testedFood({ chipId, food }: FoodTest): string {
+  if (isFodmapGroup(chipId)) return namesIn([])(chipId);
   const builtIn = builtInChip(chipId);
   return builtIn && food.toLowerCase().replace(/ food$/, '') === chipId ? foodToTest(builtIn) : food;
 }

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { setting } from '../../../src/diary/records/settings';
 import { validate } from '../../../src/diary/records/types';
 import { swapsOf } from '../../../src/evidence/foods/swaps';
+import { asChip, portionText } from '../../../src/evidence/foodTests/subject';
 import { analyze, foodDetail } from '../../../src/evidence/triggers/analyze';
 import {
   doubtSentence,
@@ -13,6 +14,7 @@ import { standsOut } from '../../../src/evidence/triggers/result';
 import * as catalogue from '../../../src/food/knowledge';
 import { finish } from '../../../src/job';
 import { checkIn, food, moment, newId, stool, symptom } from '../../support/diary';
+import { allDone, lactoseTest, stoolsOf, upsetBy } from '../foodTests/fixtures';
 import { analysisOf, day, diaryOf, nameOf, rowFor, sliceFor } from './diaries';
 
 const meal = (time, words, fields) => validate({ type: 'meal', id: newId(), words, ...moment(time), ...fields });
@@ -164,4 +166,18 @@ test.each([
   const { factors, triggers } = analysisOf(records);
   expect(factors).toMatchObject([{ id, evidence: 'likely' }]);
   expect(triggers.filter(standsOut)).toEqual([]);
+});
+
+test('any suspect can be tested with a real portion, and the test’s portions count for its row', () => {
+  const { chips } = sliceFor([]);
+  const labels = ['gos', 'egg', 'own:kimbap', 'no such id'].map((id) => asChip(id, chips, catalogue)?.label);
+  expect(labels).toEqual(['GOS', 'egg', 'kimbap', undefined]);
+  expect(portionText('fructans', catalogue, false)).toBe('onion (¼ of one)');
+  expect([true, false].map((may) => portionText('wheat', catalogue, may))).toEqual(['bread (2 slices)', undefined]);
+
+  const planned = lactoseTest({ startDay: day(0), chipId: 'fructans', food: 'fructans' });
+  const during = [planned, ...allDone(planned), ...stoolsOf(planned, upsetBy({ bristol: 6 }))];
+  expect(suspects([...during, meal(`${day(29)}T12:00`, 'onion soup')])).toMatchObject([
+    { foodId: 'fructans', evidence: 'likely', eventsWith: 42 },
+  ]);
 });
