@@ -21,6 +21,8 @@ export interface Study {
   days: StudyDay[];
   /** The first one's number. */
   firstDay: number;
+  /** It is a test, in which symptoms are watched from the first day, even if none comes for a week. */
+  isPlanned?: boolean;
 }
 
 export function studyOf(slice: DiarySlice): Study {

@@ -42,6 +42,12 @@ test.each([
   expect(second.evidence).not.toBe('likely');
 });
 
+test('the calm days that open a test count, though no symptom has been timed yet', () => {
+  const seed = 7100097;
+  const { test: planned, slice } = plainTest(seed, { ...drawTiming(seed), change: 'felt:bloating' });
+  expect([planned.order.slice(0, 2), finish(judge(planned, slice)).answer]).toEqual(['NN', 'affects']);
+});
+
 test.each(TIMINGS)('with nothing after $food, no food is likely', (timing) => {
   const triggers = listOf(plainDiary(1, timing));
   expect(triggers.map(({ evidence }) => evidence)).not.toContain('likely');

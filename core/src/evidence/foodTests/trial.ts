@@ -30,7 +30,7 @@ export const intakesAt = (portions: When[]): Suspect['intakes'] => portions.map(
 
 /** Takes the slice of the plan's own days. What was logged of the food is not read: the plan stands for it. */
 export function* trialOf(plan: Plan & Pick<FoodTest, 'chipId'>, slice: DiarySlice): Job<Trial> {
-  const study = studyOf(slice);
+  const study = { ...studyOf(slice), isPlanned: true };
   const signs = yield* stage(0, 0.2, readSigns(study));
   const baselines = yield* stage(0.2, 0.5, baselinesOf(signs, circumstancesOf(study)));
   const symptoms = yield* stage(0.5, 0.6, symptomsOf(baselines)([]));

@@ -19,10 +19,10 @@ const GOES_WITH = new Map<string, Sign['with']>([
 const allSymptoms = (log: DayLog) => log.symptoms;
 
 /** Each timed symptom is two signs: how often it comes, and how strong it is when it does. */
-export function symptomSigns({ days }: Study): (Sign & { read: Source })[] {
+export function symptomSigns({ days, isPlanned }: Study): (Sign & { read: Source })[] {
   const times = new Map<string, number>();
   for (const { name } of days.flatMap(allSymptoms)) times.set(symptomKey(name), (times.get(symptomKey(name)) ?? 0) + 1);
-  const first = days.find(({ symptoms }) => symptoms.length)?.day ?? '';
+  const first = days.find(({ symptoms }) => isPlanned || symptoms.length)?.day ?? '';
   const common = [...times].filter(([, count]) => count >= FEWEST_TIMES).sort((a, b) => b[1] - a[1]);
 
   return common.slice(0, MOST_SYMPTOMS).flatMap(([key]) => {
