@@ -11,12 +11,13 @@ import { baselinesOf, type Baseline } from '../model/baseline';
 import { shareBlame, type Finding } from '../model/blame';
 import type { Suspect } from '../model/claim';
 import { readSigns } from '../signs/read';
+import { hoursAt } from '../study';
 import { usualHoursOf } from '../usualHours';
 import { confoundersOf } from './confounders';
 import { foodStudyOf, type FoodStudy } from './entries';
 import { EVIDENCE_ORDER, POSSIBLE } from './evidence';
 import { factorsOf } from './factors';
-import { poolFamilies } from './families';
+import { poolFamilies, withFamilyDoubts } from './families';
 import { unloggedIn } from './intakes';
 import { needsLargePortion } from './largePortions';
 import { rate, type Inquiry } from './rate';
@@ -50,9 +51,8 @@ export function* analyze(slice: DiarySlice, catalogue?: Catalogue): Job<Analysis
 
   const split = splitByFood(study.entries);
   const isOften = (food: Food, lists: FoodStudy['byFood']) =>
-    split(food.id).withIt.of >= ENTRIES_NEEDED && food.kind === 'chip'
-      ? true
-      : (lists.get(food.id)?.length ?? 0) >= FEWEST_SERVINGS;
+    (food.kind === 'chip' && split(food.id).withIt.of >= ENTRIES_NEEDED) ||
+    (lists.get(food.id)?.length ?? 0) >= FEWEST_SERVINGS;
   // Unrated foods are suspects too, or their company would take the blame for them.
   const suspects = new Map<Food, Suspect>();
   for (const food of study.foods) {
@@ -65,11 +65,11 @@ export function* analyze(slice: DiarySlice, catalogue?: Catalogue): Job<Analysis
   const standings = poolFamilies(study, findings, (food) => isOften(food, study.byFood));
   const inquiry = inquiryOf(study, findings, catalogue);
 
-  const start = (study.days[0]?.start ?? 0) * 3_600_000;
+  const start = study.days[0]?.start ?? 0;
   const tests = latestTests(slice);
   const listed = study.foods.filter((food) => {
     if (food.kind === 'chip' && isTapped(study, food))
-      return split(food.id).withIt.of || study.byFood.get(food.id)?.some(({ at }) => at >= start);
+      return split(food.id).withIt.of || study.byFood.get(food.id)?.some((each) => hoursAt(each) >= start);
     const standing = standings.get(food);
     if (!standing || !isOften(food, study.byFood)) return false;
     // The members of a family are shown under its name, and "FODMAPs" is no answer where the groups are known.
@@ -102,9 +102,9 @@ export function* analyze(slice: DiarySlice, catalogue?: Catalogue): Job<Analysis
     else triggers.push(row);
   }
   const rank = ({ evidence }: RatedFood) => EVIDENCE_ORDER.indexOf(evidence);
-  triggers.sort((a, b) => rank(a) - rank(b) || b.chance - a.chance);
+  const ranked = withFamilyDoubts(triggers).sort((a, b) => rank(a) - rank(b) || b.chance - a.chance);
   yield 1;
-  return { ...summary, triggers, unrated, factors: factorsOf(study, inquiry.entries, baselines, blame) };
+  return { ...summary, triggers: ranked, unrated, factors: factorsOf(study, inquiry.entries, baselines, blame) };
 }
 
 /** The chips, and any food with at least this chance, are worth telling apart from another. */

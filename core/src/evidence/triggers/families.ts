@@ -5,6 +5,7 @@ import type { Finding } from '../model/blame';
 import { sumOf } from '../stats/vectors';
 import type { FoodStudy } from './entries';
 import { POSSIBLE } from './evidence';
+import { standsOut, type RatedFood } from './result';
 
 /** Whether the first food always brings the second. Wheat has too few fructans to count as FODMAPs. */
 export const brings = (food: Food, wider: Food): boolean =>
@@ -69,6 +70,15 @@ export function poolFamilies(
   }
   for (const food of free()) standings.set(food, { finding: findings.get(food) as Finding });
   return standings;
+}
+
+/** A test can convict a component that the diary did not. Its foods must not then be called fine. */
+export function withFamilyDoubts(rows: RatedFood[]): RatedFood[] {
+  const suspected = new Set(rows.filter(standsOut).map(({ foodId }) => foodId));
+  return rows.map((row) => {
+    const other = row.evidence === 'unlikely' && row.parts.find((part) => suspected.has(part));
+    return other ? { ...row, evidence: 'unclear', doubt: { kind: 'inFamily', other } } : row;
+  });
 }
 
 /** Only one food holds a place, so within each the chances add. */

@@ -70,7 +70,7 @@ export function doubtSentence(doubt: Doubt, nameOf: NameOf): string {
         : t`The diary cannot tell whether it is ${food} alone, or any food with ${part}.`;
     }
     case 'inFamily':
-      return t`It comes with ${other}, which explains the diary better.`;
+      return t`It goes with ${other}, and the two are rated as one.`;
     case 'eatenDaily':
       return t`Eaten nearly every day, so there is little to compare.`;
     case 'onlyRecalled':

@@ -10,6 +10,7 @@ import {
   nextStepSentence,
   sourcesSentence,
 } from '../../../src/evidence/triggers/messages';
+import { withFamilyDoubts } from '../../../src/evidence/triggers/families';
 import { standsOut } from '../../../src/evidence/triggers/result';
 import * as catalogue from '../../../src/food/knowledge';
 import { finish } from '../../../src/job';
@@ -180,4 +181,13 @@ test('any suspect can be tested with a real portion, and the test’s portions c
   expect(suspects([...during, meal(`${day(29)}T12:00`, 'onion soup')])).toMatchObject([
     { foodId: 'fructans', evidence: 'likely', eventsWith: 42 },
   ]);
+});
+
+test('a food is not called fine while a component of it stands out', () => {
+  const rows = [
+    { foodId: 'fructans', parts: ['fructans'], evidence: 'likely' },
+    { foodId: 'onion', parts: ['fructans'], evidence: 'unlikely' },
+    { foodId: 'rice', parts: [], evidence: 'unlikely' },
+  ];
+  expect(withFamilyDoubts(rows).map(({ evidence }) => evidence)).toEqual(['likely', 'unclear', 'unlikely']);
 });
