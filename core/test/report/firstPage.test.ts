@@ -34,7 +34,7 @@ test('a settled flare leads with the last 7 days, and has one lane and one sente
     'Mesalazine 4.8 g: daily since 1 May 2024. Missed on 14 Feb.',
     'Ustekinumab 90 mg: every 8 weeks since 17 Feb 2026. Last due on 17 Feb.',
     'above usual +4.4 +7.4 +8.4 +6.4 +6.4 +5.4 +4.4 +3.4 +2.4 +1.4 +1.4 +0.4 Days with blood 7 7 7 7 7 7 7 7 7 0 0 0',
-    'blood alone 7 7 7 7 7 0 0 0 0 0 0 0',
+    'more than streaks 7 7 7 7 7 0 0 0 0 0 0 0',
     'Calprotectin <50 µg/g (24 Mar) 1240 µg/g (15 Jan)',
     'Weight 69.5 kg (26 Mar) 12 readings. First 68 kg (8 Jan); lowest 66 kg (5 Feb)',
   ]);

@@ -5,7 +5,6 @@ import { periodDays } from '../../diary/periods';
 import { symptomLabel } from '../../diary/records/symptom';
 import { gradeName, gradeOf, GRADES } from '../../diary/strength';
 import { PERIOD_COLOR } from '../../diary/strengthColors';
-import { isFelt, worstOn } from '../../diary/worst';
 import type { MedicineUse } from '../../figures/medicines';
 import { signName } from '../../figures/messages';
 import { hadBlood } from '../../figures/signs';
@@ -40,6 +39,7 @@ interface Lane {
   label: string;
   alt: string | null;
   hasGrades?: boolean;
+  hasRings?: boolean;
   /** `y` is the height of its line. */
   draw(flow: Flow, y: number, scale: Scale): void;
 }
@@ -52,6 +52,9 @@ const centresOf = (happened: (log: DayLog) => boolean, scale: Scale) =>
 const radiusIn = (flow: Flow, { bins, xOf }: Scale) => Math.min(2.2, ((flow.right - xOf(0)) / bins.length) * 0.4);
 
 const drawDot = (page: Page, x: number, y: number, radius: number) => page.dot(x, y, radius, { fill: INK.text });
+
+const drawRing: typeof drawDot = (page, x, y, radius) =>
+  page.dot(x, y, radius * 0.8, { fill: INK.paper, stroke: INK.text });
 
 const daysWith = ({ logs }: Report, happened: (log: DayLog) => boolean) => logs.filter(happened).map(({ day }) => day);
 
@@ -68,22 +71,17 @@ function signLane(report: Report, label: string, happened: (log: DayLog) => bool
 function symptomLanes(report: Report): Lane[] {
   const isChief = ({ name }: { name: string }) => Number(CHIEF_SYMPTOMS.includes(name));
   const figures = symptomFigures(report.logs, report.slice.settings.troubles).sort((a, b) => isChief(b) - isChief(a));
-  return figures.slice(0, MOST.symptoms).map(({ name, worst }) => ({
+  return figures.slice(0, MOST.symptoms).map(({ name, worst, strengths: byDay }) => ({
     label: symptomLabel(name),
-    alt: laneAlt(
-      symptomLabel(name),
-      daysWith(report, (log) => isFelt(worstOn(log, name))),
-    ),
+    alt: laneAlt(symptomLabel(name), [...byDay.keys()]),
     hasGrades: worst !== null,
+    hasRings: [...byDay.values()].includes(null),
     draw(flow, y, scale) {
       for (const bin of scale.bins) {
-        const strengths = bin.logs
-          .map((log) => worstOn(log, name))
-          .filter(isFelt)
-          .map(({ strength }) => strength ?? 0);
+        const strengths = bin.logs.filter(({ day }) => byDay.has(day)).map(({ day }) => byDay.get(day) ?? 0);
         const [x, radius, grade] = [centreOf(bin, scale), radiusIn(flow, scale), gradeOf(Math.max(0, ...strengths))];
         if (grade) drawGradeBar(flow.page, grade, x, y, 2.2 * radius);
-        else if (strengths.length) flow.page.dot(x, y, radius * 0.8, { fill: INK.paper, stroke: INK.text });
+        else if (strengths.length) drawRing(flow.page, x, y, radius);
       }
     },
   }));
@@ -166,6 +164,10 @@ export const laneKeys = (lanes: Lane[], { summary: { medicines } }: Report): (Ke
     gradeName(grade),
     (page, { x, y, width, height }) => drawGradeBar(page, grade, x + width - 2.5, y + height / 2, 5),
   ]),
+  lanes.some(({ hasRings }) => hasRings) && [
+    t`no strength given`,
+    (page, { x, y }) => drawRing(page, x + 7, y + 3.5, 2.2),
+  ],
   medicines.some(({ due, doses }) => due.length + doses) && [
     t`dose`,
     (page, { x, y }) => drawDose(page, x + 8, y + 3.5),

@@ -53,7 +53,9 @@ function stoolSentence(report: Report): string {
   }
   const [rate, overall, top] = [rateText(now), rateText(whole), highestWeek(report)];
   if (!top || top.rate < now + FLARE_RISE)
-    return t`In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period.`;
+    return rate === overall
+      ? t`In the last 7 days the patient had ${rate} stools a day, as over the whole period.`
+      : t`In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period.`;
   const [highest, date] = [rateText(top.rate), dayIn(report, top.lastDay)];
   return t`In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period and ${highest} in the week to ${date}.`;
 }

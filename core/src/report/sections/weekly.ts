@@ -27,7 +27,7 @@ const labelsOf = (): Record<Id, string> => ({
   aboveUsual: t`Stools a day above usual`,
   bloodDays: t`Days with blood`,
   bloodShare: t`Visits with blood`,
-  muchBloodDays: t`Days with obvious blood or blood alone`,
+  muchBloodDays: t`Days with more than streaks`,
   liquidPerDay: t`Liquid stools a day (types 6–7)`,
   painDays: t`Days with pain`,
   meanPain: t`Worst daily pain, mean of 10`,
