@@ -56,9 +56,17 @@ export default defineConfig(
         ...missingOnHermes,
         { object: 'router', property: 'push', message: 'A double tap would open the screen twice. Use navigate.' },
       ],
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Only what starts as a sentence or a label does, since ids and styles are strings too.
+          ignore: ['^(?![A-Z][a-z’]+( [a-z]|$))', '^(Bearer ?|Error|Menlo|Siri|Success)$'],
+          ignoreFunctions: ['*Error', 'require*Module'],
+        },
+      ],
       'react-hooks/exhaustive-deps': ['error', { additionalHooks: 'useDiaryQuery' }],
     },
   },
-  { files: ['app/**/*.{js,cjs}', 'app/test/**', '*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  { files: ['app/**/*.{js,cjs}', 'app/test/**', '**/*.cjs'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['app/test/**'], languageOptions: { globals: globals.jest } },
 );

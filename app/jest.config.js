@@ -15,7 +15,6 @@ const TRANSFORMED = [
   'internmap',
   'p-limit',
   'yocto-queue',
-  'make-plural',
   '@lingui',
   'saxen',
 ];
@@ -26,6 +25,7 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {
+    '\\.po$': '<rootDir>/../scripts/lib/catalogue.cjs',
     '\\.m?[jt]sx?$': [
       'babel-jest',
       {

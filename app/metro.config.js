@@ -6,6 +6,9 @@ const config = getDefaultConfig(__dirname);
 // The browser's SQLite is WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+config.resolver.sourceExts.push('po');
+config.transformer.babelTransformerPath = require.resolve('./metro.transformer.js');
+
 // A module then runs when it is first used, not all of them at launch in one piece.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

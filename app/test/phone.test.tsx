@@ -14,6 +14,11 @@ jest.mock('expo-local-authentication', () => ({
   getEnrolledLevelAsync: jest.fn(),
   authenticateAsync: jest.fn(),
 }));
+jest.mock('../../core/locales/de.po', () => {
+  const { generateMessageId } = require('@lingui/message-utils/generateMessageId');
+  const words = { Language: 'Sprache', 'Gut Diary is locked': 'Gesperrt', 'Daily reminder': 'Erinnerung' };
+  return Object.fromEntries(Object.entries(words).map(([english, german]) => [generateMessageId(english), german]));
+});
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
   SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
@@ -153,6 +158,21 @@ describe('the lock', () => {
     getEnrolledLevelAsync.mockResolvedValue(0);
     await launchLocked();
     await screen.findByRole('button', { name: 'Log' });
+  });
+
+  test('stays open through a change of language, which it and the reminder then speak', async () => {
+    await (await storedDiary()).write((writer) => writer.setLocal('reminderTime', '20:00'));
+    await launchLocked();
+    await press('Settings');
+    await press(/^Language/);
+    await press('Deutsch', 'radio');
+    await screen.findByRole('button', { name: 'Sprache, Deutsch' });
+    expect(authenticateAsync).toHaveBeenCalledTimes(1);
+    await waitFor(() =>
+      expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.title).toBe('Erinnerung'),
+    );
+    await appGoes('background');
+    screen.getByText('Gesperrt');
   });
 
   test('turns on only with a passcode and an answer, and then guards the next return', async () => {

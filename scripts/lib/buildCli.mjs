@@ -12,7 +12,7 @@ export const buildCli = () =>
   whenStale(
     {
       stamp: 'dist/cli/.built',
-      inputs: ['package-lock.json', 'core/src', 'cli/src', 'server/src', MIGRATIONS],
+      inputs: ['package-lock.json', 'core/src', 'core/locales', 'cli/src', 'server/src', MIGRATIONS],
     },
     async () => {
       rmSync(join(ROOT, 'dist/cli'), { recursive: true, force: true });

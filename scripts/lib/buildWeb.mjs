@@ -34,6 +34,7 @@ export function buildWeb() {
   const inputs = [
     'package-lock.json',
     'core/src',
+    'core/locales',
     'app/src',
     'app/public',
     'app/web',
@@ -41,6 +42,7 @@ export function buildWeb() {
     'app/app.config.ts',
     'app/babel.config.js',
     'app/metro.config.js',
+    'app/metro.transformer.js',
   ];
   const settings = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')));
   return whenStale({ stamp: 'dist/.web-built', inputs, settings }, async () => {

@@ -1,14 +1,17 @@
 import { readFileSync } from 'node:fs';
+import { catalogueModule } from './catalogue.cjs';
 import { expandMacros } from './macros.mjs';
 import { ROOT } from './shell.mjs';
 
 const lingui = {
   name: 'lingui',
-  setup: (build) =>
+  setup(build) {
+    build.onLoad({ filter: /\.po$/ }, ({ path }) => ({ contents: catalogueModule(readFileSync(path, 'utf8')) }));
     build.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
       const contents = await expandMacros(readFileSync(path, 'utf8'), path);
       return contents && { contents, loader: 'ts' };
-    }),
+    });
+  },
 };
 
 /** Bundles TypeScript for plain Node, which cannot load it, and under --jitless cannot run a loader either. */

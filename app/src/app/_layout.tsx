@@ -1,4 +1,3 @@
-import '@/text/language';
 import { CheckInSheet } from '@/features/checkIn/CheckInSheet';
 import { FoodSheet } from '@/features/food/FoodSheet';
 import { MealSheet } from '@/features/food/MealSheet';
@@ -9,6 +8,7 @@ import { MeasurementSheet } from '@/features/measurements/MeasurementSheet';
 import { PremiumService } from '@/features/premium/PremiumService';
 import { AppLock } from '@/features/privacy/AppLock';
 import { PrivacyService } from '@/features/privacy/PrivacyService';
+import { InLanguage } from '@/features/shell/InLanguage';
 import { RootStack } from '@/features/shell/Navigation';
 import { Shell } from '@/features/shell/Shell';
 import { Stage } from '@/features/shell/Stage';
@@ -28,13 +28,17 @@ export default function Root() {
       <MealService />
       <SyncService />
       <GroupsService />
-      <PrivacyService />
-      <DueReminders />
+      <InLanguage>
+        <PrivacyService />
+        <DueReminders />
+      </InLanguage>
       <AppLock>
-        <Stage>
-          <RootStack />
-        </Stage>
-        <OpenSheet />
+        <InLanguage>
+          <Stage>
+            <RootStack />
+          </Stage>
+          <OpenSheet />
+        </InLanguage>
       </AppLock>
     </Shell>
   );

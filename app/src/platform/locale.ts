@@ -10,3 +10,9 @@ export const locale = {
   firstWeekday: (firstWeekday ?? 2) - 1,
   uses24hourClock,
 };
+
+/** The user's languages, the favourite first. */
+export const preferredTags = (): readonly string[] => getLocales().map(({ languageTag }) => languageTag);
+
+/** Only a web page has a language to declare. */
+export function declareLanguage(_code: string): void {}

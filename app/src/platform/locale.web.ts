@@ -11,3 +11,10 @@ export const locale = {
   firstWeekday: (current.getWeekInfo?.().firstDay ?? 1) % 7,
   uses24hourClock: null,
 };
+
+export const preferredTags = (): readonly string[] => navigator.languages;
+
+/** Screen readers pronounce by it, and browsers hyphenate. */
+export function declareLanguage(code: string): void {
+  document.documentElement.lang = code;
+}

@@ -5,6 +5,7 @@ import { createStore, useStore } from 'zustand';
 import { openMemoryDatabase, openStoredDatabase } from '@/platform/database';
 import { clearTemporaryFiles } from '@/platform/files';
 import { claimStorage, keepStorage, resetStorage } from '@/platform/storage';
+import { followLanguage } from './language';
 
 export type Startup = 'opening' | 'inAnotherTab' | 'unreadable' | 'tooNew' | 'open';
 
@@ -37,16 +38,22 @@ async function refreshProfile(diary: Diary): Promise<void> {
 
 export const forgetDiary = (): void => store.setState({ startup: 'opening', open: null });
 
+/** The choice of language is in the diary, so the reason is given in the device's. */
+function notOpen(startup: Startup): void {
+  store.setState({ startup });
+  void followLanguage();
+}
+
 export async function startDiary(): Promise<void> {
   if (store.getState().startup === 'unreadable') resetStorage();
   forgetDiary();
   try {
-    await claimStorage(() => store.setState({ startup: 'inAnotherTab' }));
+    await claimStorage(() => notOpen('inAnotherTab'));
     const own = await openDiary(await openStoredDatabase(), () => Date.now());
+    await followLanguage(own);
     await show(own, own);
   } catch (error) {
-    store.setState({ startup: error instanceof NewerDatabaseError ? 'tooNew' : 'unreadable' });
-    return;
+    return notOpen(error instanceof NewerDatabaseError ? 'tooNew' : 'unreadable');
   }
   keepStorage();
   clearTemporaryFiles();

@@ -74,20 +74,4 @@ export const signsText = (answers: Pick<GutEvent, 'blood' | 'urgency' | 'pain' |
 /** A food's name where it stands alone. */
 export const foodLabel = (chip: Chip): string => capitalised(chipName(chip));
 
-/** For the screens whose text is not in Lingui yet. It goes with the last of them. */
-export const entryText = {
-  chip: capitalised,
-  type: (bristol: number) => `Type ${bristol}`,
-  gas: 'Gas',
-  gasIntensity: gasIntensityName,
-  stress: 'Stress',
-  stressLevel: stressLevelName,
-  urgency: 'Urgency',
-  blood: 'Blood',
-  bloodGrade: { alone: 'Blood alone' },
-  get detail() {
-    return Object.fromEntries(DETAIL_FLAGS.map((flag) => [flag, flagName(flag)])) as Record<DetailFlag, string>;
-  },
-};
-
 export const fodmapsText = (): string => t`FODMAPs are sugars that ferment in the gut, as in onion, wheat and beans.`;

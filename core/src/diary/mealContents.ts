@@ -1,7 +1,7 @@
 // Joins the reader of words to what one diary knows: its own foods, and its corrections.
 import type { mealReader } from '../food/knowledge';
 import { corrected, correctionOf, ownWordId, type Correction, type MealContents } from '../food/meal';
-import { currentVoice } from '../text/i18n';
+import { usersLanguage } from '../text/i18n';
 import { countUpTo } from './foods';
 import { isBuiltIn, type Chip } from './records/chip';
 import type { DishCorrection, Meal } from './records/meal';
@@ -36,7 +36,7 @@ function byDish(corrections: readonly DishCorrection[], current: (id: string) =>
 
 /** The catalogue's reader is passed in, since it is loaded only on demand. */
 export function mealsReader(makeReader: typeof mealReader, kitchen: Kitchen): ReadMeal {
-  const options = { language: currentVoice().language, ownFoods: ownFoodsIn(kitchen.chips), adoptsUnknown: true };
+  const options = { language: usersLanguage(), ownFoods: ownFoodsIn(kitchen.chips), adoptsUnknown: true };
   const current = currentIds(kitchen);
   const inOrder = kitchen.corrections
     .map((correction) => ({ ...correction, at: correction.from ?? Number.MIN_SAFE_INTEGER }))

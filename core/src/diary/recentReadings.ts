@@ -1,6 +1,6 @@
 // Home shows the chips that recent meals hold, and launch must not load the catalogue. So the device keeps them.
 import { digest } from '../hash';
-import { currentVoice } from '../text/i18n';
+import { usersLanguage } from '../text/i18n';
 import { DAY_MS } from '../time/moment';
 import { ownFoodsIn, type Kitchen, type MealWords, type ReadMeal } from './mealContents';
 import type { HeldChips, ReadChips } from './mealIntakes';
@@ -22,7 +22,7 @@ export interface RecentReadings {
 export const kitchenKey = ({ chips, corrections }: Kitchen): string =>
   digest(
     JSON.stringify([
-      currentVoice().language,
+      usersLanguage(),
       ownFoodsIn(chips),
       corrections.map(({ dish, foodId, holds, from }) => [dish, foodId, holds, from]),
     ]),

@@ -60,7 +60,7 @@ export const formatLongDay: (day: Day) => string = dates({ weekday: 'long', day:
 /** 6 January, the same in every region, as a day's spoken name. */
 export const formatSpokenDay: (day: Day) => string = dates(
   { day: 'numeric', month: 'long' },
-  ({ language }) => LANGUAGES[language],
+  ({ language }) => LANGUAGES[language].locale,
 );
 
 /** January 2027 */

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { hasDeviceLock } from '@/platform/deviceLock';
 import { TopLayer } from '@/platform/TopLayer';
+import { useLanguage } from '@/state/language';
 import { Button } from '@/ui/Button';
 import { Inert } from '@/ui/Inert';
 import { EmptyState, ReadFailed } from '@/ui/States';
@@ -33,6 +34,7 @@ function PhoneLock({ children }: Props) {
 function Guarded({ enabled, children }: Props & { enabled: boolean }) {
   const styles = useStyles();
   const { locked, unlock } = useLock(enabled);
+  const language = useLanguage(({ spoken }) => spoken);
   // After the first unlock the screens stay mounted under the lock, and so does a half-typed note.
   const [opened, setOpened] = useState(false);
   if (!locked && !opened) setOpened(true);
@@ -42,18 +44,23 @@ function Guarded({ enabled, children }: Props & { enabled: boolean }) {
       <Inert when={locked} style={styles.fill}>
         {opened && children}
       </Inert>
-      {locked && (
-        <TopLayer>
-          <View aria-modal style={[StyleSheet.absoluteFill, styles.cover]}>
-            <View style={styles.message}>
-              <EmptyState icon={Lock} title={t`Gut Diary is locked`} text={t`Use your face, fingerprint or passcode.`}>
-                <Button large label={t`Unlock`} onPress={unlock} />
-              </EmptyState>
-            </View>
-          </View>
-        </TopLayer>
-      )}
+      {locked && <Cover key={language} unlock={unlock} />}
     </>
+  );
+}
+
+function Cover({ unlock }: { unlock: () => Promise<void> }) {
+  const styles = useStyles();
+  return (
+    <TopLayer>
+      <View aria-modal style={[StyleSheet.absoluteFill, styles.cover]}>
+        <View style={styles.message}>
+          <EmptyState icon={Lock} title={t`Gut Diary is locked`} text={t`Use your face, fingerprint or passcode.`}>
+            <Button large label={t`Unlock`} onPress={unlock} />
+          </EmptyState>
+        </View>
+      </View>
+    </TopLayer>
   );
 }
 

@@ -3,17 +3,14 @@ import { formatHour, formatWeekday } from '@gut-diary/core/text/format';
 import { t } from '@lingui/core/macro';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Moon from 'lucide-react-native/icons/moon';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { locale } from '@/platform/locale';
 import { useProfile } from '@/state/diary';
 import { useSave } from '@/state/save';
-import { Button } from '@/ui/Button';
 import { Choice } from '@/ui/Chip';
-import type { IconShape } from '@/ui/Icon';
-import { Row } from '@/ui/List';
-import { Sheet, type SheetHandle } from '@/ui/Sheet';
 import { Stepper } from '@/ui/Stepper';
 import { Text } from '@/ui/Text';
+import { SheetRow } from './SheetRow';
 
 function useStore() {
   const save = useSave();
@@ -72,26 +69,5 @@ function DayStartStepper({ stored }: { stored: number }) {
       format={formatHour}
       onChange={change}
     />
-  );
-}
-
-/** A row that opens its control in a sheet. */
-function SheetRow({ children, ...row }: { icon: IconShape; title: string; value: string; children: ReactNode }) {
-  const sheet = useRef<SheetHandle>(null);
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Row {...row} onPress={() => setOpen(true)} />
-      {open && (
-        <Sheet
-          ref={sheet}
-          title={row.title}
-          onClose={() => setOpen(false)}
-          footer={<Button large label={t`Done`} onPress={() => sheet.current?.close()} />}
-        >
-          {children}
-        </Sheet>
-      )}
-    </>
   );
 }

@@ -22,6 +22,7 @@ import { Section } from '@/ui/Card';
 import { List, Row } from '@/ui/List';
 import { Screen } from '@/ui/Screen';
 import { DayStartRow, WeekStartRow } from './CalendarRows';
+import { LanguageRow } from './LanguageRow';
 
 const open = (path: string) => () => router.navigate(path);
 
@@ -48,6 +49,7 @@ export function SettingsScreen() {
       </Section>
       <Section title={t`This device`}>
         <List>
+          <LanguageRow />
           <Row icon={Zap} title={t`Quick logging`} onPress={open('/settings/shortcuts')} />
           <Row icon={Lock} title={t`Lock and reminder`} onPress={open('/settings/privacy')} />
         </List>

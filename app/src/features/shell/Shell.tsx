@@ -8,12 +8,14 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ToastHost } from '@/platform/ToastHost';
-import { startClock } from '@/state/clock';
+import { onForeground, startClock } from '@/state/clock';
 import { forgetDiary, startDiary, useStartup, type Startup } from '@/state/diary';
+import { followDevice } from '@/state/language';
 import { EmptyState, ReadFailed } from '@/ui/States';
 import { TapShield } from '@/ui/TapShield';
 import { SERIF } from '@/ui/theme';
 import { Frame } from './Frame';
+import { InLanguage } from './InLanguage';
 
 /** Draws its children once the diary is open. Until then nothing can be written. */
 export function Shell({ children }: { children: ReactNode }) {
@@ -25,6 +27,7 @@ export function Shell({ children }: { children: ReactNode }) {
     return forgetDiary;
   }, []);
   useEffect(startClock, []);
+  useEffect(() => onForeground(followDevice), []);
 
   if (startup === 'opening' || !(fontLoaded || fontError)) return <Frame />;
   return (
@@ -34,7 +37,9 @@ export function Shell({ children }: { children: ReactNode }) {
         <KeyboardProvider>{children}</KeyboardProvider>
       ) : (
         <Frame centred>
-          <NotOpen reason={startup} />
+          <InLanguage>
+            <NotOpen reason={startup} />
+          </InLanguage>
         </Frame>
       )}
       <TapShield />

@@ -1,4 +1,5 @@
 import type { Reader } from '../../diary/store/reader';
+import { usersLanguage } from '../../text/i18n';
 import type { DayRange } from '../../time/day';
 
 /** Changes whenever the analysis of this range might, and is far cheaper to get than the records. */
@@ -10,5 +11,6 @@ export async function fingerprintOf(reader: Reader, range: DayRange): Promise<st
     settings.diagnoses,
     settings.dayStartHour,
     definitions,
+    usersLanguage(),
   ]);
 }

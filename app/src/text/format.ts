@@ -1,1 +1,0 @@
-export * from '@gut-diary/core/text/format';

@@ -1,0 +1,5 @@
+// See scripts/lib/catalogue.cjs.
+declare module '*.po' {
+  const translations: Record<string, string>;
+  export default translations;
+}
