@@ -5,7 +5,9 @@ import { day as daySchema } from '@gut-diary/core/diary/records/fields';
 import { recordsSource } from '@gut-diary/core/report/gather';
 import { makeReport } from '@gut-diary/core/report/makeReport';
 import { DEFAULT_DAYS, LAYOUTS, paperFor, SECTIONS } from '@gut-diary/core/report/options';
+import { loadVoice } from '@gut-diary/core/text/catalogues';
 import { formatDates } from '@gut-diary/core/text/format';
+import { isLanguage, LANGUAGE_CODES } from '@gut-diary/core/text/i18n';
 import { dayOf, lastDays, type Day } from '@gut-diary/core/time/day';
 import { localMoment } from '@gut-diary/core/time/moment';
 import { READ_OPTIONS, readDiary } from './readDiary';
@@ -14,7 +16,7 @@ import { UsageError } from './usageError';
 
 const USAGE = `Usage: gut-diary report PATH --out FILE [--from YYYY-MM-DD] [--to YYYY-MM-DD]
   [--for doctor|dietitian] [--name TEXT] [--born YYYY-MM-DD] [--questions TEXT]
-  [--paper a4|letter] [--sample]
+  [--language ${LANGUAGE_CODES.join('|')}] [--paper a4|letter] [--sample]
   [--time-column N] [--bristol-column N] [--date-order dmy|mdy]
   [--column N=USE]... [--rows-are-stools] [--person NAME]`;
 
@@ -28,6 +30,7 @@ const OPTIONS = {
   name: TEXT,
   born: TEXT,
   questions: TEXT,
+  language: { type: 'string', default: 'en' },
   paper: TEXT,
   sample: { type: 'boolean' },
 } as const;
@@ -56,6 +59,8 @@ export default async function report(args: string[]): Promise<void> {
   const born = checkedDay('born', values.born);
   const layout = LAYOUTS.find((each) => each === values.for);
   if (!layout) throw new UsageError('--for takes doctor or dietitian.');
+  if (!isLanguage(values.language)) throw new UsageError(`--language takes one of ${LANGUAGE_CODES.join(', ')}.`);
+  const voice = await loadVoice(values.language);
   const { region } = new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize();
   const paper = values.paper ?? paperFor(region);
   if (paper !== 'a4' && paper !== 'letter') throw new UsageError('--paper takes a4 or letter.');
@@ -69,7 +74,7 @@ export default async function report(args: string[]): Promise<void> {
   const range = { from: from ?? lastDays(DEFAULT_DAYS, last).from, to: last };
   const made = await makeReport(
     recordsSource(records),
-    { range, sections: SECTIONS, layout, paper, today, name, born, questions, isSample },
+    { range, sections: SECTIONS, layout, paper, today, name, born, questions, isSample, voice },
     reportFonts,
     process.stderr.isTTY ? showProgress : undefined,
   );

@@ -66,6 +66,7 @@ test.each([
   [['--for', 'vet'], /doctor or dietitian/],
   [['--born', '9.4.1961'], /--born takes a date/],
   [['--born', '2961-04-09'], /birth is in the future/],
+  [['--language', 'fr'], /en, de, es/],
   [['--paper', 'a3'], /a4 or letter/],
 ])('%j is refused with its reason, and no file is written', async (flags, reason) => {
   const error = await report([diary, '--out', out, ...flags]).catch((thrown) => thrown);

@@ -1,4 +1,5 @@
 import type { ReportOptions } from '@gut-diary/core/report/options';
+import type { Language } from '@gut-diary/core/text/i18n';
 import { t } from '@lingui/core/macro';
 import Share from 'lucide-react-native/icons/share';
 import { Button } from '@/ui/Button';
@@ -11,13 +12,14 @@ import { useExport } from './useExport';
 
 interface Props {
   options: ReportOptions;
+  language: Language;
   /** The form shows why, and a press scrolls to that. */
   isRefused: boolean;
   onMade: () => void;
 }
 
-export function ExportFooter({ options, isRefused, onMade }: Props) {
-  const { state, start, cancel } = useExport(options, onMade);
+export function ExportFooter({ options, language, isRefused, onMade }: Props) {
+  const { state, start, cancel } = useExport(options, language, onMade);
   if (state.name === 'making')
     return (
       <>

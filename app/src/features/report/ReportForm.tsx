@@ -10,6 +10,7 @@ import {
   type ReportOptions,
   type Section as SectionName,
 } from '@gut-diary/core/report/options';
+import { LANGUAGE_CODES, LANGUAGES, usersLanguage } from '@gut-diary/core/text/i18n';
 import { lastDays, type DayRange } from '@gut-diary/core/time/day';
 import { t } from '@lingui/core/macro';
 import { router } from 'expo-router';
@@ -45,7 +46,8 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   const isSample = useIsSample();
   const { diagnoses, usualStoolsADay } = useProfile().settings;
   const [chosenRange, setRange] = useState<DayRange>();
-  const [{ layout = 'doctor', name, born, questions, leftOut, printed }, change] = useDraft(stored);
+  const [{ layout = 'doctor', language = usersLanguage(), name, born, questions, leftOut, printed }, change] =
+    useDraft(stored);
 
   const range = chosenRange ?? lastDays(DEFAULT_DAYS, today);
   const sections = choicesIn(layout).filter((section) => !leftOut.includes(section));
@@ -73,8 +75,9 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
   // Any change stops a report in the making, and clears what was said of the last one.
   const footer = (
     <ExportFooter
-      key={JSON.stringify(options)}
+      key={JSON.stringify([options, language])}
       options={options}
+      language={language}
       isRefused={Boolean(datesProblem) || problem === 'unborn'}
       onMade={() => questions.trim() && change({ printed: questions })}
     />
@@ -119,6 +122,15 @@ export function ReportForm({ stored }: { stored: Draft | null }) {
               />
             ))}
         </List>
+      </Section>
+      <Section title={t`Language of the report`}>
+        <Choice
+          label={t`Language of the report`}
+          options={LANGUAGE_CODES.map((value) => ({ value, label: LANGUAGES[value].name }))}
+          value={language}
+          onChange={(chosen) => change({ language: chosen })}
+          fill
+        />
       </Section>
       <Section title={layout === 'doctor' ? t`For your doctor` : t`For your dietitian`}>
         <Field

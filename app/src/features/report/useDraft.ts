@@ -1,4 +1,5 @@
 import type { Layout, Section } from '@gut-diary/core/report/options';
+import type { Language } from '@gut-diary/core/text/i18n';
 import type { Day } from '@gut-diary/core/time/day';
 import { useState } from 'react';
 import { useSave } from '@/state/save';
@@ -8,6 +9,8 @@ export const DRAFT_KEY = 'report.draft.v1';
 
 export interface Draft {
   layout?: Layout;
+  /** That of the screens, until another is chosen. */
+  language?: Language;
   name: string;
   born?: Day;
   questions: string;

@@ -1,4 +1,5 @@
 import type { ReportOptions } from '@gut-diary/core/report/options';
+import type { Language } from '@gut-diary/core/text/i18n';
 import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState } from 'react';
 import { shareFile } from '@/platform/files';
@@ -15,7 +16,7 @@ const fileName = ({ range: { from, to }, layout, isSample }: ReportOptions) =>
   `${isSample ? 'sample-' : ''}gut-diary-${layout === 'dietitian' ? 'meals-' : ''}${from}-to-${to}.pdf`;
 
 /** Makes the PDF and hands it over. Leaving the screen cancels it. */
-export function useExport(options: ReportOptions, onMade: () => void) {
+export function useExport(options: ReportOptions, language: Language, onMade: () => void) {
   const diary = useDiary();
   const [state, setState] = useState<ExportState>({ name: 'idle' });
   const running = useRef<AbortController>(undefined);
@@ -29,7 +30,7 @@ export function useExport(options: ReportOptions, onMade: () => void) {
     try {
       const { writeReport } = await import('./writeReport');
       const pause = pauseForScreen((progress) => show({ name: 'making', progress }), signal);
-      const made = await writeReport(diary, options, pause);
+      const made = await writeReport(diary, options, language, pause);
       if (signal.aborted) return;
       if (!made.ok) return setState({ name: 'failed', message: made.message });
       const file = { name: fileName(options), mimeType: 'application/pdf', bytes: made.bytes };

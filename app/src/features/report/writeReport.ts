@@ -7,16 +7,25 @@ import { storedSource } from '@gut-diary/core/report/gather';
 import type { ReportOptions } from '@gut-diary/core/report/options';
 import { reportMaker, type Made } from '@gut-diary/core/report/reportMaker';
 import type { Diary } from '@gut-diary/core/diary/store/diary';
+import { loadVoice } from '@gut-diary/core/text/catalogues';
+import type { Language } from '@gut-diary/core/text/i18n';
 import { assetBytes } from '@/platform/assetBytes';
+import { locale } from '@/platform/locale';
 import { printReport } from './printReport';
 
 const makeReport = reportMaker(printReport);
 
-export async function writeReport(diary: Diary, options: ReportOptions, pause: Pause): Promise<Made> {
-  const [regular, bold, serif] = await Promise.all([
+export async function writeReport(
+  diary: Diary,
+  options: ReportOptions,
+  language: Language,
+  pause: Pause,
+): Promise<Made> {
+  const [voice, regular, bold, serif] = await Promise.all([
+    loadVoice(language, locale),
     assetBytes(NotoSans_400Regular),
     assetBytes(NotoSans_600SemiBold),
     assetBytes(SourceSerif4_600SemiBold),
   ]);
-  return makeReport(storedSource(diary), options, { regular, bold, serif }, pause);
+  return makeReport(storedSource(diary), { ...options, voice }, { regular, bold, serif }, pause);
 }
