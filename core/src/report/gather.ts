@@ -7,7 +7,7 @@ import { firstUsesIn, type FirstUses } from '../diary/details';
 import { storedFirstUses } from '../diary/store/firstUses';
 import { summarise, type Summary } from '../figures/summary';
 import { symptomFigures } from '../figures/symptoms';
-import { verdictForDoctor } from '../evidence/foodTests/messages';
+import { testedFood, verdictForDoctor } from '../evidence/foodTests/messages';
 import { endedTests, rangeOf } from '../evidence/foodTests/plan';
 import { sealTests, unsealedTests } from '../evidence/foodTests/sealed';
 import { runJob, stage, type Pause } from '../job';
@@ -140,7 +140,9 @@ async function testResults(
     const { judge } = await import('../evidence/foodTests/verdict');
     const range = rangeOf(test);
     const verdict = await runJob(voiced(options, judge(test, await source.slice(range))), pause);
-    results.push({ food: test.food, range, account: inVoice(voiceOf(options), () => verdictForDoctor(test, verdict)) });
+    results.push(
+      inVoice(voiceOf(options), () => ({ food: testedFood(test), range, account: verdictForDoctor(test, verdict) })),
+    );
   }
   return results;
 }

@@ -92,7 +92,7 @@ function* drawTable(flow: Flow, foods: RatedFood[], nameOf: NameOf): Job<void> {
   const names = foods.map(({ foodId }) => capitalised(nameOf(foodId)));
   const columns: Column[] = [
     { title: foodHeading(), width: 70, holds: names },
-    { title: t`Evidence`, width: 46 },
+    { title: t`Evidence`, width: 46, holds: foods.map(({ evidence }) => evidenceWord(evidence)) },
     { title: t`Score`, width: 36, align: 'right' },
     { title: t`95% interval`, width: 64 },
     { title: t({ message: 'With', comment: 'Entries with the food' }), width: 33, align: 'right' },
