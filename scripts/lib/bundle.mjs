@@ -1,12 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { catalogueModule } from './catalogue.cjs';
 import { expandMacros } from './macros.mjs';
 import { ROOT } from './shell.mjs';
 
 const lingui = {
   name: 'lingui',
   setup(build) {
-    build.onLoad({ filter: /\.po$/ }, ({ path }) => ({ contents: catalogueModule(readFileSync(path, 'utf8')) }));
+    build.onLoad({ filter: /\.po$/ }, async ({ path }) => {
+      // Not at the top: this file is loaded before the packages are installed.
+      const { catalogueModule } = await import('./catalogue.cjs');
+      return { contents: catalogueModule(readFileSync(path, 'utf8')) };
+    });
     build.onLoad({ filter: /\.ts$/ }, async ({ path }) => {
       const contents = await expandMacros(readFileSync(path, 'utf8'), path);
       return contents && { contents, loader: 'ts' };
