@@ -20,6 +20,7 @@ module.exports = {
       { ...layer('features'), pathNot: '^app/src/features/$1/' },
     ),
     forbid('nothing-imports-routes', { pathNot: '^app/src/app/' }, layer('app')),
+    forbid('only-routes-load-later', { pathNot: '^app/src/(app|later)/' }, layer('later')),
     forbid('state-is-below-features', layer('state'), layer('features|ui')),
     forbid('ui-knows-no-state', layer('ui|text'), layer('features|state')),
     forbid('platform-is-the-bottom', layer('platform'), layer('features|state|ui')),

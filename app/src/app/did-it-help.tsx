@@ -1,1 +1,3 @@
-export { EffectsScreen as default } from '@/features/medicines/EffectsScreen';
+import { later } from '@/later/later';
+
+export default later('EffectsScreen');

@@ -1,5 +1,7 @@
-import { MeasurementsScreen } from '@/features/measurements/MeasurementsScreen';
 import { WarningCards } from '@/features/warnings/WarningCards';
+import { later } from '@/later/later';
+
+const MeasurementsScreen = later('MeasurementsScreen');
 
 export default function Measurements() {
   return (

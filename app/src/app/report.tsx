@@ -1,5 +1,7 @@
 import { Premium } from '@/features/premium/Premium';
-import { ReportScreen } from '@/features/report/ReportScreen';
+import { later } from '@/later/later';
+
+const ReportScreen = later('ReportScreen');
 
 export default function Report() {
   return (

@@ -1,1 +1,3 @@
-export { ReviewScreen as default } from '@/features/review/ReviewScreen';
+import { later } from '@/later/later';
+
+export default later('ReviewScreen');

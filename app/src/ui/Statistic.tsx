@@ -26,9 +26,7 @@ export function Statistic({ sentence, method, caveats = [], children }: Props) {
   return (
     <Card>
       <Inline gap="none" style={{ alignItems: 'flex-start' }}>
-        <Heading level={3} style={{ flex: 1, fontSize: 18, lineHeight: 24 }}>
-          {sentence}
-        </Heading>
+        <Heading style={{ flex: 1, fontSize: 18, lineHeight: 24 }}>{sentence}</Heading>
         <Tap label={t`How this is counted`} aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={CORNER}>
           <Icon shape={Info} size={18} color={isOpen ? 'accent' : 'muted'} />
         </Tap>

@@ -1,1 +1,3 @@
-export { TestRoute as default } from '@/features/foodTest/screens';
+import { later } from '@/later/later';
+
+export default later('TestRoute');

@@ -1,1 +1,3 @@
-export { TestListScreen as default } from '@/features/foodTest/TestListScreen';
+import { later } from '@/later/later';
+
+export default later('TestListScreen');

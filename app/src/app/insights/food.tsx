@@ -1,1 +1,3 @@
-export { FoodScreen as default } from '@/features/insights/FoodScreen';
+import { later } from '@/later/later';
+
+export default later('FoodScreen');

@@ -1,1 +1,3 @@
-export { HowScreen as default } from '@/features/insights/HowScreen';
+import { later } from '@/later/later';
+
+export default later('HowScreen');

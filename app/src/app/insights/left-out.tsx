@@ -1,1 +1,3 @@
-export { LeftOutScreen as default } from '@/features/insights/LeftOutScreen';
+import { later } from '@/later/later';
+
+export default later('LeftOutScreen');

@@ -1,1 +1,3 @@
-export { SourcesScreen as default } from '@/features/legal/screens';
+import { later } from '@/later/later';
+
+export default later('SourcesScreen');

@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '@/features/legal/screens';
+import { later } from '@/later/later';
+
+export default later('TermsScreen');

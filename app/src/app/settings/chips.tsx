@@ -1,1 +1,3 @@
-export { ChipsScreen as default } from '@/features/food/ChipsScreen';
+import { later } from '@/later/later';
+
+export default later('ChipsScreen');

@@ -1,1 +1,3 @@
-export { DeleteAllScreen as default } from '@/features/deleteAll/DeleteAllScreen';
+import { later } from '@/later/later';
+
+export default later('DeleteAllScreen');

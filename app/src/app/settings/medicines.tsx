@@ -1,1 +1,3 @@
-export { MedicinesScreen as default } from '@/features/medicines/MedicinesScreen';
+import { later } from '@/later/later';
+
+export default later('MedicinesScreen');

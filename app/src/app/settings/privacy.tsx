@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from '@/features/privacy/PrivacyScreen';
+import { later } from '@/later/later';
+
+export default later('PrivacyScreen');

@@ -1,1 +1,3 @@
-export { ShortcutsScreen as default } from '@/features/shortcuts/ShortcutsScreen';
+import { later } from '@/later/later';
+
+export default later('ShortcutsScreen');

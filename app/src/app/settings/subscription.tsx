@@ -1,1 +1,3 @@
-export { SubscriptionScreen as default } from '@/features/premium/SubscriptionScreen';
+import { later } from '@/later/later';
+
+export default later('SubscriptionScreen');

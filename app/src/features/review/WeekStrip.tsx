@@ -10,12 +10,10 @@ import type { Week } from '@gut-diary/core/figures/trends/review';
 import { formatLongDay, formatWeekday } from '@gut-diary/core/text/format';
 import { daysIn, weekdayOf, type Day } from '@gut-diary/core/time/day';
 import { t } from '@lingui/core/macro';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/ui/Stack';
-import { Tap } from '@/ui/Tap';
 import { Text } from '@/ui/Text';
-import { radius, space, TOUCH, useColors, useScheme } from '@/ui/theme';
+import { radius, space, useColors, useScheme } from '@/ui/theme';
 
 const MOST_STOOLS = 6;
 
@@ -33,12 +31,13 @@ function Column({ day, log }: { day: Day; log?: DayLog }) {
   const stools = log?.stools ?? [];
   const worst = log && worstOn(log);
   const more = stools.length - MOST_STOOLS;
+  const weekday = formatWeekday(weekdayOf(day), 'short');
   const spoken = [formatLongDay(day), log ? stoolsText(stools.length) : t`not logged`];
   if (isFelt(worst)) spoken.push(symptomName(worst.name));
   const felt = isFelt(worst) && strengthColor(gradeOf(worst.strength ?? 1), scheme).fill;
   return (
-    <Tap label={spoken.join(', ')} onPress={() => router.navigate(`/day/${day}`)} style={styles.column}>
-      <Small color={colors.muted}>{formatWeekday(weekdayOf(day), 'short')}</Small>
+    <View accessible role="img" aria-label={spoken.join(', ')} style={styles.column}>
+      <Small color={colors.muted}>{weekday}</Small>
       <View style={[styles.symptom, { backgroundColor: felt || colors.sunken }]} />
       {stools.slice(0, MOST_STOOLS).map((stool) => {
         const type = observedBristol(stool);
@@ -50,19 +49,19 @@ function Column({ day, log }: { day: Day; log?: DayLog }) {
         );
       })}
       {more > 0 && <Small color={colors.muted}>{`+${more}`}</Small>}
-    </Tap>
+    </View>
   );
 }
 
 const Small = ({ color, children }: { color: string; children: string }) => (
-  <Text variant="caption" center maxFontSizeMultiplier={1.2} style={{ color }}>
+  <Text variant="caption" center maxFontSizeMultiplier={1.1} style={{ color }}>
     {children}
   </Text>
 );
 
 const styles = StyleSheet.create({
-  strip: { alignItems: 'stretch', marginHorizontal: -space.m },
-  column: { flex: 1, minHeight: TOUCH, flexDirection: 'column-reverse', gap: 3, paddingHorizontal: 5 },
-  stool: { paddingVertical: 4, borderRadius: radius.s },
-  symptom: { height: 6, marginTop: 2, borderRadius: radius.round },
+  strip: { alignItems: 'stretch', marginHorizontal: -space.s },
+  column: { flex: 1, flexDirection: 'column-reverse', gap: 3 },
+  stool: { marginHorizontal: 4, paddingVertical: 4, borderRadius: radius.s },
+  symptom: { marginHorizontal: 4, height: 6, marginTop: 2, borderRadius: radius.round },
 });

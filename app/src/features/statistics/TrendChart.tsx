@@ -38,7 +38,7 @@ export function TrendChart({ trend }: { trend: Trend }) {
         <TypesKey />
       </Inline>
       <View accessible role="img" aria-label={barsAlt(trend)} style={styles.inset}>
-        <View pointerEvents="none" style={[styles.plot, { borderColor: colors.outline }]}>
+        <View aria-hidden pointerEvents="none" style={[styles.plot, { borderColor: colors.outline }]}>
           <Inline gap="none" style={StyleSheet.absoluteFill}>
             {bins.map(({ start, end, rates }) => (
               <View key={start} style={[styles.slot, !rates && hadBegun(end) && { backgroundColor: colors.sunken }]} />

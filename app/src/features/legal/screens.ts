@@ -1,1 +1,0 @@
-export { PrivacyPolicyScreen, SourcesScreen, TermsScreen } from './lazy';

@@ -1,0 +1,19 @@
+// A browser fetches these together, when the first is opened. Apart, what they share would move to the first screen.
+export { DeleteAllScreen } from '@/features/deleteAll/DeleteAllScreen';
+export { ChipsScreen } from '@/features/food/ChipsScreen';
+export { TestListScreen } from '@/features/foodTest/TestListScreen';
+export { TestRoute } from '@/features/foodTest/screens';
+export { FoodScreen } from '@/features/insights/FoodScreen';
+export { HowScreen } from '@/features/insights/HowScreen';
+export { LeftOutScreen } from '@/features/insights/LeftOutScreen';
+export { PrivacyPolicyScreen } from '@/features/legal/PrivacyPolicyScreen';
+export { SourcesScreen } from '@/features/legal/SourcesScreen';
+export { TermsScreen } from '@/features/legal/TermsScreen';
+export { MeasurementsScreen } from '@/features/measurements/MeasurementsScreen';
+export { EffectsScreen } from '@/features/medicines/EffectsScreen';
+export { MedicinesScreen } from '@/features/medicines/MedicinesScreen';
+export { SubscriptionScreen } from '@/features/premium/SubscriptionScreen';
+export { PrivacyScreen } from '@/features/privacy/PrivacyScreen';
+export { ReportScreen } from '@/features/report/ReportScreen';
+export { ReviewScreen } from '@/features/review/ReviewScreen';
+export { ShortcutsScreen } from '@/features/shortcuts/ShortcutsScreen';
