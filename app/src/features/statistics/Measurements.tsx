@@ -60,7 +60,7 @@ function Plot({ trend: { scale, places }, alt, dates }: { trend: MeasurementTren
   const marginLeft = DIGIT * Math.max(low.length, high.length) + INSET;
   return (
     <Stack accessible role="img" aria-label={alt} gap="s" style={{ marginLeft }}>
-      <View pointerEvents="none" style={[styles.plot, { borderColor: colors.rule }]}>
+      <View aria-hidden pointerEvents="none" style={[styles.plot, { borderColor: colors.rule }]}>
         <AxisLabel style={[styles.value, { top: -9, left: -marginLeft }]}>{high}</AxisLabel>
         <AxisLabel style={[styles.value, { bottom: -9, left: -marginLeft }]}>{low}</AxisLabel>
         <View style={styles.canvas}>
