@@ -1,6 +1,10 @@
 import type { Evidence } from './result';
 
-const LIKELY = 0.5;
+/** People look every week, and each look is another chance of a false alarm, so even odds are not enough. */
+const LIKELY = 0.6;
+
+/** Many false alarms, and few true ones, come in the first logged days. */
+const [EARLY_DAYS, LIKELY_EARLY] = [24, 0.9];
 
 /** Among few foods, the odds beforehand would nearly do. The diary must fit an effect this many times better too. */
 const SHOWN = 3;
@@ -13,8 +17,9 @@ const CLEARED = 4.5;
 /** Two foods that always come together get about half each, and a slight edge must not convict either. */
 const LIKELY_IN_A_PAIR = 0.85;
 
-export function evidenceOf(chance: number, logFactor: number, isInAPair = false): Evidence {
-  if (chance >= (isInAPair ? LIKELY_IN_A_PAIR : LIKELY) && logFactor >= Math.log(SHOWN)) return 'likely';
+export function evidenceOf(chance: number, logFactor: number, loggedDays: number, isInAPair = false): Evidence {
+  const bar = loggedDays < EARLY_DAYS ? LIKELY_EARLY : isInAPair ? LIKELY_IN_A_PAIR : LIKELY;
+  if (chance >= bar && logFactor >= Math.log(SHOWN)) return 'likely';
   if (chance >= POSSIBLE) return 'possible';
   return logFactor <= -Math.log(CLEARED) ? 'unlikely' : 'unclear';
 }

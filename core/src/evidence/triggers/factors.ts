@@ -40,6 +40,7 @@ export function factorsOf(study: FoodStudy, entries: AnyEntry[], baselines: Base
   if (!known.length) return [];
 
   const fits = baselines.map((baseline, sign) => baseline.adjustment.fit(excessLeft(baseline, sign, blame.effects)));
+  const loggedDays = study.days.filter(({ used }) => used).length;
   // One period may simply have met a flare.
   const periods = study.days.filter(({ isPeriod }, day) => isPeriod && !study.days[day - 1]?.isPeriod).length;
   return known.map((factor) => {
@@ -53,7 +54,7 @@ export function factorsOf(study: FoodStudy, entries: AnyEntry[], baselines: Base
       signal.information.push(usual ** 2 * Math.max(0, precision - assumed));
     }
     const logFactor = weigh(signal, blame.left.hypotheses);
-    const evidence = evidenceOf(1 / (1 + Math.exp(-logFactor) / ODDS_BEFOREHAND), logFactor);
+    const evidence = evidenceOf(1 / (1 + Math.exp(-logFactor) / ODDS_BEFOREHAND), logFactor, loggedDays);
     return { ...factor, evidence: factor.id === 'cycle' && periods < 2 ? 'unclear' : evidence };
   });
 }

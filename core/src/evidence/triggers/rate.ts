@@ -62,7 +62,7 @@ const TRUST_IN_RECIPES = 0.75;
 function evidenceAgainst(finding: Finding, link: Link | null, habit: Habit, companion?: Companion): Evidence {
   if (habit.isByTheClock) return 'unclear';
   const trust = habit.isInferred && finding.logFactor < 0 ? TRUST_IN_RECIPES : 1;
-  const evidence = evidenceOf(finding.chance, trust * finding.logFactor, companion?.isInseparable);
+  const evidence = evidenceOf(finding.chance, trust * finding.logFactor, habit.allDays, companion?.isInseparable);
   if (evidence === 'likely' && link?.every(isOutburst)) return 'possible';
   // With hardly a day without it, a slow effect could not have shown.
   return evidence === 'unlikely' && habit.isDaily ? 'unclear' : evidence;
