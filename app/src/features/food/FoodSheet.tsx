@@ -60,9 +60,9 @@ export function FoodSheet({ request, onClose }: Props) {
   ) : (
     <>
       <Recorded sitting={sitting} />
-      <Inline>
+      <Inline wrap>
         <Button large kind="secondary" icon={Plus} label={t`New food`} onPress={() => setEditing({ label: '' })} />
-        <Button large label={t`Done`} onPress={finish} style={{ flex: 1 }} />
+        <Button large label={t`Done`} onPress={finish} style={{ flexGrow: 1 }} />
       </Inline>
     </>
   );
