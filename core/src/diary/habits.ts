@@ -40,7 +40,7 @@ export function habitsOf(events: readonly GutEvent[], { troubles, diagnoses }: S
   const stools = events.filter((event) => event.kind === 'bowel' && event.at <= at);
   const last = stools.filter(({ bristol, assumed }) => bristol && !assumed).at(-1);
   const flare = stools.filter((stool) => stool.blood && stool.urgency && at - stool.at <= FLARE_MS).at(-1);
-  const mayBleed = troubles.includes('blood') || diagnoses.includes('colitis') || diagnoses.includes('crohns');
+  const mayBleed = troubles.includes('blood') || hasIbd(diagnoses);
   const asksBlood = mayBleed || events.some(({ blood }) => blood);
   const wanted = [...troubles, ...(asksBlood ? (['blood'] as const) : [])].flatMap((key) => FLAGS_FOR[key] ?? []);
   return {

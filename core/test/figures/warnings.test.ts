@@ -453,6 +453,14 @@ describe('a fever with six bloody stools', () => {
     expect(user(...six, fever(time, value, unit)).signs(NOON)).toEqual([sign]);
   });
 
+  test('is not needed for a card in IBD, where a fever alone is enough for two days', () => {
+    const colitis = setting('diagnoses', ['colitis']);
+    expect(user(colitis, fever(on(0), 37.6)).signs(NOON)).toEqual(['feverInIbd']);
+    expect(user(colitis, fever(on(0), 37.5), fever(on(-3))).signs(NOON)).toEqual([]);
+    expect(user(fever(on(0))).signs(NOON)).toEqual([]);
+    expect(user(colitis, ...six, fever(on(0))).signs(NOON)).toEqual(['feverAndBlood']);
+  });
+
   test('needs all six', () => expect(user(...six.slice(1), fever(on(0))).signs(NOON)).toEqual(['blood']));
 
   test('warns though the blood was put away, and again at each further fever', () => {

@@ -75,6 +75,13 @@ export function adviceFor(sign: Sign): Advice {
         ...vomiting,
         name: t`Vomiting that is severe or goes on, or comes with severe pain, IBD or no bowel movement`,
       };
+    case 'feverInIbd':
+      return {
+        ...today,
+        name: t`A fever, if you have IBD`,
+        emergency: null,
+        source: t`Source: the Royal Free London’s IBD guide.`,
+      };
     case 'vomiting':
       return {
         ...vomiting,
@@ -135,6 +142,10 @@ export function seenText(seen: Seen): string {
         one: `You logged a temperature of ${temperature}, and blood # time within 24 hours, the last on ${date}.`,
         other: `You logged a temperature of ${temperature}, and blood # times within 24 hours, the last on ${date}.`,
       });
+    }
+    case 'feverInIbd': {
+      const temperature = amountText(seen.fever);
+      return t`You logged a temperature of ${temperature} on ${date}, which needs checking in someone with IBD.`;
     }
     case 'manyBloody': {
       const { count } = seen;

@@ -5,6 +5,9 @@ import { BUILT_IN_SYMPTOMS } from './symptom';
 export const DIAGNOSES = ['ibs', 'crohns', 'colitis', 'coeliac', 'sibo', 'intolerance', 'other'] as const;
 export type Diagnosis = (typeof DIAGNOSES)[number];
 
+export const hasIbd = (diagnoses: readonly Diagnosis[]): boolean =>
+  diagnoses.includes('crohns') || diagnoses.includes('colitis');
+
 export const TROUBLES = [...BUILT_IN_SYMPTOMS, 'loose', 'constipation', 'gas', 'urgency', 'blood'] as const;
 export type Trouble = (typeof TROUBLES)[number];
 

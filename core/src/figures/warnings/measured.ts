@@ -1,5 +1,6 @@
 import { amountIn, knownUnit, valueIn } from '../../diary/measures';
 import type { Measurement } from '../../diary/records/measurement';
+import { hasIbd } from '../../diary/records/settings';
 import type { DiarySlice } from '../../diary/slice';
 import { dayOf } from '../../time/day';
 import { DAY_MS } from '../../time/moment';
@@ -8,11 +9,14 @@ import { isImported, type Occurrence } from './signs';
 /** Truelove and Witts's fever is above this, in °C. */
 const FEVER = 37.8;
 
+/** The Royal Free London's IBD guide asks for advice on the same day above this. */
+const FEVER_IN_IBD = 37.5;
+
 const LOSS = 0.05;
 export const LOSS_DAYS = 365;
 
 /** People weigh themselves seldom, while a file's entries are history almost at once. */
-const RECENT_DAYS = { own: 30, imported: 2 };
+const RECENT_DAYS = { own: 30, imported: 2, fever: 2 };
 
 /** What binary arithmetic adds must not carry a reading over a line. */
 const isAbove = (value: number, line: number) => value > line + 1e-9;
@@ -38,6 +42,19 @@ export function feverAndBlood(slice: DiarySlice, bleeding: readonly Occurrence[]
           })
       : [],
   );
+}
+
+export function feverInIbd(slice: DiarySlice, now: number): Occurrence[] {
+  const { diagnoses, dayStartHour } = slice.settings;
+  if (!hasIbd(diagnoses)) return [];
+  return readingsOf(slice, 'temperature', '°C')
+    .filter(({ at, size }) => isAbove(size, FEVER_IN_IBD) && now - at <= RECENT_DAYS.fever * DAY_MS)
+    .map(({ measurement: fever, at, size }) => ({
+      seen: { sign: 'feverInIbd', day: dayOf(fever, dayStartHour), fever },
+      id: fever.id,
+      at,
+      grade: Math.floor(size),
+    }));
 }
 
 /** The middle reading of the week up to each, so that one heavy evening is not taken for the weight that was lost. */

@@ -9,6 +9,7 @@ export const SIGNS = [
   'bloodyDiarrhoea',
   'gapWithPain',
   'badVomiting',
+  'feverInIbd',
   'severePain',
   'vomiting',
   'blood',
@@ -24,6 +25,7 @@ export type VomitingReason = 'noStool' | 'pain' | 'days' | 'often' | 'severe' | 
 /** What the diary showed, for the card to say. */
 export type Seen =
   | { sign: 'feverAndBlood'; day: Day; count: number; fever: Amount }
+  | { sign: 'feverInIbd'; day: Day; fever: Amount }
   | { sign: 'manyBloody'; day: Day; count: number }
   | { sign: 'black'; day: Day }
   | { sign: 'bloodyDiarrhoea'; day: Day; bloodAlone: boolean }

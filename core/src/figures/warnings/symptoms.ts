@@ -1,5 +1,5 @@
 import { isConfirmedEmpty, type DayLog } from '../../diary/days';
-import type { Diagnosis } from '../../diary/records/settings';
+import { hasIbd, type Diagnosis } from '../../diary/records/settings';
 import type { Symptom } from '../../diary/records/symptom';
 import { isSevere } from '../../diary/strength';
 import { worstOn } from '../../diary/worst';
@@ -39,7 +39,7 @@ export function vomiting(logs: readonly DayLog[], diagnoses: readonly Diagnosis[
     if (runEndingOn(logs, day, (each) => named(each, 'vomiting').length > 0).length >= LEAST.days) return 'days';
     if (all.filter((other) => other.at <= at && at - other.at <= DAY_MS).length >= LEAST.times) return 'often';
     if (isSevere(severity)) return 'severe';
-    return diagnoses.includes('crohns') || diagnoses.includes('colitis') ? 'ibd' : null;
+    return hasIbd(diagnoses) ? 'ibd' : null;
   }
 
   const found = logs.flatMap((log) =>

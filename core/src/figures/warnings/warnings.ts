@@ -7,7 +7,7 @@ import { DAY_MS, type Moment } from '../../time/moment';
 import { bleeding } from './bleeding';
 import { gapWithPain } from './gapWithPain';
 import { CHANGE_LOOKBACK_DAYS, lastingChange } from './lastingChange';
-import { feverAndBlood, LOSS_DAYS, weightLoss } from './measured';
+import { feverAndBlood, feverInIbd, LOSS_DAYS, weightLoss } from './measured';
 import { SIGNS, type Occurrence, type Seen, type Sign } from './signs';
 import { severePain, vomiting } from './symptoms';
 
@@ -38,6 +38,7 @@ const QUIET_DAYS: Record<Sign, number | null> = {
   black: null,
   bloodyDiarrhoea: 7,
   gapWithPain: 7,
+  feverInIbd: 2,
   severePain: 14,
   badVomiting: null,
   vomiting: 7,
@@ -48,7 +49,7 @@ const QUIET_DAYS: Record<Sign, number | null> = {
 
 /** Milder signs whose advice a card includes: they wait behind it, and are dismissed with it. */
 const COVERS: Partial<Record<Sign, Sign[]>> = {
-  feverAndBlood: ['manyBloody', 'bloodyDiarrhoea', 'blood'],
+  feverAndBlood: ['feverInIbd', 'manyBloody', 'bloodyDiarrhoea', 'blood'],
   manyBloody: ['bloodyDiarrhoea', 'blood'],
   bloodyDiarrhoea: ['blood'],
   gapWithPain: ['severePain'],
@@ -84,6 +85,7 @@ function occurrencesIn(slice: DiarySlice, moment: Moment): Occurrence[] {
   return [
     ...blood,
     ...feverAndBlood(slice, blood),
+    ...feverInIbd(slice, now),
     ...weightLoss(slice, now),
     ...gapWithPain(logs, today, now),
     ...severePain(logs, today, now),
