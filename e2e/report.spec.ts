@@ -116,13 +116,15 @@ test('treatment: a dietitian’s report has the days’ meals and the date of bi
   await page.getByLabel('Date of birth', { exact: true }).fill('2062-04-09');
   await expect(page.getByText('The date of birth is in the future.')).toBeVisible();
   await page.getByLabel('Date of birth', { exact: true }).fill('1962-04-09');
-  await openApp(page, { path: '/report' });
   const { name, text } = await exportPdf(page);
   expect(name).toContain('gut-diary-meals-');
   expect(text).toMatch(
     /Food and symptom diary.*Date of birth: 9 Apr 1962.*last 7 days.*Meals and what followed.*\(after 3 h\) · Stool, type 6/s,
   );
 
+  await openApp(page, { path: '/report' });
+  await expect(page.getByRole('radio', { name: 'Dietitian' })).toBeChecked();
+  await expect(page.getByLabel('Date of birth', { exact: true })).toHaveValue('1962-04-09');
   await button(page, 'Remove date of birth').click();
   await page.getByRole('radio', { name: 'Doctor' }).click();
   expect((await exportPdf(page)).text).not.toMatch(/Date of birth|what followed/);
