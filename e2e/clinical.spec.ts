@@ -166,9 +166,7 @@ test('empty days, a check-in, medicines and About me all reach Statistics', asyn
   await openTab(page, 'Statistics');
   await expect(figure(page, /^Days with no stool: 2 of 3 in January/)).toBeVisible();
   await expect(figure(page, /^Worst daily pain: 4 of 10 /)).toBeVisible();
-  await expect(
-    figure(page, 'Mesalazine, 2 g: Daily (for 4 days) in January'),
-  ).toBeVisible();
+  await expect(figure(page, 'Mesalazine, 2 g: Daily (for 4 days) in January')).toBeVisible();
   await expect(page.getByText('Your usual when well is 2 stools a day.')).toBeVisible();
   await expect(page.getByText('Your diagnoses: Ulcerative colitis.')).toBeVisible();
 });

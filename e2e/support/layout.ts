@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Resolves once the page has not changed for three frames, or has gone on changing for sixty. */
 export const settle = (page) =>
   page.evaluate(async () => {
@@ -17,6 +19,19 @@ export const isInView = (control) =>
 
 /** What is wrong with the layout of the sheet in front, or else of the screen: one line for each fault. */
 export const layoutFaults = (page) => page.evaluate(findFaults);
+
+/** Asked again for a while, since a sheet takes some frames to find its new height. */
+export async function expectSoundLayout(page, where, intended = '') {
+  await settle(page);
+  await expect
+    .configure({ soft: true })
+    .poll(async () => (await layoutFaults(page)).filter((fault) => fault !== intended), {
+      message: where,
+      intervals: [100],
+      timeout: 10_000,
+    })
+    .toEqual([]);
+}
 
 // One function, since Playwright sends it to the page as text.
 function findFaults() {
