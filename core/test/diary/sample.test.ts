@@ -8,6 +8,8 @@ import * as catalogue from '../../src/food/knowledge';
 import { finish } from '../../src/job';
 import { plainMeals, usualHabits } from '../../src/sample/habits';
 import { sampleDiary } from '../../src/sample/sampleDiary';
+import { loadVoice } from '../../src/text/catalogues';
+import { inVoice, LANGUAGE_CODES } from '../../src/text/i18n';
 import { dayOf } from '../../src/time/day';
 import { localMoment } from '../../src/time/moment';
 
@@ -27,9 +29,13 @@ test.each(['2027-01-01T00:05', '2027-03-28T14:00', '2027-08-15T23:55'])(
   },
 );
 
-test('the sample’s meals are understood, and hold the foods that its symptoms follow', () => {
-  const read = catalogue.mealReader();
-  for (const { words, foods } of [...usualHabits(), ...plainMeals()])
-    for (const { chips, unknown } of words.map(read))
-      expect([[...chips].sort(), unknown]).toEqual([[...foods].sort(), []]);
-});
+test.each(LANGUAGE_CODES)(
+  'in %s, the sample’s meals hold just the foods that its symptoms follow',
+  async (language) => {
+    const read = catalogue.mealReader({ language });
+    const habits = inVoice(await loadVoice(language), () => [...usualHabits(), ...plainMeals()]);
+    for (const { words, foods } of habits)
+      for (const { chips, unknown } of words.map(read))
+        expect([[...chips].sort(), unknown]).toEqual([[...foods].sort(), []]);
+  },
+);
