@@ -2,7 +2,7 @@
 import { DAY_MS } from '../time/moment';
 import type { Consumption } from './records/consumption';
 import { DETAIL_FLAGS, type BloodGrade, type DetailFlag, type GutEvent } from './records/event';
-import type { Settings, Trouble } from './records/settings';
+import { hasIbd, type Settings, type Trouble } from './records/settings';
 
 /** How many days back habits are read. */
 export const HABIT_DAYS = 14;
