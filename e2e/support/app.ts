@@ -40,7 +40,7 @@ export async function goBack(page) {
   await expect(page).not.toHaveURL(left);
 }
 
-const IN_CARE = ['Doctor’s report', 'Medicines', 'Measurements', 'Food tests', 'About me'];
+const IN_CARE = ['Doctor’s report', 'Medicines', 'Measurements', 'Food tests', 'Low-FODMAP programme', 'About me'];
 
 /** Opens a row of Settings or of Care. */
 export async function openSetting(page, name) {

@@ -2,6 +2,7 @@
 export { DeleteAllScreen } from '@/features/deleteAll/DeleteAllScreen';
 export { ChipsScreen } from '@/features/food/ChipsScreen';
 export { TestListScreen } from '@/features/foodTest/TestListScreen';
+export { ProgrammeScreen } from '@/features/foodTest/programme/ProgrammeScreen';
 export { TestRoute } from '@/features/foodTest/screens';
 export { FoodScreen } from '@/features/insights/FoodScreen';
 export { HowScreen } from '@/features/insights/HowScreen';

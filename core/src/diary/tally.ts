@@ -46,6 +46,8 @@ function countedAs(record: DiaryRecord): [kind: Kind, key: string | number] {
     case 'medicine':
     case 'foodTest':
     case 'foodTestDay':
+    case 'programme':
+    case 'challenge':
     case 'setting':
       return ['other', record.id];
   }

@@ -2,6 +2,7 @@ import type { DayLog } from '../diary/days';
 import type { Medicine } from '../diary/records/medicine';
 import type { DiarySlice } from '../diary/slice';
 import { dueDays, missesOf, treatmentIdOf } from '../diary/treatments';
+import { dietCourses } from '../evidence/foodTests/programme/diet';
 import { dayCount, type Day, type DayRange } from '../time/day';
 
 /** One medicine at one dose, either as a scheduled course or logged one by one. */
@@ -49,7 +50,7 @@ function loggedUses({ id }: Medicine, dosed: readonly DayLog[]) {
 /** The medicines taken in a range, by name. */
 export function medicineUse(slice: DiarySlice, logs: readonly DayLog[]): MedicineUse[] {
   const dosed = logs.filter(({ doses }) => doses.length);
-  return slice.medicines
+  return [...slice.medicines, ...dietCourses(slice)]
     .flatMap((medicine) =>
       [...scheduledUse(medicine, slice), ...loggedUses(medicine, dosed)].map((use) => ({
         medicine,

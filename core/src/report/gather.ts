@@ -1,3 +1,4 @@
+import { catalogueFor } from '../evidence/foods/catalogue';
 import { namesIn, type NameOf } from '../evidence/foods/names';
 import { analysisRange, type Analysis } from '../evidence/triggers/result';
 import { dayLogs, isLogged, type DayLog } from '../diary/days';
@@ -9,6 +10,8 @@ import { summarise, type Summary } from '../figures/summary';
 import { symptomFigures } from '../figures/symptoms';
 import { testedFood, verdictForDoctor } from '../evidence/foodTests/messages';
 import { endedTests, rangeOf } from '../evidence/foodTests/plan';
+import type { Result } from '../evidence/foodTests/programme/judge';
+import { resultsRange } from '../evidence/foodTests/programme/table';
 import { sealTests, unsealedTests } from '../evidence/foodTests/sealed';
 import { runJob, stage, type Pause } from '../job';
 import type { Diary } from '../diary/store/diary';
@@ -67,6 +70,8 @@ export interface Report {
   /** Of each food that the analysis mentions, by its id. */
   foodNames: Map<string, string>;
   tests: TestResult[];
+  /** The low-FODMAP programme's table, as it stood on the report's last day. */
+  tolerances: Result[];
 }
 
 /** Takes the period before. */
@@ -114,18 +119,28 @@ export async function gather(source: Source, options: ReportOptions, pause: Paus
     analysis: null,
     foodNames: new Map(),
     tests: [],
+    tolerances: [],
   };
   if (!sections.includes('triggers')) return report;
 
   // Loaded on demand, as Insights loads it, which keeps it out of the web app's first download.
-  const { analyze, catalogueFor } = await import('../evidence/triggers/analyze');
+  const { analyze } = await import('../evidence/triggers/analyze');
   if (unsealedTests(slice.foodTests, options.today).length) await source.sealTests?.(options.today);
   const history = await source.slice(analysisRange(range.to));
   const catalogue = await catalogueFor(history);
   const analysis = await runJob(stage(0.2, 0.9, voiced(options, analyze(history, catalogue))), pause);
   const tests = await testResults(source, slice, options, () => pause(0.95));
   const foodNames = inVoice(voiceOf(options), () => namesFor(analysis, namesIn(slice.chips, catalogue)));
-  return { ...report, analysis, foodNames, tests };
+  const tolerances = await tolerancesIn(source, slice, () => pause(0.95));
+  return { ...report, analysis, foodNames, tests, tolerances };
+}
+
+async function tolerancesIn(source: Source, slice: DiarySlice, pause: Pause): Promise<Result[]> {
+  const { resultsOf } = await import('../evidence/triggers/analyze');
+  const range = resultsRange(slice, slice.range.to);
+  if (!range) return [];
+  const read = await source.slice(range);
+  return (await runJob(resultsOf(read, await catalogueFor(read), slice.range.to), pause)).table;
 }
 
 /** A verdict stays true after its test, so earlier tests are listed too, each judged on its own days. */

@@ -10,6 +10,7 @@ import { drawEntries } from './sections/entries';
 import { drawMargins, drawQuestions, drawTitle, reportTitle } from './sections/frame';
 import { drawMealDays } from './sections/mealDays';
 import { drawMeasurements } from './sections/measurements';
+import { drawProgramme } from './sections/programme';
 import { drawMethod, drawSummary } from './sections/summary';
 import { drawTreatments } from './sections/treatments';
 import { drawFoodTests, drawTriggers } from './sections/triggers';
@@ -48,6 +49,7 @@ function* draw(flow: Flow, report: Report): Job<void> {
   if (sections.includes('calendar') && !isForDietitian) yield* stage(0.1, 0.15, drawCalendar(flow, report));
   yield* stage(0.15, 0.2, drawTriggers(flow, report));
   drawFoodTests(flow, report);
+  drawProgramme(flow, report);
   if (hasSummary) drawMethod(flow, report);
   if (isForDietitian) yield* stage(0.2, 1, drawMealDays(flow, report));
   else if (sections.includes('entries')) yield* stage(0.2, 1, drawEntries(flow, report));

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { challengeOf, gutOf, programmeOf } from '../evidence/foodTests/programmeFixtures';
 import { checkIn, food, stool, symptom } from '../support/diary';
 import { meal } from './patients';
 import { readTags } from './readTags';
@@ -35,4 +36,25 @@ test('notes can be kept back, and every page has the date of birth', async () =>
   const { text, pages } = await print(DIARY, options);
   expect(text).not.toMatch(/private|Calendar/);
   for (const page of pages) expect(page.text).toMatch(/Food and symptom diary.*Date of birth: 9 Apr 1961/s);
+});
+
+test('the low-FODMAP programme has its table', async () => {
+  const records = [
+    programmeOf({ groups: ['lactose', 'fructose', 'onion'] }),
+    ...challengeOf('lactose', '2027-01-21'),
+    ...challengeOf('fructose', '2027-01-27'),
+    ...gutOf('2027-01-07', '2027-02-03', (day) => day >= '2027-01-21' && day <= '2027-01-23'),
+  ];
+  const options = { layout: 'dietitian', range: { from: '2027-02-01', to: '2027-02-03' }, today: '2027-02-03' };
+  const { bytes } = await make(records, { ...options, sections: ['triggers'] });
+  const rows = (await readTags(bytes))
+    .withRole('TR')
+    .map(({ children }) => children.map(({ text }) => text.trim()).join('|'));
+  expect(rows).toEqual(
+    expect.arrayContaining([
+      expect.stringMatching(/^Lactose\|Milk 23 Jan 2027\|1\|Troublesome/),
+      expect.stringMatching(/^Fructose\|Honey 29 Jan 2027\|1\|Fine No clear reaction to 2 tablespoons of honey/),
+      'Fructans in onion||0|No result',
+    ]),
+  );
 });

@@ -2,6 +2,7 @@ import { FirstRunCard } from '@/features/aboutMe/FirstRunCard';
 import { EmptyDaysCard } from '@/features/checkIn/EmptyDaysCard';
 import { DailyInsightCard } from '@/features/dailyInsight/DailyInsightCard';
 import { FoodTestCard } from '@/features/foodTest/FoodTestCard';
+import { ProgrammeCard } from '@/features/foodTest/programme/ProgrammeCard';
 import { HomeScreen } from '@/features/home/HomeScreen';
 import { DueToday } from '@/features/medicines/DueOnDay';
 import { ReviewCard } from '@/features/review/ReviewCard';
@@ -22,6 +23,7 @@ export default function Home() {
     >
       <FirstRunCard />
       <FoodTestCard />
+      <ProgrammeCard />
       <DueToday />
       <AssumedCard />
       <EmptyDaysCard />

@@ -1,1 +1,10 @@
-export { InsightsScreen as default } from '@/features/insights/InsightsScreen';
+import { ResultsSection } from '@/features/foodTest/programme/ResultTable';
+import { InsightsScreen } from '@/features/insights/InsightsScreen';
+
+export default function Insights() {
+  return (
+    <InsightsScreen>
+      <ResultsSection />
+    </InsightsScreen>
+  );
+}

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Pill from 'lucide-react-native/icons/pill';
+import Salad from 'lucide-react-native/icons/salad';
 import User from 'lucide-react-native/icons/user';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
@@ -54,6 +55,13 @@ export function CareScreen({ children }: { children: ReactNode }) {
           title={t`Food tests`}
           detail={t`Find out whether one food affects you`}
           onPress={open('/food-test')}
+        />
+        <Row
+          featured
+          icon={Salad}
+          title={t`Low-FODMAP programme`}
+          detail={t`A guided diet that ends in eating more`}
+          onPress={open('/programme')}
         />
         <Row
           featured

@@ -5,10 +5,12 @@ import { t } from '@lingui/core/macro';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useProfile } from '@/state/diary';
+import { useFodmapHints } from '@/state/programme';
 import { Button } from '@/ui/Button';
 import { Labelled } from '@/ui/Card';
 import { ChipGroup, Choice } from '@/ui/Chip';
 import { Live } from '@/ui/Live';
+import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { AddIngredient } from './AddIngredient';
 import { Ingredient } from './Ingredient';
@@ -28,6 +30,7 @@ export function Understood({ form, reading }: { form: MealForm; reading: Reading
   const { chips } = useProfile();
   const [isAdding, setIsAdding] = useState(false);
   const { contents } = reading;
+  const hints = useFodmapHints(contents);
   const shown = reading.ingredients.filter(({ standing }) => standing !== 'sometimes');
   if (!contents.items.length)
     return <Text variant="small" color="muted">{t`No food was recognised. The meal is saved as you typed it.`}</Text>;
@@ -64,6 +67,7 @@ export function Understood({ form, reading }: { form: MealForm; reading: Reading
             : t`Not a check for allergies or coeliac disease.`}
         </Text>
       </Labelled>
+      {hints.length > 0 && <Notice text={hints.join('\n')} />}
       {isAdding && <AddIngredient reading={reading} onAdd={(fix) => form.fix([fix])} />}
       {reading.fixes.length > 0 && (
         <Labelled label={t`Remember this for the dish`}>

@@ -2,6 +2,7 @@ import { chipName, offeredChips, type Chip as Food } from '@gut-diary/core/diary
 import { testedFood } from '@gut-diary/core/evidence/foodTests/messages';
 import { openTests } from '@gut-diary/core/evidence/foodTests/plan';
 import { asChip } from '@gut-diary/core/evidence/foodTests/subject';
+import { openProgramme } from '@gut-diary/core/evidence/foodTests/programme/course';
 import { t } from '@lingui/core/macro';
 import { Redirect, router } from 'expo-router';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
@@ -17,7 +18,7 @@ import { Section } from '@/ui/Card';
 import { Chip, ChipGroup } from '@/ui/Chip';
 import { Screen } from '@/ui/Screen';
 import { EmptyState, Loaded } from '@/ui/States';
-import { pathOf } from './links';
+import { pathOf, PROGRAMME_PATH } from './links';
 import { PlanStep } from './PlanStep';
 import { SafetyStep } from './SafetyStep';
 
@@ -26,6 +27,7 @@ const stillOpen = (food: string) => t`Your test of ${food} is still open. Finish
 export function NewTestScreen({ chipId }: { chipId?: string }) {
   const { chips, foodTests } = useProfile();
   const [open] = openTests(foodTests, useToday());
+  const isInProgramme = openProgramme(useProfile(), useToday());
   const { allowed } = useInsightsAccess();
   const [testId] = useState(newId);
   const wanted = chips.find(({ id }) => id === chipId);
@@ -39,6 +41,18 @@ export function NewTestScreen({ chipId }: { chipId?: string }) {
       <Screen title={t`New food test`}>
         <EmptyState icon={FlaskConical} title={t`One test at a time`} text={stillOpen(testedFood(open))}>
           <Button label={t`Open that test`} onPress={() => router.replace(pathOf(open))} />
+        </EmptyState>
+      </Screen>
+    );
+  if (isInProgramme)
+    return (
+      <Screen title={t`New food test`}>
+        <EmptyState
+          icon={FlaskConical}
+          title={t`One test at a time`}
+          text={t`Your low-FODMAP programme is still open. Finish or end it first.`}
+        >
+          <Button label={t`Open the programme`} onPress={() => router.replace(PROGRAMME_PATH)} />
         </EmptyState>
       </Screen>
     );

@@ -8,10 +8,12 @@ import {
   stoppedForSymptoms,
   type Answers,
   type Barrier,
+  type Contents,
+  type Question,
 } from '@gut-diary/core/evidence/foodTests/safety';
 import { formatDate } from '@gut-diary/core/text/format';
 import { plural, t } from '@lingui/core/macro';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useProfile } from '@/state/diary';
 import { loadKnowledge } from '@/state/meals';
 import { Button } from '@/ui/Button';
@@ -41,14 +43,11 @@ function useRecognised(label: string): readonly string[] | undefined {
   return recognised;
 }
 
-export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { hasGluten: boolean }) => void }) {
-  const profile = useProfile();
-  const { diagnoses } = profile.settings;
-  const stoppedDay = stoppedForSymptoms(chip, profile)?.stoppedDay;
+type OnSafe = (facts: { hasGluten: boolean }) => void;
+
+export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: OnSafe }) {
+  const stoppedDay = stoppedForSymptoms(chip, useProfile())?.stoppedDay;
   const recognised = useRecognised(chipName(chip));
-  const [answers, setAnswers] = useState<Answers>({});
-  const [submitted, setSubmitted] = useState(false);
-  const isLarge = useLargeText();
   const title = newTestTitle(foodToTest(chip));
   if (!recognised)
     return (
@@ -57,13 +56,47 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
       </Screen>
     );
 
-  const contents = contentsOf(chip, recognised);
+  const date = stoppedDay ? formatDate(stoppedDay) : '';
+  return (
+    <SafetyQuestions
+      title={title}
+      contents={contentsOf(chip, recognised)}
+      intro={t`A test asks you to eat this food on some days and to go without it on others. That does not suit everyone.`}
+      onSafe={onSafe}
+    >
+      {stoppedDay ? (
+        <Notice
+          tone="danger"
+          title={t`This food gave you strong symptoms`}
+          text={t`You stopped a test of it on ${date}. The next reaction could be worse, so see your doctor before you test it again.`}
+        />
+      ) : null}
+    </SafetyQuestions>
+  );
+}
+
+interface Props {
+  title: string;
+  contents: Contents;
+  intro: string;
+  /** Where there is more than one food to ask about. */
+  allergyQuestion?: string;
+  onSafe: OnSafe;
+  /** Above the questions. */
+  children?: ReactNode;
+}
+
+export function SafetyQuestions({ title, contents, intro, allergyQuestion, onSafe, children }: Props) {
+  const { diagnoses } = useProfile().settings;
+  const [answers, setAnswers] = useState<Answers>({});
+  const [submitted, setSubmitted] = useState(false);
+  const isLarge = useLargeText();
+  const textOf = (question: Question) => (question === 'allergy' && allergyQuestion) || questionText(question);
   const barriers = barriersTo(contents, answers, diagnoses);
   if (barriersTo(contents, {}, diagnoses).length) return <Barred title={title} barriers={barriers} />;
   if (submitted && barriers.length)
     return <Barred title={title} barriers={barriers} onChange={() => setSubmitted(false)} />;
 
-  const date = stoppedDay ? formatDate(stoppedDay) : '';
   const questions = questionsFor(contents, answers);
   const left = barriers.length ? 0 : questions.filter((question) => answers[question] === undefined).length;
   const next = () => (barriers.length ? setSubmitted(true) : onSafe({ hasGluten: hasGluten(contents, answers) }));
@@ -79,23 +112,17 @@ export function SafetyStep({ chip, onSafe }: { chip: Chip; onSafe: (facts: { has
         />
       }
     >
-      {stoppedDay ? (
-        <Notice
-          tone="danger"
-          title={t`This food gave you strong symptoms`}
-          text={t`You stopped a test of it on ${date}. The next reaction could be worse, so see your doctor before you test it again.`}
-        />
-      ) : null}
+      {children}
       <Heading>{t`Is a test safe for you?`}</Heading>
-      <Text color="muted">{t`A test asks you to eat this food on some days and to go without it on others. That does not suit everyone.`}</Text>
+      <Text color="muted">{intro}</Text>
       <List>
         {questions.map((question) => (
           <Inline key={question} wrap={isLarge} gap="m" style={{ padding: space.m, paddingLeft: space.l }}>
             <Text variant="small" style={isLarge ? { width: '100%' } : { flex: 1 }}>
-              {questionText(question)}
+              {textOf(question)}
             </Text>
             <Choice
-              label={questionText(question)}
+              label={textOf(question)}
               options={[
                 { value: true, label: t`Yes` },
                 { value: false, label: t`No` },

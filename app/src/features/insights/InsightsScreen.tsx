@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useInsightsAccess } from '@/state/entitlement';
 import { Button } from '@/ui/Button';
@@ -16,7 +17,8 @@ import { Gate } from './Gate';
 import { Results } from './Results';
 import { useAnalysis } from './useAnalysis';
 
-export function InsightsScreen() {
+/** Its children follow the list. */
+export function InsightsScreen({ children }: { children?: ReactNode }) {
   const state = useAnalysis();
   const { allowed } = useInsightsAccess();
   const { stored, progress, failed, recompute } = state;
@@ -38,6 +40,7 @@ export function InsightsScreen() {
         </View>
       )}
       <Gate state={state}>{(result, nameOf) => <Results stored={result} nameOf={nameOf} />}</Gate>
+      {children}
       {stored && (
         <List>
           {(showsResults || leftOutDays > 0) && (

@@ -70,6 +70,27 @@ const topics = () => [
     ],
   },
   {
+    heading: t`Low-FODMAP programme`,
+    note: t`No clinician has reviewed the portions.`,
+    sources: [
+      {
+        title: t`Cambridge University Hospitals: Reintroducing fermentable carbohydrates`,
+        detail: t`Three rising portions, stopping at symptoms, and waiting until they settle`,
+        url: 'https://www.cuh.nhs.uk/patient-information/reintroducing-fermentable-carbohydrates',
+      },
+      {
+        title: t`The Walden Effect: FODMAP test foods`,
+        detail: t`A patient’s table: milk, honey, avocado, garlic, bread and pasta`,
+        url: 'https://waldeneffect.org/blog/FODMAP_test_foods',
+      },
+      {
+        title: t`fodmap_app, on GitHub`,
+        detail: t`A public app’s table: the other portions`,
+        url: 'https://github.com/BrianHan113/fodmap_app',
+      },
+    ],
+  },
+  {
     heading: t`Stool types`,
     sources: [
       {

@@ -7,6 +7,7 @@ import { foodTestDaySchema, foodTestSchema } from './foodTest';
 import { correctionSchema, favouriteSchema, mealSchema } from './meal';
 import { measurementSchema } from './measurement';
 import { doseSchema, medicineSchema, missedDoseSchema } from './medicine';
+import { challengeSchema, programmeSchema } from './programme';
 import { settingSchema } from './settings';
 import { symptomSchema } from './symptom';
 
@@ -127,6 +128,20 @@ const TABLE = {
     csvKind: 'food_test',
     together: [['stoppedDay', 'stopReason']],
     refersTo: ['chipId'],
+  }),
+  programme: type(programmeSchema, {
+    list: 'programmes',
+    place: 'profile',
+    together: [['startDay', 'weeks', 'groups', 'isVegan']],
+  }),
+  challenge: type(challengeSchema, {
+    list: 'challenges',
+    place: 'profile',
+    together: [
+      ['group', 'food', 'portions'],
+      ['stoppedDay', 'stopReason'],
+    ],
+    refersTo: ['programmeId'],
   }),
   setting: type(settingSchema, { list: 'settings', place: 'profile' }),
 };

@@ -3,10 +3,12 @@ import { foodTestDay, type FoodTest, type StopReason } from '../../diary/records
 import type { Writer } from '../../diary/store/writer';
 import { daysIn, type Day } from '../../time/day';
 import { openTests, plannedRange } from './plan';
+import { openProgramme } from './programme/course';
 
 /** False when another test is open, which a sync may have brought in since the screen was drawn. */
 export async function startTest(writer: Writer, test: FoodTest, today: Day): Promise<boolean> {
-  if (openTests((await writer.profile()).foodTests, today).length) return false;
+  const profile = await writer.profile();
+  if (openTests(profile.foodTests, today).length || openProgramme(profile, today)) return false;
   await writer.put([test]);
   return true;
 }

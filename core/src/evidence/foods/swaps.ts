@@ -2,7 +2,7 @@ import { standsOut, type Analysis, type RatedFood } from '../triggers/result';
 import type { Catalogue } from './catalogue';
 
 /** Often sold with wheat in them. */
-const UNSAFE_WITH_COELIAC = ['oats', 'asafoetida'];
+export const UNSAFE_WITH_COELIAC = ['oats', 'asafoetida'];
 
 /**
  * Foods to have in place of those that bring a suspect, leaving out any that stand out themselves.

@@ -6,6 +6,8 @@ import { linkOf, type Link } from '../counts/link';
 import type { Catalogue } from '../foods/catalogue';
 import type { Food } from '../foods/food';
 import { hasEnded, latestTests } from '../foodTests/plan';
+import { afterProgramme } from '../foodTests/programme/inList';
+import { resultsOf } from '../foodTests/programme/results';
 import { judge } from '../foodTests/verdict';
 import { baselinesOf, type Baseline } from '../model/baseline';
 import { shareBlame, type Finding } from '../model/blame';
@@ -26,6 +28,7 @@ import { entriesOfAnyKind, splitByFood } from './score';
 import { isTapped, sidesOf, suspectOf } from './suspects';
 
 export { catalogueFor } from '../foods/catalogue';
+export { resultsOf };
 export { foodDetail } from './detail';
 export { analysisRange } from './result';
 
@@ -77,6 +80,7 @@ export function* analyze(slice: DiarySlice, catalogue?: Catalogue): Job<Analysis
     return food.id !== 'fodmaps' || standing.finding.chance >= POSSIBLE || tests.has(food.id);
   });
 
+  const { table } = yield* stage(0.85, 0.85, resultsOf(slice, catalogue));
   const triggers: RatedFood[] = [];
   const unrated: UnratedFood[] = [];
   for (const [index, food] of listed.entries()) {
@@ -102,7 +106,9 @@ export function* analyze(slice: DiarySlice, catalogue?: Catalogue): Job<Analysis
     else triggers.push(row);
   }
   const rank = ({ evidence }: RatedFood) => EVIDENCE_ORDER.indexOf(evidence);
-  const ranked = withFamilyDoubts(triggers).sort((a, b) => rank(a) - rank(b) || b.chance - a.chance);
+  const ranked = withFamilyDoubts(triggers)
+    .map((row) => afterProgramme(row, table))
+    .sort((a, b) => rank(a) - rank(b) || b.chance - a.chance);
   yield 1;
   return { ...summary, triggers: ranked, unrated, factors: factorsOf(study, inquiry.entries, baselines, blame) };
 }

@@ -79,6 +79,10 @@ export function doubtSentence(doubt: Doubt, nameOf: NameOf): string {
       const { times } = doubt;
       return plural(times, { one: 'Logged on only # day.', other: 'Logged on only # days.' });
     }
+    case 'challengeFailed':
+      return t`The rating comes from the challenges of the low-FODMAP programme.`;
+    case 'challengePassed':
+      return t`It was fine in the low-FODMAP programme. Larger portions, or something eaten with it, may explain the rest of the diary.`;
     case 'testConfirmed':
       return t`The rating and its figures come from the food test, which shows more than the rest of the diary.`;
     case 'testCleared':
@@ -108,6 +112,8 @@ export function nextStepSentence(rated: RatedFood, nameOf: NameOf): string | nul
     case 'fewTimes':
       return t`Keep logging ${name} each time you have it.`;
     case 'inFamily':
+    case 'challengeFailed':
+    case 'challengePassed':
     case 'testConfirmed':
     case 'testCleared':
       return null;

@@ -29,7 +29,9 @@ export type Doubt =
   | { kind: 'onlyRecalled' }
   | { kind: 'fewTimes'; times: number }
   /** Its food test outweighs the rest of the diary. */
-  | { kind: 'testConfirmed' | 'testCleared' };
+  | { kind: 'testConfirmed' | 'testCleared' }
+  /** So do its challenges in the low-FODMAP programme. */
+  | { kind: 'challengeFailed' | 'challengePassed' };
 
 interface Food {
   /** Of a chip, a FODMAP group or an ingredient: see foods/names.ts. */

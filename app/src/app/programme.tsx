@@ -1,0 +1,3 @@
+import { later } from '@/later/later';
+
+export default later('ProgrammeScreen');
