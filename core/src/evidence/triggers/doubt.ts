@@ -14,8 +14,6 @@ const FEW_DAYS = 6;
 /** How a food is eaten, as far as that limits what the diary can say. */
 export interface Habit {
   days: number;
-  /** All the diary's logged days. */
-  allDays: number;
   isDaily: boolean;
   /** Daily at set hours, with too few meals missed or moved to tell it from the time of day. */
   isByTheClock: boolean;
@@ -30,7 +28,7 @@ export function habitOf(study: FoodStudy, { id }: Food): Habit {
   const days = [...eaten].filter((day) => study.days[day]?.used).length;
   const allDays = study.days.filter(({ used }) => used).length;
   const isInferred = servings.filter(({ meal }) => meal).length > servings.length / 2;
-  const habit = { days, allDays, isDaily: days >= ALMOST_ALWAYS * allDays, isTimed: isTimed(study, id), isInferred };
+  const habit = { days, isDaily: days >= ALMOST_ALWAYS * allDays, isTimed: isTimed(study, id), isInferred };
   if (!habit.isDaily || !habit.isTimed) return { ...habit, isByTheClock: false };
 
   const hours = asMeals(loggedWhenEaten(servings)).map((meal) => Math.round(hourOfDay(meal)) % 24);

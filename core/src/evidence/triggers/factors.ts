@@ -6,7 +6,7 @@ import { weigh } from '../model/weigh';
 import { tally } from '../stats/proportions';
 import type { StudyDay } from '../study';
 import type { FoodStudy } from './entries';
-import { evidenceOf } from './evidence';
+import { barFor, evidenceOf } from './evidence';
 import { ENTRIES_NEEDED, type Factor } from './result';
 import { isAbnormal, observed, type AnyEntry } from './score';
 
@@ -40,7 +40,6 @@ export function factorsOf(study: FoodStudy, entries: AnyEntry[], baselines: Base
   if (!known.length) return [];
 
   const fits = baselines.map((baseline, sign) => baseline.adjustment.fit(excessLeft(baseline, sign, blame.effects)));
-  const loggedDays = study.days.filter(({ used }) => used).length;
   // One period may simply have met a flare.
   const periods = study.days.filter(({ isPeriod }, day) => isPeriod && !study.days[day - 1]?.isPeriod).length;
   return known.map((factor) => {
@@ -54,7 +53,7 @@ export function factorsOf(study: FoodStudy, entries: AnyEntry[], baselines: Base
       signal.information.push(usual ** 2 * Math.max(0, precision - assumed));
     }
     const logFactor = weigh(signal, blame.left.hypotheses);
-    const evidence = evidenceOf(1 / (1 + Math.exp(-logFactor) / ODDS_BEFOREHAND), logFactor, loggedDays);
+    const evidence = evidenceOf(1 / (1 + Math.exp(-logFactor) / ODDS_BEFOREHAND), logFactor, barFor(study));
     return { ...factor, evidence: factor.id === 'cycle' && periods < 2 ? 'unclear' : evidence };
   });
 }

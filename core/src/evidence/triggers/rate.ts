@@ -5,9 +5,9 @@ import type { Food } from '../foods/food';
 import type { Verdict } from '../foodTests/verdict';
 import type { Finding } from '../model/blame';
 import { newcombe, shareOf } from '../stats/proportions';
-import { companionOf, doubtAbout, habitOf, type Companion, type Habit } from './doubt';
+import { companionOf, doubtAbout, habitOf, type Habit } from './doubt';
 import type { FoodStudy } from './entries';
-import { evidenceOf, POSSIBLE } from './evidence';
+import { barFor, evidenceOf, POSSIBLE } from './evidence';
 import { sourcesOf, type Standing } from './families';
 import { ENTRIES_NEEDED, standsOut, type Doubt, type Evidence, type RatedFood, type UnratedFood } from './result';
 import { splitByWindow, type AnyEntry, type Split } from './score';
@@ -59,10 +59,10 @@ const isOutburst = ({ days, withIt, isHeldOut }: Comparison) => days < 3 && (isH
 /** Meals wrongly thought to hold a food would seem to clear it. */
 const TRUST_IN_RECIPES = 0.75;
 
-function evidenceAgainst(finding: Finding, link: Link | null, habit: Habit, companion?: Companion): Evidence {
+function evidenceAgainst(finding: Finding, link: Link | null, habit: Habit, bar: number): Evidence {
   if (habit.isByTheClock) return 'unclear';
   const trust = habit.isInferred && finding.logFactor < 0 ? TRUST_IN_RECIPES : 1;
-  const evidence = evidenceOf(finding.chance, trust * finding.logFactor, habit.allDays, companion?.isInseparable);
+  const evidence = evidenceOf(finding.chance, trust * finding.logFactor, bar);
   if (evidence === 'likely' && link?.every(isOutburst)) return 'possible';
   // With hardly a day without it, a slow effect could not have shown.
   return evidence === 'unlikely' && habit.isDaily ? 'unclear' : evidence;
@@ -97,7 +97,7 @@ export function rate(inquiry: Inquiry, known: Case): RatedFood | UnratedFood {
   const { finding, open } = standing;
   const habit = habitOf(study, food);
   const companion = companionOf(study, food, rivals);
-  const evidence = evidenceAgainst(finding, link, habit, companion);
+  const evidence = evidenceAgainst(finding, link, habit, barFor(study, companion?.isInseparable));
   const doubt = open && standsOut({ evidence }) ? familyDoubt(inquiry, open) : doubtAbout(habit, companion, evidence);
   const rated = { ...scored, evidence, chance: finding.chance, link: habit.isByTheClock ? null : link, doubt };
   return afterTest(rated, verdict);
