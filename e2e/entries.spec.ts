@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { button, logStool, openApp, openSetting, saveSheet, sheet, showBins } from './support/app';
+import { settle } from './support/layout';
 
 const NOW = '2027-01-08T12:00Z';
 
@@ -11,6 +12,8 @@ const rows = (page) => button(page, /^Edit /);
 const tapOutside = (page) => page.mouse.click(195, 4);
 
 async function done(page) {
+  // The footer grows to say what was recorded.
+  await settle(page);
   await button(page, 'Done').click();
   await expect(sheet(page)).toBeHidden();
 }
@@ -141,6 +144,7 @@ test('taps: a ticked food follows every correction of its entry', async ({ page 
     await button(page, 'Food').click();
     await field(page, 'Time').fill('11:00');
     await button(sheet(page), /^Coffee,/).click();
+    await button(sheet(page), /^Coffee, Recorded/).waitFor();
     await done(page);
     await expect(button(page, /^Edit Type 6.*coffee/)).toBeVisible();
   });

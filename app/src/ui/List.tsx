@@ -43,7 +43,7 @@ function RowText({ title, detail, icon, value, danger, featured }: RowProps) {
   const isLarge = useLargeText();
   const words = (
     <View style={!value ? styles.fill : detail && !isLarge ? styles.beside : styles.shrink}>
-      <Text variant={featured && !isLarge ? 'strong' : 'body'} color={danger ? 'danger' : 'text'}>
+      <Text variant={featured ? 'lead' : 'body'} color={danger ? 'danger' : 'text'}>
         {title}
       </Text>
       {detail ? (

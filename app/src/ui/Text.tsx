@@ -13,6 +13,8 @@ const variants = StyleSheet.create({
   figure: { fontFamily: SERIF, fontSize: 26, lineHeight: 32, fontVariant: ['tabular-nums'] },
   body: { fontSize: 16, lineHeight: 22 },
   strong: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
+  /** The title of a featured row, which stands for a heading. */
+  lead: { fontSize: 16, lineHeight: 22, fontWeight: '600' },
   small: { fontSize: 14, lineHeight: 19 },
   label: { fontSize: 14, lineHeight: 19, fontWeight: '600' },
   /** On a pill or a segment. */
@@ -21,7 +23,7 @@ const variants = StyleSheet.create({
 });
 
 /** Text that is large already grows less, as the systems' own titles do. */
-const GROWTH: Partial<Record<keyof typeof variants, number>> = { title: 1.4, figure: 1.5, heading: 1.7 };
+const GROWTH: Partial<Record<keyof typeof variants, number>> = { title: 1.4, figure: 1.5, heading: 1.7, lead: 1.6 };
 
 interface Props extends TextProps {
   variant?: keyof typeof variants;

@@ -66,7 +66,7 @@ export async function foodTest({ page }, check) {
   await stop('Offering the trial', button(page, 'Start 7-day trial'));
   await openSetting(page, 'Food tests');
   await press('Test a food');
-  await stop('Food tests without Premium', heading(page, 'Food tests come with Premium'));
+  await stop('Food tests without Premium', heading(page, 'Try a food test free'));
   await press('See Premium');
   await stop('Paywall, as a page', button(page, /^Test purchase/));
   await buyPremium(page);
