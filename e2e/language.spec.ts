@@ -88,6 +88,7 @@ function germanGuide(page) {
 test('language: in German, a new diary, its sheets and its settings fit at 320 and 390 points', async ({ page }) => {
   const { stop, peek, visit } = germanGuide(page);
   await openApp(page, { now: NOW });
+  await page.getByRole('button', { name: german('Set up in two questions') }).waitFor();
   await stop('Empty diary');
   await peek('Log', () => press(sheet(page), 'More'));
   for (const opener of ['Gas', 'Food', 'Symptom', 'Set up in two questions']) await peek(opener);

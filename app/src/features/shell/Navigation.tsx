@@ -91,7 +91,8 @@ function Tab({ name, selected, navigation }: TabsProps & { name: Name; selected:
 const useStyles = themed((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.rule, backgroundColor: colors.card },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: 5 },
+  // A long name takes a little room from the others.
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingTop: 6, paddingBottom: 5 },
   icon: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.round },
   selected: { backgroundColor: colors.accentWash },
 }));
