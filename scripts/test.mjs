@@ -13,6 +13,9 @@ for (const project of ['core', 'server', 'cli', 'app']) run('tsc', ['-p', projec
 announce('Import rules');
 run('depcruise', ['core/src', 'server/src', 'cli/src', 'app/src']);
 
+announce('Translations');
+run(process.execPath, ['scripts/checkMessages.mjs']);
+
 announce('Core, server and command-line tests');
 run('vitest', ['run']);
 
