@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { setting } from '@gut-diary/core/diary/records/settings';
+import { takeOffsetsFrom } from '@gut-diary/core/time/moment';
 import { Directory, File, Paths } from 'expo-file-system';
 import { authenticateAsync, getEnrolledLevelAsync } from 'expo-local-authentication';
 import * as Notifications from 'expo-notifications';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { AppState, Platform } from 'react-native';
 import { clearInbox, inbox } from '@/platform/inbox';
+import { scheduleDueDays } from '@/platform/reminder';
 import { doubleTap, launch, press, sheetClosed, storedDiary } from './support/app';
 import { device } from './support/device';
 
@@ -223,4 +225,13 @@ test('a dose that is due reminds on its days, without being named', async () => 
   const [[{ content, trigger }]] = scheduleNotificationAsync.mock.calls;
   expect(trigger.date).toEqual(new Date('2026-03-29T09:00'));
   expect(JSON.stringify(content)).not.toMatch(/infliximab|dose|medicine/i);
+});
+
+test('after a flight, a due day reminds at nine in the new time zone', async () => {
+  takeOffsetsFrom(() => 9 * 60);
+  await scheduleDueDays(['2099-03-29'], { title: '', body: '' }).finally(() =>
+    takeOffsetsFrom((at) => 0 - new Date(at).getTimezoneOffset()),
+  );
+  const [{ trigger }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(trigger.date).toEqual(new Date('2099-03-29T09:00+09:00'));
 });

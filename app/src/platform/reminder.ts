@@ -1,3 +1,4 @@
+import { momentAtClock } from '@gut-diary/core/time/moment';
 import * as Notifications from 'expo-notifications';
 import pLimit from 'p-limit';
 
@@ -47,7 +48,7 @@ const inTurn = pLimit(1);
 /** Replaces the reminders for these days, "YYYY-MM-DD", in order. */
 export const scheduleDueDays = (days: string[], content: Omit<Reminder, 'time'>): Promise<void> =>
   inTurn(async () => {
-    const dates = days.map((day) => new Date(`${day}T${DUE_HOUR}`)).filter((date) => date.getTime() > Date.now());
+    const dates = days.map((day) => new Date(momentAtClock(`${day}T${DUE_HOUR}`).at)).filter((date) => date.getTime() > Date.now());
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync())
       if (identifier.startsWith(DUE_ID)) await Notifications.cancelScheduledNotificationAsync(identifier);
     if (dates.length) await openChannel(DUE_ID, content.title);
