@@ -44,9 +44,3 @@ export function readWhen(dateCell: string, order: DateOrder, clockCell = ''): Wh
   const date = readDate(dateCell, order);
   return whenAt(date, readClock(clockCell) ?? date.clock ?? NOON);
 }
-
-/** For entries of a file that gives times: one without is listed, not placed by a guess. */
-export function exactly(when: When): When {
-  if (when.approximate) throw new Unplaceable(reasons.noTime());
-  return when;
-}

@@ -9,7 +9,7 @@ import { FIELDS, KINDS, NO_FOODS, unguardText } from './ownColumns';
 import { partsOf, stage, type Job } from '../../../job';
 import { dayOf } from '../../../time/day';
 import { splitList } from '../cells/values';
-import { exactly, readWhen, type When } from '../cells/when';
+import { readWhen, type When } from '../cells/when';
 import type { EventFields } from '../collector';
 import { settleDateOrder, type Context } from '../context';
 import { notes, reasons } from '../messages';
@@ -82,7 +82,8 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
   function readEvent(row: Row, when: When, ownId: string, fields: Fields & EventFields): void {
     fields.source ??= ownId ? 'app' : 'import';
     const { at, offset } = when;
-    if (table.has('untimed')) fields.untimed ??= false;
+    if (when.approximate) fields.untimed = true;
+    else if (table.has('untimed')) fields.untimed ??= false;
     const event = build('event', ownId || collect.eventId(when, fields), { ...fields, at, offset }) as GutEvent;
     if (fields.ticked) return collect.add([event]);
     const names = foodsOf(row);
@@ -127,7 +128,7 @@ export function* readOwn(table: NamedTable, context: Context): Job<void> {
 
     switch (type) {
       case 'event':
-        return readEvent(row, exactly(when()), ownId, { ...fields, kind: kind as EventFields['kind'] });
+        return readEvent(row, when(), ownId, { ...fields, kind: kind as EventFields['kind'] });
       case 'consumption':
         return readFood(row, when(), ownId, fields);
       case 'checkIn':

@@ -1,6 +1,6 @@
 import type { Job } from '../../../job';
 import { isBlank, meansNoStool, parseYesNo, readBristol } from '../cells/values';
-import { exactly, readWhen } from '../cells/when';
+import { readWhen } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
 import { derivedId } from '../ids';
 import { notes, notices } from '../messages';
@@ -33,6 +33,6 @@ export function* readPoopTracker(table: NamedTable, context: Context): Job<void>
       tags.push(keyOf(colour) === 'black' ? 'black' : notes.labelled(notes.colour, colour));
     // Times follow the phone's zone on the day of export, so only the id says which entry this is.
     const id = cell(row, '_id') ? derivedId(`poopTracker|${plain(cell(row, '_id'))}`) : undefined;
-    collect.event(exactly(when), { kind: 'bowel', bristol, ...detailsOf(tags, cell(row, 'notes')) }, id);
+    collect.event(when, { kind: 'bowel', bristol, ...detailsOf(tags, cell(row, 'notes')) }, id);
   });
 }

@@ -28,7 +28,7 @@ export function stoolsOf(row: Row, sheet: Layout, time: RowTime, kind: Kind | un
     else if (cell.length > 1 && symptomNamed(cell) === 'gas') found.saysGas = true;
     else {
       const own = time.ownClock(column) ?? (sheet.types.length > 1 && !time.clock && partOfDayIn(column.name));
-      const when = own ? whenAt(time.date, own) : time.timed();
+      const when = own ? whenAt(time.date, own) : time.when;
       for (const type of typesIn(cell)) found.stools.push({ when, bristol: readBristol(type) });
     }
   }
@@ -36,7 +36,7 @@ export function stoolsOf(row: Row, sheet: Layout, time: RowTime, kind: Kind | un
     const mark = cellOf(row, withRole(sheet.others, 'stool'));
     found.noStool = parseYesNo(mark) === false;
     if (mark ? !found.noStool : kind ? kind === 'stool' : sheet.areRowsStools)
-      found.stools.push({ when: time.timed(), bristol: parseBristol(cellOf(row, withRole(sheet.others, 'subject'))) });
+      found.stools.push({ when: time.when, bristol: parseBristol(cellOf(row, withRole(sheet.others, 'subject'))) });
   }
   found.noStool &&= !found.stools.length;
   return found;

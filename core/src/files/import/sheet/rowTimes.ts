@@ -1,7 +1,7 @@
 import type { Job } from '../../../job';
 import { NOON, partOfDay, type Clock } from '../cells/clock';
 import { parseEitherOrder, type WrittenDate } from '../cells/date';
-import { exactly, inDeviceZone, readClock, readDate, whenAt, type When } from '../cells/when';
+import { inDeviceZone, readClock, readDate, whenAt, type When } from '../cells/when';
 import { settleDateOrder, type Context } from '../context';
 import { notices } from '../messages';
 import type { Row } from '../table';
@@ -12,8 +12,6 @@ export interface RowTime {
   date: WrittenDate;
   clock: Clock | null;
   when: When;
-  /** For a stool or gas, which is listed where it lacks the time that the sheet's others have. */
-  timed(): When;
   /** From the clock column that belongs to this column alone. */
   ownClock(column: Column): Clock | null;
 }
@@ -57,7 +55,6 @@ export function* rowTimes(sheet: Layout, context: Context): Job<(row: Row) => Ro
     const date = dateOf(row);
     const clock = sheet.clock ? clockIn(row, sheet.clock) : hasTimes ? date.clock : null;
     const when = isUtc && clock ? inDeviceZone(whenAt(date, clock)) : whenAt(date, clock ?? NOON);
-    const timed = () => (hasTimes && !hasLabels && !clock ? exactly(when) : when);
-    return { date, clock, when, timed, ownClock: (column) => clockIn(row, sheet.ownClocks.get(column)) };
+    return { date, clock, when, ownClock: (column) => clockIn(row, sheet.ownClocks.get(column)) };
   };
 }

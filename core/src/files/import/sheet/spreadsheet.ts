@@ -82,7 +82,6 @@ export function* readSpreadsheet(sheet: Layout, context: Context): Job<void> {
     const ownClocks = ratings.map(
       ({ column }) => column && (time.ownClock(column) ?? (clock ? null : partOfDayIn(column.name))),
     );
-    if (ratings.some((rating, at) => isGas(rating) && !ownClocks[at])) time.timed();
     const isOfDay = day.period || day.sleep;
     if (kind === 'gas' && types && typeCell) remarks.push(notes.labelled(types.name, typeCell));
     const note = remarks.join('\n');
