@@ -1,3 +1,5 @@
+import type { Medicine } from '../diary/records/medicine';
+import { runsOn, treatmentIdOf } from '../diary/treatments';
 import { weekdayOf } from '../time/day';
 import { columnOf, type Covariate } from './model/baseline';
 import type { Timeline } from './model/series';
@@ -19,9 +21,6 @@ export const MOST_MEDICINES = 5;
 /** Returns the way to list, for a timeline, what moves whole days: the factors, weekends and daily medicines. */
 export function circumstancesOf({ days, slice }: Study): (timeline: Timeline) => Covariate[] {
   const flag = (test: (day: StudyDay) => unknown) => days.map((day) => (test(day) ? 1 : 0));
-  const courses = slice.medicines
-    .map(({ startDay, stopDay }) => flag(({ day }) => startDay && day >= startDay && day <= (stopDay ?? day)))
-    .filter((taken) => new Set(taken).size > 1);
   const circumstances = [
     { byDay: aboveUsual(days.map(stressOn)), plausible: 0.2 },
     {
@@ -30,10 +29,25 @@ export function circumstancesOf({ days, slice }: Study): (timeline: Timeline) =>
     },
     { byDay: days.map((_, day) => Number(isAroundPeriod(days, day))), plausible: 0.5 },
     { byDay: flag(({ day }) => weekdayOf(day) % 6 === 0), plausible: 0.15 },
-    ...courses.slice(0, MOST_MEDICINES).map((byDay) => ({ byDay, plausible: 1 })),
+    ...medicineDays(days, slice.medicines).map((byDay) => ({ byDay, plausible: 1 })),
   ].filter(({ byDay }, place) => place < FACTORS.length || byDay.some(Boolean));
   return ({ points }) =>
     circumstances.map(({ byDay, plausible }) => [columnOf(points, ({ day }) => byDay[day] ?? 0), plausible]);
+}
+
+/** The days of each treatment come before those of any change of dose, so that a taper crowds out no other drug. */
+function medicineDays(days: StudyDay[], medicines: readonly Medicine[]): number[][] {
+  const daysOf = (groups: Medicine[][]) =>
+    groups
+      .map((courses) => days.map(({ day }) => Number(courses.some((course) => runsOn(course, day)))))
+      .filter((taken) => new Set(taken).size > 1)
+      .sort((a, b) => average(b) - average(a));
+  const treatments = [...new Set(medicines.map(treatmentIdOf))].map((id) =>
+    medicines.filter((course) => treatmentIdOf(course) === id),
+  );
+  const changes = medicines.filter(({ follows }) => follows).map((course) => [course]);
+  const distinct = new Map([...daysOf(treatments), ...daysOf(changes)].map((taken) => [taken.join(''), taken]));
+  return [...distinct.values()].slice(0, MOST_MEDICINES);
 }
 
 const average = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;

@@ -2,12 +2,14 @@ import { expect, test } from 'vitest';
 import { grade } from '../../../../bench/triggers/grade';
 import { listOf, toSlice } from '../../../../bench/triggers/records';
 import { MAIN } from '../../../../bench/triggers/scenarios';
+import { circumstancesOf, FACTORS } from '../../../src/evidence/circumstances';
 import { plainness } from '../../../src/evidence/counts/compare';
 import { heldOut } from '../../../src/evidence/counts/heldOut';
 import { comparisonOf } from '../../../src/evidence/counts/link';
 import { DELAYS } from '../../../src/evidence/model/delays';
 import { readSigns } from '../../../src/evidence/signs/read';
 import { sumOf } from '../../../src/evidence/stats/vectors';
+import { studyOf } from '../../../src/evidence/study';
 import { foodStudyOf } from '../../../src/evidence/triggers/entries';
 import { sidesOf } from '../../../src/evidence/triggers/suspects';
 import { foodDetail } from '../../../src/evidence/triggers/analyze';
@@ -156,6 +158,23 @@ test('a medicine is allowed for, and never listed', () => {
   }).concat(validate({ type: 'medicine', id: 'senna', name: 'Senna' }));
   expectAcquitted(records, 'sugar');
   expect(analysisOf(records).triggers).toHaveLength(1);
+});
+
+test('a taper of eight steps leaves room to allow for a second medicine', () => {
+  const course = (id, from, to, follows = null) =>
+    validate({ type: 'medicine', id, name: id, startDay: day(from), stopDay: day(to), follows });
+  const taper = Array.from({ length: 8 }, (_, step) => course(`a${step}`, 7 * step, 7 * step + 6, step ? 'a0' : null));
+  const study = studyOf(sliceFor([...diaryOf(70, (at) => stool(at('08:00'), 4)), ...taper, course('z', 60, 63)]));
+  const points = study.days.map((_, index) => ({ day: index }));
+  const spans = circumstancesOf(study)({ points })
+    .slice(FACTORS.length + 1)
+    .map(([{ places }]) => [study.days[places[0]].day, places.length]);
+  expect(spans).toHaveLength(5);
+  expect(spans.slice(0, 3)).toEqual([
+    [day(0), 56],
+    [day(60), 4],
+    [day(7), 7],
+  ]);
 });
 
 test('a food remembered only after bad stools is not blamed', () => {
