@@ -104,3 +104,8 @@ test('a diary that stopped before the last 7 days is never said to have settled'
   expectAll(text, ['Stools are not known for the last 7 days.', 'blood on 1 day, most recently on 4 Mar.']);
   expect(text).not.toMatch(/not since|None/);
 });
+
+test('one stool a day is in the singular', async () => {
+  const records = daysIn(weeksTo30March(4)).map((day) => stool(`${day}T08:00`, 4));
+  expect(await pageOne(records, 4)).toContain('the patient had 1 stool a day, as over the whole period.');
+});

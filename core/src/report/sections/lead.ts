@@ -30,12 +30,19 @@ function highestWeek({ logs, summary }: Report): { rate: number; lastDay: Day } 
     .sort((a, b) => b.rate - a.rate)[0];
 }
 
+/** As a rate is shown, so that the noun agrees with it. */
+const inTenths = (rate: number) => Math.round(10 * rate) / 10;
+
 function wholeSentence({ summary: { stools, days } }: Report): string {
   const [count, onDays, rate] = [stoolsText(stools.count), daysText(stools.days), rateText(stools.perDay ?? 0)];
   if (!days.forRates) return t`The patient logged no stools in this period.`;
+  const shown = inTenths(stools.perDay ?? 0);
   return stools.perDay === null
     ? t`In this period the patient logged ${count}, on ${onDays}.`
-    : t`In this period the patient had ${rate} stools a day.`;
+    : plural(shown, {
+        one: `In this period the patient had # stool a day.`,
+        other: `In this period the patient had ${rate} stools a day.`,
+      });
 }
 
 function stoolSentence(report: Report): string {
@@ -52,12 +59,22 @@ function stoolSentence(report: Report): string {
     return t`In the last 7 days the patient logged ${count}, against ${weekly} a week over the whole period.`;
   }
   const [rate, overall, top] = [rateText(now), rateText(whole), highestWeek(report)];
+  const shown = inTenths(now);
   if (!top || top.rate < now + FLARE_RISE)
     return rate === overall
-      ? t`In the last 7 days the patient had ${rate} stools a day, as over the whole period.`
-      : t`In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period.`;
+      ? plural(shown, {
+          one: `In the last 7 days the patient had # stool a day, as over the whole period.`,
+          other: `In the last 7 days the patient had ${rate} stools a day, as over the whole period.`,
+        })
+      : plural(shown, {
+          one: `In the last 7 days the patient had # stool a day, against ${overall} over the whole period.`,
+          other: `In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period.`,
+        });
   const [highest, date] = [rateText(top.rate), dayIn(report, top.lastDay)];
-  return t`In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period and ${highest} in the week to ${date}.`;
+  return plural(shown, {
+    one: `In the last 7 days the patient had # stool a day, against ${overall} over the whole period and ${highest} in the week to ${date}.`,
+    other: `In the last 7 days the patient had ${rate} stools a day, against ${overall} over the whole period and ${highest} in the week to ${date}.`,
+  });
 }
 
 /** Takes the days on which it was logged. It says "logged", as a day without an entry may have had it too. */

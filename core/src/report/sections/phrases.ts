@@ -10,7 +10,9 @@ export const NOT_GIVEN = '–';
 /** Items that each stand alone. */
 export const listed = (parts: Part[]): string => parts.filter(Boolean).join(', ');
 
-export const sentences = (parts: Part[]): string => parts.filter(Boolean).join(' ');
+/** A German short date, such as "6. Jan.", brings the sentence's full stop with it. */
+export const sentences = (parts: Part[]): string =>
+  parts.flatMap((part) => (part ? part.replace(/(\p{L}\.)\.$/u, '$1') : [])).join(' ');
 
 /** bloating 5/10 */
 export const symptomPhrase = (name: string, strength: number | null): string =>
