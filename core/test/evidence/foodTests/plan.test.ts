@@ -91,6 +91,12 @@ test('marking a day ill keeps the rest of its check-in, and deleting a test take
   });
 });
 
+test('little is promised for coffee to someone who logs nothing in the hours after it', () => {
+  const history = sliceOf(stoolsOf(lactoseTest(), ordinary, [19, 20, 21, 22]), forecastRange('2027-02-04'));
+  const sensitivity = finish(sensitivityOf(history, { chipId: 'coffee', delayHours: 2 }));
+  expect(chancesOf(sensitivity, 28).confirm).toBeLessThan(0.1);
+});
+
 test('the stated chance rises with length and logging, and falls with day-to-day variation', () => {
   const sensitivity = (records) => finish(sensitivityOf(sliceOf(records, forecastRange('2027-02-04')), lactoseTest()));
   const confirm = (records, periods = 28) => chancesOf(sensitivity(records), periods).confirm;
