@@ -102,3 +102,13 @@ test.each([
   ['*21*123#', null],
   ['020 7946 0123 or 111', null],
 ])('the care team’s number “%s” calls %s', (written, link) => expect(phoneLink(written)).toBe(link));
+
+test('the latest of each measure are found by name, whatever its case, in time order', async () => {
+  const { diary } = await testDiary([
+    ...[1, 2, 3].map((day) => measured(`2026-03-0${day}T08:00`, 'weight', 70 + day, 'kg')),
+    ...['Waist', 'waist', 'WAIST'].map((name, day) => measured(`2026-02-0${3 - day}T08:00`, name, 80 + day, 'cm')),
+    measured('2020-01-01T08:00', 'crp', 5, 'mg/L'),
+  ]);
+  const latest = await diary.read((reader) => latestMeasurements(reader, 2));
+  expect(latest.map(({ value }) => value)).toEqual([5, 81, 80, 72, 73]);
+});

@@ -8,12 +8,20 @@ import type { Reader } from './reader';
 export const measurementsSince = (reader: Reader, day: Day): Promise<Measurement[]> =>
   reader.where(`type = 'measurement' AND at >= ? ORDER BY at`, [(dayNumber(day) - 1) * DAY_MS]);
 
-/** The last few of each measure, in time order. */
+const MEASURE = `lower(body ->> 'name')`;
+const BY_MEASURE = `records INDEXED BY records_by_measure WHERE type = 'measurement' AND body IS NOT NULL`;
+
+/** The last few of each measure, in time order. It steps from name to name, and so reads no others. */
 export const latestMeasurements = (reader: Reader, most: number): Promise<Measurement[]> =>
   reader.where(
-    `id IN (SELECT id FROM (
-       SELECT id, row_number() OVER (PARTITION BY lower(body ->> 'name') ORDER BY at DESC, rowid DESC) AS place
-       FROM records WHERE body IS NOT NULL AND type = 'measurement'
-     ) WHERE place <= ?) ORDER BY at, rowid`,
+    `rowid IN (
+       WITH RECURSIVE measures (name) AS (
+         SELECT '' UNION ALL
+         SELECT (SELECT min(${MEASURE}) FROM ${BY_MEASURE} AND ${MEASURE} > name) FROM measures WHERE name IS NOT NULL
+       )
+       SELECT latest.rowid FROM measures CROSS JOIN records AS latest ON latest.rowid IN (
+         SELECT rowid FROM ${BY_MEASURE} AND ${MEASURE} = name ORDER BY at DESC, rowid DESC LIMIT ?
+       )
+     ) ORDER BY at, rowid`,
     [most],
   );

@@ -48,6 +48,7 @@ const MIGRATIONS = [
    ALTER TABLE records ADD COLUMN history TEXT;
    UPDATE records SET type = '!' || type WHERE body IS NOT NULL AND (type IN ('checkIn', 'chip') OR type = 'event'
      AND (body ->> 'blood' = 'alone' OR body ->> 'source' = 'import' AND (body ->> 'assumed' OR body GLOB '*Time not recorded*')));`,
+  `CREATE INDEX records_by_measure ON records (lower(body ->> 'name'), at) WHERE type = 'measurement' AND body IS NOT NULL;`,
 ];
 
 export class NewerDatabaseError extends Error {
