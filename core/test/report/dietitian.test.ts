@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { challengeOf, gutOf, programmeOf } from '../evidence/foodTests/programmeFixtures';
 import { checkIn, food, stool, symptom } from '../support/diary';
+import { readPdf } from '../support/pdf';
 import { meal } from './patients';
 import { readTags } from './readTags';
 import { make, print } from './support';
@@ -56,5 +57,8 @@ test('the low-FODMAP programme has its table', async () => {
       expect.stringMatching(/^Fructose\|Honey 29 Jan 2027\|1\|Fine No clear reaction to 2 tablespoons of honey/),
       'Fructans in onion||0|No result',
     ]),
+  );
+  expect((await readPdf(bytes)).text).toMatch(
+    /Treatments\s+Low-FODMAP programme \(diet or habit\): since 7 Jan 2027\./,
   );
 });

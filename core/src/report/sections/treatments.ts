@@ -48,12 +48,15 @@ type Run = [Medicine, ...Medicine[]];
 
 /** Each is a course or a whole taper, with its steps outside the period. */
 function runsOf(uses: MedicineUse[], { slice, summary }: Report): Run[] {
-  const isAmong = (course: Medicine, among: MedicineUse[]) => among.some(({ medicine }) => medicine.id === course.id);
-  const isOtherStep = (course: Medicine) =>
-    !course.archived && !isAmong(course, summary.medicines) && course.name.toLowerCase() === nameOf(uses);
-  const courses = slice.medicines
-    .filter((course) => course.startDay && (isAmong(course, uses) || isOtherStep(course)))
-    .sort((a, b) => (a.startDay ?? '').localeCompare(b.startDay ?? ''));
+  const taken = uses.flatMap(({ course, medicine }) => (course ? medicine : []));
+  const isOtherStep = ({ id, name, archived, startDay }: Medicine) =>
+    startDay &&
+    !archived &&
+    name.toLowerCase() === nameOf(uses) &&
+    !summary.medicines.some((use) => use.medicine.id === id);
+  const courses = [...taken, ...slice.medicines.filter(isOtherStep)].sort((a, b) =>
+    (a.startDay ?? '').localeCompare(b.startDay ?? ''),
+  );
   const runs: Run[] = [];
   for (const course of courses) {
     const last = runs.at(-1)?.at(-1);
@@ -62,14 +65,7 @@ function runsOf(uses: MedicineUse[], { slice, summary }: Report): Run[] {
   }
   return runs
     .flatMap((run) => (run.length < FEWEST_STEPS ? run.map((course): Run => [course]) : [run]))
-    .filter((run) =>
-      run.some((course) =>
-        isAmong(
-          course,
-          uses.filter((use) => use.course),
-        ),
-      ),
-    );
+    .filter((run) => run.some((course) => taken.includes(course)));
 }
 
 function datesOf({ startDay }: Medicine, { stopDay }: Medicine): string {
