@@ -154,6 +154,24 @@ describe('the results', () => {
     });
   });
 
+  test('a food that passed its challenge is no suspect unless a count elsewhere shows a link', () => {
+    const isBad = (day) =>
+      day < '2027-01-07' ? Number(day.slice(-2)) % 4 > 0 : ['2027-01-22', '2027-01-23'].includes(day);
+    const records = [
+      programmeOf(),
+      ...challengeOf('lactose', '2027-01-21'),
+      ...challengeOf('fructose', '2027-01-29'),
+      ...gutOf('2026-12-05', '2027-01-06', isBad),
+      ...gutOf('2027-01-07', '2027-01-13'),
+      ...gutOf('2027-01-14', '2027-02-05', isBad),
+    ];
+    expect(tableOf(records, '2027-02-06').fructose.answer).toBe('fine');
+    const { triggers } = finish(analyze(upTo(records, '2027-02-06'), catalogue));
+    expect(triggers.filter(({ evidence }) => ['likely', 'possible'].includes(evidence))).toMatchObject([
+      { foodId: 'lactose' },
+    ]);
+  });
+
   test('one bad day is only a doubt in someone who often has them', () => {
     const bad = ['2027-01-11', '2027-01-14', '2027-01-18', '2027-01-26', '2027-02-01', '2027-02-04'];
     expect(tableOf([...challenges, ...gut(bad)]).sorbitol).toMatchObject({ answer: 'unsettled', need: 3 });

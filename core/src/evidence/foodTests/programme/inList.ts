@@ -12,7 +12,7 @@ export function afterProgramme(food: RatedFood, table: readonly Result[]): Rated
   const own = table.filter((result) => [result.group, componentOf(result.group), result.food].includes(foodId));
   if (own.some(reacts)) return { ...food, evidence: 'likely', doubt: { kind: 'challengeFailed' } };
   if (own.length && own.every(({ answer }) => answer === 'fine'))
-    return food.chance >= POSSIBLE
+    return food.chance >= POSSIBLE && food.link
       ? { ...food, evidence: 'possible', doubt: { kind: 'challengePassed' } }
       : { ...food, evidence: 'unlikely', link: null, doubt: null };
 
