@@ -46,7 +46,7 @@ test('treatment: a taper, an injection and a diet are entered at once, show on t
   ).toBeVisible();
   await button(page, /^Started Prednisolone 40 mg/).click();
   await expect(page.getByRole('img', { name: 'Average Bristol type: 6.5 before, 3.5 after' })).toBeVisible();
-  await expect(page.getByRole('heading', { name: /^You had less trouble with looser stools, by more/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: /^These troubled you less, .*: looser stools/ })).toBeVisible();
   await expect(page.getByText(/cannot tell them apart: Started Adalimumab \(9 Dec 2026\)/)).toBeVisible();
   await goBack(page);
   await goBack(page);
@@ -61,4 +61,5 @@ test('treatment: a taper, an injection and a diet are entered at once, show on t
   await openTab(page, 'Statistics');
   await expect(page.getByRole('img', { name: 'Prednisolone on 29 days' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'Adalimumab on 3 days' })).toBeVisible();
+  await expect(page.getByText(/^Prednisolone, \d+ mg$/)).toHaveText([/40/, /35/, /30/, /25/, /20/, /15/]);
 });

@@ -56,13 +56,21 @@ describe.each(Object.entries(TROUBLES))('plain cases of %s', (change, on) => {
 test('a change says what it was, and waits for four weeks and a history', () => {
   const cured = (day, number) => [stool(`${day}T08:00`, number < 0 ? 7 : 4)];
   const found = effect(cured);
-  expect(effectSentence(found)).toBe('You had less trouble with looser stools, by more than your usual ups and downs.');
+  expect(effectSentence(found)).toBe('These troubled you less, by more than your usual ups and downs: looser stools.');
   expect(found.signs).toMatchObject([{ before: 7, after: 4 }]);
   expect(effectSentence(effect(cured, { lived: 27 }))).toBe('It is too early to say. Look again from 29 Jun 2026.');
   expect(effect(cured, { before: 10 }).answer).toBe('shortHistory');
   expect(effect(cured, { before: 0 }).answer).toBe('fewDays');
   expect(effect(cured, { nextDay: addDays(START, 10) }).answer).toBe('tooBrief');
   expect(effect((day) => [normal(day)]).answer).toBe('noTrouble');
+});
+
+test('after a flare, blood leads the signs that were more frequent', () => {
+  const flare = (day, number) =>
+    number >= -20 && number < 4
+      ? [stool(`${day}T08:00`, 6, { urgency: true, blood: number % 2 ? 'obvious' : null })]
+      : [normal(day)];
+  expect(effect(flare, { before: 84 }).signs.map(({ change }) => change)).toEqual(['blood', 'looser', 'urgency']);
 });
 
 test('from loose to hard is not simply better', () =>

@@ -11,6 +11,8 @@ import { statusCell, Table, type Cell } from './Table';
 const rowOf = ({ treatmentId, dose, course, medicine }: MedicineUse) =>
   [treatmentId, dose, course && medicine.everyDays].join();
 
+const startOf = ({ medicine }: MedicineUse) => medicine.startDay ?? '';
+
 function cellOf(uses: MedicineUse[], isScheduled: boolean): Cell {
   // A course has dates, while doses may have been taken before they were logged.
   if (!uses.length) return statusCell(isScheduled ? 'none' : 'notLogged');
@@ -32,7 +34,7 @@ function cellOf(uses: MedicineUse[], isScheduled: boolean): Cell {
 export function Medicines({ pair }: { pair: MonthPair }) {
   const taken = new Map(pair.flatMap(({ medicines }) => medicines).map((use) => [rowOf(use), use]));
   const rows = [...taken]
-    .sort(([, a], [, b]) => a.medicine.name.localeCompare(b.medicine.name))
+    .sort(([, a], [, b]) => a.medicine.name.localeCompare(b.medicine.name) || startOf(a).localeCompare(startOf(b)))
     .map(([row, { medicine, dose, course }]) => ({
       label: dose ? `${medicine.name}, ${dose}` : medicine.name,
       cells: pair.map(({ medicines }) =>

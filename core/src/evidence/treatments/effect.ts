@@ -52,7 +52,7 @@ export interface Effect {
   answer: Answer;
   /** The days after that are judged, to come or not. */
   after: DayRange;
-  /** Those that trouble this person: any that shifted, then the most frequent. */
+  /** Those that trouble this person: any that shifted, then blood and those they named, then the most frequent. */
   signs: SignEffect[];
 }
 
@@ -103,11 +103,8 @@ export function* effectOf(turn: Turn, slice: DiarySlice): Job<Effect> {
     // The figures that are shown must bear it out.
     const shift = found === (hasEased ? 'better' : 'worse') ? found : null;
     const effect = { change, unit, before: mean(days.before), after: mean(days.after), shift, hasEased, days };
-    return {
-      effect,
-      isJudged,
-      rank: trouble + (shift ? 2 : 0) + (slice.settings.troubles.some(names(change)) ? 1 : 0),
-    };
+    const isChief = change === 'blood' || slice.settings.troubles.some(names(change));
+    return { effect, isJudged, rank: trouble + (shift ? 2 : 0) + (isChief ? 1 : 0) };
   });
 
   const has = (wanted: string) => signs.some(({ effect }) => effect.shift === wanted);

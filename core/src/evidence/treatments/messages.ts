@@ -23,7 +23,7 @@ export function effectSentence({ answer, signs, after }: Effect): string {
   }
   const [better, worse, date] = [words('better'), words('worse'), formatDate(addDays(after.to, 1))];
   return {
-    better: t`You had less trouble with ${better}, by more than your usual ups and downs.`,
+    better: t`These troubled you less, by more than your usual ups and downs: ${better}.`,
     worse: t`You had more trouble with ${worse}, by more than your usual ups and downs.`,
     mixed: t`You had less trouble with ${better} and more with ${worse}, by more than your usual ups and downs.`,
     usual: signs[0]?.hasEased
