@@ -3,7 +3,7 @@ import { taperCourses } from '../../src/diary/edits/taper';
 import { validate } from '../../src/diary/records/types';
 import { sliceOf } from '../../src/diary/slice';
 import { effectOf, effectRange } from '../../src/evidence/treatments/effect';
-import { effectSentence } from '../../src/evidence/treatments/messages';
+import { effectSentence, signLabel } from '../../src/evidence/treatments/messages';
 import { overlapping, stepsOf } from '../../src/evidence/treatments/steps';
 import { finish } from '../../src/job';
 import { addDays } from '../../src/time/day';
@@ -71,6 +71,11 @@ test('after a flare, blood leads the signs that were more frequent', () => {
       ? [stool(`${day}T08:00`, 6, { urgency: true, blood: number % 2 ? 'obvious' : null })]
       : [normal(day)];
   expect(effect(flare, { before: 84 }).signs.map(({ change }) => change)).toEqual(['blood', 'looser', 'urgency']);
+});
+
+test('the check-in’s bloating names its scale, which is not that of a symptom', () => {
+  const { signs } = effect((day, number) => [normal(day), checkIn(day, { bloating: number < 0 ? 3 : 1 })]);
+  expect(signs.map((sign) => [signLabel(sign), sign.before])).toEqual([['Bloating, from 0 to 3', 3]]);
 });
 
 test('from loose to hard is not simply better', () =>

@@ -47,6 +47,8 @@ export function signLabel({ change, unit }: SignEffect): string {
   if (unit === 'type') return t`Average Bristol type`;
   if (change === 'symptoms') return t`All symptoms, times a day`;
   const [counted, sign] = [countedWords({ change, cut: 1 }), capitalised(changeWords([change]))];
+  // Elsewhere a strength is out of 10.
+  if (change === 'bloating' || change === 'nausea') return t`${sign}, from 0 to 3`;
   if (unit === 'strength') return change === 'strongerGas' ? t`Strength of gas` : t`${sign}, strength`;
   return unit === 'count' ? t`${counted}, times a day` : counted;
 }
