@@ -1,5 +1,6 @@
 import type { Medicine } from '../diary/records/medicine';
 import { runsOn, treatmentIdOf } from '../diary/treatments';
+import { hadBlood } from '../figures/signs';
 import { weekdayOf } from '../time/day';
 import { columnOf, type Covariate } from './model/baseline';
 import type { Timeline } from './model/series';
@@ -13,12 +14,16 @@ export type FactorId = (typeof FACTORS)[number];
 export const isAroundPeriod = (days: StudyDay[], day: number): boolean =>
   days.slice(day, day + 3).some(({ isPeriod }) => isPeriod);
 
+/** Blood on most days of the week around it. People eat plain food then, which must not take the blame. */
+const isInFlare = (days: StudyDay[], day: number): boolean =>
+  days.slice(Math.max(0, day - 3), day + 4).filter(hadBlood).length >= 4;
+
 const POOR_SLEEP = { poor: 1, fair: 0.3, good: 0 };
 
 /** More medicines than this would slow the analysis, so the least used ones are left to the drift. */
 export const MOST_MEDICINES = 5;
 
-/** Returns the way to list, for a timeline, what moves whole days: the factors, weekends and daily medicines. */
+/** Returns the way to list, for a timeline, what moves whole days: the factors, weekends, flares and daily medicines. */
 export function circumstancesOf({ days, slice }: Study): (timeline: Timeline) => Covariate[] {
   const flag = (test: (day: StudyDay) => unknown) => days.map((day) => (test(day) ? 1 : 0));
   const circumstances = [
@@ -29,6 +34,7 @@ export function circumstancesOf({ days, slice }: Study): (timeline: Timeline) =>
     },
     { byDay: days.map((_, day) => Number(isAroundPeriod(days, day))), plausible: 0.5 },
     { byDay: flag(({ day }) => weekdayOf(day) % 6 === 0), plausible: 0.15 },
+    { byDay: days.map((_, day) => Number(isInFlare(days, day))), plausible: 2 },
     ...medicineDays(days, slice.medicines).map((byDay) => ({ byDay, plausible: 1 })),
   ].filter(({ byDay }, place) => place < FACTORS.length || byDay.some(Boolean));
   return ({ points }) =>

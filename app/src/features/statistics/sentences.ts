@@ -5,6 +5,9 @@ import { formatDay, formatNumber, formatPercent } from '@gut-diary/core/text/for
 import { plural, t } from '@lingui/core/macro';
 import type { MonthPair, NamedMonth } from './pair';
 
+/** A month with fewer known days is no yardstick. */
+const LEAST_DAYS = 3;
+
 /** Adds how the other month compares. It judges by the figures as shown, so it never says "2, up from 2". */
 function compared(
   sentence: string,
@@ -12,7 +15,7 @@ function compared(
   valueOf: (month: NamedMonth) => number | null,
   format: (value: number) => string,
 ): string {
-  if (!pair[1]) return sentence;
+  if (!pair[1] || pair[1].days.forRates < LEAST_DAYS) return sentence;
   const [value, earlier, against] = [valueOf(pair[0]), valueOf(pair[1]), pair[1].name];
   if (value === null || earlier === null) return sentence;
   const other = format(earlier);

@@ -266,3 +266,17 @@ test('counts in hours chosen from the other weeks do not flatter a food that doe
   expect(flattered).toBeGreaterThan(1);
   expect(honest).toBeLessThan(0.3);
 });
+
+test('plain food that is eaten through a bloody flare is not suspected of it', () => {
+  const records = diaryOf(100, (at, random, index) => {
+    const inFlare = index >= 40 && index < 70;
+    const hours = Array.from({ length: inFlare ? 5 : 2 }, () => 10 + Math.floor(13 * random.unit()));
+    const blood = () => (inFlare && random.chance(0.7) ? 'streaks' : null);
+    return [
+      random.chance(inFlare ? 0.9 : 0.1) && food(at('12:00'), 'sugar'),
+      random.chance(0.5) && food(at('19:00'), 'spicy'),
+      hours.map((hour) => stool(at(`${hour}:00`), form(random, inFlare ? 2.8 : 0), { blood: blood() })),
+    ];
+  });
+  expect(rowFor(records, 'sugar').evidence).toMatch(/^un(clear|likely)$/);
+});
