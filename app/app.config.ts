@@ -41,7 +41,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Gut Diary',
   slug: 'gut-diary',
-  version: '0.3.1',
+  version: '0.4.0',
   scheme: 'gutdiary',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
