@@ -24,6 +24,7 @@ test('pictures for the README', async ({ page }) => {
   await page.getByRole('radio', { name: /^Type 4,/ }).click();
   await picture('log', button(page, 'Save'));
   await button(page, 'Close').click();
+  await button(page, 'Discard').click();
 
   await page.emulateMedia({ colorScheme: 'light' });
   await openTab(page, 'Insights');
