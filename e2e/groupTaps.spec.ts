@@ -1,7 +1,9 @@
 import { expect, test } from '@playwright/test';
 import { button, goBack, logStool, openApp, openSetting, openTab, sheet } from './support/app';
+import { doubleTap } from './support/doubleTap';
 import { composer, createGroup, joinGroup, joinRanking, openGroups, peer, post, posted, shown } from './support/groups';
 import { importCsv } from './support/import';
+import { settle } from './support/layout';
 import { buyPremium, endPremium, paywall } from './support/premium';
 
 // The embedded database is made at its first use.
@@ -27,14 +29,6 @@ async function holdPost(page) {
     await expect.poll(() => Boolean(held)).toBe(true);
     await held.fulfill({ response: await held.fetch() });
   };
-}
-
-async function tapTwice(page, control) {
-  await control.click({ trial: true });
-  const { x, y, width, height } = await control.boundingBox();
-  await page.mouse.click(x + width / 2, y + height / 2);
-  await page.waitForTimeout(200);
-  await page.mouse.click(x + width / 2, y + height / 2);
 }
 
 const cut = (page) => page.route('**/v1/**', (route) => route.abort());
@@ -81,7 +75,7 @@ test('taps: "One post is waiting" shows only while one is in the way', async ({ 
   await inGroup(page, request);
   const letThrough = await holdPost(page);
   await composer(page).fill('Slow');
-  await tapTwice(page, button(page, 'Post'));
+  await doubleTap(button(page, 'Post'));
   await button(page, 'Post').click();
   await expect.soft(page.getByRole('alert')).toBeHidden();
 
@@ -215,7 +209,8 @@ test('taps: a second tap does not confirm "Delete post" or "Remove member"', asy
     ['Theirs', 'Remove member'],
   ]) {
     await button(posted(page, text), /^Options/).click();
-    await tapTwice(page, button(sheet(page), action));
+    await settle(page);
+    await doubleTap(button(sheet(page), action));
     // Long enough for the sheet to have closed, had the second tap counted.
     await page.waitForTimeout(800);
     await expect(sheet(page).getByRole('alert')).toContainText('erased');
