@@ -3,7 +3,7 @@ import type { Medicine } from '../diary/records/medicine';
 import type { DiarySlice } from '../diary/slice';
 import { dueDays, missesOf, treatmentIdOf } from '../diary/treatments';
 import { dietCourses } from '../evidence/foodTests/programme/diet';
-import { dayCount, type Day, type DayRange } from '../time/day';
+import { dayCount, overlapOf, type Day, type DayRange } from '../time/day';
 
 /** One medicine at one dose, either as a scheduled course or logged one by one. */
 export interface MedicineUse {
@@ -27,10 +27,7 @@ function scheduledUse(medicine: Medicine, slice: DiarySlice) {
   const { range } = slice;
   const { startDay, stopDay, dose } = medicine;
   if (!startDay) return [];
-  const course = {
-    from: startDay > range.from ? startDay : range.from,
-    to: stopDay && stopDay < range.to ? stopDay : range.to,
-  };
+  const course = overlapOf(range, { from: startDay, to: stopDay ?? range.to });
   if (course.from > course.to) return [];
   const due = medicine.everyDays > 1 ? dueDays(medicine, course.from, course.to) : [];
   const missed = [...new Set(missesOf(medicine, slice).map(({ day }) => day))];

@@ -30,6 +30,12 @@ export const dayCount = ({ from, to }: DayRange): number => dayNumber(to) - dayN
 export const daysIn = (range: DayRange): Day[] =>
   Array.from({ length: Math.max(0, dayCount(range)) }, (_, index) => addDays(range.from, index));
 
+/** The days that are in both. Where there are none, it ends before it starts. */
+export const overlapOf = (a: DayRange, b: DayRange): DayRange => ({
+  from: a.from > b.from ? a.from : b.from,
+  to: a.to < b.to ? a.to : b.to,
+});
+
 /** The `count` days that end with `to`. */
 export const lastDays = (count: number, to: Day): DayRange => ({ from: addDays(to, 1 - count), to });
 

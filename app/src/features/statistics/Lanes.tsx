@@ -7,7 +7,7 @@ import { daysText } from '@gut-diary/core/figures/messages';
 import { hadBlood } from '@gut-diary/core/figures/signs';
 import { meanStrength } from '@gut-diary/core/figures/trends/symptoms';
 import type { Trend } from '@gut-diary/core/figures/trends/trend';
-import { addDays, dayCount, dayNumber, daysIn, type Day, type DayRange } from '@gut-diary/core/time/day';
+import { addDays, dayCount, dayNumber, daysIn, overlapOf, type Day, type DayRange } from '@gut-diary/core/time/day';
 import { t } from '@lingui/core/macro';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +24,7 @@ export function Lanes({ trend }: { trend: Trend }) {
   const { bins, logs, symptoms, periods, summary } = trend;
   const { range, medicines } = summary;
   const bloodDays = logs.filter(hadBlood).length;
-  const bleeds = periods.map((period) => within(range, period)).filter(({ from, to }) => from <= to);
+  const bleeds = periods.map((period) => overlapOf(range, period)).filter(({ from, to }) => from <= to);
   const markIf = (happened: boolean, color: string) => (happened ? { height: HEIGHT.mark, color } : null);
 
   return (
@@ -88,11 +88,6 @@ function runsIn(days: Day[]): DayRange[] {
   }
   return runs;
 }
-
-const within = (range: DayRange, { from, to }: DayRange): DayRange => ({
-  from: from > range.from ? from : range.from,
-  to: to < range.to ? to : range.to,
-});
 
 function Lane(props: { name: string; days: number; height?: number; children: ReactNode }) {
   const { name, height = HEIGHT.mark } = props;

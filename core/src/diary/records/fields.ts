@@ -26,6 +26,18 @@ export const flag = z.boolean().default(false);
 /** A whole number on a scale, or null where it was not given. */
 export const level = (min: number, max: number) => z.int().min(min).max(max).nullable().default(null);
 
+/** The same for every spelling of one name, and for a built-in one its id. */
+export const wordKey = (name: string): string => name.trim().toLowerCase();
+
+/** A built-in id, however it was spelt, or the user's own word as they typed it. */
+export const idOrWord = (ids: readonly string[], limit: number) =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(limit)
+    .overwrite((name) => (ids.includes(wordKey(name)) ? wordKey(name) : name));
+
 export const record = <Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({
     type: z.literal(type),

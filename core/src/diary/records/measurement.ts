@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { flag, moment, record } from './fields';
+import { flag, idOrWord, moment, record, wordKey } from './fields';
 
 export const BUILT_IN_MEASURES = ['weight', 'temperature', 'calprotectin', 'crp'] as const;
 export type BuiltInMeasure = (typeof BUILT_IN_MEASURES)[number];
@@ -10,18 +10,11 @@ export const VALUE_LIMIT = 1e9;
 
 export const isBuiltInMeasure = (name: string): name is BuiltInMeasure => BUILT_IN_MEASURES.some((id) => id === name);
 
-/** The same for every spelling of one name, and for a built-in measure its id. */
-export const measureKey = (name: string): string => name.trim().toLowerCase();
+export const measureKey = wordKey;
 
 /** One reading, kept in the unit that it was given in. */
 export const measurementSchema = record('measurement', {
-  /** A built-in measure's id, or the user's own word. */
-  name: z
-    .string()
-    .trim()
-    .min(1)
-    .max(MEASURE_NAME_LIMIT)
-    .overwrite((name) => (isBuiltInMeasure(measureKey(name)) ? measureKey(name) : name)),
+  name: idOrWord(BUILT_IN_MEASURES, MEASURE_NAME_LIMIT),
   ...moment,
   /** Only its day is known. */
   untimed: flag,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { capitalised } from '../../text/capitalised';
 import { i18n } from '../../text/i18n';
-import { flag, level, moment, record } from './fields';
+import { flag, idOrWord, level, moment, record, wordKey } from './fields';
 
 export const BUILT_IN_SYMPTOMS = ['bloating', 'pain', 'nausea', 'heartburn', 'vomiting', 'tiredness'] as const;
 export type BuiltInSymptom = (typeof BUILT_IN_SYMPTOMS)[number];
@@ -13,18 +13,11 @@ export const SYMPTOM_NAME_LIMIT = 40;
 
 export const isBuiltInSymptom = (name: string): name is BuiltInSymptom => BUILT_IN_SYMPTOMS.some((id) => id === name);
 
-/** The same for every spelling of one name, and for a built-in symptom its id. */
-export const symptomKey = (name: string): string => name.trim().toLowerCase();
+export const symptomKey = wordKey;
 
 /** One symptom at one time. Several at once are a record each. */
 export const symptomSchema = record('symptom', {
-  /** A built-in symptom's id, or the user's own word. */
-  name: z
-    .string()
-    .trim()
-    .min(1)
-    .max(SYMPTOM_NAME_LIMIT)
-    .overwrite((name) => (isBuiltInSymptom(symptomKey(name)) ? symptomKey(name) : name)),
+  name: idOrWord(BUILT_IN_SYMPTOMS, SYMPTOM_NAME_LIMIT),
   ...moment,
   /** Only its day is known. */
   untimed: flag,

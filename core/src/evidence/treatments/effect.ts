@@ -1,7 +1,7 @@
 import type { DiarySlice } from '../../diary/slice';
 import { meanOf } from '../../figures/finding';
 import type { Job } from '../../job';
-import { addDays, dayCount, dayNumber, type Day, type DayRange } from '../../time/day';
+import { addDays, dayCount, dayNumber, overlapOf, type Day, type DayRange } from '../../time/day';
 import { readSigns } from '../signs/read';
 import { studyOf } from '../study';
 import { measuresOf, type Daily, type Measure } from './measures';
@@ -64,10 +64,7 @@ function afterOf({ day, nextDay }: Turn): DayRange {
 /** What `effectOf` needs. Today is not over, and is left out. */
 export function effectRange(turn: Turn, today: Day): DayRange {
   const [from, { to }] = [addDays(turn.day, -DAYS_BEFORE), afterOf(turn)];
-  return {
-    from: turn.previousDay && turn.previousDay > from ? turn.previousDay : from,
-    to: to < today ? to : addDays(today, -1),
-  };
+  return overlapOf({ from, to }, { from: turn.previousDay ?? from, to: addDays(today, -1) });
 }
 
 const known = (days: Daily) => days.filter((value) => value !== null);
